@@ -1,0 +1,9 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+export function randomBytes(count: number): Uint8Array {
+  return getRandomValues(new Uint8Array(count));
+}
+
+export function randomId(): string {
+  return randomUUID();
+}

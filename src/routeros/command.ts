@@ -1,0 +1,33 @@
+/** A row as the router prints it: every value is text, and unset fields are absent. */
+export type Row = Readonly<Record<string, string | undefined>>;
+
+export interface Command {
+  /** Such as `/ip/hotspot/user`; empty for a command at the root, like `execute`. */
+  menu: string;
+  /** `print`, `add`, `set`, `remove`, or any other verb of that menu. */
+  verb: string;
+  /** The rows to act on. */
+  ids?: readonly string[];
+  args?: Readonly<Record<string, string>>;
+  /** Exact matches, all of which must hold. A list matches any of its values. */
+  where?: Readonly<Record<string, string | readonly string[]>>;
+  /** The fields wanted. A router may send more. */
+  fields?: readonly string[];
+}
+
+export interface RunOptions {
+  /** A person's action (the default) goes ahead of waiting polls. */
+  priority?: 'action' | 'poll';
+  /** For whole tables and writes of many rows, which may outlast the usual 8 s. */
+  long?: boolean;
+  /** Drops the command while it waits in the queue. Once sent it runs on, as it would on the router. */
+  signal?: AbortSignal;
+  /** Rows as they arrive, to show progress. Only the resolved list is known to be whole. */
+  onRows?: (rows: readonly Row[]) => void;
+}
+
+/**
+ * The one seam between the app and a router. Rejects only with a `RouterError`.
+ * `add`, `count-only` and `execute` answer with one row that holds `ret`.
+ */
+export type Run = (command: Command, options?: RunOptions) => Promise<Row[]>;
