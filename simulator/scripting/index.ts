@@ -1,0 +1,2 @@
+export { ScriptError } from './host';
+export type { ScriptHost, ScriptQuirks, ScriptResult, ScriptRow } from './host';

@@ -1,0 +1,12 @@
+import { Buffer } from 'buffer';
+
+const escapeBytes = (text: string): string =>
+  Buffer.from(text).toString('hex').toUpperCase().replace(/../g, '\\$&');
+
+/**
+ * Text as a RouterOS script string, quotes included. Everything but letters, digits and a few inert
+ * marks is written as `\XX` bytes, so no input can end the string, name a variable or run a command.
+ */
+export function quoted(text: string): string {
+  return `"${text.replace(/[^A-Za-z0-9 .:_-]+/g, escapeBytes)}"`;
+}
