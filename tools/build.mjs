@@ -1,0 +1,7 @@
+import { buildCommand } from './command-build.mjs';
+import { installDependencies } from './dependencies.mjs';
+import { buildWeb } from './web-build.mjs';
+
+installDependencies();
+await buildCommand();
+buildWeb();
