@@ -1,0 +1,76 @@
+import type { Command, Row, Run, RunOptions } from '../command';
+import { failedWith, RouterError } from '../failure';
+
+/** The part of an arktype object type that a menu needs. Its keys are the fields to ask for. */
+interface RowShape<Raw> {
+  infer: Raw;
+  props: readonly { key: PropertyKey }[];
+  allows(row: unknown): boolean;
+}
+
+export interface Menu<Item> {
+  path: string;
+  list(run: Run, where?: Command['where'], options?: RunOptions): Promise<Item[]>;
+  /** Undefined once the row is gone. */
+  get(run: Run, id: string): Promise<Item | undefined>;
+  /** For a menu without rows, such as the clock. */
+  only(run: Run): Promise<Item>;
+  parse(row: Row): Item;
+  /** Resolves with the new row's id. */
+  add(run: Run, args: Record<string, string>): Promise<string>;
+  set(run: Run, id: string, args: Record<string, string>): Promise<void>;
+  /** A row that is already gone counts as removed. */
+  remove(run: Run, id: string): Promise<void>;
+}
+
+const malformed = (): RouterError => new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+
+/** Shapes require only what identifies a row, so that one odd value never hides a whole list. */
+export function defineMenu<Raw, Item>(
+  path: string,
+  shape: RowShape<Raw>,
+  read: (row: Raw) => Item,
+  isListed: (item: Item) => boolean = () => true,
+): Menu<Item> {
+  const fields = shape.props.map(({ key }) => String(key));
+
+  const parse = (row: Row | undefined): Item => {
+    if (!shape.allows(row)) throw malformed();
+    return read(row as Raw);
+  };
+  const print = (run: Run, where?: Command['where'], options?: RunOptions): Promise<Row[]> =>
+    run({ menu: path, verb: 'print', fields, where }, options);
+
+  return {
+    path,
+    parse,
+    list: async (run, where, options) => (await print(run, where, options)).map(parse).filter(isListed),
+    get: async (run, id) => (await print(run, { '.id': id })).map(parse)[0],
+    only: async (run) => parse((await print(run))[0]),
+    async add(run, args) {
+      const [reply] = await run({ menu: path, verb: 'add', args });
+      if (reply?.ret === undefined) throw malformed();
+      return reply.ret;
+    },
+    async set(run, id, args) {
+      if (Object.keys(args).length > 0) await run({ menu: path, verb: 'set', ids: [id], args });
+    },
+    async remove(run, id) {
+      try {
+        await run({ menu: path, verb: 'remove', ids: [id] });
+      } catch (error) {
+        if (!failedWith(error, 'not-found')) throw error;
+      }
+    },
+  };
+}
+
+/** For what a router or an account may lack: resolves with undefined when the router says no. */
+export async function ifAvailable<Result>(request: Promise<Result>): Promise<Result | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (failedWith(error, 'unsupported', 'refused', 'forbidden', 'not-found')) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,56 @@
+import { type } from 'arktype';
+import { readDuration, writeDuration } from '../values/duration';
+import { readCount, readFlag } from '../values/scalars';
+import { defineMenu } from './menu';
+
+export interface Profile {
+  id: string;
+  name: string;
+  /** As the router has it: `upload/download`, then any burst settings. Empty for none. */
+  rateLimit: string;
+  sharedUsers: number | 'unlimited';
+  /** Seconds; 0 for none. */
+  sessionTimeout: number;
+  onLogin: string;
+  isDefault: boolean;
+}
+
+export const profiles = defineMenu(
+  '/ip/hotspot/user/profile',
+  type({
+    '.id': 'string',
+    'name?': 'string',
+    'rate-limit?': 'string',
+    'shared-users?': 'string',
+    'session-timeout?': 'string',
+    'on-login?': 'string',
+    'default?': 'string',
+  }),
+  (row): Profile => ({
+    id: row['.id'],
+    name: row.name ?? '',
+    rateLimit: row['rate-limit'] ?? '',
+    sharedUsers: row['shared-users'] === 'unlimited' ? 'unlimited' : readCount(row['shared-users'] ?? '1'),
+    sessionTimeout: readDuration(row['session-timeout'] ?? '0') ?? 0,
+    onLogin: row['on-login'] ?? '',
+    isDefault: readFlag(row.default),
+  }),
+);
+
+export type ProfileFields = Partial<Omit<Profile, 'id' | 'isDefault'>>;
+
+/** Arguments for `set`: only the fields given, with an empty one clearing its value. */
+export function profileChanges(fields: ProfileFields): Record<string, string> {
+  const args: Record<string, string> = {};
+  if (fields.name !== undefined) args.name = fields.name;
+  if (fields.rateLimit !== undefined) args['rate-limit'] = fields.rateLimit;
+  if (fields.sharedUsers !== undefined) args['shared-users'] = String(fields.sharedUsers);
+  if (fields.sessionTimeout !== undefined) args['session-timeout'] = writeDuration(fields.sessionTimeout);
+  if (fields.onLogin !== undefined) args['on-login'] = fields.onLogin;
+  return args;
+}
+
+/** Arguments for `add`, which leave out whatever is empty. */
+export function newProfileArgs(fields: ProfileFields): Record<string, string> {
+  return profileChanges(Object.fromEntries(Object.entries(fields).filter(([, value]) => value)));
+}

@@ -1,0 +1,103 @@
+import { type } from 'arktype';
+import { readDuration, writeDuration } from '../values/duration';
+import { readCount, readFlag, writeFlag } from '../values/scalars';
+import { defineMenu } from './menu';
+
+/** Times are seconds, sizes are bytes, and a limit of 0 is no limit. */
+export interface HotspotUser {
+  id: string;
+  name: string;
+  /** A name, or an id such as `*4` once that profile has been deleted. */
+  profile: string;
+  comment: string;
+  disabled: boolean;
+  /** The router adds a running session to `uptime` and `bytes` only at logout. */
+  uptime: number;
+  bytes: number;
+  timeLimit: number;
+  dataLimit: number;
+  /** A time came in a form that we do not know, so the figures cannot be trusted. */
+  unreadable: boolean;
+}
+
+export interface UserDetail extends HotspotUser {
+  /** Undefined when the account may not read passwords. */
+  password: string | undefined;
+  /** The one device that may use it; empty when any may. */
+  macAddress: string;
+  /** Empty for all servers. */
+  server: string;
+}
+
+const PATH = '/ip/hotspot/user';
+const ANY_DEVICE = '00:00:00:00:00:00';
+
+/** The router keeps a row of its own for trial users' counters, which is nobody's voucher. */
+const isCustomer = ({ name }: HotspotUser): boolean => name !== 'default-trial';
+
+const listShape = type({
+  '.id': 'string',
+  'name?': 'string',
+  'profile?': 'string',
+  'comment?': 'string',
+  'disabled?': 'string',
+  'uptime?': 'string',
+  'bytes-in?': 'string',
+  'bytes-out?': 'string',
+  'limit-uptime?': 'string',
+  'limit-bytes-total?': 'string',
+});
+
+function readUser(row: typeof listShape.infer): HotspotUser {
+  const uptime = readDuration(row.uptime ?? '0');
+  const timeLimit = readDuration(row['limit-uptime'] || '0');
+  return {
+    id: row['.id'],
+    name: row.name ?? '',
+    profile: row.profile ?? '',
+    comment: row.comment ?? '',
+    disabled: readFlag(row.disabled),
+    uptime: uptime ?? 0,
+    bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']),
+    timeLimit: timeLimit ?? 0,
+    dataLimit: readCount(row['limit-bytes-total']),
+    unreadable: uptime === undefined || timeLimit === undefined,
+  };
+}
+
+/** What a list needs. A router's work grows with each field asked for. */
+export const users = defineMenu(PATH, listShape, readUser, isCustomer);
+
+export const userDetails = defineMenu(
+  PATH,
+  listShape.and({ 'password?': 'string', 'mac-address?': 'string', 'server?': 'string' }),
+  (row): UserDetail => ({
+    ...readUser(row),
+    password: /^\*+$/.test(row.password ?? '*') ? undefined : row.password,
+    macAddress: row['mac-address'] === ANY_DEVICE ? '' : (row['mac-address'] ?? ''),
+    server: row.server === 'all' ? '' : (row.server ?? ''),
+  }),
+  isCustomer,
+);
+
+export type UserFields = Partial<Omit<UserDetail, 'id' | 'uptime' | 'bytes' | 'unreadable'>>;
+
+/** Arguments for `set`: only the fields given, with an empty one clearing its value. */
+export function userChanges(fields: UserFields): Record<string, string> {
+  const args: Record<string, string> = {};
+  if (fields.name !== undefined) args.name = fields.name;
+  if (fields.password !== undefined) args.password = fields.password;
+  if (fields.profile !== undefined) args.profile = fields.profile;
+  if (fields.comment !== undefined) args.comment = fields.comment;
+  if (fields.disabled !== undefined) args.disabled = writeFlag(fields.disabled);
+  if (fields.timeLimit !== undefined) args['limit-uptime'] = writeDuration(fields.timeLimit);
+  if (fields.dataLimit !== undefined) args['limit-bytes-total'] = String(fields.dataLimit);
+  if (fields.macAddress !== undefined) args['mac-address'] = fields.macAddress || ANY_DEVICE;
+  if (fields.server !== undefined) args.server = fields.server || 'all';
+  return args;
+}
+
+/** Arguments for `add`, which leave out whatever is empty. */
+export function newUserArgs(fields: UserFields): Record<string, string> {
+  return userChanges(Object.fromEntries(Object.entries(fields).filter(([, value]) => value)));
+}
