@@ -1,0 +1,48 @@
+import { DAY, durationParts, HOUR, MINUTE, readDuration, WEEK } from '@/routeros/values/duration';
+import { plainText, readDecimal, type InputProblem } from './typed-text';
+
+const LONGEST = 3650 * DAY;
+
+const UNITS: [RegExp, number][] = [
+  [/^(w|wks?|weeks?)$/, WEEK],
+  [/^(d|days?)$/, DAY],
+  [/^(h|hrs?|hours?)$/, HOUR],
+  [/^(m|mins?|minutes?)$/, MINUTE],
+  [/^(s|secs?|seconds?)$/, 1],
+];
+
+const PART = /(\d{1,12}(?:[.,]\d{1,6})?) ?([a-z]+) ?/g;
+
+/** Seconds from `90m`, `1h 30m`, `1.5 hours` or `01:30:00`. Empty is 0, which means no limit. */
+export function readTypedDuration(text: string): number | InputProblem {
+  const seconds = readSeconds(plainText(text).replace(/\s+/g, ' '));
+  return typeof seconds === 'number' && seconds > LONGEST ? 'too-large' : seconds;
+}
+
+function readSeconds(text: string): number | InputProblem {
+  if (/^0*$/.test(text)) return 0;
+  if (/^[\d.,]+$/.test(text)) return 'needs-unit';
+  // Hours and minutes, or minutes and seconds?
+  if (/^\d+:\d\d$/.test(text)) return 'ambiguous';
+  if (text.includes(':'))
+    return (/:[0-5]\d:[0-5]\d$/.test(text) ? readDuration(text) : undefined) ?? 'unreadable';
+  if (text.replace(PART, '') !== '') return 'unreadable';
+
+  let seconds = 0;
+  for (const [, amount = '', unit = ''] of text.matchAll(PART)) {
+    const count = readDecimal(amount);
+    const size = UNITS.find(([names]) => names.test(unit))?.[1];
+    if (size === undefined) return 'unreadable';
+    if (count === 'ambiguous') return count;
+    seconds += count * size;
+  }
+  // A fraction of a second must not turn into "no limit".
+  return seconds > 0 ? Math.max(1, Math.round(seconds)) : 0;
+}
+
+/** Text for a field that `readTypedDuration` reads back unchanged. */
+export function typedDuration(seconds: number): string {
+  return durationParts(seconds)
+    .map((part) => part.join(''))
+    .join(' ');
+}

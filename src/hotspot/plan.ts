@@ -1,0 +1,82 @@
+import { readDuration, writeDuration } from '@/routeros/values/duration';
+import { readCount } from '@/routeros/values/scalars';
+import { readMoney, writeMoney, type Money } from './money';
+
+/** What turns a profile into something to sell. Times are seconds, and 0 is unset. */
+export interface PlanTerms {
+  /** What the takings add up. */
+  price: Money;
+  /** What the card shows, when that differs. */
+  sellingPrice: Money;
+  /** Counted from the first login. */
+  validity: number;
+  onExpiry: 'remove' | 'keep';
+  recordsSales: boolean;
+  lockToDevice: boolean;
+  /** The limits that its vouchers get. */
+  timeLimit: number;
+  dataLimit: number;
+  /** Header fields that another tool added, kept for it. */
+  otherFields: readonly string[];
+}
+
+export const NO_TERMS: PlanTerms = {
+  price: 0,
+  sellingPrice: 0,
+  validity: 0,
+  onExpiry: 'remove',
+  recordsSales: true,
+  lockToDevice: false,
+  timeLimit: 0,
+  dataLimit: 0,
+  otherFields: [],
+};
+
+const HEADER = /^\s*:put\s*\(?"(,[^"\\$]*)"/;
+const OWN_FIELD = /^(time|data)=/;
+
+/** Reads the label at the start of an on-login script, in the layout that Mikhmon shares. */
+export function readPlanHeader(onLogin: string): PlanTerms | undefined {
+  const header = HEADER.exec(onLogin)?.[1];
+  if (header === undefined) return undefined;
+  const [, mode = '', price = '', validity = '', sellingPrice = '', , lock = '', ...rest] = header.split(',');
+  const ownField = (name: string): number =>
+    readCount(rest.find((field) => field.startsWith(`${name}=`))?.slice(name.length + 1));
+  const expires = /^(rem|ntf)/.test(mode);
+  const otherFields = rest.filter((field) => !OWN_FIELD.test(field));
+  if (otherFields.at(-1) === '') otherFields.pop();
+  return {
+    price: readMoney(price) ?? 0,
+    sellingPrice: readMoney(sellingPrice) ?? 0,
+    validity: expires ? (readDuration(validity.trim().toLowerCase()) ?? 0) : 0,
+    onExpiry: mode.startsWith('ntf') ? 'keep' : 'remove',
+    recordsSales: !expires || mode.endsWith('c'),
+    lockToDevice: lock === 'Enable',
+    timeLimit: ownField('time'),
+    dataLimit: ownField('data'),
+    otherFields,
+  };
+}
+
+/** The header's statement. Our own fields go last, where Mikhmon does not look. */
+export function writePlanHeader(terms: PlanTerms): string {
+  const expires = terms.validity > 0;
+  const mode = (terms.onExpiry === 'keep' ? 'ntf' : 'rem') + (terms.recordsSales ? 'c' : '');
+  const fields = [
+    expires ? mode : '',
+    writeMoney(terms.price),
+    expires ? writeDuration(terms.validity) : '',
+    expires || terms.sellingPrice > 0 ? writeMoney(terms.sellingPrice) : '',
+    expires ? '' : 'noexp',
+    terms.lockToDevice ? 'Enable' : 'Disable',
+    ...terms.otherFields,
+    ...(terms.timeLimit > 0 ? [`time=${terms.timeLimit}`] : []),
+    ...(terms.dataLimit > 0 ? [`data=${terms.dataLimit}`] : []),
+  ];
+  return `:put (",${fields.join(',')},")`;
+}
+
+/** What the customer pays. */
+export function cardPrice(terms: Pick<PlanTerms, 'price' | 'sellingPrice'>): Money {
+  return terms.sellingPrice || terms.price;
+}

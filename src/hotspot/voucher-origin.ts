@@ -1,0 +1,29 @@
+import { readDate, type WallTime } from '@/routeros/values/wall-time';
+import { noteOf, readStamp } from './stamp';
+
+/** `key` is the comment that the members of a batch share before their first login. */
+export type BatchOrigin =
+  | { maker: 'app'; key: string; batchId: string }
+  | { maker: 'mikhmon'; key: string; madeOn: WallTime | undefined; seller: string };
+
+const MIKHMON_BATCH = /^(?:vc|up)-\d{3}-(\d\d)\.(\d\d)\.(\d\d)(?:-(.*))?$/s;
+
+export function batchComment(batchId: string): string {
+  return `vc:${batchId}`;
+}
+
+/** The batch that a user's or a sale's comment names, before or after it was stamped. */
+export function batchOrigin(comment: string): BatchOrigin | undefined {
+  const note = noteOf(comment).replace(/^[XN] /, '');
+  const batchId = /^vc:(\S+)/.exec(note)?.[1];
+  if (batchId) return { maker: 'app', key: batchComment(batchId), batchId };
+  const mikhmon = MIKHMON_BATCH.exec(note);
+  if (!mikhmon) return undefined;
+  const [, month, day, year, seller = ''] = mikhmon;
+  return { maker: 'mikhmon', key: note, madeOn: readDate(`20${year}-${month}-${day}`), seller };
+}
+
+/** Members of our own batches are vouchers too, whatever their comment has become. */
+export function hasVoucherComment(comment: string): boolean {
+  return /^(vc:|vc-|up-)/.test(comment) || readStamp(comment) !== undefined;
+}
