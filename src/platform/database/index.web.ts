@@ -1,0 +1,37 @@
+import { openDB, type DBSchema } from 'idb';
+import type { OpenDatabase, StoredRecord } from './types';
+
+interface Schema extends DBSchema {
+  records: { key: unknown[] & IDBValidKey; value: StoredRecord; indexes: { routerId: string } };
+}
+
+export const openDatabase: OpenDatabase = async () => {
+  const indexed = await openDB<Schema>('hotspot-monitor', 1, {
+    upgrade(created) {
+      created
+        .createObjectStore('records', { keyPath: ['table', 'routerId', 'id'] })
+        .createIndex('routerId', 'routerId');
+    },
+  });
+  const begin = () => indexed.transaction('records', 'readwrite', { durability: 'strict' });
+  return {
+    read(table, routerId) {
+      const prefix = routerId === undefined ? [table] : [table, routerId];
+      // An array sorts after every string, so this range is every key with the prefix.
+      return indexed.getAll('records', IDBKeyRange.bound(prefix, [...prefix, []]));
+    },
+    async write(changes) {
+      const { store, done } = begin();
+      const writes = changes.map(({ table, routerId, id, json }) =>
+        json === undefined ? store.delete([table, routerId, id]) : store.put({ table, routerId, id, json }),
+      );
+      await Promise.all([...writes, done]);
+    },
+    async removeRouter(routerId) {
+      const { store, done } = begin();
+      const keys = await store.index('routerId').getAllKeys(routerId);
+      await Promise.all([...keys.map((key) => store.delete(key)), done]);
+    },
+    clear: () => indexed.clear('records'),
+  };
+};

@@ -1,0 +1,23 @@
+import type { Database, StoredRecord } from './types';
+
+/** Forgets everything when the app closes, as the demo router does. */
+export function memoryDatabase(): Database {
+  const records = new Map<string, StoredRecord>();
+  return {
+    read: async (table, routerId) =>
+      [...records.values()].filter(
+        (record) => record.table === table && (routerId === undefined || record.routerId === routerId),
+      ),
+    async write(changes) {
+      for (const { table, routerId, id, json } of changes) {
+        const key = JSON.stringify([table, routerId, id]);
+        if (json === undefined) records.delete(key);
+        else records.set(key, { table, routerId, id, json });
+      }
+    },
+    async removeRouter(routerId) {
+      for (const [key, record] of records) if (record.routerId === routerId) records.delete(key);
+    },
+    clear: async () => records.clear(),
+  };
+}

@@ -1,0 +1,23 @@
+export interface RecordKey {
+  table: string;
+  /** Empty for what belongs to no router. */
+  routerId: string;
+  id: string;
+}
+
+export interface StoredRecord extends RecordKey {
+  json: string;
+}
+
+/** Without `json`, the record is removed. */
+export type RecordChange = RecordKey & { json?: string };
+
+/** Each write is applied whole or not at all, and rejects when it was not. */
+export interface Database {
+  read(table: string, routerId?: string): Promise<StoredRecord[]>;
+  write(changes: readonly RecordChange[]): Promise<void>;
+  removeRouter(routerId: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type OpenDatabase = () => Promise<Database>;

@@ -1,0 +1,6 @@
+/** Keys hold only letters, digits, `.`, `-` and `_`. */
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

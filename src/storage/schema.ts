@@ -1,0 +1,7 @@
+import type { Table } from './table';
+import { routers } from './tables/routers';
+import { settings } from './tables/settings';
+import { sites } from './tables/sites';
+
+/** Every table. One that is missing here is neither loaded nor backed up. */
+export const tables: readonly Table<unknown>[] = [routers, settings, sites];

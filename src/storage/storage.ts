@@ -1,0 +1,121 @@
+import { createStore } from 'tinybase/store';
+import type { Database, RecordChange } from '@/platform/database/types';
+import { checkFormat, FORMAT_RECORD } from './format';
+import { oneAtATime } from './one-at-a-time';
+import { tables } from './schema';
+import { orFail } from './storage-error';
+import type { Place, Table } from './table';
+
+const rowIdOf = ({ routerId = '', id = '' }: Place): string => `${routerId}/${id}`;
+
+/**
+ * Everything that the app keeps, but for passwords. The database is written first and the TinyBase store
+ * after it, so a screen never shows what was not saved. TinyBase's own persisters hide failed reads and writes.
+ */
+export class Storage {
+  private readonly store = createStore();
+  /** Parsed values by table and place, so that an unchanged one keeps its identity. */
+  private readonly parsed = new Map<string, unknown>();
+  private readonly lists = new Map<string, readonly unknown[]>();
+  private readonly inTurn = oneAtATime();
+
+  private constructor(private readonly database: Database) {}
+
+  /** There is no Storage to write through unless every record was read and understood. */
+  static open(database: Database): Promise<Storage> {
+    return orFail('read-failed', async () => {
+      await checkFormat(database);
+      const storage = new Storage(database);
+      const atLaunch = tables.filter(({ onDemand }) => !onDemand);
+      storage.show((await Promise.all(atLaunch.map(({ name }) => database.read(name)))).flat());
+      for (const table of atLaunch) storage.list(table).forEach((value) => table.check(value));
+      return storage;
+    });
+  }
+
+  get<Value>(table: Table<Value>, place: Place = {}): Value | undefined {
+    return this.valueAt(table.name, rowIdOf(place)) as Value | undefined;
+  }
+
+  /** One router's records, or everyone's, in no set order. The same array until something is saved there. */
+  list<Value>(table: Table<Value>, routerId?: string): readonly Value[] {
+    const prefix = routerId === undefined ? '' : rowIdOf({ routerId });
+    const key = `${table.name}/${prefix}`;
+    const list =
+      this.lists.get(key) ??
+      this.store
+        .getRowIds(table.name)
+        .filter((rowId) => rowId.startsWith(prefix))
+        .map((rowId) => this.valueAt(table.name, rowId));
+    this.lists.set(key, list);
+    return list as readonly Value[];
+  }
+
+  /** Reads from the database itself, for tables that are not loaded at launch. */
+  async read<Value>(table: Table<Value>, routerId: string): Promise<Value[]> {
+    const records = await this.inTurn(() =>
+      orFail('read-failed', () => this.database.read(table.name, routerId)),
+    );
+    return orFail('read-failed', async () => records.map(({ json }) => table.check(JSON.parse(json))));
+  }
+
+  /** All or nothing. Pass a function when the changes depend on what is stored: it runs after earlier saves. */
+  save(changes: readonly RecordChange[] | (() => readonly RecordChange[])): Promise<void> {
+    return this.inTurn(async () => {
+      const due = typeof changes === 'function' ? changes() : changes;
+      if (due.length === 0) return;
+      await orFail('write-failed', () => this.database.write([FORMAT_RECORD, ...due]));
+      this.show(due);
+    });
+  }
+
+  /** Removes the router's records from every table in one step. */
+  removeRouter(routerId: string): Promise<void> {
+    return this.wipe(() => this.database.removeRouter(routerId), rowIdOf({ routerId }));
+  }
+
+  clear(): Promise<void> {
+    return this.wipe(() => this.database.clear(), '');
+  }
+
+  subscribe(table: Table<unknown>, onChange: () => void): () => void {
+    const listener = this.store.addTableListener(table.name, onChange);
+    return () => void this.store.delListener(listener);
+  }
+
+  private wipe(erase: () => Promise<void>, prefix: string): Promise<void> {
+    return this.inTurn(async () => {
+      await orFail('write-failed', erase);
+      this.store.transaction(() => {
+        for (const table of this.store.getTableIds()) {
+          const doomed = this.store.getRowIds(table).filter((rowId) => rowId.startsWith(prefix));
+          for (const rowId of doomed) this.setRow(table, rowId, undefined);
+        }
+      });
+    });
+  }
+
+  private show(changes: readonly RecordChange[]): void {
+    const onDemand = new Set(tables.filter((table) => table.onDemand).map(({ name }) => name));
+    this.store.transaction(() => {
+      for (const change of changes) {
+        if (!onDemand.has(change.table)) this.setRow(change.table, rowIdOf(change), change.json);
+      }
+    });
+  }
+
+  private setRow(table: string, rowId: string, json: string | undefined): void {
+    if (json === undefined) this.store.delRow(table, rowId);
+    else this.store.setCell(table, rowId, 'json', json);
+    this.parsed.delete(`${table}/${rowId}`);
+    for (const key of this.lists.keys()) if (key.startsWith(`${table}/`)) this.lists.delete(key);
+  }
+
+  private valueAt(table: string, rowId: string): unknown {
+    const json = this.store.getCell(table, rowId, 'json');
+    if (typeof json !== 'string') return undefined;
+    const key = `${table}/${rowId}`;
+    if (!this.parsed.has(key)) this.parsed.set(key, JSON.parse(json));
+    return this.parsed.get(key);
+  }
+}

@@ -1,0 +1,19 @@
+import { type } from 'arktype';
+import { defineTable } from '../table';
+
+const site = type({
+  /** An ISO 4217 code; empty shows bare amounts. */
+  currency: 'string',
+  hotspotName: 'string',
+  /** Where customers log in, such as `http://wifi.example`; empty asks the router. */
+  loginAddress: 'string',
+  /** A data URL. */
+  'logo?': 'string',
+});
+
+/** How one router's hotspot presents itself to customers. */
+export type Site = typeof site.infer;
+
+export const DEFAULT_SITE: Site = { currency: '', hotspotName: '', loginAddress: '' };
+
+export const sites = defineTable<Site>('sites', site);
