@@ -34,3 +34,8 @@ export function failedWith(error: unknown, ...kinds: Failure['kind'][]): error i
 export function outcomeUnknown(error: unknown): boolean {
   return failedWith(error, 'offline', 'timeout', 'bad-reply', 'not-router');
 }
+
+/** True when the connection ended with no answer. */
+export function hungUp(error: unknown): boolean {
+  return error instanceof RouterError && error.failure.kind === 'offline' && error.failure.cause === 'closed';
+}

@@ -1,0 +1,119 @@
+import type { Row } from '../command';
+import { startDeadline, type Deadline, type Timing } from '../deadline';
+import { hungUp, RouterError, type Failure } from '../failure';
+import { LIMITS, refuseOver } from '../limits';
+import type { Link } from '../link';
+import { refusal } from '../refusal';
+import type { Send, SendOptions } from '../transport';
+import { commandWords, parseReply } from './sentences';
+import { createSentenceReader, encodeSentence } from './words';
+
+interface Call extends SendOptions {
+  rows: Row[];
+  /** How many rows `onRows` has had. */
+  reported: number;
+  size: number;
+  trap?: string;
+  deadline: Deadline;
+  resolve(rows: Row[]): void;
+  reject(error: unknown): void;
+}
+
+export interface Session {
+  send: Send;
+  readonly usable: boolean;
+  /** Takes no more commands, and hangs up when those in flight are done. */
+  retire(): void;
+}
+
+const CLOSED: Failure = { kind: 'offline', cause: 'closed' };
+const OTHER_PROTOCOL: Failure = { kind: 'not-router', cause: 'other-protocol' };
+
+/** Tagged commands on one link, whose replies may interleave. */
+export function createSession(link: Link, timing: Timing): Session {
+  const calls = new Map<string, Call>();
+  let lastTag = 0;
+  let lastHeard: number | undefined;
+  let retired = false;
+
+  function finish(tag: string, error?: unknown): void {
+    const call = calls.get(tag);
+    calls.delete(tag);
+    call?.deadline.stop();
+    if (error) call?.reject(error);
+    else call?.resolve(call.rows);
+    if (retired && calls.size === 0) link.close();
+  }
+
+  function report(call: Call): void {
+    if (call.rows.length > call.reported) call.onRows?.(call.rows.slice(call.reported));
+    call.reported = call.rows.length;
+  }
+
+  const take = createSentenceReader((words, size) => {
+    const { type, tag = '', row } = parseReply(words);
+    if (type === '!fatal') throw new RouterError(CLOSED);
+    if (type[0] !== '!') throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+    const call = calls.get(tag);
+    if (!call) return;
+    refuseOver(LIMITS.replyBytes, (call.size += size));
+    if (type === '!re') refuseOver(LIMITS.replyRows, call.rows.push(row));
+    if (type === '!trap') call.trap ??= row.message ?? '';
+    if (type !== '!done') return;
+    if (call.trap !== undefined) return finish(tag, new RouterError(refusal(call.trap)));
+    report(call);
+    if (row.ret !== undefined) call.rows = [{ ret: row.ret }];
+    finish(tag);
+  });
+
+  async function listen(): Promise<never> {
+    for (let bytes = await link.read(); bytes; bytes = await link.read()) {
+      if (lastHeard === undefined && !startsLikeReply(bytes)) throw new RouterError(OTHER_PROTOCOL);
+      lastHeard = Date.now();
+      take(bytes);
+      calls.forEach(report);
+      // A small reply may be stuck behind a long one on the wire.
+      if ([...calls.values()].some(({ long, size }) => long && size > 0)) {
+        calls.forEach(({ deadline }) => deadline.extend());
+      }
+    }
+    throw new RouterError(CLOSED);
+  }
+
+  listen().catch((error: unknown) => {
+    retired = true;
+    link.close();
+    const cutOff = new RouterError({ kind: 'bad-reply', cause: 'cut-off' });
+    for (const [tag, { rows }] of calls) finish(tag, hungUp(error) && rows.length > 0 ? cutOff : error);
+  });
+
+  return {
+    send: (command, options) =>
+      new Promise((resolve, reject) => {
+        if (retired) return reject(new RouterError(CLOSED));
+        const tag = String(++lastTag);
+        const sentence = encodeSentence(commandWords(command, tag));
+        // A dead link just goes silent, so a timeout is the only sign of one.
+        const deadline = startDeadline(timing, options.long, () => {
+          retired = true;
+          finish(tag, new RouterError({ kind: 'timeout' }));
+        });
+        calls.set(tag, { ...options, rows: [], reported: 0, size: 0, deadline, resolve, reject });
+        link.write(sentence);
+      }),
+    get usable() {
+      return !retired && Date.now() - (lastHeard ?? Date.now()) < timing.idleMs;
+    },
+    retire() {
+      retired = true;
+      if (calls.size === 0) link.close();
+    },
+  };
+}
+
+/** A reply opens with a short word that starts with `!`. */
+export function startsLikeReply([length = 0, mark]: Uint8Array): boolean {
+  return (
+    length >= '!re'.length && length <= '!fatal'.length && (mark === undefined || mark === '!'.charCodeAt(0))
+  );
+}

@@ -1,0 +1,72 @@
+import axios from 'axios';
+import { Buffer } from 'buffer';
+import { systemFetch } from '@/platform/http';
+import { startDeadline, type Timing } from '../deadline';
+import type { Endpoint, Login } from '../endpoint';
+import { failedWith, outcomeUnknown, RouterError } from '../failure';
+import { openTrustedLink } from '../tls/trusted-link';
+import type { SendOptions } from '../transport';
+import type { Channel, ReadBody } from './channel';
+import { readReply, type Reply } from './reply';
+import type { RestRequest } from './requests';
+import { socketChannel } from './socket-channel';
+import { systemChannel } from './system-channel';
+
+export interface Http {
+  /** One at a time. */
+  request(request: RestRequest, options: SendOptions): Promise<Reply>;
+  close(): void;
+}
+
+/** The kept connection to one router's web server. */
+export function createHttp(endpoint: Endpoint, login: Login | undefined, timing: Timing): Http {
+  const client = axios.create({
+    headers: { Accept: 'application/json', Authorization: login && basicAuth(login) },
+    transformResponse: [],
+  });
+  const lifetime = new AbortController();
+  let kept: Channel | undefined;
+  let lastUsed = 0;
+
+  async function open({ priority }: SendOptions): Promise<Channel> {
+    const options = { timeoutMs: timing.replyMs, priority, signal: lifetime.signal };
+    if (options.signal.aborted) throw new RouterError({ kind: 'cancelled' });
+    if (kept?.reusable && Date.now() - lastUsed < timing.idleMs) return kept;
+    kept?.close();
+    // The system may repeat a request whose connection broke, so it carries only what our socket cannot.
+    if (systemFetch && endpoint.tls && !endpoint.pinnedKey)
+      return systemChannel(endpoint, systemFetch, options);
+    return socketChannel(endpoint, await openTrustedLink(endpoint, options));
+  }
+
+  return {
+    async request(request, options) {
+      const channel = (kept = await open(options));
+      const deadline = startDeadline(timing, options.long, channel.close);
+      try {
+        const { status, data } = await client.request<ReadBody>({ ...request, adapter: channel.adapter });
+        const read: ReadBody = async () => {
+          const bytes = await data();
+          if (deadline.expired) throw new RouterError({ kind: 'timeout' });
+          if (options.long) deadline.extend();
+          return bytes;
+        };
+        return await readReply(status, read, options.onRows);
+      } catch (error) {
+        if (outcomeUnknown(error) || failedWith(error, 'unauthorized', 'certificate')) channel.close();
+        throw deadline.expired ? new RouterError({ kind: 'timeout' }) : error;
+      } finally {
+        deadline.stop();
+        lastUsed = Date.now();
+      }
+    },
+    close() {
+      lifetime.abort();
+      kept?.close();
+    },
+  };
+}
+
+function basicAuth({ username, password }: Login): string {
+  return `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;
+}

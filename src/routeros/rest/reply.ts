@@ -1,0 +1,77 @@
+import type { Row, RunOptions } from '../command';
+import { RouterError, type Failure } from '../failure';
+import { LIMITS, refuseOver } from '../limits';
+import { refusal } from '../refusal';
+import type { ReadBody } from './channel';
+import { createRowReader, parseJson } from './json-rows';
+
+/** The most that is parsed before the screen gets a turn. */
+const SLICE_BYTES = 128 * 1024;
+const ERROR_BODY_CHARS = 16 * 1024;
+
+/** A 404 is left to the caller: it can mean no such row, no such path or no REST at all. */
+export type Reply = { rows: Row[]; empty: boolean } | { notFound: 'json' | 'page' };
+
+export async function readReply(
+  status: number,
+  read: ReadBody,
+  onRows: RunOptions['onRows'],
+): Promise<Reply> {
+  if (status < 300) return readRows(read, onRows);
+  const error = parseJson(await readErrorText(read));
+  const json = typeof error === 'object' && error !== null ? error : undefined;
+  if (status === 404) return { notFound: json ? 'json' : 'page' };
+  throw new RouterError(failureOf(status, json));
+}
+
+async function readRows(read: ReadBody, onRows: RunOptions['onRows']): Promise<Reply> {
+  const decoder = new TextDecoder();
+  const reader = createRowReader();
+  const rows: Row[] = [];
+  let received = 0;
+  let empty = true;
+
+  function add(some: Row[]): void {
+    refuseOver(LIMITS.replyRows, rows.length + some.length);
+    for (const row of some) rows.push(row);
+    if (some.length > 0) onRows?.(some);
+  }
+
+  for (let bytes = await read(); bytes; bytes = await read()) {
+    refuseOver(LIMITS.replyBytes, (received += bytes.length));
+    for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+      if (at > 0) await new Promise((resume) => setTimeout(resume));
+      const text = decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true });
+      if (empty && text.trimStart().startsWith('<'))
+        throw new RouterError({ kind: 'not-router', cause: 'login-page' });
+      empty &&= text.trim() === '';
+      add(reader.push(text));
+    }
+  }
+  if (!empty) add(reader.end());
+  return { rows, empty };
+}
+
+async function readErrorText(read: ReadBody): Promise<string> {
+  const decoder = new TextDecoder();
+  let text = '';
+  while (text.length < ERROR_BODY_CHARS) {
+    const bytes = await read();
+    if (!bytes) break;
+    text += decoder.decode(bytes, { stream: true });
+  }
+  return text;
+}
+
+function failureOf(status: number, json: { detail?: unknown; message?: unknown } | undefined): Failure {
+  // 511 is what other captive portals answer.
+  if (status < 400 || status === 511) return { kind: 'not-router', cause: 'login-page' };
+  if (status === 401) return { kind: 'unauthorized' };
+  if (status === 405 || status === 501) return { kind: 'unsupported', detail: `HTTP ${status}` };
+  if (status === 403 && !json) return { kind: 'not-router', cause: 'rest-disabled' };
+  // Without the router's own words, a server error does not say whether the command ran.
+  if (status >= 500 && typeof json?.detail !== 'string') return { kind: 'offline', cause: 'closed' };
+  if (!json) return { kind: 'not-router', cause: 'other-protocol' };
+  const detail = [json.detail, json.message].find((text) => typeof text === 'string') ?? `HTTP ${status}`;
+  return status === 403 ? { kind: 'forbidden', detail } : refusal(detail);
+}

@@ -1,0 +1,81 @@
+import type { Command, Row } from '../command';
+import type { Timing } from '../deadline';
+import type { Endpoint, Login } from '../endpoint';
+import { failedWith, RouterError, type Failure } from '../failure';
+import type { SendOptions, Transport } from '../transport';
+import { createHttp } from './http';
+import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestRequest } from './requests';
+
+/** All that PATCH and DELETE say, whatever went wrong. */
+const GENERIC_REFUSAL = 'missing or invalid resource identifier';
+const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'HTTP 404' };
+
+export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
+  const http = createHttp(endpoint, login, timing);
+
+  async function serves(request: RestRequest): Promise<boolean> {
+    try {
+      return 'rows' in (await http.request(request, {}));
+    } catch (error) {
+      if (failedWith(error, 'unsupported', 'refused')) return false;
+      // The request before this one did go out, so it must not look as if it never had.
+      throw failedWith(error, 'cancelled') ? new RouterError({ kind: 'offline', cause: 'closed' }) : error;
+    }
+  }
+
+  /** "The row is gone" passes for a finished delete, so it is said only when nothing else explains a 404. */
+  async function explain404(command: Command, request: RestRequest, body: 'json' | 'page'): Promise<Failure> {
+    const noRest =
+      request.url.startsWith('/rest/system/resource') ||
+      (body === 'page' && !(await serves(VERSION_REQUEST)));
+    if (noRest) return { kind: 'not-router', cause: 'no-rest' };
+    if (!command.ids) return NO_SUCH_PATH;
+    if (request.method !== 'POST') return { kind: 'not-found' };
+    const count = postRequest({ menu: command.menu, verb: 'print', args: { 'count-only': '' } });
+    return body === 'json' && (await serves(count)) ? { kind: 'not-found' } : NO_SUCH_PATH;
+  }
+
+  async function perform(command: Command, request: RestRequest, options: SendOptions): Promise<Row[]> {
+    const reply = await http.request(request, options);
+    if ('notFound' in reply) throw new RouterError(await explain404(command, request, reply.notFound));
+    const { rows, empty } = reply;
+    if (command.verb === 'print' && empty) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+    if (request.method === 'PUT') return [{ ret: rows[0]?.['.id'] ?? rows[0]?.ret }];
+    if (request.method === 'PATCH' || request.method === 'DELETE') return [];
+    return rows.length === 1 && Object.keys(rows[0] ?? {}).length === 0 ? [] : rows;
+  }
+
+  async function sendPlain(command: Command, request: RestRequest, options: SendOptions): Promise<Row[]> {
+    try {
+      return await perform(command, request, options);
+    } catch (error) {
+      if (!failedWith(error, 'refused') || !error.message.endsWith(GENERIC_REFUSAL)) throw error;
+      // Nothing was changed, and the same command as a POST gives the real reason.
+      return perform(command, postRequest(command), options).catch((reason: unknown) => {
+        throw failedWith(reason, 'unsupported') && !reason.message.includes('unknown parameter')
+          ? error
+          : reason;
+      });
+    }
+  }
+
+  async function sendPost(command: Command, options: SendOptions): Promise<Row[]> {
+    try {
+      return await perform(command, postRequest(command), options);
+    } catch (error) {
+      // A list of values can be picked out of the whole table instead.
+      if (command.verb !== 'print' || command.args || !failedWith(error, 'unsupported')) throw error;
+      return perform(command, getRequest(command), options);
+    }
+  }
+
+  return {
+    // A router runs one account's requests one at a time anyway.
+    parallelReads: 1,
+    send(command, options) {
+      const request = plainRequest(command);
+      return request ? sendPlain(command, request, options) : sendPost(command, options);
+    },
+    close: http.close,
+  };
+}
