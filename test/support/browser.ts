@@ -1,10 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { startServer } from '../../desktop/server';
 import { launchChromium } from '../../tools/chromium.mjs';
-
-const root = join(__dirname, '../..');
+import buildApp from './browser-build';
 
 export interface Visit {
   page: Page;
@@ -37,14 +34,8 @@ function watch(page: Page, appUrl: string): Visit {
   return visit;
 }
 
-/** Builds the app if its sources changed. */
-function builtApp(): string {
-  execFileSync(process.execPath, [join(root, 'tools/build.mjs')], { stdio: 'inherit' });
-  return join(root, 'dist/web');
-}
-
 /** Starts the server of `npm start` on a free port, and a Chromium to visit it. */
-export async function startBrowserApp(webRoot = builtApp()): Promise<BrowserApp> {
+export async function startBrowserApp(webRoot = buildApp()): Promise<BrowserApp> {
   const browser = await launchChromium();
   const server = await startServer({ webRoot, port: 0 });
 
