@@ -3,9 +3,6 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
-/** Keeps Expo from contacting its servers or asking questions. */
-export const offlineExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-
 /**
  * Runs one step of setting up, and stops the program if it fails.
  * Progress goes to standard error, which leaves standard output to the app's address.

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { offlineExpo, root, runStep } from './project.mjs';
+import { offlineExpo } from './offline-expo.mjs';
+import { root, runStep } from './project.mjs';
 
 const inputs = ['src', 'simulator', 'assets', 'public', 'app.json', 'tsconfig.json', 'package-lock.json'];
 const output = join(root, 'dist/web');

@@ -1,0 +1,98 @@
+/** Each layer of src/ may import only those after it. */
+const layers = ['app', 'features', 'ui', 'hotspot', 'routeros', 'storage', 'platform'];
+
+const tests = '\\.test\\.tsx?$';
+const packages = (names) => `(^|/)node_modules/(${names.join('|')})/`;
+
+const testTools = packages([
+  '@?jest[^/]*',
+  '@swc',
+  '@testing-library',
+  'axe-core',
+  'esbuild',
+  'fake-indexeddb',
+  'fast-check',
+  'jsqr',
+  'playwright-core',
+  'pngjs',
+  'sql\\.js',
+  'test-renderer',
+  'typescript',
+]);
+
+const rules = [
+  ...layers.slice(1).map((layer, above) => ({
+    name: `${layer}-imports-downwards`,
+    from: { path: `^src/${layer}/` },
+    to: { path: `^src/(${layers.slice(0, above + 1).join('|')})/` },
+  })),
+  {
+    name: 'logic-has-no-react',
+    from: { path: '^src/(hotspot|routeros|storage)/' },
+    to: {
+      path: packages(['react', 'react-[^/]+', '@tanstack/react-query', 'expo-router', 'tinybase/ui-react']),
+    },
+  },
+  {
+    name: 'screens-use-no-transport',
+    from: { path: '^src/(app|features|ui)/' },
+    to: { path: ['^src/routeros/(rest|api)/', '^src/platform/(socket|http)/', packages(['axios'])] },
+  },
+  {
+    name: 'simulator-stands-alone',
+    comment: 'A simulator that shared code with the app would share its mistakes.',
+    from: { path: '^simulator/' },
+    to: { path: '^(src|desktop)/' },
+  },
+  {
+    name: 'simulator-loads-late',
+    from: { path: '^src/' },
+    to: { path: '^simulator/', dependencyTypesNot: ['dynamic-import', 'type-only', 'type-import'] },
+  },
+  {
+    name: 'phone-has-no-node',
+    comment: "The simulator's core runs on the phone too, as the demo.",
+    from: { path: '^(src|simulator)/', pathNot: '^simulator/(cli\\.ts|node/)' },
+    to: {
+      path: '^(node:)?(?!buffer$)',
+      dependencyTypes: ['core'],
+    },
+  },
+  {
+    name: 'app-uses-no-node-side',
+    from: { path: '^(src|simulator)/', pathNot: '^simulator/(cli\\.ts|node/)' },
+    to: { path: '^(simulator/(cli\\.ts|node/)|desktop/|tools/|bench/)' },
+  },
+  {
+    name: 'product-uses-no-test-code',
+    from: {},
+    to: { path: ['^test/', testTools] },
+  },
+  {
+    name: 'command-uses-no-dev-dependency',
+    comment: 'Only `dependencies` are installed with the command.',
+    from: { path: '^desktop/' },
+    to: { dependencyTypes: ['npm-dev'], dependencyTypesNot: ['type-only'] },
+  },
+  { name: 'no-cycles', from: {}, to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } } },
+  { name: 'no-undeclared', from: {}, to: { dependencyTypes: ['npm-no-pkg', 'npm-unknown'] } },
+  { name: 'no-unresolved', from: {}, to: { couldNotResolve: true } },
+];
+
+module.exports = {
+  forbidden: rules.map((rule) => ({ ...rule, severity: 'error', from: withoutTests(rule.from) })),
+  options: {
+    doNotFollow: { path: ['node_modules', '^test/'] },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+      mainFields: ['module', 'main', 'types'],
+    },
+  },
+};
+
+function withoutTests({ pathNot = [], ...from }) {
+  return { ...from, pathNot: [tests, pathNot].flat() };
+}
