@@ -51,7 +51,17 @@ module.exports = {
       ],
       moduleNameMapper,
     },
-    { ...onNode, displayName: 'browser', testMatch: ['<rootDir>/test/browser/**/*.test.ts'] },
-    { ...onNode, displayName: 'builds', testMatch: ['<rootDir>/test/builds/**/*.test.ts'] },
+    {
+      ...onNode,
+      displayName: 'browser',
+      globalSetup: '<rootDir>/test/support/browser-build.js',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+    {
+      ...onNode,
+      displayName: 'builds',
+      globalSetup: '<rootDir>/test/support/browser-build.js',
+      testMatch: ['<rootDir>/test/builds/**/*.test.ts'],
+    },
   ],
 };
