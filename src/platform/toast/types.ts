@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+export interface Toasts {
+  /** One line, since Android shows no more. Never the only sign of a failure. */
+  show(text: string): void;
+  /** Mounted once, at the root. */
+  Host(): ReactNode;
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { StaleContext, Text } from './text';
+import { outlined, space, TARGET, themedStyles } from './theme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line, where there is room for one. */
+  detail?: string;
+}
+
+interface ChipProps {
+  label: string;
+  selected?: boolean;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function Chip({ label, selected, icon, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = selected ? 'onAccent' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...pressedState(selected)}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} color={color} size={18} />}
+        <StaleContext value={false}>
+          <Text kind="label" color={color} style={styles.label}>
+            {label}
+          </Text>
+        </StaleContext>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Phones announce a toggled button as selected; browsers as pressed. */
+function pressedState(selected: boolean | undefined): object {
+  return { accessibilityState: { selected }, 'aria-pressed': selected };
+}
+
+interface ChipsProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  /** The chosen value, or all of them where several may be chosen. */
+  selected: readonly Value[];
+  onPress: (value: Value) => void;
+}
+
+export function Chips<Value>({ label, options, selected, onPress }: ChipsProps<Value>): ReactNode {
+  return (
+    <Row wrap role="group" aria-label={label} style={{ rowGap: 0, columnGap: 6 }}>
+      {options.map(({ value, label: name }) => (
+        <Chip key={name} label={name} selected={selected.includes(value)} onPress={() => onPress(value)} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
+  pressed: { opacity: 0.6 },
+  chip: {
+    ...outlined(colors),
+    minHeight: 38,
+    minWidth: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

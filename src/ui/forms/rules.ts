@@ -1,0 +1,55 @@
+import { type, type Out, type Type } from 'arktype';
+import { t } from 'i18next';
+import { readTypedDuration } from '@/hotspot/input/typed-duration';
+import { readTypedMoney } from '@/hotspot/input/typed-money';
+import { readTypedSize } from '@/hotspot/input/typed-size';
+import { readTypedInteger, type InputProblem } from '@/hotspot/input/typed-text';
+
+/** An arktype step from typed text to a value. */
+export type TextRule<Value> = Type<(text: string) => Out<Value>>;
+
+/** What a rule returns in place of a value: the message beside the field. */
+export class Invalid {
+  constructor(readonly message: string) {}
+}
+
+export function textRule<Value>(read: (text: string) => Value | Invalid): TextRule<Value> {
+  return type('string').pipe((text, context) => {
+    const value = read(text);
+    return value instanceof Invalid ? context.error({ message: value.message }) : value;
+  }) as TextRule<Value>;
+}
+
+export function requiredText(longest: number): TextRule<string> {
+  return textRule((typed) => {
+    const text = typed.trim();
+    if (text === '') return new Invalid(t('invalid.required'));
+    return text.length > longest ? new Invalid(t('invalid.tooLong', { longest })) : text;
+  });
+}
+
+export function wholeNumber(least: number, most: number): TextRule<number> {
+  return textRule((text) => {
+    const value = readTypedInteger(text) ?? NaN;
+    return value >= least && value <= most ? value : new Invalid(t('invalid.range', { least, most }));
+  });
+}
+
+function amountRule(
+  kind: 'duration' | 'size' | 'money',
+  read: (text: string) => number | InputProblem,
+): TextRule<number> {
+  return textRule((text) => {
+    const value = read(text);
+    if (typeof value === 'number') return value;
+    return new Invalid(`${t(`invalid.${value}`)} ${t(`invalid.example.${kind}`)}`);
+  });
+}
+
+/** Each of these reads an empty field as 0. */
+export const durationText = amountRule('duration', readTypedDuration);
+export const sizeText = amountRule('size', readTypedSize);
+
+export function moneyText(currencyDecimals: number): TextRule<number> {
+  return amountRule('money', (text) => readTypedMoney(text, currencyDecimals));
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../button';
+import { Input } from './input';
+
+interface Props {
+  value: string;
+  onChange: (text: string) => void;
+  placeholder?: string;
+}
+
+export function SearchField({ value, onChange, placeholder }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Input
+      label={t('search')}
+      icon="magnify"
+      placeholder={placeholder ?? t('search')}
+      enterKeyHint="search"
+      value={value}
+      onChangeText={onChange}
+      accessory={value !== '' && <IconButton icon="close" label={t('clear')} onPress={() => onChange('')} />}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { outlined, space, TARGET, themedStyles } from '../theme';
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  /** In a screen's header. */
+  onSign?: boolean;
+}
+
+/** The whole row is the switch, so that a thumb cannot miss it. */
+export function Toggle({ label, hint, value, onChange, disabled, onSign }: ToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, onSign && styles.inHeader, (pressed || disabled) && styles.faded]}
+    >
+      <View style={!onSign && styles.words}>
+        <Text kind="strong" color={onSign ? 'onSign' : 'ink'}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text kind="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.on]}>
+        <View style={[styles.knob, value && styles.knobOn]}>
+          {value && <Icon name="check-bold" size={14} color="mango" />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  inHeader: { paddingHorizontal: space.sm },
+  faded: { opacity: 0.6 },
+  words: { flex: 1 },
+  track: {
+    ...outlined(colors),
+    width: 52,
+    padding: 3,
+    alignItems: 'flex-start',
+    backgroundColor: colors.wash,
+  },
+  on: { alignItems: 'flex-end', backgroundColor: colors.mango, borderColor: colors.mangoEdge },
+  knob: {
+    width: 20,
+    height: 20,
+    borderRadius: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.muted,
+  },
+  knobOn: { backgroundColor: colors.onMango },
+}));

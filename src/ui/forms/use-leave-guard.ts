@@ -1,0 +1,20 @@
+import { usePreventRemove } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../confirm';
+import { goBack } from '../screen';
+
+/** Asks before typed text is lost. Returns the way to leave without the question, for after a save. */
+export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const stopGuarding = usePreventRemove(dirty, ({ repeat }) => {
+    void confirm({ ...t('discard', { returnObjects: true }), danger: true }).then(
+      (agreed) => agreed && leave(repeat),
+    );
+  });
+  function leave(navigate = goBack): void {
+    stopGuarding();
+    navigate();
+  }
+  return leave;
+}

@@ -1,0 +1,42 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { space } from './theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+const GROW: ViewStyle = { flex: 1, minWidth: 0 };
+
+export function Column({ gap = 'md', grow, style, ...rest }: Props): ReactNode {
+  return <View {...rest} style={[{ gap: space[gap] }, grow && GROW, style]} />;
+}
+
+export function Row({ gap = 'sm', grow, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
+  const row: ViewStyle = { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' };
+  return <View {...rest} style={[row, { gap: space[gap] }, grow && GROW, style]} />;
+}
+
+/** Equal cells side by side, as many as fit at `cellWidth` and the person's text size. */
+export function Grid({ cellWidth = 140, children }: { cellWidth?: number; children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
+      {Children.toArray(children).map((child, index) => (
+        <View
+          key={isValidElement(child) ? child.key : index}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: cellWidth * fontScale }}
+        >
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** A laptop or a tablet on its side. */
+export function useWideWindow(): boolean {
+  return useWindowDimensions().width >= 900;
+}

@@ -1,0 +1,113 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { usePullToRefresh } from './pull-to-refresh';
+import { Text } from './text';
+import { OUTLINE, space, themedStyles } from './theme';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the Back button; null for none. */
+  leading?: ReactNode;
+  /** Header buttons, each with `onSign`. */
+  actions?: ReactNode;
+  /** Notices that stay in view above the content. */
+  banner?: ReactNode;
+  /** The main action, under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** The content brings its own list, and reaches the edges. */
+  list?: boolean;
+  /** Uses a wide window's whole width, where a form would keep to a column. */
+  wide?: boolean;
+  /** A tab bar below keeps clear of the home bar. */
+  inTabs?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, subtitle, leading, actions, banner, footer, list, wide, inTabs, onRefresh, children } =
+    props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const measure = [styles.measure, (wide || list) && styles.wide];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // A screen behind another keeps its state, but must not take the keyboard's focus.
+      style={[styles.screen, !focused && styles.behind]}
+    >
+      <View style={[styles.sign, { paddingTop: insets.top }]}>
+        <Row gap="xs" style={[measure, styles.header]}>
+          {leading === undefined ? (
+            <IconButton onSign icon="arrow-left" label={t('back')} onPress={goBack} />
+          ) : (
+            leading
+          )}
+          <View style={[styles.titles, leading === null && styles.firstTitles]}>
+            <Text kind="title" color="onSign" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text kind="small" color="onSignMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </Row>
+      </View>
+      <View role="main" style={[styles.body, !inTabs && { paddingBottom: insets.bottom }]}>
+        {banner ? <View style={[measure, styles.banner]}>{banner}</View> : null}
+        {list ? (
+          <View style={[measure, styles.body]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.scrolled}
+          >
+            <Column style={[measure, styles.content]}>{children}</Column>
+          </ScrollView>
+        )}
+        {footer ? (
+          <View style={styles.footer}>
+            <Row wrap style={[measure, styles.footerRow]}>
+              {footer}
+            </Row>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  behind: Platform.OS === 'web' ? { display: 'none' } : {},
+  measure: { width: '100%', maxWidth: 640, alignSelf: 'center' },
+  wide: { maxWidth: 1160 },
+  sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.mango },
+  header: { minHeight: 56, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingVertical: space.xs },
+  firstTitles: { paddingStart: space.md },
+  body: { flex: 1 },
+  banner: { padding: space.md, paddingBottom: 0, gap: space.sm },
+  scrolled: { flexGrow: 1 },
+  content: { padding: space.md, paddingBottom: space.xl },
+  footer: { backgroundColor: colors.surface, borderTopWidth: OUTLINE, borderColor: colors.rule },
+  footerRow: { paddingHorizontal: space.md, paddingVertical: space.sm },
+}));

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Button, type Action } from './button';
+import { Icon, type IconName } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { outlined, space, themedStyles } from './theme';
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  text?: string;
+  actions?: readonly Action[];
+}
+
+export function EmptyState({ icon, title, text, actions = [] }: EmptyProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column style={styles.centre}>
+      <View style={styles.plate}>
+        <Icon name={icon} size={40} color="onMango" />
+      </View>
+      <Text kind="title" centered>
+        {title}
+      </Text>
+      {text ? (
+        <Text color="muted" centered style={styles.measure}>
+          {text}
+        </Text>
+      ) : null}
+      <Column gap="sm" style={[styles.measure, styles.actions]}>
+        {actions.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+export function Loading({ label }: { label?: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column style={styles.centre}>
+      <ActivityIndicator size={36} aria-label={label ?? t('loading')} />
+      <Text color="muted" centered>
+        {label ?? t('loading')}
+      </Text>
+    </Column>
+  );
+}
+
+/** A bar for work of known size. The label says it in words. */
+export function Progress({ done, total, label }: { done: number; total: number; label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Text kind="label">{label}</Text>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${total > 0 ? Math.min(100, (100 * done) / total) : 0}%` }]} />
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  plate: {
+    ...outlined(colors),
+    borderColor: colors.mangoEdge,
+    backgroundColor: colors.mango,
+    padding: space.lg,
+    marginBottom: space.sm,
+    transform: [{ rotate: '-5deg' }],
+  },
+  measure: { maxWidth: 340 },
+  actions: { width: '100%', marginTop: space.sm },
+  track: { ...outlined(colors), height: 18, backgroundColor: colors.surface, overflow: 'hidden' },
+  fill: { height: '100%', backgroundColor: colors.accent },
+}));
