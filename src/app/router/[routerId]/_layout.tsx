@@ -1,0 +1,1 @@
+export { RouterLayout as default } from '@/features/shell/router-layout';

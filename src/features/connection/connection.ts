@@ -1,0 +1,43 @@
+import { router as navigation } from 'expo-router';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import type { Run } from '@/routeros/command';
+import type { SavedRouter } from '@/storage/tables/routers';
+import type { LinkMonitor, LinkState } from './link-state';
+
+export const DEMO_ROUTER_ID = 'demo';
+
+/** The open router. Each has its own client and cache, so nothing can reach the wrong one. */
+export interface Connection {
+  router: SavedRouter;
+  isDemo: boolean;
+  run: Run;
+  link: LinkMonitor;
+  /** Drops the socket and reads everything in view again. */
+  reconnect: () => Promise<void>;
+}
+
+export const ConnectionContext = createContext<Connection | undefined>(undefined);
+
+export function useConnection(): Connection {
+  const connection = useContext(ConnectionContext);
+  if (!connection) throw new Error('No router is open');
+  return connection;
+}
+
+export function useLinkState(): LinkState {
+  const { link } = useConnection();
+  return useSyncExternalStore(link.subscribe, link.current);
+}
+
+/** Parameters end up in a browser's history: pass ids, never codes or passwords. */
+type Go = (page: string, params?: Record<string, string>) => void;
+
+/** Opens the router's other screens by their path below it, such as `user/new`. */
+export function useGo(): Record<'push' | 'replace' | 'navigate', Go> {
+  const { id } = useConnection().router;
+  const go =
+    (how: 'push' | 'replace' | 'navigate'): Go =>
+    (page, params) =>
+      navigation[how]({ pathname: `/router/${id}/${page}`, params });
+  return { push: go('push'), replace: go('replace'), navigate: go('navigate') };
+}

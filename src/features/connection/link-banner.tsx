@@ -1,0 +1,40 @@
+import { router as navigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '@/ui/button';
+import { failureText } from '@/ui/error-text';
+import { useFormat } from '@/ui/format/use-format';
+import { Notice } from '@/ui/notice';
+import { useAction } from '@/ui/use-action';
+import { useConnection, useLinkState } from './connection';
+import { needsOperator } from './link-state';
+
+export function LinkBanner(): ReactNode {
+  const { t } = useTranslation('connection');
+  const format = useFormat();
+  const { router, reconnect } = useConnection();
+  const state = useLinkState();
+  const retry = useAction(reconnect);
+  if (!state.failure) return null;
+
+  const { title, text } = failureText(state.failure);
+  const stopped = needsOperator(state);
+  const actions: Action[] = [];
+  if (stopped || state.phase !== 'connected') {
+    actions.push({ label: t('reconnect'), onPress: retry.start, disabled: retry.busy });
+  }
+  if (stopped || state.phase === 'failed') {
+    actions.push({ label: t('editRouter'), onPress: () => navigation.push(`/routers/${router.id}`) });
+  }
+  const age =
+    state.answeredAt && !stopped && t('lastValues', { time: format.phoneTime(state.answeredAt, 'time') });
+  return (
+    <Notice
+      tone={actions.length > 0 ? 'danger' : 'warning'}
+      icon={stopped ? 'lock-alert-outline' : 'wifi-off'}
+      title={title}
+      text={age || text}
+      actions={actions}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { keepPassword } from '@/storage/passwords';
+import type { SavedRouter } from '@/storage/tables/routers';
+import { Button } from '@/ui/button';
+import { FieldFrame, Input } from '@/ui/forms/input';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { useAction } from '@/ui/use-action';
+
+interface Props {
+  router: SavedRouter;
+  readError: unknown;
+  onKept: (password: string) => void;
+}
+
+/** After a reload in a browser, or a restore on a new phone. */
+export function PasswordScreen({ router, readError, onKept }: Props): ReactNode {
+  const { t } = useTranslation('connection');
+  const [password, setPassword] = useState('');
+  const keep = useAction(async () => {
+    await keepPassword(router.passwordRef, password);
+    onKept(password);
+  });
+  return (
+    <Screen
+      title={router.name}
+      footer={
+        <Button grow kind="primary" label={t('password.connect')} busy={keep.busy} onPress={keep.start} />
+      }
+    >
+      <Notice
+        icon="key-outline"
+        title={t('password.title')}
+        text={t('password.text', { username: router.username, host: router.host })}
+      />
+      <FieldFrame label={t('password.label')}>
+        <Input
+          secureTextEntry
+          autoFocus
+          label={t('password.label')}
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={() => keep.start()}
+        />
+      </FieldFrame>
+      <ErrorNotice error={keep.error ?? readError} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { EmptyState, Loading } from '@/ui/states';
+import { space } from '@/ui/theme';
+import { useLinkState } from './connection';
+import { linkFailure } from './link-state';
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  children: (data: Data) => ReactNode;
+}
+
+/** The loading and error states around a read. The last data stays on show when a later read fails. */
+export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation(['connection', 'common']);
+  const down = useLinkState().failure !== undefined;
+  // The screen's banner explains a failure of the link.
+  const ownError = linkFailure(query.error) ? undefined : query.error;
+  const notice = ownError && (
+    <Column style={{ padding: space.md }}>
+      <ErrorNotice
+        error={ownError}
+        actions={[{ label: t('common:retry'), onPress: () => void query.refetch() }]}
+      />
+    </Column>
+  );
+  if (query.data !== undefined) {
+    return (
+      <>
+        {notice}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (notice) return notice;
+  return down ? (
+    <EmptyState icon="lan-pending" title={t('notLoaded')} text={t('notLoadedText')} />
+  ) : (
+    <Loading />
+  );
+}

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { statusContext } from '@/hotspot/status-context';
+import type { StatusContext } from '@/hotspot/voucher-status';
+import type { Run } from '@/routeros/command';
+import { readClock } from '@/routeros/menus/clock';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { resource, type Resource } from '@/routeros/menus/resource';
+import { sessions, type Session } from '@/routeros/menus/sessions';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { useRouterQuery } from './use-router-query';
+
+/** Invalidate these after a write that changes them. */
+export const PROFILES_KEY = ['profiles'];
+export const SESSIONS_KEY = ['sessions'];
+
+export function useResource(pollSeconds?: number): UseQueryResult<Resource> {
+  return useRouterQuery({
+    key: ['resource'],
+    read: resource.only,
+    pollSeconds,
+    freshSeconds: pollSeconds ?? 300,
+  });
+}
+
+export function useProfiles(): UseQueryResult<Profile[]> {
+  return useRouterQuery({ key: PROFILES_KEY, read: profiles.list, freshSeconds: 10 });
+}
+
+export function useSessions(pollSeconds?: number): UseQueryResult<Session[]> {
+  return useRouterQuery({ key: SESSIONS_KEY, read: sessions.list, pollSeconds, freshSeconds: 2 });
+}
+
+/** The router's time at its last reading, within about a minute. Null where it will not tell. */
+export function useRouterClock(): UseQueryResult<WallTime | null> {
+  const read = async (run: Run): Promise<WallTime | null> => (await readClock(run)) ?? null;
+  return useRouterQuery({ key: ['clock'], read, pollSeconds: 60, freshSeconds: 2 });
+}
+
+/** Undefined until the sessions, the profiles and the clock are all in: a status without them could be wrong. */
+export function useStatusContext(): StatusContext | undefined {
+  const now = useRouterClock().data;
+  const online = useSessions().data;
+  const allProfiles = useProfiles().data;
+  return useMemo(
+    () =>
+      now !== undefined && online && allProfiles
+        ? statusContext(now ?? undefined, online, allProfiles)
+        : undefined,
+    [now, online, allProfiles],
+  );
+}

@@ -1,0 +1,56 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useContext } from 'react';
+import type { Run } from '@/routeros/command';
+import { CoveredContext } from '@/ui/covered';
+import { useConnection, useLinkState } from './connection';
+import { linkFailure, needsOperator } from './link-state';
+
+interface Options<Data> {
+  key: QueryKey;
+  read: (run: Run) => Promise<Data>;
+  /** Never for a big table. */
+  pollSeconds?: number;
+  /** How long a screen that comes into view may use the last reply. By default it reads again. */
+  freshSeconds?: number;
+  enabled?: boolean;
+  /** Off for big tables, where comparing replies to keep unchanged rows costs more than it saves. */
+  structuralSharing?: boolean;
+}
+
+const RETRY_SECONDS = 5;
+
+/** Reads from the open router while the screen is in view, and reports how the link is doing. */
+export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Data> {
+  const { key, read, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
+  const { run, link } = useConnection();
+  const stopped = needsOperator(useLinkState());
+  const focused = useIsFocused();
+  const covered = useContext(CoveredContext);
+
+  return useQuery({
+    queryKey: key,
+    async queryFn() {
+      const priority = pollSeconds ? 'poll' : 'action';
+      try {
+        return await read(async (command, runOptions) => {
+          const rows = await run(command, { priority, ...runOptions });
+          link.answered();
+          return rows;
+        });
+      } catch (error) {
+        const failure = linkFailure(error);
+        if (failure) link.missed(JSON.stringify(key), failure);
+        throw error;
+      }
+    },
+    enabled: enabled && focused && !covered,
+    staleTime: freshSeconds * 1000,
+    structuralSharing,
+    refetchOnWindowFocus: !stopped,
+    refetchInterval({ state }) {
+      const seconds = pollSeconds ?? (linkFailure(state.error) && RETRY_SECONDS);
+      return seconds && !stopped ? seconds * 1000 : false;
+    },
+  });
+}

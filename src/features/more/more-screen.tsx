@@ -1,0 +1,63 @@
+import { router as navigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/ui/icon';
+import { Grid } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Tile } from '@/ui/tile';
+import { useConnection, useGo } from '../connection/connection';
+import { RouterScreen } from '../connection/router-screen';
+
+const SELLING = {
+  sales: 'cash-multiple',
+  batches: 'ticket-outline',
+  profiles: 'tag-multiple-outline',
+  site: 'storefront-outline',
+} satisfies Record<string, IconName>;
+
+const UPKEEP = {
+  devices: 'devices',
+  expiry: 'timer-check-outline',
+  import: 'file-import-outline',
+} satisfies Record<string, IconName>;
+
+type Page = keyof typeof SELLING | keyof typeof UPKEEP;
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation(['more', 'connection']);
+  const { router, isDemo } = useConnection();
+  const go = useGo();
+  const row = (
+    name: Page | 'edit' | 'backup' | 'settings',
+    icon: IconName,
+    onPress: () => void,
+  ): ReactNode => (
+    <ListRow
+      key={name}
+      icon={icon}
+      aria-label={t(`${name}.title`)}
+      title={t(`${name}.title`)}
+      subtitle={t(`${name}.text`)}
+      onPress={onPress}
+    />
+  );
+  const pages = (icons: Partial<Record<Page, IconName>>): ReactNode =>
+    Object.entries(icons).map(([page, icon]) => row(page as Page, icon, () => go.push(page)));
+  return (
+    <RouterScreen inTabs wide neverStale title={t('connection:tabs.more')}>
+      <Grid cellWidth={300}>
+        <Tile flush title={t('groups.selling')}>
+          {pages(SELLING)}
+        </Tile>
+        <Tile flush title={t('groups.upkeep')}>
+          {pages(UPKEEP)}
+        </Tile>
+        <Tile flush title={t('groups.app')}>
+          {!isDemo && row('edit', 'router-wireless-settings', () => navigation.push(`/routers/${router.id}`))}
+          {row('backup', 'shield-lock-outline', () => navigation.push('/backup'))}
+          {row('settings', 'cog-outline', () => navigation.push('/settings'))}
+        </Tile>
+      </Grid>
+    </RouterScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import '@/ui/translations/setup';
+import { focusManager } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { toasts } from '@/platform/toast';
+import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
+import { ConfirmProvider } from '@/ui/confirm';
+import { SettingsContext, useRecord } from '@/ui/stored';
+import { ThemeProvider } from '@/ui/theme-provider';
+import { StorageGate } from './storage-gate';
+
+export function RootLayout(): ReactNode {
+  // Polling follows the focus manager, so it stops in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <StorageGate>
+        <App />
+      </StorageGate>
+    </GestureHandlerRootView>
+  );
+}
+
+function App(): ReactNode {
+  const current = useRecord(settings) ?? DEFAULT_SETTINGS;
+  return (
+    <SettingsContext value={current}>
+      <ThemeProvider choice={current.theme}>
+        <ConfirmProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </ConfirmProvider>
+        <toasts.Host />
+      </ThemeProvider>
+    </SettingsContext>
+  );
+}

@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openDatabase } from '@/platform/database';
+import { removeOrphanPasswords } from '@/storage/saved-routers';
+import { Storage } from '@/storage/storage';
+import { orFail } from '@/storage/storage-error';
+import { errorText } from '@/ui/error-text';
+import { Column } from '@/ui/layout';
+import { EmptyState } from '@/ui/states';
+import { StorageContext } from '@/ui/stored';
+import { useColors } from '@/ui/theme';
+import { ThemeProvider } from '@/ui/theme-provider';
+
+async function launch(): Promise<Storage> {
+  const storage = await Storage.open(await orFail('read-failed', openDatabase));
+  // Finishes a delete that was cut off. If it fails too, the next launch tries again.
+  removeOrphanPasswords(storage).catch(() => undefined);
+  return storage;
+}
+
+/** The app starts only on a clean read, so that a failed one can overwrite nothing. */
+export function StorageGate({ children }: { children: ReactNode }): ReactNode {
+  const [outcome, setOutcome] = useState<{ storage: Storage } | { error: unknown }>();
+  const open = useCallback(() => {
+    launch().then(
+      (storage) => setOutcome({ storage }),
+      (error: unknown) => setOutcome({ error }),
+    );
+  }, []);
+  useEffect(open, [open]);
+
+  if (!outcome) return null;
+  if ('storage' in outcome) return <StorageContext value={outcome.storage}>{children}</StorageContext>;
+  return (
+    <ThemeProvider choice="system">
+      <Unreadable error={outcome.error} onRetry={open} />
+    </ThemeProvider>
+  );
+}
+
+function Unreadable({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column grow style={{ backgroundColor: useColors().ground }}>
+      <EmptyState
+        icon="database-alert-outline"
+        {...errorText(error)}
+        actions={[{ kind: 'primary', label: t('retry'), onPress: onRetry }]}
+      />
+    </Column>
+  );
+}
