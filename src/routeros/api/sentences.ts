@@ -1,5 +1,9 @@
 import type { Command, Row } from '../command';
 import { attributes, queryStack } from '../filter';
+import { encodeSentence } from './words';
+
+/** Gets an answer from the binary API without a login. */
+export const QUIT = encodeSentence(['/quit']);
 
 export interface ReplySentence {
   /** `!re`, `!done`, `!empty`, `!trap` or `!fatal`. */
@@ -30,4 +34,11 @@ export function parseReply(words: readonly string[]): ReplySentence {
     }
   }
   return { type: words[0] ?? '', tag, row };
+}
+
+/** A reply opens with a short word that starts with `!`. */
+export function startsLikeReply([length = 0, mark]: Uint8Array): boolean {
+  return (
+    length >= '!re'.length && length <= '!fatal'.length && (mark === undefined || mark === '!'.charCodeAt(0))
+  );
 }

@@ -5,7 +5,7 @@ import { LIMITS, refuseOver } from '../limits';
 import type { Link } from '../link';
 import { refusal } from '../refusal';
 import type { Send, SendOptions } from '../transport';
-import { commandWords, parseReply } from './sentences';
+import { commandWords, parseReply, startsLikeReply } from './sentences';
 import { createSentenceReader, encodeSentence } from './words';
 
 interface Call extends SendOptions {
@@ -109,11 +109,4 @@ export function createSession(link: Link, timing: Timing): Session {
       if (calls.size === 0) link.close();
     },
   };
-}
-
-/** A reply opens with a short word that starts with `!`. */
-export function startsLikeReply([length = 0, mark]: Uint8Array): boolean {
-  return (
-    length >= '!re'.length && length <= '!fatal'.length && (mark === undefined || mark === '!'.charCodeAt(0))
-  );
 }
