@@ -1,0 +1,1 @@
+export { RouterListScreen as default } from '@/features/routers/router-list-screen';

@@ -1,0 +1,1 @@
+export { EditRouterScreen as default } from '@/features/routers/router-form-screen';

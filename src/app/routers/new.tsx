@@ -1,0 +1,1 @@
+export { NewRouterScreen as default } from '@/features/routers/router-form-screen';
