@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Certificate } from '@/routeros/tls/certificate';
+import { Button } from '@/ui/button';
+import { Facts } from '@/ui/facts';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { CodeBlock } from './code-block';
+
+interface Props {
+  certificate: Certificate;
+  host: string;
+  /** It replaces a key that the operator approved before. */
+  changed: boolean;
+  onTrust(pinnedKey: string): void;
+  onClose(): void;
+}
+
+export function CertificateSheet({ certificate, host, changed, onTrust, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['doctor', 'common']);
+  const { fingerprint, keyHash, subject, issuer, validUntil } = certificate;
+  return (
+    <Sheet
+      title={t(changed ? 'certificate.changedTitle' : 'certificate.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button grow label={t('common:cancel')} onPress={onClose} />
+          <Button
+            grow
+            kind={changed ? 'danger' : 'primary'}
+            label={t('certificate.trust')}
+            onPress={() => onTrust(keyHash)}
+          />
+        </>
+      }
+    >
+      {changed ? (
+        <Notice
+          tone="danger"
+          title={t('certificate.changedWarning', { host })}
+          text={t('certificate.changedAdvice')}
+        />
+      ) : (
+        <Text>{t('certificate.firstUse', { host })}</Text>
+      )}
+      <Column gap="sm">
+        <Text kind="label">{t('certificate.fingerprint')}</Text>
+        <CodeBlock centered lines={[inBlocks(fingerprint)]} />
+        <Text kind="small" color="muted">
+          {t('certificate.compare')}
+        </Text>
+      </Column>
+      <Facts
+        facts={[
+          [t('certificate.subject'), subject],
+          [t('certificate.issuer'), issuer === subject ? undefined : issuer],
+          [t('certificate.validUntil'), validUntil],
+        ]}
+      />
+    </Sheet>
+  );
+}
+
+/** Four lines of four groups, so that it can be compared by eye. */
+function inBlocks(hex: string): string {
+  return hex.replace(/.{4}(?!$)/g, (group, at: number) => group + (at % 16 === 12 ? '\n' : ' '));
+}

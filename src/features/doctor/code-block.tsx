@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Text } from '@/ui/text';
+import { RADIUS, space, themedStyles } from '@/ui/theme';
+
+/** Text to compare or type exactly: fixed width, and left to right in every language. */
+export function CodeBlock({ lines, centered }: { lines: readonly string[]; centered?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.block}>
+      {lines.map((line) => (
+        <Text
+          key={line}
+          kind={centered ? 'body' : 'small'}
+          selectable
+          centered={centered}
+          style={styles.code}
+        >
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  block: {
+    direction: 'ltr',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: RADIUS,
+    backgroundColor: colors.wash,
+  },
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), writingDirection: 'ltr' },
+}));

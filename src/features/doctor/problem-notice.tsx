@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Problem } from '@/routeros/doctor/diagnose';
+import { remediesFor, serviceName } from '@/routeros/doctor/remedies';
+import type { Endpoint } from '@/routeros/endpoint';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { CommandsButton } from './commands';
+
+interface Props {
+  problem: Problem;
+  endpoint: Endpoint;
+  /** The form already accepts a self-signed certificate, so only the approval is missing. */
+  pinning: boolean;
+  newPassword: string;
+  onReview(): void;
+  onSwitch(endpoint: Endpoint): void;
+}
+
+export function ProblemNotice({
+  problem,
+  endpoint,
+  pinning,
+  newPassword,
+  onReview,
+  onSwitch,
+}: Props): ReactNode {
+  const { t } = useTranslation('doctor');
+  const { cause, alternative, certificate } = problem;
+  const message = pinning ? 'unapproved-certificate' : cause;
+  const values = { host: endpoint.host, port: endpoint.port, service: serviceName(endpoint) };
+  return (
+    <Notice
+      tone={pinning ? 'warning' : 'danger'}
+      title={t(`causes.${message}.title`, values)}
+      text={t(`causes.${message}.text`, values)}
+    >
+      {certificate && (
+        <Button icon="certificate-outline" label={t('certificate.review')} onPress={onReview} />
+      )}
+      {alternative && (
+        <>
+          <Text kind="label">{t(alternative.tls ? 'other.encrypted' : 'other.clear')}</Text>
+          <Button
+            icon={alternative.tls ? 'lock-outline' : 'lock-open-variant-outline'}
+            label={t(`other.use.${serviceName(alternative)}`, { port: alternative.port })}
+            onPress={() => onSwitch(alternative)}
+          />
+        </>
+      )}
+      <CommandsButton remedies={remediesFor(cause, endpoint, newPassword)} />
+    </Notice>
+  );
+}
