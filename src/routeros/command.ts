@@ -13,6 +13,8 @@ export interface Command {
   where?: Readonly<Record<string, string | readonly string[]>>;
   /** The fields wanted. A router may send more. */
   fields?: readonly string[];
+  /** For a menu that only real routers have: `where` is left to the router, so its fields need not be sent back. */
+  routerFilters?: true;
 }
 
 export interface RunOptions {

@@ -30,7 +30,7 @@ export function withFilter(send: Send): Send {
     }
     if (command.verb !== 'print') return send(command, options);
 
-    const keep = matcher(wanted);
+    const keep = matcher(wanted, command.routerFilters);
     const { onRows } = options;
     const rows = await send(command, { ...options, onRows: onRows && ((some) => onRows(keep(some))) });
     if (!counts) return keep(rows);
@@ -40,7 +40,8 @@ export function withFilter(send: Send): Send {
 
 function asQuery({ ids, ...command }: Command): Command {
   const where = ids ? { ...command.where, '.id': ids } : command.where;
-  const fields = command.fields && [...new Set([...command.fields, ...Object.keys(where ?? {})])];
+  const checked = command.routerFilters ? [] : Object.keys(where ?? {});
+  const fields = command.fields && [...new Set([...command.fields, ...checked])];
   return { ...command, where, fields };
 }
 
@@ -52,10 +53,16 @@ function spellings(field: string, value: string): (string | undefined)[] {
   return value === 'yes' || value === 'true' ? ['true', 'yes'] : ['false', 'no', undefined];
 }
 
-function matcher(wanted: [string, readonly string[]][]): (rows: readonly Row[]) => Row[] {
+function matcher(
+  wanted: [string, readonly string[]][],
+  unsentPasses = false,
+): (rows: readonly Row[]) => Row[] {
   const tests = wanted.map(([field, values]) => ({
     field,
-    accepted: new Set(values.flatMap((value) => spellings(field, value))),
+    accepted: new Set([
+      ...values.flatMap((value) => spellings(field, value)),
+      ...(unsentPasses ? [undefined] : []),
+    ]),
   }));
   return (rows) => rows.filter((row) => tests.every(({ field, accepted }) => accepted.has(row[field])));
 }

@@ -64,7 +64,8 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
       return await perform(command, postRequest(command), options);
     } catch (error) {
       // A list of values can be picked out of the whole table instead.
-      if (command.verb !== 'print' || command.args || !failedWith(error, 'unsupported')) throw error;
+      const pickable = command.verb === 'print' && !command.args && !command.routerFilters;
+      if (!pickable || !failedWith(error, 'unsupported')) throw error;
       return perform(command, getRequest(command), options);
     }
   }
