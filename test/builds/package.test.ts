@@ -1,0 +1,78 @@
+import { exec, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { listen } from '@test/support/browser-servers';
+import manifest from '../../package.json';
+import { root, run, scratchFolder } from './project';
+
+const folder = scratchFolder();
+const unpacked = join(folder, 'package');
+const command = join(unpacked, manifest.bin['hotspot-monitor']);
+const filesIn = (path) => readdirSync(path, { recursive: true }).sort();
+
+/** Stands in for the registry: copies what the lock file says that a user of the package would get. */
+function installDependencies() {
+  const { packages } = JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8'));
+  for (const [path, { dev, devOptional, optional }] of Object.entries(packages)) {
+    if (path && !dev && !devOptional && !optional)
+      cpSync(join(root, path), join(unpacked, path), { recursive: true });
+  }
+}
+
+async function printedAddress(child) {
+  for await (const line of createInterface(child.stdout)) if (/^http:\S+$/.test(line)) return line;
+  throw new Error('The command ended without printing its address.');
+}
+
+beforeAll(async () => {
+  await promisify(exec)(`npm pack --offline --pack-destination "${folder}"`, { cwd: root });
+  await run('tar', ['-xzf', readdirSync(folder)[0]], { cwd: folder });
+  installDependencies();
+}, 600_000);
+
+test('installing the package pulls in only what the command runs', () => {
+  // The app's libraries are already inside the web build, so they belong in devDependencies.
+  expect(Object.keys(manifest.dependencies)).toEqual(['open', 'sirv', 'ws']);
+});
+
+test('the package holds the whole web build', () => {
+  expect(filesIn(join(unpacked, 'dist/web'))).toEqual(filesIn(join(root, 'dist/web')));
+});
+
+test('--version and --help answer and exit', async () => {
+  expect((await run(process.execPath, [command, '--version'])).stdout.trim()).toBe(manifest.version);
+  expect((await run(process.execPath, [command, '--help'])).stdout).toMatch(/--port N.*--no-open/s);
+});
+
+test('a busy port ends the command with one line of advice', async () => {
+  const port = await listen(createServer());
+  await expect(run(process.execPath, [command, '--no-open', '--port', `${port}`])).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^hotspot-monitor: Port \d+ is already in use.*\n$/),
+  });
+});
+
+test.each([
+  ['hotspot-monitor, outside the checkout,', command],
+  ['npm start', join(root, manifest.scripts.start.replace('node ', ''))],
+])('%s prints its address and serves the app', async (_, script) => {
+  const child = spawn(process.execPath, [script, '--no-open', '--port', '0'], {
+    cwd: folder,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = once(child, 'exit');
+  try {
+    const address = await printedAddress(child);
+    const [, entry] = /<script src="([^"]*entry[^"]*)"/.exec(await (await fetch(address)).text());
+    const response = await fetch(new URL(entry, address));
+    expect(response.headers.get('content-type')).toBe('text/javascript');
+    expect(await response.text()).toBe(readFileSync(join(root, 'dist/web', entry), 'utf8'));
+  } finally {
+    child.kill();
+    await ended;
+  }
+});

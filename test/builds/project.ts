@@ -1,0 +1,32 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { offlineExpo } from '../../tools/offline-expo.mjs';
+
+export const root = join(__dirname, '../..');
+export const run = promisify(execFile);
+
+/** An empty folder that lasts until the test file ends. */
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'hotspot-monitor-'));
+  afterAll(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
+
+async function runTool(script, args, cwd) {
+  const env = { ...process.env, ...offlineExpo, NODE_ENV: 'production', JEST_WORKER_ID: undefined };
+  const path = join(root, 'node_modules/expo/bin', script);
+  return (await run(process.execPath, [path, ...args], { cwd, env, maxBuffer: 2 ** 26 })).stdout;
+}
+
+export const expo = (args, cwd = root) => runTool('cli', args, cwd);
+
+/** The packages whose native code a phone build would link. */
+export async function linkedPackages(platform) {
+  const ask = async (command) =>
+    JSON.parse(await runTool('autolinking', [command, '-p', platform, '--json'], root));
+  const [{ modules }, { dependencies }] = await Promise.all([ask('resolve'), ask('react-native-config')]);
+  return [...modules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
+}
