@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usedPercent } from '@/hotspot/monitor/usage';
+import type { Resource } from '@/routeros/menus/resource';
+import { useFormat } from '@/ui/format/use-format';
+import { Icon, type IconName } from '@/ui/icon';
+import { Column, Grid, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { Tile } from '@/ui/tile';
+import { Gauge } from './gauge';
+import { useHealth } from './readings';
+
+const BUSY_PERCENT = 70;
+
+export function BoardTile({ resource }: { resource: Resource }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const format = useFormat();
+  const styles = useStyles();
+  const { celsius, volts } = useHealth() ?? {};
+  const { cpuLoad, freeMemory, totalMemory } = resource;
+  const version = (
+    <Text kind="small" color="muted">
+      {t('version', { version: resource.version })}
+    </Text>
+  );
+  return (
+    <Tile title={resource.boardName} accessory={version}>
+      <Grid cellWidth={132}>
+        <Gauge label={t('cpu')} percent={cpuLoad} note={t(cpuLoad < BUSY_PERCENT ? 'cpuCalm' : 'cpuBusy')} />
+        <Gauge
+          label={t('memory')}
+          percent={usedPercent(freeMemory, totalMemory)}
+          note={t('usedOf', {
+            used: format.bytes(Math.max(0, totalMemory - freeMemory)),
+            total: format.bytes(totalMemory),
+          })}
+        />
+      </Grid>
+      <Row wrap style={styles.readings}>
+        <Reading icon="clock-outline" label={t('uptime')} value={format.duration(resource.uptime, 3)} />
+        {resource.totalDisk > 0 && (
+          <Reading icon="harddisk" label={t('freeDisk')} value={format.bytes(resource.freeDisk)} />
+        )}
+        {celsius !== undefined && (
+          <Reading icon="thermometer" label={t('temperature')} value={t('celsius', { celsius })} />
+        )}
+        {volts !== undefined && <Reading icon="flash-outline" label={t('voltage')} value={t('volts', { volts })} />}
+      </Row>
+    </Tile>
+  );
+}
+
+function Reading({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row accessible style={styles.reading}>
+      <Icon name={icon} color="muted" size={22} />
+      <Column style={styles.words}>
+        <Text kind="tiny" color="muted">
+          {label}
+        </Text>
+        <Text kind="strong">{value}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  readings: { borderTopWidth: 1, borderColor: colors.rule, paddingTop: space.sm },
+  reading: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  words: { gap: 0, flexShrink: 1 },
+}));

@@ -1,0 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '@/ui/action-menu';
+import { IconButton } from '@/ui/button';
+import { Grid } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { useSettings } from '@/ui/stored';
+import { QueryView } from '../connection/query-view';
+import { useResource } from '../connection/router-data';
+import { RouterScreen } from '../connection/router-screen';
+import { BoardTile } from './board-tile';
+import { CheckTile, OnlineTile, SellTile } from './job-tiles';
+import { LinkNote } from './link-note';
+import { TrafficTile } from './traffic-tile';
+import { useReboot } from './use-reboot';
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useTranslation(['dashboard', 'common', 'connection']);
+  const queries = useQueryClient();
+  const resource = useResource(useSettings().dashboardPollSec);
+  const reboot = useReboot();
+  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  // Every other read waits for this one, so that nothing is ahead of it on a slow link.
+  const answered = resource.data !== undefined;
+  return (
+    <RouterScreen
+      inTabs
+      wide
+      title={t('connection:tabs.dashboard')}
+      onRefresh={refresh}
+      banner={reboot.error ? <ErrorNotice error={reboot.error} /> : undefined}
+      actions={
+        <>
+          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
+          <ActionMenu
+            onSign
+            label={t('common:moreActions')}
+            actions={[{ label: t('reboot.action'), icon: 'restart', kind: 'danger', onPress: reboot.start }]}
+          />
+        </>
+      }
+    >
+      <LinkNote />
+      <Grid>
+        <SellTile />
+        <CheckTile />
+        {answered && <OnlineTile />}
+      </Grid>
+      <QueryView query={resource}>
+        {(values) => (
+          <Grid cellWidth={320}>
+            <BoardTile resource={values} />
+            <TrafficTile />
+          </Grid>
+        )}
+      </QueryView>
+    </RouterScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { noteRebootOrder } from '@/hotspot/logs/watch-state';
+import { reboot } from '@/hotspot/monitor/reboot';
+import { toasts } from '@/platform/toast';
+import { useConfirm } from '@/ui/confirm';
+import { useStorage } from '@/ui/stored';
+import { useAction, type ActionState } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+
+export function useReboot(): ActionState<[]> {
+  const { t } = useTranslation('dashboard');
+  const { run, router } = useConnection();
+  const storage = useStorage();
+  const confirm = useConfirm();
+  return useAction(async () => {
+    const agreed = await confirm({
+      title: t('reboot.title', { router: router.name }),
+      text: t('reboot.text'),
+      confirm: t('reboot.action'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await reboot(run);
+    toasts.show(t('reboot.started'));
+    await noteRebootOrder(storage, router.id);
+  });
+}

@@ -1,0 +1,22 @@
+import type { Storage } from '@/storage/storage';
+import { put } from '@/storage/table';
+import { watches, type WatchState } from '@/storage/tables/watches';
+
+/** Forgets the place in the log, so that what was logged while Watch was off raises no alert. */
+export function setWatch(storage: Storage, routerId: string, enabled: boolean): Promise<void> {
+  return storage.save([put(watches, { routerId }, { enabled })]);
+}
+
+/** Does nothing once Watch is off, or its router is deleted. */
+export function updateWatch(storage: Storage, routerId: string, changes: Partial<WatchState>): Promise<void> {
+  return storage.save(() => {
+    const state = storage.get(watches, { routerId });
+    const next = state?.enabled && { ...state, ...changes };
+    return next && JSON.stringify(next) !== JSON.stringify(state) ? [put(watches, { routerId }, next)] : [];
+  });
+}
+
+/** Keeps Watch quiet about the outage and the restart that follow. */
+export function noteRebootOrder(storage: Storage, routerId: string): Promise<void> {
+  return updateWatch(storage, routerId, { rebootOrderedAt: Date.now() });
+}
