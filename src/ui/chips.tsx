@@ -14,18 +14,20 @@ export interface Option<Value> {
 
 interface ChipProps {
   label: string;
+  /** Where the label alone does not say what the chip is for. */
+  'aria-label'?: string;
   selected?: boolean;
   icon?: IconName;
   onPress: () => void;
 }
 
-export function Chip({ label, selected, icon, onPress }: ChipProps): ReactNode {
+export function Chip({ label, selected, icon, onPress, 'aria-label': name = label }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'ink';
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={name}
       {...pressedState(selected)}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}

@@ -14,6 +14,8 @@ interface Options<Data> {
   /** How long a screen that comes into view may use the last reply. By default it reads again. */
   freshSeconds?: number;
   enabled?: boolean;
+  /** Goes on while another of the app's screens is in front. */
+  outOfView?: boolean;
   /** Off for big tables, where comparing replies to keep unchanged rows costs more than it saves. */
   structuralSharing?: boolean;
 }
@@ -25,7 +27,7 @@ export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Dat
   const { key, read, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
   const { run, link } = useConnection();
   const stopped = needsOperator(useLinkState());
-  const focused = useIsFocused();
+  const focused = useIsFocused() || options.outOfView === true;
   const covered = useContext(CoveredContext);
 
   return useQuery({

@@ -45,7 +45,9 @@ export function BoardTile({ resource }: { resource: Resource }): ReactNode {
         {celsius !== undefined && (
           <Reading icon="thermometer" label={t('temperature')} value={t('celsius', { celsius })} />
         )}
-        {volts !== undefined && <Reading icon="flash-outline" label={t('voltage')} value={t('volts', { volts })} />}
+        {volts !== undefined && (
+          <Reading icon="flash-outline" label={t('voltage')} value={t('volts', { volts })} />
+        )}
       </Row>
     </Tile>
   );

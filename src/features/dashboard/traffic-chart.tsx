@@ -78,7 +78,10 @@ export function TrafficChart({ samples }: { samples: readonly TrafficSample[] })
           ))}
         </View>
         <View style={styles.plot}>
-          <View style={[styles.canvas, { height }]} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          <View
+            style={[styles.canvas, { height }]}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          >
             <View style={[StyleSheet.absoluteFill, styles.rules]}>
               {SCALE_STEPS.map((step) => (
                 <View key={step} style={styles.rule} />
@@ -87,7 +90,14 @@ export function TrafficChart({ samples }: { samples: readonly TrafficSample[] })
             {width > 0 && (
               <LineChart.Provider data={data} yRange={{ min: 0, max: top }}>
                 {LINES.map(({ id, color, dashes }) => (
-                  <LineChart absolute key={id} id={id} width={width} height={height + RESERVED_HEIGHT} yGutter={GUTTER}>
+                  <LineChart
+                    absolute
+                    key={id}
+                    id={id}
+                    width={width}
+                    height={height + RESERVED_HEIGHT}
+                    yGutter={GUTTER}
+                  >
                     <LineChart.Path
                       color={colors[stale ? 'muted' : color]}
                       width={STROKE}

@@ -38,8 +38,13 @@ export interface Rates {
 
 export async function readRates(run: Run, name: string): Promise<Rates> {
   // Without `once` the router streams for a minute, and holds up every other request of this account.
-  const rows = await run({ menu: interfaces.path, verb: 'monitor-traffic', args: { interface: name, once: '' } });
+  const rows = await run({
+    menu: interfaces.path,
+    verb: 'monitor-traffic',
+    args: { interface: name, once: '' },
+  });
   const row = rows.find((each) => each.name === name) ?? rows[0];
-  if (row?.['rx-bits-per-second'] === undefined) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+  if (row?.['rx-bits-per-second'] === undefined)
+    throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
   return { receive: readCount(row['rx-bits-per-second']), transmit: readCount(row['tx-bits-per-second']) };
 }
