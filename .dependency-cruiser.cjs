@@ -68,12 +68,6 @@ const rules = [
     from: {},
     to: { path: ['^test/', testTools] },
   },
-  {
-    name: 'command-uses-no-dev-dependency',
-    comment: 'Only `dependencies` are installed with the command.',
-    from: { path: '^desktop/' },
-    to: { dependencyTypes: ['npm-dev'], dependencyTypesNot: ['type-only'] },
-  },
   { name: 'no-cycles', from: {}, to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } } },
   { name: 'no-undeclared', from: {}, to: { dependencyTypes: ['npm-no-pkg', 'npm-unknown'] } },
   { name: 'no-unresolved', from: {}, to: { couldNotResolve: true } },

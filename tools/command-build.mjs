@@ -1,6 +1,6 @@
 import { root } from './project.mjs';
 
-/** Compiles desktop/ into the one file that the package installs as `hotspot-monitor`. */
+/** Bundles desktop/ and its libraries into the one file that the package installs as `hotspot-monitor`. */
 export async function buildCommand() {
   // Loaded late, since it may have been installed a moment ago.
   const { build } = await import('esbuild');
@@ -9,9 +9,12 @@ export async function buildCommand() {
     entryPoints: ['desktop/cli.ts'],
     outfile: 'dist/hotspot-monitor.mjs',
     bundle: true,
-    packages: 'external',
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // ws is CommonJS, and loads Node's own modules with require().
+    banner: {
+      js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+    },
   });
 }

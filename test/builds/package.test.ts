@@ -1,6 +1,6 @@
 import { exec, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -10,18 +10,9 @@ import manifest from '../../package.json';
 import { root, run, scratchFolder } from './project';
 
 const folder = scratchFolder();
-const unpacked = join(folder, 'package');
-const command = join(unpacked, manifest.bin['hotspot-monitor']);
+const installed = join(folder, 'node_modules', manifest.name);
+const command = join(installed, manifest.bin['hotspot-monitor']);
 const filesIn = (path) => readdirSync(path, { recursive: true }).sort();
-
-/** Stands in for the registry: copies what the lock file says that a user of the package would get. */
-function installDependencies() {
-  const { packages } = JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8'));
-  for (const [path, { dev, devOptional, optional }] of Object.entries(packages)) {
-    if (path && !dev && !devOptional && !optional)
-      cpSync(join(root, path), join(unpacked, path), { recursive: true });
-  }
-}
 
 async function printedAddress(child) {
   for await (const line of createInterface(child.stdout)) if (/^http:\S+$/.test(line)) return line;
@@ -29,18 +20,19 @@ async function printedAddress(child) {
 }
 
 beforeAll(async () => {
-  await promisify(exec)(`npm pack --offline --pack-destination "${folder}"`, { cwd: root });
-  await run('tar', ['-xzf', readdirSync(folder)[0]], { cwd: folder });
-  installDependencies();
+  const npm = (words, cwd) => promisify(exec)(`npm ${words} --offline`, { cwd });
+  await npm(`pack --pack-destination "${folder}"`, root);
+  await npm(`install --prefix . ./${readdirSync(folder)[0]}`, folder);
 }, 600_000);
 
-test('installing the package pulls in only what the command runs', () => {
-  // The app's libraries are already inside the web build, so they belong in devDependencies.
-  expect(Object.keys(manifest.dependencies)).toEqual(['open', 'sirv', 'ws']);
+test('the package installs the command and nothing else', () => {
+  // Every library is inside the builds already, so all belong in devDependencies.
+  expect(manifest.dependencies).toBeUndefined();
+  expect(readdirSync(join(folder, 'node_modules/.bin'))).toContain('hotspot-monitor');
 });
 
 test('the package holds the whole web build', () => {
-  expect(filesIn(join(unpacked, 'dist/web'))).toEqual(filesIn(join(root, 'dist/web')));
+  expect(filesIn(join(installed, 'dist/web'))).toEqual(filesIn(join(root, 'dist/web')));
 });
 
 test('--version and --help answer and exit', async () => {
