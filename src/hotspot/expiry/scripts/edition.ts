@@ -1,0 +1,15 @@
+import { HOUR } from '@/routeros/values/duration';
+
+/** The few literals in which the scripts that the self-test runs differ from those that are installed. */
+export interface Edition {
+  /** Marks the plans that the monitor looks after, and the scripts' own rows in `/system script`. */
+  tag: string;
+  salesComment: string;
+  /** Seconds after a boot from which the clock is believed although nothing has confirmed it. */
+  clockWait: number;
+}
+
+export const LIVE: Edition = { tag: 'hotspot-monitor:', salesComment: 'mikhmon', clockWait: 6 * HOUR };
+
+/** Touches no real plan, and writes nothing that could be counted as a sale. */
+export const REHEARSAL: Edition = { tag: 'hotspot-test:', salesComment: 'hotspot-test', clockWait: 0 };

@@ -1,0 +1,51 @@
+import { MINUTE } from '@/routeros/values/duration';
+import { addValidity } from './calendar';
+import type { Edition } from './edition';
+
+// Pieces of script that the on-login hook and the monitor share. A first login that is still to be
+// stamped is an `$Order`: the plan's `orderHead`, then the sale's fields from the price to the plan.
+
+export const ORDER_HEAD_LENGTH = 9;
+
+/** `S` when the sale is recorded, then the validity in minutes, rounded up so that it never ends early. */
+export function orderHead(validity: number, recordsSales: boolean): string {
+  const minutes = String(Math.ceil(validity / MINUTE)).padStart(ORDER_HEAD_LENGTH - 1, '0');
+  return (recordsSales ? 'S' : 'N') + minutes;
+}
+
+/** Looks up `$Who`. `$Key` names this one sale: a renewal has a new comment, and so a new key. */
+export const findUser = `
+  :local User [/ip hotspot user find where name=$Who]
+  :local Note [:tostr [/ip hotspot user get $User comment]]
+  :local Key ($Tag . $Who . $Bar . $Note . $Bar)`;
+
+/** Whether this login starts a validity. An empty comment counts too. */
+export const isFirstLogin = '(([:len $User] = 1) && (($Note . "vc") ~ "^(vc|up)"))';
+
+/** The row that asks the monitor to stamp this login once the clock is trusted. */
+export const leaveWaiting = (order: string): string =>
+  `/system script add name=($Key . "wait") comment=($Tag . $Who) source=${order}`;
+
+export const addSale = ({ salesComment }: Edition): string =>
+  `/system script add name=[:pick $Entry 21 [:len $Entry]] comment="${salesComment}" source=[:pick $Entry 21 32]`;
+
+/**
+ * Carries out `$Order`. The stamp and the sale are first saved together, in a row whose name the router
+ * keeps unique. Whoever finds that name taken, after a power cut or in a second login at the same moment,
+ * finishes the work with the row's values, and the router refuses the repeated sale.
+ */
+export const stampAndSell = (sell: string): string => `
+  :local Minutes [:tonum [:pick $Order 1 ${ORDER_HEAD_LENGTH}]]
+  ${addValidity}
+  :local Entry ([:pick $Order 0 1] . $Stamp . [:pick $Now 0 11] . $Bar . [:pick $Now 12 20] . $Bar . $Who . $Bar . [:pick $Order ${ORDER_HEAD_LENGTH} [:len $Order]] . $Bar . $Note)
+  :do {
+    /system script add name=$Key comment=($Tag . $Who) source=$Entry
+  } on-error={
+    :foreach Saved in=[/system script find where name=$Key] do={:set Entry [/system script get $Saved source]}
+  }
+  :if ([:tostr [/ip hotspot user get $User comment]] = $Note) do={
+    :if ($Entry ~ "^S") do={
+      :do {${sell}} on-error={}
+    }
+    /ip hotspot user set $User comment=([:pick $Entry 1 21] . " " . $Note)
+  }`;
