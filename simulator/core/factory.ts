@@ -1,0 +1,65 @@
+import { POLICIES, policyList, saveAccount } from './accounts';
+import type { Machine } from './machine';
+import { UNUSED } from './menus/hotspot-users';
+import { SAMPLE_LOGIN } from './options';
+import { LOG, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import type { Changes } from './table';
+
+/** Empties every menu, then sets up what a router has after the hotspot wizard: no plans and no users. */
+export function resetToFactory(machine: Machine): void {
+  for (const table of machine.tables.values()) {
+    table.clear();
+    table.nextId = 1;
+  }
+  machine.table(LOG).nextId = 0;
+  machine.fullDisk = undefined;
+  const add = (menu: string, values: Changes): void =>
+    void machine.table(menu).add({ ...machine.menus.get(menu)?.defaults, ...values });
+
+  const without = (...policies: string[]): string =>
+    policyList(POLICIES.filter((each) => !policies.includes(each)));
+  add('/user/group', { name: 'read', policy: without('ftp', 'write', 'policy') });
+  add('/user/group', { name: 'write', policy: without('ftp', 'policy') });
+  add('/user/group', { name: 'full', policy: without() });
+  const { accounts, policies, deviceMode = 'advanced' } = machine.options;
+  for (const account of accounts ?? [
+    { name: SAMPLE_LOGIN.username, password: SAMPLE_LOGIN.password, policies },
+  ])
+    saveAccount(machine, account);
+
+  const interfaces = { ether1: 'ether', ether2: 'ether', wlan1: 'wlan', bridge: 'bridge' };
+  for (const [name, type] of Object.entries(interfaces))
+    add('/interface', { name, type, 'mac-address': machine.random.mac() });
+  add('/ip/address', { address: '10.5.50.1/16', network: '10.5.0.0', interface: 'bridge' });
+  add('/ip/pool', { name: 'hs-pool', ranges: '10.5.50.2-10.5.255.254' });
+  for (const topics of ['info', 'error', 'warning', 'critical'])
+    add('/system/logging', { topics, default: 'true' });
+  if (machine.quirks.health === 'rows' && machine.atLeast(7, 0)) {
+    add('/system/health', { '.id': '*D', name: 'voltage', type: 'V', value: '23.8' });
+    add('/system/health', { '.id': '*E', name: 'temperature', type: 'C', value: '39' });
+  }
+
+  add(SERVER_PROFILES, { '.id': '*0', name: 'default', default: 'true' });
+  add(SERVER_PROFILES, {
+    name: 'hsprof1',
+    'dns-name': 'wifi.example',
+    'hotspot-address': '10.5.50.1',
+    'login-by': 'cookie,http-chap,http-pap',
+  });
+  add(SERVERS, {
+    name: 'hotspot1',
+    interface: 'bridge',
+    'address-pool': 'hs-pool',
+    profile: 'hsprof1',
+    disabled: String(deviceMode !== 'advanced'),
+  });
+  add(PROFILES, { '.id': '*0', name: 'default', default: 'true' });
+  add(USERS, {
+    '.id': '*0',
+    name: 'default-trial',
+    profile: undefined,
+    ...UNUSED,
+    comment: 'counters and limits for trial users',
+    default: 'true',
+  });
+}

@@ -1,0 +1,21 @@
+import { SITES, type SiteName } from '../sites';
+import type { MachineOptions } from './options';
+import { Router } from './router';
+
+export type { Reply, Request } from './journal';
+export { CURRENT_VERSION, SAMPLE_LOGIN } from './options';
+export { DEFAULT_QUIRKS, OTHER_QUIRKS, QUIRKS, type Quirks } from './quirks';
+export type { Router } from './router';
+export { Trap } from './trap';
+
+export interface RouterOptions extends MachineOptions {
+  /** What the router holds at the start; `small` when left out. */
+  site?: SiteName;
+}
+
+export function createRouter(options: RouterOptions = {}): Router {
+  const router = new Router(options);
+  SITES[options.site ?? 'small'](router);
+  router.journal.clear();
+  return router;
+}

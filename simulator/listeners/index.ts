@@ -1,0 +1,131 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo, type Server } from 'node:net';
+import { TLSSocket, type SecureContext } from 'node:tls';
+import { createRouter, SAMPLE_LOGIN, type Router, type RouterOptions } from '../core';
+import { ApiSession } from './api';
+import { secureContextFor, type CertificateKind } from './certificates';
+import { Faults } from './faults';
+import { COSTS, FIELD_LINK, type Link } from './link';
+import { serveLoginPage } from './login-page';
+import { RestServer } from './rest';
+import { Service, type Connection, type Front } from './service';
+import { Network, Wire, type Traffic } from './wire';
+
+export { certificate, type CertificateKind } from './certificates';
+export type { Fault } from './faults';
+
+const HOST = '127.0.0.1';
+
+/** `https` and `apiTls` are 0 unless `tls` was asked for. `hotspot` serves the customers' login page. */
+export type Ports = Record<'http' | 'https' | 'api' | 'apiTls' | 'hotspot', number>;
+
+export interface Speed {
+  link?: 'field' | Link;
+  cost?: keyof typeof COSTS;
+}
+
+export interface SimulatorOptions extends RouterOptions, Speed {
+  /** Serves this router instead of making one. */
+  router?: Router;
+  /** Free ones when left out. */
+  ports?: Partial<Ports>;
+  tls?: boolean | CertificateKind;
+  front?: Front;
+}
+
+export interface Simulator {
+  router: Router;
+  host: string;
+  ports: Ports;
+  /** The first account. */
+  login: { username: string; password: string };
+  faults: Faults;
+  traffic: Traffic;
+  /** Open connections are dropped, as when a router's service restarts. */
+  setCertificate(kind: CertificateKind): Promise<void>;
+  setFront(front: Front): void;
+  setSpeed(speed: Speed): void;
+  close(): Promise<void>;
+}
+
+export async function startSimulator(options: SimulatorOptions = {}): Promise<Simulator> {
+  const router = options.router ?? createRouter(options);
+  const network = new Network();
+  const faults = new Faults(network);
+  const service = new Service(router, network, faults);
+  const rest = new RestServer(service);
+  const servers: Server[] = [];
+  let secureContext: SecureContext | undefined;
+
+  async function listen(name: keyof Ports, serve: (connection: Connection) => void): Promise<number> {
+    const secure = name === 'https' || name === 'apiTls';
+    if (secure && !options.tls) return 0;
+    const server = createServer({ noDelay: true }, (socket) => {
+      const wire = new Wire(socket, network);
+      if (network.down === 'reset' || (name.startsWith('api') && service.front.startsWith('login-')))
+        return wire.reset();
+      if (service.front === 'address-refused') return void wire.end();
+      const stream = secure ? new TLSSocket(wire, { isServer: true, secureContext }) : wire;
+      stream.on('error', () => wire.end());
+      if (router.machine.recording)
+        stream.on('data', (chunk: Buffer) => network.traffic.received.push(chunk));
+      serve({ stream, wire, secure });
+    });
+    servers.push(server.listen(options.ports?.[name] ?? 0, HOST));
+    await once(server, 'listening');
+    return (server.address() as AddressInfo).port;
+  }
+
+  // The reply to a reboot command goes out before the connections drop.
+  const onReboot = (): void => {
+    const wires = [...network.wires];
+    setImmediate(() => wires.forEach((wire) => wire.end()));
+  };
+
+  async function close(): Promise<void> {
+    router.machine.rebootWatchers.delete(onReboot);
+    service.stop();
+    faults.dropConnections();
+    await Promise.all(servers.map((server) => new Promise((resolve) => server.close(resolve))));
+  }
+
+  function setSpeed({ link, cost }: Speed): void {
+    network.link = link === 'field' ? FIELD_LINK : link;
+    service.cost = cost && COSTS[cost];
+  }
+
+  setSpeed(options);
+  service.front = options.front ?? 'router';
+  router.machine.rebootWatchers.add(onReboot);
+  if (options.tls) secureContext = await secureContextFor(options.tls === true ? 'self-signed' : options.tls);
+  const serveApi = (connection: Connection): void => new ApiSession(service, connection).serve();
+  const account = router.machine.options.accounts?.[0];
+  try {
+    return {
+      router,
+      host: HOST,
+      ports: {
+        http: await listen('http', (connection) => rest.serve(connection)),
+        https: await listen('https', (connection) => rest.serve(connection)),
+        api: await listen('api', serveApi),
+        apiTls: await listen('apiTls', serveApi),
+        hotspot: await listen('hotspot', (connection) => serveLoginPage(service, connection)),
+      },
+      login: account ? { username: account.name, password: account.password } : SAMPLE_LOGIN,
+      faults,
+      traffic: network.traffic,
+      async setCertificate(kind) {
+        secureContext = await secureContextFor(kind);
+        faults.dropConnections();
+      },
+      setFront(front) {
+        service.front = front;
+      },
+      setSpeed,
+      close,
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
