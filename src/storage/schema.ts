@@ -1,9 +1,20 @@
 import type { Table } from './table';
 import { charts } from './tables/charts';
+import { deleteChecks } from './tables/delete-checks';
 import { routers } from './tables/routers';
+import { salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
 import { sites } from './tables/sites';
 import { watches } from './tables/watches';
 
 /** Every table. One that is missing here is neither loaded nor backed up. */
-export const tables: readonly Table<unknown>[] = [routers, settings, sites, charts, watches];
+export const tables: readonly Table<unknown>[] = [
+  routers,
+  settings,
+  sites,
+  charts,
+  watches,
+  deleteChecks,
+  salesMarks,
+  salesPages,
+];

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
+import type { InputProps } from '@/ui/forms/input';
+import { Grid } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import type { ProfileValues, TextName } from './profile-form-rules';
+
+interface Props {
+  control: Control<ProfileValues, unknown, ProfileDraft>;
+  onSubmit: () => void;
+}
+
+function ProfileText({
+  name,
+  onSubmit,
+  ...rest
+}: Props & { name: TextName; hint?: string } & Omit<InputProps, 'label'>): ReactNode {
+  const { t } = useTranslation('profiles');
+  return <TextField {...rest} name={name} label={t(`fields.${name}`)} onSubmitEditing={onSubmit} />;
+}
+
+export function BasicFields({ burst, ...form }: Props & { burst: string }): ReactNode {
+  const { t } = useTranslation(['profiles', 'common']);
+  const noLimit = t('common:noLimit');
+  return (
+    <Tile>
+      <ProfileText {...form} name="name" />
+      <Grid cellWidth={120}>
+        <ProfileText {...form} name="download" placeholder={noLimit} hint={t('hints.download')} />
+        <ProfileText {...form} name="upload" placeholder={noLimit} hint={t('hints.upload')} />
+      </Grid>
+      {burst !== '' && (
+        <ToggleField control={form.control} name="keepBurst" label={t('fields.keepBurst')} hint={burst} />
+      )}
+      <ProfileText {...form} name="sharedUsers" hint={t('hints.sharedUsers')} />
+      <ProfileText {...form} name="sessionTimeout" placeholder={noLimit} hint={t('hints.sessionTimeout')} />
+    </Tile>
+  );
+}
+
+export function PlanFields({ offersRecording, ...form }: Props & { offersRecording: boolean }): ReactNode {
+  const { t } = useTranslation(['profiles', 'common']);
+  const { control } = form;
+  const [price, validity] = useWatch({ control, name: ['price', 'validity'] });
+  const expires = validity.trim() !== '';
+  const noLimit = t('common:noLimit');
+  return (
+    <Tile title={t('plan.title')}>
+      <Text kind="small" color="muted">
+        {t('plan.text')}
+      </Text>
+      <Grid cellWidth={120}>
+        <ProfileText {...form} name="price" inputMode="decimal" hint={t('hints.price')} />
+        <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />
+      </Grid>
+      <ProfileText {...form} name="validity" placeholder={noLimit} hint={t('hints.validity')} />
+      {price.trim() !== '' && !expires && (
+        <Text kind="label" color="warning">
+          {t('plan.notCounted')}
+        </Text>
+      )}
+      {expires && (
+        <ChipsField
+          control={control}
+          name="onExpiry"
+          label={t('fields.onExpiry')}
+          options={(['remove', 'keep'] as const).map((value) => ({ value, label: t(`onExpiry.${value}`) }))}
+        />
+      )}
+      {expires && offersRecording && (
+        <ToggleField control={control} name="recordsSales" label={t('fields.recordsSales')} />
+      )}
+      <Grid cellWidth={120}>
+        <ProfileText {...form} name="timeLimit" placeholder={noLimit} hint={t('hints.timeLimit')} />
+        <ProfileText {...form} name="dataLimit" placeholder={noLimit} hint={t('hints.dataLimit')} />
+      </Grid>
+      <ToggleField
+        control={control}
+        name="lockToDevice"
+        label={t('fields.lockToDevice')}
+        hint={t('hints.lockToDevice')}
+      />
+    </Tile>
+  );
+}

@@ -1,0 +1,101 @@
+import { type, type Type, type Out } from 'arktype';
+import { t } from 'i18next';
+import { typedDuration } from '@/hotspot/input/typed-duration';
+import { typedSize } from '@/hotspot/input/typed-size';
+import { plainText, readTypedInteger } from '@/hotspot/input/typed-text';
+import { writeMoney, type Money } from '@/hotspot/money';
+import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { burstExceeded, readRateLimit, readTypedSpeed, typedSpeed } from '@/hotspot/profiles/speed';
+import type { Profile } from '@/routeros/menus/profiles';
+import { durationText, Invalid, moneyText, requiredText, sizeText, textRule } from '@/ui/forms/rules';
+
+const LONGEST_NAME = 128;
+const MOST_SHARED_USERS = 100_000;
+
+const sharedUsersText = textRule<Profile['sharedUsers']>((text) => {
+  if (['unlimited', plainText(t('profiles:unlimited'))].includes(plainText(text))) return 'unlimited';
+  const count = readTypedInteger(text) ?? 0;
+  return count >= 1 && count <= MOST_SHARED_USERS ? count : new Invalid(t('profiles:invalid.sharedUsers'));
+});
+
+const speedText = textRule((text) => {
+  const bits = readTypedSpeed(text);
+  return typeof bits === 'number'
+    ? bits
+    : new Invalid(`${t(`invalid.${bits}`)} ${t('profiles:invalid.speed')}`);
+});
+
+/** A fourth decimal keeps `1.250` from being read back as a thousand and more. */
+function typedMoney(amount: Money): string {
+  return amount === 0 ? '' : writeMoney(amount).replace(/\.\d{3}$/, '$&0');
+}
+
+export type ProfileValues = Record<TextName, string> &
+  Record<'keepBurst' | 'lockToDevice' | 'recordsSales', boolean> & { onExpiry: 'remove' | 'keep' };
+
+export type TextName =
+  | 'name'
+  | 'download'
+  | 'upload'
+  | 'sharedUsers'
+  | 'sessionTimeout'
+  | 'price'
+  | 'sellingPrice'
+  | 'validity'
+  | 'timeLimit'
+  | 'dataLimit';
+
+export function profileValues(profile: Profile | undefined): ProfileValues {
+  const speed = readRateLimit(profile?.rateLimit ?? '');
+  const terms = readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+  return {
+    name: profile?.name ?? '',
+    download: typedSpeed(speed?.download ?? 0),
+    upload: typedSpeed(speed?.upload ?? 0),
+    keepBurst: true,
+    sharedUsers:
+      profile?.sharedUsers === 'unlimited' ? t('profiles:unlimited') : String(profile?.sharedUsers ?? 1),
+    sessionTimeout: typedDuration(profile?.sessionTimeout ?? 0),
+    price: typedMoney(terms.price),
+    sellingPrice: typedMoney(terms.sellingPrice),
+    validity: typedDuration(terms.validity),
+    onExpiry: terms.onExpiry,
+    recordsSales: terms.recordsSales,
+    lockToDevice: terms.lockToDevice,
+    timeLimit: typedDuration(terms.timeLimit),
+    dataLimit: typedSize(terms.dataLimit),
+  };
+}
+
+export function profileRules(
+  profile: Profile | undefined,
+  currencyDecimals: number,
+): Type<(values: ProfileValues) => Out<ProfileDraft>> {
+  const before = readRateLimit(profile?.rateLimit ?? '');
+  return type({
+    name: requiredText(LONGEST_NAME),
+    download: speedText,
+    upload: speedText,
+    keepBurst: 'boolean',
+    sharedUsers: sharedUsersText,
+    sessionTimeout: durationText,
+    price: moneyText(currencyDecimals),
+    sellingPrice: moneyText(currencyDecimals),
+    validity: durationText,
+    onExpiry: "'remove' | 'keep'",
+    recordsSales: 'boolean',
+    lockToDevice: 'boolean',
+    timeLimit: durationText,
+    dataLimit: sizeText,
+  }).pipe(({ name, download, upload, keepBurst, sharedUsers, sessionTimeout, ...terms }, context) => {
+    const speed = { download, upload, extras: keepBurst ? (before?.extras ?? '') : '' };
+    for (const way of ['download', 'upload'] as const) {
+      const burst = speed[way] !== before?.[way] && burstExceeded(speed, way);
+      if (!burst) continue;
+      const message = t('profiles:invalid.overBurst', { burst: typedSpeed(burst) });
+      return context.error({ message, relativePath: [way] });
+    }
+    return { name, speed, sharedUsers, sessionTimeout, terms };
+  });
+}

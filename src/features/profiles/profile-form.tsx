@@ -1,0 +1,69 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import { useMemo, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { readRateLimit } from '@/hotspot/profiles/speed';
+import type { Profile } from '@/routeros/menus/profiles';
+import { Button } from '@/ui/button';
+import { currencyDecimals } from '@/ui/format/format';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Grid } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { RouterScreen } from '../connection/router-screen';
+import { useSite } from '../site/use-site';
+import { BasicFields } from './profile-fields';
+import { profileRules, profileValues, type ProfileValues } from './profile-form-rules';
+import { useDeleteProfile } from './use-delete-profile';
+import { useSaveProfile } from './use-save-profile';
+
+export function ProfileForm({ profile }: { profile: Profile | undefined }): ReactNode {
+  const { t } = useTranslation(['profiles', 'common']);
+  const { currency } = useSite();
+  const resolver = useMemo(
+    () => arktypeResolver(profileRules(profile, currencyDecimals(currency))),
+    [profile, currency],
+  );
+  const defaultValues = profileValues(profile);
+  const { control, handleSubmit, formState } = useForm<ProfileValues, unknown, ProfileDraft>({
+    resolver,
+    defaultValues,
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  const save = useSaveProfile(profile, leave);
+  const remove = useDeleteProfile(leave);
+  const form = { control, onSubmit: () => void handleSubmit((draft) => save.start(draft))() };
+  const error = save.error ?? remove.error;
+  return (
+    <RouterScreen
+      neverStale
+      title={t(profile ? 'editTitle' : 'newTitle')}
+      banner={error ? <ErrorNotice error={error} /> : undefined}
+      footer={
+        <>
+          {profile && (
+            <Button
+              kind="danger"
+              label={t('common:delete')}
+              busy={remove.busy}
+              disabled={save.busy}
+              onPress={() => remove.start(profile)}
+            />
+          )}
+          <Button
+            grow
+            kind="primary"
+            label={t('common:save')}
+            busy={save.busy}
+            disabled={remove.busy}
+            onPress={form.onSubmit}
+          />
+        </>
+      }
+    >
+      <Grid cellWidth={320}>
+        <BasicFields {...form} burst={readRateLimit(profile?.rateLimit ?? '')?.extras ?? ''} />
+      </Grid>
+    </RouterScreen>
+  );
+}

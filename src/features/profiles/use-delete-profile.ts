@@ -1,0 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { deleteProfile } from '@/hotspot/profiles/delete-profile';
+import { toasts } from '@/platform/toast';
+import type { Profile } from '@/routeros/menus/profiles';
+import { useConfirm } from '@/ui/confirm';
+import { ExplainedError } from '@/ui/error-text';
+import { useStorage } from '@/ui/stored';
+import { useAction, type ActionState } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { PROFILES_KEY } from '../connection/router-data';
+
+export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]> {
+  const { t } = useTranslation(['profiles', 'common']);
+  const { run, router } = useConnection();
+  const storage = useStorage();
+  const queries = useQueryClient();
+  const confirm = useConfirm();
+  return useAction(async (profile: Profile) => {
+    const { name } = profile;
+    const agreed = await confirm({
+      title: t('delete.title'),
+      text: t('delete.text', { name, router: router.name }),
+      confirm: t('common:delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    try {
+      const outcome = await deleteProfile(run, storage, router.id, profile);
+      if (outcome.kind === 'in-use')
+        throw new ExplainedError(t('delete.inUse', { name, count: outcome.users }));
+      toasts.show(t('delete.done', { name }));
+      onDeleted?.();
+    } finally {
+      await queries.invalidateQueries({ queryKey: PROFILES_KEY, refetchType: 'all' });
+    }
+  });
+}

@@ -1,0 +1,54 @@
+import type { Profile, ProfileFields } from '@/routeros/menus/profiles';
+import { NO_TERMS, readPlanHeader, type PlanTerms } from '../plan';
+import { readRateLimit, writeRateLimit, type Speed } from './speed';
+
+/** Everything that the operator can set on a profile. */
+export interface ProfileDraft extends Pick<Profile, 'name' | 'sharedUsers' | 'sessionTimeout'> {
+  speed: Speed;
+  terms: Omit<PlanTerms, 'otherFields'>;
+}
+
+export interface ProfileEdit {
+  id?: string;
+  fields: Omit<ProfileFields, 'onLogin'>;
+  /** Absent when they stay as they are. */
+  terms?: PlanTerms;
+}
+
+const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };
+
+function differences<Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> {
+  const changed = Object.entries(after).filter(([key, value]) => value !== before[key as keyof Fields]);
+  return Object.fromEntries(changed) as Partial<Fields>;
+}
+
+const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;
+
+/** Without a validity the router does nothing at expiry, so those two choices are no change. */
+function termChanges(before: PlanTerms, terms: ProfileDraft['terms']): Partial<PlanTerms> {
+  const idle = terms.validity === 0 && { onExpiry: before.onExpiry, recordsSales: before.recordsSales };
+  return differences(before, { ...terms, ...idle });
+}
+
+export function newProfile({ speed, terms, ...fields }: ProfileDraft): ProfileEdit {
+  const changes = termChanges(NO_TERMS, terms);
+  return {
+    fields: { ...fields, rateLimit: writeRateLimit(speed) },
+    terms: isEmpty(changes) ? undefined : { ...NO_TERMS, ...changes },
+  };
+}
+
+/** Only what the operator changed since the form `opened`, laid over what the router holds `now`. */
+export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft): ProfileEdit {
+  const { speed, terms, name, ...plain } = draft;
+  const fields: ProfileEdit['fields'] = differences(opened, plain);
+  if (name !== opened.name.trim()) fields.name = name;
+
+  const speedOf = ({ rateLimit }: Profile): Speed => readRateLimit(rateLimit) ?? NO_SPEED;
+  const newSpeed = differences(speedOf(opened), speed);
+  if (!isEmpty(newSpeed)) fields.rateLimit = writeRateLimit({ ...speedOf(now), ...newSpeed });
+
+  const termsOf = ({ onLogin }: Profile): PlanTerms => readPlanHeader(onLogin) ?? NO_TERMS;
+  const newTerms = termChanges(termsOf(opened), terms);
+  return { id: opened.id, fields, terms: isEmpty(newTerms) ? undefined : { ...termsOf(now), ...newTerms } };
+}

@@ -1,0 +1,113 @@
+import { randomId } from '@/platform/random';
+import { oneAtATime } from '@/storage/one-at-a-time';
+import type { Storage } from '@/storage/storage';
+import { StorageError } from '@/storage/storage-error';
+import { put } from '@/storage/table';
+import { salesMarks, salesPages, type SalesMark, type SalesPage } from '@/storage/tables/sales';
+import { breathe, inSlices } from '../in-slices';
+import { Ledger } from './ledger';
+import { recordKey } from './sale';
+
+const PAGE_SIZE = 500;
+/** Keeps each write, and the checking of it, short. */
+const PAGES_PER_WRITE = 20;
+
+export type RouterList = NonNullable<SalesMark['seen']>;
+
+/** One router's sales on the phone. The ledger never holds a record that was not saved first. */
+export class SalesBook {
+  /** Reading from the router and clearing it must not overlap. */
+  readonly inTurn = oneAtATime();
+  readonly ledger = new Ledger();
+  private openPage: SalesPage | undefined;
+  /** Of the last write that this book made or found, and of one that is under way. */
+  private revisions: (string | undefined)[] = [];
+
+  private constructor(
+    readonly storage: Storage,
+    readonly routerId: string,
+  ) {}
+
+  /** Always reads the database itself. Use `openSalesBook` to share one copy. */
+  static async read(storage: Storage, routerId: string): Promise<SalesBook> {
+    const book = new SalesBook(storage, routerId);
+    book.revisions = [book.mark?.revision];
+    const pages = await storage.read(salesPages, routerId);
+    book.openPage = pages.find(({ records }) => records.length < PAGE_SIZE);
+    await inSlices(recordsOn(pages), (record) => book.ledger.add(record));
+    return book;
+  }
+
+  private get mark(): SalesMark | undefined {
+    return this.storage.get(salesMarks, { routerId: this.routerId });
+  }
+
+  /** False once something else has written the stored sales, such as a restore. */
+  get isCurrent(): boolean {
+    return this.revisions.includes(this.mark?.revision);
+  }
+
+  /** The router's list as last read, provided that every record of it is still on the phone. */
+  get seen(): RouterList | undefined {
+    return this.mark?.kept === this.ledger.size ? this.mark.seen : undefined;
+  }
+
+  /** Saves those of the records that are new, and with the last of them the state of the router's list. */
+  async keep(records: Iterable<string>, onRouter: number, seen: RouterList | undefined): Promise<void> {
+    const unsaved = new Map<string, string>();
+    await inSlices(records, (record) => this.ledger.has(record) || unsaved.set(recordKey(record), record));
+    const waiting = [...unsaved.values()];
+    const phoneOnly = Math.max(0, this.ledger.size + waiting.length - onRouter);
+    do {
+      const some = waiting.splice(0, PAGE_SIZE * PAGES_PER_WRITE);
+      await this.write(some, { phoneOnly, seen: waiting.length === 0 ? seen : undefined });
+      if (waiting.length > 0) await breathe();
+    } while (waiting.length > 0);
+  }
+
+  private async write(records: string[], state: Pick<SalesMark, 'phoneOnly' | 'seen'>): Promise<void> {
+    const { routerId } = this;
+    const pages = records.length > 0 ? paginate(this.openPage, records) : [];
+    const mark = { ...state, revision: randomId(), kept: this.ledger.size + records.length };
+    this.revisions.push(mark.revision);
+    await this.storage.save(() => {
+      // The open page may have changed, or the router been deleted.
+      if (!this.isCurrent) throw new StorageError('write-failed');
+      return [
+        ...pages.map((page) => put(salesPages, { routerId, id: page.id }, page)),
+        put(salesMarks, { routerId }, mark),
+      ];
+    });
+    this.revisions = [mark.revision];
+    this.openPage = pages.at(-1) ?? this.openPage;
+    await inSlices(records, (record) => this.ledger.add(record));
+  }
+}
+
+function* recordsOn(pages: readonly SalesPage[]): Generator<string> {
+  for (const { records } of pages) yield* records;
+}
+
+function paginate(open: SalesPage | undefined, records: readonly string[]): SalesPage[] {
+  const room = open ? PAGE_SIZE - open.records.length : 0;
+  const pages = open && room > 0 ? [{ ...open, records: [...open.records, ...records.slice(0, room)] }] : [];
+  for (let start = room; start < records.length; start += PAGE_SIZE) {
+    pages.push({ id: randomId(), records: records.slice(start, start + PAGE_SIZE) });
+  }
+  return pages;
+}
+
+/** Only the router that was opened last stays in memory. */
+const lastOpened = new WeakMap<Storage, SalesBook>();
+const opening = oneAtATime();
+
+/** Sends nothing to the router, and works offline. */
+export function openSalesBook(storage: Storage, routerId: string): Promise<SalesBook> {
+  return opening(async () => {
+    const last = lastOpened.get(storage);
+    if (last?.routerId === routerId && last.isCurrent) return last;
+    const book = await SalesBook.read(storage, routerId);
+    lastOpened.set(storage, book);
+    return book;
+  });
+}

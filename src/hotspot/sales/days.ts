@@ -1,0 +1,47 @@
+import { DAY } from '@/routeros/values/duration';
+import type { WallTime } from '@/routeros/values/wall-time';
+
+/** Whole days, each given by its midnight. Both ends count. */
+export interface DayRange {
+  first: WallTime;
+  last: WallTime;
+}
+
+export const NAMED_RANGES = ['today', 'yesterday', 'thisMonth', 'lastMonth'] as const;
+
+export type NamedRange = (typeof NAMED_RANGES)[number];
+
+/** No router that keeps such records is this old: its clock had been reset. */
+export const EARLIEST_REAL_TIME: WallTime = Date.UTC(2010, 0) / 1000;
+
+export function dayOf(at: WallTime): WallTime {
+  return at - (at % DAY);
+}
+
+/** The first day of that month, or of one so many months later. */
+export function monthOf(at: WallTime, monthsLater = 0): WallTime {
+  const date = new Date(at * 1000);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthsLater) / 1000;
+}
+
+export function namedRange(name: NamedRange, now: WallTime): DayRange {
+  const day = (first: WallTime): DayRange => ({ first, last: first });
+  const month = (later: number): DayRange => ({
+    first: monthOf(now, later),
+    last: monthOf(now, later + 1) - DAY,
+  });
+  switch (name) {
+    case 'today':
+      return day(dayOf(now));
+    case 'yesterday':
+      return day(dayOf(now) - DAY);
+    case 'thisMonth':
+      return month(0);
+    case 'lastMonth':
+      return month(-1);
+  }
+}
+
+export function isoDay(at: WallTime): string {
+  return new Date(at * 1000).toISOString().slice(0, 10);
+}

@@ -1,0 +1,65 @@
+import type { WallTime } from '@/routeros/values/wall-time';
+import { inSlices } from '../in-slices';
+import { dayOf, EARLIEST_REAL_TIME, type DayRange } from './days';
+import { readSale, recordKey, type Sale } from './sale';
+
+/** The phone's sales records in memory, each held once and filed by day. It only grows. */
+export class Ledger {
+  readonly unreadable: string[] = [];
+  private readonly keys = new Set<string>();
+  private readonly byDay = new Map<WallTime, Sale[]>();
+
+  /** Counts unreadable records too. */
+  get size(): number {
+    return this.keys.size;
+  }
+
+  has(record: string): boolean {
+    return this.keys.has(recordKey(record));
+  }
+
+  add(record: string): void {
+    const key = recordKey(record);
+    if (this.keys.has(key)) return;
+    this.keys.add(key);
+    const sale = readSale(record);
+    if (!sale) return void this.unreadable.push(record);
+    const day = this.byDay.get(dayOf(sale.at));
+    if (day) day.push(sale);
+    else this.byDay.set(dayOf(sale.at), [sale]);
+  }
+
+  /** The days that have sales, oldest first. */
+  days({ first, last }: DayRange = { first: 0, last: Infinity }): WallTime[] {
+    return [...this.byDay.keys()].filter((day) => day >= first && day <= last).sort((a, b) => a - b);
+  }
+
+  on(day: WallTime): readonly Sale[] {
+    return this.byDay.get(day) ?? [];
+  }
+
+  *sales(range?: DayRange): Generator<Sale> {
+    for (const day of this.days(range)) yield* this.on(day);
+  }
+
+  /** Sales that no usual report would show, since the router's clock was wrong when they were made. */
+  misdated(now: WallTime): Sale[] {
+    const latest = now < EARLIEST_REAL_TIME ? Infinity : dayOf(now);
+    return this.days()
+      .filter((day) => day < EARLIEST_REAL_TIME || day > latest)
+      .flatMap((day) => this.on(day));
+  }
+
+  /** Oldest first. A renewed or reused code has several. */
+  async salesOf(user: string): Promise<Sale[]> {
+    const found: Sale[] = [];
+    await inSlices(this.sales(), (sale) => sale.user === user && found.push(sale));
+    return found.sort((a, b) => a.at - b.at);
+  }
+
+  async soldNames(): Promise<Set<string>> {
+    const names = new Set<string>();
+    await inSlices(this.sales(), ({ user }) => names.add(user));
+    return names;
+  }
+}

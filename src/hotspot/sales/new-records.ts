@@ -1,0 +1,62 @@
+import type { Run } from '@/routeros/command';
+import { countSalesRecords, listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
+import { idNumber } from '@/routeros/values/scalars';
+import type { RouterList } from './book';
+
+/** Spare ids in each request, for those that other scripts have taken. */
+const SPARE_IDS = 40;
+const MOST_IDS = 400;
+/** The router tries each id on every record, so beyond this the whole list is less work. */
+const MOST_NEW = 2000;
+const MOST_REQUESTS = 12;
+
+function idsAfter(last: number, count: number): string[] {
+  return Array.from({ length: count }, (_, index) => `*${(last + index + 1).toString(16).toUpperCase()}`);
+}
+
+/**
+ * A router cannot list "all after this id", so the next ids are asked for one by one. The answer is believed
+ * only if the list still has its first and last record and the count adds up. Otherwise `records` is undefined.
+ */
+export async function readNewRecords(
+  run: Run,
+  seen: RouterList | undefined,
+): Promise<{ total: number; records?: SalesRecord[] }> {
+  const last = seen?.anchors.at(-1);
+  let asked = idNumber(last?.id ?? '');
+  if (!seen || Number.isNaN(asked)) {
+    const total = await countSalesRecords(run);
+    return { total, records: total === 0 && seen?.count === 0 ? [] : undefined };
+  }
+
+  const anchorIds = seen.anchors.map(({ id }) => id);
+  const [counted, rows] = await Promise.all([
+    countSalesRecords(run),
+    listSalesRecords(run, [...anchorIds, ...idsAfter(asked, SPARE_IDS)]),
+  ]);
+  let total = counted;
+  asked += SPARE_IDS;
+  const stands = (anchor: SalesRecord): boolean =>
+    rows.some(({ id, name }) => id === anchor.id && name === anchor.name);
+  if (!seen.anchors.every(stands)) return { total };
+
+  const records = rows.filter(({ id }) => !anchorIds.includes(id));
+  for (let request = 0; request < MOST_REQUESTS; request++) {
+    const missing = total - seen.count - records.length;
+    if (missing === 0) return { total, records };
+    if (missing > MOST_NEW) break;
+    if (missing > 0) {
+      const ids = idsAfter(asked, Math.min(MOST_IDS, missing + SPARE_IDS));
+      const more = await listSalesRecords(run, ids);
+      if (more.length === 0) break;
+      asked += ids.length;
+      records.push(...more);
+    } else {
+      // Either a customer logged in between two requests, or records were removed.
+      const before = total;
+      total = await countSalesRecords(run);
+      if (total <= before) break;
+    }
+  }
+  return { total };
+}

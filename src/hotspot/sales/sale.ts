@@ -1,0 +1,51 @@
+import { readWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { readMoney, type Money } from '../money';
+
+/** A first login, as the router recorded it. */
+export interface Sale {
+  /** The record's name on the router, which is its identity. */
+  record: string;
+  at: WallTime;
+  user: string;
+  price: Money;
+  address: string;
+  macAddress: string;
+  /** As the plan had it typed, such as `1d`. */
+  validity: string;
+  /** Both are empty in the oldest records. */
+  profile: string;
+  /** The user's comment before that login. */
+  comment: string;
+}
+
+const SEPARATOR = '-|-';
+const MAC_FIELD = 5;
+const MAC_ADDRESS = /^[\da-f]{2}(?::[\da-f]{2}){5}$/i;
+
+/** Undefined for a record without a readable date, time or price. */
+export function readSale(record: string): Sale | undefined {
+  const fields = record.split(SEPARATOR);
+  // A user's name may hold the separator, which moves every later field.
+  const found = fields.findIndex((field, index) => index >= MAC_FIELD && MAC_ADDRESS.test(field));
+  const mac = found < 0 ? MAC_FIELD : found;
+  const at = readWallTime(fields[0] ?? '', fields[1] ?? '');
+  const priceText = fields[mac - 2];
+  const price = priceText === undefined ? undefined : readMoney(priceText || '0');
+  if (at === undefined || price === undefined) return undefined;
+  return {
+    record,
+    at,
+    user: fields.slice(2, mac - 2).join(SEPARATOR),
+    price,
+    address: fields[mac - 1] ?? '',
+    macAddress: fields[mac] ?? '',
+    validity: fields[mac + 1] ?? '',
+    profile: fields[mac + 2] ?? '',
+    comment: fields.slice(mac + 3).join(SEPARATOR),
+  };
+}
+
+/** Text in an old code page reads differently on each protocol, and must not make one sale two. */
+export function recordKey(record: string): string {
+  return record.includes(SEPARATOR) ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
+}

@@ -1,0 +1,65 @@
+import type { Run } from '@/routeros/command';
+import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
+import { DAY } from '@/routeros/values/duration';
+import { idNumber } from '@/routeros/values/scalars';
+import { inSlices } from '../in-slices';
+import type { RouterList, SalesBook } from './book';
+import { readNewRecords } from './new-records';
+
+/** A removal and an addition in the middle of the list can cancel out in the count. This bounds how long. */
+const WHOLE_READ_EVERY_MS = DAY * 1000;
+
+export interface SyncOptions {
+  /** A whole read holds up everything else, so a longer list than this is left for later. */
+  wholeReadLimit?: number;
+  /** `total` is known only when the router was asked for it first. */
+  onProgress?: (read: number, total: number | undefined) => void;
+}
+
+export type SyncOutcome = { kind: 'current' } | { kind: 'put-off'; onRouter: number };
+
+async function keepList(
+  book: SalesBook,
+  records: readonly SalesRecord[],
+  { anchors, ...list }: RouterList,
+): Promise<void> {
+  let [first, last] = [anchors[0], anchors.at(-1)];
+  const names: string[] = [];
+  await inSlices(records, (record) => {
+    if (!first || idNumber(record.id) < idNumber(first.id)) first = record;
+    if (!last || idNumber(record.id) > idNumber(last.id)) last = record;
+    names.push(record.name);
+  });
+  await book.keep(names, list.count, { ...list, anchors: first && last ? [first, last] : [] });
+}
+
+/** Copies the router's whole list to the phone, and returns it. Call it in the book's turn. */
+export async function readWholeList(
+  run: Run,
+  book: SalesBook,
+  onRead?: (read: number) => void,
+): Promise<SalesRecord[]> {
+  let read = 0;
+  const records = await listSalesRecords(run, undefined, {
+    onRows: (rows) => onRead?.((read += rows.length)),
+  });
+  await keepList(book, records, { count: records.length, anchors: [], wholeAt: Date.now() });
+  return records;
+}
+
+/** Brings the phone's copy up to date, with as little reading as is safe. It writes nothing to the router. */
+export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}): Promise<SyncOutcome> {
+  const { wholeReadLimit = Infinity, onProgress } = options;
+  return book.inTurn(async () => {
+    const { seen } = book;
+    const mayPutOff = wholeReadLimit < Infinity;
+    const { total, records } = seen || mayPutOff ? await readNewRecords(run, seen) : {};
+    if (seen && records) {
+      if (records.length > 0) await keepList(book, records, { ...seen, count: seen.count + records.length });
+      if (mayPutOff || Math.abs(Date.now() - seen.wholeAt) < WHOLE_READ_EVERY_MS) return { kind: 'current' };
+    }
+    if (total !== undefined && total > wholeReadLimit) return { kind: 'put-off', onRouter: total };
+    await readWholeList(run, book, (read) => onProgress?.(read, total));
+    return { kind: 'current' };
+  });
+}
