@@ -2,6 +2,7 @@
 const layers = ['app', 'features', 'ui', 'hotspot', 'routeros', 'storage', 'platform'];
 
 const tests = '\\.test\\.tsx?$';
+const nodeSide = '^simulator/(cli|listeners/)';
 const packages = (names) => `(^|/)node_modules/(${names.join('|')})/`;
 
 const testTools = packages([
@@ -52,16 +53,14 @@ const rules = [
   {
     name: 'phone-has-no-node',
     comment: "The simulator's core runs on the phone too, as the demo.",
-    from: { path: '^(src|simulator)/', pathNot: '^simulator/(cli\\.ts|node/)' },
-    to: {
-      path: '^(node:)?(?!buffer$)',
-      dependencyTypes: ['core'],
-    },
+    from: { path: '^(src|simulator)/', pathNot: nodeSide },
+    // On a phone, `buffer` is the npm package.
+    to: { dependencyTypes: ['core'], pathNot: '^buffer$' },
   },
   {
     name: 'app-uses-no-node-side',
-    from: { path: '^(src|simulator)/', pathNot: '^simulator/(cli\\.ts|node/)' },
-    to: { path: '^(simulator/(cli\\.ts|node/)|desktop/|tools/|bench/)' },
+    from: { path: '^(src|simulator)/', pathNot: nodeSide },
+    to: { path: [nodeSide, '^(desktop|tools|bench)/'] },
   },
   {
     name: 'product-uses-no-test-code',

@@ -18,7 +18,8 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['src/app/**'],
+    // Routes are named after their paths, and device fakes after their packages.
+    ignores: ['src/app/**', 'test/device/**'],
     rules: {
       'check-file/filename-naming-convention': [
         'error',
