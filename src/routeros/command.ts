@@ -11,6 +11,8 @@ export interface Command {
   args?: Readonly<Record<string, string>>;
   /** Exact matches, all of which must hold. A list matches any of its values. */
   where?: Readonly<Record<string, string | readonly string[]>>;
+  /** Words of the router's query stack that spare rows. Only an economy: a server may ignore them. */
+  narrow?: readonly string[];
   /** The fields wanted. A router may send more. */
   fields?: readonly string[];
   /** For a menu that only real routers have: `where` is left to the router, so its fields need not be sent back. */

@@ -8,9 +8,10 @@ export function conditions({ where = {} }: Command): [string, readonly string[]]
 
 /** The conditions as the router's query stack, on which whatever is left must all hold. */
 export function queryStack(command: Command): string[] {
-  return conditions(command).flatMap(([field, values]) =>
+  const exact = conditions(command).flatMap(([field, values]) =>
     values.flatMap((value, index) => (index === 0 ? [`${field}=${value}`] : [`${field}=${value}`, '#|'])),
   );
+  return exact.concat(command.narrow ?? []);
 }
 
 /** Arguments as both protocols name them, with the ids and the wanted fields. */

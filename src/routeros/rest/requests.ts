@@ -12,7 +12,7 @@ export function plainRequest(command: Command): RestRequest | undefined {
   const { menu, verb, args = {}, ids = [] } = command;
   if (verb === 'print') {
     const simple = Object.keys(args).length === 0 && conditions(command).every(([, any]) => any.length === 1);
-    return simple ? getRequest(command) : undefined;
+    return simple && !command.narrow?.length ? getRequest(command) : undefined;
   }
   if (verb === 'add') return { method: 'PUT', url: `/rest${menu}`, data: args };
   const [id] = ids;
@@ -23,7 +23,7 @@ export function plainRequest(command: Command): RestRequest | undefined {
   return verb === 'remove' ? { method: 'DELETE', url } : undefined;
 }
 
-/** Leaves out the conditions that have several values. */
+/** Leaves out `narrow`, and the conditions that have several values. */
 export function getRequest(command: Command): RestRequest {
   const query = conditions(command).flatMap(([field, values]) =>
     values.length === 1 ? values.map((value) => `${field}=${encodeURIComponent(value)}`) : [],

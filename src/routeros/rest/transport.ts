@@ -63,7 +63,7 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
     try {
       return await perform(command, postRequest(command), options);
     } catch (error) {
-      // A list of values can be picked out of the whole table instead.
+      // The rows can be picked out of the whole table instead.
       const pickable = command.verb === 'print' && !command.args && !command.routerFilters;
       if (!pickable || !failedWith(error, 'unsupported')) throw error;
       return perform(command, getRequest(command), options);
