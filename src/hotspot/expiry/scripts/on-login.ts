@@ -45,8 +45,9 @@ function startValidity(terms: PlanTerms, edition: Edition): string {
     } on-error={}`;
 }
 
-const seal = (script: string): string =>
-  `${script};:local Seal "${bytesToHex(sha256(utf8ToBytes(script))).slice(0, 12)}"`;
+export const digest = (script: string): string => bytesToHex(sha256(utf8ToBytes(script))).slice(0, 12);
+
+const seal = (script: string): string => `${script};:local Seal "${digest(script)}"`;
 
 /** True for a script that any version of this app wrote, as long as nobody has edited it. */
 export function isSealed(script: string): boolean {

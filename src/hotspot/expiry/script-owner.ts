@@ -1,0 +1,26 @@
+import type { Profile } from '@/routeros/menus/profiles';
+import { readPlanHeader } from '../plan';
+import { LIVE } from './scripts/edition';
+import { isSealed, onLoginScript } from './scripts/on-login';
+
+/** `outdated` is ours from another version of the app. One of ours that somebody edited is `foreign`. */
+export type ScriptOwner = 'none' | 'ours' | 'outdated' | 'mikhmon' | 'foreign';
+
+type Scripted = Pick<Profile, 'onLogin'>;
+
+export function scriptOwner({ onLogin }: Scripted): ScriptOwner {
+  if (onLogin.trim() === '') return 'none';
+  const terms = readPlanHeader(onLogin);
+  if (!terms) return 'foreign';
+  if (isSealed(onLogin)) return onLogin === onLoginScript(terms) ? 'ours' : 'outdated';
+  return onLogin.includes(':local Seal ') ? 'foreign' : 'mikhmon';
+}
+
+/** Whether our monitor ends this profile's vouchers. It goes by the tag alone, edited script or not. */
+export function usesOurMonitor({ onLogin }: Scripted): boolean {
+  return onLogin.includes(LIVE.tag);
+}
+
+export function validityOf({ onLogin }: Scripted): number {
+  return readPlanHeader(onLogin)?.validity ?? 0;
+}

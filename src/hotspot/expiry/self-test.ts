@@ -1,0 +1,134 @@
+import { randomId } from '@/platform/random';
+import type { Run } from '@/routeros/command';
+import { failedWith } from '@/routeros/failure';
+import { readClock } from '@/routeros/menus/clock';
+import type { Menu } from '@/routeros/menus/menu';
+import { profiles } from '@/routeros/menus/profiles';
+import { resource } from '@/routeros/menus/resource';
+import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { newUserArgs, userDetails } from '@/routeros/menus/users';
+import { quoted } from '@/routeros/script-text';
+import { DAY, HOUR } from '@/routeros/values/duration';
+import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { put } from '@/storage/table';
+import { selfTests } from '@/storage/tables/expiry';
+import { NO_TERMS, type PlanTerms } from '../plan';
+import { readStamp } from '../stamp';
+import { EXPIRED_MARK } from '../voucher-status';
+import { clockWasSet } from './clock';
+import { REHEARSAL } from './scripts/edition';
+import { orderHead } from './scripts/first-login';
+import { monitorScript } from './scripts/monitor';
+import { digest, onLoginScript } from './scripts/on-login';
+import type { RouterTarget } from './target';
+
+export interface CannotEnforce {
+  kind: 'cannot-enforce';
+  reason: 'scheduler-blocked' | 'clock-wrong' | 'self-test-failed';
+  /** The router's own words, when it had any. */
+  detail: string;
+}
+
+export const cannotEnforce = (reason: CannotEnforce['reason'], detail = ''): CannotEnforce => ({
+  kind: 'cannot-enforce',
+  reason,
+  detail,
+});
+
+// Long enough to cross a month's end on any day.
+const TERMS: PlanTerms = { ...NO_TERMS, validity: 45 * DAY + HOUR, onExpiry: 'keep', lockToDevice: true };
+const PROFILE = 'Hotspot Monitor test';
+const USERS = { hooked: 'hotspot-test-login', waiting: 'hotspot-test-waiting', overdue: 'hotspot-test-overdue' };
+const NOTE = 'vc:test';
+const DEVICE = '02:00:5E:00:53:01';
+const RUNNER = 'hotspot-test-run';
+const ROW_COMMENTS = [RUNNER, REHEARSAL.salesComment, ...Object.values(USERS).map((name) => REHEARSAL.tag + name)];
+const LOOKS = 10;
+const LOOK_AGAIN_MS = 500;
+
+async function cleanUp(run: Run): Promise<void> {
+  const removeAll = async (menu: Menu<{ id: string }>, where: Record<string, string | string[]>): Promise<void> => {
+    for (const { id } of await menu.list(run, where, { long: true })) await menu.remove(run, id);
+  };
+  await removeAll(userDetails, { name: Object.values(USERS) });
+  await removeAll(storedScripts, { comment: ROW_COMMENTS });
+  await removeAll(profiles, { name: PROFILE });
+}
+
+/** Runs a script with no more rights than the scheduler entry gets. */
+async function runStored(run: Run, name: string, source: string): Promise<void> {
+  const id = await storedScripts.add(run, { name: `${RUNNER}-${name}`, comment: RUNNER, source, policy: 'read,write' });
+  await run({ menu: storedScripts.path, verb: 'run', ids: [id] }, { long: true });
+}
+
+async function rehearse(run: Run, now: WallTime): Promise<void> {
+  const hook = onLoginScript(TERMS, REHEARSAL);
+  await profiles.add(run, { name: PROFILE, 'on-login': hook });
+  for (const name of Object.values(USERS)) {
+    const comment = name === USERS.overdue ? writeWallTime(now - HOUR, 'iso') : NOTE;
+    await userDetails.add(run, newUserArgs({ name, comment, password: randomId(), profile: PROFILE, disabled: true }));
+  }
+  await storedScripts.add(run, {
+    name: `${REHEARSAL.tag}${USERS.waiting}-|-${NOTE}-|-wait`,
+    comment: REHEARSAL.tag + USERS.waiting,
+    source: `${orderHead(TERMS.validity, true)}0`,
+  });
+  const login = `:local user ${quoted(USERS.hooked)};:local address 192.0.2.1;:local "mac-address" ${quoted(DEVICE)}`;
+  await runStored(run, 'login', `${login};${hook}`);
+  await runStored(run, 'monitor', monitorScript(REHEARSAL));
+}
+
+async function resultIsRight(run: Run, startedAt: WallTime): Promise<boolean> {
+  const found = await userDetails.list(run, { name: Object.values(USERS) }, { long: true });
+  const sales = await storedScripts.list(run, { comment: REHEARSAL.salesComment }, { long: true });
+  const now = (await readClock(run)) ?? startedAt;
+  const user = (name: string) => found.find((each) => each.name === name);
+  const wasSold = (name: string): boolean => {
+    const stamp = readStamp(user(name)?.comment ?? '');
+    if (typeof stamp !== 'object' || stamp.note !== NOTE || user(name)?.timeLimit !== 0) return false;
+    const start = stamp.expiresAt - TERMS.validity;
+    const record = `${writeWallTime(start, 'named').replace(' ', '-|-')}-|-${name}-|-0-|-`;
+    return start >= startedAt && start <= now && sales.some((sale) => sale.name.startsWith(record));
+  };
+  return (
+    wasSold(USERS.hooked) &&
+    wasSold(USERS.waiting) &&
+    sales.length === 2 &&
+    user(USERS.hooked)?.macAddress === DEVICE &&
+    user(USERS.overdue)?.timeLimit === EXPIRED_MARK
+  );
+}
+
+async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefined> {
+  // An earlier test may have been cut off.
+  await cleanUp(run);
+  try {
+    await rehearse(run, now);
+    // Some routers may answer `run` before the script has ended.
+    for (let look = 0; look < LOOKS; look += 1) {
+      if (await resultIsRight(run, now)) return undefined;
+      await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+    }
+    return cannotEnforce('self-test-failed');
+  } catch (error) {
+    if (!failedWith(error, 'refused', 'unsupported')) throw error;
+    return cannotEnforce('self-test-failed', 'detail' in error.failure ? error.failure.detail : '');
+  } finally {
+    await cleanUp(run);
+  }
+}
+
+/** Runs both scripts on throwaway users, unless they have already passed on this RouterOS version. */
+export async function proveScripts({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {
+  const { version } = await resource.only(run);
+  const scripts = digest(onLoginScript(TERMS) + monitorScript());
+  const passed = storage.get(selfTests, { routerId });
+  if (passed?.version === version && passed.scripts === scripts) return undefined;
+
+  const now = await readClock(run);
+  if (now === undefined) return cannotEnforce('self-test-failed');
+  if (!clockWasSet(now)) return cannotEnforce('clock-wrong');
+  const failure = await selfTest(run, now);
+  if (!failure) await storage.save([put(selfTests, { routerId }, { version, scripts })]);
+  return failure;
+}

@@ -1,0 +1,43 @@
+import { type } from 'arktype';
+import type { Run } from '../command';
+import { readFlag } from '../values/scalars';
+import { defineMenu, ifAvailable } from './menu';
+
+// RouterOS 6 has no status, and shows its last adjustment only once it is synchronised.
+const ntpClient = defineMenu(
+  '/system/ntp/client',
+  type({ 'enabled?': 'string', 'status?': 'string', 'last-adjustment?': 'string' }),
+  (row) => ({
+    enabled: readFlag(row.enabled),
+    synchronised: row.status ? row.status === 'synchronized' : Boolean(row['last-adjustment']),
+  }),
+);
+
+const cloudAnswered = defineMenu('/ip/cloud', type({ 'public-address?': 'string' }), (row) =>
+  Boolean(row['public-address']),
+);
+
+export type TimeSource = 'ntp' | 'cloud' | 'none';
+
+/** What has set the clock since the last boot. MikroTik's cloud does so only while NTP is off. */
+export async function readTimeSource(run: Run): Promise<TimeSource> {
+  const ntp = await ifAvailable(ntpClient.only(run));
+  if (ntp?.enabled) return ntp.synchronised ? 'ntp' : 'none';
+  return (await ifAvailable(cloudAnswered.only(run))) ? 'cloud' : 'none';
+}
+
+/** Seconds east of UTC: `+07:00`, or a count that wraps round 2^32 when it is negative. */
+function readZoneOffset(text: string): number | undefined {
+  if (/^-?\d+$/.test(text)) return Number(text) | 0;
+  const parts = /^([+-]?)(\d\d):(\d\d)/.exec(text);
+  return parts ? (parts[1] === '-' ? -60 : 60) * (Number(parts[2]) * 60 + Number(parts[3])) : undefined;
+}
+
+export const clockSettings = defineMenu(
+  '/system/clock',
+  type({ 'date?': 'string', 'gmt-offset?': 'string' }),
+  (row) => ({
+    dateStyle: row.date?.includes('/') ? ('named' as const) : ('iso' as const),
+    zoneOffset: readZoneOffset(row['gmt-offset'] ?? ''),
+  }),
+);
