@@ -1,6 +1,7 @@
 import type { Table } from './table';
 import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
+import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { routers } from './tables/routers';
 import { salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
@@ -17,4 +18,7 @@ export const tables: readonly Table<unknown>[] = [
   deleteChecks,
   salesMarks,
   salesPages,
+  watchedPlans,
+  selfTests,
+  scriptCopies,
 ];

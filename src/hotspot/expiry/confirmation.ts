@@ -17,11 +17,19 @@ export type Confirmation = 'confirmed' | 'unconfirmed' | 'failing';
 /** Mikhmon's stamps replace the comment, and ours keep it. */
 function hasOurStamp({ comment }: HotspotUser): boolean {
   const stamp = readStamp(comment);
-  return typeof stamp === 'object' && stamp.style === 'named' && (/^(vc|up)/.test(stamp.note) || comment.endsWith(' '));
+  return (
+    typeof stamp === 'object' &&
+    stamp.style === 'named' &&
+    (/^(vc|up)/.test(stamp.note) || comment.endsWith(' '))
+  );
 }
 
 /** The lists may have been read at different moments, so each suspect is read again. */
-async function wasMissed({ run }: RouterTarget, suspects: HotspotUser[], context: StatusContext): Promise<boolean> {
+async function wasMissed(
+  { run }: RouterTarget,
+  suspects: HotspotUser[],
+  context: StatusContext,
+): Promise<boolean> {
   if (suspects.length === 0 || context.now === undefined) return false;
   const { uptime } = await resource.only(run);
   if (!scriptsTrustClock(context.now, uptime, await readTimeSource(run))) return false;
@@ -48,7 +56,9 @@ export async function confirmPlans(
     const members = (byProfile.get(name) ?? []).filter((user) => !earlier.has(user.id));
     const confirmed = known?.confirmed || members.some(hasOurStamp);
     if (confirmed && !known?.confirmed) {
-      await storage.save([put(watchedPlans, { routerId, id }, { name, confirmed, earlierUsers: [...earlier] })]);
+      await storage.save([
+        put(watchedPlans, { routerId, id }, { name, confirmed, earlierUsers: [...earlier] }),
+      ]);
     }
     const suspects = members.filter((user) => {
       const { problem, stage } = voucherStatus(user, context);

@@ -1,7 +1,13 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { newProfileArgs, profileChanges, profiles, type Profile, type ProfileFields } from '@/routeros/menus/profiles';
+import {
+  newProfileArgs,
+  profileChanges,
+  profiles,
+  type Profile,
+  type ProfileFields,
+} from '@/routeros/menus/profiles';
 import { scheduler, schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
@@ -13,7 +19,11 @@ import { usesOurMonitor } from './script-owner';
 import { cannotEnforce, proveScripts, type CannotEnforce } from './self-test';
 import type { RouterTarget } from './target';
 
-export async function writeProfile(run: Run, current: Profile | undefined, fields: ProfileFields): Promise<string> {
+export async function writeProfile(
+  run: Run,
+  current: Profile | undefined,
+  fields: ProfileFields,
+): Promise<string> {
   if (current) {
     await profiles.set(run, current.id, profileChanges(fields));
     return current.id;
@@ -29,7 +39,10 @@ export async function writeProfile(run: Run, current: Profile | undefined, field
 }
 
 /** Proves the scripts on this router, then starts the monitor. */
-export async function startEnforcing(target: RouterTarget, schedule: Schedule): Promise<CannotEnforce | undefined> {
+export async function startEnforcing(
+  target: RouterTarget,
+  schedule: Schedule,
+): Promise<CannotEnforce | undefined> {
   const { run } = target;
   if ((await ifAvailable(schedulerAllowed.only(run))) === false) return cannotEnforce('scheduler-blocked');
   const failure = await proveScripts(target);
@@ -68,14 +81,17 @@ export async function installScript(
   const place = { routerId, id };
   const wasWatched = current !== undefined && usesOurMonitor(current);
   if (usesOurMonitor(fields)) {
-    const used = members.filter((user) => user.profile === current?.name && (user.uptime > 0 || expiryOf(user)));
+    const used = members.filter(
+      (user) => user.profile === current?.name && (user.uptime > 0 || expiryOf(user)),
+    );
     const fresh = { confirmed: false, earlierUsers: wasWatched ? [] : used.map((user) => user.id) };
     const known = wasWatched ? storage.get(watchedPlans, place) : undefined;
-    await storage.save([put(watchedPlans, place, { ...fresh, ...known, name: fields.name ?? current?.name ?? '' })]);
+    await storage.save([
+      put(watchedPlans, place, { ...fresh, ...known, name: fields.name ?? current?.name ?? '' }),
+    ]);
   } else if (wasWatched) {
     await storage.save([drop(watchedPlans, place)]);
     await removeIdleMonitor(run);
   }
   return id;
 }
-

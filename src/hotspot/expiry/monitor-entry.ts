@@ -17,14 +17,17 @@ export async function readSchedule(run: Run): Promise<Schedule> {
   return (await ifAvailable(scheduler.list(run))) ?? [];
 }
 
-const ourEntry = (schedule: Schedule): ScheduledScript | undefined => schedule.find(({ name }) => name === NAME);
+const ourEntry = (schedule: Schedule): ScheduledScript | undefined =>
+  schedule.find(({ name }) => name === NAME);
 
 export function monitorState(schedule: Schedule): MonitorState {
   const entry = ourEntry(schedule);
   if (!entry) return 'missing';
   if (entry.disabled) return 'disabled';
   const current =
-    entry.script === monitorScript() && entry.startTime === 'startup' && readDuration(entry.interval) === INTERVAL;
+    entry.script === monitorScript() &&
+    entry.startTime === 'startup' &&
+    readDuration(entry.interval) === INTERVAL;
   return current ? 'running' : 'outdated';
 }
 

@@ -24,7 +24,10 @@ export type PlanTrouble = PlanFault | 'scheduler-blocked' | 'clock-wrong' | 'sel
 const READS_ISO_DATES = /"-"|\b5\s+7\s*\]/;
 
 function lostItsScript({ storage, routerId }: RouterTarget, profile: Profile): boolean {
-  return validityOf(profile) === 0 && storage.get(watchedPlans, { routerId, id: profile.id })?.name === profile.name;
+  return (
+    validityOf(profile) === 0 &&
+    storage.get(watchedPlans, { routerId, id: profile.id })?.name === profile.name
+  );
 }
 
 /** What is wrong with the scripts behind one profile, judged from their text. */

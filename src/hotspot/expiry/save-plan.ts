@@ -8,7 +8,13 @@ import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { NO_TERMS, readPlanHeader, writePlanHeader, type PlanTerms } from '../plan';
 import { installScript, startEnforcing, writeProfile } from './install';
-import { mikhmonMonitor, monitorState, readSchedule, removeIdleMonitor, type Schedule } from './monitor-entry';
+import {
+  mikhmonMonitor,
+  monitorState,
+  readSchedule,
+  removeIdleMonitor,
+  type Schedule,
+} from './monitor-entry';
 import { isPastDue } from './past-due';
 import { scriptOwner, usesOurMonitor } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
@@ -40,11 +46,17 @@ function scriptFor({ fields, terms }: PlanDraft, current: Profile | undefined): 
   if (writePlanHeader(wanted) !== writePlanHeader(currentTerms)) return onLoginScript(wanted);
   // Mikhmon's script and monitor both hold the profile's name, and would stop working.
   const renamed = current && fields.name !== undefined && fields.name !== current.name;
-  return renamed && wanted.validity > 0 && scriptOwner(current) === 'mikhmon' ? onLoginScript(wanted) : undefined;
+  return renamed && wanted.validity > 0 && scriptOwner(current) === 'mikhmon'
+    ? onLoginScript(wanted)
+    : undefined;
 }
 
 /** The users that the monitor does not look after yet, and will. */
-async function newlyWatched(run: Run, schedule: Schedule, current: Profile | undefined): Promise<HotspotUser[]> {
+async function newlyWatched(
+  run: Run,
+  schedule: Schedule,
+  current: Profile | undefined,
+): Promise<HotspotUser[]> {
   const watched = (await profiles.list(run)).filter(usesOurMonitor).map(({ name }) => name);
   const names = monitorState(schedule) === 'running' ? [] : watched;
   if (current && !usesOurMonitor(current)) names.push(current.name);
@@ -53,11 +65,17 @@ async function newlyWatched(run: Run, schedule: Schedule, current: Profile | und
 
 function covers(consent: ConsentRequest | undefined, { replaces, cutOff }: ConsentRequest): boolean {
   const agreed = new Set(consent?.cutOff.map(({ id }) => id));
-  return (!replaces || replaces.script === consent?.replaces?.script) && cutOff.every(({ id }) => agreed.has(id));
+  return (
+    (!replaces || replaces.script === consent?.replaces?.script) && cutOff.every(({ id }) => agreed.has(id))
+  );
 }
 
 /** Creates or edits a profile with its terms. To give consent, pass the request back. */
-export async function savePlan(target: RouterTarget, draft: PlanDraft, consent?: ConsentRequest): Promise<SaveOutcome> {
+export async function savePlan(
+  target: RouterTarget,
+  draft: PlanDraft,
+  consent?: ConsentRequest,
+): Promise<SaveOutcome> {
   const { run } = target;
   const current = draft.id === undefined ? undefined : await profiles.get(run, draft.id);
   if (draft.id !== undefined && !current) throw new RouterError({ kind: 'not-found' });
@@ -71,14 +89,20 @@ export async function savePlan(target: RouterTarget, draft: PlanDraft, consent?:
   const owner = current && scriptOwner(current);
   const request: ConsentRequest = {
     kind: 'needs-consent',
-    replaces: current && (owner === 'mikhmon' || owner === 'foreign') ? { owner, script: current.onLogin } : undefined,
+    replaces:
+      current && (owner === 'mikhmon' || owner === 'foreign')
+        ? { owner, script: current.onLogin }
+        : undefined,
     cutOff: members.filter((user) => now !== undefined && isPastDue(user, now)),
   };
   if (!covers(consent, request)) return request;
 
   const failure = enforced ? await startEnforcing(target, schedule) : undefined;
   if (failure) return failure;
-  return { kind: 'saved', id: await installScript(target, schedule, current, { ...draft.fields, onLogin }, members) };
+  return {
+    kind: 'saved',
+    id: await installScript(target, schedule, current, { ...draft.fields, onLogin }, members),
+  };
 }
 
 /** Removes what served a profile that has just been deleted. */

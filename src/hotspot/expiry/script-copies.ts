@@ -20,7 +20,14 @@ export async function saveCopy(
   const id = digest(JSON.stringify([profile.id, onLogin, entry?.script]));
   if (storage.get(scriptCopies, { routerId, id })) return undefined;
   const monitor = entry && { ...entry, id: undefined };
-  const copy = { id, profileId: profile.id, profileName: profile.name, savedAt: Date.now(), onLogin, monitor };
+  const copy = {
+    id,
+    profileId: profile.id,
+    profileName: profile.name,
+    savedAt: Date.now(),
+    onLogin,
+    monitor,
+  };
   await storage.save([put(scriptCopies, { routerId, id }, copy)]);
   return id;
 }
@@ -44,5 +51,8 @@ export async function restoreCopy(target: RouterTarget, copy: ScriptCopy): Promi
     await profiles.set(run, profile.id, { 'on-login': copy.onLogin });
   }
   await removeIdleMonitor(run);
-  await storage.save([drop(scriptCopies, { routerId, id: copy.id }), drop(watchedPlans, { routerId, id: profile.id })]);
+  await storage.save([
+    drop(scriptCopies, { routerId, id: copy.id }),
+    drop(watchedPlans, { routerId, id: profile.id }),
+  ]);
 }

@@ -38,16 +38,27 @@ export const cannotEnforce = (reason: CannotEnforce['reason'], detail = ''): Can
 // Long enough to cross a month's end on any day.
 const TERMS: PlanTerms = { ...NO_TERMS, validity: 45 * DAY + HOUR, onExpiry: 'keep', lockToDevice: true };
 const PROFILE = 'Hotspot Monitor test';
-const USERS = { hooked: 'hotspot-test-login', waiting: 'hotspot-test-waiting', overdue: 'hotspot-test-overdue' };
+const USERS = {
+  hooked: 'hotspot-test-login',
+  waiting: 'hotspot-test-waiting',
+  overdue: 'hotspot-test-overdue',
+};
 const NOTE = 'vc:test';
 const DEVICE = '02:00:5E:00:53:01';
 const RUNNER = 'hotspot-test-run';
-const ROW_COMMENTS = [RUNNER, REHEARSAL.salesComment, ...Object.values(USERS).map((name) => REHEARSAL.tag + name)];
+const ROW_COMMENTS = [
+  RUNNER,
+  REHEARSAL.salesComment,
+  ...Object.values(USERS).map((name) => REHEARSAL.tag + name),
+];
 const LOOKS = 10;
 const LOOK_AGAIN_MS = 500;
 
 async function cleanUp(run: Run): Promise<void> {
-  const removeAll = async (menu: Menu<{ id: string }>, where: Record<string, string | string[]>): Promise<void> => {
+  const removeAll = async (
+    menu: Menu<{ id: string }>,
+    where: Record<string, string | string[]>,
+  ): Promise<void> => {
     for (const { id } of await menu.list(run, where, { long: true })) await menu.remove(run, id);
   };
   await removeAll(userDetails, { name: Object.values(USERS) });
@@ -57,7 +68,12 @@ async function cleanUp(run: Run): Promise<void> {
 
 /** Runs a script with no more rights than the scheduler entry gets. */
 async function runStored(run: Run, name: string, source: string): Promise<void> {
-  const id = await storedScripts.add(run, { name: `${RUNNER}-${name}`, comment: RUNNER, source, policy: 'read,write' });
+  const id = await storedScripts.add(run, {
+    name: `${RUNNER}-${name}`,
+    comment: RUNNER,
+    source,
+    policy: 'read,write',
+  });
   await run({ menu: storedScripts.path, verb: 'run', ids: [id] }, { long: true });
 }
 
@@ -66,7 +82,10 @@ async function rehearse(run: Run, now: WallTime): Promise<void> {
   await profiles.add(run, { name: PROFILE, 'on-login': hook });
   for (const name of Object.values(USERS)) {
     const comment = name === USERS.overdue ? writeWallTime(now - HOUR, 'iso') : NOTE;
-    await userDetails.add(run, newUserArgs({ name, comment, password: randomId(), profile: PROFILE, disabled: true }));
+    await userDetails.add(
+      run,
+      newUserArgs({ name, comment, password: randomId(), profile: PROFILE, disabled: true }),
+    );
   }
   await storedScripts.add(run, {
     name: `${REHEARSAL.tag}${USERS.waiting}-|-${NOTE}-|-wait`,
@@ -119,7 +138,11 @@ async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefi
 }
 
 /** Runs both scripts on throwaway users, unless they have already passed on this RouterOS version. */
-export async function proveScripts({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {
+export async function proveScripts({
+  run,
+  storage,
+  routerId,
+}: RouterTarget): Promise<CannotEnforce | undefined> {
   const { version } = await resource.only(run);
   const scripts = digest(onLoginScript(TERMS) + monitorScript());
   const passed = storage.get(selfTests, { routerId });
