@@ -6,8 +6,7 @@ import { ToggleField } from '@/ui/forms/fields';
 import { FieldFrame, Input } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
 import { Notice } from '@/ui/notice';
-import { usualPort, type TypedFields } from './router-fields';
-import type { RouterForm } from './use-router-form';
+import { usualPort, type RouterForm, type TypedFields } from './router-fields';
 
 type Service = Partial<Pick<TypedFields, 'useHttps' | 'binaryApi'>>;
 

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { t } from 'i18next';
+import type { UseFormReturn } from 'react-hook-form';
 import { readTypedHost } from '@/hotspot/input/typed-host';
 import { defaultPort } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';
@@ -10,8 +11,8 @@ const hostText = textRule((text) => {
   return typeof found === 'string' ? new Invalid(t(`routers:form.badHost.${found}`)) : found.host;
 });
 
-export const routerFields = type({
-  name: requiredText(40),
+/** What it takes to reach a router, and so to test the connection. */
+export const connectionFields = type({
   host: hostText,
   port: wholeNumber(1, 65535),
   useHttps: 'boolean',
@@ -24,8 +25,12 @@ export const routerFields = type({
   keepsPassword: 'boolean',
 });
 
+export const routerFields = connectionFields.merge({ name: requiredText(40) });
+
 export type TypedFields = typeof routerFields.inferIn;
 export type Fields = typeof routerFields.infer;
+export type ConnectionFields = typeof connectionFields.infer;
+export type RouterForm = UseFormReturn<TypedFields, unknown, Fields>;
 
 export function protocolOf({ binaryApi }: Pick<Fields, 'binaryApi'>): SavedRouter['protocol'] {
   return binaryApi ? 'api' : 'rest';

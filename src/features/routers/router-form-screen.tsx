@@ -1,77 +1,105 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { randomId } from '@/platform/random';
-import { createClient } from '@/routeros/client';
-import { resource, type Resource } from '@/routeros/menus/resource';
-import { saveRouter } from '@/storage/saved-routers';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import type { Endpoint } from '@/routeros/endpoint';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/forms/fields';
-import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { useRecord, useStorage } from '@/ui/stored';
-import { useAction } from '@/ui/use-action';
-import { endpointOf } from '../connection/endpoint-of';
+import { EmptyState } from '@/ui/states';
+import { useRecord } from '@/ui/stored';
+import { space } from '@/ui/theme';
+import { CertificateSheet } from '../doctor/certificate-sheet';
+import { ConnectionTest } from '../doctor/connection-test';
+import { useNoScreenshots } from '../lock/use-no-screenshots';
 import { AddressFields } from './address-fields';
-import { protocolOf } from './router-fields';
-import { useRouterForm } from './use-router-form';
+import { LoginFields } from './login-fields';
+import { useRouterDraft } from './use-router-draft';
+import { useSaveRouter } from './use-save-router';
 
 export function NewRouterScreen(): ReactNode {
-  return <RouterFormScreen saved={undefined} />;
+  return <RouterForm saved={undefined} />;
 }
 
 export function EditRouterScreen(): ReactNode {
+  const { t } = useTranslation(['routers', 'connection']);
   const { routerId } = useLocalSearchParams<{ routerId: string }>();
-  return <RouterFormScreen saved={useRecord(routers, { routerId })} />;
+  const saved = useRecord(routers, { routerId });
+  if (saved) return <RouterForm key={saved.id} saved={saved} />;
+  return (
+    <Screen title={t('form.editTitle')}>
+      <EmptyState icon="router-wireless-off" title={t('connection:missing.title')} />
+    </Screen>
+  );
 }
 
-function RouterFormScreen({ saved }: { saved: SavedRouter | undefined }): ReactNode {
+function RouterForm({ saved }: { saved: SavedRouter | undefined }): ReactNode {
   const { t } = useTranslation(['routers', 'common']);
-  const storage = useStorage();
-  const form = useRouterForm(saved);
-  const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const [found, setFound] = useState<Resource>();
+  useNoScreenshots();
+  const draft = useRouterDraft(saved);
+  const { form, endpoint, login, hostChanged } = draft;
+  const save = useSaveRouter(draft, saved);
+  const tester = useRef<{ test(): void }>(null);
+  const [scrollRef, revealVerdict] = useRevealOnGrowth();
 
-  const test = useAction(
-    form.handleSubmit(async (fields) => {
-      setFound(undefined);
-      const client = createClient(endpointOf({ ...fields, protocol: protocolOf(fields) }), fields);
-      setFound(await resource.only(client.run).finally(client.close));
-    }),
-  );
-  const save = useAction(
-    form.handleSubmit(async (fields) => {
-      const { name, host, port, useHttps, allowSelfSigned, username, password } = fields;
-      await saveRouter(
-        storage,
-        {
-          id: saved?.id ?? randomId(),
-          createdAt: saved?.createdAt ?? Date.now(),
-          lastStatus: found ? 'online' : 'unknown',
-          protocol: protocolOf(fields),
-          ...{ name, host, port, useHttps, allowSelfSigned, username },
-        },
-        saved?.host === host && password === '' ? undefined : password,
-      );
-      leave();
-    }),
-  );
+  const askForPassword = (): void => {
+    const message = t(hostChanged ? 'form.hostChanged' : 'form.passwordNeeded');
+    form.setError('password', { message }, { shouldFocus: true });
+  };
+  const switchTo = ({ port, protocol, tls }: Endpoint): void =>
+    form.setValues(
+      { port: String(port), binaryApi: protocol === 'api', useHttps: tls },
+      { shouldDirty: true },
+    );
+  const trust = (pinnedKey: string): void => {
+    if (endpoint) draft.approve({ ...endpoint, pinnedKey });
+    form.setValue('allowSelfSigned', true, { shouldDirty: true });
+  };
 
   return (
     <Screen
       title={t(saved ? 'form.editTitle' : 'form.newTitle')}
+      scrollRef={scrollRef}
+      banner={save.error ? <ErrorNotice error={save.error} /> : undefined}
       footer={<Button grow kind="primary" label={t('common:save')} busy={save.busy} onPress={save.start} />}
     >
-      <TextField control={control} name="name" label={t('form.name')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="sentences"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('host')}
+      />
       <AddressFields form={form} />
-      <TextField control={control} name="username" label={t('form.username')} />
-      <TextField control={control} name="password" label={t('form.password')} secureTextEntry />
-      <Button label={t('form.test')} busy={test.busy} onPress={test.start} />
-      {found && <Notice tone="good" title={found.boardName} text={found.version} />}
-      <ErrorNotice error={save.error ?? test.error} />
+      <LoginFields form={form} hostChanged={hostChanged} onSubmit={() => tester.current?.test()} />
+      <View onLayout={revealVerdict}>
+        <ConnectionTest
+          ref={tester}
+          endpoint={endpoint}
+          login={login}
+          acceptSelfSigned={form.getValues('allowSelfSigned')}
+          onIncomplete={() => void form.handleSubmit(askForPassword)()}
+          onSwitch={switchTo}
+          onTrust={trust}
+        />
+      </View>
+      {save.review && <CertificateSheet {...save.review} changed={false} />}
     </Screen>
   );
+}
+
+type Scroller = RefObject<ComponentRef<typeof ScrollView> | null>;
+
+/** The test's verdict appears below the fold, so it is scrolled into view. */
+function useRevealOnGrowth(): [Scroller, (event: LayoutChangeEvent) => void] {
+  const scroller: Scroller = useRef(null);
+  const lastHeight = useRef(Infinity);
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height > lastHeight.current) scroller.current?.scrollTo({ y: layout.y - space.md });
+    lastHeight.current = layout.height;
+  };
+  return [scroller, onLayout];
 }

@@ -1,52 +1,85 @@
 import { router as navigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { routers } from '@/storage/tables/routers';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { routers, type SavedRouter } from '@/storage/tables/routers';
+import { ActionMenu, ActionSheet } from '@/ui/action-menu';
+import { Button, IconButton, type Action } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { useRecords } from '@/ui/stored';
-import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import { DEMO_ROUTER_ID } from '../connection/connection';
+import { RouterCards } from './router-cards';
+import { useDeleteRouter } from './use-delete-router';
+import { useFleetWatch } from './use-fleet-watch';
+
+// Unlike `push`, `navigate` opens a screen once however often it is tapped.
+const goTo = (path: string) => (): void => navigation.navigate(path);
+const dashboardOf = (routerId: string): string => `/router/${routerId}/dashboard`;
 
 export function RouterListScreen(): ReactNode {
-  const { t } = useTranslation(['routers', 'common']);
+  const { t } = useTranslation(['routers', 'common', 'settings']);
   const saved = useRecords(routers);
-  const open = (id: string): void => navigation.push(`/router/${id}/dashboard`);
+  const watch = useFleetWatch(saved.length);
+  const remove = useDeleteRouter();
+  const [chosen, setChosen] = useState<SavedRouter>();
+  const empty = saved.length === 0;
+
+  const open = useCallback(
+    (router: SavedRouter) => {
+      watch.stop();
+      watch.allowLogin(router);
+      navigation.navigate(dashboardOf(router.id));
+    },
+    [watch],
+  );
+  const refresh = (): Promise<void> => {
+    saved.forEach((router) => watch.allowLogin(router));
+    return watch.start();
+  };
+
+  const add: Action = { kind: 'primary', icon: 'plus', label: t('common:add'), onPress: goTo('/routers/new') };
+  const demo: Action = { icon: 'play', label: t('demo'), onPress: goTo(dashboardOf(DEMO_ROUTER_ID)) };
+  const more: Action[] = [
+    { icon: 'refresh', label: t('common:refresh'), onPress: () => void refresh() },
+    { icon: 'shield-lock-outline', label: t('backup'), onPress: goTo('/backup') },
+    demo,
+  ];
   return (
     <Screen
+      list={!empty}
+      wide
       title={t('title')}
       leading={null}
-      footer={
-        <Button
-          grow
-          kind="primary"
-          icon="plus"
-          label={t('common:add')}
-          onPress={() => navigation.push('/routers/new')}
-        />
+      actions={
+        <>
+          <IconButton onSign icon="cog-outline" label={t('settings:title')} onPress={goTo('/settings')} />
+          {!empty && <ActionMenu onSign label={t('common:moreActions')} actions={more} />}
+        </>
       }
+      banner={remove.error ? <ErrorNotice error={remove.error} /> : undefined}
+      footer={!empty && <Button grow {...add} />}
     >
-      {saved.length === 0 && (
+      {empty ? (
         <EmptyState
           icon="router-wireless"
           title={t('empty.title')}
           text={t('empty.text')}
-          actions={[{ label: t('demo'), onPress: () => open(DEMO_ROUTER_ID) }]}
+          actions={[add, demo, { kind: 'quiet', label: t('restore'), onPress: goTo('/backup') }]}
+        />
+      ) : (
+        <RouterCards saved={saved} watch={watch} onOpen={open} onMenu={setChosen} onRefresh={refresh} />
+      )}
+      {chosen && (
+        <ActionSheet
+          title={chosen.name}
+          onClose={() => setChosen(undefined)}
+          actions={[
+            { icon: 'pencil-outline', label: t('common:edit'), onPress: goTo(`/routers/${chosen.id}`) },
+            { kind: 'danger', icon: 'delete-outline', label: t('common:delete'), onPress: () => remove.start(chosen) },
+          ]}
         />
       )}
-      {saved.map((router) => (
-        <Tile key={router.id} onPress={() => open(router.id)}>
-          <Text kind="strong">{router.name}</Text>
-          <Text color="muted">{router.host}</Text>
-          <Row>
-            <Badge label={t(`status.${router.lastStatus}`)} />
-          </Row>
-        </Tile>
-      ))}
     </Screen>
   );
 }

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import { Lock } from './lock';
+
+export const LockContext = createContext(new Lock('open'));

@@ -1,0 +1,89 @@
+import { noteRouterStatus } from '@/storage/saved-routers';
+import type { Storage } from '@/storage/storage';
+import { routers, type SavedRouter } from '@/storage/tables/routers';
+import { endpointOf } from '../connection/endpoint-of';
+import { troubleOf, type Reading } from './reading';
+import { createProbe, type ProbeResult } from './router-probe';
+
+const AT_ONCE = 4;
+const BETWEEN_ROUNDS_MS = 30_000;
+/** `lastSeenAt` is shown to the minute, and a write at every probe would wear the phone's flash. */
+const SEEN_PRECISION_MS = 60_000;
+/** Silent routers cost the most time, so those that were silent last time go last. */
+const ORDER = { online: 0, unknown: 1, offline: 2 };
+
+/** A reading belongs to one address and login, so an edit leaves it behind. */
+export function readingKey(router: SavedRouter): string {
+  return JSON.stringify([router.id, endpointOf(router), router.username, router.passwordRef]);
+}
+
+/** Probes every saved router, round after round, between `start` and `stop`. */
+export class FleetWatch {
+  private readings: ReadonlyMap<string, Reading | undefined> = new Map();
+  private running: AbortController | undefined;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly betweenRoundsMs = BETWEEN_ROUNDS_MS,
+  ) {}
+
+  /** By `readingKey`. */
+  readonly current = (): ReadonlyMap<string, Reading | undefined> => this.readings;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Resolves after the first round. */
+  start(): Promise<void> {
+    this.stop();
+    const { signal } = (this.running = new AbortController());
+    const probe = createProbe(signal);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    signal.addEventListener('abort', () => clearTimeout(timer));
+
+    const round = async (): Promise<void> => {
+      const waiting = [...this.storage.list(routers)].sort((a, b) => ORDER[b.lastStatus] - ORDER[a.lastStatus]);
+      const work = async (): Promise<void> => {
+        for (let router = waiting.pop(); router && !signal.aborted; router = waiting.pop()) {
+          const result = await probe(router, !this.refused(router));
+          if (!signal.aborted) await this.note(router, result);
+        }
+      };
+      await Promise.all(Array.from({ length: AT_ONCE }, work));
+      if (!signal.aborted) timer = setTimeout(() => void round(), this.betweenRoundsMs);
+    };
+    return round();
+  }
+
+  /** Drops the waiting probes and hangs up on the running ones. */
+  stop(): void {
+    this.running?.abort();
+  }
+
+  /** A refused login is tried again only after this, since each try leaves an error in the router's log. */
+  allowLogin(router: SavedRouter): void {
+    if (this.refused(router)) this.show(router, undefined);
+  }
+
+  private refused(router: SavedRouter): boolean {
+    return troubleOf(this.readings.get(readingKey(router))) === 'login';
+  }
+
+  private async note(router: SavedRouter, { status, reading }: ProbeResult): Promise<void> {
+    if (!this.refused(router)) this.show(router, reading);
+    const seenLongAgo = Date.now() - (router.lastSeenAt ?? 0) > SEEN_PRECISION_MS;
+    if (status === router.lastStatus && !(status === 'online' && seenLongAgo)) return;
+    // The next round writes it again.
+    await noteRouterStatus(this.storage, router.id, status).catch(() => undefined);
+  }
+
+  private show(router: SavedRouter, reading: Reading | undefined): void {
+    const key = readingKey(router);
+    if (JSON.stringify(reading) === JSON.stringify(this.readings.get(key))) return;
+    this.readings = new Map(this.readings).set(key, reading);
+    this.listeners.forEach((listener) => listener());
+  }
+}

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { plainText } from '@/hotspot/input/typed-text';
+import type { SavedRouter } from '@/storage/tables/routers';
+import { Chip } from '@/ui/chips';
+import { SearchField } from '@/ui/forms/search-field';
+import { Column, Row, useWideWindow } from '@/ui/layout';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState } from '@/ui/states';
+import { space } from '@/ui/theme';
+import { readingKey, type FleetWatch } from './fleet-watch';
+import { needsAttention } from './reading';
+import { RouterCard } from './router-card';
+
+/** Up to this many fit on a screen, and need no search. */
+const FEW = 5;
+const byName = new Intl.Collator(undefined, { numeric: true }).compare;
+
+interface Props {
+  saved: readonly SavedRouter[];
+  watch: FleetWatch;
+  onOpen: (router: SavedRouter) => void;
+  onMenu: (router: SavedRouter) => void;
+  onRefresh: () => Promise<void>;
+}
+
+/** Always by name, so that no probe moves a card from under a finger. */
+export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props): ReactNode {
+  const { t } = useTranslation(['routers', 'common']);
+  const readings = useSyncExternalStore(watch.subscribe, watch.current);
+  const refreshControl = usePullToRefresh(onRefresh);
+  const columns = useWideWindow() ? 3 : 1;
+  const [search, setSearch] = useState('');
+  const [troubledOnly, setTroubledOnly] = useState(false);
+
+  const all = saved
+    .map((router) => ({ router, reading: readings.get(readingKey(router)) }))
+    .sort((a, b) => byName(a.router.name, b.router.name) || a.router.createdAt - b.router.createdAt);
+  const troubled = all.filter(({ router, reading }) => needsAttention(router, reading));
+  const many = saved.length > FEW;
+  const wanted = plainText(search);
+  const shown = many
+    ? (troubledOnly ? troubled : all).filter(({ router }) => plainText(`${router.name} ${router.host}`).includes(wanted))
+    : all;
+  const clearFilter = (): void => {
+    setSearch('');
+    setTroubledOnly(false);
+  };
+
+  return (
+    <>
+      {many && (
+        <Column gap="xs" style={{ padding: space.md, paddingBottom: 0 }}>
+          <SearchField value={search} onChange={setSearch} />
+          <Row>
+            <Chip
+              icon={troubled.length > 0 ? 'alert' : 'check'}
+              label={t('needAttention', { count: troubled.length })}
+              selected={troubledOnly}
+              onPress={() => setTroubledOnly(!troubledOnly)}
+            />
+          </Row>
+        </Column>
+      )}
+      <FlashList
+        data={shown}
+        numColumns={columns}
+        keyExtractor={({ router }) => router.id}
+        renderItem={({ item }) => <RouterCard {...item} onOpen={onOpen} onMenu={onMenu} />}
+        contentContainerStyle={{ padding: space.md / 2 }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('common:nothingMatches')}
+            actions={[{ label: t('common:clearFilter'), onPress: clearFilter }]}
+          />
+        }
+      />
+    </>
+  );
+}

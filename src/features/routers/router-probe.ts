@@ -1,0 +1,65 @@
+import { countSessions } from '@/hotspot/sessions/count';
+import { createClient, type RouterClient } from '@/routeros/client';
+import type { Run } from '@/routeros/command';
+import { failedWith } from '@/routeros/failure';
+import { ifAvailable } from '@/routeros/menus/menu';
+import { resource } from '@/routeros/menus/resource';
+import { probeReachable } from '@/routeros/probe';
+import { readPassword } from '@/storage/passwords';
+import type { SavedRouter } from '@/storage/tables/routers';
+import { endpointOf } from '../connection/endpoint-of';
+import type { Reading, Trouble } from './reading';
+
+export interface ProbeResult {
+  status: 'online' | 'offline';
+  reading?: Reading;
+}
+
+const TIMING = { replyMs: 4000 };
+
+/** Probes routers until the signal aborts. Logins are kept until then, since each one writes to a router's log. */
+export function createProbe(signal: AbortSignal): (router: SavedRouter, mayLogIn: boolean) => Promise<ProbeResult> {
+  const clients = new Map<string, RouterClient>();
+  signal.addEventListener('abort', () => clients.forEach((client) => client.close()));
+
+  async function logIn(router: SavedRouter): Promise<RouterClient | undefined> {
+    const password = await readPassword(router.passwordRef).catch(() => null);
+    if (password === null || signal.aborted) return undefined;
+    const client = createClient(endpointOf(router), { username: router.username, password }, TIMING);
+    clients.set(router.id, client);
+    return client;
+  }
+
+  async function read(router: SavedRouter, client: RouterClient): Promise<Reading | undefined> {
+    const run: Run = (command) => client.run(command, { priority: 'poll' });
+    try {
+      const { cpuLoad } = await resource.only(run);
+      return { cpuLoad, users: (await ifAvailable(countSessions(run)))?.online };
+    } catch (error) {
+      client.close();
+      clients.delete(router.id);
+      const trouble = troubleIn(error);
+      return trouble && { trouble };
+    }
+  }
+
+  return async (router, mayLogIn) => {
+    const kept = clients.get(router.id);
+    const fresh = kept && (await read(router, kept));
+    if (fresh) return { status: 'online', reading: fresh };
+
+    const knock = (): Promise<boolean> => probeReachable(endpointOf(router), signal);
+    // One lost packet must not turn a working router red.
+    const answers = (await knock()) || (router.lastStatus === 'online' && (await knock()));
+    if (!answers) return { status: 'offline' };
+    // On a strange network someone else may hold the address, so a clear-text login waits for a tap.
+    const client = router.useHttps && mayLogIn && !kept ? await logIn(router) : undefined;
+    return { status: 'online', reading: client && (await read(router, client)) };
+  };
+}
+
+function troubleIn(error: unknown): Trouble | undefined {
+  if (failedWith(error, 'unauthorized', 'forbidden')) return 'login';
+  if (failedWith(error, 'certificate')) return 'certificate';
+  return failedWith(error, 'not-router') ? 'service' : undefined;
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { toasts } from '@/platform/toast';
+import { deleteRouter } from '@/storage/saved-routers';
+import type { SavedRouter } from '@/storage/tables/routers';
+import { useConfirm } from '@/ui/confirm';
+import { useStorage } from '@/ui/stored';
+import { useAction, type ActionState } from '@/ui/use-action';
+import { withSalesWarning } from './sales-warning';
+
+export function useDeleteRouter(): ActionState<[SavedRouter]> {
+  const { t } = useTranslation(['routers', 'common']);
+  const storage = useStorage();
+  const confirm = useConfirm();
+  return useAction(async (router: SavedRouter) => {
+    const { id, name, host } = router;
+    const agreed = await confirm({
+      title: t('delete.title', { name }),
+      text: withSalesWarning(t('delete.text', { host }), storage, [router]),
+      confirm: t('common:delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await deleteRouter(storage, id);
+    toasts.show(t('delete.done', { name }));
+  });
+}

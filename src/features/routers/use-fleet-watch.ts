@@ -1,0 +1,21 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { CoveredContext } from '@/ui/covered';
+import { useStorage } from '@/ui/stored';
+import { FleetWatch } from './fleet-watch';
+
+/** Probes while the list is in view. A change in `routerCount` starts afresh, which lets go of a deleted router. */
+export function useFleetWatch(routerCount: number): FleetWatch {
+  const storage = useStorage();
+  const [watch] = useState(() => new FleetWatch(storage));
+  const focused = useIsFocused();
+  const covered = useContext(CoveredContext);
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inView = focused && inFront && !covered;
+  useEffect(() => {
+    if (inView && routerCount > 0) void watch.start();
+    return () => watch.stop();
+  }, [watch, inView, routerCount]);
+  return watch;
+}
