@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,7 @@ export interface ScreenProps {
   /** A tab bar below keeps clear of the home bar. */
   inTabs?: boolean;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
@@ -76,6 +77,7 @@ export function Screen(props: ScreenProps): ReactNode {
           <View style={[measure, styles.body]}>{children}</View>
         ) : (
           <ScrollView
+            ref={props.scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.scrolled}

@@ -1,15 +1,17 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import type { RouterClient } from '@/routeros/client';
 import type { Run } from '@/routeros/command';
 import { RouterError } from '@/routeros/failure';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useStorage } from '@/ui/stored';
+import type { Lock } from '../lock/lock';
+import { LockContext } from '../lock/lock-context';
 import { ConnectionContext, DEMO_ROUTER_ID } from './connection';
 import { LinkMonitor } from './link-state';
 
-function openLine(connect: () => RouterClient) {
+function openLine(connect: () => RouterClient, lock: Lock) {
   let client: RouterClient | undefined;
   let closed = false;
   const hangUp = (): void => {
@@ -18,9 +20,11 @@ function openLine(connect: () => RouterClient) {
   };
   // Work that outlives its screen must not open a new connection.
   const run: Run = (command, options) =>
-    closed
-      ? Promise.reject(new RouterError({ kind: 'cancelled' }))
-      : (client ??= connect()).run(command, options);
+    lock.whenOpen(() =>
+      closed
+        ? Promise.reject(new RouterError({ kind: 'cancelled' }))
+        : (client ??= connect()).run(command, options),
+    );
   const queries = new QueryClient({
     // The router is often on a network without internet, and the next poll is the retry.
     defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
@@ -53,7 +57,8 @@ interface Props {
 
 export function ConnectionProvider({ router, connect, children }: Props): ReactNode {
   const storage = useStorage();
-  const [line] = useState(() => openLine(connect));
+  const lock = useContext(LockContext);
+  const [line] = useState(() => openLine(connect, lock));
   useEffect(() => line.hold(), [line]);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { FieldFrame, Input } from '@/ui/forms/input';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useAction } from '@/ui/use-action';
+import { useNoScreenshots } from '../lock/use-no-screenshots';
 
 interface Props {
   router: SavedRouter;
@@ -17,6 +18,7 @@ interface Props {
 /** After a reload in a browser, or a restore on a new phone. */
 export function PasswordScreen({ router, readError, onKept }: Props): ReactNode {
   const { t } = useTranslation('connection');
+  useNoScreenshots();
   const [password, setPassword] = useState('');
   const keep = useAction(async () => {
     await keepPassword(router.passwordRef, password);

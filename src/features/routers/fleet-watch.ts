@@ -45,7 +45,9 @@ export class FleetWatch {
     signal.addEventListener('abort', () => clearTimeout(timer));
 
     const round = async (): Promise<void> => {
-      const waiting = [...this.storage.list(routers)].sort((a, b) => ORDER[b.lastStatus] - ORDER[a.lastStatus]);
+      const waiting = [...this.storage.list(routers)].sort(
+        (a, b) => ORDER[b.lastStatus] - ORDER[a.lastStatus],
+      );
       const work = async (): Promise<void> => {
         for (let router = waiting.pop(); router && !signal.aborted; router = waiting.pop()) {
           const result = await probe(router, !this.refused(router));

@@ -41,7 +41,9 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
   const many = saved.length > FEW;
   const wanted = plainText(search);
   const shown = many
-    ? (troubledOnly ? troubled : all).filter(({ router }) => plainText(`${router.name} ${router.host}`).includes(wanted))
+    ? (troubledOnly ? troubled : all).filter(({ router }) =>
+        plainText(`${router.name} ${router.host}`).includes(wanted),
+      )
     : all;
   const clearFilter = (): void => {
     setSearch('');

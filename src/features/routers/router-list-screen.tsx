@@ -38,7 +38,12 @@ export function RouterListScreen(): ReactNode {
     return watch.start();
   };
 
-  const add: Action = { kind: 'primary', icon: 'plus', label: t('common:add'), onPress: goTo('/routers/new') };
+  const add: Action = {
+    kind: 'primary',
+    icon: 'plus',
+    label: t('common:add'),
+    onPress: goTo('/routers/new'),
+  };
   const demo: Action = { icon: 'play', label: t('demo'), onPress: goTo(dashboardOf(DEMO_ROUTER_ID)) };
   const more: Action[] = [
     { icon: 'refresh', label: t('common:refresh'), onPress: () => void refresh() },
@@ -76,7 +81,12 @@ export function RouterListScreen(): ReactNode {
           onClose={() => setChosen(undefined)}
           actions={[
             { icon: 'pencil-outline', label: t('common:edit'), onPress: goTo(`/routers/${chosen.id}`) },
-            { kind: 'danger', icon: 'delete-outline', label: t('common:delete'), onPress: () => remove.start(chosen) },
+            {
+              kind: 'danger',
+              icon: 'delete-outline',
+              label: t('common:delete'),
+              onPress: () => remove.start(chosen),
+            },
           ]}
         />
       )}

@@ -18,7 +18,9 @@ export interface ProbeResult {
 const TIMING = { replyMs: 4000 };
 
 /** Probes routers until the signal aborts. Logins are kept until then, since each one writes to a router's log. */
-export function createProbe(signal: AbortSignal): (router: SavedRouter, mayLogIn: boolean) => Promise<ProbeResult> {
+export function createProbe(
+  signal: AbortSignal,
+): (router: SavedRouter, mayLogIn: boolean) => Promise<ProbeResult> {
   const clients = new Map<string, RouterClient>();
   signal.addEventListener('abort', () => clients.forEach((client) => client.close()));
 

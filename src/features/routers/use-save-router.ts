@@ -55,7 +55,11 @@ export function useSaveRouter(
       const approved = await approvalFor(fields);
       // The operator may have discarded the form while the router was being asked.
       if (approved === 'declined' || !navigation.isFocused()) return;
-      await saveRouter(storage, draftRecord(fields, approved, saved), source === 'typed' ? fields.password : undefined);
+      await saveRouter(
+        storage,
+        draftRecord(fields, approved, saved),
+        source === 'typed' ? fields.password : undefined,
+      );
       leave();
     }),
   );

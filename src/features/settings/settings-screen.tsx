@@ -41,7 +41,11 @@ export function SettingsScreen(): ReactNode {
         <RefreshSettings change={change} />
         <AlertSettings change={change} />
         <Tile title={t('data')}>
-          <Button icon="shield-lock-outline" label={t('routers:backup')} onPress={() => navigation.push('/backup')} />
+          <Button
+            icon="shield-lock-outline"
+            label={t('routers:backup')}
+            onPress={() => navigation.push('/backup')}
+          />
           <ClearData />
         </Tile>
         <Tile title={t('about.title')}>

@@ -9,6 +9,7 @@ import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { ConfirmProvider } from '@/ui/confirm';
 import { SettingsContext, useRecord } from '@/ui/stored';
 import { ThemeProvider } from '@/ui/theme-provider';
+import { AppLock } from '../lock/app-lock';
 import { StorageGate } from './storage-gate';
 
 export function RootLayout(): ReactNode {
@@ -33,9 +34,11 @@ function App(): ReactNode {
   return (
     <SettingsContext value={current}>
       <ThemeProvider choice={current.theme}>
-        <ConfirmProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-        </ConfirmProvider>
+        <AppLock>
+          <ConfirmProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ConfirmProvider>
+        </AppLock>
         <toasts.Host />
       </ThemeProvider>
     </SettingsContext>

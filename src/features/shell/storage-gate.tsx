@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDatabase } from '@/platform/database';
-import { removeOrphanPasswords } from '@/storage/saved-routers';
+import { removeLeftovers } from '@/storage/clear-all-data';
 import { Storage } from '@/storage/storage';
 import { orFail } from '@/storage/storage-error';
 import { errorText } from '@/ui/error-text';
@@ -13,8 +13,8 @@ import { ThemeProvider } from '@/ui/theme-provider';
 
 async function launch(): Promise<Storage> {
   const storage = await Storage.open(await orFail('read-failed', openDatabase));
-  // Finishes a delete that was cut off. If it fails too, the next launch tries again.
-  removeOrphanPasswords(storage).catch(() => undefined);
+  // If this fails, the next launch tries again.
+  removeLeftovers(storage).catch(() => undefined);
   return storage;
 }
 
