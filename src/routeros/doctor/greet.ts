@@ -27,7 +27,7 @@ async function greetRest(endpoint: Endpoint, { timeoutMs, priority, signal }: Co
   signal?.addEventListener('abort', http.close);
   try {
     const reply = await http.request(VERSION_REQUEST, { priority });
-    if ('notFound' in reply) throw new RouterError({ kind: 'not-router', cause: 'no-rest' });
+    if ('missing' in reply) throw new RouterError({ kind: 'not-router', cause: 'no-rest' });
   } catch (error) {
     if (!failedWith(error, 'unauthorized')) throw error;
   } finally {

@@ -9,8 +9,10 @@ import { createRowReader, parseJson } from './json-rows';
 const SLICE_BYTES = 128 * 1024;
 const ERROR_BODY_CHARS = 16 * 1024;
 
-/** A 404 is left to the caller: it can mean no such row, no such path or no REST at all. */
-export type Reply = { rows: Row[]; empty: boolean } | { notFound: 'json' | 'page' };
+/** How a server said that it lacks something, which may be the row, the path or all of REST. */
+export type Missing = 'json-404' | 'page-404' | 'method';
+
+export type Reply = { rows: Row[]; empty: boolean } | { missing: Missing };
 
 export async function readReply(
   status: number,
@@ -20,7 +22,8 @@ export async function readReply(
   if (status < 300) return readRows(read, onRows);
   const error = parseJson(await readErrorText(read));
   const json = typeof error === 'object' && error !== null ? error : undefined;
-  if (status === 404) return { notFound: json ? 'json' : 'page' };
+  if (status === 404) return { missing: json ? 'json-404' : 'page-404' };
+  if (status === 405 || status === 501) return { missing: 'method' };
   throw new RouterError(failureOf(status, json));
 }
 
@@ -67,7 +70,6 @@ function failureOf(status: number, json: { detail?: unknown; message?: unknown }
   // 511 is what other captive portals answer.
   if (status < 400 || status === 511) return { kind: 'not-router', cause: 'login-page' };
   if (status === 401) return { kind: 'unauthorized' };
-  if (status === 405 || status === 501) return { kind: 'unsupported', detail: `HTTP ${status}` };
   if (status === 403 && !json) return { kind: 'not-router', cause: 'rest-disabled' };
   // Without the router's own words, a server error does not say whether the command ran.
   if (status >= 500 && typeof json?.detail !== 'string') return { kind: 'offline', cause: 'closed' };

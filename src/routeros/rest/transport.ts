@@ -4,11 +4,12 @@ import type { Endpoint, Login } from '../endpoint';
 import { failedWith, RouterError, type Failure } from '../failure';
 import type { SendOptions, Transport } from '../transport';
 import { createHttp } from './http';
+import type { Missing } from './reply';
 import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestRequest } from './requests';
 
 /** All that PATCH and DELETE say, whatever went wrong. */
 const GENERIC_REFUSAL = 'missing or invalid resource identifier';
-const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'HTTP 404' };
+const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'no such command' };
 
 export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
   const http = createHttp(endpoint, login, timing);
@@ -24,20 +25,20 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
   }
 
   /** "The row is gone" passes for a finished delete, so it is said only when nothing else explains a 404. */
-  async function explain404(command: Command, request: RestRequest, body: 'json' | 'page'): Promise<Failure> {
+  async function explain(command: Command, request: RestRequest, how: Missing): Promise<Failure> {
     const noRest =
       request.url.startsWith('/rest/system/resource') ||
-      (body === 'page' && !(await serves(VERSION_REQUEST)));
+      (how !== 'json-404' && !(await serves(VERSION_REQUEST)));
     if (noRest) return { kind: 'not-router', cause: 'no-rest' };
-    if (!command.ids) return NO_SUCH_PATH;
+    if (!command.ids || how === 'method') return NO_SUCH_PATH;
     if (request.method !== 'POST') return { kind: 'not-found' };
     const count = postRequest({ menu: command.menu, verb: 'print', args: { 'count-only': '' } });
-    return body === 'json' && (await serves(count)) ? { kind: 'not-found' } : NO_SUCH_PATH;
+    return how === 'json-404' && (await serves(count)) ? { kind: 'not-found' } : NO_SUCH_PATH;
   }
 
   async function perform(command: Command, request: RestRequest, options: SendOptions): Promise<Row[]> {
     const reply = await http.request(request, options);
-    if ('notFound' in reply) throw new RouterError(await explain404(command, request, reply.notFound));
+    if ('missing' in reply) throw new RouterError(await explain(command, request, reply.missing));
     const { rows, empty } = reply;
     if (command.verb === 'print' && empty) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
     if (request.method === 'PUT') return [{ ret: rows[0]?.['.id'] ?? rows[0]?.ret }];

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import fc from 'fast-check';
-import { makeCertificate, NO_CERTIFICATE } from '@test/support/certificates';
+import { certificate } from '@simulator/listeners';
 import { phoneNetwork } from '@test/support/phone-network';
 import { apiServer, clientFor, failureOf, restServer, until } from '@test/support/scripted-servers';
 import { RouterError } from '../failure';
@@ -11,6 +11,8 @@ import { readCertificate } from './read-certificate';
 const PRINT = { menu: '/system/identity', verb: 'print' };
 const ROWS = [{ name: 'cafe' }];
 const refusal = (cause) => ({ kind: 'certificate', cause });
+// What a router's TLS service offers while it has no certificate.
+const NO_CERTIFICATE = { ciphers: 'aNULL:@SECLEVEL=0', maxVersion: 'TLSv1.2' };
 const SERVERS = {
   rest: (secure?) => restServer(() => [200, ROWS], secure),
   api: (secure?) => apiServer((call) => call.reply(['!re', '=name=cafe'], ['!done']), { secure }),
@@ -18,15 +20,10 @@ const SERVERS = {
 
 const certificates = {};
 beforeAll(async () => {
-  const first = await makeCertificate();
-  Object.assign(certificates, {
-    'self-signed': first,
-    expired: await makeCertificate({ expired: true, renews: first }),
-    'wrongly named': await makeCertificate({ name: 'other.test', renews: first }),
-    renewed: await makeCertificate({ renews: first }),
-    changed: await makeCertificate(),
-    ec: await makeCertificate({ keyType: 'ec' }),
-  });
+  for (const kind of ['self-signed', 'expired', 'wrong-name', 'renewed', 'changed-key', 'ec']) {
+    const { pem, keyPair, fingerprint } = await certificate(kind);
+    certificates[kind] = { cert: pem, key: keyPair.privateKey, fingerprint };
+  }
 });
 
 const pinned = async ({ endpoint }) => ({
@@ -41,13 +38,14 @@ async function expectNothingReceived(server) {
 
 describe('reading a certificate', () => {
   test.each([
-    ['self-signed', 'router.test', '2099-12-31'],
-    ['expired', 'router.test', '2021-02-03'],
-    ['wrongly named', 'other.test', '2099-12-31'],
-    ['ec', 'router.test', '2099-12-31'],
-  ])('%s: the fingerprint is the one that OpenSSL computes', async (kind, subject, validUntil) => {
+    ['self-signed', 'localhost'],
+    ['expired', 'localhost'],
+    ['wrong-name', 'other.example'],
+    ['ec', 'localhost'],
+  ])('%s: the fingerprint is the one that OpenSSL computes', async (kind, subject) => {
     const server = await SERVERS.rest(certificates[kind]);
-    const { fingerprint } = certificates[kind];
+    const { fingerprint, cert } = certificates[kind];
+    const validUntil = new Date(new X509Certificate(cert).validTo).toISOString().slice(0, 10);
     expect(await readCertificate(server.endpoint)).toMatchObject({
       fingerprint,
       subject,
@@ -116,7 +114,7 @@ describe.each([
   const start = SERVERS[protocol];
   beforeEach(() => void (phoneNetwork.platform = platform));
 
-  test.each(['self-signed', 'expired', 'wrongly named', 'renewed'])(
+  test.each(['self-signed', 'expired', 'wrong-name', 'renewed'])(
     'the approved key passes in a %s certificate',
     async (kind) => {
       const { pinnedKey } = await pinned(await start(certificates['self-signed']));
@@ -132,7 +130,7 @@ describe.each([
   });
 
   test('a changed key gets not one byte, also when it appears on reconnecting', async () => {
-    const [first, second] = [await start(certificates['self-signed']), await start(certificates.changed)];
+    const [first, second] = [await start(certificates['self-signed']), await start(certificates['changed-key'])];
     phoneNetwork.hosts.set('router.test', { 443: first.endpoint.port });
     const { run } = clientFor({ ...(await pinned(first)), host: 'router.test', port: 443 });
     await run(PRINT);
@@ -172,15 +170,14 @@ describe('a certificate that the system trusts', () => {
   async function trusted(kind, start = SERVERS.rest) {
     const server = await start(certificates[kind]);
     phoneNetwork.authorities = [certificates[kind].cert];
-    phoneNetwork.hosts.set('router.test', { 443: server.endpoint.port });
-    return clientFor({ ...server.endpoint, host: 'router.test', port: 443 }).run;
+    return clientFor(server.endpoint).run;
   }
 
   test('needs no approval for HTTPS', async () => {
     expect(await (await trusted('self-signed'))(PRINT)).toEqual(ROWS);
   });
 
-  test.each(['expired', 'wrongly named'])('is refused when %s', async (kind) => {
+  test.each(['expired', 'wrong-name'])('is refused when %s', async (kind) => {
     expect(await failureOf((await trusted(kind))(PRINT))).toEqual(refusal('untrusted'));
   });
 
