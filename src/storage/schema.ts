@@ -1,4 +1,5 @@
 import type { Table } from './table';
+import { batches } from './tables/batches';
 import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
@@ -21,4 +22,5 @@ export const tables: readonly Table<unknown>[] = [
   watchedPlans,
   selfTests,
   scriptCopies,
+  batches,
 ];

@@ -7,7 +7,7 @@ const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
 export const sharing: Sharing = {
   async text(message) {
-    await Share.open({ message, failOnCancel: false });
+    return (await Share.open({ message, failOnCancel: false })).success;
   },
   // The file stays until `removeExports`: the other app may read it long after the sheet has closed.
   async file({ name, mimeType, content }) {
@@ -16,7 +16,7 @@ export const sharing: Sharing = {
     const file = new File(folder, safeFileName(name));
     file.create({ overwrite: true });
     await file.write(content);
-    await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
+    return (await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })).success;
   },
   async removeExports() {
     const folder = exportsFolder();

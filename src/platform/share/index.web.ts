@@ -4,12 +4,13 @@ import type { SharedFile, Sharing } from './types';
 /** Some browsers read the address only after asking where to save. */
 const KEEP_MS = 60_000;
 
-async function download({ name, mimeType, content }: SharedFile): Promise<void> {
+async function download({ name, mimeType, content }: SharedFile): Promise<boolean> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   link.download = safeFileName(name);
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_MS);
+  return true;
 }
 
 export const sharing: Sharing = {

@@ -3,7 +3,7 @@ import { shareSheet } from '@test/device/react-native-share';
 import { sharing } from '.';
 
 test('text is shared as a message, and leaves no file', async () => {
-  await sharing.text('k7m3p2', 'codes.txt');
+  expect(await sharing.text('k7m3p2', 'codes.txt')).toBe(true);
   expect(shareSheet.shared).toEqual([{ message: 'k7m3p2' }]);
   expect(fileSystem.files.size).toBe(0);
 });
@@ -20,7 +20,7 @@ test('a file stays in the exports folder, whatever its name, until exports are r
 
 test('closing the sheet is no failure, but a full disk is', async () => {
   shareSheet.dismissed = true;
-  await expect(sharing.text('k7m3p2', 'codes.txt')).resolves.toBeUndefined();
+  await expect(sharing.text('k7m3p2', 'codes.txt')).resolves.toBe(false);
   fileSystem.full = true;
   await expect(sharing.file({ name: 'a.csv', mimeType: 'text/csv', content: 'a' })).rejects.toThrow();
 });

@@ -5,11 +5,11 @@ export interface SharedFile {
   content: string | Uint8Array;
 }
 
-/** Closing the share sheet without choosing is no failure. */
+/** `text` and `file` resolve with false when the share sheet was closed without a choice. */
 export interface Sharing {
   /** As a message on a phone. A computer saves it under `fileName`. */
-  text(text: string, fileName: string): Promise<void>;
-  file(file: SharedFile): Promise<void>;
+  text(text: string, fileName: string): Promise<boolean>;
+  file(file: SharedFile): Promise<boolean>;
   /** Deletes the copies that sharing left on the device, since they hold codes. */
   removeExports(): Promise<void>;
 }

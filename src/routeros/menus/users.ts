@@ -68,6 +68,12 @@ function readUser(row: typeof listShape.infer): HotspotUser {
 /** What a list needs. A router's work grows with each field asked for. */
 export const users = defineMenu(PATH, listShape, readUser, isCustomer);
 
+/** The cheapest way to learn which names are in use. */
+export const userNames = defineMenu(PATH, listShape.pick('.id', 'name'), (row) => ({
+  id: row['.id'],
+  name: row.name ?? '',
+}));
+
 export const userDetails = defineMenu(
   PATH,
   listShape.and({ 'password?': 'string', 'mac-address?': 'string', 'server?': 'string' }),

@@ -1,0 +1,137 @@
+import type { Run } from '@/routeros/command';
+import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
+import { newUserArgs, users, type HotspotUser } from '@/routeros/menus/users';
+import { groupBy } from '../group-by';
+import { addScripts, scriptsAreQuicker } from './add-script';
+import { findUsers } from './find-users';
+import { asAdded, isOwnUser, type NewUser } from './new-user';
+import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
+
+/** `exists` means that another user had the name. It was left as it was. */
+export type AddOutcome = { state: 'added'; user: HotspotUser } | { state: 'exists' } | Unsettled;
+
+export interface AddOptions extends BulkOptions {
+  /** The caller has just seen that no user has any of these names, which saves a request. */
+  namesAreFree?: boolean;
+}
+
+/**
+ * Creates users, with one request in flight. `added` always rests on the router's own word: its reply to
+ * a plain add, or a read after a script or a lost reply. No user is sent again without such a read.
+ */
+export function addUsers(
+  run: Run,
+  wanted: readonly NewUser[],
+  options: AddOptions = {},
+): Promise<BulkResult<AddOutcome>> {
+  const adder = new Adder(run, wanted, options);
+  return untilStopped(adder.outcomes, () => adder.addAll());
+}
+
+interface Job {
+  index: number;
+  user: NewUser;
+}
+
+class Adder {
+  readonly outcomes: AddOutcome[];
+  private readonly jobs: Job[];
+
+  constructor(
+    private readonly run: Run,
+    wanted: readonly NewUser[],
+    private readonly options: AddOptions,
+  ) {
+    this.jobs = wanted.map((user, index) => ({ index, user }));
+    this.outcomes = wanted.map(() => ({ state: 'pending' }));
+  }
+
+  async addAll(): Promise<void> {
+    await this.skipTakenNames();
+    const free = this.pending();
+    if (await scriptsAreQuicker(this.run, free.length)) await this.addByScripts(free);
+    const missing = this.pending();
+    for (const [done, job] of missing.entries()) {
+      if (this.options.signal?.aborted) return;
+      await this.addPlainly(job);
+      this.report(missing.length - done - 1);
+    }
+  }
+
+  private async skipTakenNames(): Promise<void> {
+    const taken = new Set(this.options.namesAreFree ? [] : (await this.look(this.jobs)).keys());
+    for (const { index, user } of this.jobs) {
+      if (taken.has(user.name)) this.outcomes[index] = { state: 'exists' };
+      taken.add(user.name);
+    }
+  }
+
+  private async addByScripts(jobs: Job[]): Promise<void> {
+    let sent = 0;
+    for (const { script, count } of addScripts(jobs.map(({ user }) => user))) {
+      if (this.options.signal?.aborted) break;
+      for (const { index } of jobs.slice(sent, (sent += count))) this.outcomes[index] = { state: 'unknown' };
+      const ran = await this.run(
+        { menu: '', verb: 'execute', args: { script, 'as-string': '' } },
+        { long: true },
+      ).then(
+        // A script's errors come back as its output.
+        ([reply]) => !reply?.ret?.trim(),
+        () => false,
+      );
+      if (!ran) break;
+      this.report(jobs.length - sent);
+    }
+    await this.settle(jobs.slice(0, sent), { state: 'pending' });
+  }
+
+  private async addPlainly(job: Job): Promise<void> {
+    const { index, user } = job;
+    try {
+      this.outcomes[index] = {
+        state: 'added',
+        user: asAdded(await users.add(this.run, newUserArgs(user)), user),
+      };
+    } catch (error) {
+      // A request that timed out earlier may have made the duplicate itself.
+      const duplicate = failedWith(error, 'refused') && /already (have|exist)/.test(error.message);
+      if (duplicate || outcomeUnknown(error)) {
+        this.outcomes[index] = { state: 'unknown' };
+        await this.settle(
+          [job],
+          duplicate ? { state: 'exists' } : { state: 'failed', error: error as RouterError },
+        );
+      } else if (isRefusal(error)) {
+        this.outcomes[index] = { state: 'failed', error };
+      } else {
+        throw error;
+      }
+    }
+  }
+
+  private async settle(jobs: Job[], whenAbsent: AddOutcome): Promise<void> {
+    const found = await this.look(jobs);
+    for (const { index, user } of jobs) {
+      const namesakes = found.get(user.name);
+      const own = namesakes?.find((other) => isOwnUser(user, other));
+      this.outcomes[index] = own
+        ? { state: 'added', user: own }
+        : namesakes
+          ? { state: 'exists' }
+          : whenAbsent;
+    }
+  }
+
+  private async look(jobs: Job[]): Promise<Map<string, HotspotUser[]>> {
+    const names = jobs.map(({ user }) => user.name);
+    return groupBy(await findUsers(this.run, users, 'name', names), ({ name }) => name);
+  }
+
+  private pending(): Job[] {
+    return this.jobs.filter(({ index }) => this.outcomes[index]?.state === 'pending');
+  }
+
+  private report(left: number): void {
+    this.options.onProgress?.(this.jobs.length - left, this.jobs.length);
+  }
+}

@@ -1,0 +1,147 @@
+import type { Command, Run } from '@/routeros/command';
+import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
+import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
+import { chunksOf } from '../chunks';
+import { findUsers } from './find-users';
+import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
+
+/** A user as a list showed it. After a reboot or a restore its id may be another's, so the name must match too. */
+export type Target = Pick<HotspotUser, 'id' | 'name'>;
+
+/** `user` is the row as it is now, absent once removed. `gone` had vanished before we reached it. */
+export type ChangeOutcome = { state: 'done' | 'skipped'; user?: HotspotUser } | { state: 'gone' } | Unsettled;
+
+export interface ChangeOptions extends BulkOptions {
+  /** Asked just before each group is read afresh and changed. Users that fail its test are `skipped`. */
+  onlyIf?: () => Promise<(user: HotspotUser) => boolean>;
+}
+
+export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled'>>;
+
+export function removeUsers(
+  run: Run,
+  targets: readonly Target[],
+  options: ChangeOptions = {},
+): Promise<BulkResult<ChangeOutcome>> {
+  return new Changer(run, undefined, options).changeAll(targets);
+}
+
+export function setUsers(
+  run: Run,
+  targets: readonly Target[],
+  fields: BulkFields,
+  options: ChangeOptions = {},
+): Promise<BulkResult<ChangeOutcome>> {
+  return new Changer(run, fields, options).changeAll(targets);
+}
+
+const USERS_PER_REQUEST = 100;
+
+type Job = Target & { index: number };
+type Checked = Job & { user: HotspotUser };
+
+class Changer {
+  private outcomes: ChangeOutcome[] = [];
+  private takesLists = true;
+
+  /** Without `fields` it removes. */
+  constructor(
+    private readonly run: Run,
+    private readonly fields: BulkFields | undefined,
+    private readonly options: ChangeOptions,
+  ) {}
+
+  changeAll(targets: readonly Target[]): Promise<BulkResult<ChangeOutcome>> {
+    this.outcomes = targets.map(() => ({ state: 'pending' }));
+    const jobs = targets.map(({ id, name }, index) => ({ id, name, index }));
+    return untilStopped(this.outcomes, async () => {
+      for (const group of chunksOf(jobs, USERS_PER_REQUEST)) {
+        if (this.options.signal?.aborted) return;
+        await this.changeGroup(await this.check(group));
+        if (!this.options.signal?.aborted) this.report(group);
+      }
+    });
+  }
+
+  private async changeGroup(group: Checked[]): Promise<void> {
+    let left = group;
+    // A router stops at the first id that fails, with the earlier ones changed. Go on while that gets us further.
+    while (this.takesLists && left.length > 1 && !this.options.signal?.aborted) {
+      const error = await this.send(left);
+      if (!error) return;
+      if (failedWith(error, 'unsupported')) this.takesLists = false;
+      const before = left.length;
+      left = await this.check(left);
+      if (left.length === before) break;
+    }
+    for (const job of left) {
+      if (this.options.signal?.aborted) return;
+      await this.changeOne(job);
+      this.report([job]);
+    }
+  }
+
+  private async changeOne(job: Checked): Promise<void> {
+    const error = await this.send([job]);
+    if (!error) return;
+    if (failedWith(error, 'not-found')) this.outcomes[job.index] = { state: 'gone' };
+    else if (isRefusal(error) || (await this.check([job])).length > 0) {
+      this.outcomes[job.index] = { state: 'failed', error };
+    }
+  }
+
+  /** Resolves with a failure that leaves the outcome open. One that would only recur ends the work. */
+  private async send(jobs: Checked[]): Promise<RouterError | undefined> {
+    const { fields } = this;
+    const ids = jobs.map(({ id }) => id);
+    const change: Pick<Command, 'verb' | 'args'> = fields
+      ? { verb: 'set', args: userChanges(fields) }
+      : { verb: 'remove' };
+    try {
+      await this.run({ menu: users.path, ids, ...change }, { long: ids.length > 1 });
+    } catch (error) {
+      if (!isRefusal(error) && !outcomeUnknown(error)) throw error;
+      for (const { index } of jobs) this.outcomes[index] = { state: 'unknown' };
+      return error as RouterError;
+    }
+    for (const { index, user } of jobs) {
+      this.outcomes[index] = { state: 'done', user: fields && { ...user, ...fields } };
+    }
+    return undefined;
+  }
+
+  /** Reads the users afresh, settles those that need no request, and returns the rest. */
+  private async check(jobs: Job[]): Promise<Checked[]> {
+    const { fields, outcomes } = this;
+    const qualifies = await this.options.onlyIf?.();
+    const ids = jobs.map(({ id }) => id);
+    const found = new Map((await findUsers(this.run, users, 'id', ids)).map((user) => [user.id, user]));
+    const due: Checked[] = [];
+    for (const job of jobs) {
+      const user = found.get(job.id);
+      if (user?.name !== job.name) {
+        const weRemovedIt = !fields && outcomes[job.index]?.state === 'unknown';
+        outcomes[job.index] = { state: weRemovedIt ? 'done' : 'gone' };
+      } else if (fields && alreadyHas(user, fields)) {
+        outcomes[job.index] = { state: 'done', user };
+      } else if (qualifies && !qualifies(user)) {
+        outcomes[job.index] = { state: 'skipped', user };
+      } else {
+        outcomes[job.index] = { state: 'pending' };
+        due.push({ ...job, user });
+      }
+    }
+    return due;
+  }
+
+  private report(latest: Job[]): void {
+    this.options.onProgress?.((latest.at(-1)?.index ?? 0) + 1, this.outcomes.length);
+  }
+}
+
+function alreadyHas(
+  user: HotspotUser,
+  { profile = user.profile, disabled = user.disabled }: BulkFields,
+): boolean {
+  return user.profile === profile && user.disabled === disabled;
+}

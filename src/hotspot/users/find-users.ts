@@ -1,0 +1,29 @@
+import type { Run } from '@/routeros/command';
+import { defineMenu, ifAvailable, type Menu } from '@/routeros/menus/menu';
+import type { Profile } from '@/routeros/menus/profiles';
+import { type } from 'arktype';
+
+/** A router tests every row against every value, so past this many it is quicker to read them all. */
+export const MOST_PER_QUERY = 200;
+
+/** The users with these names or ids, as the router has them now. */
+export async function findUsers<User extends { id: string; name: string }>(
+  run: Run,
+  menu: Menu<User>,
+  key: 'id' | 'name',
+  values: readonly string[],
+): Promise<User[]> {
+  if (values.length <= MOST_PER_QUERY) {
+    return menu.list(run, { [key === 'id' ? '.id' : key]: values }, { long: values.length > 1 });
+  }
+  const wanted = new Set(values);
+  return (await menu.list(run, undefined, { long: true })).filter((user) => wanted.has(user[key]));
+}
+
+const schedulerNames = defineMenu('/system/scheduler', type({ 'name?': 'string' }), (row) => row.name ?? '');
+
+/** Mikhmon's login script deletes the scheduler entry named like the user, and names its monitors after profiles. */
+export async function reservedNames(run: Run, allProfiles: readonly Profile[]): Promise<Set<string>> {
+  const scheduled = (await ifAvailable(schedulerNames.list(run))) ?? [];
+  return new Set([...allProfiles.map(({ name }) => name), ...scheduled]);
+}

@@ -1,0 +1,60 @@
+import type { Run } from '@/routeros/command';
+import { userDetails, type UserDetail } from '@/routeros/menus/users';
+import { writeDuration } from '@/routeros/values/duration';
+import { writeFlag } from '@/routeros/values/scalars';
+import { csvLines, writeCsv, type CsvRow } from '../csv';
+import { inSlices } from '../in-slices';
+import type { Target } from './change-users';
+import { findUsers } from './find-users';
+import type { NewUser } from './new-user';
+
+/** The chosen users as the router has them now, passwords included, in the order given. Any that have gone are left out. */
+export async function readChosenUsers(run: Run, chosen: readonly Target[]): Promise<UserDetail[]> {
+  const ids = chosen.map(({ id }) => id);
+  const found = new Map((await findUsers(run, userDetails, 'id', ids)).map((user) => [user.id, user]));
+  return chosen.flatMap(({ id, name }) => {
+    const user = found.get(id);
+    return user?.name === name ? [user] : [];
+  });
+}
+
+/** The first six are those of Mikhmon's export. They stay in English, since importers look for them. */
+const HEADER = [
+  'Username',
+  'Password',
+  'Profile',
+  'Time Limit',
+  'Data Limit',
+  'Comment',
+  'Disabled',
+  'MAC Address',
+  'Server',
+  'Time Used',
+  'Data Used',
+];
+
+type Exported = NewUser & Partial<Pick<UserDetail, 'uptime' | 'bytes'>>;
+
+const duration = (seconds: number | undefined): string => (seconds ? writeDuration(seconds) : '');
+
+function rowOf(user: Exported): CsvRow {
+  return [
+    user.name,
+    user.password,
+    user.profile,
+    duration(user.timeLimit),
+    user.dataLimit || '',
+    user.comment,
+    writeFlag(user.disabled ?? false),
+    user.macAddress,
+    user.server,
+    duration(user.uptime),
+    user.bytes || '',
+  ];
+}
+
+export async function usersCsv(exported: readonly Exported[]): Promise<string> {
+  let csv = writeCsv([HEADER]);
+  await inSlices(exported, (user) => (csv += csvLines([rowOf(user)])));
+  return csv;
+}

@@ -1,0 +1,41 @@
+import type { Storage } from '@/storage/storage';
+import { put } from '@/storage/table';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import type { NewUser } from '../users/new-user';
+import { batchComment } from '../voucher-origin';
+
+export type BatchPlace = Pick<Batch, 'routerId' | 'id'>;
+
+/** Changes the codes as they are stored when the save runs. A batch that was deleted meanwhile stays deleted. */
+export function updateBatch(
+  storage: Storage,
+  place: BatchPlace,
+  change: (batch: Batch) => Batch,
+): Promise<void> {
+  return storage.save(() => {
+    const batch = storage.get(batches, place);
+    return batch ? [put(batches, place, change(batch))] : [];
+  });
+}
+
+export function voucherOf(batch: Batch, { name, password = name }: BatchCode): NewUser {
+  const { profile, timeLimit, dataLimit } = batch;
+  return { name, password, profile, timeLimit, dataLimit, comment: batchComment(batch.id) };
+}
+
+/** The codes that are still to be made: never sent, refused, or without an answer. */
+export function openCodes({ codes }: Batch): BatchCode[] {
+  return codes.filter(({ state, voidedAt }) => state !== 'confirmed' && voidedAt === undefined);
+}
+
+/** The only ones that may be shown, shared or printed. */
+export function confirmedVouchers(batch: Batch): NewUser[] {
+  return batch.codes
+    .filter(({ state, voidedAt }) => state === 'confirmed' && voidedAt === undefined)
+    .map((code) => voucherOf(batch, code));
+}
+
+/** One line for each voucher and nothing else, with its password after a space when that differs. */
+export function vouchersText(vouchers: readonly NewUser[]): string {
+  return vouchers.map(({ name, password }) => (password === name ? name : `${name} ${password}`)).join('\n');
+}

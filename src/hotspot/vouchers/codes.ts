@@ -1,0 +1,64 @@
+import { randomBytes } from '@/platform/random';
+import type { Batch } from '@/storage/tables/batches';
+import { inSlices } from '../in-slices';
+
+/** `length` does not count the prefix. */
+export type CodeShape = Batch['shape'];
+
+// One case, and nothing that a customer could read as 0, 1 or 9.
+const LETTERS = 'abcdefghjkmnprstuvwxyz';
+
+export const ALPHABETS: Record<CodeShape['characters'], string> = {
+  digits: '0123456789',
+  letters: LETTERS,
+  mixed: `23456789${LETTERS}`,
+};
+
+const TRIES_PER_CODE = 5;
+
+/** Every character is equally likely: a byte that would favour the alphabet's start is thrown away. */
+export function randomText(alphabet: string, length: number): string {
+  const fair = 256 - (256 % alphabet.length);
+  let text = '';
+  while (text.length < length) {
+    for (const byte of randomBytes(length - text.length)) {
+      if (byte < fair) text += alphabet[byte % alphabet.length];
+    }
+  }
+  return text;
+}
+
+/**
+ * Codes that differ from each other, from `avoid`, and from the names that `findTaken` reports for each
+ * round of candidates. Undefined when some code still clashes after its last try.
+ */
+export async function drawCodes(
+  { prefix, length, characters }: CodeShape,
+  count: number,
+  avoid: ReadonlySet<string>,
+  findTaken: (candidates: string[]) => Promise<string[]>,
+): Promise<string[] | undefined> {
+  const codes = new Set<string>();
+  for (let tries = 0; tries < TRIES_PER_CODE && codes.size < count; tries++) {
+    const candidates = new Set<string>();
+    await inSlices(Array.from({ length: count - codes.size }), () => {
+      const code = prefix + randomText(ALPHABETS[characters], length);
+      if (!avoid.has(code) && !codes.has(code)) candidates.add(code);
+    });
+    for (const name of await findTaken([...candidates])) candidates.delete(name);
+    for (const code of candidates) codes.add(code);
+  }
+  return codes.size === count ? [...codes] : undefined;
+}
+
+/** At one guess a second, odds better than this find a code within three hours. */
+const GUESSABLE_BELOW = 10_000;
+
+/** "One guess in so many would work", when that is few enough to warn about. */
+export function guessableOdds(
+  { length, characters }: Omit<CodeShape, 'prefix'>,
+  count: number,
+): number | undefined {
+  const guesses = ALPHABETS[characters].length ** length / count;
+  return guesses < GUESSABLE_BELOW ? Math.max(1, Math.round(guesses)) : undefined;
+}

@@ -1,0 +1,75 @@
+import { profiles } from '@/routeros/menus/profiles';
+import { put } from '@/storage/table';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { chunksOf } from '../chunks';
+import { NO_TERMS, readPlanHeader } from '../plan';
+import { ALPHABETS, randomText } from './codes';
+import { freshCodes, type Counter } from './fresh-codes';
+import { sendBatches, type BatchOptions, type BatchRun } from './send-batches';
+
+export const MOST_CODES = 200;
+export const MOST_BATCHES = 25;
+
+export interface BatchOrder extends Pick<
+  Batch,
+  'profile' | 'timeLimit' | 'dataLimit' | 'seller' | 'shape' | 'counterSale'
+> {
+  /** Codes in each batch. */
+  count: number;
+  batchCount: number;
+  password: 'code' | 'random' | { forAll: string };
+}
+
+const ID_LENGTH = 6;
+
+/**
+ * Draws the codes, saves every batch, and only then creates the users. Rejects when the router or the
+ * storage fails before that save, with nothing made. Later failures are part of the result.
+ */
+export async function createBatches(
+  counter: Counter,
+  order: BatchOrder,
+  options: BatchOptions = {},
+): Promise<BatchRun> {
+  const { run, storage, routerId } = counter;
+  const { profile, timeLimit, dataLimit, seller, shape, counterSale, count, batchCount } = order;
+  // A router would take a name that it lacks for the start of another profile's.
+  const allProfiles = await profiles.list(run);
+  const plan = allProfiles.find(({ name }) => name === profile);
+  if (!plan) return { batchIds: [], problem: 'profile-missing' };
+  const names = await freshCodes(counter, allProfiles, shape, count * batchCount);
+  if (!names) return { batchIds: [], problem: 'too-few-codes' };
+  if (options.signal?.aborted) return { batchIds: [] };
+
+  const { price, sellingPrice, validity } = readPlanHeader(plan.onLogin) ?? NO_TERMS;
+  const terms = { routerId, profile, timeLimit, dataLimit, price, sellingPrice, validity, seller, shape };
+  const usedIds = new Set(storage.list(batches, routerId).map(({ id }) => id));
+  const now = Date.now();
+  const made = [...chunksOf(names, count)].map((group, index): Batch => ({
+    ...terms,
+    id: unusedId(usedIds),
+    // Keeps the batches of one run in order.
+    createdAt: now + index,
+    codes: group.map((name) => newCode(name, order)),
+    retired: [],
+  }));
+  await storage.save(made.map((batch) => put(batches, batch, batch)));
+  return sendBatches(
+    counter,
+    made.map(({ id }) => id),
+    options,
+  );
+}
+
+function unusedId(used: Set<string>): string {
+  const id = randomText(ALPHABETS.mixed, ID_LENGTH);
+  if (used.has(id)) return unusedId(used);
+  used.add(id);
+  return id;
+}
+
+function newCode(name: string, { password, shape }: BatchOrder): BatchCode {
+  if (password === 'code') return { name, state: 'pending' };
+  const own = password === 'random' ? randomText(ALPHABETS.digits, shape.length) : password.forAll;
+  return { name, password: own, state: 'pending' };
+}

@@ -1,0 +1,101 @@
+import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { groupBy } from '../group-by';
+import { findUsers } from '../users/find-users';
+import { isOwnUser } from '../users/new-user';
+import { openCodes, updateBatch, voucherOf } from './batch';
+import { freshCodes, type Counter } from './fresh-codes';
+import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-batches';
+
+/**
+ * Finishes batches after a failure, a crash or a cancel. It looks on the router first and sends only
+ * what is missing. A confirmed code is never sent again, even when it has gone from the router.
+ */
+export async function resumeBatches(
+  counter: Counter,
+  batchIds: string[],
+  options: BatchOptions = {},
+): Promise<BatchRun> {
+  const prepared = await batchRun(batchIds, async () => {
+    const unusable = await lookForOpenCodes(counter, batchIds, options);
+    const allProfiles = await profiles.list(counter.run);
+    for (const batch of unfinished(counter, batchIds)) {
+      if (!allProfiles.some(({ name }) => name === batch.profile)) return 'profile-missing';
+      const old = openCodes(batch).filter(({ name }) => unusable.has(name));
+      const fresh = old.length > 0 ? await freshCodes(counter, allProfiles, batch.shape, old.length) : [];
+      if (!fresh) return 'too-few-codes';
+      const newNames = new Map(old.map(({ name }, index) => [name, fresh[index]]));
+      await updateBatch(counter.storage, batch, (latest) => reopened(latest, newNames));
+    }
+    return undefined;
+  });
+  return prepared.problem || prepared.stoppedBy ? prepared : sendBatches(counter, batchIds, options);
+}
+
+/** Ends batches at the codes that the router has, and gives up the rest. */
+export async function closeBatches(
+  counter: Counter,
+  batchIds: string[],
+  options: BatchOptions = {},
+): Promise<void> {
+  await lookForOpenCodes(counter, batchIds, options);
+  for (const place of unfinished(counter, batchIds)) {
+    await updateBatch(counter.storage, place, (batch) => {
+      const open = new Set(openCodes(batch));
+      const retired = [...batch.retired, ...[...open].map(({ name }) => name)];
+      return { ...batch, retired, codes: batch.codes.filter((code) => !open.has(code)) };
+    });
+  }
+}
+
+function unfinished({ storage, routerId }: Counter, batchIds: string[]): Batch[] {
+  return batchIds
+    .flatMap((id) => storage.get(batches, { routerId, id }) ?? [])
+    .filter((batch) => openCodes(batch).length > 0);
+}
+
+/** Confirms the open codes that the router has after all, and returns the names that must not be sent. */
+async function lookForOpenCodes(
+  counter: Counter,
+  batchIds: string[],
+  options: BatchOptions,
+): Promise<Set<string>> {
+  const open = unfinished(counter, batchIds);
+  const names = open.flatMap(openCodes).map(({ name }) => name);
+  const found = groupBy(await findUsers(counter.run, users, 'name', names), ({ name }) => name);
+  const unusable = new Set(found.keys());
+  for (const batch of open) {
+    const own = openCodes(batch).flatMap((code) => {
+      // With no word on it, a missing code may have been made, used and removed since.
+      if (code.state === 'unknown' || code.taken) unusable.add(code.name);
+      return (
+        found.get(code.name)?.find((user) => !code.taken && isOwnUser(voucherOf(batch, code), user)) ?? []
+      );
+    });
+    if (own.length === 0) continue;
+    const made = new Set(own.map(({ name }) => name));
+    await updateBatch(counter.storage, batch, (latest) => ({
+      ...latest,
+      codes: latest.codes.map((code) => (made.has(code.name) ? inState(code, 'confirmed') : code)),
+    }));
+    options.onUsers?.(own);
+  }
+  return unusable;
+}
+
+function reopened(batch: Batch, newNames: ReadonlyMap<string, string | undefined>): Batch {
+  const open = new Set(openCodes(batch));
+  const retired = [...batch.retired];
+  const codes = batch.codes.map((code) => {
+    if (!open.has(code)) return code;
+    const name = newNames.get(code.name);
+    if (name) retired.push(code.name);
+    return inState({ ...code, name: name ?? code.name }, 'pending');
+  });
+  return { ...batch, codes, retired };
+}
+
+function inState(code: BatchCode, state: BatchCode['state']): BatchCode {
+  return { ...code, state, error: undefined, taken: undefined };
+}

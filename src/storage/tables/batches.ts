@@ -1,0 +1,45 @@
+import { type } from 'arktype';
+import { defineTable } from '../table';
+
+const code = type({
+  name: 'string',
+  /** Absent when the code is its own password. */
+  'password?': 'string',
+  /** `pending` was never sent. `unknown` may have been, with no word from the router since. */
+  state: "'pending' | 'unknown' | 'confirmed' | 'failed'",
+  /** The router's own words for a refusal. */
+  'error?': 'string',
+  /** Another user has this name, so a retry draws a new one. */
+  'taken?': 'boolean',
+  /** Both are the phone's time, in milliseconds. */
+  'handedOverAt?': 'number',
+  'voidedAt?': 'number',
+});
+
+const batch = type({
+  /** Short, since it is part of each user's comment and of each sale's name. */
+  id: 'string',
+  routerId: 'string',
+  /** The phone's time, in milliseconds. */
+  createdAt: 'number',
+  profile: 'string',
+  timeLimit: 'number',
+  dataLimit: 'number',
+  /** The plan's terms when the batch was made. */
+  price: 'number',
+  sellingPrice: 'number',
+  validity: 'number',
+  seller: 'string',
+  /** One voucher, made for a customer who was waiting. */
+  'counterSale?': 'boolean',
+  shape: { prefix: 'string', length: 'number', characters: "'digits' | 'letters' | 'mixed'" },
+  codes: code.array(),
+  /** Codes that were given up before anyone saw them. They are never sent again. */
+  retired: 'string[]',
+});
+
+export type BatchCode = typeof code.infer;
+export type Batch = typeof batch.infer;
+
+/** Each is kept under its router and its id. */
+export const batches = defineTable<Batch>('batches', batch);
