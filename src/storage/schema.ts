@@ -4,7 +4,7 @@ import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { routers } from './tables/routers';
-import { salesMarks, salesPages } from './tables/sales';
+import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
 import { sites } from './tables/sites';
 import { watches } from './tables/watches';
@@ -19,6 +19,7 @@ export const tables: readonly Table<unknown>[] = [
   deleteChecks,
   salesMarks,
   salesPages,
+  clockOffsets,
   watchedPlans,
   selfTests,
   scriptCopies,

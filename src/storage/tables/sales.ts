@@ -29,3 +29,6 @@ const mark = type({
 export type SalesMark = typeof mark.infer;
 
 export const salesMarks = defineTable<SalesMark>('salesMarks', mark);
+
+/** The router's wall time minus the phone's Unix time, in seconds, for knowing its "today" while offline. */
+export const clockOffsets = defineTable<{ seconds: number }>('clockOffsets', type({ seconds: 'number' }));
