@@ -63,7 +63,9 @@ async function cutAtEachStep(work, checkAfterRelaunch) {
         const real = owner[name];
         jest
           .spyOn(owner, name)
-          .mockImplementation((...args) => (steps++ < allowed ? real(...args) : Promise.reject(new Error('cut'))));
+          .mockImplementation((...args) =>
+            steps++ < allowed ? real(...args) : Promise.reject(new Error('cut')),
+          );
       }
     }
     await work(storage).catch(() => undefined);
@@ -97,7 +99,9 @@ describe('a password', () => {
   test('that cannot be stored saves no router', async () => {
     const { storage } = await launch();
     secureStore.failing = true;
-    await expect(saveRouter(storage, sampleRouter(), 'secret-a')).rejects.toMatchObject({ problem: 'secret-failed' });
+    await expect(saveRouter(storage, sampleRouter(), 'secret-a')).rejects.toMatchObject({
+      problem: 'secret-failed',
+    });
     expect(storage.list(routers)).toEqual([]);
   });
 
@@ -121,7 +125,9 @@ test('a status keeps the time last seen, and does not bring back a deleted route
   await noteRouterStatus(storage, 'a', 'online');
   await noteRouterStatus(storage, 'a', 'offline');
   await Promise.all([deleteRouter(storage, 'b'), noteRouterStatus(storage, 'b', 'online')]);
-  expect(storage.list(routers)).toMatchObject([{ id: 'a', lastStatus: 'offline', lastSeenAt: expect.any(Number) }]);
+  expect(storage.list(routers)).toMatchObject([
+    { id: 'a', lastStatus: 'offline', lastSeenAt: expect.any(Number) },
+  ]);
 });
 
 test("deleting a router removes its password and overwrites its records, and no other's", async () => {
@@ -129,7 +135,11 @@ test("deleting a router removes its password and overwrites its records, and no 
   await deleteRouter(storage, 'a');
   expect(keptPasswords()).toEqual(['secret-b']);
   expect(storage.list(watches)).toHaveLength(1);
-  expect(databaseFile().match(/(key|code)-of-./g).sort()).toEqual(['code-of-b', 'key-of-b']);
+  expect(
+    databaseFile()
+      .match(/(key|code)-of-./g)
+      .sort(),
+  ).toEqual(['code-of-b', 'key-of-b']);
 });
 
 describe('cut off at any step', () => {

@@ -15,7 +15,8 @@ import { watches } from './tables/watches';
 
 const launch = async () => Storage.open(await openDatabase());
 const onDisk = () => sqlite.file.exec('SELECT * FROM records ORDER BY 1, 2, 3')[0]?.values ?? [];
-const router = (id, name = 'Cafe') => put(routers, { routerId: id }, { ...sampleRouter({ id, name }), passwordRef: id });
+const router = (id, name = 'Cafe') =>
+  put(routers, { routerId: id }, { ...sampleRouter({ id, name }), passwordRef: id });
 const watch = (routerId) => put(watches, { routerId }, { enabled: true });
 const page = (routerId) => put(salesPages, { routerId, id: '1' }, { id: '1', records: ['k7m3p2'] });
 
@@ -84,7 +85,8 @@ describe('a save', () => {
 });
 
 describe('a launch that cannot read changes nothing', () => {
-  const spoil = (table, json) => sqlite.file.run('UPDATE records SET json = ? WHERE tableName = ?', [json, table]);
+  const spoil = (table, json) =>
+    sqlite.file.run('UPDATE records SET json = ? WHERE tableName = ?', [json, table]);
 
   test.each([
     ['the disk fails', 'read-failed', () => (sqlite.failingReads = true)],

@@ -3,8 +3,9 @@ import type { Database, RecordChange } from '@/platform/database/types';
 import { checkFormat, FORMAT_RECORD } from './format';
 import { oneAtATime } from './one-at-a-time';
 import { tables } from './schema';
-import { orFail } from './storage-error';
+import { orFail, StorageError } from './storage-error';
 import type { Place, Table } from './table';
+import { routers } from './tables/routers';
 
 const rowIdOf = ({ routerId = '', id = '' }: Place): string => `${routerId}/${id}`;
 
@@ -17,6 +18,7 @@ export class Storage {
   /** Parsed values by table and place, so that an unchanged one keeps its identity. */
   private readonly parsed = new Map<string, unknown>();
   private readonly lists = new Map<string, readonly unknown[]>();
+  private readonly removedRouters = new Set<string>();
   private readonly inTurn = oneAtATime();
 
   private constructor(private readonly database: Database) {}
@@ -64,6 +66,7 @@ export class Storage {
     return this.inTurn(async () => {
       const due = typeof changes === 'function' ? changes() : changes;
       if (due.length === 0) return;
+      if (this.leavesOrphans(due)) throw new StorageError('write-failed');
       await orFail('write-failed', () => this.database.write([FORMAT_RECORD, ...due]));
       this.show(due);
     });
@@ -83,9 +86,23 @@ export class Storage {
     return () => void this.store.delListener(listener);
   }
 
+  /** Work that outlives a deleted router must not store its codes again, where nothing would remove them. */
+  private leavesOrphans(changes: readonly RecordChange[]): boolean {
+    const restored = new Set(
+      changes.filter(({ table }) => table === routers.name).map(({ routerId }) => routerId),
+    );
+    return changes.some(
+      ({ routerId }) =>
+        this.removedRouters.has(routerId) && !restored.has(routerId) && !this.get(routers, { routerId }),
+    );
+  }
+
   private wipe(erase: () => Promise<void>, prefix: string): Promise<void> {
     return this.inTurn(async () => {
       await orFail('write-failed', erase);
+      for (const { id } of this.list(routers)) {
+        if (rowIdOf({ routerId: id }).startsWith(prefix)) this.removedRouters.add(id);
+      }
       this.store.transaction(() => {
         for (const table of this.store.getTableIds()) {
           const doomed = this.store.getRowIds(table).filter((rowId) => rowId.startsWith(prefix));

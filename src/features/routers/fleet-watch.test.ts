@@ -57,14 +57,17 @@ test.each([
   expect(simulator.router.journal.writes).toEqual([]);
 });
 
-test.each(['http', 'api'])('a clear-text router (%s) is found online without being sent the login', async (via) => {
-  const simulator = await simulate();
-  await save(simulator, via);
-  await severalRounds();
-  expect([saved().lastStatus, reading()]).toEqual(['online', undefined]);
-  expect(simulator.router.journal.logins).toEqual([]);
-  expect(Buffer.concat(simulator.traffic.received).toString()).toMatch(/^(?!.*(authorization|admin)).+$/is);
-});
+test.each(['http', 'api'])(
+  'a clear-text router (%s) is found online without being sent the login',
+  async (via) => {
+    const simulator = await simulate();
+    await save(simulator, via);
+    await severalRounds();
+    expect([saved().lastStatus, reading()]).toEqual(['online', undefined]);
+    expect(simulator.router.journal.logins).toEqual([]);
+    expect(Buffer.concat(simulator.traffic.received).toString()).toMatch(/^(?!.*(authorization|admin)).+$/is);
+  },
+);
 
 test('a refused login is not tried again until the operator asks or edits', async () => {
   const simulator = await simulate({ tls: true });
@@ -132,7 +135,11 @@ describe('with 50 routers, half of them silent', () => {
     for (let index = 0; index < 25; index++) {
       await save(simulator, 'http', { id: `up-${index}` });
       const { host, port } = silent.endpoint;
-      await saveRouter(storage, sampleRouter({ id: `silent-${index}`, host, port, lastStatus: silentStatus }), '');
+      await saveRouter(
+        storage,
+        sampleRouter({ id: `silent-${index}`, host, port, lastStatus: silentStatus }),
+        '',
+      );
     }
   }
 

@@ -35,7 +35,23 @@ test.each([
 });
 
 test('an accepted host holds nothing that could change a URL or a header', () => {
-  const pieces = fc.constantFrom('https://', 'a', '1', '.', ':', '::', '[', ']', '/', '@', '?', '#', ' ', '%', '\n');
+  const pieces = fc.constantFrom(
+    'https://',
+    'a',
+    '1',
+    '.',
+    ':',
+    '::',
+    '[',
+    ']',
+    '/',
+    '@',
+    '?',
+    '#',
+    ' ',
+    '%',
+    '\n',
+  );
   fc.assert(
     fc.property(fc.string({ unit: pieces }), (typed) => {
       const found = readTypedHost(typed);

@@ -16,7 +16,11 @@ const LASTING = [
 describe.each([...LASTING, ['memory', async () => memoryDatabase()]])('%s', (_, open) => {
   test('reads one table, whole or for one router, and none whose name only starts alike', async () => {
     const database = await open();
-    const [shared, one, ten] = [record('sale', '', ''), record('sale', 'r1', 'a'), record('sale', 'r10', 'a')];
+    const [shared, one, ten] = [
+      record('sale', '', ''),
+      record('sale', 'r1', 'a'),
+      record('sale', 'r10', 'a'),
+    ];
     await database.write([shared, one, ten, record('sales', 'r1', 'a')]);
     expect(await database.read('sale')).toEqual(expect.arrayContaining([shared, one, ten]));
     expect(await database.read('sale')).toHaveLength(3);

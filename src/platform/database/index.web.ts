@@ -21,11 +21,13 @@ export const openDatabase: OpenDatabase = async () => {
       return indexed.getAll('records', IDBKeyRange.bound(prefix, [...prefix, []]));
     },
     async write(changes) {
-      const { store, done } = begin();
-      const writes = changes.map(({ table, routerId, id, json }) =>
+      const transaction = begin();
+      const { store, done } = transaction;
+      const writes = changes.map(async ({ table, routerId, id, json }) =>
         json === undefined ? store.delete([table, routerId, id]) : store.put({ table, routerId, id, json }),
       );
-      await Promise.all([...writes, done]);
+      // A request that is refused outright does not end the transaction, and the others would be applied.
+      await Promise.all([Promise.all(writes).catch(() => transaction.abort()), done]);
     },
     async removeRouter(routerId) {
       const { store, done } = begin();
