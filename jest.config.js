@@ -1,16 +1,8 @@
-const { readdirSync } = require('node:fs');
-const { join, parse } = require('node:path');
 const expoPreset = require('jest-expo/jest-preset');
 
-// Each file in test/device stands in for the native package that it is named after.
-const deviceFakes = Object.fromEntries(
-  readdirSync(join(__dirname, 'test/device'))
-    .filter((file) => /\.tsx?$/.test(file))
-    .map((file) => [`^${parse(file).name.replace('+', '/')}$`, `<rootDir>/test/device/${file}`]),
-);
+const resolver = '<rootDir>/test/support/resolver.js';
 
 const moduleNameMapper = {
-  ...deviceFakes,
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(simulator|test)/(.*)$': '<rootDir>/$1/$2',
   // The React Native build of axios would reach a stub of fetch.
@@ -23,6 +15,7 @@ const nativeModules =
 
 const onNode = {
   testEnvironment: 'node',
+  resolver,
   transform: { '\\.m?[jt]sx?$': '@swc/jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${plainModules}))`],
   moduleNameMapper,
@@ -42,7 +35,7 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
+      resolver,
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-views.js'],
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       transformIgnorePatterns: [
