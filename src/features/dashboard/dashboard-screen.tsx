@@ -9,6 +9,7 @@ import { useSettings } from '@/ui/stored';
 import { QueryView } from '../connection/query-view';
 import { useResource } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice } from '../connection/use-access';
 import { BoardTile } from './board-tile';
 import { CheckTile, OnlineTile, SellTile } from './job-tiles';
 import { LinkNote } from './link-note';
@@ -55,6 +56,7 @@ export function DashboardScreen(): ReactNode {
           </Grid>
         )}
       </QueryView>
+      <ReadOnlyNotice />
     </RouterScreen>
   );
 }

@@ -1,7 +1,6 @@
 import type { Run } from '@/routeros/command';
-import { ifAvailable } from '@/routeros/menus/menu';
 import { sessions } from '@/routeros/menus/sessions';
-import { readCount } from '@/routeros/values/scalars';
+import { countRows } from '../count-rows';
 
 export interface SessionCount {
   online: number;
@@ -11,10 +10,8 @@ export interface SessionCount {
 
 /** Pass the previous count, so that a router which cannot count is not asked again. */
 export async function countSessions(run: Run, previous?: SessionCount): Promise<SessionCount> {
-  const print = { menu: sessions.path, verb: 'print' };
-  if (previous?.routerCounts !== false) {
-    const reply = await ifAvailable(run({ ...print, args: { 'count-only': '' } }));
-    if (reply) return { online: readCount(reply[0]?.ret), routerCounts: true };
-  }
-  return { online: (await run({ ...print, fields: ['.id'] })).length, routerCounts: false };
+  const counted = previous?.routerCounts === false ? undefined : await countRows(run, sessions.path);
+  if (counted !== undefined) return { online: counted, routerCounts: true };
+  const rows = await run({ menu: sessions.path, verb: 'print', fields: ['.id'] });
+  return { online: rows.length, routerCounts: false };
 }

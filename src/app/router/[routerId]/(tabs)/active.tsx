@@ -1,0 +1,1 @@
+export { ActiveScreen as default } from '@/features/active/active-screen';

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { deviceSearch } from '@/hotspot/devices/search';
+import { SESSION_ORDERS } from '@/hotspot/sessions/order';
+import type { LiveSession } from '@/hotspot/sessions/speeds';
+import { IconButton } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { ListTools, NothingMatches } from '@/ui/list-tools';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useHeld } from '@/ui/use-held';
+import { useGo } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import { RouterScreen } from '../connection/router-screen';
+import { useDeviceNames } from '../devices/device-data';
+import { SessionRow } from './session-row';
+import { SessionSheet } from './session-sheet';
+import { useLiveSessions } from './use-live-sessions';
+
+export function ActiveScreen(): ReactNode {
+  const { t } = useTranslation(['active', 'common', 'connection']);
+  const go = useGo();
+  const { query, sessions, order, sortBy } = useLiveSessions();
+  const names = useDeviceNames({ enabled: query.isSuccess && !query.isFetching });
+  const [search, setSearch] = useState('');
+  const [opened, setOpened] = useState<LiveSession>();
+  const current = opened && sessions.find(({ key }) => key === opened.key);
+
+  const matches = deviceSearch(search);
+  const [shown, touchProps] = useHeld(
+    sessions.filter(({ user, address, macAddress }) =>
+      matches({ macAddress, texts: [user, address, names.get(macAddress)] }),
+    ),
+  );
+  const refresh = (): Promise<void> => query.refetch().then(() => sortBy(order));
+  const refreshControl = usePullToRefresh(refresh);
+  const empty = sessions.length ? (
+    <NothingMatches onClear={() => setSearch('')} />
+  ) : (
+    <EmptyState
+      icon="wifi-strength-outline"
+      title={t('empty.title')}
+      text={t('empty.text')}
+      actions={[{ label: t('empty.devices'), onPress: () => go.push('devices') }]}
+    />
+  );
+  return (
+    <RouterScreen
+      inTabs
+      list
+      title={t('connection:tabs.active')}
+      actions={
+        <>
+          {query.data && (
+            <Text kind="label" color="onSign" maxFontSizeMultiplier={1.3}>
+              {t('online', { count: sessions.length })}
+            </Text>
+          )}
+          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
+        </>
+      }
+    >
+      <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
+        <Chips
+          label={t('sortBy')}
+          options={SESSION_ORDERS.map((value) => ({ value, label: t(`orders.${value}`) }))}
+          selected={[order]}
+          onPress={sortBy}
+        />
+      </ListTools>
+      <QueryView query={query}>
+        {() => (
+          <View style={{ flex: 1 }} {...touchProps}>
+            <FlashList
+              // Another order starts at the top again.
+              key={order}
+              data={shown}
+              extraData={names}
+              keyExtractor={({ key }) => key}
+              renderItem={({ item }) => (
+                <SessionRow session={item} deviceName={names.get(item.macAddress)} onOpen={setOpened} />
+              )}
+              ListEmptyComponent={empty}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshControl={refreshControl}
+            />
+          </View>
+        )}
+      </QueryView>
+      {opened && (
+        <SessionSheet
+          session={current ?? opened}
+          deviceName={names.get(opened.macAddress)}
+          ended={!current}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </RouterScreen>
+  );
+}

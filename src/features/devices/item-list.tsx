@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { deviceSearch } from '@/hotspot/devices/search';
+import { ActionSheet } from '@/ui/action-menu';
+import { Badge } from '@/ui/badge';
+import type { Action } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { NothingMatches } from '@/ui/list-tools';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState } from '@/ui/states';
+import { QueryView } from '../connection/query-view';
+import { useAccess } from '../connection/use-access';
+import type { DeviceActions } from './use-device-actions';
+
+/** A host, a lease, a cookie or a rule, as its row shows it. */
+export interface Item {
+  key: string;
+  /** The first that is not empty is the title, and the others go below it. */
+  texts: readonly (string | undefined)[];
+  macAddress?: string;
+  badge?: ComponentProps<typeof Badge>;
+  actions: readonly Action[];
+}
+
+export interface SectionProps {
+  search: string;
+  onClearSearch: () => void;
+  onRefresh: () => Promise<unknown>;
+  actions: DeviceActions;
+}
+
+interface Props<Data> extends SectionProps {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  items: (data: Data) => Item[];
+  empty: ComponentProps<typeof EmptyState>;
+}
+
+const linesOf = ({ texts }: Item): string[] => texts.filter((text): text is string => Boolean(text));
+
+export function ItemList<Data>({
+  query,
+  items,
+  empty,
+  search,
+  onClearSearch,
+  onRefresh,
+}: Props<Data>): ReactNode {
+  const { canWrite } = useAccess();
+  const [opened, setOpened] = useState<Item>();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const row = (item: Item): ReactNode => {
+    const [title = '', ...details] = linesOf(item);
+    return (
+      <ListRow
+        title={title}
+        subtitle={details.join(' · ')}
+        trailing={item.badge && <Badge {...item.badge} />}
+        onPress={canWrite && item.actions.length > 0 ? () => setOpened(item) : undefined}
+      />
+    );
+  };
+  return (
+    <>
+      <QueryView query={query}>
+        {(data) => (
+          <FlashList
+            tabIndex={canWrite ? undefined : 0}
+            data={items(data).filter(deviceSearch(search))}
+            keyExtractor={({ key }) => key}
+            renderItem={({ item }) => <>{row(item)}</>}
+            ListEmptyComponent={
+              search ? <NothingMatches onClear={onClearSearch} /> : <EmptyState {...empty} />
+            }
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+          />
+        )}
+      </QueryView>
+      {opened && (
+        <ActionSheet
+          title={linesOf(opened)[0] ?? ''}
+          actions={opened.actions}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}

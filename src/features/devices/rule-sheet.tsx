@@ -1,0 +1,52 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toasts } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { ErrorNotice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { useAction } from '@/ui/use-action';
+import { DEVICES_KEY } from './device-data';
+
+interface Props {
+  title: string;
+  dirty: boolean;
+  /** Checks the fields and, if they pass, saves the rule. */
+  submit: (onSaved: () => void) => Promise<unknown>;
+  onClose: () => void;
+  /** Given the way to save, for the Enter key. */
+  children: (save: () => void) => ReactNode;
+}
+
+/** The frame of a form that adds a rule. A failed save leaves it open with what was typed. */
+export function RuleSheet({ title, dirty, submit, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const queries = useQueryClient();
+  const confirm = useConfirm();
+  const [asking, setAsking] = useState(false);
+  const save = useAction(() =>
+    submit(() => {
+      void queries.invalidateQueries({ queryKey: DEVICES_KEY });
+      toasts.show(t('saved'));
+      onClose();
+    }),
+  );
+  async function leave(): Promise<void> {
+    setAsking(dirty);
+    if (!dirty || (await confirm({ ...t('discard', { returnObjects: true }), danger: true }))) onClose();
+    setAsking(false);
+  }
+  // A phone shows only one sheet at a time.
+  if (asking) return null;
+  return (
+    <Sheet
+      title={title}
+      onClose={save.busy ? undefined : () => void leave()}
+      footer={<Button grow kind="primary" label={t('save')} busy={save.busy} onPress={save.start} />}
+    >
+      {children(() => save.start())}
+      <ErrorNotice error={save.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SearchField } from './forms/search-field';
+import { useWideWindow } from './layout';
+import { EmptyState } from './states';
+import { OUTLINE, space, themedStyles } from './theme';
+
+interface Props {
+  search: string;
+  onSearch: (text: string) => void;
+  placeholder?: string;
+  /** Chips that filter or sort. */
+  children?: ReactNode;
+}
+
+/** What narrows a list, above it. */
+export function ListTools({ search, onSearch, placeholder, children }: Props): ReactNode {
+  const styles = useStyles();
+  const wide = useWideWindow();
+  return (
+    <View style={[styles.tools, wide && styles.inOneRow]}>
+      <View style={wide && styles.search}>
+        <SearchField value={search} onChange={onSearch} placeholder={placeholder} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function NothingMatches({ onClear }: { onClear: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('nothingMatches')}
+      actions={[{ label: t('clearFilter'), onPress: onClear }]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tools: {
+    gap: space.xs,
+    padding: space.md,
+    paddingBottom: space.xs,
+    borderBottomWidth: OUTLINE,
+    borderColor: colors.rule,
+  },
+  inOneRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    paddingBottom: space.md,
+  },
+  search: { flexGrow: 1, flexBasis: 280 },
+}));
