@@ -1,10 +1,18 @@
+import type { LogEntry } from '@/routeros/menus/log';
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { watches, type WatchState } from '@/storage/tables/watches';
+import { markOf } from './mark';
 
-/** Forgets the place in the log, so that what was logged while Watch was off raises no alert. */
-export function setWatch(storage: Storage, routerId: string, enabled: boolean): Promise<void> {
-  return storage.save([put(watches, { routerId }, { enabled })]);
+/** Alerts start after the entries that are `shown`, or else after the first look: never with the backlog. */
+export function setWatch(
+  storage: Storage,
+  routerId: string,
+  enabled: boolean,
+  shown?: readonly LogEntry[],
+): Promise<void> {
+  const place = enabled && shown && { lastLog: markOf(shown.at(-1)) };
+  return storage.save([put(watches, { routerId }, { enabled, ...place })]);
 }
 
 /** Does nothing once Watch is off, or its router is deleted. */

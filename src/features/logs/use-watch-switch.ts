@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { setWatch } from '@/hotspot/logs/watch-state';
+import { notifier } from '@/platform/notify';
+import { toasts } from '@/platform/toast';
+import type { LogEntry } from '@/routeros/menus/log';
+import { watches } from '@/storage/tables/watches';
+import { useRecord, useStorage } from '@/ui/stored';
+import { useAction, type ActionState } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+
+export function useWatchSwitch(
+  shown: readonly LogEntry[] | undefined,
+): ActionState<[boolean]> & { on: boolean } {
+  const { t } = useTranslation('logs');
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  const turn = useAction(async (on: boolean) => {
+    await setWatch(storage, routerId, on, shown);
+    if (!on) return;
+    // A browser's question can stay unanswered, and the switch must not wait for it.
+    void notifier
+      .ask(t('watch.channel'))
+      .catch(() => false)
+      .then((allowed) => allowed || toasts.show(t('watch.inAppOnly')));
+  });
+  return { ...turn, on: useRecord(watches, { routerId })?.enabled ?? false };
+}
