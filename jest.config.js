@@ -13,6 +13,13 @@ const plainModules = 'arktype|@ark|arkregex|tinybase|@noble|uqr|@point-of-sale|@
 const nativeModules =
   'react-native|@react-native|expo|@expo|standard-navigation|burnt|@shopify/flash-list|d3-|internmap';
 
+// Metro turns import() into a late load; in Jest it has to become a require().
+const [babelJest, babelOptions] = expoPreset.transform['\\.[jt]sx?$'];
+const babel = [
+  babelJest,
+  { ...babelOptions, plugins: [require.resolve('babel-plugin-dynamic-import-node')] },
+];
+
 const onNode = {
   testEnvironment: 'node',
   resolver,
@@ -37,7 +44,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       resolver,
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-views.js'],
-      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
       transformIgnorePatterns: [
         `/node_modules/(?!(${plainModules}|${nativeModules}))`,
         ...expoPreset.transformIgnorePatterns.slice(1),
