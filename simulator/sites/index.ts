@@ -1,9 +1,13 @@
 import type { Router } from '../core/router';
+import { seedDemoSite } from './demo';
+import { seedMikhmonSite, type MikhmonSize } from './mikhmon';
 import { seedSmallSite } from './small';
 
 export const SITES = {
-  empty: (): void => undefined,
   small: seedSmallSite,
-} satisfies Record<string, (router: Router) => void>;
+  demo: seedDemoSite,
+  mikhmon: seedMikhmonSite,
+  empty: (): void => undefined,
+} satisfies Record<string, (router: Router, size?: Partial<MikhmonSize>) => unknown>;
 
 export type SiteName = keyof typeof SITES;

@@ -10,14 +10,15 @@ interface Visit extends Device {
   download: number;
 }
 
-/** A session that began before the simulation did, so no hook runs for it. */
+/** A session that began before the simulation did, so no hook runs for it. Returns its address. */
 export function putOnline(
   { machine }: Router,
   name: string,
   { seconds, upload, download, ...device }: Visit,
-): void {
+): string {
   const host = connectHost(machine, device, seconds + 40);
   const session = startSession(machine, rowAt(machine, USERS, name), host, 'http-chap', seconds);
   giveCookie(machine, session.row, false, '3d');
   transfer(machine, session, upload, download);
+  return host.address ?? '';
 }
