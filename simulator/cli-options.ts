@@ -62,11 +62,12 @@ function parseQuirk(pair: string): [string, unknown] {
 }
 
 const TEXT = { type: 'string' } as const;
+const REPEATED = { type: 'string', multiple: true } as const;
 const SWITCH = { type: 'boolean' } as const;
 const FLAGS = {
   ...{ port: TEXT, 'https-port': TEXT, 'api-port': TEXT, 'api-tls-port': TEXT, 'hotspot-port': TEXT },
   ...{ version: TEXT, username: TEXT, password: TEXT, policies: TEXT, 'device-mode': TEXT, bare: SWITCH },
-  ...{ quirk: { ...TEXT, multiple: true }, 'other-quirks': SWITCH, 'list-quirks': SWITCH },
+  ...{ quirk: REPEATED, 'other-quirks': SWITCH, 'list-quirks': SWITCH },
   ...{ site: TEXT, users: TEXT, sessions: TEXT, records: TEXT, seed: TEXT, now: TEXT, still: SWITCH },
   ...{ certificate: TEXT, front: TEXT, link: TEXT, cost: TEXT, help: { ...SWITCH, short: 'h' } },
 } as const;

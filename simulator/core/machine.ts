@@ -90,7 +90,7 @@ export class Machine {
     if (!/^[67]\.\d+/.test(this.version)) throw new Error(`"${this.version}" is not a version such as 7.24`);
     this.quirks = { ...DEFAULT_QUIRKS, ...options.quirks };
     this.random = new Random(options.seed ?? 1);
-    this.gmtOffset = -new Date().getTimezoneOffset() * 60;
+    this.gmtOffset = options.gmtOffset ?? -new Date().getTimezoneOffset() * 60;
     this.epoch = options.now ? toWall(options.now) : Math.floor(Date.now() / 1000) + this.gmtOffset;
   }
 

@@ -28,6 +28,8 @@ export interface MachineOptions {
   seed?: number;
   /** The router's wall time at the start, such as `2027-01-07 14:05:09`. The computer's when left out. */
   now?: string;
+  /** The router's zone, in seconds east of UTC. The computer's when left out. */
+  gmtOffset?: number;
   /** Lets time pass by itself. Otherwise only `router.clock` moves it. */
   realTime?: boolean;
   /** Turn off for a router that runs for hours: the journal grows with every request. */

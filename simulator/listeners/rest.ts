@@ -68,6 +68,9 @@ export class RestServer {
   /** One user's requests run one at a time, even those whose client has gone. */
   private readonly queues = new Map<string, Promise<void>>();
 
+  /** How often each user's queue has run into the time limit, which fails all that waits in it. */
+  private readonly timeouts = new Map<string, number>();
+
   constructor(private readonly service: Service) {}
 
   serve(connection: Connection): void {
@@ -79,8 +82,10 @@ export class RestServer {
       if (other) return void connection.stream.write(other);
       const { name } = credentials(http);
       const { boots } = service.router.machine;
+      const timeouts = this.timeouts.get(name);
       const turn = (this.queues.get(name) ?? Promise.resolve()).then(async () => {
-        if (boots === service.router.machine.boots) await this.answer(connection, http);
+        if (boots === service.router.machine.boots)
+          await this.answer(connection, http, timeouts !== this.timeouts.get(name));
       });
       this.queues.set(name, turn);
       service.track(turn);
@@ -88,16 +93,20 @@ export class RestServer {
     });
   }
 
-  private async answer(connection: Connection, http: HttpRequest): Promise<void> {
+  private async answer(connection: Connection, http: HttpRequest, timedOut: boolean): Promise<void> {
     const { service } = this;
     const parsed = this.parse(http);
     const request = parsed instanceof Trap ? { menu: http.url, verb: http.method } : parsed.request;
     const endless = request.verb === 'monitor-traffic' && !('once' in (request.args ?? {}));
-    if (endless) await service.wait(COMMAND_LIMIT_MS);
+    if (endless && !timedOut) {
+      await service.wait(COMMAND_LIMIT_MS);
+      const { name } = credentials(http);
+      this.timeouts.set(name, (this.timeouts.get(name) ?? 0) + 1);
+    }
     await service.answer(connection, {
       request,
       perform: (refused) =>
-        this.perform(connection, http, endless ? new Trap('Session closed') : parsed, refused),
+        this.perform(connection, http, endless || timedOut ? new Trap('Session closed') : parsed, refused),
       unauthorized: () => failure(401),
       loginPage,
       oversized(bytes) {
