@@ -22,6 +22,8 @@ export class SalesBook {
   private openPage: SalesPage | undefined;
   /** Of the last write that this book made or found, and of one that is under way. */
   private revisions: (string | undefined)[] = [];
+  private readonly listeners = new Set<() => void>();
+  private settledSize = 0;
 
   private constructor(
     readonly storage: Storage,
@@ -35,8 +37,17 @@ export class SalesBook {
     const pages = await storage.read(salesPages, routerId);
     book.openPage = pages.find(({ records }) => records.length < PAGE_SIZE);
     await inSlices(recordsOn(pages), (record) => book.ledger.add(record));
+    book.settledSize = book.ledger.size;
     return book;
   }
+
+  /** Changes once a reading from the router has been taken in whole. */
+  readonly version = (): number => this.settledSize;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
 
   private get mark(): SalesMark | undefined {
     return this.storage.get(salesMarks, { routerId: this.routerId });
@@ -63,6 +74,8 @@ export class SalesBook {
       await this.write(some, { phoneOnly, seen: waiting.length === 0 ? seen : undefined });
       if (waiting.length > 0) await breathe();
     } while (waiting.length > 0);
+    this.settledSize = this.ledger.size;
+    this.listeners.forEach((listener) => listener());
   }
 
   private async write(records: string[], state: Pick<SalesMark, 'phoneOnly' | 'seen'>): Promise<void> {

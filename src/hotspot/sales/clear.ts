@@ -3,6 +3,7 @@ import { failedWith } from '@/routeros/failure';
 import { listSalesRecords, removeSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { inSlices } from '../in-slices';
+import type { Money } from '../money';
 import { SalesBook } from './book';
 import { EARLIEST_REAL_TIME, monthOf } from './days';
 import { readSale, type Sale } from './sale';
@@ -13,6 +14,7 @@ const TRIES = 3;
 
 export interface OldMonth {
   month: WallTime;
+  amount: Money;
   /** Each with the id that it had on the router. */
   sales: (Sale & { id: string })[];
 }
@@ -26,8 +28,10 @@ export function findOldMonths(run: Run, book: SalesBook, now: WallTime): Promise
       const sale = readSale(name);
       if (!sale || sale.at < EARLIEST_REAL_TIME || sale.at >= thisMonth) return;
       const month = monthOf(sale.at);
-      if (!months.has(month)) months.set(month, { month, sales: [] });
-      months.get(month)?.sales.push({ ...sale, id });
+      const old = months.get(month) ?? { month, amount: 0, sales: [] };
+      old.sales.push({ ...sale, id });
+      old.amount += sale.price;
+      months.set(month, old);
     });
     return [...months.values()].sort((a, b) => a.month - b.month);
   });
@@ -74,7 +78,7 @@ export function clearOldMonths(
   run: Run,
   book: SalesBook,
   exported: ExportedMonths,
-  onProgress?: (done: number, total: number) => void,
+  onProgress?: (done: number) => void,
 ): Promise<ClearOutcome> {
   return book.inTurn(async () => {
     const records = exported.records();
@@ -86,7 +90,7 @@ export function clearOldMonths(
     // Saved first, so that a run that is cut off still counts them as existing only here.
     await book.keep([], Math.max(0, (book.seen?.count ?? 0) - records.length), undefined);
     for (let done = 0; done < records.length; done += RECORDS_PER_REMOVE) {
-      onProgress?.(done, records.length);
+      onProgress?.(done);
       await removeSome(run, records.slice(done, done + RECORDS_PER_REMOVE));
     }
     const left = (await readWholeList(run, book)).filter(({ name }) => chosen.has(name)).length;

@@ -1,13 +1,19 @@
 import type { WallTime } from '@/routeros/values/wall-time';
 import { inSlices } from '../in-slices';
+import type { Money } from '../money';
 import { dayOf, EARLIEST_REAL_TIME, type DayRange } from './days';
 import { readSale, recordKey, type Sale } from './sale';
+
+export interface Total {
+  count: number;
+  amount: Money;
+}
 
 /** The phone's sales records in memory, each held once and filed by day. It only grows. */
 export class Ledger {
   readonly unreadable: string[] = [];
   private readonly keys = new Set<string>();
-  private readonly byDay = new Map<WallTime, Sale[]>();
+  private readonly byDay = new Map<WallTime, { sales: Sale[]; amount: Money }>();
 
   /** Counts unreadable records too. */
   get size(): number {
@@ -24,9 +30,10 @@ export class Ledger {
     this.keys.add(key);
     const sale = readSale(record);
     if (!sale) return void this.unreadable.push(record);
-    const day = this.byDay.get(dayOf(sale.at));
-    if (day) day.push(sale);
-    else this.byDay.set(dayOf(sale.at), [sale]);
+    const day = this.byDay.get(dayOf(sale.at)) ?? { sales: [], amount: 0 };
+    day.sales.push(sale);
+    day.amount += sale.price;
+    this.byDay.set(dayOf(sale.at), day);
   }
 
   /** The days that have sales, oldest first. */
@@ -35,7 +42,11 @@ export class Ledger {
   }
 
   on(day: WallTime): readonly Sale[] {
-    return this.byDay.get(day) ?? [];
+    return this.byDay.get(day)?.sales ?? [];
+  }
+
+  totalOn(day: WallTime): Total {
+    return { count: this.on(day).length, amount: this.byDay.get(day)?.amount ?? 0 };
   }
 
   *sales(range?: DayRange): Generator<Sale> {

@@ -43,12 +43,14 @@ export async function readNewRecords(
   const records = rows.filter(({ id }) => !anchorIds.includes(id));
   for (let request = 0; request < MOST_REQUESTS; request++) {
     const missing = total - seen.count - records.length;
-    if (missing === 0) return { total, records };
+    // With the last id taken, further new records could be hiding as many removed ones.
+    const mayGoOn = records.some(({ id }) => idNumber(id) === asked);
+    if (missing === 0 && !mayGoOn) return { total, records };
     if (missing > MOST_NEW) break;
-    if (missing > 0) {
+    if (missing >= 0) {
       const ids = idsAfter(asked, Math.min(MOST_IDS, missing + SPARE_IDS));
       const more = await listSalesRecords(run, ids);
-      if (more.length === 0) break;
+      if (more.length === 0 && missing > 0) break;
       asked += ids.length;
       records.push(...more);
     } else {

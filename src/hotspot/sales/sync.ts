@@ -1,19 +1,21 @@
 import type { Run } from '@/routeros/command';
 import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
-import { DAY } from '@/routeros/values/duration';
+import { WEEK } from '@/routeros/values/duration';
 import { idNumber } from '@/routeros/values/scalars';
 import { inSlices } from '../in-slices';
 import type { RouterList, SalesBook } from './book';
 import { readNewRecords } from './new-records';
 
 /** A removal and an addition in the middle of the list can cancel out in the count. This bounds how long. */
-const WHOLE_READ_EVERY_MS = DAY * 1000;
+const WHOLE_READ_EVERY_MS = WEEK * 1000;
 
 export interface SyncOptions {
   /** A whole read holds up everything else, so a longer list than this is left for later. */
   wholeReadLimit?: number;
-  /** `total` is known only when the router was asked for it first. */
-  onProgress?: (read: number, total: number | undefined) => void;
+  /** Reads the whole list, whatever the quick check would say. */
+  whole?: boolean;
+  /** How many records a whole read has brought so far, and 0 once it has ended. */
+  onProgress?: (read: number) => void;
 }
 
 export type SyncOutcome = { kind: 'current' } | { kind: 'put-off'; onRouter: number };
@@ -49,9 +51,9 @@ export async function readWholeList(
 
 /** Brings the phone's copy up to date, with as little reading as is safe. It writes nothing to the router. */
 export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}): Promise<SyncOutcome> {
-  const { wholeReadLimit = Infinity, onProgress } = options;
+  const { wholeReadLimit = Infinity, whole, onProgress } = options;
   return book.inTurn(async () => {
-    const { seen } = book;
+    const seen = whole ? undefined : book.seen;
     const mayPutOff = wholeReadLimit < Infinity;
     const { total, records } = seen || mayPutOff ? await readNewRecords(run, seen) : {};
     if (seen && records) {
@@ -59,7 +61,7 @@ export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}):
       if (mayPutOff || Math.abs(Date.now() - seen.wholeAt) < WHOLE_READ_EVERY_MS) return { kind: 'current' };
     }
     if (total !== undefined && total > wholeReadLimit) return { kind: 'put-off', onRouter: total };
-    await readWholeList(run, book, (read) => onProgress?.(read, total));
+    await readWholeList(run, book, onProgress).finally(() => onProgress?.(0));
     return { kind: 'current' };
   });
 }

@@ -1,0 +1,1 @@
+export { ClearSalesScreen as default } from '@/features/sales/clear-screen';

@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SalesBook } from '@/hotspot/sales/book';
+import { Button } from '@/ui/button';
+import { Facts } from '@/ui/facts';
+import { useFormat } from '@/ui/format/use-format';
+import { Select } from '@/ui/forms/select';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { goBack } from '@/ui/screen';
+import { EmptyState, Loading, Progress } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import { RouterScreen } from '../connection/router-screen';
+import { useMoney } from '../site/use-site';
+import { useClearing } from './use-clearing';
+import { useSalesBook } from './use-sales';
+
+export function ClearSalesScreen(): ReactNode {
+  const { t } = useTranslation('sales');
+  const { data: book, error } = useSalesBook();
+  if (book) return <Clearing book={book} />;
+  return (
+    <RouterScreen title={t('clear.title')}>
+      {error ? <ErrorNotice error={error} /> : <Loading />}
+    </RouterScreen>
+  );
+}
+
+function Clearing({ book }: { book: SalesBook }): ReactNode {
+  const { t } = useTranslation(['sales', 'common']);
+  const format = useFormat();
+  const money = useMoney();
+  const { months, chosen, count, choose, isExported, exportChosen, clear, removed } = useClearing(
+    book,
+    goBack,
+  );
+  const error = clear.error ?? exportChosen.error;
+  return (
+    <RouterScreen
+      neverStale
+      title={t('clear.title')}
+      banner={error ? <ErrorNotice error={error} /> : undefined}
+      footer={
+        count > 0 && (
+          <>
+            <Button
+              grow
+              kind={isExported ? 'secondary' : 'primary'}
+              label={t('exportCsv')}
+              busy={exportChosen.busy}
+              disabled={clear.busy}
+              onPress={exportChosen.start}
+            />
+            <Button
+              grow
+              kind="danger"
+              label={t('clear.action')}
+              busy={clear.busy}
+              disabled={!isExported}
+              onPress={clear.start}
+            />
+          </>
+        )
+      }
+    >
+      <ErrorNotice
+        error={months.error}
+        actions={[{ label: t('common:retry'), onPress: () => void months.refetch() }]}
+      />
+      {months.isFetching && <Loading label={t('reading')} />}
+      {months.data?.length === 0 && (
+        <EmptyState icon="broom" title={t('clear.nothing.title')} text={t('clear.nothing.text')} />
+      )}
+      {months.data && count > 0 && (
+        <>
+          <Text>{t('clear.text')}</Text>
+          <Select
+            label={t('clear.upTo')}
+            options={months.data.map(({ month }) => ({
+              value: month,
+              label: format.wallTime(month, 'month'),
+            }))}
+            value={chosen.at(-1)?.month}
+            onChange={choose}
+          />
+          {clear.busy ? (
+            <Progress
+              done={removed}
+              total={count}
+              label={t('clear.progress', { done: removed, total: count })}
+            />
+          ) : (
+            <Notice
+              tone={isExported ? 'good' : 'info'}
+              title={t(isExported ? 'clear.exported' : 'clear.exportFirst')}
+            />
+          )}
+          <Tile title={t('clear.preview', { count })}>
+            <Facts
+              facts={chosen.map(({ month, sales, amount }) => [
+                format.wallTime(month, 'month'),
+                `${t('count', { count: sales.length })} · ${money(amount)}`,
+              ])}
+            />
+          </Tile>
+        </>
+      )}
+    </RouterScreen>
+  );
+}

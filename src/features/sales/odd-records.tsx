@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Ledger } from '@/hotspot/sales/ledger';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useShowMore } from './breakdown-tile';
+
+function RecordsNotice({
+  kind,
+  records,
+}: {
+  kind: 'unreadable' | 'misdated';
+  records: readonly string[];
+}): ReactNode {
+  const { t } = useTranslation('sales');
+  const [open, setOpen] = useState(false);
+  const [shown, more] = useShowMore(records.length);
+  if (records.length === 0) return null;
+  const title = t(`${kind}.title`, { count: records.length });
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={title}
+        text={t(`${kind}.text`)}
+        actions={[{ label: t(`${kind}.show`), onPress: () => setOpen(true) }]}
+      />
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          {records.slice(0, shown).map((record) => (
+            <Text key={record} kind="small" selectable style={{ writingDirection: 'ltr' }}>
+              {record}
+            </Text>
+          ))}
+          {more}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Records that the usual reports leave out, so that none goes missing in silence. */
+export function OddRecords({ ledger, now }: { ledger: Ledger; now: WallTime }): ReactNode {
+  return (
+    <>
+      <RecordsNotice kind="unreadable" records={ledger.unreadable} />
+      <RecordsNotice kind="misdated" records={ledger.misdated(now).map(({ record }) => record)} />
+    </>
+  );
+}

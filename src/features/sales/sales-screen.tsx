@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/sales/days';
+import { syncSales } from '@/hotspot/sales/sync';
+import { ActionMenu } from '@/ui/action-menu';
+import { Button, IconButton } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { ErrorNotice } from '@/ui/notice';
+import { Loading } from '@/ui/states';
+import { useAction } from '@/ui/use-action';
+import { useConnection, useGo } from '../connection/connection';
+import { RouterScreen } from '../connection/router-screen';
+import { OddRecords } from './odd-records';
+import { RangeSheet } from './range-sheet';
+import { ReportView } from './report-view';
+import { SyncState, useReadCount } from './sync-state';
+import { useReport } from './use-report';
+import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
+import { useShareSales } from './use-share-sales';
+
+export function SalesScreen(): ReactNode {
+  const { t } = useTranslation(['sales', 'common']);
+  const { run } = useConnection();
+  const go = useGo();
+  const [read, noteRead] = useReadCount();
+  const sync = useSalesSync('report', { onProgress: noteRead });
+  const { data: book, error: bookError } = useSalesBook();
+  const now = useRouterNow();
+  const [choice, setChoice] = useState<NamedRange | DayRange>('thisMonth');
+  const [typing, setTyping] = useState(false);
+  const range = typeof choice === 'string' ? namedRange(choice, now) : choice;
+  // Until the router's list has been read once, "no sales" could be wrong.
+  const known = book && (book.version() > 0 || book.seen !== undefined || sync.data === null);
+  const report = useReport(known ? book : undefined, range);
+
+  const share = useShareSales();
+  const exportCsv = useAction(async () => book && share(book.ledger.sales(range), range));
+  const readAll = useAction(async () => book && syncSales(run, book, { whole: true, onProgress: noteRead }));
+  const error = bookError ?? exportCsv.error ?? readAll.error;
+  const refresh = (): Promise<unknown> => sync.refetch({ cancelRefetch: false });
+  return (
+    <RouterScreen
+      wide
+      title={t('title')}
+      onRefresh={refresh}
+      banner={error ? <ErrorNotice error={error} /> : undefined}
+      actions={
+        <>
+          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
+          <ActionMenu
+            onSign
+            label={t('common:moreActions')}
+            actions={[
+              { label: t('readAll'), icon: 'database-sync-outline', onPress: readAll.start },
+              { label: t('clear.title'), icon: 'broom', onPress: () => go.push('clear-sales') },
+            ]}
+          />
+        </>
+      }
+      footer={
+        <>
+          <Button
+            grow
+            kind="primary"
+            label={t('exportCsv')}
+            busy={exportCsv.busy}
+            disabled={!report?.total.count}
+            onPress={exportCsv.start}
+          />
+        </>
+      }
+    >
+      <Chips<NamedRange | 'other'>
+        label={t('period')}
+        options={[...NAMED_RANGES, 'other' as const].map((value) => ({ value, label: t(`ranges.${value}`) }))}
+        selected={[typeof choice === 'string' ? choice : 'other']}
+        onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
+      />
+      <SyncState sync={sync} read={read} hasReport={known === true} />
+      {report ? <ReportView report={report} /> : known && <Loading />}
+      {book && <OddRecords ledger={book.ledger} now={now} />}
+      {typing && <RangeSheet range={range} onChoose={setChoice} onClose={() => setTyping(false)} />}
+    </RouterScreen>
+  );
+}

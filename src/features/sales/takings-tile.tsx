@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { namedRange } from '@/hotspot/sales/days';
+import { totalOf } from '@/hotspot/sales/report';
+import { Figure } from '@/ui/facts';
+import { Icon } from '@/ui/icon';
+import { Grid } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import { useConnection, useGo } from '../connection/connection';
+import { useMoney } from '../site/use-site';
+import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
+
+/** About half a second on a slow link, which is as long as the Dashboard's polls should wait. */
+const WHOLE_READ_LIMIT = 2000;
+
+/** Show it only once the Dashboard has its first values, since it starts reading at once. */
+export function TakingsTile(): ReactNode {
+  const { t } = useTranslation('sales');
+  const money = useMoney();
+  const go = useGo();
+  const book = useSalesBook().data;
+  const sync = useSalesSync('tile', {
+    wholeReadLimit: useConnection().isDemo ? undefined : WHOLE_READ_LIMIT,
+  });
+  const now = useRouterNow();
+
+  const hasSales = book !== undefined && book.version() > 0;
+  if (sync.data === null && !hasSales) return null;
+  // The Sales screen may have read them since this tile last asked.
+  const waiting =
+    sync.data?.kind === 'put-off' && (book?.seen?.wholeAt ?? 0) < sync.dataUpdatedAt
+      ? sync.data.onRouter
+      : undefined;
+  const known = hasSales || sync.data?.kind === 'current';
+  const figure = (name: 'today' | 'thisMonth'): ReactNode => {
+    const total = book && known ? totalOf(book.ledger, namedRange(name, now)) : undefined;
+    return (
+      <Figure
+        label={t(`ranges.${name}`)}
+        value={total ? money(total.amount) : '–'}
+        note={total && t('count', { count: total.count })}
+      />
+    );
+  };
+  return (
+    <Tile title={t('takings')} accessory={<Icon name="chevron-right" />} onPress={() => go.push('sales')}>
+      <Grid cellWidth={120}>
+        {figure('today')}
+        {figure('thisMonth')}
+      </Grid>
+      {waiting !== undefined && (
+        <Text kind="label" color="accent">
+          {t('tapToRead', { count: waiting })}
+        </Text>
+      )}
+    </Tile>
+  );
+}

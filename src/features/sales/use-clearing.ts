@@ -1,0 +1,80 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SalesBook } from '@/hotspot/sales/book';
+import {
+  clearOldMonths,
+  exportOldMonths,
+  findOldMonths,
+  type ExportedMonths,
+  type OldMonth,
+} from '@/hotspot/sales/clear';
+import { monthOf } from '@/hotspot/sales/days';
+import { toasts } from '@/platform/toast';
+import { DAY } from '@/routeros/values/duration';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { useConfirm } from '@/ui/confirm';
+import { ExplainedError } from '@/ui/error-text';
+import { useAction, type ActionState } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { useRouterNow } from './use-sales';
+import { useShareSales } from './use-share-sales';
+
+interface Clearing {
+  months: UseQueryResult<OldMonth[]>;
+  /** The oldest months, up to the one chosen. */
+  chosen: OldMonth[];
+  count: number;
+  choose: (lastMonth: WallTime) => void;
+  isExported: boolean;
+  exportChosen: ActionState<[]>;
+  clear: ActionState<[]>;
+  removed: number;
+}
+
+export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
+  const { t } = useTranslation('sales');
+  const { run, router } = useConnection();
+  const confirm = useConfirm();
+  const now = useRouterNow();
+  const share = useShareSales();
+  const [lastMonth, setLastMonth] = useState<WallTime>();
+  const [exported, setExported] = useState<ExportedMonths>();
+  const [removed, setRemoved] = useState(0);
+  const months = useQuery({
+    queryKey: ['sales', 'old-months'],
+    queryFn: () => findOldMonths(run, book, now),
+    // Read once for each opening: what was previewed is what gets removed.
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  const chosen = months.data?.filter(({ month }, index) => index === 0 || month <= (lastMonth ?? 0)) ?? [];
+  const count = chosen.reduce((sum, { sales }) => sum + sales.length, 0);
+
+  const exportChosen = useAction(async () => {
+    const range = { first: chosen[0]?.month ?? now, last: monthOf(chosen.at(-1)?.month ?? now, 1) - DAY };
+    setExported(await exportOldMonths(chosen, (sales) => share(sales, range)));
+  });
+  const clear = useAction(async () => {
+    const text = t('clear.confirm.text', { count, router: router.name });
+    const question = {
+      title: t('clear.confirm.title'),
+      text,
+      confirm: t('clear.confirm.action'),
+      danger: true,
+    };
+    if (!exported || !(await confirm(question))) return;
+    const outcome = await clearOldMonths(run, book, exported, setRemoved);
+    if (outcome.kind === 'copy-incomplete') throw new ExplainedError(t('clear.copyIncomplete'));
+    if (outcome.left > 0) throw new ExplainedError(t('clear.left', { count: outcome.left }));
+    toasts.show(t('clear.done', { count: outcome.removed }));
+    onCleared();
+  });
+  const choose = (month: WallTime): void => {
+    if (exportChosen.busy || clear.busy) return;
+    setLastMonth(month);
+    setExported(undefined);
+  };
+  return { months, chosen, count, choose, isExported: exported !== undefined, exportChosen, clear, removed };
+}

@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { openSalesBook, type SalesBook } from '@/hotspot/sales/book';
+import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
+import { syncSales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
+import type { Run } from '@/routeros/command';
+import { ifAvailable } from '@/routeros/menus/menu';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { clockOffsets, salesMarks } from '@/storage/tables/sales';
+import { useRecord, useStorage } from '@/ui/stored';
+import { useConnection } from '../connection/connection';
+import { useRouterQuery } from '../connection/use-router-query';
+
+const POLL_SECONDS = 60;
+
+const nothingToFollow = (): (() => void) => () => undefined;
+
+/** The phone's copy of the sales. It needs no router, and renders again as sales come in. */
+export function useSalesBook(): UseQueryResult<SalesBook> {
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  const revision = useRecord(salesMarks, { routerId })?.revision;
+  const query = useQuery({
+    // Opening it again is free, unless a restore has replaced what is stored.
+    queryKey: ['sales', 'book', revision],
+    queryFn: () => openSalesBook(storage, routerId),
+    placeholderData: (earlier) => earlier,
+    structuralSharing: false,
+    gcTime: 0,
+  });
+  useSyncExternalStore(query.data?.subscribe ?? nothingToFollow, () => query.data?.version());
+  return query;
+}
+
+/** Keeps the copy up to date while the screen is in view. Null on a router that has no sales records to give. */
+export function useSalesSync(
+  purpose: 'tile' | 'report',
+  options: SyncOptions,
+): UseQueryResult<SyncOutcome | null> {
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  async function read(run: Run): Promise<SyncOutcome | null> {
+    // No report can be drawn before "today" is known. After that, the sales matter more.
+    const clockKnown = storage.get(clockOffsets, { routerId }) !== undefined;
+    if (!clockKnown) await noteRouterClock(run, storage, routerId);
+    const outcome = await ifAvailable(syncSales(run, await openSalesBook(storage, routerId), options));
+    if (clockKnown) await noteRouterClock(run, storage, routerId);
+    return outcome ?? null;
+  }
+  const freshSeconds = purpose === 'tile' ? POLL_SECONDS : 0;
+  return useRouterQuery({ key: ['sales', 'sync', purpose], read, pollSeconds: POLL_SECONDS, freshSeconds });
+}
+
+export function useRouterNow(): WallTime {
+  return routerNow(useRecord(clockOffsets, { routerId: useConnection().router.id }));
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { CSV_TYPE } from '@/hotspot/csv';
+import { isoDay, type DayRange } from '@/hotspot/sales/days';
+import type { Sale } from '@/hotspot/sales/sale';
+import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';
+import { sourceFinder } from '@/hotspot/sales/sources';
+import { sharing } from '@/platform/share';
+import { batches } from '@/storage/tables/batches';
+import { useStorage } from '@/ui/stored';
+import { useConnection } from '../connection/connection';
+
+export function salesFileName(routerName: string, { first, last }: DayRange): string {
+  return `sales-${routerName}-${isoDay(first)}-${isoDay(last)}`;
+}
+
+/** Hands sales over as a CSV file. Resolves with false when the person backed out. */
+export function useShareSales(): (sales: Iterable<Sale>, range: DayRange) => Promise<boolean> {
+  const { t } = useTranslation('sales');
+  const { router } = useConnection();
+  const storage = useStorage();
+  return async (sales, range) => {
+    const header = SALES_COLUMNS.map((column) => t(`columns.${column}`));
+    const content = await salesCsv(sales, header, sourceFinder(storage.list(batches, router.id)));
+    return sharing.file({ name: `${salesFileName(router.name, range)}.csv`, mimeType: CSV_TYPE, content });
+  };
+}

@@ -1,0 +1,16 @@
+import type { Batch } from '@/storage/tables/batches';
+import { inSlices } from '../in-slices';
+import type { Ledger, Total } from './ledger';
+
+/** Vouchers given out at the counter whose first login is still to come. Only a plan with a validity records one. */
+export async function handedOverUnused(ledger: Ledger, batches: readonly Batch[]): Promise<Total> {
+  const waiting = new Map<string, Batch>();
+  await inSlices(batches, (batch) => {
+    if (batch.validity === 0) return;
+    for (const { name, handedOverAt, voidedAt } of batch.codes) {
+      if (handedOverAt !== undefined && voidedAt === undefined) waiting.set(name, batch);
+    }
+  });
+  if (waiting.size > 0) await inSlices(ledger.sales(), ({ user }) => waiting.delete(user));
+  return { count: waiting.size, amount: [...waiting.values()].reduce((sum, { price }) => sum + price, 0) };
+}

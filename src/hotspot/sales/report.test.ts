@@ -1,0 +1,148 @@
+import Papa from 'papaparse';
+import { seedMikhmonSite } from '@simulator/sites/mikhmon';
+import { clockOffsets } from '@/storage/tables/sales';
+import { addRecord, openSite, record, wall } from '@test/support/sales';
+import { openSalesBook } from './book';
+import { isoDay, namedRange } from './days';
+import { handedOverUnused } from './handed-over';
+import { Ledger } from './ledger';
+import { buildReport, chartBars, totalOf } from './report';
+import { noteRouterClock, routerNow } from './router-now';
+import { SALES_COLUMNS, salesCsv } from './sales-csv';
+import { sourceFinder } from './sources';
+import { syncSales } from './sync';
+
+const MARCH = { first: wall('2026-03-01'), last: wall('2026-03-31') };
+
+function ledgerOf(...sales) {
+  const ledger = new Ledger();
+  sales.forEach((fields, index) => ledger.add(record({ user: `u${index}`, ...fields })));
+  return ledger;
+}
+
+const inUnits = (lines, name = (subject) => subject) =>
+  Object.fromEntries(
+    lines.map(({ subject, count, amount }) => [name(subject), { count, total: amount / 1000 }]),
+  );
+
+test.each(['rest', 'api'])(
+  'a year of Mikhmon on RouterOS 7 adds up over %s, with no write to the router',
+  async (protocol) => {
+    const { router, run, storage, routerId } = await openSite({ protocol, version: '7.16' });
+    const { sales } = seedMikhmonSite(router, { users: 5000, records: 13_000 });
+    const book = await openSalesBook(storage, routerId);
+    await syncSales(run, book);
+
+    const report = await buildReport(book.ledger, { first: wall('2025-01-01'), last: MARCH.last }, []);
+    expect(report.total).toEqual({ count: sales.count, amount: sales.total * 1000 });
+    expect(inUnits(report.byDay, isoDay)).toEqual(sales.byDay);
+    expect(inUnits(report.byPlan)).toEqual(sales.byProfile);
+    expect(inUnits(chartBars(book.ledger, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
+      sales.byMonth,
+    );
+    expect(book.ledger.unreadable).toHaveLength(sales.unreadable);
+    expect(router.journal.writes).toEqual([]);
+    expect(new Set(router.journal.requests.at(-1).proplist)).toEqual(new Set(['.id', 'name']));
+  },
+);
+
+test.each(['202-13', '112025', 'nov2025', '*sys'])(
+  "a record with the owner %s counts in the router's month",
+  async (owner) => {
+    const { router, run, storage, routerId } = await openSite({
+      version: '7.20',
+      now: '2025-11-14 12:00:00',
+    });
+    addRecord(router, { date: '2025-11-13', price: '0.25' }, { owner, source: '2025-11-13' });
+    const book = await openSalesBook(storage, routerId);
+    await syncSales(run, book);
+    await noteRouterClock(run, storage, routerId);
+    const now = routerNow(storage.get(clockOffsets, { routerId }));
+    expect(totalOf(book.ledger, namedRange('thisMonth', now))).toEqual({ count: 1, amount: 250 });
+    expect(totalOf(book.ledger, namedRange('today', now))).toEqual({ count: 0, amount: 0 });
+  },
+);
+
+test('a range holds the whole of its first and last day, and small prices add up exactly', async () => {
+  const ledger = ledgerOf(
+    { date: '2026-02-28', time: '23:59:59' },
+    { date: '2026-03-01', time: '00:00:00', price: '0.1' },
+    { date: '2026-03-31', time: '23:59:59', price: '0.2' },
+    { date: '2026-04-01', time: '00:00:00' },
+  );
+  expect((await buildReport(ledger, MARCH, [])).total).toEqual({ count: 2, amount: 300 });
+});
+
+test("sellers come from Mikhmon's note or our own batch, and counter sales share one line", async () => {
+  const batches = [
+    { id: 'b1', seller: 'Kiosk', codes: [{}, {}] },
+    { id: 's1', seller: '', codes: [{}] },
+    { id: 's2', seller: '', codes: [{}] },
+  ];
+  const comments = ['vc:b1', 'vc-417-03.14.26-kiosk', 'vc:s1', 'vc:s2', 'vc:other', 'up-room 12', ''];
+  const report = await buildReport(
+    ledgerOf(...comments.map((comment) => ({ comment, price: '1' }))),
+    MARCH,
+    batches,
+  );
+  expect(inUnits(report.bySeller)).toEqual({ Kiosk: { count: 2, total: 2 }, '': { count: 5, total: 5 } });
+  expect(report.byBatch.map(({ subject, count }) => `${subject.kind} ${count}`)).toEqual([
+    'single 2',
+    'none 2',
+    'ours 1',
+    'mikhmon 1',
+    'elsewhere 1',
+  ]);
+});
+
+test("one day's chart shows the week that leads up to it", () => {
+  const ledger = ledgerOf({ date: '2026-03-08' }, { date: '2026-03-14' });
+  const { bars } = chartBars(ledger, namedRange('today', wall('2026-03-14')));
+  expect(bars.map(({ count }) => count)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+});
+
+test('a voucher is handed over but unused until its sale is recorded or it is voided', async () => {
+  const codes = [
+    { name: 'waiting', handedOverAt: 1 },
+    { name: 'used', handedOverAt: 1 },
+    { name: 'voided', handedOverAt: 1, voidedAt: 2 },
+    { name: 'stock' },
+  ];
+  const batches = [
+    { price: 4000, validity: 3600, codes },
+    { price: 9000, validity: 0, codes: [{ name: 'never-recorded', handedOverAt: 1 }] },
+  ];
+  expect(await handedOverUnused(ledgerOf({ user: 'used' }), batches)).toEqual({ count: 1, amount: 4000 });
+});
+
+test("a user's sales are found oldest first, by the exact name", async () => {
+  const ledger = ledgerOf(
+    { user: 'ab', time: '15:00:00' },
+    { user: 'abc' },
+    { user: 'ab', time: '09:00:00' },
+  );
+  expect((await ledger.salesOf('ab')).map(({ at }) => at)).toEqual([
+    wall('2026-03-14 09:00:00'),
+    wall('2026-03-14 15:00:00'),
+  ]);
+  expect(await ledger.soldNames()).toEqual(new Set(['ab', 'abc']));
+});
+
+test('the CSV has every field of every sale, and none opens as a formula', async () => {
+  const ledger = ledgerOf({ user: '=cmd()', price: '0.25', profile: 'a,"b"' }, ...Array(300).fill({}));
+  const csv = await salesCsv(ledger.sales(), SALES_COLUMNS, sourceFinder([]));
+  const { data } = Papa.parse(csv, { header: true, skipEmptyLines: true });
+  expect(data).toHaveLength(301);
+  expect(data[0]).toEqual({
+    date: '2026-03-14',
+    time: '14:05:19',
+    user: "'=cmd()",
+    plan: 'a,"b"',
+    price: '0.25',
+    seller: 'kiosk-2',
+    batch: 'vc-417-03.14.26-kiosk-2',
+    validity: '1d',
+    address: '10.5.50.23',
+    device: '02:00:5E:10:20:30',
+  });
+});

@@ -1,0 +1,57 @@
+import { memoryDatabase } from '@/platform/database/memory';
+import { createClient } from '@/routeros/client';
+import { readWallTime } from '@/routeros/values/wall-time';
+import { Storage } from '@/storage/storage';
+import { simulate } from './simulators';
+
+export const SCRIPTS = '/system/script';
+
+export const wall = (text) => readWallTime(text.slice(0, 10), text.slice(11) || '00:00:00');
+
+/** The name of a sales record, with whichever fields a test cares about. */
+export function record({
+  date = '2026-03-14',
+  time = '14:05:19',
+  user = 'k7m3p2',
+  price = '4000',
+  profile = 'Day-1',
+  comment = 'vc-417-03.14.26-kiosk-2',
+} = {}) {
+  return [date, time, user, price, '10.5.50.23', '02:00:5E:10:20:30', '1d', profile, comment].join('-|-');
+}
+
+export const addRecord = (router, fields, row = {}) =>
+  router.add(SCRIPTS, { name: record(fields), comment: 'mikhmon', ...row });
+
+let sold = 0;
+
+/** Each under a user name of its own. */
+export const addRecords = (router, count, fields = {}) =>
+  Array.from({ length: count }, () => addRecord(router, { user: `u${++sold}`, ...fields }));
+
+export const recordsOn = (router) => router.rows(SCRIPTS, { comment: 'mikhmon' }).map(({ name }) => name);
+
+const clients = [];
+afterEach(() => clients.splice(0).forEach((client) => client.close()));
+
+export function connect(simulator, protocol = 'rest') {
+  const port = simulator.ports[protocol === 'api' ? 'api' : 'http'];
+  const client = createClient({ host: simulator.host, port, protocol, tls: false }, simulator.login);
+  clients.push(client);
+  return client.run;
+}
+
+/** A simulator with no sales, a connection to it, and an empty phone. */
+export async function openSite({ protocol = 'rest', ...options } = {}) {
+  const simulator = await simulate({ site: 'empty', now: '2026-03-20 12:00:00', ...options });
+  const database = memoryDatabase();
+  const storage = await Storage.open(database);
+  return {
+    simulator,
+    router: simulator.router,
+    run: connect(simulator, protocol),
+    database,
+    storage,
+    routerId: 'cafe',
+  };
+}
