@@ -37,8 +37,8 @@ export function callerOf(machine: Machine, account: Row, via: Caller['via']): Ca
 
 function allowsAddress(allowed: string | undefined, address: string): boolean {
   const inside = (range: string): boolean =>
-    IPv4.parse(address).match(IPv4.parseCIDR(range.includes('/') ? range : `${range}/32`));
-  return !allowed || allowed.split(',').some(inside);
+    IPv4.isValidCIDR(range) && IPv4.parse(address).match(IPv4.parseCIDR(range));
+  return !allowed || allowed.split(',').some((range) => inside(range.includes('/') ? range : `${range}/32`));
 }
 
 export interface Credentials {

@@ -128,21 +128,22 @@ import json, ssl, sys, librouteros
 from librouteros import login
 from librouteros.query import Key, Or
 port, method, secure = sys.argv[1:]
-options = dict(port=int(port), login_method=getattr(login, method), encoding='utf-8')
+# Some releases count a word's characters instead of its bytes, so UTF-8 is sent byte by byte.
+options = dict(port=int(port), login_method=getattr(login, method), encoding='latin-1')
 if secure:
     context = ssl.create_default_context()
     context.check_hostname = False
     context.verify_mode = ssl.CERT_NONE
     options['ssl_wrapper'] = context.wrap_socket
 users = librouteros.connect('127.0.0.1', 'app', 'sample', **options).path('ip', 'hotspot', 'user')
-row = users.add(name='caf\\u00e9', profile='1h', comment='x' * 20000)
+row = users.add(name='caf\\xc3\\xa9', profile='1h', comment='x' * 20000)
 users.update(**{'.id': row, 'limit-uptime': '90m'})
 try:
     users.add(name='staff')
 except librouteros.exceptions.TrapError as error:
     refusal = str(error)
 name = Key('name')
-found = list(users.select(name, Key('limit-uptime')).where(Or(name == 'caf\\u00e9', name == 'staff')))
+found = list(users.select(name, Key('limit-uptime')).where(Or(name == 'caf\\xc3\\xa9', name == 'staff')))
 length = len(list(users)[-1]['comment'])
 users.remove(row)
 print(json.dumps(dict(found=found, refusal=refusal, length=length, left=len(list(users)))))
@@ -160,7 +161,7 @@ print(json.dumps(dict(found=found, refusal=refusal, length=length, left=len(list
     const args = [String(secure ? ports.apiTls : ports.api), method, secure ? 'tls' : ''];
     const { stdout } = await promisify(execFile)(PYTHON, ['-c', INDEPENDENT_CLIENT, ...args]);
     expect(JSON.parse(stdout)).toEqual({
-      found: [{ name: 'staff' }, { name: 'café', 'limit-uptime': '1h30m' }],
+      found: [{ name: 'staff' }, { name: Buffer.from('café').toString('latin1'), 'limit-uptime': '1h30m' }],
       refusal: 'failure: already have user with this name for this server',
       length: 20000,
       left: 5,
