@@ -1,6 +1,6 @@
-import { startSimulator } from '@simulator/listeners';
 import { phoneNetwork } from '@test/support/phone-network';
 import { clientFor, failureOf } from '@test/support/scripted-servers';
+import { simulate } from '@test/support/simulators';
 import { readAccess } from './access';
 import { outcomeUnknown } from './failure';
 import { probeReachable } from './probe';
@@ -12,7 +12,6 @@ const add = (name, more = {}) => ({ menu, verb: 'add', args: { name, ...more } }
 const named = (name) => ({ menu, verb: 'print', where: { name } });
 
 let simulator;
-afterEach(() => simulator.close());
 
 describe.each([
   ['HTTP', 'http', 'rest', false, '7.24'],
@@ -22,7 +21,7 @@ describe.each([
   ['the encrypted API', 'apiTls', 'api', true, '7.24'],
 ])('over %s', (_, portName, protocol, tls, version) => {
   async function connect(options = {}) {
-    simulator = await startSimulator({ version, tls, ...options });
+    simulator = await simulate({ version, tls, ...options });
     const address = { host: simulator.host, port: simulator.ports[portName], protocol, tls };
     const endpoint = { ...address, pinnedKey: tls ? (await readCertificate(address)).keyHash : undefined };
     return { endpoint, ...clientFor(endpoint, {}, simulator.login) };
@@ -81,9 +80,13 @@ describe.each([
   test('a wrong password is tried once, however many reads wait', async () => {
     const { endpoint } = await connect();
     const { run } = clientFor(endpoint, {}, { username: 'admin', password: 'wrong' });
-    const failures = await Promise.all([RESOURCE, named('a'), named('b')].map((command) => failureOf(run(command))));
+    const failures = await Promise.all(
+      [RESOURCE, named('a'), named('b')].map((command) => failureOf(run(command))),
+    );
     expect(failures).toEqual(Array(3).fill({ kind: 'unauthorized' }));
-    expect(simulator.router.rows('/log').filter(({ message }) => message.includes('login failure'))).toHaveLength(1);
+    expect(
+      simulator.router.rows('/log').filter(({ message }) => message.includes('login failure for user admin')),
+    ).toHaveLength(1);
   });
 
   test('a read-only account is recognised, and its writes are forbidden', async () => {

@@ -1,6 +1,6 @@
-import { startSimulator } from '@simulator/listeners';
 import { phoneNetwork } from '@test/support/phone-network';
 import { rawServer } from '@test/support/scripted-servers';
+import { simulate } from '@test/support/simulators';
 import { diagnose } from './diagnose';
 
 const host = 'router.test';
@@ -13,12 +13,14 @@ const SERVICES = {
 const { http, https, api, apiTls } = SERVICES;
 
 let simulator;
-afterEach(() => simulator.close());
 
 /** A router with these services open on their standard ports. */
 async function routerWith(open, options = {}) {
-  simulator = await startSimulator({ tls: true, ...options });
-  phoneNetwork.hosts.set(host, Object.fromEntries(open.map((name) => [SERVICES[name].port, simulator.ports[name]])));
+  simulator = await simulate({ tls: true, ...options });
+  phoneNetwork.hosts.set(
+    host,
+    Object.fromEntries(open.map((name) => [SERVICES[name].port, simulator.ports[name]])),
+  );
 }
 
 function loginsSeen() {
@@ -29,34 +31,83 @@ test.each([
   ['a new router', ['http', 'api'], {}, https, 'port-closed', api],
   ['a router with only HTTP', ['http'], {}, https, 'port-closed', http],
   ['a router with everything but HTTPS', ['http', 'api', 'apiTls'], {}, https, 'port-closed', apiTls],
-  ['a router without a certificate', ['https', 'apiTls', 'api'], { tls: 'none' }, https, 'no-certificate', api],
+  [
+    'a router without a certificate',
+    ['https', 'apiTls', 'api'],
+    { tls: 'none' },
+    https,
+    'no-certificate',
+    api,
+  ],
   ['RouterOS 6 with a certificate', ['https', 'http', 'api'], { version: '6.49' }, https, 'no-rest', api],
-  ['a login page with a certificate', ['https', 'http', 'api'], { front: 'login-302' }, https, 'login-page', undefined],
+  [
+    'a login page with a certificate',
+    ['https', 'http', 'api'],
+    { front: 'login-302' },
+    https,
+    'login-page',
+    undefined,
+  ],
   ['HTTPS on the plain port', ['http', 'https'], {}, { ...https, port: 80 }, 'tls-on-plain-port', https],
   ['HTTPS on the API port', ['api'], {}, { ...https, port: 8728 }, 'tls-on-plain-port', api],
   ['HTTPS on the encrypted API port', ['apiTls'], {}, { ...https, port: 8729 }, 'other-service', apiTls],
-])('%s: the safest working service is offered, and none gets the login', async (_, open, options, typed, cause, alternative) => {
-  await routerWith(open, options);
-  expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({ ok: false, cause, alternative });
-  expect(loginsSeen()).toBe(0);
-  expect(phoneNetwork.dialled.filter((address) => !address.startsWith(`${host}:`))).toEqual([]);
-});
+])(
+  '%s: the safest working service is offered, and none gets the login',
+  async (_, open, options, typed, cause, alternative) => {
+    await routerWith(open, options);
+    expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({
+      ok: false,
+      cause,
+      alternative,
+    });
+    expect(loginsSeen()).toBe(0);
+    expect(phoneNetwork.dialled.filter((address) => !address.startsWith(`${host}:`))).toEqual([]);
+  },
+);
 
 test.each([
   ['HTTP before 7.9', ['http', 'https'], { version: '7.8' }, http, 'no-rest', https],
-  ['RouterOS 6 answering in text', ['http', 'api'], { version: '6.49', quirks: { missingRest: 'plain-text' } }, http, 'no-rest', api],
+  [
+    'RouterOS 6 answering in text',
+    ['http', 'api'],
+    { version: '6.49', quirks: { missingRest: 'plain-text' } },
+    http,
+    'no-rest',
+    api,
+  ],
   ['HTTP on the HTTPS port', ['https'], {}, { ...http, port: 443 }, 'plain-on-tls-port', https],
-  ['HTTP on a TLS port without a certificate', ['https'], { tls: 'none' }, { ...http, port: 443 }, 'plain-on-tls-port', undefined],
-  ['the plain API on the encrypted port', ['apiTls'], {}, { ...api, port: 8729 }, 'plain-on-tls-port', apiTls],
+  [
+    'HTTP on a TLS port without a certificate',
+    ['https'],
+    { tls: 'none' },
+    { ...http, port: 443 },
+    'plain-on-tls-port',
+    undefined,
+  ],
+  [
+    'the plain API on the encrypted port',
+    ['apiTls'],
+    {},
+    { ...api, port: 8729 },
+    'plain-on-tls-port',
+    apiTls,
+  ],
   ['the API on the web port', ['http'], {}, { ...api, port: 80 }, 'other-service', http],
 ])('%s', async (_, open, options, typed, cause, alternative) => {
   await routerWith(open, options);
-  expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({ ok: false, cause, alternative });
+  expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({
+    ok: false,
+    cause,
+    alternative,
+  });
 });
 
 test('a wrong password is not tried on other services', async () => {
   await routerWith(['http', 'api']);
-  expect(await diagnose(http, { username: 'admin', password: 'wrong' })).toEqual({ ok: false, cause: 'wrong-password' });
+  expect(await diagnose(http, { username: 'admin', password: 'wrong' })).toEqual({
+    ok: false,
+    cause: 'wrong-password',
+  });
   expect(phoneNetwork.dialled).toEqual([`${host}:80`]);
 });
 
@@ -66,18 +117,26 @@ test('on loopback no other port is tried, unless the caller names it', async () 
   expect((await diagnose(typed, simulator.login)).alternative).toBeUndefined();
   expect(new Set(phoneNetwork.dialled)).toEqual(new Set([`127.0.0.1:${typed.port}`]));
   const ports = ({ protocol, tls }) => (protocol === 'api' && !tls ? [simulator.ports.api] : []);
-  expect((await diagnose(typed, simulator.login, { ports })).alternative).toMatchObject({ port: simulator.ports.api });
+  expect((await diagnose(typed, simulator.login, { ports })).alternative).toMatchObject({
+    port: simulator.ports.api,
+  });
 });
 
 test("a server with only the specification's paths connects", async () => {
   await routerWith(['http'], { bare: true });
-  expect(await diagnose(http, simulator.login)).toMatchObject({ ok: true, canWrite: true, canReadPasswords: true });
+  expect(await diagnose(http, simulator.login)).toMatchObject({
+    ok: true,
+    canWrite: true,
+    canReadPasswords: true,
+  });
 });
 
 test('a test that is called off dials nothing more', async () => {
   await routerWith([]);
   const controller = new AbortController();
   const { endpoint } = await rawServer(() => controller.abort());
-  expect(await diagnose(endpoint, simulator.login, { signal: controller.signal })).toMatchObject({ ok: false });
+  expect(await diagnose(endpoint, simulator.login, { signal: controller.signal })).toMatchObject({
+    ok: false,
+  });
   expect(phoneNetwork.dialled).toHaveLength(1);
 });

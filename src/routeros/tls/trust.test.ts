@@ -130,7 +130,10 @@ describe.each([
   });
 
   test('a changed key gets not one byte, also when it appears on reconnecting', async () => {
-    const [first, second] = [await start(certificates['self-signed']), await start(certificates['changed-key'])];
+    const [first, second] = [
+      await start(certificates['self-signed']),
+      await start(certificates['changed-key']),
+    ];
     phoneNetwork.hosts.set('router.test', { 443: first.endpoint.port });
     const { run } = clientFor({ ...(await pinned(first)), host: 'router.test', port: 443 });
     await run(PRINT);
