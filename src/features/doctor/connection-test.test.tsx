@@ -138,6 +138,15 @@ test('a switch to the encrypted API goes on to its certificate', async () => {
   expect(await see('Connected')).toBeOnTheScreen();
 });
 
+test('a switch back to a port whose key is approved asks nothing', async () => {
+  const simulator = await simulate({ tls: true });
+  await launchApp(`/routers/${await saveRouterFor(simulator, { via: 'https' })}`);
+  await toggle('HTTPS');
+  await press('Test connection');
+  await press(`Use HTTPS on port ${simulator.ports.https}`);
+  expect(await see('Connected')).toBeOnTheScreen();
+});
+
 test('the commands for a certificate can be copied, and a refused copy says so', async () => {
   await testConnection({ tls: 'none' });
   await press('Show router commands');

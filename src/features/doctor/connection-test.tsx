@@ -1,7 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { randomBytes } from '@/platform/random';
+import { serviceName } from '@/routeros/doctor/remedies';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -38,6 +39,15 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
   }
   useImperativeHandle(ref, () => ({ test: () => test() }));
 
+  // After a switch the form's own endpoint is tested, since it may know an approved key for that port.
+  const switchingTo = useRef<Endpoint>(undefined);
+  useEffect(() => {
+    const wanted = switchingTo.current;
+    if (!wanted || endpoint?.port !== wanted.port || serviceName(endpoint) !== serviceName(wanted)) return;
+    switchingTo.current = undefined;
+    test();
+  });
+
   const problem = diagnosis?.ok === false ? diagnosis : undefined;
   // A changed key never opens the dialog by itself: its warning must be read first.
   const firstUse =
@@ -58,8 +68,8 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
           newPassword={newPassword}
           onReview={() => setReview('asked')}
           onSwitch={(other) => {
+            switchingTo.current = other;
             form.onSwitch(other);
-            test(other);
           }}
         />
       )}
