@@ -21,8 +21,8 @@ export const TIMING: Timing = {
 
 export interface Deadline {
   readonly expired: boolean;
-  /** Bytes of a long reply arrived: allow more time. */
-  extend(): void;
+  /** Bytes of a long reply arrived: allow this much time from now. */
+  extend(ms?: number): void;
   stop(): void;
 }
 
@@ -36,9 +36,9 @@ export function startDeadline(timing: Timing, long: boolean | undefined, onExpir
   const last = setTimeout(expire, timing.longTotalMs);
   const deadline = {
     expired: false,
-    extend() {
+    extend(ms = timing.longGapMs) {
       clearTimeout(next);
-      next = setTimeout(expire, timing.longGapMs);
+      next = setTimeout(expire, ms);
     },
     stop() {
       clearTimeout(next);

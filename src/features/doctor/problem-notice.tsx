@@ -41,7 +41,7 @@ export function ProblemNotice({
       )}
       {alternative && (
         <>
-          <Text kind="label">{t(alternative.tls ? 'other.encrypted' : 'other.clear')}</Text>
+          <Text kind="small">{t(alternative.tls ? 'other.encrypted' : 'other.clear')}</Text>
           <Button
             icon={alternative.tls ? 'lock-outline' : 'lock-open-variant-outline'}
             label={t(`other.use.${serviceName(alternative)}`, { port: alternative.port })}

@@ -72,9 +72,11 @@ export function createSession(link: Link, timing: Timing): Session {
       lastHeard = Date.now();
       take(bytes);
       calls.forEach(report);
-      // A small reply may be stuck behind a long one on the wire.
+      // Other replies may be stuck behind a long one on the wire.
       if ([...calls.values()].some(({ long, size }) => long && size > 0)) {
-        calls.forEach(({ deadline }) => deadline.extend());
+        for (const { long, size, deadline } of calls.values()) {
+          deadline.extend(long && size === 0 ? timing.longStartMs : timing.longGapMs);
+        }
       }
     }
     throw new RouterError(CLOSED);

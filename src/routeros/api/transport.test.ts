@@ -79,6 +79,18 @@ test('a poll that times out does not end the table that the router is still prep
   await until(() => server.sockets[0].destroyed);
 });
 
+test('a table that waits behind a streaming one keeps its full time to start', async () => {
+  const server = await apiServer(() => {});
+  const { run } = clientFor(server.endpoint, { longGapMs: 50 });
+  const [first, second] = [run(PRINT, { long: true }), run(PRINT, { long: true })];
+  await until(() => server.calls.length === 2);
+  server.calls[0].reply(['!re', '=name=a']);
+  expect(await failureOf(first)).toEqual({ kind: 'timeout' });
+  await new Promise(setImmediate);
+  server.calls[1].reply(['!re', '=name=b'], ['!done']);
+  expect(await second).toEqual([{ name: 'b' }]);
+});
+
 test('a silent link is replaced, and the write that met it is not sent again', async () => {
   const server = await apiServer((call) => call.socket !== server.sockets[0] && done(call));
   const { run } = clientFor(server.endpoint, { replyMs: 500 });

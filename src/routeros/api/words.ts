@@ -31,6 +31,9 @@ export function createSentenceReader(
     missing -= chunk.length;
     if (missing > 0) return;
     const bytes = join(held);
+    // Where each byte is one character, as is usual, slicing is much cheaper than decoding every word.
+    const text = decoder.decode(bytes);
+    const sliceable = text.length === bytes.length;
     let at = 0;
     missing = 0;
     while (at < bytes.length) {
@@ -52,7 +55,7 @@ export function createSentenceReader(
       sentenceSize += end - at;
       at = end;
       if (length > 0) {
-        words.push(decoder.decode(bytes.subarray(start, end)));
+        words.push(sliceable ? text.slice(start, end) : decoder.decode(bytes.subarray(start, end)));
       } else {
         if (words.length > 0) onSentence(words, sentenceSize);
         words = [];

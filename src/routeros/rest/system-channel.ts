@@ -30,7 +30,8 @@ export function systemChannel(
     const method = config.method?.toUpperCase();
     const response = await systemFetch(`https://${authority(endpoint)}${config.url}`, {
       method,
-      headers: config.headers.toJSON(true) as Record<string, string>,
+      // A reply can hold voucher passwords, which must not reach the system's cache on disk.
+      headers: { ...(config.headers.toJSON(true) as Record<string, string>), 'Cache-Control': 'no-store' },
       body: config.data,
       redirect: 'manual',
       credentials: 'omit',
