@@ -9,7 +9,7 @@ import { SITES } from './sites';
 const keysOf = <T extends object>(object: T): (keyof T & string)[] =>
   Object.keys(object) as (keyof T & string)[];
 
-export const HELP = `A stand-in for a RouterOS hotspot, on 127.0.0.1.
+const HELP = `A stand-in for a RouterOS hotspot, on 127.0.0.1.
 
 Usage: npm run simulator -- [options]
 
@@ -44,7 +44,7 @@ Network
   --cost KIND         ${keysOf(COSTS).join(', ')}
 `;
 
-export const QUIRK_LIST = Object.entries(QUIRKS)
+const QUIRK_LIST = Object.entries(QUIRKS)
   .map(([name, values]) => `${name}=${values.join(' | ')}`)
   .join('\n');
 

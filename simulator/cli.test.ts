@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { runConsoleLine } from './cli-console';
 import { parseCommandLine } from './cli-options';
-import { start, stopAll } from './testing/clients';
+import { start, stopAll } from './listeners/test-clients';
 
 afterEach(stopAll);
 

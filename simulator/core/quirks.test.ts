@@ -1,5 +1,5 @@
 import { createRouter, QUIRKS, Trap } from '.';
-import { http, start, stopAll } from '../testing/clients';
+import { http, start, stopAll } from '../listeners/test-clients';
 import { ACTIVE, COOKIES, LOG, PROFILES, SCHEDULER, SCRIPTS, SERVER_PROFILES, SERVERS, USERS } from './paths';
 
 const ONLINE = 'B482913';

@@ -47,7 +47,7 @@ export function readRecord(machine: Machine, path: string): Row | undefined {
   return record(machine, stored);
 }
 
-export function parseValues(machine: Machine, path: string, values: Readonly<Row>): Changes {
+function parseValues(machine: Machine, path: string, values: Readonly<Row>): Changes {
   const { fields = {} } = menuAt(machine, path);
   const changes: Changes = {};
   for (const [name, value] of Object.entries(values)) {

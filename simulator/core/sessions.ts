@@ -30,7 +30,7 @@ export function secondsLeft(user: Row): number {
 }
 
 /** What remains of each data limit that is set. */
-export function bytesLeft(limits: Row, upload: number, download: number): [field: string, left: number][] {
+function bytesLeft(limits: Row, upload: number, download: number): [field: string, left: number][] {
   const used = {
     'limit-bytes-in': upload,
     'limit-bytes-out': download,

@@ -1,7 +1,7 @@
 import { execFile, spawnSync } from 'node:child_process';
 import { promisify } from 'node:util';
 import { PROFILES, USERS } from '../core/paths';
-import { ApiClient, start, stopAll, until } from '../testing/clients';
+import { ApiClient, start, stopAll, until } from './test-clients';
 import fixture from '../testing/routeros-samples.json';
 import { challengeResponse } from './api';
 import { encodeSentences, lengthPrefix, SentenceReader } from './api-words';

@@ -3,7 +3,7 @@ import { Agent } from 'node:http';
 import { connect } from 'node:tls';
 import { certificate } from '.';
 import { ACTIVE, USERS } from '../core/paths';
-import { ApiClient, http, start, stopAll, until } from '../testing/clients';
+import { ApiClient, http, start, stopAll, until } from './test-clients';
 import { COSTS, FIELD_LINK, Lane, workMs } from './link';
 
 const LOG = 'GET /rest/log';

@@ -14,7 +14,7 @@ import {
 } from '../core/paths';
 import { toWall } from '../core/time';
 import { putOnline } from '../sites/online';
-import { http, start, stopAll, until } from '../testing/clients';
+import { http, start, stopAll, until } from './test-clients';
 import fixture from '../testing/routeros-samples.json';
 
 const samples = fixture.samples.filter(({ transport }) => transport === 'rest');

@@ -19,8 +19,7 @@ export interface Plan {
 
 export type DateStyle = 'named' | 'iso';
 
-export const dateIn = (style: DateStyle, wall: number): string =>
-  (style === 'iso' ? isoDate : namedDate)(wall);
+const dateIn = (style: DateStyle, wall: number): string => (style === 'iso' ? isoDate : namedDate)(wall);
 export const stampIn = (style: DateStyle, wall: number): string =>
   `${dateIn(style, wall)} ${timeOfDay(wall)}`;
 

@@ -8,8 +8,8 @@ import {
 import { request as httpsRequest } from 'node:https';
 import { connect, type Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { startSimulator, type Simulator, type SimulatorOptions } from '../listeners';
-import { encodeSentences, SentenceReader } from '../listeners/api-words';
+import { startSimulator, type Simulator, type SimulatorOptions } from '.';
+import { encodeSentences, SentenceReader } from './api-words';
 
 const running: Simulator[] = [];
 
