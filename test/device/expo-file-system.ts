@@ -32,6 +32,15 @@ export class File {
     if (!fileSystem.folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such directory');
     fileSystem.files.set(this.uri, '');
   }
+  get size() {
+    return Buffer.byteLength(fileSystem.files.get(this.uri));
+  }
+  async bytes() {
+    return new Uint8Array(Buffer.from(fileSystem.files.get(this.uri)));
+  }
+  delete() {
+    if (!fileSystem.files.delete(this.uri)) throw new Error('The file does not exist');
+  }
   async write(content) {
     if (fileSystem.full) throw new Error('No space left on device');
     fileSystem.files.set(this.uri, content);

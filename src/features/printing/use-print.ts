@@ -1,0 +1,26 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Voucher } from '@/hotspot/printing/voucher';
+import { useGo } from '../connection/connection';
+
+/** Vouchers that the router has confirmed, or users for the Print screen to read. */
+export type PrintJob = { vouchers: readonly Voucher[] } | { userIds: readonly string[] };
+
+// Codes must stay out of addresses. Each open router has its own cache, so a job goes with its router.
+const jobs = new WeakMap<QueryClient, PrintJob>();
+
+/** Opens the Print screen. */
+export function usePrint(): (job: PrintJob) => void {
+  const queries = useQueryClient();
+  const go = useGo();
+  return (job) => {
+    jobs.set(queries, job);
+    go.push('print');
+  };
+}
+
+/** Undefined after a reload. */
+export function usePrintJob(): PrintJob | undefined {
+  const queries = useQueryClient();
+  return useState(() => jobs.get(queries))[0];
+}

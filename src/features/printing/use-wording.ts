@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { useFormat } from '@/ui/format/use-format';
+import { useSite } from '../site/use-site';
+import { useLogin } from './use-login';
+import { voucherMessage, type Wording } from './wording';
+
+export function useWording(): Wording {
+  const { t } = useTranslation('printing');
+  const { hotspotName, currency } = useSite();
+  return { t, format: useFormat(), hotspotName, currency, address: useLogin().address };
+}
+
+/** Writes a voucher as a message to its customer. */
+export function useVoucherMessage(): (voucher: ReadableVoucher) => string {
+  const wording = useWording();
+  const { problem } = useLogin();
+  return (voucher) => voucherMessage(voucher, wording, problem === undefined);
+}

@@ -1,0 +1,23 @@
+export interface Labelled {
+  label: string;
+  value: string;
+}
+
+/** A voucher in the customer's language. What it lacks is empty. */
+export interface VoucherWords {
+  title: string;
+  /** The code, or a name and a password. */
+  login: Labelled[];
+  plan: string;
+  terms: string[];
+  price: string;
+  /** The login page, for typing. */
+  where: string;
+  /** What the QR code holds. */
+  link: string | undefined;
+}
+
+/** Users' text without line breaks, control bytes or marks that would reorder what follows. */
+export function oneLine(text: string): string {
+  return text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').replace(/[\u202a-\u202e\u2066-\u2069]/g, '');
+}

@@ -1,0 +1,62 @@
+import type { Run } from '@/routeros/command';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { userDetails, type UserFields } from '@/routeros/menus/users';
+import type { Batch, BatchCode } from '@/storage/tables/batches';
+import type { Money } from '../money';
+import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+
+/** What a customer is handed. Times are seconds, and 0 is unset. */
+export interface Voucher {
+  code: string;
+  /** Undefined when the router hides it from this account. */
+  password: string | undefined;
+  plan: string;
+  validity: number;
+  timeLimit: number;
+  dataLimit: number;
+  price: Money;
+}
+
+/** Only these may be printed or sent: a card without its password lets nobody in. */
+export type ReadableVoucher = Voucher & { password: string };
+
+export function isReadable(voucher: Voucher): voucher is ReadableVoucher {
+  return voucher.password !== undefined;
+}
+
+export function userVoucher(user: UserFields & { name: string }, profile: Profile | undefined): Voucher {
+  const terms = readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+  return {
+    code: user.name,
+    password: user.password,
+    plan: profile?.name ?? '',
+    validity: terms.validity,
+    timeLimit: user.timeLimit ?? 0,
+    dataLimit: user.dataLimit ?? 0,
+    price: cardPrice(terms),
+  };
+}
+
+/** Needs no router: a batch keeps its codes, and its plan's terms from when it was made. */
+export function batchVoucher(batch: Batch, { name, password = name }: BatchCode): ReadableVoucher {
+  const { profile: plan, validity, timeLimit, dataLimit } = batch;
+  return { code: name, password, plan, validity, timeLimit, dataLimit, price: cardPrice(batch) };
+}
+
+const MOST_READ_SINGLY = 10;
+
+/** Lists leave passwords out, so these users are read again. Those that are gone are left out. */
+export async function readVouchers(run: Run, ids: readonly string[]): Promise<Voucher[]> {
+  const [plans, found] = await Promise.all([
+    profiles.list(run),
+    ids.length > MOST_READ_SINGLY
+      ? userDetails.list(run, undefined, { long: true })
+      : Promise.all(ids.map((id) => userDetails.get(run, id))),
+  ]);
+  const planByName = new Map(plans.map((plan) => [plan.name, plan]));
+  const userById = new Map(found.map((user) => [user?.id, user]));
+  return ids.flatMap((id) => {
+    const user = userById.get(id);
+    return user ? [userVoucher(user, planByName.get(user.profile))] : [];
+  });
+}
