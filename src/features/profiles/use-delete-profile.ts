@@ -5,15 +5,15 @@ import { toasts } from '@/platform/toast';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useStorage } from '@/ui/stored';
 import { useAction, type ActionState } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { PROFILES_KEY } from '../connection/router-data';
+import { useRouterTarget } from '../connection/use-router-target';
 
 export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]> {
   const { t } = useTranslation(['profiles', 'common']);
-  const { run, router } = useConnection();
-  const storage = useStorage();
+  const { router } = useConnection();
+  const target = useRouterTarget();
   const queries = useQueryClient();
   const confirm = useConfirm();
   return useAction(async (profile: Profile) => {
@@ -26,7 +26,7 @@ export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]>
     });
     if (!agreed) return;
     try {
-      const outcome = await deleteProfile(run, storage, router.id, profile);
+      const outcome = await deleteProfile(target, profile);
       if (outcome.kind === 'in-use')
         throw new ExplainedError(t('delete.inUse', { name, count: outcome.users }));
       toasts.show(t('delete.done', { name }));

@@ -1,4 +1,5 @@
-import type { Profile, ProfileFields } from '@/routeros/menus/profiles';
+import type { Profile } from '@/routeros/menus/profiles';
+import type { PlanDraft } from '../expiry/save-plan';
 import { NO_TERMS, readPlanHeader, type PlanTerms } from '../plan';
 import { readRateLimit, writeRateLimit, type Speed } from './speed';
 
@@ -6,13 +7,6 @@ import { readRateLimit, writeRateLimit, type Speed } from './speed';
 export interface ProfileDraft extends Pick<Profile, 'name' | 'sharedUsers' | 'sessionTimeout'> {
   speed: Speed;
   terms: Omit<PlanTerms, 'otherFields'>;
-}
-
-export interface ProfileEdit {
-  id?: string;
-  fields: Omit<ProfileFields, 'onLogin'>;
-  /** Absent when they stay as they are. */
-  terms?: PlanTerms;
 }
 
 const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };
@@ -30,7 +24,7 @@ function termChanges(before: PlanTerms, terms: ProfileDraft['terms']): Partial<P
   return differences(before, { ...terms, ...idle });
 }
 
-export function newProfile({ speed, terms, ...fields }: ProfileDraft): ProfileEdit {
+export function newProfile({ speed, terms, ...fields }: ProfileDraft): PlanDraft {
   const changes = termChanges(NO_TERMS, terms);
   return {
     fields: { ...fields, rateLimit: writeRateLimit(speed) },
@@ -39,9 +33,9 @@ export function newProfile({ speed, terms, ...fields }: ProfileDraft): ProfileEd
 }
 
 /** Only what the operator changed since the form `opened`, laid over what the router holds `now`. */
-export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft): ProfileEdit {
+export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft): PlanDraft {
   const { speed, terms, name, ...plain } = draft;
-  const fields: ProfileEdit['fields'] = differences(opened, plain);
+  const fields: PlanDraft['fields'] = differences(opened, plain);
   if (name !== opened.name.trim()) fields.name = name;
 
   const speedOf = ({ rateLimit }: Profile): Speed => readRateLimit(rateLimit) ?? NO_SPEED;

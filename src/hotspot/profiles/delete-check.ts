@@ -4,9 +4,9 @@ import { failedWith } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
 import { newUserArgs, users } from '@/routeros/menus/users';
 import { oneAtATime } from '@/storage/one-at-a-time';
-import type { Storage } from '@/storage/storage';
 import { drop, put } from '@/storage/table';
 import { deleteChecks } from '@/storage/tables/delete-checks';
+import type { RouterTarget } from '../expiry/target';
 
 /** One name for the profile and its user, so that leftovers are found without their ids. */
 const THROWAWAY = 'zz-hotspot-monitor-delete-check';
@@ -20,15 +20,15 @@ async function removeThrowaways(run: Run): Promise<void> {
   }
 }
 
-async function tidyUp(run: Run, storage: Storage, routerId: string): Promise<void> {
+async function tidyUp({ run, storage, routerId }: RouterTarget): Promise<void> {
   if (!storage.get(deleteChecks, { routerId })) return;
   await removeThrowaways(run);
   await storage.save([drop(deleteChecks, { routerId })]);
 }
 
 /** Removes what a check left behind when it was cut off. Sends nothing if none was. */
-export function finishDeleteCheck(run: Run, storage: Storage, routerId: string): Promise<void> {
-  return inTurn(() => tidyUp(run, storage, routerId));
+export function finishDeleteCheck(target: RouterTarget): Promise<void> {
+  return inTurn(() => tidyUp(target));
 }
 
 async function tryDelete(run: Run): Promise<boolean> {
@@ -48,15 +48,16 @@ async function tryDelete(run: Run): Promise<boolean> {
 }
 
 /** Some routers delete a profile that users hold, which strands them. This finds out on a throwaway pair. */
-export function refusesDeleteInUse(run: Run, storage: Storage, routerId: string): Promise<boolean> {
+export function refusesDeleteInUse(target: RouterTarget): Promise<boolean> {
+  const { run, storage, routerId } = target;
   return inTurn(async () => {
     await storage.save([put(deleteChecks, { routerId }, { startedAt: Date.now() })]);
     const refuses = await tryDelete(run).catch(async (error: unknown) => {
-      await tidyUp(run, storage, routerId).catch(() => undefined);
+      await tidyUp(target).catch(() => undefined);
       throw error;
     });
     // Its success also shows that the refusal was about the user.
-    await tidyUp(run, storage, routerId);
+    await tidyUp(target);
     return refuses;
   });
 }
