@@ -1,13 +1,59 @@
-import type { TimeSource } from '@/routeros/menus/time-source';
-import type { WallTime } from '@/routeros/values/wall-time';
+import type { Run } from '@/routeros/command';
+import { readClock } from '@/routeros/menus/clock';
+import { ifAvailable } from '@/routeros/menus/menu';
+import { clockSettings, readTimeSource } from '@/routeros/menus/time-source';
+import { MINUTE } from '@/routeros/values/duration';
+import { writeWallTime, type DateStyle, type WallTime } from '@/routeros/values/wall-time';
 import { LIVE } from './scripts/edition';
 
 const YEAR_2000 = 946_684_800;
+const TOLERANCE = 10 * MINUTE;
 
 /** A router with no saved time starts in 1970. */
 export const clockWasSet = (now: WallTime): boolean => now >= YEAR_2000;
 
-/** The scripts' own rule. Until it holds, they neither stamp nor end anything. */
-export function scriptsTrustClock(now: WallTime, uptime: number, source: TimeSource): boolean {
-  return clockWasSet(now) && (source !== 'none' || uptime >= LIVE.clockWait);
+export interface ClockReading {
+  now: WallTime;
+  bootedAt: WallTime;
+  dateStyle: DateStyle;
+  /** The phone's time in the router's zone. */
+  phoneNow: WallTime;
+  /** The scripts' own rule. Until it holds, they neither stamp nor end anything. */
+  trusted: boolean;
+  /**
+   * `wrong` disagrees with the phone and nothing has set it; `differs` was set by a time service, so the
+   * phone is the likelier culprit; `unconfirmed` agrees with the phone, but nothing keeps it right.
+   */
+  fault: 'wrong' | 'differs' | 'unconfirmed' | undefined;
+}
+
+/** Undefined where the router will not tell its time. `phoneTime` is in milliseconds. */
+export async function examineClock(
+  run: Run,
+  uptime: number,
+  phoneTime: number,
+): Promise<ClockReading | undefined> {
+  const [now, settings, source] = await Promise.all([
+    readClock(run),
+    ifAvailable(clockSettings.only(run)),
+    readTimeSource(run),
+  ]);
+  if (now === undefined || !settings) return undefined;
+  const phoneNow = Math.floor(phoneTime / 1000) + (settings.zoneOffset ?? 0);
+  const apart =
+    !clockWasSet(now) || (settings.zoneOffset !== undefined && Math.abs(phoneNow - now) > TOLERANCE);
+  const wasSynchronised = source !== 'none' && clockWasSet(now);
+  return {
+    now,
+    bootedAt: now - uptime,
+    dateStyle: settings.dateStyle,
+    phoneNow,
+    trusted: wasSynchronised || (clockWasSet(now) && uptime >= LIVE.clockWait),
+    fault: wasSynchronised ? (apart ? 'differs' : undefined) : apart ? 'wrong' : 'unconfirmed',
+  };
+}
+
+export async function setClock(run: Run, to: WallTime, style: DateStyle): Promise<void> {
+  const [date = '', time = ''] = writeWallTime(to, style).split(' ');
+  await run({ menu: clockSettings.path, verb: 'set', args: { date, time } });
 }

@@ -1,13 +1,12 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
-import { readTimeSource } from '@/routeros/menus/time-source';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { groupBy } from '../group-by';
 import { readStamp } from '../stamp';
 import { voucherStatus, type StatusContext } from '../voucher-status';
-import { scriptsTrustClock } from './clock';
+import { examineClock } from './clock';
 import { usesOurMonitor } from './script-owner';
 import type { RouterTarget } from './target';
 
@@ -30,9 +29,9 @@ async function wasMissed(
   suspects: HotspotUser[],
   context: StatusContext,
 ): Promise<boolean> {
-  if (suspects.length === 0 || context.now === undefined) return false;
+  if (suspects.length === 0) return false;
   const { uptime } = await resource.only(run);
-  if (!scriptsTrustClock(context.now, uptime, await readTimeSource(run))) return false;
+  if (!(await examineClock(run, uptime, Date.now()))?.trusted) return false;
   for (const { id } of suspects) {
     const user = await users.get(run, id);
     if (user && voucherStatus(user, context).problem === 'never-stamped') return true;

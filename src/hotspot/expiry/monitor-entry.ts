@@ -1,4 +1,5 @@
 import type { Run } from '@/routeros/command';
+import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
@@ -37,18 +38,26 @@ export function mikhmonMonitor(schedule: Schedule, profileName: string): Schedul
 
 export async function installMonitor(run: Run, schedule: Schedule): Promise<void> {
   if (monitorState(schedule) === 'running') return;
-  // Editing an entry needs every policy that it has, and replacing it does not.
-  const entry = ourEntry(schedule);
-  if (entry) await scheduler.remove(run, entry.id);
-  await scheduler.add(run, {
-    name: NAME,
+  const settings = {
     comment: 'Ends vouchers whose validity is over. Kept up by the Hotspot Monitor app.',
     'on-event': monitorScript(),
     // A start date would leave it idle while a stale clock is behind that date.
     'start-time': 'startup',
     interval: writeDuration(INTERVAL),
     policy: 'read,write',
-  });
+    disabled: 'no',
+  };
+  const entry = ourEntry(schedule);
+  if (entry) {
+    try {
+      return await scheduler.set(run, entry.id, settings);
+    } catch (error) {
+      // Editing an entry needs every policy that it has, and replacing it does not.
+      if (!failedWith(error, 'refused') || !error.message.includes('policy')) throw error;
+      await scheduler.remove(run, entry.id);
+    }
+  }
+  await scheduler.add(run, { name: NAME, ...settings });
 }
 
 export async function removeIdleMonitor(run: Run): Promise<void> {

@@ -6,7 +6,7 @@ import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
 import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
-import { proveScripts } from './self-test';
+import { proveScripts, type CannotEnforce } from './self-test';
 import type { RouterTarget } from './target';
 
 export type PlanFault =
@@ -14,11 +14,12 @@ export type PlanFault =
   | 'monitor-disabled'
   | 'monitor-outdated'
   | 'monitor-misreads-dates'
+  | 'mikhmon-failing'
   | 'second-monitor'
   | 'script-outdated'
   | 'script-gone';
 
-export type PlanTrouble = PlanFault | 'scheduler-blocked' | 'clock-wrong' | 'self-test-failed';
+export type PlanTrouble = PlanFault | CannotEnforce['reason'];
 
 /** A monitor that knows `2027-01-07` looks for its hyphen, or takes the month from characters 5 to 7. */
 const READS_ISO_DATES = /"-"|\b5\s+7\s*\]/;

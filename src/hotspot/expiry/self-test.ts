@@ -24,7 +24,7 @@ import type { RouterTarget } from './target';
 
 export interface CannotEnforce {
   kind: 'cannot-enforce';
-  reason: 'scheduler-blocked' | 'clock-wrong' | 'self-test-failed';
+  reason: 'scheduler-blocked' | 'needs-rights' | 'clock-wrong' | 'self-test-failed';
   /** The router's own words, when it had any. */
   detail: string;
 }

@@ -1,0 +1,1 @@
+export { ExpiryScreen as default } from '@/features/expiry/expiry-screen';

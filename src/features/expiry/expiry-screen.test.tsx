@@ -1,0 +1,78 @@
+import { openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { addMikhmonPlan, addVoucher, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
+
+const LONG_AGO = '2025-11-13 09:00:00';
+
+async function openBrokenSite(options = {}) {
+  let plan;
+  const prepare = ({ router }) => {
+    plan = addMikhmonPlan(router);
+    for (let index = 1; index <= 13; index++) addVoucher(router, `late${index}`, { comment: LONG_AGO });
+  };
+  return { ...(await openRouter('expiry', { site: 'empty', prepare, ...options })), plan };
+}
+
+test('Repair shows who would be cut off, and the replaced script can be put back', async () => {
+  const { router, plan } = await openBrokenSite();
+  await see('13 expired vouchers can still log in');
+  await see('Its monitor cannot read the dates of RouterOS 7.10 and later.');
+  await press('Repair');
+  await see('13 vouchers will be cut off');
+  await press('Show all 13');
+  await see(/late12, late13$/);
+  expect(router.journal.writes).toEqual([]);
+
+  addVoucher(router, 'unseen', { comment: LONG_AGO });
+  await press('Repair now');
+  await see('The router has changed since the check');
+  await see('14 vouchers will be cut off');
+  await press('Repair now');
+  await see('No fault found');
+  expect(router.rows(USERS, { 'limit-uptime': '1s' })).toHaveLength(14);
+
+  addVoucher(router, 'k7m3p2');
+  router.customers.login('k7m3p2');
+  await press('Check again');
+  await see('Expiry is working');
+
+  await press(/Saved /);
+  await press('Put back');
+  await seeNo('Replaced scripts');
+  expect(router.find(PROFILES, 'Day')['on-login']).toBe(plan.onLogin);
+  expect(router.rows(SCHEDULER)).toMatchObject([{ name: 'Day' }]);
+});
+
+test('a repair that the router cannot carry out says why', async () => {
+  const { simulator, router } = await openBrokenSite();
+  simulator.faults.add({
+    kind: 'refused',
+    message: 'syntax error (line 1 column 9)',
+    match: { verb: 'run' },
+  });
+  await press('Repair');
+  await press('Repair now');
+  await see(/failed their test on this router/);
+  await see('syntax error (line 1 column 9)');
+  expect(router.rows(USERS, { 'limit-uptime': '1s' })).toEqual([]);
+});
+
+test('a read-only account sees the findings and cannot repair', async () => {
+  await openBrokenSite({ policies: ['read', 'api', 'rest-api'] });
+  await see('Expiry is not working');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Repair' })).toBeDisabled());
+});
+
+test('a wrong clock is repaired from the phone, and a router with no plans says what to do', async () => {
+  const prepare = ({ router }) => {
+    router.reboot({ clock: '1970' });
+    router.fillDisk();
+  };
+  const { router } = await openRouter('expiry', { site: 'empty', prepare });
+  await see("The router's disk is nearly full");
+  await press('Repair');
+  await see('Nobody will be cut off');
+  await press('Repair now');
+  await seeNo("The router's clock is wrong");
+  expect(router.clock.now()).not.toMatch(/^1970/);
+  await see('Nothing expires yet');
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ConsentRequest } from '@/hotspot/expiry/save-plan';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useConnection } from '../connection/connection';
+import { CutOffNotice } from './cut-off-notice';
+
+interface Props {
+  request: ConsentRequest;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+export function PlanConsentDialog({ request: { replaces, cutOff }, onConfirm, onDismiss }: Props): ReactNode {
+  const { t } = useTranslation(['expiry', 'common']);
+  const router = useConnection().router.name;
+  return (
+    <Sheet
+      title={t(replaces ? 'consent.replaceTitle' : 'consent.startTitle')}
+      onClose={onDismiss}
+      footer={
+        <>
+          <Button grow label={t('common:cancel')} onPress={onDismiss} />
+          <Button
+            grow
+            kind="primary"
+            label={t(replaces ? 'consent.replace' : 'consent.start')}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      <Text>{t(`consent.${replaces?.owner ?? 'monitor'}`, { router })}</Text>
+      {replaces && <Text color="muted">{t('consent.copy')}</Text>}
+      <CutOffNotice users={cutOff} />
+    </Sheet>
+  );
+}

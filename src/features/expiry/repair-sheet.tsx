@@ -1,0 +1,82 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { repairExpiry, type RepairOutcome } from '@/hotspot/expiry/repair';
+import type { Repair } from '@/hotspot/expiry/repair-plan';
+import { toasts } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { CutOffNotice } from './cut-off-notice';
+import { useRouterTarget } from './use-router-target';
+
+function useSteps(repair: Repair): string[] {
+  const { t } = useTranslation('expiry');
+  const format = useFormat();
+  const counted = (step: 'move' | 'stamp' | 'record', { length: count }: readonly unknown[]): string[] =>
+    count > 0 ? [t(`repair.${step}`, { count })] : [];
+  if (repair.kind === 'clock') {
+    return [
+      t('repair.clock', { time: format.wallTime(repair.clock.phoneNow) }),
+      ...counted('move', repair.moved),
+    ];
+  }
+  const names = repair.rewrite.map(({ name }) => name);
+  return [
+    ...(repair.startsMonitor ? [t('repair.monitor')] : []),
+    ...(names.length > 0 ? [t('repair.rewrite', { names: names.join(', ') })] : []),
+    ...counted('stamp', repair.stamp),
+    ...counted(
+      'record',
+      repair.stamp.filter(({ terms, saleRecorded }) => terms.recordsSales && !saleRecorded),
+    ),
+  ];
+}
+
+export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['expiry', 'common']);
+  const target = useRouterTarget();
+  const queries = useQueryClient();
+  const steps = useSteps(repair);
+  const [outcome, setOutcome] = useState<RepairOutcome>();
+  const action = useAction(async () => {
+    setOutcome(undefined);
+    const result = await repairExpiry(target, repair).finally(() => queries.invalidateQueries());
+    if (result.kind !== 'repaired') return setOutcome(result);
+    toasts.show(t('repair.done'));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('repair.title', { router: useConnection().router.name })}
+      onClose={action.busy ? undefined : onClose}
+      footer={
+        <>
+          <Button grow label={t('common:cancel')} disabled={action.busy} onPress={onClose} />
+          <Button grow kind="primary" label={t('repair.confirm')} busy={action.busy} onPress={action.start} />
+        </>
+      }
+    >
+      <ErrorNotice error={action.error} />
+      {outcome?.kind === 'changed' && (
+        <Notice tone="warning" title={t('repair.changed.title')} text={t('repair.changed.text')} />
+      )}
+      {outcome?.kind === 'cannot-enforce' && (
+        <Notice tone="danger" title={t(`cannotEnforce.${outcome.reason}`)} text={outcome.detail} />
+      )}
+      {steps.map((step) => (
+        <Row key={step} style={{ alignItems: 'flex-start' }}>
+          <Icon name="wrench-outline" color="accent" size={22} />
+          <Text style={{ flex: 1 }}>{step}</Text>
+        </Row>
+      ))}
+      <CutOffNotice users={repair.cutOff} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { restoreCopy } from '@/hotspot/expiry/script-copies';
+import { toasts } from '@/platform/toast';
+import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { ListRow } from '@/ui/list-row';
+import { ErrorNotice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { useRecords } from '@/ui/stored';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { useProfiles } from '../connection/router-data';
+import { useAccess } from '../connection/use-access';
+import { CodeBlock } from '../doctor/code-block';
+import { useRouterTarget } from './use-router-target';
+
+function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('expiry');
+  const target = useRouterTarget();
+  const queries = useQueryClient();
+  const { canWrite } = useAccess();
+  const renamed = useProfiles().data?.every(({ name }) => name !== copy.profileName);
+  const names = { name: copy.profileName, router: useConnection().router.name };
+  const restore = useAction(async () => {
+    await restoreCopy(target, copy).finally(() => void queries.invalidateQueries());
+    toasts.show(t('copies.restored'));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={copy.profileName}
+      onClose={restore.busy ? undefined : onClose}
+      footer={
+        <Button
+          grow
+          kind="danger"
+          label={t('copies.restore')}
+          disabled={!canWrite || renamed}
+          busy={restore.busy}
+          onPress={restore.start}
+        />
+      }
+    >
+      <ErrorNotice error={restore.error} />
+      <Text>{t(renamed ? 'copies.renamed' : 'copies.warning', names)}</Text>
+      {copy.onLogin !== undefined && (
+        <>
+          <Text kind="heading">{t('copies.onLogin')}</Text>
+          <CodeBlock lines={[copy.onLogin]} />
+        </>
+      )}
+      {copy.monitor && (
+        <>
+          <Text kind="heading">{t('copies.monitor')}</Text>
+          <CodeBlock lines={[copy.monitor.script]} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function SavedScripts(): ReactNode {
+  const { t } = useTranslation('expiry');
+  const format = useFormat();
+  const copies = useRecords(scriptCopies, useConnection().router.id);
+  const [open, setOpen] = useState<ScriptCopy>();
+  const newestFirst = [...copies].sort((one, other) => other.savedAt - one.savedAt);
+  return (
+    <>
+      {copies.length > 0 && (
+        <Tile flush title={t('copies.title')} style={{ flexGrow: 0 }}>
+          {newestFirst.map((copy) => (
+            <ListRow
+              key={copy.id}
+              icon="script-text-outline"
+              title={copy.profileName}
+              subtitle={t('copies.savedAt', { time: format.phoneTime(copy.savedAt) })}
+              onPress={() => setOpen(copy)}
+            />
+          ))}
+        </Tile>
+      )}
+      {open && <CopySheet copy={open} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}

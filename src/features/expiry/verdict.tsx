@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { verdictOf, type ExpiryCheck } from '@/hotspot/expiry/check';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import { useGo } from '../connection/connection';
+
+const LOOKS = {
+  working: { name: 'check-decagram', color: 'good' },
+  unproven: { name: 'progress-clock', color: 'accent' },
+  broken: { name: 'alert-octagon', color: 'danger' },
+  unused: { name: 'timer-off-outline', color: 'muted' },
+} as const;
+
+/** The answer to the screen's question. */
+export function Verdict({ check }: { check: ExpiryCheck }): ReactNode {
+  const { t } = useTranslation('expiry');
+  const format = useFormat();
+  const go = useGo();
+  const verdict = verdictOf(check);
+  return (
+    <Tile style={{ flexGrow: 0 }}>
+      <Row gap="md" aria-live="polite">
+        <Icon {...LOOKS[verdict]} size={48} />
+        <Column grow gap="xs">
+          <Text kind="title">{t(`verdict.${verdict}.title`)}</Text>
+          <Text kind="small">{t(`verdict.${verdict}.text`)}</Text>
+          {check.clock && (
+            <Text kind="small" color="muted">
+              {t('routerTime', { time: format.wallTime(check.clock.now) })}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {verdict === 'unused' && <Button label={t('openProfiles')} onPress={() => go.push('profiles')} />}
+    </Tile>
+  );
+}

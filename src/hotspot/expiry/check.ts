@@ -1,0 +1,107 @@
+import { ifAvailable } from '@/routeros/menus/menu';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { resource } from '@/routeros/menus/resource';
+import { schedulerAllowed } from '@/routeros/menus/scheduler';
+import { sessions } from '@/routeros/menus/sessions';
+import { users, type HotspotUser } from '@/routeros/menus/users';
+import { MINUTE } from '@/routeros/values/duration';
+import { statusContext } from '../status-context';
+import { voucherStatus } from '../voucher-status';
+import { examineClock, type ClockReading } from './clock';
+import { confirmPlans, type Confirmation } from './confirmation';
+import { readSchedule, type Schedule } from './monitor-entry';
+import { expiryOf } from './past-due';
+import { planFault, type PlanFault } from './plan-trouble';
+import { scriptOwner, validityOf } from './script-owner';
+import type { RouterTarget } from './target';
+import { findUnstamped, type Unstamped } from './unstamped';
+
+export interface CheckedPlan {
+  profile: Profile;
+  fault: PlanFault | undefined;
+  /** Only for plans that our own scripts enforce. */
+  confirmation: Confirmation | undefined;
+}
+
+export interface ExpiryCheck {
+  clock: ClockReading | undefined;
+  schedulerBlocked: boolean;
+  /** The bytes left, when the disk is nearly full. */
+  lowDisk: number | undefined;
+  /** Those with a validity, or that had one. */
+  plans: CheckedPlan[];
+  /** Past their stamp for longer than a monitor takes, and still able to log in. */
+  overdue: HotspotUser[];
+  unstamped: Unstamped[];
+  damaged: HotspotUser[];
+  /** What the check read, for the repair. */
+  users: HotspotUser[];
+  schedule: Schedule;
+}
+
+/** Mikhmon's monitors take up to four minutes, and ours two. */
+const MONITOR_DELAY = 5 * MINUTE;
+const MIN_FREE_DISK = 512 * 1024;
+const MIN_FREE_SHARE = 0.03;
+
+/** Reads everything that expiry depends on, and writes nothing to the router. */
+export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()): Promise<ExpiryCheck> {
+  const { run } = target;
+  const { uptime, freeDisk, totalDisk } = await resource.only(run);
+  const clock = await examineClock(run, uptime, phoneTime);
+  // Sessions are read before users, so that a login in between is not taken for a missed stamp.
+  const [allProfiles, online, schedule, allowed] = await Promise.all([
+    profiles.list(run),
+    sessions.list(run),
+    readSchedule(run),
+    ifAvailable(schedulerAllowed.only(run)),
+  ]);
+  const allUsers = await users.list(run, undefined, { long: true });
+
+  // No stamp can be judged by a wrong clock.
+  const now = clock?.fault === 'wrong' ? undefined : clock?.now;
+  const context = statusContext(now, online, allProfiles);
+  const withProblem = (wanted: string): HotspotUser[] =>
+    allUsers.filter((user) => voucherStatus(user, context).problem === wanted);
+  const overdue = withProblem('overdue').filter((user) => (expiryOf(user) ?? 0) + MONITOR_DELAY < (now ?? 0));
+  const damaged = withProblem('damaged-stamp');
+
+  const confirmations = await confirmPlans(target, allProfiles, allUsers, context);
+  // Our scripts hold back stamps for as long as they do not trust the clock.
+  const judged = allProfiles.filter(({ id }) => clock?.trusted || !confirmations.has(id));
+  const unstamped = now === undefined ? [] : await findUnstamped(run, allUsers, judged, { ...context, now });
+
+  const troubled = new Set(
+    [...overdue, ...damaged, ...unstamped.map(({ user }) => user)].map(({ profile }) => profile),
+  );
+  const plans = allProfiles.map((profile): CheckedPlan => {
+    const failing =
+      scriptOwner(profile) === 'mikhmon' && validityOf(profile) > 0 && troubled.has(profile.name);
+    const fault =
+      planFault(target, profile, schedule, clock?.dateStyle) ?? (failing ? 'mikhmon-failing' : undefined);
+    return { profile, fault, confirmation: confirmations.get(profile.id) };
+  });
+
+  return {
+    clock,
+    schedulerBlocked: allowed === false,
+    lowDisk:
+      totalDisk > 0 && freeDisk < Math.max(MIN_FREE_DISK, totalDisk * MIN_FREE_SHARE) ? freeDisk : undefined,
+    plans: plans.filter(({ profile, fault }) => fault || validityOf(profile) > 0),
+    overdue,
+    unstamped,
+    damaged,
+    users: allUsers,
+    schedule,
+  };
+}
+
+/** `unproven` found nothing wrong, but has not seen a real login stamped on each of our plans. */
+export function verdictOf(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' {
+  const { clock, plans } = check;
+  if (check.overdue.length + check.unstamped.length + check.damaged.length > 0) return 'broken';
+  if (plans.length === 0) return 'unused';
+  const failing = plans.some(({ fault, confirmation }) => fault || confirmation === 'failing');
+  if (failing || check.schedulerBlocked || clock?.fault === 'wrong') return 'broken';
+  return !clock || plans.some(({ confirmation }) => confirmation === 'unconfirmed') ? 'unproven' : 'working';
+}

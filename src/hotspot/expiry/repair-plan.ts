@@ -1,0 +1,78 @@
+import type { Profile } from '@/routeros/menus/profiles';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { readStamp, writeStamp } from '../stamp';
+import type { ExpiryCheck } from './check';
+import type { ClockReading } from './clock';
+import { mikhmonMonitor, monitorState } from './monitor-entry';
+import { isPastDue } from './past-due';
+import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
+import type { Unstamped } from './unstamped';
+
+/** Comes first and alone, since every other step depends on the time. */
+export interface ClockRepair {
+  kind: 'clock';
+  clock: ClockReading;
+  /** Vouchers that were stamped by the wrong clock, with stamps that keep their time left. */
+  moved: { user: HotspotUser; comment: string }[];
+  /** Valid by the wrong clock, and over by the right one. */
+  cutOff: HotspotUser[];
+}
+
+export interface ScriptRepair {
+  kind: 'scripts';
+  /** Profiles that get our current script, or lose a second monitor. Unknown scripts are never touched. */
+  rewrite: Profile[];
+  startsMonitor: boolean;
+  stamp: Unstamped[];
+  cutOff: HotspotUser[];
+}
+
+export type Repair = ClockRepair | ScriptRepair;
+
+function clockRepair({ users, plans }: ExpiryCheck, clock: ClockReading): ClockRepair {
+  const validities = new Map(plans.map(({ profile }) => [profile.name, validityOf(profile)]));
+  const moved: ClockRepair['moved'] = [];
+  const cutOff: HotspotUser[] = [];
+  for (const user of users) {
+    const stamp = readStamp(user.comment);
+    const validity = validities.get(user.profile);
+    if (typeof stamp !== 'object' || !validity) continue;
+    const start = stamp.expiresAt - validity;
+    // A stamp that was already moved starts after `now`, so a repair that was cut off can be repeated.
+    const sinceBoot = start >= clock.bootedAt && start <= clock.now && stamp.expiresAt > clock.now;
+    if (sinceBoot && clock.phoneNow > clock.now) {
+      const expiresAt = stamp.expiresAt + clock.phoneNow - clock.now;
+      moved.push({ user, comment: writeStamp({ ...stamp, expiresAt }) });
+    } else if (isPastDue(user, clock.phoneNow)) cutOff.push(user);
+  }
+  return { kind: 'clock', clock, moved, cutOff };
+}
+
+/** Everything that a repair would touch, or undefined when it would change nothing. */
+export function planRepair(check: ExpiryCheck): Repair | undefined {
+  const { clock, schedule, unstamped, overdue } = check;
+  if (!clock) return undefined;
+  if (clock.fault === 'wrong') return clockRepair(check, clock);
+
+  const plans = check.schedulerBlocked ? [] : check.plans.filter(({ profile }) => validityOf(profile) > 0);
+  const rewrite = plans
+    .filter(({ profile, fault }) => {
+      const owner = scriptOwner(profile);
+      if (owner === 'ours') return mikhmonMonitor(schedule, profile.name)?.disabled === false;
+      return owner === 'outdated' || (owner === 'mikhmon' && fault !== undefined);
+    })
+    .map(({ profile }) => profile);
+  const watched = [...rewrite, ...plans.map(({ profile }) => profile).filter(usesOurMonitor)];
+  const startsMonitor = watched.length > 0 && monitorState(schedule) !== 'running';
+
+  const newlyWatched = new Set((startsMonitor ? watched : rewrite).map(({ name }) => name));
+  const cutOff = new Set([
+    ...overdue,
+    ...unstamped.filter(({ expiresAt }) => expiresAt <= clock.now).map(({ user }) => user),
+    ...check.users.filter((user) => newlyWatched.has(user.profile) && isPastDue(user, clock.now)),
+  ]);
+  const idle = !startsMonitor && rewrite.length + unstamped.length + cutOff.size === 0;
+  return idle
+    ? undefined
+    : { kind: 'scripts', rewrite, startsMonitor, stamp: unstamped, cutOff: [...cutOff] };
+}

@@ -1,0 +1,72 @@
+import type { Run } from '@/routeros/command';
+import { ifAvailable } from '@/routeros/menus/menu';
+import type { Profile } from '@/routeros/menus/profiles';
+import { listSalesRecords } from '@/routeros/menus/sales-records';
+import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { users, type HotspotUser } from '@/routeros/menus/users';
+import { writeDuration } from '@/routeros/values/duration';
+import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { groupBy } from '../group-by';
+import { writeMoney } from '../money';
+import { readPlanHeader, type PlanTerms } from '../plan';
+import { readSale } from '../sales/sale';
+import { startsValidity, writeStamp } from '../stamp';
+import { batchOrigin } from '../voucher-origin';
+import { voucherStatus, type StatusContext } from '../voucher-status';
+import { LIVE } from './scripts/edition';
+
+/** A voucher that was used and can still log in, but has no end. */
+export interface Unstamped {
+  user: HotspotUser;
+  terms: PlanTerms;
+  /** From its first login where a sale shows that, and otherwise from now. */
+  expiresAt: WallTime;
+  saleRecorded: boolean;
+}
+
+export async function findUnstamped(
+  run: Run,
+  allUsers: readonly HotspotUser[],
+  allProfiles: readonly Profile[],
+  context: StatusContext & { now: WallTime },
+): Promise<Unstamped[]> {
+  const termsOf = new Map(allProfiles.map(({ name, onLogin }) => [name, readPlanHeader(onLogin)]));
+  const open = allUsers.filter(
+    ({ profile, comment, disabled }) =>
+      termsOf.get(profile)?.validity && startsValidity(comment) && !disabled,
+  );
+  if (open.length === 0) return [];
+  const records = (await ifAvailable(listSalesRecords(run))) ?? [];
+  const sales = groupBy(
+    records.flatMap(({ name }) => readSale(name) ?? []),
+    ({ user }) => user,
+  );
+
+  return open.flatMap((user) => {
+    const terms = termsOf.get(user.profile);
+    const { stage, problem } = voucherStatus(user, context);
+    const logins = (sales.get(user.name) ?? [])
+      .filter(({ comment }) => comment === user.comment)
+      .map(({ at }) => at);
+    // Only a batch's comment belongs to one sale. Any other may be shared with one before a reset.
+    const firstLogin = batchOrigin(user.comment) && logins.length > 0 ? Math.min(...logins) : undefined;
+    // A power cut can take the stamp and the counters, and leave the sale as the only trace.
+    if (!terms || stage === 'finished' || (problem !== 'never-stamped' && firstLogin === undefined))
+      return [];
+    const expiresAt = (firstLogin ?? context.now) + terms.validity;
+    return [{ user, terms, expiresAt, saleRecorded: logins.length > 0 }];
+  });
+}
+
+/** The sale goes first, so that a repair that was cut off finds it and does not record another. */
+export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded }: Unstamped): Promise<void> {
+  // The router may have stamped it since it was read.
+  if ((await users.get(run, user.id))?.comment !== user.comment) return;
+  if (terms.recordsSales && !saleRecorded) {
+    const [date = '', time] = writeWallTime(expiresAt - terms.validity, 'named').split(' ');
+    const plan = [writeMoney(terms.price), '', '', writeDuration(terms.validity), user.profile];
+    const name = [date, time, user.name, ...plan, user.comment].join('-|-');
+    await storedScripts.add(run, { name, source: date, comment: LIVE.salesComment });
+  }
+  await users.set(run, user.id, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
+}
