@@ -30,7 +30,7 @@ export function PlanList({ plans }: { plans: readonly CheckedPlan[] }): ReactNod
               <Badge tone={TONES[state]} label={t(`confirmation.${state}`)} />
             </Row>
             <Text kind="small" color="muted">
-              {t(fault ? `trouble.${fault}` : `confirmationText.${state}`)}
+              {t(fault ? `trouble.${fault}` : `confirmationText.${confirmation ?? 'theirs'}`)}
             </Text>
           </ListRow>
         );

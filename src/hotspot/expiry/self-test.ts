@@ -10,6 +10,7 @@ import { newUserArgs, userDetails } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 import { DAY, HOUR } from '@/routeros/values/duration';
 import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { oneAtATime } from '@/storage/one-at-a-time';
 import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS, type PlanTerms } from '../plan';
@@ -137,12 +138,7 @@ async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefi
   }
 }
 
-/** Runs both scripts on throwaway users, unless they have already passed on this RouterOS version. */
-export async function proveScripts({
-  run,
-  storage,
-  routerId,
-}: RouterTarget): Promise<CannotEnforce | undefined> {
+async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {
   const { version } = await resource.only(run);
   const scripts = digest(onLoginScript(TERMS) + monitorScript());
   const passed = storage.get(selfTests, { routerId });
@@ -154,4 +150,12 @@ export async function proveScripts({
   const failure = await selfTest(run, now);
   if (!failure) await storage.save([put(selfTests, { routerId }, { version, scripts })]);
   return failure;
+}
+
+// Two tests at once would remove each other's users.
+const inTurn = oneAtATime();
+
+/** Runs both scripts on throwaway users, unless they have already passed on this RouterOS version. */
+export function proveScripts(target: RouterTarget): Promise<CannotEnforce | undefined> {
+  return inTurn(() => proveOnce(target));
 }
