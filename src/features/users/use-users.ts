@@ -1,17 +1,32 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { users, type HotspotUser } from '@/routeros/menus/users';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import type { HotspotUser } from '@/routeros/menus/users';
 import { useRouterQuery } from '../connection/use-router-query';
+import { UserTable, USERS_KEY } from './user-table';
 
-const USERS_KEY = ['users'];
+const tables = new WeakMap<QueryClient, UserTable>();
 
-/** The whole table, read once and then kept up through `useUserCache`. */
+function useUserTable(): UserTable {
+  const queries = useQueryClient();
+  const table = tables.get(queries) ?? new UserTable(queries);
+  tables.set(queries, table);
+  return table;
+}
+
+/** The whole table, read once and then kept up through `useUserCache`. `bytes` is read only where there is a data limit. */
 export function useUsers(): UseQueryResult<HotspotUser[]> {
   return useRouterQuery({
     key: USERS_KEY,
-    read: (run) => users.list(run, undefined, { long: true }),
+    read: useUserTable().read,
     freshSeconds: 300,
     structuralSharing: false,
   });
+}
+
+/** The users so far, during the first read. They are not the whole table, and not enough for a status. */
+export function useArrivingUsers(): readonly HotspotUser[] | undefined {
+  const table = useUserTable();
+  return useSyncExternalStore(table.subscribe, () => table.arriving);
 }
 
 export interface UserCache {
@@ -23,17 +38,13 @@ export interface UserCache {
 }
 
 export function useUserCache(): UserCache {
-  const queries = useQueryClient();
-  const edit = (change: (byId: Map<string, HotspotUser>) => void): void => {
-    const state = queries.getQueryState<HotspotUser[]>(USERS_KEY);
-    if (!state?.data) return;
-    const byId = new Map(state.data.map((user) => [user.id, user]));
-    change(byId);
-    queries.setQueryData(USERS_KEY, [...byId.values()], { updatedAt: state.dataUpdatedAt });
-  };
-  return {
-    keep: (changed) => edit((byId) => changed.forEach((user) => byId.set(user.id, user))),
-    forget: (ids) => edit((byId) => ids.forEach((id) => byId.delete(id))),
-    reload: () => queries.invalidateQueries({ queryKey: USERS_KEY }),
-  };
+  const table = useUserTable();
+  return useMemo(
+    () => ({
+      keep: (changed) => table.edit(new Map(changed.map((user) => [user.id, user]))),
+      forget: (ids) => table.edit(new Map(ids.map((id) => [id, undefined]))),
+      reload: () => table.reload(),
+    }),
+    [table],
+  );
 }

@@ -16,7 +16,7 @@ export interface ChangeOptions extends BulkOptions {
   onlyIf?: () => Promise<(user: HotspotUser) => boolean>;
 }
 
-export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled'>>;
+export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled' | 'timeLimit'>>;
 
 export function removeUsers(
   run: Run,
@@ -139,9 +139,6 @@ class Changer {
   }
 }
 
-function alreadyHas(
-  user: HotspotUser,
-  { profile = user.profile, disabled = user.disabled }: BulkFields,
-): boolean {
-  return user.profile === profile && user.disabled === disabled;
+function alreadyHas(user: HotspotUser, fields: BulkFields): boolean {
+  return Object.entries(fields).every(([field, value]) => user[field as keyof BulkFields] === value);
 }

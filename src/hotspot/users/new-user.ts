@@ -1,16 +1,17 @@
 import type { HotspotUser, UserFields } from '@/routeros/menus/users';
-import { noteOf, readStamp, startsValidity } from '../stamp';
+import { startsValidity } from '../stamp';
+import { splitComment } from './comment';
 
 export type NewUser = UserFields & { name: string };
 
 /** Whether a user of the same name is the one that we asked for, even after a login has stamped it. */
 export function isOwnUser({ comment = '', profile }: NewUser, found: HotspotUser): boolean {
-  const sameProfile = !profile || found.profile === profile;
-  const note = noteOf(found.comment).replace(/^[XN]( |$)/, '');
-  // Mikhmon's stamp replaces the whole comment.
-  const stampOnly = note === '' && typeof readStamp(found.comment) === 'object' && startsValidity(comment);
+  const { stamp, note } = splitComment(found.comment);
   const sameComment = found.comment === comment || note === comment;
-  return sameComment && comment !== '' ? true : (sameComment || stampOnly) && sameProfile;
+  if (sameComment && comment !== '') return true;
+  // Mikhmon's stamp replaces the whole comment.
+  const stampOnly = stamp !== '' && note === '' && startsValidity(comment);
+  return (sameComment || stampOnly) && (!profile || found.profile === profile);
 }
 
 /** The row that the router holds once it has accepted the user. */

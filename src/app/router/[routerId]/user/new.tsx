@@ -1,0 +1,1 @@
+export { NewUserScreen as default } from '@/features/vouchers/new-user-screen';

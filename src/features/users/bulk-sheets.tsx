@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupBy } from '@/hotspot/group-by';
+import { Button } from '@/ui/button';
+import { errorText } from '@/ui/error-text';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import type { Tone } from '@/ui/theme';
+import { useNameList } from './name-list';
+import { ProgressSheet } from './progress-sheet';
+import type { BulkActions, BulkReport } from './use-bulk-actions';
+
+const TONES = {
+  failed: 'danger',
+  unknown: 'warning',
+  pending: 'neutral',
+  skipped: 'neutral',
+  gone: 'neutral',
+  done: 'good',
+} satisfies Record<string, Tone>;
+
+/** The progress of a bulk action, and then what happened to each user if not all went as asked. */
+export function BulkSheets({ bulk }: { bulk: BulkActions }): ReactNode {
+  if (bulk.work) return <ProgressSheet {...bulk.work} />;
+  return bulk.report && <ReportSheet bulk={bulk} report={bulk.report} />;
+}
+
+function ReportSheet({ bulk, report }: { bulk: BulkActions; report: BulkReport }): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  const nameList = useNameList();
+  const results = report.targets.map((user, index) => {
+    const outcome = report.outcomes[index] ?? { state: 'pending' };
+    return { user, state: outcome.state, error: outcome.state === 'failed' ? outcome.error : undefined };
+  });
+  const groups = [...groupBy(results, ({ state, error }) => state + error?.message).values()];
+  const left = results
+    .filter(({ state }) => ['failed', 'unknown', 'pending'].includes(state))
+    .map(({ user }) => user);
+  const verb = report.change.kind === 'change' ? 'change' : 'delete';
+  return (
+    <Sheet
+      title={t('bulk.result')}
+      onClose={bulk.closeReport}
+      footer={
+        <>
+          {left.length > 0 && (
+            <Button grow label={t('bulk.retry')} onPress={() => bulk.start(report.change, left)} />
+          )}
+          <Button grow kind="primary" label={t('common:done')} onPress={bulk.closeReport} />
+        </>
+      }
+    >
+      <ErrorNotice error={report.stoppedBy} />
+      {groups.map((group, index) => {
+        const { state = 'pending', error } = group[0] ?? {};
+        const reason = error && errorText(error);
+        const count = group.length;
+        return (
+          <Notice
+            key={index}
+            tone={TONES[state]}
+            title={state === 'done' ? t(`bulk.${verb}.done`, { count }) : t(`bulk.${state}`, { count })}
+            text={[reason?.text ?? reason?.title, nameList(group.map(({ user }) => user))]
+              .filter(Boolean)
+              .join('\n')}
+          />
+        );
+      })}
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupBy } from '@/hotspot/group-by';
+import { isSpent } from '@/hotspot/users/finished-vouchers';
+import type { ListedUser } from '@/hotspot/users/user-list';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useConnection } from '../connection/connection';
+import { useNameList } from './name-list';
+import type { BulkActions } from './use-bulk-actions';
+import { useBatchMembers } from './use-listed-users';
+
+interface Props {
+  entries: readonly ListedUser[];
+  bulk: BulkActions;
+  onClose: () => void;
+}
+
+/** Shows what "Remove finished vouchers" would remove. Nothing beyond that list goes. */
+export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  const router = useConnection().router.name;
+  const members = useBatchMembers();
+  const nameList = useNameList();
+  const finished = entries.filter(({ voucher, status }) => voucher && status && isSpent(status));
+  const count = finished.length;
+  const remove = (): void => {
+    onClose();
+    bulk.start(
+      { kind: 'delete-finished', members },
+      finished.map(({ user }) => user),
+    );
+  };
+  return (
+    <Sheet
+      title={t('finished.title')}
+      onClose={onClose}
+      footer={
+        count > 0 && <Button grow kind="danger" label={t('finished.confirm', { count })} onPress={remove} />
+      }
+    >
+      <Text>{count > 0 ? t('finished.text', { router }) : t('finished.none')}</Text>
+      {[...groupBy(finished, ({ status }) => status?.finishedBy ?? 'validity')].map(([reason, group]) => (
+        <Column key={reason} gap="xs">
+          <Text kind="strong">{t(`finished.by.${reason}`, { amount: group.length })}</Text>
+          <Text kind="small" color="muted">
+            {nameList(group.map(({ user }) => user))}
+          </Text>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

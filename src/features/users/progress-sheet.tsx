@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BulkOptions } from '@/hotspot/users/outcome';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Progress } from '@/ui/states';
+
+export interface Work {
+  title: string;
+  done: number;
+  total: number;
+  stop: AbortController;
+}
+
+type Track = <Result>(
+  title: string,
+  total: number,
+  job: (options: BulkOptions) => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs long jobs for a `ProgressSheet`. Leaving the screen cancels the one under way. */
+export function useTrackedWork(): [Work | undefined, Track] {
+  const [work, setWork] = useState<Work>();
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+  const track: Track = (title, total, job) => {
+    const stop = (running.current = new AbortController());
+    setWork({ title, done: 0, total, stop });
+    return job({
+      signal: stop.signal,
+      onProgress: (done, all) => setWork({ title, done, total: all, stop }),
+    }).finally(() => setWork(undefined));
+  };
+  return [work, track];
+}
+
+export function ProgressSheet({ title, done, total, stop }: Work): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  const [stopping, setStopping] = useState(false);
+  const cancel = (): void => {
+    stop.abort();
+    setStopping(true);
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={undefined}
+      footer={<Button grow label={t('common:cancel')} busy={stopping} onPress={cancel} />}
+    >
+      <Progress
+        done={done}
+        total={total}
+        label={total > 0 ? t('bulk.progress', { done, total }) : t('bulk.looking')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CSV_TYPE } from '@/hotspot/csv';
+import type { BulkFields } from '@/hotspot/users/change-users';
+import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
+import { readChosenUsers, usersCsv } from '@/hotspot/users/users-csv';
+import { sharing } from '@/platform/share';
+import type { Profile } from '@/routeros/menus/profiles';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { ActionSheet } from '@/ui/action-menu';
+import { Button, type Action } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { OptionSheet } from '@/ui/forms/select';
+import { Column, Row } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { useProfiles } from '../connection/router-data';
+import { useAccess } from '../connection/use-access';
+import { useNameList } from './name-list';
+import type { BulkActions } from './use-bulk-actions';
+import { useConfirmDelete } from './use-confirm-delete';
+
+/** What can be done with the selected users. */
+export function SelectionBar({
+  chosen,
+  bulk,
+}: {
+  chosen: readonly HotspotUser[];
+  bulk: BulkActions;
+}): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  const { run, router } = useConnection();
+  const { canWrite, canReadPasswords } = useAccess();
+  const allProfiles = useProfiles().data ?? [];
+  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
+  const nameList = useNameList();
+  const [open, setOpen] = useState<'actions' | 'profiles'>();
+  const count = chosen.length;
+
+  async function change(
+    fields: BulkFields,
+    what: 'enable' | 'disable' | 'move',
+    warning?: string,
+  ): Promise<void> {
+    const text = t('change.text', { names: nameList(chosen, 10), router: router.name });
+    const agreed = await confirm({
+      title: t(`change.${what}.title`, { count, profile: fields.profile }),
+      text: warning ? `${warning}\n\n${text}` : text,
+      confirm: t(`change.${what}.verb`),
+      danger: warning !== undefined,
+    });
+    if (agreed) bulk.start({ kind: 'change', fields }, chosen);
+  }
+
+  function move(profile: Profile): void {
+    const losing = countLosingExpiry(chosen, profile, allProfiles);
+    const warning = losing > 0 ? t('change.move.stopsExpiry', { count: losing }) : undefined;
+    void change({ profile: profile.name }, 'move', warning);
+  }
+
+  const exporting = useAction(async () => {
+    if (!canReadPasswords && !(await confirm(t('export.noPasswords', { returnObjects: true })))) return;
+    const content = await usersCsv(await readChosenUsers(run, chosen));
+    await sharing.file({ name: `users-${router.name}.csv`, mimeType: CSV_TYPE, content });
+  });
+
+  const writes: Action[] = [
+    {
+      label: t('change.enable.verb'),
+      icon: 'check-circle-outline',
+      onPress: () => void change({ disabled: false }, 'enable'),
+    },
+    {
+      label: t('change.disable.verb'),
+      icon: 'cancel',
+      onPress: () => void change({ disabled: true }, 'disable'),
+    },
+    { label: t('change.move.verb'), icon: 'swap-horizontal', onPress: () => setOpen('profiles') },
+  ];
+  return (
+    <Column grow gap="sm">
+      <ErrorNotice error={exporting.error} />
+      <Row wrap>
+        <Button
+          grow
+          kind="danger"
+          icon="trash-can-outline"
+          label={t('common:delete')}
+          disabled={count === 0 || !canWrite}
+          onPress={() =>
+            void confirmDelete(chosen).then((agreed) => agreed && bulk.start({ kind: 'delete' }, chosen))
+          }
+        />
+        <Button
+          grow
+          label={t('common:moreActions')}
+          disabled={count === 0}
+          busy={exporting.busy}
+          onPress={() => setOpen('actions')}
+        />
+      </Row>
+      {open === 'actions' && (
+        <ActionSheet
+          title={t('selection.count', { count })}
+          actions={[
+            ...writes.map((action) => ({ ...action, disabled: !canWrite })),
+            { label: t('export.csv'), icon: 'file-delimited-outline', onPress: exporting.start },
+          ]}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+      {open === 'profiles' && (
+        <OptionSheet
+          label={t('change.move.verb')}
+          options={allProfiles.map(({ id, name }) => ({ value: id, label: name }))}
+          value={undefined}
+          onChange={(chosenId) => allProfiles.filter(({ id }) => id === chosenId).forEach(move)}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { VoucherStatus } from '@/hotspot/voucher-status';
+import { Badge } from '@/ui/badge';
+import type { Tone } from '@/ui/theme';
+
+const TONES = {
+  unused: 'info',
+  'in-use': 'good',
+  online: 'good',
+  finished: 'neutral',
+  disabled: 'neutral',
+  overdue: 'danger',
+  'never-stamped': 'warning',
+  'damaged-stamp': 'warning',
+  unreadable: 'warning',
+} satisfies Record<string, Tone>;
+
+interface Props {
+  status: VoucherStatus;
+  disabled: boolean;
+}
+
+function stateOf({ status, disabled }: Props): keyof typeof TONES {
+  if (status.problem === 'overdue' || status.problem === 'unreadable') return status.problem;
+  // Disabling a user may leave its session running.
+  if (disabled && !status.online) return 'disabled';
+  if (status.stage === 'finished' && !status.online) return 'finished';
+  return status.problem ?? (status.online ? 'online' : status.stage);
+}
+
+/** The one word that matters most about a user. */
+export function StatusBadge(props: Props): ReactNode {
+  const { t } = useTranslation('users');
+  const state = stateOf(props);
+  return (
+    <Badge label={t(`status.${state}`)} tone={TONES[state]} icon={props.status.online ? 'wifi' : undefined} />
+  );
+}

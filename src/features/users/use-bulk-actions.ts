@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { removeUsers, setUsers, type BulkFields, type ChangeOutcome } from '@/hotspot/users/change-users';
+import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
+import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
+import type { Members } from '@/hotspot/vouchers/membership';
+import { toasts } from '@/platform/toast';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { useTrackedWork, type Work } from './progress-sheet';
+import { useUserCache } from './use-users';
+
+export type BulkChange =
+  { kind: 'delete' } | { kind: 'delete-finished'; members: Members } | { kind: 'change'; fields: BulkFields };
+
+export interface BulkReport extends BulkResult<ChangeOutcome> {
+  change: BulkChange;
+  targets: readonly HotspotUser[];
+}
+
+export interface BulkActions {
+  start: (change: BulkChange, targets: readonly HotspotUser[]) => void;
+  work: Work | undefined;
+  /** Set when some user was not dealt with as asked. */
+  report: BulkReport | undefined;
+  closeReport: () => void;
+  error: unknown;
+}
+
+export function useBulkActions(onFinished?: () => void): BulkActions {
+  const { t } = useTranslation('users');
+  const { run } = useConnection();
+  const cache = useUserCache();
+  const [work, track] = useTrackedWork();
+  const [report, setReport] = useState<BulkReport>();
+
+  function apply(
+    change: BulkChange,
+    targets: readonly HotspotUser[],
+    options: BulkOptions,
+  ): Promise<BulkResult<ChangeOutcome>> {
+    if (change.kind === 'change') return setUsers(run, targets, change.fields, options);
+    if (change.kind === 'delete') return removeUsers(run, targets, options);
+    return removeFinishedVouchers(run, targets, change.members, options);
+  }
+
+  const { start, error } = useAction(async (change: BulkChange, targets: readonly HotspotUser[]) => {
+    const verb = change.kind === 'change' ? 'change' : 'delete';
+    setReport(undefined);
+    const result = await track(t(`bulk.${verb}.working`), targets.length, (options) =>
+      apply(change, targets, options),
+    );
+    const { outcomes } = result;
+    const vanished = (outcome: ChangeOutcome | undefined): boolean =>
+      outcome?.state === 'gone' || (outcome?.state === 'done' && !outcome.user);
+    cache.forget(targets.filter((_, index) => vanished(outcomes[index])).map(({ id }) => id));
+    cache.keep(outcomes.flatMap((outcome) => ('user' in outcome && outcome.user) || []));
+    if (outcomes.some(({ state }) => state === 'unknown')) void cache.reload();
+
+    if (outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))) {
+      toasts.show(t(`bulk.${verb}.done`, { count: targets.length }));
+      onFinished?.();
+    } else {
+      setReport({ ...result, change, targets });
+    }
+  });
+  return { start, work, report, closeReport: () => setReport(undefined), error };
+}

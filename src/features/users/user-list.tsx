@@ -1,0 +1,107 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterUsers, NO_FILTER, type ListedUser } from '@/hotspot/users/user-list';
+import { Button } from '@/ui/button';
+import { SearchField } from '@/ui/forms/search-field';
+import { Column, Row, useWideWindow } from '@/ui/layout';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState, Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { space, TARGET } from '@/ui/theme';
+import { ReadOnlyNotice } from '../connection/use-access';
+import { UnfinishedBatches } from '../vouchers/unfinished-batches';
+import type { Listing } from './use-listed-users';
+import type { Selection } from './use-selection';
+import { UserFilters } from './user-filters';
+import { ColumnTitles, UserRow, type RowActions } from './user-row';
+
+interface Props {
+  listing: Listing;
+  selection: Selection;
+  actions: RowActions;
+  onRefresh: () => Promise<unknown>;
+}
+
+const keyOf = ({ user }: ListedUser): string => user.id;
+/** The list would otherwise hold its old first row in place, and hide a new user above it. */
+const FROM_THE_TOP = { disabled: true };
+
+export function UserList({ listing, selection, actions, onRefresh }: Props): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  const wide = useWideWindow();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const applied = useDeferredValue(filter);
+  const { entries } = listing;
+  const shown = useMemo(() => filterUsers(entries, applied), [entries, applied]);
+  const settled =
+    listing.whole && (listing.hasStatuses || applied.kind === 'all' || applied.kind === 'vouchers');
+  const { chosen } = selection;
+
+  const list = useRef<FlashListRef<ListedUser>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [applied]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListedUser }) => (
+      <UserRow
+        entry={item}
+        wide={wide}
+        selected={chosen && chosen.get(item.user.id) === item.user.name}
+        actions={actions}
+      />
+    ),
+    [wide, chosen, actions],
+  );
+
+  const header = (
+    <>
+      <Column gap="xs" style={{ paddingHorizontal: space.md }}>
+        <UserFilters entries={entries} filter={filter} onChange={setFilter} />
+        <ReadOnlyNotice />
+        <UnfinishedBatches />
+        <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
+          <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
+            {settled ? t('count', { count: shown.length }) : t('stillReading', { count: entries.length })}
+          </Text>
+          <Button
+            kind="quiet"
+            label={t(chosen ? 'selection.all' : 'selection.start')}
+            disabled={!settled || shown.length === 0}
+            onPress={() => selection.choose(chosen ? shown.map(({ user }) => user) : [])}
+          />
+        </Row>
+      </Column>
+      {wide && shown.length > 0 && <ColumnTitles />}
+    </>
+  );
+  const clear = { label: t('common:clearFilter'), onPress: () => setFilter(NO_FILTER) };
+  const nothing =
+    entries.length === 0 ? (
+      <EmptyState icon="ticket-confirmation-outline" title={t('empty.title')} text={t('empty.text')} />
+    ) : (
+      <EmptyState icon="magnify" title={t('common:nothingMatches')} actions={[clear]} />
+    );
+
+  return (
+    <>
+      <Column style={{ padding: space.md, paddingBottom: space.xs }}>
+        <SearchField
+          value={filter.search}
+          placeholder={t('searchHint')}
+          onChange={(search) => setFilter({ ...filter, search })}
+        />
+      </Column>
+      <FlashList
+        ref={list}
+        data={shown}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        ListHeaderComponent={header}
+        ListEmptyComponent={settled ? nothing : <Loading />}
+      />
+    </>
+  );
+}

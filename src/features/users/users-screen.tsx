@@ -1,0 +1,128 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { ActionMenu } from '@/ui/action-menu';
+import { Button, IconButton } from '@/ui/button';
+import { ErrorNotice } from '@/ui/notice';
+import { useGo } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import { RouterScreen } from '../connection/router-screen';
+import { useAccess } from '../connection/use-access';
+import { BulkSheets } from './bulk-sheets';
+import { FinishedSheet } from './finished-sheet';
+import { SelectionBar } from './selection-bar';
+import { useBulkActions } from './use-bulk-actions';
+import { useConfirmDelete } from './use-confirm-delete';
+import { useListing } from './use-listed-users';
+import { useSelection } from './use-selection';
+import { useUsers } from './use-users';
+import { UserList } from './user-list';
+import type { RowActions } from './user-row';
+
+export function UsersScreen(): ReactNode {
+  const { t } = useTranslation(['users', 'common']);
+  // First, so that the table leads the queue and the small reads follow it.
+  const query = useUsers();
+  const listing = useListing(query.data);
+  const queries = useQueryClient();
+  const go = useGo();
+  const { canWrite } = useAccess();
+  const selection = useSelection();
+  const bulk = useBulkActions(selection.stop);
+  const confirmDelete = useConfirmDelete();
+  const [cleaning, setCleaning] = useState(false);
+
+  const actions = useRowActions(canWrite, {
+    open: ({ id }) => go.push(`user/${id}`),
+    toggle: selection.toggle,
+    remove: (user) =>
+      void confirmDelete([user]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [user])),
+  });
+  const chosen = useMemo(
+    () => selection.chosen && query.data?.filter(({ id, name }) => selection.chosen?.get(id) === name),
+    [selection.chosen, query.data],
+  );
+  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+
+  const browsing = {
+    title: t('title'),
+    actions: (
+      <>
+        <IconButton
+          onSign
+          icon="refresh"
+          label={t('common:refresh')}
+          disabled={query.isFetching}
+          onPress={() => void refresh()}
+        />
+        <ActionMenu
+          onSign
+          label={t('common:moreActions')}
+          actions={[
+            {
+              label: t('finished.title'),
+              icon: 'broom',
+              disabled: !canWrite || !listing?.hasStatuses,
+              onPress: () => setCleaning(true),
+            },
+          ]}
+        />
+      </>
+    ),
+    footer: (
+      <>
+        <Button grow icon="speedometer" label={t('profiles')} onPress={() => go.push('profiles')} />
+        <Button
+          grow
+          kind="primary"
+          icon="plus"
+          label={t('common:add')}
+          disabled={!canWrite}
+          onPress={() => go.push('user/new')}
+        />
+      </>
+    ),
+  };
+  const selecting = chosen && {
+    title: t('selection.count', { count: chosen.length }),
+    leading: <IconButton onSign icon="close" label={t('selection.stop')} onPress={selection.stop} />,
+    footer: <SelectionBar chosen={chosen} bulk={bulk} />,
+  };
+
+  return (
+    <RouterScreen
+      inTabs
+      list
+      {...(selecting ?? browsing)}
+      banner={bulk.error ? <ErrorNotice error={bulk.error} /> : undefined}
+    >
+      <QueryView query={{ data: listing, error: query.error, refetch: query.refetch as never }}>
+        {(loaded) => (
+          <UserList listing={loaded} selection={selection} actions={actions} onRefresh={refresh} />
+        )}
+      </QueryView>
+      {cleaning && listing && (
+        <FinishedSheet entries={listing.entries} bulk={bulk} onClose={() => setCleaning(false)} />
+      )}
+      <BulkSheets bulk={bulk} />
+    </RouterScreen>
+  );
+}
+
+/** The same object from one drawing of the screen to the next, so that the rows need not be drawn again. */
+function useRowActions(
+  canWrite: boolean,
+  handlers: Record<keyof RowActions, (user: HotspotUser) => void>,
+): RowActions {
+  const latest = useRef(handlers);
+  useEffect(() => void (latest.current = handlers));
+  return useMemo(
+    () => ({
+      open: (user) => latest.current.open(user),
+      toggle: (user) => latest.current.toggle(user),
+      remove: canWrite ? (user) => latest.current.remove(user) : undefined,
+    }),
+    [canWrite],
+  );
+}

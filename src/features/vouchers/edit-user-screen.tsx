@@ -1,0 +1,155 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useId, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { splitComment } from '@/hotspot/users/comment';
+import { editUser, type UserEdits } from '@/hotspot/users/save-user';
+import { voucherStatus } from '@/hotspot/voucher-status';
+import { RouterError } from '@/routeros/failure';
+import type { Profile } from '@/routeros/menus/profiles';
+import { userDetails, type UserDetail } from '@/routeros/menus/users';
+import { Button, IconButton } from '@/ui/button';
+import { Facts } from '@/ui/facts';
+import { useFormat } from '@/ui/format/use-format';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Column, Row } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { Tile } from '@/ui/tile';
+import { useAction } from '@/ui/use-action';
+import { useConnection, useGo } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import { useProfiles, useStatusContext } from '../connection/router-data';
+import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { useRouterQuery } from '../connection/use-router-query';
+import { BulkSheets } from '../users/bulk-sheets';
+import { StatusBadge } from '../users/status-badge';
+import { useBulkActions } from '../users/use-bulk-actions';
+import { useConfirmDelete } from '../users/use-confirm-delete';
+import { useUserCache } from '../users/use-users';
+import { SingleFields } from './single-fields';
+import { useSaveUser } from './use-save-user';
+import { limitsText, useUserForm } from './user-form';
+
+export function EditUserScreen(): ReactNode {
+  const { t } = useTranslation('vouchers');
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const cache = useUserCache();
+  const query = useRouterQuery({
+    // A key for each visit, so that the form never starts from an earlier reading.
+    key: ['user', userId, useId()],
+    async read(run) {
+      const user = await userDetails.get(run, userId);
+      if (user) return user;
+      cache.forget([userId]);
+      throw new RouterError({ kind: 'not-found' });
+    },
+  });
+  const profiles = useProfiles();
+  if (query.data && profiles.data) return <EditUserForm user={query.data} allProfiles={profiles.data} />;
+  return (
+    <RouterScreen title={t('form.editTitle')}>
+      {query.data ? (
+        <QueryView query={profiles}>{() => null}</QueryView>
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </RouterScreen>
+  );
+}
+
+const EDITABLE = ['name', 'password', 'profile', 'timeLimit', 'dataLimit', 'note'] as const;
+
+function EditUserForm({
+  user,
+  allProfiles,
+}: {
+  user: UserDetail;
+  allProfiles: readonly Profile[];
+}): ReactNode {
+  const { t } = useTranslation(['vouchers', 'common']);
+  const { run } = useConnection();
+  const { canWrite } = useAccess();
+  const [opened] = useState(user);
+  const { stamp, note } = splitComment(opened.comment);
+  const { name, profile, password = '' } = opened;
+  const form = useUserForm({ name, password, profile, note, ...limitsText(opened) });
+  const { isDirty, dirtyFields } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+  const saveUser = useSaveUser(form);
+  const bulk = useBulkActions(leave);
+  const confirmDelete = useConfirmDelete();
+
+  const save = useAction(
+    form.handleSubmit(async (values) => {
+      if (values.mode !== 'single') return;
+      const edits: UserEdits = Object.fromEntries(
+        EDITABLE.filter((field) => dirtyFields[field]).map((field) => [field, values[field]]),
+      );
+      if (!isDirty || (await saveUser(stamp ? undefined : edits.note, () => editUser(run, opened, edits))))
+        leave();
+    }),
+  );
+  const remove = (): void =>
+    void confirmDelete([opened]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [opened]));
+
+  return (
+    <RouterScreen
+      neverStale
+      title={t('form.editTitle')}
+      actions={
+        <IconButton
+          onSign
+          icon="trash-can-outline"
+          label={t('common:delete')}
+          disabled={!canWrite}
+          onPress={remove}
+        />
+      }
+      footer={
+        <Column grow gap="sm">
+          <ErrorNotice error={save.error ?? bulk.error} />
+          <Button
+            kind="primary"
+            label={t('common:save')}
+            disabled={!canWrite}
+            busy={save.busy}
+            onPress={save.start}
+          />
+        </Column>
+      }
+    >
+      <ReadOnlyNotice />
+      <Usage user={user} />
+      <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
+      <BulkSheets bulk={bulk} />
+    </RouterScreen>
+  );
+}
+
+function Usage({ user }: { user: UserDetail }): ReactNode {
+  const { t } = useTranslation('vouchers');
+  const format = useFormat();
+  const go = useGo();
+  const context = useStatusContext();
+  const status = context && voucherStatus(user, context);
+  return (
+    <Tile>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Row>{status && <StatusBadge status={status} disabled={user.disabled} />}</Row>
+        <Button
+          kind="quiet"
+          icon="magnify"
+          label={t('usage.check')}
+          onPress={() => go.push('check', { userId: user.id })}
+        />
+      </Row>
+      <Facts
+        facts={[
+          [t('usage.time'), format.duration(status?.timeUsed ?? user.uptime)],
+          [t('usage.data'), format.bytes(status?.dataUsed ?? user.bytes)],
+          [t('usage.until'), status?.expiresAt ? format.wallTime(status.expiresAt) : undefined],
+        ]}
+      />
+    </Tile>
+  );
+}

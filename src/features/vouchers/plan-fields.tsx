@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { scriptOwner } from '@/hotspot/expiry/script-owner';
+import { cardPrice, NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { isDeletedProfile } from '@/hotspot/users/user-list';
+import type { Profile } from '@/routeros/menus/profiles';
+import { useFormat } from '@/ui/format/use-format';
+import { SelectField, TextField } from '@/ui/forms/fields';
+import { Grid } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
+import { useMoney } from '../site/use-site';
+import type { UserForm } from './user-form';
+
+export interface FieldsProps {
+  form: UserForm;
+  allProfiles: readonly Profile[];
+}
+
+export function useChosenProfile({ form, allProfiles }: FieldsProps): Profile | undefined {
+  const chosen = useWatch({ control: form.control, name: 'profile' });
+  return allProfiles.find(({ name }) => name === chosen);
+}
+
+/** The profile and the limits, which one user and a batch have alike. */
+export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
+  const { t } = useTranslation(['vouchers', 'users', 'common']);
+  const format = useFormat();
+  const money = useMoney();
+  const { control } = form;
+  const profile = useChosenProfile({ form, allProfiles });
+
+  function termsOf({ onLogin }: Profile): string {
+    const terms = readPlanHeader(onLogin) ?? NO_TERMS;
+    const price = cardPrice(terms) > 0 && money(cardPrice(terms));
+    const validity = terms.validity > 0 && t('form.validFor', { duration: format.duration(terms.validity) });
+    return [price, validity].filter(Boolean).join(' · ');
+  }
+  const orphaned = !profile && isDeletedProfile(form.getValues('profile'));
+  const owner = profile && scriptOwner(profile);
+
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="profile"
+        label={t('form.profile')}
+        hint={orphaned ? t('form.profileDeleted') : profile && termsOf(profile)}
+        options={allProfiles.map((option) => ({
+          value: option.name,
+          label: option.name,
+          detail: termsOf(option),
+        }))}
+      />
+      {(owner === 'foreign' || owner === 'mikhmon') && (
+        <Notice
+          tone={owner === 'foreign' ? 'warning' : 'info'}
+          {...t(`form.script.${owner}`, { returnObjects: true })}
+        />
+      )}
+      {profile && <PlanTroubleNotice profile={profile} />}
+      <Grid>
+        <TextField
+          control={control}
+          name="timeLimit"
+          label={t('form.timeLimit')}
+          placeholder={t('common:noLimit')}
+          hint={t('form.timeLimitHint')}
+        />
+        <TextField
+          control={control}
+          name="dataLimit"
+          label={t('form.dataLimit')}
+          placeholder={t('common:noLimit')}
+          hint={t('form.dataLimitHint')}
+        />
+      </Grid>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openCodes } from '@/hotspot/vouchers/batch';
+import { batches } from '@/storage/tables/batches';
+import { useConfirm } from '@/ui/confirm';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { useRecords } from '@/ui/stored';
+import { useConnection } from '../connection/connection';
+import { ProgressSheet } from '../users/progress-sheet';
+import { BatchSummary, ShareButtons } from './batch-summary';
+import { useBatchRun } from './use-batch-run';
+
+/** Offers to finish the batches that a crash, a failure or a cancel left open. */
+export function UnfinishedBatches(): ReactNode {
+  const { t } = useTranslation('vouchers');
+  const all = useRecords(batches, useConnection().router.id);
+  const open = useMemo(() => all.filter((batch) => openCodes(batch).length > 0), [all]);
+  const runner = useBatchRun();
+  const confirm = useConfirm();
+  // Behind the form, a batch that is being made would look unfinished.
+  const focused = useIsFocused();
+
+  if (runner.work) return <ProgressSheet {...runner.work} />;
+  if (runner.batchIds) {
+    return (
+      <Sheet
+        title={t('summary.title')}
+        onClose={runner.forget}
+        footer={<ShareButtons batchIds={runner.batchIds} />}
+      >
+        <BatchSummary batchIds={runner.batchIds} runner={runner} />
+      </Sheet>
+    );
+  }
+  if (open.length === 0 || !focused) return null;
+
+  const ids = open.map(({ id }) => id);
+  const giveUp = (): void =>
+    void confirm(t('unfinished.giveUp', { returnObjects: true })).then(
+      (agreed) => agreed && runner.close(ids),
+    );
+  return (
+    <Notice
+      tone="warning"
+      title={t('unfinished.title', { count: open.length })}
+      text={t('unfinished.text', { count: open.flatMap(openCodes).length })}
+      actions={[
+        { label: t('unfinished.giveUp.confirm'), onPress: giveUp },
+        { label: t('unfinished.resume'), onPress: () => runner.resume(ids) },
+      ]}
+    >
+      <ErrorNotice error={runner.error} />
+    </Notice>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createBatches, type BatchOrder } from '@/hotspot/vouchers/create-batches';
+import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
+import type { BatchOptions, BatchRun } from '@/hotspot/vouchers/send-batches';
+import { ExplainedError } from '@/ui/error-text';
+import { useStorage } from '@/ui/stored';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { useTrackedWork, type Work } from '../users/progress-sheet';
+import { useUserCache } from '../users/use-users';
+
+export interface BatchRunner {
+  create: (order: BatchOrder) => void;
+  resume: (batchIds: string[]) => void;
+  /** Gives up the codes that the router does not have. */
+  close: (batchIds: string[]) => void;
+  work: Work | undefined;
+  /** The batches of the last run, once it has saved any. */
+  batchIds: string[] | undefined;
+  forget: () => void;
+  /** Why the last run failed or stopped early. */
+  error: unknown;
+}
+
+export function useBatchRun(): BatchRunner {
+  const { t } = useTranslation('vouchers');
+  const { run, router } = useConnection();
+  const counter = { run, storage: useStorage(), routerId: router.id };
+  const onUsers = useUserCache().keep;
+  const [work, track] = useTrackedWork();
+  const [batchIds, setBatchIds] = useState<string[]>();
+
+  const { start, error } = useAction(
+    async (title: string, total: number, job: (options: BatchOptions) => Promise<BatchRun | void>) => {
+      const result = await track(title, total, (options) => job({ ...options, onUsers }));
+      if (!result) return;
+      if (result.batchIds.length > 0) setBatchIds(result.batchIds);
+      if (result.problem) throw new ExplainedError(t(`problems.${result.problem}`));
+      if (result.stoppedBy) throw result.stoppedBy;
+    },
+  );
+  return {
+    create: (order) =>
+      start(t('batch.working'), order.count * order.batchCount, (options) =>
+        createBatches(counter, order, options),
+      ),
+    resume: (ids) => start(t('batch.working'), 0, (options) => resumeBatches(counter, ids, options)),
+    close: (ids) => start(t('unfinished.checking'), 0, (options) => closeBatches(counter, ids, options)),
+    work,
+    batchIds,
+    forget: () => setBatchIds(undefined),
+    error,
+  };
+}

@@ -1,0 +1,23 @@
+import type { Profile } from '@/routeros/menus/profiles';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { validityOf } from '../expiry/script-owner';
+import { readStamp, startsValidity } from '../stamp';
+
+/** A login stamps only an empty comment or a voucher's, so with any other the user never expires. */
+export function commentStopsExpiry(comment: string, profile: Profile): boolean {
+  return validityOf(profile) > 0 && readStamp(comment) === undefined && !startsValidity(comment);
+}
+
+/** How many of the users have an end date, now or from their first login, that nothing would enforce on `target`. */
+export function countLosingExpiry(
+  moved: readonly Pick<HotspotUser, 'profile' | 'comment'>[],
+  target: Profile,
+  allProfiles: readonly Profile[],
+): number {
+  if (validityOf(target) > 0) return 0;
+  const expiring = new Set(allProfiles.filter(validityOf).map(({ name }) => name));
+  return moved.filter(
+    ({ profile, comment }) =>
+      expiring.has(profile) && (startsValidity(comment) || readStamp(comment) !== undefined),
+  ).length;
+}

@@ -1,0 +1,59 @@
+import type { Row, Run } from '@/routeros/command';
+import { isCustomer, users, type HotspotUser } from '@/routeros/menus/users';
+import { readCount, readFlag } from '@/routeros/values/scalars';
+
+/** An unset limit costs nothing, since the router leaves it out. */
+const FIELDS = ['.id', 'name', 'profile', 'comment', 'uptime', 'limit-uptime', 'limit-bytes-total'];
+const USED_WITH_DATA_LIMIT = ['limit-bytes-total', 'uptime=0s', '#!'];
+
+type Rest = Map<string | undefined, Partial<HotspotUser>>;
+
+/** The fields that every row has but few rows need. Asking for them apart saves a third of the reply. */
+async function readRest(run: Run): Promise<Rest> {
+  const print = { menu: users.path, verb: 'print' };
+  const [disabled, metered] = await Promise.all([
+    run({ ...print, fields: ['.id'], where: { disabled: 'true' } }, { long: true }),
+    run({ ...print, fields: ['.id', 'bytes-in', 'bytes-out'], narrow: USED_WITH_DATA_LIMIT }, { long: true }),
+  ]);
+  const rest: Rest = new Map();
+  for (const row of metered)
+    rest.set(row['.id'], { bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']) });
+  for (const row of disabled)
+    rest.set(row['.id'], { ...rest.get(row['.id']), disabled: readFlag(row.disabled) });
+  return rest;
+}
+
+/**
+ * Every user, with all that a status needs: `bytes` may be 0 for one without a data limit.
+ * `onArriving` gets the users so far, whose `disabled` and `bytes` are not known yet.
+ */
+export async function readAllUsers(
+  run: Run,
+  onArriving?: (soFar: () => HotspotUser[]) => void,
+): Promise<HotspotUser[]> {
+  const arrived = new Map<string | undefined, HotspotUser>();
+  let rest: Promise<Rest> | undefined;
+
+  function askForRest(first: Row | undefined): Promise<Rest> {
+    // A minimal server sends every field anyway, and would send the whole table twice more.
+    const complete = !first || 'disabled' in first || 'bytes-in' in first || 'password' in first;
+    rest ??= complete ? Promise.resolve<Rest>(new Map()) : readRest(run);
+    return rest;
+  }
+
+  function onRows(some: readonly Row[]): void {
+    for (const row of some) if (row['.id']) arrived.set(row['.id'], users.parse(row));
+    // Its failure is met below.
+    if (!rest) askForRest(some[0]).catch(() => undefined);
+    onArriving?.(() => [...arrived.values()].filter(isCustomer));
+  }
+
+  const rows = await run({ menu: users.path, verb: 'print', fields: FIELDS }, { long: true, onRows });
+  const extra = await askForRest(rows[0]);
+  return rows
+    .map((row) => {
+      const user = arrived.get(row['.id']) ?? users.parse(row);
+      return extra.has(user.id) ? { ...user, ...extra.get(user.id) } : user;
+    })
+    .filter(isCustomer);
+}

@@ -1,0 +1,62 @@
+import type { Run } from '@/routeros/command';
+import { RouterError } from '@/routeros/failure';
+import { profiles } from '@/routeros/menus/profiles';
+import { userChanges, userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
+import { addUsers } from './add-users';
+import { splitComment } from './comment';
+import { findUsers, reservedNames } from './find-users';
+import type { NewUser } from './new-user';
+
+export type SaveResult =
+  { user: HotspotUser } | { problem: 'name-taken' | 'name-reserved' | 'profile-missing' };
+
+/** What the form edits. `note` is the comment without its stamp. */
+export type UserEdits = Partial<
+  Pick<UserDetail, 'name' | 'password' | 'profile' | 'timeLimit' | 'dataLimit'>
+> & {
+  note?: string;
+};
+
+async function findProblem(run: Run, { name, profile }: UserEdits): Promise<SaveResult | undefined> {
+  if (name === undefined && profile === undefined) return undefined;
+  const allProfiles = await profiles.list(run);
+  if (profile && !allProfiles.some((other) => other.name === profile)) return { problem: 'profile-missing' };
+  if (name === undefined) return undefined;
+  if ((await reservedNames(run, allProfiles)).has(name)) return { problem: 'name-reserved' };
+  return (await findUsers(run, userNames, 'name', [name])).length > 0 ? { problem: 'name-taken' } : undefined;
+}
+
+export async function createUser(run: Run, user: NewUser): Promise<SaveResult> {
+  const problem = await findProblem(run, user);
+  if (problem) return problem;
+  const {
+    outcomes: [outcome],
+    stoppedBy,
+  } = await addUsers(run, [user], { namesAreFree: true });
+  if (outcome?.state === 'added') return { user: outcome.user };
+  if (outcome?.state === 'exists') return { problem: 'name-taken' };
+  throw outcome?.state === 'failed' ? outcome.error : stoppedBy;
+}
+
+/** Sends only `edits`. A new note goes after the stamp that the user has now, which a login may just have written. */
+export async function editUser(
+  run: Run,
+  opened: Pick<UserDetail, 'id' | 'name'>,
+  edits: UserEdits,
+): Promise<SaveResult> {
+  const read = async (): Promise<HotspotUser> => {
+    const user = await users.get(run, opened.id);
+    // An earlier try may have renamed it. Any other name means that the id has changed hands.
+    if (!user || ![opened.name, edits.name].includes(user.name)) throw new RouterError({ kind: 'not-found' });
+    return user;
+  };
+  const renames = edits.name !== undefined && edits.name !== (await read()).name;
+  const problem = await findProblem(run, { ...edits, name: renames ? edits.name : undefined });
+  if (problem) return problem;
+
+  const { note, ...fields } = edits;
+  const { stamp } = splitComment((await read()).comment);
+  const comment = note === undefined ? undefined : [stamp, note].filter(Boolean).join(' ');
+  await users.set(run, opened.id, userChanges({ ...fields, comment }));
+  return { user: await read() };
+}

@@ -1,0 +1,85 @@
+import type { HotspotUser } from '@/routeros/menus/users';
+import { inSlices } from '../in-slices';
+import { plainText } from '../input/typed-text';
+import { voucherStatus, type StatusContext, type VoucherStatus } from '../voucher-status';
+import { batchKeyOf, isVoucher, type Members } from '../vouchers/membership';
+
+/** A user with everything that a filter asks about, so that a keystroke computes nothing. */
+export interface ListedUser {
+  user: HotspotUser;
+  searchText: string;
+  voucher: boolean;
+  batchKey: string | undefined;
+  /** Undefined until all that it depends on has been read. */
+  status: VoucherStatus | undefined;
+}
+
+export interface UserFilter {
+  search: string;
+  kind: 'all' | 'vouchers' | 'unused' | 'expired';
+  profile?: string;
+  batchKey?: string;
+}
+
+export const NO_FILTER: UserFilter = { search: '', kind: 'all' };
+
+const searchForm = (text: string): string => (/^[ -~\n]*$/.test(text) ? text.toLowerCase() : plainText(text));
+
+function listed(user: HotspotUser, members: Members): ListedUser {
+  return {
+    user,
+    searchText: searchForm(`${user.name}\n${user.profile}\n${user.comment}`),
+    voucher: isVoucher(user, members),
+    batchKey: batchKeyOf(user, members),
+    status: undefined,
+  };
+}
+
+/** Makes a function that lists users a slice at a time, and redoes only the work whose inputs changed. */
+export function createLister(
+  members: Members,
+): (all: readonly HotspotUser[], context: StatusContext | undefined) => Promise<ListedUser[]> {
+  const known = new WeakMap<HotspotUser, { entry: ListedUser; context: StatusContext | undefined }>();
+  return async (all, context) => {
+    const entries: ListedUser[] = [];
+    await inSlices(all, (user) => {
+      let last = known.get(user);
+      if (!last || last.context !== context) {
+        const entry = {
+          ...(last?.entry ?? listed(user, members)),
+          status: context && voucherStatus(user, context),
+        };
+        known.set(user, (last = { entry, context }));
+      }
+      entries.push(last.entry);
+    });
+    return entries;
+  };
+}
+
+const KINDS: Record<UserFilter['kind'], (entry: ListedUser) => boolean> = {
+  all: () => true,
+  vouchers: ({ voucher }) => voucher,
+  unused: ({ status }) => status?.stage === 'unused',
+  expired: ({ status }) => status?.stage === 'finished',
+};
+
+export function filterUsers(
+  entries: readonly ListedUser[],
+  { search, kind, profile, batchKey }: UserFilter,
+): ListedUser[] {
+  const text = plainText(search);
+  const ofKind = KINDS[kind];
+  return entries.filter(
+    (entry) =>
+      entry.searchText.includes(text) &&
+      (profile === undefined || entry.user.profile === profile) &&
+      (batchKey === undefined || entry.batchKey === batchKey) &&
+      ofKind(entry),
+  );
+}
+
+/** A router shows the id of a profile that no longer exists. */
+export function isDeletedProfile(profile: string): boolean {
+  return /^\*[0-9A-F]+$/.test(profile);
+}
