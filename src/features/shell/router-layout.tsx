@@ -1,16 +1,20 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DEMO_ROUTER_ID } from '../connection/connection';
 import { SavedConnection } from '../connection/saved-connection';
+import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
 import { FinishDeleteCheck } from '../profiles/finish-delete-check';
 
 export function RouterLayout(): ReactNode {
   const { routerId } = useLocalSearchParams<{ routerId: string }>();
-  return (
-    <SavedConnection routerId={routerId}>
+  const screens = (
+    <>
       <Stack screenOptions={{ headerShown: false }} />
       <FinishDeleteCheck />
       <LogWatch />
-    </SavedConnection>
+    </>
   );
+  if (routerId === DEMO_ROUTER_ID) return <DemoConnection>{screens}</DemoConnection>;
+  return <SavedConnection routerId={routerId}>{screens}</SavedConnection>;
 }
