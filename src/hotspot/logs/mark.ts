@@ -25,11 +25,16 @@ export function readsLike(entry: LogEntry, mark: LogMark): boolean {
   return clockOf(entry) === mark.clock && digestOf(entry) === mark.digest;
 }
 
+export function saysRebooted({ topics, message }: LogEntry): boolean {
+  return topics.includes('system') && /\brouter (was )?rebooted\b/.test(message);
+}
+
 /** All of them once the marked entry is gone, as it is from a log that has wrapped or started again. */
 export function entriesAfter(entries: readonly LogEntry[], mark: LogMark | null): LogEntry[] {
   if (!mark) return [...entries];
   const place = entries.findIndex((entry) => entry.id === mark.id && readsLike(entry, mark));
+  if (place >= 0) return entries.slice(place + 1);
   // A log that is kept on disk comes back from a reboot under other ids.
-  const found = place >= 0 ? place : entries.findLastIndex((entry) => readsLike(entry, mark));
-  return entries.slice(found + 1);
+  const kept = entries.slice(0, Math.max(0, entries.findLastIndex(saysRebooted)));
+  return entries.slice(kept.findLastIndex((entry) => readsLike(entry, mark)) + 1);
 }

@@ -10,9 +10,9 @@ export interface OwnAccount {
 // A logging rule can put a prefix before any message.
 const LOGIN = /\buser (.+) logged (?:in|out)(?: from (\S+))? via (?:rest-api|api|api-ssl)$/;
 const FAILED_LOGIN = /\blogin failure for user (.+?)(?: from (\S+))? via (?:rest-api|api|api-ssl)$/;
-/** Older versions name only the account; newer ones the service, the address and the command too. */
+/** Older versions name only the account. Newer ones add the service, which is `script` for a batch, and more. */
 const CHANGE =
-  /\b(?:added|changed|removed|moved|reset|scheduled|rebooted) by (?:(?:rest-api|api|api-ssl):)?(.*)/;
+  /\b(?:added|changed|removed|moved|reset|scheduled|rebooted) by (?:(?:rest-api|api|api-ssl|script):)?(.*)/;
 const ADDRESSES_KEPT = 8;
 
 export function isOwnLogin({ topics, message }: LogEntry, username: string): boolean {

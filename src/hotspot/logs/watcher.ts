@@ -5,7 +5,7 @@ import { resource } from '@/routeros/menus/resource';
 import type { Storage } from '@/storage/storage';
 import { watches, type WatchState } from '@/storage/tables/watches';
 import { isFailedHotspotLogin } from './filter';
-import { entriesAfter, markOf, type LogMark } from './mark';
+import { entriesAfter, markOf, saysRebooted, type LogMark } from './mark';
 import { isOwnActivity, withOwnAddresses } from './own-activity';
 import { redact } from './redact';
 import { followLog, type LogTail } from './tail';
@@ -21,9 +21,6 @@ export type Alert =
 const ENTRY_ALERTS_PER_POLL = 5;
 const MISSES_UNTIL_OFFLINE = 3;
 const OWN_REBOOT_MS = 5 * 60_000;
-
-const saysRebooted = ({ topics, message }: LogEntry): boolean =>
-  topics.includes('system') && /\brouter (was )?rebooted\b/.test(message);
 
 /** Turns one router's log and state into alerts, a poll at a time, while its Watch is on. */
 export class Watcher {
