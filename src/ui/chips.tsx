@@ -78,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: space.sm,
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.accent },
