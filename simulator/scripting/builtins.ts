@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 
+import { fromBytes, toBytes } from '../core/text';
 import { ScriptError, type ScriptHost, type ScriptQuirks } from './host';
 import { asNumber } from './operators';
 import { OutsideSubset } from './syntax';
@@ -16,11 +17,11 @@ const isAscii = (text: string): boolean => !/[\u0080-\uffff]/.test(text);
 /** Text with one character for each unit that the router counts. */
 function toUnits(value: Value, { countsCharacters }: ScriptQuirks): string {
   const text = toText(value);
-  return countsCharacters || isAscii(text) ? text : Buffer.from(text).toString('latin1');
+  return countsCharacters || isAscii(text) ? text : Buffer.from(toBytes(text)).toString('latin1');
 }
 
 function fromUnits(units: string, { countsCharacters }: ScriptQuirks): string {
-  return countsCharacters || isAscii(units) ? units : Buffer.from(units, 'latin1').toString();
+  return countsCharacters || isAscii(units) ? units : fromBytes(Buffer.from(units, 'latin1'));
 }
 
 function pick([value, start, end]: Value[], { quirks }: Environment): Value {

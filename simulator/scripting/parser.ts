@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import { EmbeddedActionsParser, type IToken } from 'chevrotain';
 
+import { fromBytes } from '../core/text';
 import { readMenuCommand } from './menu-syntax';
 import {
   outsideSubset,
@@ -19,7 +20,7 @@ function unquote(image: string): string {
   return image
     .slice(1, -1)
     .replace(/((?:\\[0-9A-F]{2})+)|\\(.)/g, (_, bytes: string | undefined, mark: string) =>
-      bytes ? Buffer.from(bytes.replaceAll('\\', ''), 'hex').toString() : (escapes[mark] ?? mark),
+      bytes ? fromBytes(Buffer.from(bytes.replaceAll('\\', ''), 'hex')) : (escapes[mark] ?? mark),
     );
 }
 

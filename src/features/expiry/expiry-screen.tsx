@@ -11,7 +11,7 @@ import { Findings } from './findings';
 import { PlanList } from './plan-list';
 import { RepairSheet } from './repair-sheet';
 import { SavedScripts } from './saved-scripts';
-import { useRouterTarget } from './use-router-target';
+import { useRouterTarget } from '../connection/use-router-target';
 import { Verdict } from './verdict';
 
 export function ExpiryScreen(): ReactNode {

@@ -5,7 +5,7 @@ import type { Profile } from '@/routeros/menus/profiles';
 import { Notice } from '@/ui/notice';
 import { useGo } from '../connection/connection';
 import { useRouterQuery } from '../connection/use-router-query';
-import { useRouterTarget } from './use-router-target';
+import { useRouterTarget } from '../connection/use-router-target';
 
 /** Warns, where vouchers are issued, when they might never expire. Shows nothing for a sound plan. */
 export function PlanTroubleNotice({ profile }: { profile: Profile | undefined }): ReactNode {

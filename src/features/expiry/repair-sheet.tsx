@@ -14,7 +14,7 @@ import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { CutOffNotice } from './cut-off-notice';
-import { useRouterTarget } from './use-router-target';
+import { useRouterTarget } from '../connection/use-router-target';
 
 function useSteps(repair: Repair): string[] {
   const { t } = useTranslation('expiry');

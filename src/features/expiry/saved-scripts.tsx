@@ -17,7 +17,7 @@ import { useConnection } from '../connection/connection';
 import { useProfiles } from '../connection/router-data';
 import { useAccess } from '../connection/use-access';
 import { CodeBlock } from '../doctor/code-block';
-import { useRouterTarget } from './use-router-target';
+import { useRouterTarget } from '../connection/use-router-target';
 
 function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void }): ReactNode {
   const { t } = useTranslation('expiry');

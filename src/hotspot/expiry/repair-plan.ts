@@ -1,5 +1,6 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { HotspotUser } from '@/routeros/menus/users';
+import type { WallTime } from '@/routeros/values/wall-time';
 import { readStamp, writeStamp } from '../stamp';
 import type { ExpiryCheck } from './check';
 import type { ClockReading } from './clock';
@@ -20,6 +21,7 @@ export interface ClockRepair {
 
 export interface ScriptRepair {
   kind: 'scripts';
+  now: WallTime;
   /** Profiles that get our current script, or lose a second monitor. Unknown scripts are never touched. */
   rewrite: Profile[];
   startsMonitor: boolean;
@@ -74,5 +76,5 @@ export function planRepair(check: ExpiryCheck): Repair | undefined {
   const idle = !startsMonitor && rewrite.length + unstamped.length + cutOff.size === 0;
   return idle
     ? undefined
-    : { kind: 'scripts', rewrite, startsMonitor, stamp: unstamped, cutOff: [...cutOff] };
+    : { kind: 'scripts', now: clock.now, rewrite, startsMonitor, stamp: unstamped, cutOff: [...cutOff] };
 }

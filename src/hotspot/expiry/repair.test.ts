@@ -11,6 +11,7 @@ import {
   SCRIPTS,
   USERS,
 } from '@test/support/plans';
+import { seedMikhmonSite } from '@simulator/sites/mikhmon';
 import { scriptCopies } from '@/storage/tables/expiry';
 import { checkExpiry } from './check';
 import { repairExpiry } from './repair';
@@ -195,4 +196,25 @@ test('nobody is cut off who was not in the preview, or who was renewed since', a
   router.set(USERS, 'b', { comment: 'vc:renewed' });
   await repairExpiry(target, preview, phoneTimeOf(router));
   expect(namesOf(router.rows(USERS, { 'limit-uptime': '1s' }))).toEqual(['a']);
+});
+
+test('on a site that Mikhmon ran through the change of date format, every fault is counted and repaired', async () => {
+  const { router, check, repair } = await site();
+  const { users } = seedMikhmonSite(router, { users: 800, sessions: 20, records: 300, logLines: 0 });
+  router.journal.clear();
+  const found = await check();
+  expect(router.journal.writes).toEqual([]);
+  expect([found.overdue.length, found.unstamped.length, found.damaged.length]).toEqual([
+    users.overdue,
+    users.unstamped,
+    users.damaged,
+  ]);
+
+  expect((await repair()).rewrite).toHaveLength(4);
+  expect(router.rows(SCHEDULER)).toMatchObject([{ name: MONITOR }]);
+  expect(router.rows('/ip/hotspot/active')).toHaveLength(20);
+  expect(salesOf(router)).toHaveLength(300 + users.unstamped);
+  router.clock.advance('31d');
+  expect(router.rows('/ip/hotspot/active')).toEqual([]);
+  expect(await check()).toMatchObject({ overdue: [], unstamped: [] });
 });

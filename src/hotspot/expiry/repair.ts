@@ -64,7 +64,7 @@ async function repairScripts(
     const terms = readPlanHeader(profile.onLogin);
     return terms?.validity && terms.onExpiry === 'remove';
   });
-  await cutOff(run, repair.cutOff, new Set(removing.map(({ profile }) => profile.name)));
+  await cutOff(run, repair.cutOff, new Set(removing.map(({ profile }) => profile.name)), repair.now);
   return { kind: 'repaired' };
 }
 

@@ -82,6 +82,8 @@ describe.each([
     '.*',
     'x-|-y',
     'дом 7',
+    // Bytes of an old code page, as the simulator holds them.
+    '\udce4\udcee\udcec',
     '123',
     '*1',
   ])('a user and a comment holding %s stay text', (text) => {
