@@ -1,6 +1,7 @@
 import { router as navigation } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { ActionMenu, ActionSheet } from '@/ui/action-menu';
 import { Button, IconButton, type Action } from '@/ui/button';
@@ -52,8 +53,7 @@ export function RouterListScreen(): ReactNode {
   ];
   return (
     <Screen
-      list={!empty}
-      wide
+      list
       title={t('title')}
       leading={null}
       actions={
@@ -66,12 +66,14 @@ export function RouterListScreen(): ReactNode {
       footer={!empty && <Button grow {...add} />}
     >
       {empty ? (
-        <EmptyState
-          icon="router-wireless"
-          title={t('empty.title')}
-          text={t('empty.text')}
-          actions={[add, demo, { kind: 'quiet', label: t('restore'), onPress: goTo('/backup') }]}
-        />
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <EmptyState
+            icon="router-wireless"
+            title={t('empty.title')}
+            text={t('empty.text')}
+            actions={[add, demo, { kind: 'quiet', label: t('restore'), onPress: goTo('/backup') }]}
+          />
+        </ScrollView>
       ) : (
         <RouterCards saved={saved} watch={watch} onOpen={open} onMenu={setChosen} onRefresh={refresh} />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unlock } from '@/platform/unlock';
 import { changeSettings } from '@/storage/change-settings';
+import { FieldFrame } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings, useStorage } from '@/ui/stored';
@@ -17,15 +18,15 @@ export function LockSetting(): ReactNode {
     await requireOwner();
     await changeSettings(storage, () => ({ appLock: on }));
   });
+  if (!unlock.supported)
+    return (
+      <FieldFrame label={t('lock.label')} hint={t('lock.phoneOnly')}>
+        {null}
+      </FieldFrame>
+    );
   return (
     <>
-      <Toggle
-        label={t('lock.label')}
-        hint={t(unlock.supported ? 'lock.hint' : 'lock.phoneOnly')}
-        disabled={!unlock.supported}
-        value={appLock && unlock.supported}
-        onChange={turn.start}
-      />
+      <Toggle label={t('lock.label')} hint={t('lock.hint')} value={appLock} onChange={turn.start} />
       <ErrorNotice error={turn.error} />
     </>
   );

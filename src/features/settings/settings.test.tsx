@@ -162,7 +162,7 @@ describe('the app lock', () => {
     await saveSettings({ appLock: true });
     await launchApp('/settings');
     await see(/Only in the phone app/);
-    expect(lockSwitch()).toBeDisabled();
+    expect(screen.queryByRole('switch', { name: 'App lock' })).toBeNull();
   });
 
   test('holds a link to a router at launch, through every failed prompt, and then follows it', async () => {
