@@ -6,7 +6,7 @@ import { errorText } from '@/ui/error-text';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import type { Tone } from '@/ui/theme';
-import { useNameList } from './name-list';
+import { UserNames } from '../expiry/user-names';
 import { ProgressSheet } from './progress-sheet';
 import type { BulkActions, BulkReport } from './use-bulk-actions';
 
@@ -27,7 +27,6 @@ export function BulkSheets({ bulk }: { bulk: BulkActions }): ReactNode {
 
 function ReportSheet({ bulk, report }: { bulk: BulkActions; report: BulkReport }): ReactNode {
   const { t } = useTranslation(['users', 'common']);
-  const nameList = useNameList();
   const results = report.targets.map((user, index) => {
     const outcome = report.outcomes[index] ?? { state: 'pending' };
     return { user, state: outcome.state, error: outcome.state === 'failed' ? outcome.error : undefined };
@@ -60,10 +59,10 @@ function ReportSheet({ bulk, report }: { bulk: BulkActions; report: BulkReport }
             key={index}
             tone={TONES[state]}
             title={state === 'done' ? t(`bulk.${verb}.done`, { count }) : t(`bulk.${state}`, { count })}
-            text={[reason?.text ?? reason?.title, nameList(group.map(({ user }) => user))]
-              .filter(Boolean)
-              .join('\n')}
-          />
+            text={reason?.text ?? reason?.title}
+          >
+            <UserNames users={group.map(({ user }) => user)} />
+          </Notice>
         );
       })}
     </Sheet>

@@ -8,7 +8,7 @@ import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useConnection } from '../connection/connection';
-import { useNameList } from './name-list';
+import { UserNames } from '../expiry/user-names';
 import type { BulkActions } from './use-bulk-actions';
 import { useBatchMembers } from './use-listed-users';
 
@@ -23,7 +23,6 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const router = useConnection().router.name;
   const members = useBatchMembers();
-  const nameList = useNameList();
   const finished = entries.filter(({ voucher, status }) => voucher && status && isSpent(status));
   const count = finished.length;
   const remove = (): void => {
@@ -45,9 +44,7 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
       {[...groupBy(finished, ({ status }) => status?.finishedBy ?? 'validity')].map(([reason, group]) => (
         <Column key={reason} gap="xs">
           <Text kind="strong">{t(`finished.by.${reason}`, { amount: group.length })}</Text>
-          <Text kind="small" color="muted">
-            {nameList(group.map(({ user }) => user))}
-          </Text>
+          <UserNames users={group.map(({ user }) => user)} />
         </Column>
       ))}
     </Sheet>

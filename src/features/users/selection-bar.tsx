@@ -17,6 +17,7 @@ import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { useProfiles } from '../connection/router-data';
 import { useAccess } from '../connection/use-access';
+import { usePrint } from '../printing/use-print';
 import { useNameList } from './name-list';
 import type { BulkActions } from './use-bulk-actions';
 import { useConfirmDelete } from './use-confirm-delete';
@@ -29,12 +30,13 @@ export function SelectionBar({
   chosen: readonly HotspotUser[];
   bulk: BulkActions;
 }): ReactNode {
-  const { t } = useTranslation(['users', 'common']);
+  const { t } = useTranslation(['users', 'common', 'printing']);
   const { run, router } = useConnection();
   const { canWrite, canReadPasswords } = useAccess();
   const allProfiles = useProfiles().data ?? [];
   const confirm = useConfirm();
   const confirmDelete = useConfirmDelete();
+  const print = usePrint();
   const nameList = useNameList();
   const [open, setOpen] = useState<'actions' | 'profiles'>();
   const count = chosen.length;
@@ -44,7 +46,7 @@ export function SelectionBar({
     what: 'enable' | 'disable' | 'move',
     warning?: string,
   ): Promise<void> {
-    const text = t('change.text', { names: nameList(chosen, 10), router: router.name });
+    const text = t('change.text', { names: nameList(chosen), router: router.name });
     const agreed = await confirm({
       title: t(`change.${what}.title`, { count, profile: fields.profile }),
       text: warning ? `${warning}\n\n${text}` : text,
@@ -106,6 +108,11 @@ export function SelectionBar({
           title={t('selection.count', { count })}
           actions={[
             ...writes.map((action) => ({ ...action, disabled: !canWrite })),
+            {
+              label: t('printing:print'),
+              icon: 'printer',
+              onPress: () => print({ userIds: chosen.map(({ id }) => id) }),
+            },
             { label: t('export.csv'), icon: 'file-delimited-outline', onPress: exporting.start },
           ]}
           onClose={() => setOpen(undefined)}

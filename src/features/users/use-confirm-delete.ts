@@ -12,7 +12,7 @@ export function useConfirmDelete(): (targets: readonly HotspotUser[]) => Promise
   return (targets) =>
     confirm({
       title: t('delete.title', { count: targets.length }),
-      text: t('delete.text', { names: nameList(targets, 10), router }),
+      text: t('delete.text', { names: nameList(targets), router }),
       confirm: t('common:delete'),
       danger: true,
     });

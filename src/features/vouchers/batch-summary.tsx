@@ -1,30 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CSV_TYPE } from '@/hotspot/csv';
 import { groupBy } from '@/hotspot/group-by';
-import { usersCsv } from '@/hotspot/users/users-csv';
 import { confirmedVouchers, openCodes, vouchersText } from '@/hotspot/vouchers/batch';
 import { MOST_CODES } from '@/hotspot/vouchers/create-batches';
-import { sharing } from '@/platform/share';
-import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import type { BatchCode } from '@/storage/tables/batches';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { useRecords } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { outlined, space, themedStyles } from '@/ui/theme';
-import { useAction } from '@/ui/use-action';
-import { useConnection } from '../connection/connection';
-import type { BatchRunner } from './use-batch-run';
+import { useBatches, type BatchRunner } from './use-batch-run';
 
 interface Props {
   batchIds: string[];
   runner: BatchRunner;
-}
-
-function useBatches(batchIds: readonly string[]): Batch[] {
-  const all = useRecords(batches, useConnection().router.id);
-  return batchIds.flatMap((wanted) => all.find(({ id }) => id === wanted) ?? []);
 }
 
 /** What a run made, as it is stored. A code appears only once the router has confirmed it. */
@@ -76,40 +65,6 @@ export function BatchSummary({ batchIds, runner }: Props): ReactNode {
       {vouchers.length > MOST_CODES && (
         <Text color="muted">{t('summary.more', { amount: vouchers.length - MOST_CODES })}</Text>
       )}
-    </Column>
-  );
-}
-
-export function ShareButtons({ batchIds }: Pick<Props, 'batchIds'>): ReactNode {
-  const { t } = useTranslation(['vouchers', 'common']);
-  const vouchers = useBatches(batchIds).flatMap(confirmedVouchers);
-  const name = `vouchers-${batchIds[0]}`;
-  const share = useAction(async (form: 'text' | 'csv') =>
-    form === 'text'
-      ? sharing.text(vouchersText(vouchers), `${name}.txt`)
-      : sharing.file({ name: `${name}.csv`, mimeType: CSV_TYPE, content: await usersCsv(vouchers) }),
-  );
-  const disabled = vouchers.length === 0;
-  return (
-    <Column grow gap="sm">
-      <ErrorNotice error={share.error} />
-      <Row wrap>
-        <Button
-          grow
-          icon="file-delimited-outline"
-          label={t('summary.csv')}
-          disabled={disabled}
-          onPress={() => share.start('csv')}
-        />
-        <Button
-          grow
-          kind="primary"
-          icon="share-variant"
-          label={t('common:share')}
-          disabled={disabled}
-          onPress={() => share.start('text')}
-        />
-      </Row>
     </Column>
   );
 }

@@ -9,7 +9,8 @@ import { Sheet } from '@/ui/sheet';
 import { useRecords } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { ProgressSheet } from '../users/progress-sheet';
-import { BatchSummary, ShareButtons } from './batch-summary';
+import { BatchSummary } from './batch-summary';
+import { ShareButtons } from './share-buttons';
 import { useBatchRun } from './use-batch-run';
 
 /** Offers to finish the batches that a crash, a failure or a cancel left open. */
@@ -19,10 +20,11 @@ export function UnfinishedBatches(): ReactNode {
   const open = useMemo(() => all.filter((batch) => openCodes(batch).length > 0), [all]);
   const runner = useBatchRun();
   const confirm = useConfirm();
-  // Behind the form, a batch that is being made would look unfinished.
   const focused = useIsFocused();
 
   if (runner.work) return <ProgressSheet {...runner.work} />;
+  // A sheet would cover the screen in front, and a batch that is being made there would look unfinished.
+  if (!focused) return null;
   if (runner.batchIds) {
     return (
       <Sheet
@@ -34,7 +36,7 @@ export function UnfinishedBatches(): ReactNode {
       </Sheet>
     );
   }
-  if (open.length === 0 || !focused) return null;
+  if (open.length === 0) return null;
 
   const ids = open.map(({ id }) => id);
   const giveUp = (): void =>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { createBatches, type BatchOrder } from '@/hotspot/vouchers/create-batches';
 import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
 import type { BatchOptions, BatchRun } from '@/hotspot/vouchers/send-batches';
+import { batches, type Batch } from '@/storage/tables/batches';
 import { ExplainedError } from '@/ui/error-text';
-import { useStorage } from '@/ui/stored';
+import { useRecords, useStorage } from '@/ui/stored';
 import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { useTrackedWork, type Work } from '../users/progress-sheet';
@@ -52,4 +53,10 @@ export function useBatchRun(): BatchRunner {
     forget: () => setBatchIds(undefined),
     error,
   };
+}
+
+/** The batches of a run, as they are stored now. */
+export function useBatches(batchIds: readonly string[]): Batch[] {
+  const all = useRecords(batches, useConnection().router.id);
+  return batchIds.flatMap((wanted) => all.find(({ id }) => id === wanted) ?? []);
 }

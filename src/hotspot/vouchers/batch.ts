@@ -29,10 +29,12 @@ export function openCodes({ codes }: Batch): BatchCode[] {
 }
 
 /** The only ones that may be shown, shared or printed. */
+export function confirmedCodes({ codes }: Batch): BatchCode[] {
+  return codes.filter(({ state, voidedAt }) => state === 'confirmed' && voidedAt === undefined);
+}
+
 export function confirmedVouchers(batch: Batch): NewUser[] {
-  return batch.codes
-    .filter(({ state, voidedAt }) => state === 'confirmed' && voidedAt === undefined)
-    .map((code) => voucherOf(batch, code));
+  return confirmedCodes(batch).map((code) => voucherOf(batch, code));
 }
 
 /** One line for each voucher and nothing else, with its password after a space when that differs. */
