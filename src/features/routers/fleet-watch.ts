@@ -9,8 +9,8 @@ const AT_ONCE = 4;
 const BETWEEN_ROUNDS_MS = 30_000;
 /** `lastSeenAt` is shown to the minute, and a write at every probe would wear the phone's flash. */
 const SEEN_PRECISION_MS = 60_000;
-/** Silent routers cost the most time, so those that were silent last time go last. */
-const ORDER = { online: 0, unknown: 1, offline: 2 };
+/** A router that was just added goes first. Those that were silent last time cost the most, and go last. */
+const ORDER = { unknown: 0, online: 1, offline: 2 };
 
 /** A reading belongs to one address and login, so an edit leaves it behind. */
 export function readingKey(router: SavedRouter): string {
@@ -46,7 +46,7 @@ export class FleetWatch {
 
     const round = async (): Promise<void> => {
       const waiting = [...this.storage.list(routers)].sort(
-        (a, b) => ORDER[b.lastStatus] - ORDER[a.lastStatus],
+        (a, b) => ORDER[b.lastStatus] - ORDER[a.lastStatus] || a.createdAt - b.createdAt,
       );
       const work = async (): Promise<void> => {
         for (let router = waiting.pop(); router && !signal.aborted; router = waiting.pop()) {

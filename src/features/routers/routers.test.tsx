@@ -305,6 +305,20 @@ describe('editing a router', () => {
     expect([after.port, after.password, after.pinnedKey]).toEqual([8443, '', undefined]);
   });
 
+  test('replaces a changed key only after a review, with no login sent before it', async () => {
+    const simulator = await simulate({ tls: true });
+    const routerId = await saveRouterFor(simulator, { via: 'https', pinnedKey: 'ab'.repeat(32) });
+    await launchApp(`/routers/${routerId}`);
+    await fill({ Password: simulator.login.password });
+    await press('Test connection');
+    await see("The router's certificate has changed");
+    expect(simulator.router.journal.logins).toEqual([]);
+    await press('Review certificate');
+    await press('Trust');
+    await press('Save');
+    await see('1 user');
+  });
+
   test('asks for a password that the secure store has lost before it tests', async () => {
     await saveSample();
     secureStore.items.clear();

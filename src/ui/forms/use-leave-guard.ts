@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../confirm';
 import { goBack } from '../screen';
@@ -7,12 +8,14 @@ import { goBack } from '../screen';
 export function useLeaveGuard(dirty: boolean): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const stopGuarding = usePreventRemove(dirty, ({ repeat }) => {
+  const [left, setLeft] = useState(false);
+  const stopGuarding = usePreventRemove(dirty && !left, ({ repeat }) => {
     void confirm({ ...t('discard', { returnObjects: true }), danger: true }).then(
       (agreed) => agreed && leave(repeat),
     );
   });
   function leave(navigate = goBack): void {
+    setLeft(true);
     stopGuarding();
     navigate();
   }
