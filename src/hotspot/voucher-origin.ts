@@ -27,3 +27,19 @@ export function batchOrigin(comment: string): BatchOrigin | undefined {
 export function hasVoucherComment(comment: string): boolean {
   return /^(vc:|vc-|up-)/.test(comment) || readStamp(comment) !== undefined;
 }
+
+const RENEWAL = /^vc-renewed-(\w+) ?/;
+
+/** Starts a new validity at the next login. The tag tells this renewal's sale from every other. */
+export function renewalComment(tag: string, note: string): string {
+  return `vc-renewed-${tag} ${beforeRenewals(note)}`.trimEnd();
+}
+
+/** The tag of the renewal that a user's or a sale's comment names, before or after it was stamped. */
+export function renewalTag(comment: string): string | undefined {
+  return RENEWAL.exec(noteOf(comment))?.[1];
+}
+
+export function beforeRenewals(comment: string): string {
+  return noteOf(comment).replace(RENEWAL, '');
+}

@@ -2,6 +2,7 @@ import type { Session } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readStamp, startsValidity } from './stamp';
+import { renewalTag } from './voucher-origin';
 
 /** A time limit of one second marks a voucher that was kept after its validity ended. */
 export const EXPIRED_MARK = 1;
@@ -61,7 +62,8 @@ export function voucherStatus(user: HotspotUser, context: StatusContext): Vouche
     problem = 'never-stamped';
   }
 
-  const started = wasUsed || stamp !== undefined || user.unreadable;
+  // A renewed voucher has clean counters, but it is somebody's and never stock again.
+  const started = wasUsed || stamp !== undefined || user.unreadable || renewalTag(user.comment) !== undefined;
   const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
   return { stage, finishedBy, online, timeUsed, dataUsed, timeLeft, dataLeft, expiresAt, problem };
 }
