@@ -89,7 +89,7 @@ const useStyles = themedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.wash },
   columns: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.xl },
-  line: { minHeight: 22, rowGap: 0 },
+  line: { minHeight: 22, rowGap: 0, alignContent: 'center' },
   column: { flex: 1 },
   amounts: { flex: 1.2 },
   names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },

@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function SessionSheet({ session, deviceName, ended, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['active', 'common']);
+  const { t } = useTranslation('active');
   const format = useFormat();
   const go = useGo();
   const { canWrite } = useAccess();
@@ -61,7 +61,7 @@ export function SessionSheet({ session, deviceName, ended, onClose }: Props): Re
           [t('facts.address'), session.address],
           [t('facts.macAddress'), session.macAddress],
           [t('facts.uptime'), format.duration(session.uptime, 3)],
-          [t('facts.timeLeft'), timeLeft === undefined ? t('common:noLimit') : format.duration(timeLeft, 3)],
+          [t('facts.timeLeft'), timeLeft === undefined ? undefined : format.duration(timeLeft, 3)],
           [t('facts.downloaded'), format.bytes(session.downloaded)],
           [t('facts.uploaded'), format.bytes(session.uploaded)],
           [t('facts.downSpeed'), speed ? format.bitRate(speed.down) : t('measuring')],

@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/ui/action-menu';
 import { IconButton } from '@/ui/button';
-import { Grid } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings } from '@/ui/stored';
 import { QueryView } from '../connection/query-view';
 import { useResource } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice } from '../connection/use-access';
+import { TakingsTile } from '../sales/takings-tile';
 import { BoardTile } from './board-tile';
-import { CheckTile, OnlineTile, SellTile } from './job-tiles';
+import { JobTiles } from './job-tiles';
 import { LinkNote } from './link-note';
+import { useOnlineCount } from './readings';
 import { TrafficTile } from './traffic-tile';
 import { useReboot } from './use-reboot';
 
@@ -23,7 +25,7 @@ export function DashboardScreen(): ReactNode {
   const reboot = useReboot();
   const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   // Every other read waits for this one, so that nothing is ahead of it on a slow link.
-  const answered = resource.data !== undefined;
+  const online = useOnlineCount({ enabled: resource.data !== undefined });
   return (
     <RouterScreen
       inTabs
@@ -43,15 +45,14 @@ export function DashboardScreen(): ReactNode {
       }
     >
       <LinkNote />
-      <Grid>
-        <SellTile />
-        <CheckTile />
-        {answered && <OnlineTile />}
-      </Grid>
+      <JobTiles online={online} />
       <QueryView query={resource}>
         {(values) => (
           <Grid cellWidth={320}>
-            <BoardTile resource={values} />
+            <Column style={{ flexGrow: 1 }}>
+              <TakingsTile />
+              <BoardTile resource={values} />
+            </Column>
             <TrafficTile />
           </Grid>
         )}

@@ -1,63 +1,63 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
+import { Grid, Row, useWideWindow } from '@/ui/layout';
 import { StaleContext, Text } from '@/ui/text';
-import { themedStyles } from '@/ui/theme';
+import { space, TARGET, themedStyles } from '@/ui/theme';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
-import { useOnlineCount } from './readings';
 
-export function SellTile(): ReactNode {
-  const { t } = useTranslation('dashboard');
-  const styles = useStyles();
-  const go = useGo();
-  return (
-    <Tile mango aria-label={t('sell')} style={styles.job} onPress={() => go.push('sell')}>
-      <Row wrap style={styles.centred}>
-        <Icon name="ticket-confirmation" color="onMango" size={36} />
-        <Text kind="hero" color="onMango" maxFontSizeMultiplier={1.4} style={styles.words}>
-          {t('sell')}
-        </Text>
-      </Row>
-    </Tile>
-  );
-}
-
-export function CheckTile(): ReactNode {
-  const { t } = useTranslation('dashboard');
-  const styles = useStyles();
-  const go = useGo();
-  return (
-    <Tile aria-label={t('check')} style={styles.job} onPress={() => go.push('check')}>
-      <Row>
-        <Icon name="text-search" color="accent" size={30} />
-        <StaleContext value={false}>
-          <Text kind="heading" role={undefined} style={styles.words}>
-            {t('check')}
-          </Text>
-        </StaleContext>
-      </Row>
-    </Tile>
-  );
-}
-
-export function OnlineTile(): ReactNode {
+/** What an operator does all day: sell, check a code, see who is online. */
+export function JobTiles({ online }: { online: number | undefined }): ReactNode {
   const { t } = useTranslation('dashboard');
   const format = useFormat();
+  const styles = useStyles();
+  const wide = useWideWindow();
   const go = useGo();
-  const online = useOnlineCount();
+  const small = [styles.job, !wide && styles.low];
   return (
-    <Tile onPress={() => go.navigate('active')}>
-      <Figure label={t('activeUsers')} value={online === undefined ? '–' : format.number(online)} />
-    </Tile>
+    <Grid>
+      <Tile mango aria-label={t('sell')} style={styles.job} onPress={() => go.push('sell')}>
+        <Row wrap style={styles.centred}>
+          <Icon name="ticket-confirmation" color="onMango" size={36} />
+          <Text kind="hero" color="onMango" maxFontSizeMultiplier={1.4} style={styles.words}>
+            {t('sell')}
+          </Text>
+        </Row>
+      </Tile>
+      <Row gap={wide ? 'md' : 'sm'} style={[styles.pair, !wide && styles.stacked]}>
+        <Tile aria-label={t('check')} style={small} onPress={() => go.push('check')}>
+          <Row style={wide && styles.centred}>
+            <Icon name="text-search" color="accent" />
+            <StaleContext value={false}>
+              <Text kind="strong" style={styles.words}>
+                {t('check')}
+              </Text>
+            </StaleContext>
+          </Row>
+        </Tile>
+        <Tile style={small} onPress={() => go.navigate('active')}>
+          <Row wrap style={[styles.tight, wide && styles.centred]}>
+            <Text kind="figure" color="accent">
+              {online === undefined ? '–' : format.number(online)}
+            </Text>
+            <Text kind="label" style={styles.words}>
+              {t('activeUsers')}
+            </Text>
+          </Row>
+        </Tile>
+      </Row>
+    </Grid>
   );
 }
 
 const useStyles = themedStyles(() => ({
-  job: { minHeight: 80, justifyContent: 'center' },
+  job: { minHeight: TARGET, justifyContent: 'center' },
+  low: { paddingVertical: space.xs, paddingHorizontal: space.sm },
+  pair: { flexGrow: 1, alignItems: 'stretch' },
+  stacked: { flexDirection: 'column' },
   centred: { justifyContent: 'center' },
+  tight: { rowGap: 0 },
   words: { flexShrink: 1 },
 }));

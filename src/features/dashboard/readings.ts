@@ -9,13 +9,14 @@ import { useRouterQuery } from '../connection/use-router-query';
 const HEALTH_SECONDS = 30;
 const INTERFACES_SECONDS = 300;
 
-export function useOnlineCount(): number | undefined {
+export function useOnlineCount({ enabled }: { enabled: boolean }): number | undefined {
   const queries = useQueryClient();
   const key = ['session-count'];
   return useRouterQuery({
     key,
     read: (run) => countSessions(run, queries.getQueryData<SessionCount>(key)),
     pollSeconds: useSettings().dashboardPollSec,
+    enabled,
   }).data?.online;
 }
 

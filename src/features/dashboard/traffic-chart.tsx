@@ -27,7 +27,7 @@ export function TrafficChart({ samples }: { samples: readonly TrafficSample[] })
   const colors = useColors();
   const styles = useStyles();
   const stale = useContext(StaleContext);
-  const height = useWideWindow() ? 240 : 132;
+  const height = useWideWindow() ? 264 : 132;
   const [width, setWidth] = useState(0);
   const [first, last] = [samples[0], samples.at(-1)];
   if (!first || !last) return null;

@@ -65,7 +65,9 @@ test.each(['', '*', '*.com', 'two words.com', ':^.*$', '203.0.113.0/40', '0.0.0.
 
 test('search finds a name in any case, and a MAC address in any spelling', () => {
   const item = { macAddress: MAC, texts: ['Galaxy-A14', undefined, '10.5.50.2'] };
-  const found = ['', 'GALAXY', '50.2', '5e-0a', '0200.5e0a.0001', 'iphone', '-x'].map((typed) => deviceSearch(typed)(item));
+  const found = ['', 'GALAXY', '50.2', '5e-0a', '0200.5e0a.0001', 'iphone', '-x'].map((typed) =>
+    deviceSearch(typed)(item),
+  );
   expect(found).toEqual([true, true, true, true, true, false, false]);
 });
 
@@ -127,7 +129,9 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       ['203.0.113.5', 'web'],
     ];
     for (const [typed, traffic] of wishes) await openInGarden(run, readDestination(typed), traffic);
-    expect((await listGarden(run)).map(({ destination, traffic, allows }) => [destination, traffic, allows])).toEqual([
+    expect(
+      (await listGarden(run)).map(({ destination, traffic, allows }) => [destination, traffic, allows]),
+    ).toEqual([
       ['pay.example.com', 'web', true],
       ['*.example.org', 'web', true],
       ['app.example.com', 'all', true],

@@ -33,7 +33,11 @@ describe.each(TRANSPORTS)('following the log over %s', (protocol) => {
 
 test('a log that came back from disk under other ids is not new', () => {
   const before = [entry('script,error', 'old', '*9')];
-  const after = [entry('script,error', 'old', '*0'), entry('system,info', 'router rebooted'), entry('script,error', 'new', '*9')];
+  const after = [
+    entry('script,error', 'old', '*0'),
+    entry('system,info', 'router rebooted'),
+    entry('script,error', 'new', '*9'),
+  ];
   expect(entriesAfter(after, markOf(before[0]))).toEqual(after.slice(1));
 });
 
@@ -45,7 +49,8 @@ describe('the filter', () => {
     entry('system,error,critical', 'Disk is full'),
     entry('dhcp,warning', 'an error in the text alone'),
   ];
-  const shown = (filter) => filterLog(entries, { topics: [], search: '', ...filter }).map((each) => entries.indexOf(each));
+  const shown = (filter) =>
+    filterLog(entries, { topics: [], search: '', ...filter }).map((each) => entries.indexOf(each));
 
   test('puts the newest first', () => expect(shown({})).toEqual([4, 3, 2, 1, 0]));
   test('keeps entries with any chosen topic', () => {
@@ -63,8 +68,14 @@ describe('text for a notification', () => {
       'k7m3p2 (10.5.50.8): login failed: user k7m3p2 has reached traffic limit',
       '(10.5.50.8): login failed: user ••• has reached traffic limit',
     ],
-    ['hotspot user k7m3p2 added by ssh:bob (*9 = /ip hotspot user add password=x9)', 'hotspot user ••• added by ssh:bob'],
-    ['login failure for user my secret from 10.0.0.2 via ssh', 'login failure for user ••• from 10.0.0.2 via ssh'],
+    [
+      'hotspot user k7m3p2 added by ssh:bob (*9 = /ip hotspot user add password=x9)',
+      'hotspot user ••• added by ssh:bob',
+    ],
+    [
+      'login failure for user my secret from 10.0.0.2 via ssh',
+      'login failure for user ••• from 10.0.0.2 via ssh',
+    ],
     ['could not renew "B305518", nor B771204.', 'could not renew "•••", nor •••.'],
     ['sent Password: two words', 'sent Password: •••'],
     ['ether1 link down\n\u001b[2J\u202e <b>$[x]', 'ether1 link down [2J  <b>$[x]'],

@@ -55,7 +55,8 @@ describe.each([
 
   test('a log that wrapped past the last entry seen loses none that it still holds', async () => {
     const { router, poll } = await watching(protocol, ['error'], options);
-    for (let line = 0; line < 1200; line++) router.log(line === 600 ? 'script,error' : 'dhcp,info', `line ${line}`);
+    for (let line = 0; line < 1200; line++)
+      router.log(line === 600 ? 'script,error' : 'dhcp,info', `line ${line}`);
     expect(await poll()).toEqual(['line 600']);
   });
 
@@ -64,7 +65,10 @@ describe.each([
     router.powerCut();
     errors(router, count);
     const alerts = [...(await poll()), ...(await poll())];
-    expect(alerts.slice(0, 2)).toEqual(['restart', count > 4 ? '27 more' : expect.stringMatching(/without proper/)]);
+    expect(alerts.slice(0, 2)).toEqual([
+      'restart',
+      count > 4 ? '27 more' : expect.stringMatching(/without proper/),
+    ]);
     expect(alerts).toHaveLength(1 + Math.min(count + 1, 5));
   });
 });

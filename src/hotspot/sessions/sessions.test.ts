@@ -21,7 +21,11 @@ async function family(protocol, options = {}) {
 describe.each(TRANSPORTS)('over %s', (protocol) => {
   test('disconnecting one of two sessions sends only that id', async () => {
     const { run, router, phone, laptop } = await family(protocol);
-    expect(await disconnect(run, phone)).toEqual({ outcome: 'disconnected', othersEnded: 0, sessions: [laptop] });
+    expect(await disconnect(run, phone)).toEqual({
+      outcome: 'disconnected',
+      othersEnded: 0,
+      sessions: [laptop],
+    });
     const removals = router.journal.requests.filter(({ menu, verb }) => menu === ACTIVE && verb === 'remove');
     expect(removals.map(({ args }) => args['.id'])).toEqual([phone.id]);
   });
@@ -38,15 +42,18 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(await disconnect(run, phone)).toEqual({ outcome: 'disconnected', othersEnded: 1, sessions: [] });
   });
 
-  test.each(['family1', 'stranger'])('an id that has passed to a device of %s is left alone', async (name) => {
-    const { run, router, phone } = await family(protocol);
-    router.add('/ip/hotspot/user', { name: 'stranger' });
-    router.customers.logout(phone.id);
-    const next = router.customers.login({ name, mac: '02:00:5E:00:00:09', address: phone.address });
-    expect(next.id).toBe(phone.id);
-    expect((await disconnect(run, phone)).outcome).toBe('already-gone');
-    expect(router.journal.writes).toEqual([]);
-  });
+  test.each(['family1', 'stranger'])(
+    'an id that has passed to a device of %s is left alone',
+    async (name) => {
+      const { run, router, phone } = await family(protocol);
+      router.add('/ip/hotspot/user', { name: 'stranger' });
+      router.customers.logout(phone.id);
+      const next = router.customers.login({ name, mac: '02:00:5E:00:00:09', address: phone.address });
+      expect(next.id).toBe(phone.id);
+      expect((await disconnect(run, phone)).outcome).toBe('already-gone');
+      expect(router.journal.writes).toEqual([]);
+    },
+  );
 
   test.each([
     ['lost-reply', 'disconnected'],
@@ -101,7 +108,10 @@ describe('live speed', () => {
 
   test('comes from two readings, in bits per second', () => {
     expect(first.sessions[0].speed).toBeUndefined();
-    expect(speedAfter(5000, { uptime: 65, uploaded: 6000, downloaded: 630_000 })).toEqual({ up: 8000, down: 1e6 });
+    expect(speedAfter(5000, { uptime: 65, uploaded: 6000, downloaded: 630_000 })).toEqual({
+      up: 8000,
+      down: 1e6,
+    });
   });
 
   test('is not inflated by a reply that came late', () => {
