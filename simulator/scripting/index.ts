@@ -1,3 +1,3 @@
 export { ScriptError } from './host';
-export type { ScriptHost, ScriptQuirks, ScriptResult, ScriptRow } from './host';
+export type { ScriptHost, ScriptQuirks, ScriptResult } from './host';
 export { runScript } from './run-script';

@@ -13,7 +13,7 @@ export const SCRIPTS = '/system/script';
 export const SCHEDULER = '/system/scheduler';
 
 export const DAY_PLAN = { ...NO_TERMS, price: 5_000_000, validity: 86_400, onExpiry: 'keep' };
-export const START = '2027-01-07 14:05:09';
+const START = '2027-01-07 14:05:09';
 /** The phone's clock, in agreement with the router's. */
 export function phoneTimeOf(router) {
   return Date.parse(

@@ -70,13 +70,13 @@ export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () =
       {outcome?.kind === 'cannot-enforce' && (
         <Notice tone="danger" title={t(`cannotEnforce.${outcome.reason}`)} text={outcome.detail} />
       )}
+      <CutOffNotice users={repair.cutOff} />
       {steps.map((step) => (
         <Row key={step} style={{ alignItems: 'flex-start' }}>
           <Icon name="wrench-outline" color="accent" size={22} />
           <Text style={{ flex: 1 }}>{step}</Text>
         </Row>
       ))}
-      <CutOffNotice users={repair.cutOff} />
     </Sheet>
   );
 }

@@ -15,6 +15,8 @@ import { batchOrigin } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import { LIVE } from './scripts/edition';
 
+const SEPARATOR = '-|-';
+
 /** A voucher that was used and can still log in, but has no end. */
 export interface Unstamped {
   user: HotspotUser;
@@ -37,8 +39,12 @@ export async function findUnstamped(
   );
   if (open.length === 0) return [];
   const records = (await ifAvailable(listSalesRecords(run))) ?? [];
+  // Nearly every record is of a stamped user, and is not worth reading in full.
+  const wanted = new Set(open.map(({ name }) => name.split(SEPARATOR, 1)[0]));
   const sales = groupBy(
-    records.flatMap(({ name }) => readSale(name) ?? []),
+    records
+      .filter(({ name }) => wanted.has(name.split(SEPARATOR, 3)[2]))
+      .flatMap(({ name }) => readSale(name) ?? []),
     ({ user }) => user,
   );
 
@@ -65,7 +71,7 @@ export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded 
   if (terms.recordsSales && !saleRecorded) {
     const [date = '', time] = writeWallTime(expiresAt - terms.validity, 'named').split(' ');
     const plan = [writeMoney(terms.price), '', '', writeDuration(terms.validity), user.profile];
-    const name = [date, time, user.name, ...plan, user.comment].join('-|-');
+    const name = [date, time, user.name, ...plan, user.comment].join(SEPARATOR);
     await storedScripts.add(run, { name, source: date, comment: LIVE.salesComment });
   }
   await users.set(run, user.id, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
