@@ -76,3 +76,13 @@ test('a wrong clock is repaired from the phone, and a router with no plans says 
   expect(router.clock.now()).not.toMatch(/^1970/);
   await see('Nothing expires yet');
 });
+
+test('a damaged stamp leads to its user, and is never offered for repair', async () => {
+  const prepare = ({ router }) =>
+    addVoucher(router, 'wrecked', { profile: 'default', comment: 'jan/02/mar/  14:05:0' });
+  await openRouter('expiry', { site: 'empty', prepare });
+  await see('1 voucher has an unreadable expiry date');
+  expect(screen.queryByRole('button', { name: 'Repair' })).toBeNull();
+  await press('Open wrecked');
+  await screen.findByDisplayValue('wrecked');
+});

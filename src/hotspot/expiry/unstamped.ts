@@ -11,7 +11,7 @@ import { writeMoney } from '../money';
 import { readPlanHeader, type PlanTerms } from '../plan';
 import { readSale } from '../sales/sale';
 import { startsValidity, writeStamp } from '../stamp';
-import { batchOrigin } from '../voucher-origin';
+import { batchOrigin, renewalTag } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import { LIVE } from './scripts/edition';
 
@@ -54,8 +54,9 @@ export async function findUnstamped(
     const logins = (sales.get(user.name) ?? [])
       .filter(({ comment }) => comment === user.comment)
       .map(({ at }) => at);
-    // Only a batch's comment belongs to one sale. Any other may be shared with one before a reset.
-    const firstLogin = batchOrigin(user.comment) && logins.length > 0 ? Math.min(...logins) : undefined;
+    // Only a batch's or a renewal's comment belongs to one sale. Any other may be from before a reset.
+    const isUnique = batchOrigin(user.comment) ?? renewalTag(user.comment);
+    const firstLogin = isUnique && logins.length > 0 ? Math.min(...logins) : undefined;
     // A power cut can take the stamp and the counters, and leave the sale as the only trace.
     if (!terms || stage === 'finished' || (problem !== 'never-stamped' && firstLogin === undefined))
       return [];
