@@ -1,8 +1,7 @@
 import { memoryDatabase } from '@/platform/database/memory';
-import { createClient } from '@/routeros/client';
 import { readWallTime } from '@/routeros/values/wall-time';
 import { Storage } from '@/storage/storage';
-import { simulate } from './simulators';
+import { connect } from './simulators';
 
 export const SCRIPTS = '/system/script';
 
@@ -31,27 +30,9 @@ export const addRecords = (router, count, fields = {}) =>
 
 export const recordsOn = (router) => router.rows(SCRIPTS, { comment: 'mikhmon' }).map(({ name }) => name);
 
-const clients = [];
-afterEach(() => clients.splice(0).forEach((client) => client.close()));
-
-export function connect(simulator, protocol = 'rest') {
-  const port = simulator.ports[protocol === 'api' ? 'api' : 'http'];
-  const client = createClient({ host: simulator.host, port, protocol, tls: false }, simulator.login);
-  clients.push(client);
-  return client.run;
-}
-
 /** A simulator with no sales, a connection to it, and an empty phone. */
 export async function openSite({ protocol = 'rest', ...options } = {}) {
-  const simulator = await simulate({ site: 'empty', now: '2026-03-20 12:00:00', ...options });
+  const connection = await connect(protocol, { site: 'empty', now: '2026-03-20 12:00:00', ...options });
   const database = memoryDatabase();
-  const storage = await Storage.open(database);
-  return {
-    simulator,
-    router: simulator.router,
-    run: connect(simulator, protocol),
-    database,
-    storage,
-    routerId: 'cafe',
-  };
+  return { ...connection, database, storage: await Storage.open(database), routerId: 'cafe' };
 }

@@ -42,7 +42,13 @@ export function BasicFields({ burst, ...form }: Props & { burst: string }): Reac
   );
 }
 
-export function PlanFields({ offersRecording, ...form }: Props & { offersRecording: boolean }): ReactNode {
+interface PlanProps extends Props {
+  /** Only for a Mikhmon profile that was set to record no sales. */
+  offersRecording: boolean;
+  children: ReactNode;
+}
+
+export function PlanFields({ offersRecording, children, ...form }: PlanProps): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const { control } = form;
   const [price, validity] = useWatch({ control, name: ['price', 'validity'] });
@@ -53,6 +59,7 @@ export function PlanFields({ offersRecording, ...form }: Props & { offersRecordi
       <Text kind="small" color="muted">
         {t('plan.text')}
       </Text>
+      {children}
       <Grid cellWidth={120}>
         <ProfileText {...form} name="price" inputMode="decimal" hint={t('hints.price')} />
         <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />

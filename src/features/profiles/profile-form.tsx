@@ -2,6 +2,7 @@ import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { useMemo, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -9,16 +10,18 @@ import { Button } from '@/ui/button';
 import { currencyDecimals } from '@/ui/format/format';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Grid } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/notice';
 import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { useSite } from '../site/use-site';
-import { BasicFields } from './profile-fields';
+import { BasicFields, PlanFields } from './profile-fields';
 import { profileRules, profileValues, type ProfileValues } from './profile-form-rules';
 import { useDeleteProfile } from './use-delete-profile';
 import { useSaveProfile } from './use-save-profile';
 
 export function ProfileForm({ profile }: { profile: Profile | undefined }): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
+  const { canWrite } = useAccess();
   const { currency } = useSite();
   const resolver = useMemo(
     () => arktypeResolver(profileRules(profile, currencyDecimals(currency))),
@@ -32,13 +35,21 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
   const leave = useLeaveGuard(formState.isDirty);
   const save = useSaveProfile(profile, leave);
   const remove = useDeleteProfile(leave);
-  const form = { control, onSubmit: () => void handleSubmit((draft) => save.start(draft))() };
-  const error = save.error ?? remove.error;
+  const form = { control, onSubmit: () => void handleSubmit(save.start)() };
+  const owner = profile && scriptOwner(profile);
   return (
     <RouterScreen
+      wide
       neverStale
       title={t(profile ? 'editTitle' : 'newTitle')}
-      banner={error ? <ErrorNotice error={error} /> : undefined}
+      banner={
+        save.notice || remove.error ? (
+          <>
+            {save.notice}
+            <ErrorNotice error={remove.error} />
+          </>
+        ) : undefined
+      }
       footer={
         <>
           {profile && (
@@ -46,7 +57,7 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
               kind="danger"
               label={t('common:delete')}
               busy={remove.busy}
-              disabled={save.busy}
+              disabled={!canWrite || save.busy}
               onPress={() => remove.start(profile)}
             />
           )}
@@ -55,15 +66,22 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
             kind="primary"
             label={t('common:save')}
             busy={save.busy}
-            disabled={remove.busy}
+            disabled={!canWrite || remove.busy}
             onPress={form.onSubmit}
           />
         </>
       }
     >
+      <ReadOnlyNotice />
       <Grid cellWidth={320}>
         <BasicFields {...form} burst={readRateLimit(profile?.rateLimit ?? '')?.extras ?? ''} />
+        <PlanFields {...form} offersRecording={!defaultValues.recordsSales}>
+          {(owner === 'mikhmon' || owner === 'foreign') && (
+            <Notice title={t(`script.${owner}`)} text={t('script.text')} />
+          )}
+        </PlanFields>
       </Grid>
+      {save.dialog}
     </RouterScreen>
   );
 }

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
 import { Button, IconButton } from '@/ui/button';
 import { useWideWindow } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -10,6 +12,8 @@ import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { useProfiles } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { FailingPlanAlert, PlanBadge } from './plan-states';
 import { ProfileRow } from './profile-row';
 import { useDeleteProfile } from './use-delete-profile';
 
@@ -18,22 +22,26 @@ export function ProfilesScreen(): ReactNode {
   const go = useGo();
   const query = useProfiles();
   const remove = useDeleteProfile();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const { canWrite } = useAccess();
+  const queries = useQueryClient();
+  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  const refreshControl = usePullToRefresh(refresh);
   const columns = useWideWindow() ? 2 : 1;
   return (
     <RouterScreen
       list
       title={t('title')}
       actions={
-        <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void query.refetch()} />
+        <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
       }
-      banner={remove.error ? <ErrorNotice error={remove.error} /> : undefined}
+      banner={remove.error ? <ErrorNotice error={remove.error} /> : !canWrite && <ReadOnlyNotice />}
       footer={
         <Button
           grow
           kind="primary"
           icon="plus"
           label={t('common:add')}
+          disabled={!canWrite}
           onPress={() => go.push('profile/new')}
         />
       }
@@ -45,6 +53,15 @@ export function ProfilesScreen(): ReactNode {
             numColumns={columns}
             keyExtractor={({ id }) => id}
             refreshControl={refreshControl}
+            ListHeaderComponent={
+              <>
+                {profiles.filter(usesOurMonitor).map((plan) => (
+                  <FailingPlanAlert key={plan.id} profile={plan} />
+                ))}
+              </>
+            }
+            // An alert that comes late has to push the rows down, not hide above them.
+            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState icon="tag-multiple-outline" title={t('empty.title')} text={t('empty.text')} />
             }
@@ -52,8 +69,10 @@ export function ProfilesScreen(): ReactNode {
               <ProfileRow
                 profile={item}
                 onOpen={() => go.push(`profile/${item.id}`)}
-                onDelete={remove.busy ? undefined : () => remove.start(item)}
-              />
+                onDelete={remove.busy || !canWrite ? undefined : () => remove.start(item)}
+              >
+                {usesOurMonitor(item) && <PlanBadge profile={item} />}
+              </ProfileRow>
             )}
           />
         )}

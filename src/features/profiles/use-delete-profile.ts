@@ -32,7 +32,7 @@ export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]>
       toasts.show(t('delete.done', { name }));
       onDeleted?.();
     } finally {
-      await queries.invalidateQueries({ queryKey: PROFILES_KEY, refetchType: 'all' });
+      void queries.invalidateQueries({ queryKey: PROFILES_KEY });
     }
   });
 }

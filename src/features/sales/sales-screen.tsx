@@ -14,6 +14,7 @@ import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
 import { ReportView } from './report-view';
 import { SyncState, useReadCount } from './sync-state';
+import { useExportPdf } from './use-export-pdf';
 import { useReport } from './use-report';
 import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
 import { useShareSales } from './use-share-sales';
@@ -35,8 +36,9 @@ export function SalesScreen(): ReactNode {
 
   const share = useShareSales();
   const exportCsv = useAction(async () => book && share(book.ledger.sales(range), range));
+  const exportPdf = useExportPdf(book?.ledger.unreadable.length ?? 0);
   const readAll = useAction(async () => book && syncSales(run, book, { whole: true, onProgress: noteRead }));
-  const error = bookError ?? exportCsv.error ?? readAll.error;
+  const error = bookError ?? exportCsv.error ?? exportPdf.error ?? readAll.error;
   const refresh = (): Promise<unknown> => sync.refetch({ cancelRefetch: false });
   return (
     <RouterScreen
@@ -59,6 +61,13 @@ export function SalesScreen(): ReactNode {
       }
       footer={
         <>
+          <Button
+            grow
+            label={t('exportPdf')}
+            busy={exportPdf.busy}
+            disabled={!report?.total.count}
+            onPress={() => report && exportPdf.start(report)}
+          />
           <Button
             grow
             kind="primary"

@@ -1,6 +1,6 @@
 import { profiles } from '@/routeros/menus/profiles';
 import { Storage } from '@/storage/storage';
-import { connect, openSite } from '@test/support/sales';
+import { openSite } from '@test/support/sales';
 import { NO_TERMS, readPlanHeader } from '../plan';
 import { finishDeleteCheck } from './delete-check';
 import { deleteProfile } from './delete-profile';
@@ -128,10 +128,9 @@ describe.each([{ protocol: 'rest' }, { protocol: 'api' }, { bare: true }])(
         const site = await heldProfile(profileInUse);
         let leftovers = 0;
         for (let last = 1; last <= 12; last++) {
-          const run = connect(site.simulator, options.protocol);
           let sent = 0;
           const dying = async (command) => {
-            if (sent++ < last) return run(command);
+            if (sent++ < last) return site.run(command);
             throw new Error('killed');
           };
           await deleteProfile(

@@ -75,9 +75,9 @@ test('a range holds the whole of its first and last day, and small prices add up
 
 test("sellers come from Mikhmon's note or our own batch, and counter sales share one line", async () => {
   const batches = [
-    { id: 'b1', seller: 'Kiosk', codes: [{}, {}] },
-    { id: 's1', seller: '', codes: [{}] },
-    { id: 's2', seller: '', codes: [{}] },
+    { id: 'b1', seller: 'Kiosk' },
+    { id: 's1', seller: '', counterSale: true },
+    { id: 's2', seller: '', counterSale: true },
   ];
   const comments = ['vc:b1', 'vc-417-03.14.26-kiosk', 'vc:s1', 'vc:s2', 'vc:other', 'up-room 12', ''];
   const report = await buildReport(

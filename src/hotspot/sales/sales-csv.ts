@@ -1,7 +1,7 @@
 import { writeWallTime } from '@/routeros/values/wall-time';
 import { csvLines, writeCsv, type CsvRow } from '../csv';
 import { inSlices } from '../in-slices';
-import { writeMoney } from '../money';
+import { MONEY_UNIT } from '../money';
 import type { Sale } from './sale';
 import type { SourceFinder } from './sources';
 
@@ -31,7 +31,18 @@ export async function salesCsv(
   await inSlices(sales, ({ at, user, profile, price, comment, validity, address, macAddress }) => {
     const [date, time] = writeWallTime(at, 'iso').split(' ');
     const { seller } = sourceOf(comment);
-    rows.push([date, time, user, profile, writeMoney(price), seller, comment, validity, address, macAddress]);
+    rows.push([
+      date,
+      time,
+      user,
+      profile,
+      price / MONEY_UNIT,
+      seller,
+      comment,
+      validity,
+      address,
+      macAddress,
+    ]);
     if (rows.length === ROWS_PER_PART) parts.push(csvLines(rows.splice(0)));
   });
   return parts.join('') + csvLines(rows);

@@ -26,7 +26,7 @@ export function sourceFinder(batches: readonly Batch[]): SourceFinder {
     const batch = ours.get(origin.batchId);
     if (!batch) return { kind: 'elsewhere', key, seller: '', batchId: origin.batchId };
     const { seller } = batch;
-    return batch.codes.length === 1
+    return batch.counterSale
       ? { kind: 'single', key: 'single', seller }
       : { kind: 'ours', key, seller, batch };
   }

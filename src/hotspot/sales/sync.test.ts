@@ -3,16 +3,7 @@ import { memoryDatabase } from '@/platform/database/memory';
 import { Storage } from '@/storage/storage';
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
-import {
-  addRecord,
-  addRecords,
-  connect,
-  openSite,
-  record,
-  recordsOn,
-  SCRIPTS,
-  wall,
-} from '@test/support/sales';
+import { addRecord, addRecords, openSite, record, recordsOn, SCRIPTS, wall } from '@test/support/sales';
 import { openSalesBook, SalesBook } from './book';
 import { countPhoneOnlySales } from './phone-only';
 import { syncSales } from './sync';
@@ -135,10 +126,10 @@ test('sales made while the clock was wrong are fetched, and pointed out', async 
 });
 
 test('a comment in an old code page is one sale over both protocols', async () => {
-  const { simulator, router, book, sync } = await syncedSite(0, { quirks: { invalidUtf8: 'escaped' } });
+  const { router, book, sync } = await syncedSite(0, { quirks: { invalidUtf8: 'escaped' } });
   addRecord(router, { comment: 'vc-417-03.14.26-\udce4\udcee\udcec' });
   await sync();
-  await syncSales(connect(simulator, 'api'), book, { whole: true });
+  await syncSales((await openSite({ protocol: 'api', router })).run, book, { whole: true });
   expect(book.ledger.size).toBe(1);
 });
 
