@@ -3,6 +3,7 @@ import { batches } from './tables/batches';
 import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
+import { printChoices } from './tables/print-choices';
 import { routers } from './tables/routers';
 import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
@@ -14,6 +15,7 @@ export const tables: readonly Table<unknown>[] = [
   routers,
   settings,
   sites,
+  printChoices,
   charts,
   watches,
   deleteChecks,

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { useFormat } from '@/ui/format/use-format';
@@ -8,7 +9,12 @@ import { voucherMessage, type Wording } from './wording';
 export function useWording(): Wording {
   const { t } = useTranslation('printing');
   const { hotspotName, currency } = useSite();
-  return { t, format: useFormat(), hotspotName, currency, address: useLogin().address };
+  const format = useFormat();
+  const { address } = useLogin();
+  return useMemo(
+    () => ({ t, format, hotspotName, currency, address }),
+    [t, format, hotspotName, currency, address],
+  );
 }
 
 /** Writes a voucher as a message to its customer. */

@@ -1,0 +1,1 @@
+export { LatePrintScreen as default } from '@/features/printing/late-print-screen';

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Image, Platform, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { FRAME, type Box, type Shape, type TextLook } from '@/hotspot/printing/shapes';
+import { PRINT_COLORS } from '@/ui/print-colors';
+import { QrCode } from './qr-code';
+
+export const CODE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
+
+/** The device's own fonts, as on the printed page. */
+const FACES: Record<TextLook['face'], TextStyle> = {
+  plain: { color: PRINT_COLORS.ink },
+  faint: { color: PRINT_COLORS.faint },
+  bold: { color: PRINT_COLORS.ink, fontWeight: 'bold' },
+  code: { color: PRINT_COLORS.ink, fontWeight: 'bold', fontFamily: CODE_FONT },
+};
+
+/** `scale` is points on the screen to a millimetre of paper. */
+export function placedAt(
+  { x, y, width, height }: Box,
+  scale: number,
+): Pick<ViewStyle, 'position'> & Record<'left' | 'top' | 'width' | 'height', number> {
+  return {
+    position: 'absolute',
+    left: x * scale,
+    top: y * scale,
+    width: width * scale,
+    height: height * scale,
+  };
+}
+
+interface Props {
+  shapes: readonly Shape[];
+  scale: number;
+  logoUrl: string | undefined;
+}
+
+export function CardView({ shapes, scale, logoUrl }: Props): ReactNode {
+  return shapes.map((shape, index) => {
+    const place = placedAt(shape, scale);
+    switch (shape.kind) {
+      case 'frame': {
+        const frame = { borderWidth: FRAME.line * scale, borderRadius: FRAME.radius * scale };
+        return <View key={index} style={[place, frame, { borderColor: PRINT_COLORS.ink }]} />;
+      }
+      case 'logo':
+        return <Image key={index} source={{ uri: logoUrl }} resizeMode="contain" style={place} />;
+      case 'qr':
+        return (
+          <View key={index} style={place}>
+            <QrCode text={shape.text} size={place.width} />
+          </View>
+        );
+      case 'text': {
+        const look = { fontSize: shape.size * scale, lineHeight: place.height, textAlign: shape.align };
+        return (
+          <Text
+            key={index}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[place, FACES[shape.face], look]}
+          >
+            {shape.text}
+          </Text>
+        );
+      }
+    }
+  });
+}

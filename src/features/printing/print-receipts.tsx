@@ -1,0 +1,102 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Roll } from '@/hotspot/printing/receipt';
+import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { toasts } from '@/platform/toast';
+import type { ReceiptPrinter } from '@/storage/tables/print-choices';
+import { Button } from '@/ui/button';
+import { createFormat } from '@/ui/format/format';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Tile } from '@/ui/tile';
+import { PrintLayout } from './print-layout';
+import { printerName, PrinterSheet } from './printer-sheet';
+import { ReceiptPreview } from './receipt-preview';
+import { fitsReceipt, receiptLines, sendReceipts } from './receipts';
+import type { Choosing } from './use-choices';
+import { LoginNotice, useLogin } from './use-login';
+import { useLongAction } from './use-long-action';
+import { useWording } from './use-wording';
+
+interface Props {
+  vouchers: readonly ReadableVoucher[];
+  roll: Roll;
+  choosing: Choosing;
+  children: ReactNode;
+}
+
+export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props): ReactNode {
+  const { t, i18n } = useTranslation('printing');
+  const { printer } = choosing.choices;
+  const [picking, setPicking] = useState(false);
+  const wording = useWording();
+  const { pending } = useLogin();
+  const vouchers = useMemo(() => all.filter(fitsReceipt), [all]);
+  const english = useMemo(
+    () => ({ t: i18n.getFixedT('en', 'printing'), format: createFormat('en', i18n.getFixedT('en')) }),
+    [i18n],
+  );
+  const run = { vouchers, roll, wording, english };
+  const total = vouchers.length;
+
+  const send = useLongAction(async (progress, to: ReceiptPrinter, from: number) => {
+    progress.report(from);
+    await sendReceipts(run, to, from, progress);
+    if (!progress.signal.aborted) toasts.show(t('sent'));
+  });
+  const { done, stop } = send;
+  const print = (from: number): void => (printer ? send.start(printer, from) : setPicking(true));
+  const unfinished = done > 0 && done < total;
+  const unprintable = all.length - total;
+
+  return (
+    <PrintLayout
+      preview={total > 0 && <ReceiptPreview lines={receiptLines(run, 0)} roll={roll} />}
+      error={send.error ?? choosing.error}
+      progress={send.busy ? { done, total, stop, label: t('sending', { done, total }) } : undefined}
+      buttons={
+        <>
+          {unfinished && <Button grow label={t('restart')} onPress={() => print(0)} />}
+          <Button
+            grow
+            kind="primary"
+            icon="printer"
+            label={unfinished ? t('resume', { number: done + 1 }) : t('print')}
+            busy={pending}
+            disabled={total === 0}
+            onPress={() => print(unfinished ? done : 0)}
+          />
+        </>
+      }
+    >
+      {children}
+      <Tile flush>
+        <ListRow
+          icon="printer-pos-outline"
+          aria-label={t('printer.label')}
+          title={t('printer.label')}
+          subtitle={printer ? printerName(printer) : t('printer.none')}
+          onPress={() => setPicking(true)}
+        />
+      </Tile>
+      {unprintable > 0 && (
+        <Notice
+          tone="warning"
+          title={t('unprintable.title', { count: unprintable })}
+          text={t('unprintable.text')}
+        />
+      )}
+      <LoginNotice />
+      {picking && (
+        <PrinterSheet
+          printer={printer}
+          onClose={() => setPicking(false)}
+          onChoose={(chosen) => {
+            setPicking(false);
+            choosing.choose({ printer: chosen });
+          }}
+        />
+      )}
+    </PrintLayout>
+  );
+}

@@ -1,0 +1,85 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { savedLogo } from '@/hotspot/printing/logo';
+import { sheetGrid } from '@/hotspot/printing/sheet';
+import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { printing } from '@/platform/print';
+import type { Paper } from '@/platform/print/types';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { FieldFrame } from '@/ui/forms/input';
+import { useSite } from '../site/use-site';
+import { PrintLayout } from './print-layout';
+import { sheetHtml } from './sheet-html';
+import { SheetPreview } from './sheet-preview';
+import type { Choosing } from './use-choices';
+import { LoginNotice, useLogin } from './use-login';
+import { useLongAction } from './use-long-action';
+import { useWording } from './use-wording';
+
+const DESIGNS = ['small', 'standard', 'qr'] as const;
+
+interface Props {
+  vouchers: readonly ReadableVoucher[];
+  paper: Paper;
+  choosing: Choosing;
+  children: ReactNode;
+}
+
+export function PrintSheets({ vouchers, paper, choosing, children }: Props): ReactNode {
+  const { t, i18n } = useTranslation('printing');
+  const { design } = choosing.choices;
+  const wording = useWording();
+  const { pending } = useLogin();
+  const logoUrl = useSite().logo;
+  const logo = useMemo(() => savedLogo(logoUrl), [logoUrl]);
+  const rightToLeft = i18n.dir() === 'rtl';
+  const style = useMemo(() => ({ paper, design, logo, rightToLeft }), [paper, design, logo, rightToLeft]);
+  const { perPage } = sheetGrid(paper, design);
+  const total = Math.ceil(vouchers.length / perPage);
+
+  const print = useLongAction(async (progress, target: 'printer' | 'pdf') => {
+    const html = await sheetHtml(vouchers, wording, style, progress);
+    if (html === undefined) return;
+    if (target === 'pdf') await printing.toPdf({ html, paper }, 'vouchers.pdf');
+    else await printing.toPrinter({ html, paper });
+  });
+  const { done, stop } = print;
+  // Progress redraws the screen for every page, and a page of cards is slow to draw.
+  const preview = useMemo(
+    () => <SheetPreview vouchers={vouchers} wording={wording} style={style} />,
+    [vouchers, wording, style],
+  );
+
+  return (
+    <PrintLayout
+      preview={preview}
+      error={print.error ?? choosing.error}
+      progress={print.busy ? { done, total, stop, label: t('preparing', { done, total }) } : undefined}
+      buttons={
+        <>
+          <Button label={t('pdf')} disabled={pending} onPress={() => print.start('pdf')} />
+          <Button
+            grow
+            kind="primary"
+            icon="printer"
+            label={t('print')}
+            busy={pending}
+            onPress={() => print.start('printer')}
+          />
+        </>
+      }
+    >
+      {children}
+      <FieldFrame label={t('design.label')} hint={t('pages', { count: total, perPage })}>
+        <Chips
+          label={t('design.label')}
+          options={DESIGNS.map((value) => ({ value, label: t(`design.${value}`) }))}
+          selected={[design]}
+          onPress={(chosen) => choosing.choose({ design: chosen })}
+        />
+      </FieldFrame>
+      {design === 'qr' && <LoginNotice />}
+    </PrintLayout>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readTypedHost, writeHost } from '@/hotspot/input/typed-host';
+import type { NearbyDevice } from '@/platform/bluetooth/types';
+import type { ReceiptPrinter } from '@/storage/tables/print-choices';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { FieldFrame, Input } from '@/ui/forms/input';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { PrinterNotice } from './printer-notice';
+import { useLongAction } from './use-long-action';
+
+const USUAL_PORT = 9100;
+const KINDS = ['network', 'bluetooth'] as const;
+
+export function printerName(printer: ReceiptPrinter): string {
+  return printer.kind === 'network' ? writeHost(printer.host, printer.port, USUAL_PORT) : printer.name;
+}
+
+interface Props {
+  printer: ReceiptPrinter | undefined;
+  onChoose: (printer: ReceiptPrinter) => void;
+}
+
+function NetworkPrinter({ printer, onChoose }: Props): ReactNode {
+  const { t } = useTranslation('printing');
+  const [typed, setTyped] = useState(printer?.kind === 'network' ? printerName(printer) : '');
+  const [invalid, setInvalid] = useState(false);
+  const use = (): void => {
+    const found = readTypedHost(typed);
+    if (typeof found === 'string') setInvalid(true);
+    else onChoose({ kind: 'network', host: found.host, port: found.port ?? USUAL_PORT });
+  };
+  const label = t('printer.address');
+  return (
+    <>
+      <FieldFrame
+        label={label}
+        hint={t('printer.addressHint')}
+        error={invalid ? t('printer.badAddress') : undefined}
+      >
+        <Input
+          label={label}
+          inputMode="url"
+          value={typed}
+          invalid={invalid}
+          onChangeText={setTyped}
+          onSubmitEditing={use}
+        />
+      </FieldFrame>
+      <Button kind="primary" label={t('printer.use')} onPress={use} />
+    </>
+  );
+}
+
+function BluetoothPrinter({ onChoose }: Props): ReactNode {
+  const { t } = useTranslation('printing');
+  const [found, setFound] = useState<NearbyDevice[]>();
+  const scan = useLongAction(async ({ signal }) => {
+    setFound([]);
+    const { bluetooth } = await import('@/platform/bluetooth');
+    await bluetooth.scan((device) => setFound((earlier = []) => [...earlier, device]), signal);
+  });
+  return (
+    <>
+      <Text kind="small" color="muted">
+        {t('printer.scanHint')}
+      </Text>
+      {found?.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          icon="printer-pos-outline"
+          aria-label={name}
+          title={name}
+          subtitle={id}
+          onPress={() => onChoose({ kind: 'bluetooth', id, name })}
+        />
+      ))}
+      {found?.length === 0 && !scan.busy && !scan.error && (
+        <Text kind="strong">{t('printer.noneFound')}</Text>
+      )}
+      <PrinterNotice error={scan.error} />
+      <Button
+        kind="primary"
+        icon="bluetooth"
+        label={t('printer.scan')}
+        busy={scan.busy}
+        onPress={scan.start}
+      />
+    </>
+  );
+}
+
+export function PrinterSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('printing');
+  const [kind, setKind] = useState(props.printer?.kind ?? 'network');
+  const options = KINDS.map((value) => ({ value, label: t(`printer.${value}`) }));
+  return (
+    <Sheet title={t('printer.label')} onClose={onClose}>
+      <Chips label={t('printer.connection')} options={options} selected={[kind]} onPress={setKind} />
+      {kind === 'network' ? <NetworkPrinter {...props} /> : <BluetoothPrinter {...props} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { breathe } from '@/hotspot/in-slices';
+import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
+import { printableText, printsExactly } from '@/hotspot/printing/receipt-letters';
+import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { openNetworkPrinter } from '@/platform/printer/network';
+import type { PrinterLink } from '@/platform/printer/types';
+import type { ReceiptPrinter } from '@/storage/tables/print-choices';
+import type { Progress } from './progress';
+import { voucherWords, type Wording } from './wording';
+
+export interface ReceiptRun {
+  vouchers: readonly ReadableVoucher[];
+  roll: Roll;
+  wording: Wording;
+  /** For a language whose letters receipt printers lack. */
+  english: Pick<Wording, 't' | 'format'>;
+}
+
+export function fitsReceipt({ code, password }: ReadableVoucher): boolean {
+  return printsExactly(code + password);
+}
+
+export function receiptLines(
+  { vouchers, roll, wording: own, english }: ReceiptRun,
+  index: number,
+): ReceiptLine[] {
+  const voucher = vouchers[index];
+  if (!voucher) return [];
+  const inLanguage = printableText(own.t('card.code')) === '' ? { ...own, ...english } : own;
+  const wording = { ...inLanguage, hotspotName: printableText(own.hotspotName) };
+  const words = voucherWords(voucher, wording);
+  // A currency sign that the printer lacks gives way to the currency's code.
+  const price = printsExactly(words.price.replace(/\s/g, ''))
+    ? words.price
+    : `${wording.currency} ${wording.format.money(voucher.price, '')}`;
+  return layOutReceipt({ ...words, price }, vouchers.length > 1 ? `#${index + 1}` : '', roll);
+}
+
+async function openPrinter(printer: ReceiptPrinter): Promise<PrinterLink> {
+  if (printer.kind === 'network') return openNetworkPrinter(printer.host, printer.port);
+  return (await import('@/platform/bluetooth')).bluetooth.open(printer.id);
+}
+
+export async function sendReceipts(
+  run: ReceiptRun,
+  printer: ReceiptPrinter,
+  from: number,
+  { report, signal }: Progress,
+): Promise<void> {
+  const link = await openPrinter(printer);
+  try {
+    for (let index = from; index < run.vouchers.length && !signal.aborted; index++) {
+      await link.send(encodeReceipt(receiptLines(run, index), run.roll));
+      report(index + 1);
+      await breathe();
+    }
+  } finally {
+    await link.close();
+  }
+}

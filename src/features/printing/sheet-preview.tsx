@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layOutPage, sheetGrid, type SheetStyle } from '@/hotspot/printing/sheet';
+import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { PAPERS } from '@/platform/print/types';
+import { PRINT_COLORS } from '@/ui/print-colors';
+import { CardView, placedAt } from './card-view';
+import { PreviewFrame } from './preview-frame';
+import { voucherWords, type Wording } from './wording';
+
+const WIDEST_CARD = 380;
+const PAPER = { backgroundColor: PRINT_COLORS.paper };
+const CUT_LINE = { borderWidth: 0.5, borderStyle: 'dashed', borderColor: PRINT_COLORS.cutLine } as const;
+
+interface Props {
+  vouchers: readonly ReadableVoucher[];
+  wording: Wording;
+  style: SheetStyle;
+}
+
+/** The first card, large enough to read, and then the first page. */
+export function SheetPreview({ vouchers, wording, style }: Props): ReactNode {
+  const paper = PAPERS[style.paper];
+  const firstPage = vouchers.slice(0, sheetGrid(style.paper, style.design).perPage);
+  const cards = layOutPage(
+    firstPage.map((voucher) => voucherWords(voucher, wording)),
+    1,
+    style,
+  );
+  const [first] = cards;
+  if (!first) return null;
+  const logoUrl = style.logo?.url;
+  return (
+    <PreviewFrame>
+      {(width) => {
+        const cardScale = Math.min(width, WIDEST_CARD) / first.width;
+        const scale = width / paper.width;
+        return (
+          <>
+            <View style={[PAPER, { width: first.width * cardScale, height: first.height * cardScale }]}>
+              <CardView shapes={first.shapes} scale={cardScale} logoUrl={logoUrl} />
+            </View>
+            {cards.length > 1 && (
+              <View aria-hidden style={[PAPER, { width, height: paper.height * scale }]}>
+                {cards.map((card, index) => (
+                  <View key={index} style={[placedAt(card, scale), CUT_LINE]}>
+                    <CardView shapes={card.shapes} scale={scale} logoUrl={logoUrl} />
+                  </View>
+                ))}
+              </View>
+            )}
+          </>
+        );
+      }}
+    </PreviewFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MONEY_UNIT } from '@/hotspot/money';
+import { useFormat } from '@/ui/format/use-format';
+import { FieldFrame } from '@/ui/forms/input';
+import { SearchField } from '@/ui/forms/search-field';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Tile } from '@/ui/tile';
+import { currencyName, findCurrencies, listCurrencies } from './currencies';
+
+const SAMPLE = 5000 * MONEY_UNIT;
+
+interface Props {
+  value: string;
+  onChange: (code: string) => void;
+}
+
+function CurrencySheet({ value, onChange, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { t, i18n } = useTranslation(['site', 'common']);
+  const [typed, setTyped] = useState('');
+  const all = useMemo(() => listCurrencies(i18n.language), [i18n.language]);
+  const found = findCurrencies(all, typed);
+  const row = (code: string, title: string): ReactNode => (
+    <ListRow
+      key={code}
+      aria-label={`${code} ${title}`.trim()}
+      title={title}
+      selected={code === value}
+      trailing={<Text color="muted">{code}</Text>}
+      onPress={() => {
+        onChange(code);
+        onClose();
+      }}
+    />
+  );
+  return (
+    <Sheet flush title={t('currency')} onClose={onClose}>
+      <View style={{ padding: space.lg, paddingTop: space.xs, gap: space.md }}>
+        <SearchField value={typed} onChange={setTyped} placeholder={t('currencySearch')} />
+        {found.length === 0 && <Text color="muted">{t('common:nothingMatches')}</Text>}
+      </View>
+      {typed === '' && row('', t('noCurrency'))}
+      {found.map(({ code, name }) => row(code, name))}
+    </Sheet>
+  );
+}
+
+export function CurrencyField({ value, onChange }: Props): ReactNode {
+  const { t, i18n } = useTranslation('site');
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <FieldFrame label={t('currency')} hint={t('sample', { amount: format.money(SAMPLE, value) })}>
+      <Tile flush>
+        <ListRow
+          aria-label={t('currency')}
+          title={value ? `${currencyName(value, i18n.language)} (${value})` : t('noCurrency')}
+          onPress={() => setOpen(true)}
+        />
+      </Tile>
+      {open && <CurrencySheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,93 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import { type } from 'arktype';
+import i18next from 'i18next';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { chooseLogin, readLoginAddress } from '@/hotspot/printing/login-link';
+import { toasts } from '@/platform/toast';
+import { put } from '@/storage/table';
+import { sites, type Site } from '@/storage/tables/sites';
+import { Button } from '@/ui/button';
+import { TextField } from '@/ui/forms/fields';
+import { Invalid, textRule } from '@/ui/forms/rules';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { ErrorNotice } from '@/ui/notice';
+import { useStorage } from '@/ui/stored';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { RouterScreen } from '../connection/router-screen';
+import { useLoginPages } from '../printing/use-login';
+import { CurrencyField } from './currency-field';
+import { LogoField } from './logo-field';
+import { useSite } from './use-site';
+
+const LONGEST_NAME = 40;
+
+const rules = type({
+  currency: 'string',
+  logo: 'string',
+  hotspotName: textRule((typed) =>
+    typed.trim().length > LONGEST_NAME
+      ? new Invalid(i18next.t('invalid.tooLong', { longest: LONGEST_NAME }))
+      : typed.trim(),
+  ),
+  loginAddress: textRule((typed) =>
+    typed.trim() === ''
+      ? ''
+      : (readLoginAddress(typed) ?? new Invalid(i18next.t('badAddress', { ns: 'site' }))),
+  ),
+});
+
+export function SiteScreen(): ReactNode {
+  const { t } = useTranslation(['site', 'common']);
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  const { address } = chooseLogin('', useLoginPages() ?? []);
+  const { control, handleSubmit, formState } = useForm<Required<Site>>({
+    resolver: arktypeResolver(rules),
+    defaultValues: { logo: '', ...useSite() },
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  const save = useAction(async ({ logo, ...rest }: Site) => {
+    await storage.save([put(sites, { routerId }, logo ? { ...rest, logo } : rest)]);
+    toasts.show(t('common:saved'));
+    leave();
+  });
+  const submit = (): void => void handleSubmit((site) => save.start(site))();
+  return (
+    <RouterScreen
+      neverStale
+      title={t('title')}
+      banner={save.error ? <ErrorNotice error={save.error} /> : undefined}
+      footer={<Button grow kind="primary" label={t('common:save')} busy={save.busy} onPress={submit} />}
+    >
+      <TextField
+        control={control}
+        name="hotspotName"
+        label={t('name')}
+        hint={t('nameHint')}
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
+      />
+      <TextField
+        control={control}
+        name="loginAddress"
+        label={t('address')}
+        hint={address ? t('addressFromRouter', { address }) : t('addressHint')}
+        inputMode="url"
+        onSubmitEditing={submit}
+      />
+      <Controller
+        control={control}
+        name="logo"
+        render={({ field }) => <LogoField value={field.value} onChange={field.onChange} />}
+      />
+    </RouterScreen>
+  );
+}

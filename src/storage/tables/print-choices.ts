@@ -1,0 +1,26 @@
+import { type } from 'arktype';
+import { defineTable } from '../table';
+
+const medium = type("'a4' | 'letter' | 'roll58' | 'roll80'");
+
+const choices = type({
+  /** A sale often goes on a receipt while a batch goes on sheets, so each is remembered. */
+  mediumForOne: medium,
+  mediumForMany: medium,
+  design: "'small' | 'standard' | 'qr'",
+  'printer?': type({ kind: "'network'", host: 'string', port: 'number' }).or({
+    kind: "'bluetooth'",
+    id: 'string',
+    name: 'string',
+  }),
+});
+
+export type PrintChoices = typeof choices.infer;
+export type Medium = typeof medium.infer;
+export type Design = PrintChoices['design'];
+export type ReceiptPrinter = NonNullable<PrintChoices['printer']>;
+
+export const DEFAULT_PRINT_CHOICES: PrintChoices = { mediumForOne: 'a4', mediumForMany: 'a4', design: 'qr' };
+
+/** Kept for each router: at another site, the printer's address may be a stranger's. */
+export const printChoices = defineTable<PrintChoices>('printChoices', choices);

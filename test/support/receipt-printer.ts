@@ -1,0 +1,49 @@
+import { createServer } from 'node:net';
+
+const running = [];
+afterEach(() => running.splice(0).forEach((server) => server.close()));
+
+/** A network printer on loopback. `received` resolves with the first job's bytes. */
+export async function startPrinter() {
+  const server = createServer();
+  running.push(server);
+  const received = new Promise((resolve) =>
+    server.once('connection', (socket) => socket.toArray().then((parts) => resolve(Buffer.concat(parts)))),
+  );
+  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  return { address: `127.0.0.1:${server.address().port}`, received };
+}
+
+/** ESC/POS commands with a fixed length, by their first two bytes. */
+const LENGTHS = { '1b40': 2, '1c2e': 2, '1b4d': 3, '1b74': 3, '1b45': 3, '1b61': 3, '1d21': 3, '1d56': 3 };
+
+/**
+ * Reads ESC/POS as a printer would, into one `{ lines, qr }` for each cut. A byte past ASCII becomes
+ * `[code page:byte]`. Any command or control byte that a voucher has no use for throws.
+ */
+export function decodeReceipts(received) {
+  const bytes = Buffer.from(received);
+  const receipts = [];
+  let [text, stored, qr, codePage] = ['', undefined, undefined, 0];
+  for (let at = 0; at < bytes.length;) {
+    const command = bytes.toString('hex', at, at + 2);
+    if (command === '1d28') {
+      const end = at + 5 + bytes.readUInt16LE(at + 3);
+      if (bytes[at + 6] === 80) stored = bytes.toString('latin1', at + 8, end);
+      if (bytes[at + 6] === 81) qr = stored;
+      at = end;
+    } else if (command in LENGTHS) {
+      if (command === '1b74') codePage = bytes[at + 2];
+      if (command === '1d56') {
+        receipts.push({ lines: text.split('\n').flatMap((line) => line.trim() || []), qr });
+        [text, qr] = ['', undefined];
+      }
+      at += LENGTHS[command];
+    } else {
+      const byte = bytes[at++];
+      if ((byte < 0x20 && byte !== 0x0a) || byte === 0x7f) throw new Error(`Unexpected command ${command}`);
+      text += byte < 0x80 ? String.fromCharCode(byte) : `[${codePage}:${byte.toString(16)}]`;
+    }
+  }
+  return receipts;
+}
