@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupBy } from '@/hotspot/group-by';
+import { batchOdds } from '@/hotspot/stock/guessable';
+import type { StockBatch } from '@/hotspot/stock/stock';
+import { Facts, Figure } from '@/ui/facts';
+import { useFormat } from '@/ui/format/use-format';
+import { Grid } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { Tile } from '@/ui/tile';
+import { useMoney } from '../site/use-site';
+import { StandingsBar, standingsOf } from './standings';
+import type { BatchActions } from './use-batch-actions';
+import { useBatchOrigin } from './use-batch-origin';
+
+export function BatchFacts({ batch }: { batch: StockBatch }): ReactNode {
+  const { t } = useTranslation(['batches', 'vouchers']);
+  const format = useFormat();
+  const money = useMoney();
+  const origin = useBatchOrigin();
+  const odds = batchOdds(batch);
+  return (
+    <>
+      <Tile title={batch.plan || t('unknownPlan')}>
+        <Text kind="small" color="muted">
+          {origin(batch)}
+        </Text>
+        <StandingsBar batch={batch} />
+        <Grid cellWidth={80}>
+          {standingsOf(batch).map((standing) => (
+            <Figure
+              key={standing}
+              label={t(`standing.${standing}`)}
+              value={format.number(batch.counts[standing])}
+            />
+          ))}
+        </Grid>
+        <Facts
+          facts={[
+            [t('facts.unusedValue'), money(batch.unusedValue)],
+            [t('facts.takings'), money(batch.takings)],
+            [t('facts.comment'), batch.key],
+          ]}
+        />
+        {batch.counts.held > 0 && (
+          <Text kind="small" color="muted">
+            {t('heldText')}
+          </Text>
+        )}
+      </Tile>
+      {odds !== undefined && (
+        <Notice tone="warning" title={t('vouchers:batch.guessable', { odds })} text={t('guessableText')} />
+      )}
+      {batch.counts.unused > 0 && <Notice title={t('mayBeSold.title')} text={t('mayBeSold.text')} />}
+    </>
+  );
+}
+
+export function VoidResult({ outcomes, stoppedBy }: NonNullable<BatchActions['result']>): ReactNode {
+  const { t } = useTranslation('batches');
+  const groups = groupBy(outcomes, ({ state }) => state);
+  const done = groups.get('done')?.length ?? 0;
+  const lines = [...groups].flatMap(([state, { length }]) =>
+    state === 'done' ? [] : [t(`void.result.${state}`, { amount: length })],
+  );
+  const refusal = outcomes.find((outcome) => outcome.state === 'failed')?.error;
+  return (
+    <>
+      <Notice
+        tone={lines.length > 0 ? 'warning' : 'good'}
+        title={t('void.done', { count: done })}
+        text={lines.join('\n')}
+      />
+      <ErrorNotice error={stoppedBy ?? refusal} />
+    </>
+  );
+}

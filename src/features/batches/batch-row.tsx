@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { batchOdds } from '@/hotspot/stock/guessable';
+import type { StockBatch } from '@/hotspot/stock/stock';
+import { Badge } from '@/ui/badge';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useGo } from '../connection/connection';
+import { useMoney } from '../site/use-site';
+import { batchIdOf } from './batch-id';
+import { StandingsBar, standingsOf } from './standings';
+import { useBatchOrigin } from './use-batch-origin';
+
+export function BatchRow({ batch }: { batch: StockBatch }): ReactNode {
+  const { t } = useTranslation('batches');
+  const go = useGo();
+  const money = useMoney();
+  const origin = useBatchOrigin();
+  const { key, plan, counts, vouchers, unusedValue, takings } = batch;
+  return (
+    <ListRow
+      title={t('row.title', { plan: plan || t('unknownPlan'), count: vouchers.length })}
+      subtitle={origin(batch)}
+      onPress={() => go.push(`batch/${batchIdOf(key)}`)}
+    >
+      <StandingsBar batch={batch} />
+      <Text kind="label">
+        {standingsOf(batch)
+          .map((standing) => t(`counts.${standing}`, { amount: counts[standing] }))
+          .join(' · ')}
+      </Text>
+      {unusedValue + takings > 0 && (
+        <Text kind="small" color="muted">
+          {t('row.value', { unused: money(unusedValue), takings: money(takings) })}
+        </Text>
+      )}
+      {batchOdds(batch) !== undefined && (
+        <Row>
+          <Badge tone="warning" icon="alert-outline" label={t('row.guessable')} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}

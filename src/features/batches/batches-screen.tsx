@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findBatches } from '@/hotspot/stock/find-batches';
+import type { Stock } from '@/hotspot/stock/stock';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { Column, useWideWindow } from '@/ui/layout';
+import { ListTools, NothingMatches } from '@/ui/list-tools';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState } from '@/ui/states';
+import { space } from '@/ui/theme';
+import { useGo } from '../connection/connection';
+import { useAccess } from '../connection/use-access';
+import { UnfinishedBatches } from '../vouchers/unfinished-batches';
+import { BatchRow } from './batch-row';
+import { PlanStockTile } from './plan-stock';
+import { SalesPending, StockScreen } from './stock-screen';
+import { useStock } from './use-stock';
+
+export function BatchesScreen(): ReactNode {
+  const { t } = useTranslation('batches');
+  const go = useGo();
+  const query = useStock();
+  const { canWrite } = useAccess();
+  const makeBatch = (): void => go.push('user/new', { mode: 'batch' });
+  return (
+    <StockScreen
+      title={t('title')}
+      query={query}
+      footer={
+        <Button grow kind="primary" icon="plus" label={t('new')} disabled={!canWrite} onPress={makeBatch} />
+      }
+    >
+      {(stock) => <BatchList stock={stock} onRefresh={query.refetch} />}
+    </StockScreen>
+  );
+}
+
+function BatchList({ stock, onRefresh }: { stock: Stock; onRefresh: () => Promise<unknown> }): ReactNode {
+  const { t } = useTranslation('batches');
+  const [search, setSearch] = useState('');
+  const [inStock, setInStock] = useState(false);
+  const shown = useMemo(() => findBatches(stock.batches, search, inStock), [stock, search, inStock]);
+  const clear = (): void => {
+    setSearch('');
+    setInStock(false);
+  };
+  const options = [
+    { value: false, label: t('filter.all') },
+    { value: true, label: t('filter.inStock') },
+  ];
+  return (
+    <>
+      <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
+        <Chips label={t('filter.label')} options={options} selected={[inStock]} onPress={setInStock} />
+      </ListTools>
+      <FlashList
+        data={shown}
+        numColumns={useWideWindow() ? 2 : 1}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <BatchRow batch={item} />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={usePullToRefresh(onRefresh)}
+        ListHeaderComponent={
+          <Column style={{ padding: search === '' ? space.md : 0 }}>
+            <UnfinishedBatches />
+            {search === '' && <PlanStockTile plans={stock.plans} />}
+            <SalesPending />
+          </Column>
+        }
+        ListEmptyComponent={
+          stock.batches.length > 0 ? (
+            <NothingMatches onClear={clear} />
+          ) : (
+            <EmptyState icon="ticket-outline" title={t('empty.title')} text={t('empty.text')} />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import type { PlanStock } from '@/hotspot/stock/stock';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Tile } from '@/ui/tile';
+import { useGo } from '../connection/connection';
+import { useAccess } from '../connection/use-access';
+import { useMoney } from '../site/use-site';
+
+function useMakeMore(): (plan: Plan) => { label: string; disabled: boolean; onPress: () => void } {
+  const { t } = useTranslation('batches');
+  const go = useGo();
+  const { canWrite } = useAccess();
+  return ({ id, name }) => ({
+    label: t('stock.makeMore', { plan: name }),
+    disabled: !canWrite,
+    onPress: () => go.push('user/new', { mode: 'batch', profile: id }),
+  });
+}
+
+export function LowStockNotice({ plan, unused }: PlanStock): ReactNode {
+  const { t } = useTranslation('batches');
+  const makeMore = useMakeMore();
+  return (
+    <Notice
+      tone="warning"
+      icon="package-variant"
+      title={t(unused > 0 ? 'stock.lowTitle' : 'stock.outTitle', { plan: plan.name, count: unused })}
+      actions={[makeMore(plan)]}
+    />
+  );
+}
+
+export function PlanStockTile({ plans }: { plans: readonly PlanStock[] }): ReactNode {
+  const { t } = useTranslation('batches');
+  const money = useMoney();
+  const makeMore = useMakeMore();
+  if (plans.length === 0) return null;
+  return (
+    <Tile flush title={t('stock.title')}>
+      {plans.map(({ plan, unused, low }) => (
+        <ListRow
+          key={plan.id}
+          title={plan.name}
+          subtitle={t('stock.line', { amount: unused, value: money(unused * plan.terms.price) })}
+          control={<IconButton icon="plus-box-outline" {...makeMore(plan)} />}
+        >
+          {low && (
+            <Row>
+              <Badge tone="warning" icon="alert-outline" label={t(unused > 0 ? 'stock.low' : 'stock.out')} />
+            </Row>
+          )}
+        </ListRow>
+      ))}
+    </Tile>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Standing } from '@/hotspot/stock/history';
+import type { StockBatch } from '@/hotspot/stock/stock';
+import { Badge } from '@/ui/badge';
+import { useColors, type Colors, type Tone } from '@/ui/theme';
+
+const LOOKS: Record<Standing, { tone: Tone; bar: keyof Colors }> = {
+  unused: { tone: 'info', bar: 'accent' },
+  held: { tone: 'warning', bar: 'series' },
+  'in-use': { tone: 'good', bar: 'good' },
+  finished: { tone: 'neutral', bar: 'rule' },
+  removed: { tone: 'neutral', bar: 'rule' },
+};
+
+/** The rarer two are named only where they occur. */
+export function standingsOf({ counts }: StockBatch): Standing[] {
+  return (Object.keys(LOOKS) as Standing[]).filter(
+    (standing) => counts[standing] > 0 || (standing !== 'held' && standing !== 'removed'),
+  );
+}
+
+export function StandingBadge({ standing }: { standing: Standing }): ReactNode {
+  const { t } = useTranslation('batches');
+  return <Badge label={t(`standing.${standing}`)} tone={LOOKS[standing].tone} />;
+}
+
+/** How far a batch has sold. The counts beside it say the same in words. */
+export function StandingsBar({ batch }: { batch: StockBatch }): ReactNode {
+  const colors = useColors();
+  const shown = standingsOf(batch).filter((standing) => batch.counts[standing] > 0);
+  return (
+    <View aria-hidden style={{ flexDirection: 'row', height: 8, gap: 2, marginVertical: 3 }}>
+      {shown.map((standing) => (
+        <View
+          key={standing}
+          style={{
+            flexGrow: batch.counts[standing],
+            borderRadius: 2,
+            backgroundColor: colors[LOOKS[standing].bar],
+          }}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stock } from '@/hotspot/stock/stock';
+import { IconButton } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { QueryView } from '../connection/query-view';
+import { RouterScreen } from '../connection/router-screen';
+import { useSalesSync } from '../sales/use-sales';
+import type { StockQuery } from './use-stock';
+
+interface Props {
+  title: string;
+  query: StockQuery;
+  footer?: ReactNode;
+  children: (stock: Stock) => ReactNode;
+}
+
+/** The frame that the list of batches and a batch's own screen share. */
+export function StockScreen({ title, query, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const refresh = (): void => void query.refetch();
+  return (
+    <RouterScreen
+      list
+      title={title}
+      actions={<IconButton onSign icon="refresh" label={t('refresh')} onPress={refresh} />}
+      footer={footer}
+    >
+      <QueryView query={query}>{children}</QueryView>
+    </RouterScreen>
+  );
+}
+
+/** Reads the sales, which complete the counts. Show it only once the stock is in, since that matters more. */
+export function SalesPending(): ReactNode {
+  const { t } = useTranslation('batches');
+  const sync = useSalesSync('report', {});
+  if (sync.data !== undefined) return null;
+  return (
+    <Notice icon="sync" title={t(sync.error ? 'sales.failed' : 'sales.reading')} text={t('sales.text')} />
+  );
+}

@@ -1,0 +1,97 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isReadable, type Voucher } from '@/hotspot/printing/voucher';
+import type { StockBatch } from '@/hotspot/stock/stock';
+import { readUnusedVouchers, unusedOf, voidUnused } from '@/hotspot/stock/unused';
+import type { ChangeOutcome } from '@/hotspot/users/change-users';
+import type { BulkResult } from '@/hotspot/users/outcome';
+import { vouchersText } from '@/hotspot/vouchers/batch';
+import { sharing } from '@/platform/share';
+import { useConfirm } from '@/ui/confirm';
+import { ExplainedError } from '@/ui/error-text';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { SESSIONS_KEY } from '../connection/router-data';
+import { useRouterTarget } from '../connection/use-router-target';
+import { usePrint } from '../printing/use-print';
+import { LOW_STOCK_KEY } from '../sell/use-low-stock';
+import { useTrackedWork, type Work } from '../users/progress-sheet';
+import { useUserCache } from '../users/use-users';
+
+type Job = 'print' | 'share' | 'void';
+
+export interface BatchActions {
+  start: (job: Job, batch: StockBatch) => void;
+  busyWith: Job | undefined;
+  work: Work | undefined;
+  /** Of the last voiding. */
+  result: BulkResult<ChangeOutcome> | undefined;
+  error: unknown;
+}
+
+export function useBatchActions(): BatchActions {
+  const { t } = useTranslation(['batches', 'printing']);
+  const { router } = useConnection();
+  const counter = useRouterTarget();
+  const queries = useQueryClient();
+  const cache = useUserCache();
+  const confirm = useConfirm();
+  const print = usePrint();
+  const [work, track] = useTrackedWork();
+  const [job, setJob] = useState<Job>();
+  const [result, setResult] = useState<BatchActions['result']>();
+
+  async function unusedNow(batch: StockBatch): Promise<Voucher[]> {
+    const vouchers = await readUnusedVouchers(counter, batch);
+    if (vouchers.length < batch.counts.unused) {
+      void queries.invalidateQueries({ queryKey: SESSIONS_KEY });
+      void cache.reload();
+    }
+    if (vouchers.length === 0) throw new ExplainedError(t('noneLeft'));
+    return vouchers;
+  }
+
+  async function share(vouchers: Voucher[]): Promise<void> {
+    if (!vouchers.every(isReadable)) throw new ExplainedError(t('printing:hidden.text'));
+    await sharing.text(
+      vouchersText(vouchers.map(({ code, password }) => ({ name: code, password }))),
+      'vouchers.txt',
+    );
+  }
+
+  async function voidStock(batch: StockBatch): Promise<void> {
+    const targets = unusedOf(batch);
+    const agreed = await confirm({
+      title: t('void.title', { count: targets.length }),
+      text: t('void.text', { plan: batch.plan, router: router.name }),
+      confirm: t('void.confirm'),
+      danger: true,
+    });
+    if (!agreed) return;
+    const voided = await track(t('void.working'), 0, (options) => voidUnused(counter, batch, options)).catch(
+      (error: unknown) => {
+        // Saving may have failed after the router had removed them.
+        void cache.reload();
+        throw error;
+      },
+    );
+    const states = voided.outcomes.map(({ state }) => state);
+    cache.forget(
+      targets.filter((_, index) => ['done', 'gone'].includes(states[index] ?? '')).map(({ id }) => id),
+    );
+    cache.keep(voided.outcomes.flatMap((outcome) => (outcome.state === 'skipped' && outcome.user) || []));
+    if (states.includes('unknown')) void cache.reload();
+    for (const queryKey of [SESSIONS_KEY, LOW_STOCK_KEY]) void queries.invalidateQueries({ queryKey });
+    setResult(voided);
+  }
+
+  const { start, busy, error } = useAction(async (wanted: Job, batch: StockBatch) => {
+    setJob(wanted);
+    setResult(undefined);
+    if (wanted === 'void') await voidStock(batch);
+    else if (wanted === 'share') await share(await unusedNow(batch));
+    else print({ vouchers: await unusedNow(batch) });
+  });
+  return { start, busyWith: busy ? job : undefined, work, result, error };
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import type { StockBatch } from '@/hotspot/stock/stock';
+import { useBatchWords } from '../vouchers/use-batch-words';
+
+/** Writes when a batch was made, for which seller, and where if not here. */
+export function useBatchOrigin(): (batch: StockBatch) => string {
+  const { t } = useTranslation('batches');
+  const words = useBatchWords();
+  return ({ key, ours }) => {
+    const maker = ours ? [] : [t(key.startsWith('vc:') ? 'maker.elsewhere' : 'maker.mikhmon')];
+    return [...words.facts(key), ...maker].join(' · ');
+  };
+}

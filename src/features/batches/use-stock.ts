@@ -1,0 +1,60 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { readHistory, type History } from '@/hotspot/stock/history';
+import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
+import { takeStock, type Stock } from '@/hotspot/stock/stock';
+import { batches } from '@/storage/tables/batches';
+import { useRecords } from '@/ui/stored';
+import { useConnection } from '../connection/connection';
+import { useProfiles, useSessions } from '../connection/router-data';
+import { useSalesBook } from '../sales/use-sales';
+import { useListing } from '../users/use-listed-users';
+import { useUsers } from '../users/use-users';
+
+export type StockQuery = Pick<UseQueryResult<Stock>, 'data' | 'error'> & {
+  refetch: UseQueryResult['refetch'];
+};
+
+/** The result of the latest work, with the earlier one kept until it is ready. */
+function useLatest<Result>(work: Promise<Result> | undefined): Result | undefined {
+  const [result, setResult] = useState<Result>();
+  useEffect(() => {
+    let current = true;
+    void work?.then((value) => current && setResult(value));
+    return () => void (current = false);
+  }, [work]);
+  return result;
+}
+
+function useHistory(book: ReturnType<typeof useSalesBook>['data']): History | undefined {
+  const ours = useRecords(batches, useConnection().router.id);
+  const version = book?.version();
+  return useLatest(
+    useMemo(
+      () => (book && version !== undefined ? readHistory(ours, book.ledger) : undefined),
+      [ours, book, version],
+    ),
+  );
+}
+
+/** Counted from the shared user table and the phone's sales. Nothing is shown from a part of the table. */
+export function useStock(): StockQuery {
+  const [users, profiles, sessions, book] = [useUsers(), useProfiles(), useSessions(), useSalesBook()];
+  const listing = useListing(users.data);
+  const history = useHistory(book.data);
+  const entries = listing?.whole && listing.hasStatuses ? listing.entries : undefined;
+  const data = useLatest(
+    useMemo(
+      () => entries && history && profiles.data && takeStock(entries, plansOnSale(profiles.data), history),
+      [entries, history, profiles.data],
+    ),
+  );
+  return {
+    data,
+    error: users.error ?? profiles.error ?? sessions.error ?? book.error,
+    async refetch() {
+      await Promise.all([profiles.refetch(), sessions.refetch(), book.refetch()]);
+      return users.refetch({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import { userVoucher } from '@/hotspot/printing/voucher';
+import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import { Badge } from '@/ui/badge';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { Tile } from '@/ui/tile';
+import { useWording } from '../printing/use-wording';
+import { voucherWords } from '../printing/wording';
+
+interface Props {
+  plan: Plan;
+  mayNotExpire: boolean;
+  busy: boolean;
+  disabled: boolean;
+  onSell: () => void;
+}
+
+export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props): ReactNode {
+  const { t } = useTranslation('sell');
+  const colors = useColors();
+  const voucher = userVoucher({ ...plan.terms, name: '' }, plan);
+  const { price, terms } = voucherWords({ ...voucher, password: '' }, useWording());
+  const warning = mayNotExpire ? t('mayNotExpire') : undefined;
+  return (
+    <Tile
+      mango
+      aria-label={[t('sellPlan', { plan: plan.name }), price, ...terms, warning].filter(Boolean).join(', ')}
+      disabled={disabled}
+      style={{ minHeight: 132 }}
+      onPress={onSell}
+    >
+      <Row>
+        <Text kind="strong" color="onMango" style={{ flex: 1 }}>
+          {plan.name}
+        </Text>
+        {busy && <ActivityIndicator aria-hidden size={20} color={colors.onMango} />}
+      </Row>
+      <Text kind="figure" color="onMango">
+        {price || t('noPrice')}
+      </Text>
+      <Column style={{ gap: 0 }}>
+        {terms.map((term) => (
+          <Text key={term} kind="small" color="onMango">
+            {term}
+          </Text>
+        ))}
+      </Column>
+      {warning && (
+        <Row>
+          <Badge tone="danger" icon="alert-outline" label={warning} />
+        </Row>
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cardPrice } from '@/hotspot/plan';
+import type { Batch } from '@/storage/tables/batches';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Tile } from '@/ui/tile';
+import { useGo } from '../connection/connection';
+import { useMoney } from '../site/use-site';
+import type { Selling } from './use-selling';
+
+const MOST_RECENT = 20;
+
+/** Shows no code: the router has not confirmed it. */
+export function CutOffSale({ sale, selling }: { sale: Batch; selling: Selling }): ReactNode {
+  const { t } = useTranslation('sell');
+  const format = useFormat();
+  const disabled = selling.busyWith !== undefined;
+  return (
+    <Notice
+      tone="warning"
+      title={t('cutOff.title', { plan: sale.profile })}
+      text={t('cutOff.text', { time: format.phoneTime(sale.createdAt) })}
+    >
+      <Row wrap>
+        <Button grow label={t('cutOff.cancel')} disabled={disabled} onPress={() => selling.cancel(sale.id)} />
+        <Button grow label={t('cutOff.finish')} disabled={disabled} onPress={() => selling.finish(sale.id)} />
+      </Row>
+    </Notice>
+  );
+}
+
+/** Codes stay off this list, which the next customer may see. */
+export function RecentSales({ sales }: { sales: readonly Batch[] }): ReactNode {
+  const { t } = useTranslation('sell');
+  const format = useFormat();
+  const money = useMoney();
+  const go = useGo();
+  if (sales.length === 0) return null;
+  return (
+    <Tile flush title={t('recent')} style={{ flexGrow: 0 }}>
+      {sales.slice(0, MOST_RECENT).map((sale) => (
+        <ListRow
+          key={sale.id}
+          icon="ticket-confirmation-outline"
+          title={cardPrice(sale) > 0 ? `${sale.profile} · ${money(cardPrice(sale))}` : sale.profile}
+          subtitle={format.phoneTime(sale.codes[0]?.handedOverAt ?? sale.createdAt)}
+          onPress={() => go.push(`ticket/${sale.id}`)}
+        />
+      ))}
+    </Tile>
+  );
+}

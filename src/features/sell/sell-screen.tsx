@@ -1,0 +1,116 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { scriptOwner } from '@/hotspot/expiry/script-owner';
+import { cutOffSales, finishedSales } from '@/hotspot/stock/counter-sales';
+import { plansOnSale, type Plan } from '@/hotspot/stock/plans-on-sale';
+import { batches } from '@/storage/tables/batches';
+import { Grid } from '@/ui/layout';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { EmptyState } from '@/ui/states';
+import { useRecords } from '@/ui/stored';
+import { Text } from '@/ui/text';
+import { LowStockNotice } from '../batches/plan-stock';
+import { useConnection, useGo } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import { useProfiles } from '../connection/router-data';
+import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { LoginNotice } from '../printing/use-login';
+import { PlanTile } from './plan-tile';
+import { CutOffSale, RecentSales } from './sale-lists';
+import { useLowStock } from './use-low-stock';
+import { usePlanTroubles, type TroublesQuery } from './use-plan-troubles';
+import { useSelling, type Selling } from './use-selling';
+
+export function SellScreen(): ReactNode {
+  const { t } = useTranslation('sell');
+  const query = useProfiles();
+  const plans = useMemo(() => plansOnSale(query.data ?? []), [query.data]);
+  const troubles = usePlanTroubles(plans);
+  const selling = useSelling(troubles);
+  const all = useRecords(batches, useConnection().router.id);
+  const [cutOff, finished] = useMemo(() => [cutOffSales(all), finishedSales(all)], [all]);
+  // A sale that is under way is saved as unfinished too.
+  const sellingPlan = plans.find(({ id }) => id === selling.busyWith)?.name;
+  return (
+    <RouterScreen
+      wide
+      title={t('title')}
+      banner={selling.error ? <ErrorNotice error={selling.error} /> : undefined}
+      onRefresh={query.refetch}
+    >
+      <ReadOnlyNotice />
+      {cutOff.map(
+        (sale) => sale.profile !== sellingPlan && <CutOffSale key={sale.id} sale={sale} selling={selling} />,
+      )}
+      <QueryView query={query}>
+        {() =>
+          plans.length > 0 ? <Plans plans={plans} troubles={troubles} selling={selling} /> : <NoPlans />
+        }
+      </QueryView>
+      <RecentSales sales={finished} />
+    </RouterScreen>
+  );
+}
+
+function NoPlans(): ReactNode {
+  const { t } = useTranslation(['sell', 'profiles']);
+  const go = useGo();
+  return (
+    <EmptyState
+      icon="tag-multiple-outline"
+      title={t('empty.title')}
+      text={t('empty.text')}
+      actions={[{ kind: 'primary', label: t('profiles:title'), onPress: () => go.push('profiles') }]}
+    />
+  );
+}
+
+interface PlansProps {
+  plans: readonly Plan[];
+  troubles: TroublesQuery;
+  selling: Selling;
+}
+
+/** Notices arrive later than the tiles, so they go below: a tile must never move under a finger. */
+function Plans({ plans, troubles, selling }: PlansProps): ReactNode {
+  const { t } = useTranslation(['sell', 'expiry']);
+  const go = useGo();
+  const { canWrite } = useAccess();
+  const lowStock = useLowStock(plans, troubles.isFetched);
+  const [trouble] = troubles.data?.values() ?? [];
+  return (
+    <>
+      <Text color="muted">{t('hint')}</Text>
+      <Grid>
+        {plans.map((plan) => (
+          <PlanTile
+            key={plan.id}
+            plan={plan}
+            mayNotExpire={troubles.data?.has(plan.id) ?? false}
+            busy={selling.busyWith === plan.id}
+            disabled={!canWrite || selling.busyWith !== undefined}
+            onSell={() => selling.sell(plan)}
+          />
+        ))}
+      </Grid>
+      {trouble && (
+        <Notice
+          tone="warning"
+          title={t('troubled', { count: troubles.data?.size ?? 1 })}
+          text={t(`expiry:trouble.${trouble}`)}
+          actions={[{ label: t('expiry:open'), onPress: () => go.push('expiry') }]}
+        />
+      )}
+      <LoginNotice />
+      {lowStock.map((stock) => (
+        <LowStockNotice key={stock.plan.id} {...stock} />
+      ))}
+      {plans.some((plan) => scriptOwner(plan) === 'mikhmon') && (
+        <Text kind="small" color="muted">
+          {t('mikhmonLimits')}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { router as navigation, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { batchVoucher } from '@/hotspot/printing/voucher';
+import { sharing } from '@/platform/share';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { Row } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { EmptyState } from '@/ui/states';
+import { useRecord } from '@/ui/stored';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { useConnection } from '../connection/connection';
+import { RouterScreen } from '../connection/router-screen';
+import { LoginNotice, useLogin } from '../printing/use-login';
+import { usePrint } from '../printing/use-print';
+import { useVoucherMessage, useWording } from '../printing/use-wording';
+import { voucherWords } from '../printing/wording';
+import { useSite } from '../site/use-site';
+import { Ticket } from './ticket';
+
+export function TicketScreen(): ReactNode {
+  const { t } = useTranslation('sell');
+  const { saleId } = useLocalSearchParams<{ saleId: string }>();
+  const routerId = useConnection().router.id;
+  const sale = useRecord(batches, { routerId, id: saleId });
+  const code = sale?.codes[0];
+  const sellAnother = (): void => navigation.dismissTo(`/router/${routerId}/sell`);
+  return (
+    <RouterScreen
+      neverStale
+      title={t('ticket.title')}
+      footer={<Button grow kind="primary" icon="plus" label={t('ticket.another')} onPress={sellAnother} />}
+    >
+      {sale && code?.handedOverAt !== undefined ? (
+        <SoldVoucher sale={sale} code={code} soldAt={code.handedOverAt} />
+      ) : (
+        <EmptyState icon="ticket-outline" title={t('ticket.missing')} />
+      )}
+    </RouterScreen>
+  );
+}
+
+function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; soldAt: number }): ReactNode {
+  const { t } = useTranslation(['sell', 'printing']);
+  const format = useFormat();
+  const print = usePrint();
+  const message = useVoucherMessage();
+  const { problem } = useLogin();
+  const voucher = batchVoucher(sale, code);
+  const words = voucherWords(voucher, useWording());
+  const linkFails = problem === 'no-pap' || problem === 'no-https';
+  const send = useAction(() => sharing.text(message(voucher), 'voucher.txt'));
+  return (
+    <>
+      <Ticket words={linkFails ? { ...words, link: undefined } : words} logo={useSite().logo} />
+      <Row wrap style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+        <Button
+          grow
+          icon="printer"
+          label={t('printing:print')}
+          onPress={() => print({ vouchers: [voucher] })}
+        />
+        <Button
+          grow
+          icon="message-text-outline"
+          label={t('ticket.send')}
+          busy={send.busy}
+          onPress={send.start}
+        />
+      </Row>
+      <ErrorNotice error={send.error} />
+      <LoginNotice />
+      <Text kind="small" color="muted" centered>
+        {t('ticket.soldAt', { time: format.phoneTime(soldAt) })}
+      </Text>
+    </>
+  );
+}

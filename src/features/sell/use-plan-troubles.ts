@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { PlanTrouble } from '@/hotspot/expiry/plan-trouble';
+import { planTroubles, type Plan } from '@/hotspot/stock/plans-on-sale';
+import { useAccess } from '../connection/use-access';
+import { useRouterQuery } from '../connection/use-router-query';
+import { useRouterTarget } from '../connection/use-router-target';
+
+export type TroublesQuery = UseQueryResult<ReadonlyMap<string, PlanTrouble>>;
+
+/** Checked while the operator chooses, so that a tap does not wait for it. */
+export function usePlanTroubles(plans: readonly Plan[]): TroublesQuery {
+  const target = useRouterTarget();
+  return useRouterQuery({
+    key: ['plan-trouble', 'on-sale', plans.map(({ id, name, onLogin }) => [id, name, onLogin])],
+    read: (run) => planTroubles({ ...target, run }, plans),
+    freshSeconds: 60,
+    pollSeconds: 300,
+    enabled: useAccess().canWrite,
+  });
+}

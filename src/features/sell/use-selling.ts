@@ -1,0 +1,79 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import { cancelSale, finishSale, sellVoucher, type SaleResult } from '@/hotspot/stock/sell';
+import { useConfirm } from '@/ui/confirm';
+import { ExplainedError } from '@/ui/error-text';
+import { useAction } from '@/ui/use-action';
+import { useGo } from '../connection/connection';
+import { PROFILES_KEY } from '../connection/router-data';
+import { useRouterTarget } from '../connection/use-router-target';
+import { useUserCache } from '../users/use-users';
+import type { TroublesQuery } from './use-plan-troubles';
+
+export interface Selling {
+  sell: (plan: Plan) => void;
+  finish: (saleId: string) => void;
+  cancel: (saleId: string) => void;
+  /** The id of the plan or the sale that is being worked on. */
+  busyWith: string | undefined;
+  error: unknown;
+}
+
+export function useSelling(troubles: TroublesQuery): Selling {
+  const { t } = useTranslation(['sell', 'expiry', 'vouchers']);
+  const counter = useRouterTarget();
+  const queries = useQueryClient();
+  const cache = useUserCache();
+  const confirm = useConfirm();
+  const go = useGo();
+  const [subject, setSubject] = useState<string>();
+  // The tiles can still be tapped while the ticket slides in.
+  const atCounter = useRef(true);
+  useFocusEffect(
+    useCallback(() => {
+      atCounter.current = true;
+      return () => void (atCounter.current = false);
+    }, []),
+  );
+
+  /** Asks only when the warning had not reached the screen by the time of the tap. */
+  async function mayIssue({ id, name }: Plan): Promise<boolean> {
+    if (troubles.data) return true;
+    const { data } = await troubles.refetch({ cancelRefetch: false, throwOnError: true });
+    const trouble = data?.get(id);
+    if (!trouble) return true;
+    const title = t('expiry:troubleTitle', { name });
+    return confirm({ title, text: t(`expiry:trouble.${trouble}`), confirm: t('sellAnyway') });
+  }
+
+  async function show(result: SaleResult): Promise<void> {
+    if (result.kind === 'plan-changed') {
+      await queries.invalidateQueries({ queryKey: PROFILES_KEY });
+      throw new ExplainedError(t('planChanged'));
+    }
+    if (result.kind === 'cut-off') {
+      if (result.problem) throw new ExplainedError(t(`vouchers:problems.${result.problem}`));
+      throw result.stoppedBy ?? new ExplainedError(t('vouchers:summary.lost'));
+    }
+    if (atCounter.current) go.push(`ticket/${result.saleId}`);
+    atCounter.current = false;
+  }
+
+  const { start, busy, error } = useAction(async (id: string, work: () => Promise<unknown>) => {
+    if (!atCounter.current) return;
+    setSubject(id);
+    await work();
+  });
+  const options = { onUsers: cache.keep };
+  return {
+    sell: (plan) =>
+      start(plan.id, async () => (await mayIssue(plan)) && show(await sellVoucher(counter, plan, options))),
+    finish: (saleId) => start(saleId, async () => show(await finishSale(counter, saleId, options))),
+    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelSale(counter, saleId))),
+    busyWith: busy ? subject : undefined,
+    error,
+  };
+}

@@ -1,0 +1,111 @@
+import { RouterError } from '@/routeros/failure';
+import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
+import type { StorageError } from '@/storage/storage-error';
+import { put } from '@/storage/table';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { readStatusContext } from '../status-context';
+import { findUsers } from '../users/find-users';
+import { isOwnUser } from '../users/new-user';
+import { voucherStatus } from '../voucher-status';
+import { updateBatch, voucherOf } from '../vouchers/batch';
+import { ALPHABETS, randomText, type CodeShape } from '../vouchers/codes';
+import type { Counter } from '../vouchers/fresh-codes';
+import { resumeBatches } from '../vouchers/resume-batches';
+import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
+import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
+import type { Plan } from './plans-on-sale';
+
+/** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
+const SHAPE: CodeShape = { prefix: '', length: 8, characters: 'mixed' };
+
+export type SaleResult =
+  | { kind: 'sold'; saleId: string }
+  /** Nothing was made, since the router's plan is not the one that was shown. */
+  | { kind: 'plan-changed' }
+  /** It is saved, and among the `cutOffSales` until it is finished or cancelled. */
+  | { kind: 'cut-off'; problem?: BatchRun['problem']; stoppedBy?: RouterError | StorageError };
+
+type Options = Pick<BatchOptions, 'onUsers'>;
+
+/** Makes one voucher in two requests. Rejects when it fails before anything is saved or made. */
+export async function sellVoucher(counter: Counter, plan: Plan, options: Options = {}): Promise<SaleResult> {
+  const { run, storage, routerId } = counter;
+  const current = await profiles.get(run, plan.id);
+  if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
+
+  const { price, sellingPrice, validity, timeLimit, dataLimit } = plan.terms;
+  const terms = { profile: plan.name, price, sellingPrice, validity, timeLimit, dataLimit };
+  // Tapping the plan again is the natural retry.
+  const begun = cutOffSales(storage.list(batches, routerId)).find((sale) =>
+    Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
+  );
+  if (begun) return finishSale(counter, begun.id, options);
+
+  const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
+  const sale: Batch = {
+    ...terms,
+    id: SALE_ID_PREFIX + draw(),
+    routerId,
+    createdAt: Date.now(),
+    seller: '',
+    counterSale: true,
+    shape: SHAPE,
+    codes: [{ name: draw(), state: 'pending' }],
+    retired: [],
+  };
+  await storage.save([put(batches, sale, sale)]);
+  return handOver(counter, sale.id, await sendBatches(counter, [sale.id], options));
+}
+
+/** Looks on the router first, and sends the voucher again only when it is missing. */
+export async function finishSale(
+  counter: Counter,
+  saleId: string,
+  options: Options = {},
+): Promise<SaleResult> {
+  // Nobody has seen the code, so it cannot have been used up and removed, and it may be sent again as it is.
+  // Under a new name, a first request that arrived late would make a second voucher.
+  await changeCode(counter, saleId, (code) =>
+    code.handedOverAt === undefined && !code.taken ? { ...code, state: 'pending' } : code,
+  );
+  return handOver(counter, saleId, await resumeBatches(counter, [saleId], options));
+}
+
+/** Gives up a sale that was cut off, and takes its voucher off the router. Resolves with the removed ids. */
+export async function cancelSale(counter: Counter, saleId: string): Promise<string[]> {
+  const { run, storage, routerId } = counter;
+  const sale = cutOffSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
+  const code = sale?.codes[0];
+  if (!sale || !code) return [];
+  const context = await readStatusContext(run);
+  // The Users tab lists it, so someone may have given it out from there.
+  const unused = (await findUsers(run, users, 'name', [code.name])).filter(
+    (user) => isOwnUser(voucherOf(sale, code), user) && voucherStatus(user, context).stage === 'unused',
+  );
+  for (const { id } of unused) await users.remove(run, id);
+  await changeCode(counter, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
+  return unused.map(({ id }) => id);
+}
+
+async function handOver(
+  counter: Counter,
+  saleId: string,
+  { problem, stoppedBy }: BatchRun,
+): Promise<SaleResult> {
+  const code = counter.storage.get(batches, { routerId: counter.routerId, id: saleId })?.codes[0];
+  if (code?.state !== 'confirmed' || code.voidedAt !== undefined) {
+    const refusal = code?.error ? new RouterError({ kind: 'refused', detail: code.error }) : undefined;
+    return { kind: 'cut-off', problem, stoppedBy: stoppedBy ?? refusal };
+  }
+  await changeCode(counter, saleId, (latest) => ({ handedOverAt: Date.now(), ...latest }));
+  return { kind: 'sold', saleId };
+}
+
+function changeCode(
+  { storage, routerId }: Counter,
+  id: string,
+  change: (code: BatchCode) => BatchCode,
+): Promise<void> {
+  return updateBatch(storage, { routerId, id }, (sale) => ({ ...sale, codes: sale.codes.map(change) }));
+}

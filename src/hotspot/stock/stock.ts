@@ -1,0 +1,133 @@
+import type { HotspotUser } from '@/routeros/menus/users';
+import type { Batch } from '@/storage/tables/batches';
+import { inSlices } from '../in-slices';
+import type { Money } from '../money';
+import { batchComment, batchOrigin } from '../voucher-origin';
+import type { VoucherStatus } from '../voucher-status';
+import { isCounterSale } from './counter-sales';
+import { placeUser, type History, type Standing } from './history';
+import type { Plan } from './plans-on-sale';
+
+export interface StockVoucher {
+  name: string;
+  standing: Standing;
+  /** Absent once it has left the router. */
+  user?: HotspotUser;
+}
+
+export interface StockBatch {
+  key: string;
+  /** Present when it was made on this phone. */
+  ours: Batch | undefined;
+  /** For sorting, in milliseconds; 0 when it is not known. */
+  madeAt: number;
+  seller: string;
+  plan: string;
+  vouchers: StockVoucher[];
+  counts: Record<Standing, number>;
+  /** What the unused vouchers would add to the takings. */
+  unusedValue: Money;
+  takings: Money;
+}
+
+export interface PlanStock {
+  plan: Plan;
+  unused: number;
+  /** Never for a plan that is only sold at the counter. */
+  low: boolean;
+}
+
+export interface Stock {
+  /** Newest first, without counter sales. */
+  batches: StockBatch[];
+  plans: PlanStock[];
+}
+
+export interface JudgedUser {
+  user: HotspotUser;
+  status: VoucherStatus | undefined;
+}
+
+export const LOW_STOCK_BELOW = 10;
+
+function emptyBatch(key: string, ours: Batch | undefined): StockBatch {
+  const origin = batchOrigin(key);
+  const mikhmon = origin?.maker === 'mikhmon' ? origin : undefined;
+  return {
+    key,
+    ours,
+    madeAt: ours?.createdAt ?? (mikhmon?.madeOn ?? 0) * 1000,
+    seller: ours?.seller ?? mikhmon?.seller.trim() ?? '',
+    plan: ours?.profile ?? '',
+    vouchers: [],
+    counts: { unused: 0, held: 0, 'in-use': 0, finished: 0, removed: 0 },
+    unusedValue: 0,
+    takings: 0,
+  };
+}
+
+function add(batch: StockBatch, voucher: StockVoucher): void {
+  batch.vouchers.push(voucher);
+  batch.counts[voucher.standing]++;
+}
+
+/** Adds the vouchers that have left the router, known from their sales or from our own record. */
+function addDeparted(batch: StockBatch, history: History): void {
+  const listed = new Set(batch.vouchers.map(({ name }) => name));
+  for (const { user: name, price, profile } of history.sales.get(batch.key) ?? []) {
+    batch.takings += price;
+    batch.plan ||= profile;
+    if (!listed.has(name)) add(batch, { name, standing: 'finished' });
+    listed.add(name);
+  }
+  for (const { name, state } of batch.ours?.codes ?? []) {
+    if (state === 'confirmed' && !listed.has(name)) add(batch, { name, standing: 'removed' });
+  }
+}
+
+/** Mikhmon's quick print makes a batch for each customer. */
+function isSingleSale({ ours, vouchers, counts }: StockBatch): boolean {
+  return !ours && vouchers.length === 1 && counts.unused === 0;
+}
+
+export async function takeStock(
+  judged: readonly JudgedUser[],
+  plans: readonly Plan[],
+  history: History,
+): Promise<Stock> {
+  const byKey = new Map<string, StockBatch>();
+  function batchFor(key: string, ours?: Batch): StockBatch {
+    const batch = byKey.get(key) ?? emptyBatch(key, ours);
+    byKey.set(key, batch);
+    return batch;
+  }
+  await inSlices(history.ours, (batch) => batch.counterSale || batchFor(batchComment(batch.id), batch));
+  await inSlices(history.sales.keys(), (key) => isCounterSale(key) || batchFor(key));
+
+  const prices = new Map(plans.map(({ name, terms }) => [name, terms.price]));
+  const unusedByPlan = new Map<string, number>();
+  await inSlices(judged, ({ user, status }) => {
+    const placed = status && placeUser(user, status, history);
+    if (placed?.key === undefined || isCounterSale(placed.key)) return;
+    const batch = batchFor(placed.key);
+    batch.plan ||= user.profile;
+    add(batch, { name: user.name, standing: placed.standing, user });
+    if (placed.standing !== 'unused') return;
+    batch.unusedValue += prices.get(user.profile) ?? 0;
+    unusedByPlan.set(user.profile, (unusedByPlan.get(user.profile) ?? 0) + 1);
+  });
+
+  const batches: StockBatch[] = [];
+  await inSlices(byKey.values(), (batch) => {
+    addDeparted(batch, history);
+    if (batch.vouchers.length > 0 && !isSingleSale(batch)) batches.push(batch);
+  });
+  const printed = new Set(batches.map(({ plan }) => plan));
+  return {
+    batches: batches.sort((a, b) => b.madeAt - a.madeAt),
+    plans: plans.map((plan) => {
+      const unused = unusedByPlan.get(plan.name) ?? 0;
+      return { plan, unused, low: printed.has(plan.name) && unused < LOW_STOCK_BELOW };
+    }),
+  };
+}

@@ -1,0 +1,78 @@
+import { ifAvailable } from '@/routeros/menus/menu';
+import { profiles } from '@/routeros/menus/profiles';
+import { userDetails, type HotspotUser } from '@/routeros/menus/users';
+import { batches } from '@/storage/tables/batches';
+import { userVoucher, type Voucher } from '../printing/voucher';
+import { openSalesBook } from '../sales/book';
+import { syncSales } from '../sales/sync';
+import { readStatusContext } from '../status-context';
+import { removeUsers, type ChangeOutcome } from '../users/change-users';
+import { findUsers } from '../users/find-users';
+import type { BulkOptions, BulkResult } from '../users/outcome';
+import { voucherStatus } from '../voucher-status';
+import { updateBatch } from '../vouchers/batch';
+import type { Counter } from '../vouchers/fresh-codes';
+import { placeUser, readHistory, type History } from './history';
+import type { StockBatch } from './stock';
+
+export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
+  return vouchers.flatMap(({ standing, user }) => (standing === 'unused' && user) || []);
+}
+
+/** The latest sales come first, since they are what tells a renewed voucher from a new one. */
+async function freshHistory({ run, storage, routerId }: Counter): Promise<History> {
+  const book = await openSalesBook(storage, routerId);
+  await ifAvailable(syncSales(run, book));
+  return readHistory(storage.list(batches, routerId), book.ledger);
+}
+
+async function stillUnused(
+  { run }: Counter,
+  batch: StockBatch,
+  history: History,
+): Promise<(user: HotspotUser) => boolean> {
+  const context = await readStatusContext(run);
+  return (user) => {
+    const { key, standing } = placeUser(user, voucherStatus(user, context), history);
+    return key === batch.key && standing === 'unused';
+  };
+}
+
+/** The batch's stock as the router has it now, with passwords, to print or share. */
+export async function readUnusedVouchers(counter: Counter, batch: StockBatch): Promise<Voucher[]> {
+  const history = await freshHistory(counter);
+  const isUnused = await stillUnused(counter, batch, history);
+  const names = unusedOf(batch).map(({ name }) => name);
+  const [found, allProfiles] = await Promise.all([
+    findUsers(counter.run, userDetails, 'name', names),
+    profiles.list(counter.run),
+  ]);
+  const planByName = new Map(allProfiles.map((profile) => [profile.name, profile]));
+  return found.filter(isUnused).map((user) => {
+    const code = history.issued.get(user.name)?.code;
+    const password = user.password ?? (code && (code.password ?? code.name));
+    return userVoucher({ ...user, password }, planByName.get(user.profile));
+  });
+}
+
+/** Removes the batch's stock. Outcomes follow `unusedOf`; a voucher that is stock no longer is `skipped`. */
+export async function voidUnused(
+  counter: Counter,
+  batch: StockBatch,
+  options: BulkOptions = {},
+): Promise<BulkResult<ChangeOutcome>> {
+  const history = await freshHistory(counter);
+  const targets = unusedOf(batch);
+  const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(counter, batch, history);
+  const result = await removeUsers(counter.run, targets, { ...options, onlyIf });
+  const voided = new Set(
+    targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
+  );
+  if (batch.ours && voided.size > 0) {
+    await updateBatch(counter.storage, batch.ours, (latest) => ({
+      ...latest,
+      codes: latest.codes.map((code) => (voided.has(code.name) ? { ...code, voidedAt: Date.now() } : code)),
+    }));
+  }
+  return result;
+}
