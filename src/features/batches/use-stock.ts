@@ -12,7 +12,7 @@ import { useListing } from '../users/use-listed-users';
 import { useUsers } from '../users/use-users';
 
 export type StockQuery = Pick<UseQueryResult<Stock>, 'data' | 'error'> & {
-  refetch: UseQueryResult['refetch'];
+  refetch: () => Promise<unknown>;
 };
 
 /** The result of the latest work, with the earlier one kept until it is ready. */
@@ -52,9 +52,7 @@ export function useStock(): StockQuery {
   return {
     data,
     error: users.error ?? profiles.error ?? sessions.error ?? book.error,
-    async refetch() {
-      await Promise.all([profiles.refetch(), sessions.refetch(), book.refetch()]);
-      return users.refetch({ cancelRefetch: false });
-    },
+    refetch: () =>
+      Promise.all([users, profiles, sessions, book].map((query) => query.refetch({ cancelRefetch: false }))),
   };
 }

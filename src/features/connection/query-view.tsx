@@ -9,7 +9,7 @@ import { useLinkState } from './connection';
 import { linkFailure } from './link-state';
 
 interface Props<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
   children: (data: Data) => ReactNode;
 }
 
