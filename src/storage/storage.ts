@@ -1,5 +1,5 @@
 import { createStore } from 'tinybase/store';
-import type { Database, RecordChange } from '@/platform/database/types';
+import type { Database, RecordChange, StoredRecord } from '@/platform/database/types';
 import { checkFormat, FORMAT_RECORD } from './format';
 import { oneAtATime } from './one-at-a-time';
 import { tables } from './schema';
@@ -59,6 +59,11 @@ export class Storage {
       orFail('read-failed', () => this.database.read(table.name, routerId)),
     );
     return orFail('read-failed', async () => records.map(({ json }) => table.check(JSON.parse(json))));
+  }
+
+  /** A whole table as it is stored, with the place of each record. */
+  dump(table: Table<unknown>): Promise<StoredRecord[]> {
+    return this.inTurn(() => orFail('read-failed', () => this.database.read(table.name)));
   }
 
   /** All or nothing. Pass a function when the changes depend on what is stored: it runs after earlier saves. */
