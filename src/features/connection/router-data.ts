@@ -8,7 +8,7 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource, type Resource } from '@/routeros/menus/resource';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { useRouterQuery } from './use-router-query';
+import { useReadAhead, useRouterQuery } from './use-router-query';
 
 /** Invalidate these after a write that changes them. */
 export const PROFILES_KEY = ['profiles'];
@@ -27,8 +27,14 @@ export function useProfiles(): UseQueryResult<Profile[]> {
   return useRouterQuery({ key: PROFILES_KEY, read: profiles.list, freshSeconds: 10 });
 }
 
+const SESSIONS = { key: SESSIONS_KEY, read: sessions.list, freshSeconds: 2 };
+
 export function useSessions(pollSeconds?: number): UseQueryResult<Session[]> {
-  return useRouterQuery({ key: SESSIONS_KEY, read: sessions.list, pollSeconds, freshSeconds: 2 });
+  return useRouterQuery({ ...SESSIONS, pollSeconds });
+}
+
+export function useReadSessionsAhead(): () => void {
+  return useReadAhead(SESSIONS);
 }
 
 /** The router's time at its last reading, within about a minute. Null where it will not tell. */

@@ -1,9 +1,9 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useContext } from 'react';
 import type { Run } from '@/routeros/command';
 import { CoveredContext } from '@/ui/covered';
-import { useConnection, useLinkState } from './connection';
+import { useConnection, useLinkState, type Connection } from './connection';
 import { linkFailure, needsOperator } from './link-state';
 
 interface Options<Data> {
@@ -24,28 +24,15 @@ const RETRY_SECONDS = 5;
 
 /** Reads from the open router while the screen is in view, and reports how the link is doing. */
 export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Data> {
-  const { key, read, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
-  const { run, link } = useConnection();
+  const { key, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
+  const connection = useConnection();
   const stopped = needsOperator(useLinkState());
   const focused = useIsFocused() || options.outOfView === true;
   const covered = useContext(CoveredContext);
 
   return useQuery({
     queryKey: key,
-    async queryFn() {
-      const priority = pollSeconds ? 'poll' : 'action';
-      try {
-        return await read(async (command, runOptions) => {
-          const rows = await run(command, { priority, ...runOptions });
-          link.answered();
-          return rows;
-        });
-      } catch (error) {
-        const failure = linkFailure(error);
-        if (failure) link.missed(JSON.stringify(key), failure);
-        throw error;
-      }
-    },
+    queryFn: () => readAndReport(connection, options),
     enabled: enabled && focused && !covered,
     staleTime: freshSeconds * 1000,
     structuralSharing,
@@ -55,4 +42,36 @@ export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Dat
       return seconds && !stopped ? seconds * 1000 : false;
     },
   });
+}
+
+/** Starts a screen's read at the tap that opens it, so that the link works while the screen is being built. */
+export function useReadAhead(options: Options<unknown>): () => void {
+  const connection = useConnection();
+  const queries = useQueryClient();
+  return () => {
+    if (needsOperator(connection.link.current())) return;
+    void queries.prefetchQuery({
+      queryKey: options.key,
+      queryFn: () => readAndReport(connection, options),
+      staleTime: (options.freshSeconds ?? 0) * 1000,
+    });
+  };
+}
+
+async function readAndReport<Data>(
+  { run, link }: Connection,
+  { key, read, pollSeconds }: Options<Data>,
+): Promise<Data> {
+  const priority = pollSeconds ? 'poll' : 'action';
+  try {
+    return await read(async (command, runOptions) => {
+      const rows = await run(command, { priority, ...runOptions });
+      link.answered();
+      return rows;
+    });
+  } catch (error) {
+    const failure = linkFailure(error);
+    if (failure) link.missed(JSON.stringify(key), failure);
+    throw error;
+  }
 }

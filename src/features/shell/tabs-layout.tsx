@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/ui/icon';
 import { useWideWindow } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, space, TARGET, themedStyles } from '@/ui/theme';
+import { useReadSessionsAhead } from '../connection/router-data';
 
 const TABS = {
   dashboard: 'gauge',
@@ -32,6 +33,7 @@ export function TabsLayout(): ReactNode {
 function TabBar({ state, navigateToTab, insets, wide }: BottomTabBarProps & { wide: boolean }): ReactNode {
   const { t } = useTranslation('connection');
   const styles = useStyles();
+  const readSessions = useReadSessionsAhead();
   return (
     <View
       role="tablist"
@@ -51,7 +53,10 @@ function TabBar({ state, navigateToTab, insets, wide }: BottomTabBarProps & { wi
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={selected}
-            onPress={() => navigateToTab(route.key)}
+            onPress={() => {
+              if (name === 'active') readSessions();
+              navigateToTab(route.key);
+            }}
             style={({ pressed }) => [
               styles.tab,
               wide ? styles.railTab : styles.barTab,
