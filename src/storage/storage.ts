@@ -1,11 +1,14 @@
 import { createStore } from 'tinybase/store';
-import type { Database, RecordChange, StoredRecord } from '@/platform/database/types';
+import type { Database, RecordChange, RecordKey, StoredRecord } from '@/platform/database/types';
 import { checkFormat, FORMAT_RECORD } from './format';
 import { oneAtATime } from './one-at-a-time';
 import { tables } from './schema';
 import { orFail, StorageError } from './storage-error';
 import type { Place, Table } from './table';
 import { routers } from './tables/routers';
+
+/** A large table taken in one piece would freeze the screen. */
+const RECORDS_PER_READ = 16;
 
 const rowIdOf = ({ routerId = '', id = '' }: Place): string => `${routerId}/${id}`;
 
@@ -54,11 +57,18 @@ export class Storage {
   }
 
   /** Reads from the database itself, for tables that are not loaded at launch. */
-  async read<Value>(table: Table<Value>, routerId: string): Promise<Value[]> {
-    const records = await this.inTurn(() =>
-      orFail('read-failed', () => this.database.read(table.name, routerId)),
-    );
-    return orFail('read-failed', async () => records.map(({ json }) => table.check(JSON.parse(json))));
+  read<Value>(table: Table<Value>, routerId: string): Promise<Value[]> {
+    const readAll = async (): Promise<Value[]> => {
+      const values: Value[] = [];
+      let next: RecordKey | undefined = { table: table.name, routerId, id: '' };
+      while (next) {
+        const records: StoredRecord[] = await this.database.readSome(next, RECORDS_PER_READ + 1);
+        [next] = records.splice(RECORDS_PER_READ);
+        values.push(...records.map(({ json }) => table.check(JSON.parse(json))));
+      }
+      return values;
+    };
+    return this.inTurn(() => orFail('read-failed', readAll));
   }
 
   /** A whole table as it is stored, with the place of each record. */

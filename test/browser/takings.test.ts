@@ -23,7 +23,7 @@ test('a plan is created, and its first login is counted and exported', async () 
   router.customers.login('k7m3p2');
   await press(page, 'Back');
   await press(page, 'Sales');
-  await page.getByRole('img', { name: /Best day: Mar 20, 5,000/ }).waitFor();
+  await page.getByRole('img', { name: /Best day: Mar 20 · 5,000/ }).waitFor();
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(
     /"2026-03-20","12:00:\d\d","k7m3p2","Day","5000"/,

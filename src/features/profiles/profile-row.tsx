@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cardPrice, readPlanHeader } from '@/hotspot/plan';
+import { cardPrice, NO_TERMS, readPlanHeader } from '@/hotspot/plan';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
 import { IconButton } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
-import { Row } from '@/ui/layout';
+import { Column, Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useMoney } from '../site/use-site';
@@ -19,40 +19,48 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ProfileRow({ profile, onOpen, onDelete, children }: Props): ReactNode {
-  const { t } = useTranslation(['profiles', 'common']);
+function useLimitTexts({ rateLimit, sharedUsers, sessionTimeout }: Profile): [speed: string, logins: string] {
+  const { t } = useTranslation('profiles');
   const format = useFormat();
-  const money = useMoney();
-  const { name, rateLimit, sharedUsers, sessionTimeout } = profile;
-  const terms = readPlanHeader(profile.onLogin);
-  const speed = readRateLimit(rateLimit);
-  const rate = (bits: number): string => (bits > 0 ? format.bitRate(bits) : t('common:noLimit'));
-  const limited = speed && (speed.download > 0 || speed.upload > 0);
+  const rate = (bits: number): string => (bits > 0 ? format.bitRate(bits) : t('unlimited'));
 
-  const facts = [
-    limited
-      ? t('row.speed', { download: rate(speed.download), upload: rate(speed.upload) })
-      : speed
-        ? t('row.noSpeedLimit')
-        : t('row.rateLimit', { rateLimit }),
+  function speedText(): string {
+    const speed = readRateLimit(rateLimit);
+    if (!speed) return t('row.rateLimit', { rateLimit });
+    if (speed.download === 0 && speed.upload === 0) return t('row.noSpeedLimit');
+    return t('row.speed', { download: rate(speed.download), upload: rate(speed.upload) });
+  }
+
+  const logins = [
     sharedUsers === 'unlimited' ? t('row.sharedUnlimited') : t('row.shared', { count: sharedUsers }),
     sessionTimeout > 0 ? t('row.timeout', { time: format.duration(sessionTimeout, 4) }) : t('row.noTimeout'),
   ];
+  return [speedText(), logins.join(' · ')];
+}
+
+export function ProfileRow({ profile, onOpen, onDelete, children }: Props): ReactNode {
+  const { t } = useTranslation('profiles');
+  const format = useFormat();
+  const money = useMoney();
+  const wide = useWideWindow();
+  const limits = useLimitTexts(profile);
+  const terms = readPlanHeader(profile.onLogin) ?? NO_TERMS;
+  const Cells = wide ? Row : Column;
   return (
     <ListRow
-      title={name}
+      title={profile.name}
       onPress={onOpen}
       control={
         <IconButton
           icon="trash-can-outline"
-          label={t('row.delete', { name })}
+          label={t('row.delete', { name: profile.name })}
           disabled={!onDelete}
           onPress={() => onDelete?.()}
         />
       }
     >
-      {terms && (
-        <Row wrap style={{ rowGap: 0, alignItems: 'baseline' }}>
+      <Cells style={{ rowGap: 2 }}>
+        <Row wrap grow={wide} style={{ rowGap: 0, alignItems: 'baseline' }}>
           {cardPrice(terms) > 0 && (
             <Text kind="figure" color="accent">
               {money(cardPrice(terms))}
@@ -62,13 +70,14 @@ export function ProfileRow({ profile, onOpen, onDelete, children }: Props): Reac
             <Text kind="label">{t('row.validity', { time: format.duration(terms.validity, 4) })}</Text>
           )}
         </Row>
-      )}
-      <Text kind="small" color="muted">
-        {facts[0]}
-      </Text>
-      <Text kind="small" color="muted">
-        {facts.slice(1).join(' · ')}
-      </Text>
+        {limits.map((text) => (
+          <Column key={text} grow={wide}>
+            <Text kind="small" color="muted">
+              {text}
+            </Text>
+          </Column>
+        ))}
+      </Cells>
       {children}
     </ListRow>
   );

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
 import { Button, IconButton } from '@/ui/button';
-import { useWideWindow } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
@@ -26,7 +25,6 @@ export function ProfilesScreen(): ReactNode {
   const queries = useQueryClient();
   const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   const refreshControl = usePullToRefresh(refresh);
-  const columns = useWideWindow() ? 2 : 1;
   return (
     <RouterScreen
       list
@@ -50,7 +48,6 @@ export function ProfilesScreen(): ReactNode {
         {(profiles) => (
           <FlashList
             data={profiles}
-            numColumns={columns}
             keyExtractor={({ id }) => id}
             refreshControl={refreshControl}
             ListHeaderComponent={

@@ -83,7 +83,7 @@ test('each range has its totals, by plan, seller and batch, with what is handed 
   });
   for (const text of ['11,000', 'Hour-3', 'market', 'Roof', 'vc-100-03.01.26-market', '6,500'])
     await see(text);
-  expect(screen.getByLabelText(/^Takings from Mar 1 to Mar 31. Best day: Mar 20, 7,000/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Takings from Mar 1 to Mar 31. Best day: Mar 20 · 7,000/)).toBeOnTheScreen();
 
   await press('Today');
   await seeNo('Hour-3');

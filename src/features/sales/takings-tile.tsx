@@ -8,6 +8,7 @@ import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import { useConnection, useGo } from '../connection/connection';
+import { linkFailure } from '../connection/link-state';
 import { useMoney } from '../site/use-site';
 import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
 
@@ -26,7 +27,9 @@ export function TakingsTile(): ReactNode {
   const now = useRouterNow();
 
   const hasSales = book !== undefined && book.version() > 0;
-  if (sync.data === null && !hasSales) return null;
+  // The Dashboard's banner explains a failure of the link.
+  const failed = sync.isError && !linkFailure(sync.error);
+  if (!hasSales && (sync.data === null || failed)) return null;
   // The Sales screen may have read them since this tile last asked.
   const waiting =
     sync.data?.kind === 'put-off' && (book?.seen?.wholeAt ?? 0) < sync.dataUpdatedAt
@@ -52,6 +55,11 @@ export function TakingsTile(): ReactNode {
       {waiting !== undefined && (
         <Text kind="label" color="accent">
           {t('tapToRead', { count: waiting })}
+        </Text>
+      )}
+      {failed && (
+        <Text kind="label" color="warning">
+          {t('notUpdated')}
         </Text>
       )}
     </Tile>

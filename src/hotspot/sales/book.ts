@@ -10,7 +10,7 @@ import { recordKey } from './sale';
 
 const PAGE_SIZE = 500;
 /** Keeps each write, and the checking of it, short. */
-const PAGES_PER_WRITE = 20;
+const PAGES_PER_WRITE = 8;
 
 export type RouterList = NonNullable<SalesMark['seen']>;
 

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
 import { clockOffsets } from '@/storage/tables/sales';
 import { addRecord, openSite, record, wall } from '@test/support/sales';
-import { openSalesBook } from './book';
+import { openSalesBook, SalesBook } from './book';
 import { isoDay, namedRange } from './days';
 import { handedOverUnused } from './handed-over';
 import { Ledger } from './ledger';
@@ -33,14 +33,16 @@ test.each(['rest', 'api'])(
     const book = await openSalesBook(storage, routerId);
     await syncSales(run, book);
 
-    const report = await buildReport(book.ledger, { first: wall('2025-01-01'), last: MARCH.last }, []);
+    // As the next launch reads it.
+    const { ledger } = await SalesBook.read(storage, routerId);
+    const report = await buildReport(ledger, { first: wall('2025-01-01'), last: MARCH.last }, []);
     expect(report.total).toEqual({ count: sales.count, amount: sales.total * 1000 });
     expect(inUnits(report.byDay, isoDay)).toEqual(sales.byDay);
     expect(inUnits(report.byPlan)).toEqual(sales.byProfile);
-    expect(inUnits(chartBars(book.ledger, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
+    expect(inUnits(chartBars(ledger, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
       sales.byMonth,
     );
-    expect(book.ledger.unreadable).toHaveLength(sales.unreadable);
+    expect(ledger.unreadable).toHaveLength(sales.unreadable);
     expect(router.journal.writes).toEqual([]);
     expect(new Set(router.journal.requests.at(-1).proplist)).toEqual(new Set(['.id', 'name']));
   },

@@ -24,8 +24,16 @@ describe.each([...LASTING, ['memory', async () => memoryDatabase()]])('%s', (_, 
     await database.write([shared, one, ten, record('sales', 'r1', 'a')]);
     expect(await database.read('sale')).toEqual(expect.arrayContaining([shared, one, ten]));
     expect(await database.read('sale')).toHaveLength(3);
-    expect(await database.read('sale', 'r1')).toEqual([one]);
-    expect(await database.read('sale', '')).toEqual([shared]);
+    expect(await database.readSome({ table: 'sale', routerId: 'r1', id: '' }, 9)).toEqual([one]);
+    expect(await database.readSome({ table: 'sale', routerId: '', id: '' }, 9)).toEqual([shared]);
+  });
+
+  test("reads a router's records a few at a time, in the order of their ids", async () => {
+    const database = await open();
+    await database.write(['c', '', 'b', 'a'].map((id) => record('t', 'r', id, '1')));
+    const idsFrom = async (id) =>
+      (await database.readSome({ table: 't', routerId: 'r', id }, 2)).map((found) => found.id);
+    expect([await idsFrom(''), await idsFrom('b'), await idsFrom('d')]).toEqual([['', 'a'], ['b', 'c'], []]);
   });
 
   test('replaces and removes records in the order given', async () => {
@@ -46,7 +54,7 @@ describe.each([...LASTING, ['memory', async () => memoryDatabase()]])('%s', (_, 
       record('t', 'r', text, JSON.stringify(text)),
     );
     await database.write(records);
-    expect(sorted(await database.read('t', 'r'))).toEqual(records);
+    expect(sorted(await database.read('t'))).toEqual(records);
   });
 
   test("removes one router's records from every table, or everything", async () => {

@@ -9,6 +9,7 @@ const SETUP = `
     PRIMARY KEY (tableName, routerId, id)
   );`;
 const SELECT = 'SELECT tableName AS "table", routerId, id, json FROM records WHERE tableName = ?';
+const SELECT_SOME = `${SELECT} AND routerId = ? AND id >= ? ORDER BY id LIMIT ?`;
 const REPLACE = 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?)';
 const DELETE = 'DELETE FROM records WHERE tableName = ? AND routerId = ? AND id = ?';
 
@@ -16,10 +17,9 @@ export const openDatabase: OpenDatabase = async () => {
   const sqlite = await openDatabaseAsync('hotspot-monitor.db');
   await sqlite.execAsync(SETUP);
   return {
-    read: (table, routerId) =>
-      routerId === undefined
-        ? sqlite.getAllAsync<StoredRecord>(SELECT, [table])
-        : sqlite.getAllAsync<StoredRecord>(`${SELECT} AND routerId = ?`, [table, routerId]),
+    read: (table) => sqlite.getAllAsync<StoredRecord>(SELECT, [table]),
+    readSome: ({ table, routerId, id }, most) =>
+      sqlite.getAllAsync<StoredRecord>(SELECT_SOME, [table, routerId, id, most]),
     write: (changes) =>
       sqlite.withTransactionAsync(async () => {
         for (const { table, routerId, id, json } of changes) {

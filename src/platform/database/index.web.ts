@@ -15,11 +15,10 @@ export const openDatabase: OpenDatabase = async () => {
   });
   const begin = () => indexed.transaction('records', 'readwrite', { durability: 'strict' });
   return {
-    read(table, routerId) {
-      const prefix = routerId === undefined ? [table] : [table, routerId];
-      // An array sorts after every string, so this range is every key with the prefix.
-      return indexed.getAll('records', IDBKeyRange.bound(prefix, [...prefix, []]));
-    },
+    // An array sorts after every string, so it ends a range of keys with the same start.
+    read: (table) => indexed.getAll('records', IDBKeyRange.bound([table], [table, []])),
+    readSome: ({ table, routerId, id }, most) =>
+      indexed.getAll('records', IDBKeyRange.bound([table, routerId, id], [table, routerId, []]), most),
     async write(changes) {
       const transaction = begin();
       const { store, done } = transaction;

@@ -3,11 +3,15 @@ import type { Database, StoredRecord } from './types';
 /** Forgets everything when the app closes, as the demo router does. */
 export function memoryDatabase(): Database {
   const records = new Map<string, StoredRecord>();
+  const inTable = (table: string): StoredRecord[] =>
+    [...records.values()].filter((record) => record.table === table);
   return {
-    read: async (table, routerId) =>
-      [...records.values()].filter(
-        (record) => record.table === table && (routerId === undefined || record.routerId === routerId),
-      ),
+    read: async (table) => inTable(table),
+    readSome: async (first, most) =>
+      inTable(first.table)
+        .filter(({ routerId, id }) => routerId === first.routerId && id >= first.id)
+        .sort((a, b) => (a.id < b.id ? -1 : 1))
+        .slice(0, most),
     async write(changes) {
       for (const { table, routerId, id, json } of changes) {
         const key = JSON.stringify([table, routerId, id]);

@@ -14,7 +14,9 @@ export type RecordChange = RecordKey & { json?: string };
 
 /** Each write is applied whole or not at all, and rejects when it was not. */
 export interface Database {
-  read(table: string, routerId?: string): Promise<StoredRecord[]>;
+  read(table: string): Promise<StoredRecord[]>;
+  /** One router's next records in the order of their ids, from `first.id` on. */
+  readSome(first: RecordKey, most: number): Promise<StoredRecord[]>;
   write(changes: readonly RecordChange[]): Promise<void>;
   removeRouter(routerId: string): Promise<void>;
   clear(): Promise<void>;
