@@ -17,7 +17,8 @@ import { useBatchRun } from './use-batch-run';
 export function UnfinishedBatches(): ReactNode {
   const { t } = useTranslation('vouchers');
   const all = useRecords(batches, useConnection().router.id);
-  const open = useMemo(() => all.filter((batch) => openCodes(batch).length > 0), [all]);
+  // The Sell screen finishes its own sales.
+  const open = useMemo(() => all.filter((batch) => !batch.counterSale && openCodes(batch).length > 0), [all]);
   const runner = useBatchRun();
   const confirm = useConfirm();
   const focused = useIsFocused();
