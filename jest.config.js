@@ -9,7 +9,7 @@ const moduleNameMapper = {
   '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
 };
 
-const plainModules = 'arktype|@ark|arkregex|tinybase|@noble|uqr|@point-of-sale|@formatjs';
+const plainModules = 'arktype|@exodus|@ark|arkregex|tinybase|@noble|uqr|@point-of-sale|@formatjs';
 const nativeModules =
   'react-native|@react-native|expo|@expo|standard-navigation|burnt|@shopify/flash-list|d3-|internmap';
 
