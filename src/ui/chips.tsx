@@ -78,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 10,
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.accent },
