@@ -12,11 +12,14 @@ const poppler = (program, args, pdf) => execFileSync(program, args, { input: pdf
 export async function printedHtml(page, buttonName = 'Print') {
   await page.evaluate(() => {
     window.printed = new Promise((resolve) => {
-      const catchPrint = ({ target: { contentWindow, contentDocument } }) => {
-        if (!contentWindow) return;
-        contentWindow.print = () => resolve(`<!doctype html>${contentDocument.documentElement.outerHTML}`);
-      };
-      document.addEventListener('load', catchPrint, true);
+      document.addEventListener(
+        'load',
+        ({ target: { contentWindow, contentDocument } }) => {
+          if (!contentWindow) return;
+          contentWindow.print = () => resolve(`<!doctype html>${contentDocument.documentElement.outerHTML}`);
+        },
+        true,
+      );
     });
   });
   await press(page, buttonName);

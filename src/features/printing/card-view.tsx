@@ -31,6 +31,7 @@ export function placedAt(
 interface Props {
   shapes: readonly Shape[];
   scale: number;
+  /** Without it, a grey block marks the logo's place. */
   logoUrl: string | undefined;
 }
 
@@ -43,6 +44,7 @@ export function CardView({ shapes, scale, logoUrl }: Props): ReactNode {
         return <View key={index} style={[place, frame, { borderColor: PRINT_COLORS.ink }]} />;
       }
       case 'logo':
+        if (!logoUrl) return <View key={index} style={[place, { backgroundColor: PRINT_COLORS.cutLine }]} />;
         return <Image key={index} source={{ uri: logoUrl }} resizeMode="contain" style={place} />;
       case 'qr':
         return (

@@ -73,7 +73,6 @@ export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props
       <Tile flush>
         <ListRow
           icon="printer-pos-outline"
-          aria-label={t('printer.label')}
           title={t('printer.label')}
           subtitle={printer ? printerName(printer) : t('printer.none')}
           onPress={() => setPicking(true)}

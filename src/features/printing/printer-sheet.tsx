@@ -72,7 +72,6 @@ function BluetoothPrinter({ onChoose }: Props): ReactNode {
         <ListRow
           key={id}
           icon="printer-pos-outline"
-          aria-label={name}
           title={name}
           subtitle={id}
           onPress={() => onChoose({ kind: 'bluetooth', id, name })}

@@ -9,6 +9,8 @@ import { PreviewFrame } from './preview-frame';
 import { voucherWords, type Wording } from './wording';
 
 const WIDEST_CARD = 380;
+/** A phone copies a picture's address for every card that shows it. */
+const LONGEST_REPEATED_LOGO = 100_000;
 const PAPER = { backgroundColor: PRINT_COLORS.paper };
 const CUT_LINE = { borderWidth: 0.5, borderStyle: 'dashed', borderColor: PRINT_COLORS.cutLine } as const;
 
@@ -30,6 +32,7 @@ export function SheetPreview({ vouchers, wording, style }: Props): ReactNode {
   const [first] = cards;
   if (!first) return null;
   const logoUrl = style.logo?.url;
+  const repeatedLogoUrl = logoUrl && logoUrl.length <= LONGEST_REPEATED_LOGO ? logoUrl : undefined;
   return (
     <PreviewFrame>
       {(width) => {
@@ -44,7 +47,7 @@ export function SheetPreview({ vouchers, wording, style }: Props): ReactNode {
               <View aria-hidden style={[PAPER, { width, height: paper.height * scale }]}>
                 {cards.map((card, index) => (
                   <View key={index} style={[placedAt(card, scale), CUT_LINE]}>
-                    <CardView shapes={card.shapes} scale={scale} logoUrl={logoUrl} />
+                    <CardView shapes={card.shapes} scale={scale} logoUrl={repeatedLogoUrl} />
                   </View>
                 ))}
               </View>

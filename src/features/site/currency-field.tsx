@@ -27,7 +27,6 @@ function CurrencySheet({ value, onChange, onClose }: Props & { onClose: () => vo
   const row = (code: string, title: string): ReactNode => (
     <ListRow
       key={code}
-      aria-label={`${code} ${title}`.trim()}
       title={title}
       selected={code === value}
       trailing={<Text color="muted">{code}</Text>}
@@ -53,14 +52,11 @@ export function CurrencyField({ value, onChange }: Props): ReactNode {
   const { t, i18n } = useTranslation('site');
   const format = useFormat();
   const [open, setOpen] = useState(false);
+  const chosen = value ? `${value} · ${currencyName(value, i18n.language)}` : t('noCurrency');
   return (
     <FieldFrame label={t('currency')} hint={t('sample', { amount: format.money(SAMPLE, value) })}>
       <Tile flush>
-        <ListRow
-          aria-label={t('currency')}
-          title={value ? `${currencyName(value, i18n.language)} (${value})` : t('noCurrency')}
-          onPress={() => setOpen(true)}
-        />
+        <ListRow aria-label={t('chosenCurrency', { chosen })} title={chosen} onPress={() => setOpen(true)} />
       </Tile>
       {open && <CurrencySheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
     </FieldFrame>

@@ -4,6 +4,7 @@ import { userDetails, type UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
 import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+import { EXPIRED_MARK } from '../voucher-status';
 
 /** What a customer is handed. Times are seconds, and 0 is unset. */
 export interface Voucher {
@@ -31,7 +32,7 @@ export function userVoucher(user: UserFields & { name: string }, profile: Profil
     password: user.password,
     plan: profile?.name ?? '',
     validity: terms.validity,
-    timeLimit: user.timeLimit ?? 0,
+    timeLimit: user.timeLimit === EXPIRED_MARK ? 0 : (user.timeLimit ?? 0),
     dataLimit: user.dataLimit ?? 0,
     price: cardPrice(terms),
   };
