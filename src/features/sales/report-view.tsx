@@ -11,12 +11,16 @@ import { SalesChart } from './sales-chart';
 import { useBreakdowns, useRangeText } from './use-breakdowns';
 import type { ShownReport } from './use-report';
 
+/** Characters that fit a small phone in the largest type. */
+const LONGEST_HERO = 11;
+
 export function ReportView({ report }: { report: ShownReport }): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
   const rangeText = useRangeText();
   const breakdowns = useBreakdowns();
   const { range, total, handedOver, chart } = report;
+  const amount = money(total.amount);
   return (
     <>
       <Tile>
@@ -25,7 +29,7 @@ export function ReportView({ report }: { report: ShownReport }): ReactNode {
             <Text kind="label" color="muted">
               {rangeText(range)}
             </Text>
-            <Text kind="hero">{money(total.amount)}</Text>
+            <Text kind={amount.length > LONGEST_HERO ? 'figure' : 'hero'}>{amount}</Text>
             <Text color="muted">{t('count', { count: total.count })}</Text>
           </Column>
           {handedOver.count > 0 && (

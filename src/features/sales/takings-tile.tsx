@@ -4,7 +4,7 @@ import { namedRange } from '@/hotspot/sales/days';
 import { totalOf } from '@/hotspot/sales/report';
 import { Figure } from '@/ui/facts';
 import { Icon } from '@/ui/icon';
-import { Grid } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import { useConnection, useGo } from '../connection/connection';
@@ -39,19 +39,22 @@ export function TakingsTile(): ReactNode {
   const figure = (name: 'today' | 'thisMonth'): ReactNode => {
     const total = book && known ? totalOf(book.ledger, namedRange(name, now)) : undefined;
     return (
-      <Figure
-        label={t(`ranges.${name}`)}
-        value={total ? money(total.amount) : '–'}
-        note={total && t('count', { count: total.count })}
-      />
+      // Sized by its amount, which moves to a line of its own sooner than break in two.
+      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+        <Figure
+          label={t(`ranges.${name}`)}
+          value={total ? money(total.amount) : '–'}
+          note={total && t('count', { count: total.count })}
+        />
+      </Column>
     );
   };
   return (
     <Tile title={t('takings')} accessory={<Icon name="chevron-right" />} onPress={() => go.push('sales')}>
-      <Grid cellWidth={120}>
+      <Row wrap gap="md">
         {figure('today')}
         {figure('thisMonth')}
-      </Grid>
+      </Row>
       {waiting !== undefined && (
         <Text kind="label" color="accent">
           {t('tapToRead', { count: waiting })}
