@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/ui/notice';
+import { QueryView } from '../connection/query-view';
+import { GoneCode } from './gone-code';
+import { useLookup } from './use-lookup';
+import { VoucherView } from './voucher-view';
+
+/** A user that a list named. The list may be old, so the user is read again. */
+export function PickedUser({ user }: { user: { id: string; name?: string; device?: string } }): ReactNode {
+  const { t } = useTranslation();
+  const { id, name, device } = user;
+  return (
+    <QueryView query={useLookup({ id, name })}>
+      {({ readings: [reading] }) => {
+        if (reading) return <VoucherView reading={reading} device={device} />;
+        if (name !== undefined) return <GoneCode name={name} wasListed />;
+        return <Notice tone="warning" {...t('errors.not-found', { returnObjects: true })} />;
+      }}
+    </QueryView>
+  );
+}

@@ -1,0 +1,115 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AskingDevice } from '@/hotspot/diagnosis/device';
+import { guessCode } from '@/hotspot/diagnosis/guess';
+import type { Lookup } from '@/hotspot/diagnosis/lookup';
+import type { TypedCode } from '@/hotspot/diagnosis/typed-code';
+import { Notice } from '@/ui/notice';
+import { Loading } from '@/ui/states';
+import { useGo } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import { useUsers } from '../users/use-users';
+import { GoneCode, UnknownCode } from './gone-code';
+import { MatchList, type Choice } from './match-list';
+import { PickedUser } from './picked-user';
+import { useNewSales, usePast, useUserIndex } from './use-records';
+import { VoucherView } from './voucher-view';
+
+interface Props {
+  typed: TypedCode;
+  lookup: UseQueryResult<Lookup>;
+  /** The typing seems to be over. */
+  finished: boolean;
+  onChoose: (choice: Choice) => void;
+  /** Searches for another code. */
+  onCode: (code: string) => void;
+}
+
+/** The router's own answer where it has one, and otherwise the best guess from the lists on the phone. */
+export function Search({ typed, lookup, finished, onChoose, onCode }: Props): ReactNode {
+  const { t } = useTranslation('check');
+  const { readings, device } = lookup.data ?? {};
+  const missed = readings?.length === 0;
+  const newSales = useNewSales(missed && finished);
+  const table = useUsers(missed && finished && !device);
+  const index = useUserIndex(table.data);
+  const past = usePast();
+  const guess = useMemo(() => index && past && guessCode(typed.code, index, past), [typed, index, past]);
+  const list = (users: Choice[], title = t('matches.title')): ReactNode => (
+    <MatchList title={title} choices={users} onChoose={onChoose} />
+  );
+  const guessed: Choice[] =
+    guess?.kind === 'matches' ? [...guess.users, ...guess.pastNames.map((name) => ({ name }))] : [];
+
+  function guesses(): ReactNode {
+    const [only, ...others] = guessed;
+    if (only && others.length > 0) return list(guessed);
+    // A sale that is still to be read may show that this very code existed.
+    if (!guess || !finished || newSales.isLoading)
+      return only ? list(guessed) : <Loading label={t('searching')} />;
+    if (!only) {
+      return (
+        <>
+          <UnknownCode salesUnread={newSales.isError || newSales.data?.kind === 'put-off'} />
+          {guess.users.length > 0 && list(guess.users, t('matches.near'))}
+        </>
+      );
+    }
+    return (
+      <>
+        <Misread code={typed.code} name={only.name} />
+        {'id' in only ? <PickedUser key={only.id} user={only} /> : <GoneCode name={only.name} />}
+      </>
+    );
+  }
+
+  function answer(found: Lookup): ReactNode {
+    const [only, ...others] = found.readings;
+    if (others.length > 0) {
+      return list(found.readings.map(({ user }) => ({ ...user, device: device?.macAddress })));
+    }
+    if (only) {
+      return (
+        <>
+          {!device && <Misread code={typed.code} name={only.user.name} />}
+          <VoucherView key={only.user.id} reading={only} device={device?.macAddress} />
+        </>
+      );
+    }
+    if (!device) return <QueryView query={table}>{guesses}</QueryView>;
+    if (!past) return <Loading />;
+    const name = device.codes[0] ?? (device.macAddress && past.lastCodeByDevice.get(device.macAddress));
+    if (!name) return <Notice {...t('device.unknown', { returnObjects: true })} />;
+    return (
+      <Notice
+        title={t('device.lastCode', { name })}
+        actions={[{ label: t('device.check', { name }), onPress: () => onCode(name) }]}
+      />
+    );
+  }
+
+  // The phone's lists answer each keystroke, while the router is still being asked.
+  if (!lookup.data && !lookup.error && guessed.length > 0) return list(guessed);
+  return (
+    <>
+      {device && <BlockedNotice device={device} />}
+      <QueryView query={lookup}>{answer}</QueryView>
+    </>
+  );
+}
+
+function Misread({ code, name }: { code: string; name: string }): ReactNode {
+  const { t } = useTranslation('check');
+  return code === name ? null : (
+    <Notice icon="spellcheck" title={t('closest.title', { name })} text={t('closest.text')} />
+  );
+}
+
+function BlockedNotice({ device }: { device: AskingDevice }): ReactNode {
+  const { t } = useTranslation('check');
+  const go = useGo();
+  if (!device.blocked) return null;
+  const actions = [{ label: t('device.open'), onPress: () => go.push('devices') }];
+  return <Notice tone="danger" title={t('device.blocked')} actions={actions} />;
+}

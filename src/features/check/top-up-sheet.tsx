@@ -1,0 +1,76 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import { type } from 'arktype';
+import i18next from 'i18next';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { limitsOn } from '@/hotspot/diagnosis/renew';
+import { addData, addTime } from '@/hotspot/diagnosis/top-up';
+import { typedDuration } from '@/hotspot/input/typed-duration';
+import { typedSize } from '@/hotspot/input/typed-size';
+import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
+import { Chips } from '@/ui/chips';
+import { TextField } from '@/ui/forms/fields';
+import { durationText, sizeText } from '@/ui/forms/rules';
+import { Text } from '@/ui/text';
+import { useAction } from '@/ui/use-action';
+import { useProfiles } from '../connection/router-data';
+import { FixSheet, type FixSheetProps } from './fix-sheet';
+import { useFix } from './use-fix';
+import { useCard } from './use-records';
+
+const MB = 1024 ** 2;
+
+const USUAL = {
+  addTime: [30 * MINUTE, HOUR, 3 * HOUR, DAY].map(typedDuration),
+  addData: [100 * MB, 500 * MB, 1024 * MB].map(typedSize),
+};
+
+const resolverOf = (rule: typeof durationText) =>
+  arktypeResolver(
+    type({ amount: rule }).pipe((values, context) =>
+      values.amount > 0
+        ? values
+        : context.error({ message: i18next.t('invalid.required'), relativePath: ['amount'] }),
+    ),
+  );
+const RESOLVERS = { addTime: resolverOf(durationText), addData: resolverOf(sizeText) };
+
+export function TopUpSheet(props: FixSheetProps & { name: keyof typeof USUAL }): ReactNode {
+  const { name, shown, status, onClose } = props;
+  const { t } = useTranslation('check');
+  const fix = useFix();
+  const plan = useProfiles().data?.find((profile) => profile.name === shown.profile);
+  const sold = limitsOn(plan, shown, useCard(shown.name));
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: RESOLVERS[name],
+    defaultValues: { amount: '' },
+  });
+  const typed = useWatch({ control, name: 'amount' });
+  const action = useAction(() =>
+    handleSubmit(async ({ amount }) => {
+      await fix(name, (run) =>
+        name === 'addTime' ? addTime(run, shown, amount, sold.timeLimit) : addData(run, shown, amount),
+      );
+      onClose();
+    })(),
+  );
+  return (
+    <FixSheet {...props} action={action}>
+      <TextField
+        control={control}
+        name="amount"
+        label={t(`topUp.${name}`)}
+        onSubmitEditing={() => action.start()}
+      />
+      <Chips
+        label={t('topUp.usual')}
+        options={USUAL[name].map((value) => ({ value, label: value }))}
+        selected={[typed]}
+        onPress={(value) => setValue('amount', value, { shouldValidate: true })}
+      />
+      <Text color="muted">{t('topUp.noSale')}</Text>
+      {status.online && <Text color="muted">{t('topUp.online')}</Text>}
+    </FixSheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { NameIndex } from '@/hotspot/diagnosis/name-index';
+import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
+import { followLog, type LogTail } from '@/hotspot/logs/tail';
+import { openSalesBook } from '@/hotspot/sales/book';
+import type { Sale } from '@/hotspot/sales/sale';
+import { syncSales, type SyncOutcome } from '@/hotspot/sales/sync';
+import type { LogEntry } from '@/routeros/menus/log';
+import { ifAvailable } from '@/routeros/menus/menu';
+import type { HotspotUser } from '@/routeros/menus/users';
+import { batches, type Batch } from '@/storage/tables/batches';
+import { useRecords, useStorage } from '@/ui/stored';
+import { useConnection } from '../connection/connection';
+import { useRouterQuery } from '../connection/use-router-query';
+import { useSalesBook } from '../sales/use-sales';
+import { CHECK_KEY } from './use-lookup';
+
+/** A longer read of sales would keep the next customer waiting. */
+const WHOLE_READ_LIMIT = 2000;
+const LOG_KEY = [...CHECK_KEY, 'log'];
+
+function useBatches(): readonly Batch[] {
+  return useRecords(batches, useConnection().router.id);
+}
+
+export function useCard(name: string): Card | undefined {
+  const all = useBatches();
+  return useMemo(() => cardOf(name, all), [name, all]);
+}
+
+/** Brings in the router's newest sales. Null on a router that has none to give. */
+export function useNewSales(enabled = true): UseQueryResult<SyncOutcome | null> {
+  const storage = useStorage();
+  const { router, isDemo } = useConnection();
+  const wholeReadLimit = isDemo ? undefined : WHOLE_READ_LIMIT;
+  return useRouterQuery({
+    key: [...CHECK_KEY, 'sales'],
+    read: async (run) =>
+      (await ifAvailable(syncSales(run, await openSalesBook(storage, router.id), { wholeReadLimit }))) ??
+      null,
+    enabled,
+  });
+}
+
+/** Undefined until the phone's copy has been searched. */
+export function useSalesOf(name: string): readonly Sale[] | undefined {
+  const book = useSalesBook();
+  return useQuery({
+    queryKey: [...CHECK_KEY, 'sales-of', name, book.data?.version()],
+    queryFn: async () => (await book.data?.ledger.salesOf(name)) ?? [],
+    enabled: !book.isPending,
+    placeholderData: (earlier) => earlier,
+  }).data;
+}
+
+export function useLogEntries(): readonly LogEntry[] | undefined {
+  const queries = useQueryClient();
+  return useRouterQuery({
+    key: LOG_KEY,
+    read: async (run) => (await ifAvailable(followLog(run, queries.getQueryData<LogTail>(LOG_KEY)))) ?? null,
+    structuralSharing: false,
+  }).data?.entries;
+}
+
+/** The last result stays in use while the next is being built. */
+function useBuilt<Result>(building: Promise<Result> | undefined): Result | undefined {
+  const [built, setBuilt] = useState<Result>();
+  useEffect(() => {
+    let current = true;
+    void building?.then((result) => current && setBuilt(result));
+    return () => void (current = false);
+  }, [building]);
+  return built;
+}
+
+export function useUserIndex(all: readonly HotspotUser[] | undefined): NameIndex<HotspotUser> | undefined {
+  return useBuilt(useMemo(() => all && NameIndex.of(all, ({ name }) => name), [all]));
+}
+
+/** Undefined while it lacks sales that the phone has. */
+export function usePast(): Past | undefined {
+  const all = useBatches();
+  const { data: book, isPending } = useSalesBook();
+  const version = book?.version();
+  const building = useMemo(
+    () => (isPending ? undefined : indexPast(book?.ledger, all).then((past) => ({ past, version }))),
+    [isPending, book, version, all],
+  );
+  const built = useBuilt(building);
+  return built?.version === version ? built?.past : undefined;
+}

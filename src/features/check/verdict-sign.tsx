@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Button, type Action } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { TONES, useColors } from '@/ui/theme';
+import { Tile } from '@/ui/tile';
+
+const ICONS = { good: 'check-circle', warning: 'alert', danger: 'close-circle' } as const;
+
+interface Props {
+  name?: string;
+  tone: keyof typeof ICONS;
+  title: string;
+  text: string;
+  /** The first is the one to take. */
+  actions?: readonly Action[];
+}
+
+/** The answer, large enough to turn the phone round and show the customer. */
+export function VerdictSign({ name, tone, title, text, actions = [] }: Props): ReactNode {
+  const colors = useColors();
+  const look = TONES[tone];
+  return (
+    <Tile style={{ flexGrow: 0, backgroundColor: colors[look.fill], borderColor: colors[look.text] }}>
+      <Column gap="xs" aria-live="polite">
+        <Row>
+          <Icon name={ICONS[tone]} color={look.text} size={28} />
+          <Text kind={name ? 'figure' : 'title'} selectable style={{ flexShrink: 1 }}>
+            {name ?? title}
+          </Text>
+        </Row>
+        {name ? <Text kind="title">{title}</Text> : null}
+        <Text>{text}</Text>
+      </Column>
+      {actions.length > 0 && (
+        <Row wrap>
+          {actions.map((action, place) => (
+            <Button key={action.label} grow {...action} kind={place === 0 ? 'primary' : 'secondary'} />
+          ))}
+        </Row>
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,87 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { statusOf, type Reading } from '@/hotspot/diagnosis/lookup';
+import { verdictOf, type Verdict } from '@/hotspot/diagnosis/verdict';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/format/use-format';
+import { Row } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { Loading } from '@/ui/states';
+import { useProfiles } from '../connection/router-data';
+import { ReadOnlyNotice } from '../connection/use-access';
+import { useDeviceNames } from '../devices/device-data';
+import { Allowance } from './allowance';
+import type { FixName } from './use-fix';
+import { useFixes } from './use-fixes';
+import { useCard } from './use-records';
+import { VerdictSign } from './verdict-sign';
+import { VoucherStory } from './voucher-story';
+
+const LOOKS: Record<Verdict, { tone: 'good' | 'warning' | 'danger'; remedies: FixName[] }> = {
+  voided: { tone: 'danger', remedies: [] },
+  disabled: { tone: 'danger', remedies: ['enable'] },
+  expired: { tone: 'danger', remedies: ['renew', 'addTime'] },
+  overdue: { tone: 'warning', remedies: ['renew', 'addTime'] },
+  'out-of-time': { tone: 'danger', remedies: ['addTime', 'renew'] },
+  'out-of-data': { tone: 'danger', remedies: ['addData', 'renew'] },
+  'profile-missing': { tone: 'danger', remedies: ['changePlan'] },
+  tied: { tone: 'warning', remedies: ['free'] },
+  'in-use-elsewhere': { tone: 'warning', remedies: ['disconnect'] },
+  fine: { tone: 'good', remedies: [] },
+};
+
+/** `device` is the customer's MAC address, when that is what was typed. */
+export function VoucherView({ reading, device }: { reading: Reading; device?: string }): ReactNode {
+  const { user, sessions } = reading;
+  const { t } = useTranslation('check');
+  const format = useFormat();
+  const { data: allProfiles = [], isFetching, refetch } = useProfiles();
+  const card = useCard(user.name);
+  const names = useDeviceNames({ enabled: user.macAddress !== '' || sessions.length > 0 });
+  const status = statusOf(reading, allProfiles);
+  const verdict = verdictOf(reading, allProfiles, { card, device });
+  const { offered, error, sheet } = useFixes(reading, status);
+
+  // The plan may be newer than the list of plans.
+  const planMissing = verdict === 'profile-missing';
+  useEffect(() => void (planMissing && refetch()), [planMissing, refetch]);
+
+  const { tone, remedies } = LOOKS[verdict];
+  const holders = verdict === 'tied' ? [user] : sessions;
+  const words = t(`verdict.${verdict}`, {
+    returnObjects: true,
+    device: holders
+      .map(({ macAddress }) =>
+        names.has(macAddress) ? `${names.get(macAddress)} (${macAddress})` : macAddress,
+      )
+      .join(', '),
+    time: format.duration(user.timeLimit),
+    data: format.bytes(user.dataLimit),
+  });
+  return (
+    <>
+      {planMissing && isFetching ? (
+        <Loading />
+      ) : (
+        <VerdictSign
+          name={user.name}
+          tone={tone}
+          {...words}
+          actions={remedies.flatMap((remedy) => offered.filter(({ name }) => name === remedy))}
+        />
+      )}
+      <ErrorNotice error={error} />
+      <ReadOnlyNotice />
+      <Allowance reading={reading} status={status} />
+      <Row wrap>
+        {offered
+          .filter(({ name }) => !remedies.includes(name))
+          .map(({ name, ...action }) => (
+            <Button key={name} grow {...action} />
+          ))}
+      </Row>
+      <VoucherStory reading={reading} allProfiles={allProfiles} card={card} deviceNames={names} />
+      {sheet}
+    </>
+  );
+}
