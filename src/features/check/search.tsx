@@ -34,7 +34,7 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
   const newSales = useNewSales(missed && finished);
   const table = useUsers(missed && finished && !device);
   const index = useUserIndex(table.data);
-  const past = usePast();
+  const { past, behind } = usePast();
   const guess = useMemo(() => index && past && guessCode(typed.code, index, past), [typed, index, past]);
   const list = (users: Choice[], title = t('matches.title')): ReactNode => (
     <MatchList title={title} choices={users} onChoose={onChoose} />
@@ -43,10 +43,10 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
     guess?.kind === 'matches' ? [...guess.users, ...guess.pastNames.map((name) => ({ name }))] : [];
 
   function guesses(): ReactNode {
-    const [only, ...others] = guessed;
-    if (only && others.length > 0) return list(guessed);
+    const only: Choice | undefined = guessed[0];
+    if (guessed.length > 1) return list(guessed);
     // A sale that is still to be read may show that this very code existed.
-    if (!guess || !finished || newSales.isLoading)
+    if (!guess || !finished || newSales.isLoading || (!only && (behind || newSales.isFetching)))
       return only ? list(guessed) : <Loading label={t('searching')} />;
     if (!only) {
       return (
@@ -78,7 +78,7 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
       );
     }
     if (!device) return <QueryView query={table}>{guesses}</QueryView>;
-    if (!past) return <Loading />;
+    if (!past || behind) return <Loading />;
     const name = device.codes[0] ?? (device.macAddress && past.lastCodeByDevice.get(device.macAddress));
     if (!name) return <Notice {...t('device.unknown', { returnObjects: true })} />;
     return (

@@ -78,8 +78,8 @@ export function useUserIndex(all: readonly HotspotUser[] | undefined): NameIndex
   return useBuilt(useMemo(() => all && NameIndex.of(all, ({ name }) => name), [all]));
 }
 
-/** Undefined while it lacks sales that the phone has. */
-export function usePast(): Past | undefined {
+/** `behind` is true while it lacks sales that the phone has. */
+export function usePast(): { past: Past | undefined; behind: boolean } {
   const all = useBatches();
   const { data: book, isPending } = useSalesBook();
   const version = book?.version();
@@ -88,5 +88,5 @@ export function usePast(): Past | undefined {
     [isPending, book, version, all],
   );
   const built = useBuilt(building);
-  return built?.version === version ? built?.past : undefined;
+  return { past: built?.past, behind: built?.version !== version };
 }

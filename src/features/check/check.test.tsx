@@ -1,0 +1,199 @@
+import {
+  choose,
+  fill,
+  launchApp,
+  openRouter,
+  press,
+  saveRouterFor,
+  screen,
+  see,
+  seeNo,
+  simulate,
+  storedData,
+  waitFor,
+} from '@test/support/app';
+import { batchOf, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
+import {
+  addVoucher,
+  commentOf,
+  PROFILES,
+  routerWithPlan,
+  salesOf,
+  SCHEDULER,
+  USERS,
+} from '@test/support/plans';
+import { fireEvent } from '@testing-library/react-native';
+import { put } from '@/storage/table';
+import { batches } from '@/storage/tables/batches';
+
+const FINE = 'This code is fine.';
+
+async function open(arrange, { terms, codes = [{ name: CODE }], ...options } = {}) {
+  const router = routerWithPlan({ terms: { validity: 3600, ...terms } });
+  arrange(router);
+  async function prepare(_, routerId) {
+    const batch = batchOf(codes, { routerId });
+    await (await storedData()).save([put(batches, batch, batch)]);
+  }
+  return openRouter('check', { router, prepare, ...options });
+}
+
+async function check(Code, sentence) {
+  await fill({ Code });
+  await fireEvent(screen.getByLabelText('Code'), 'submitEditing');
+  await see(sentence);
+}
+
+const login = (router, mac = OLD_PHONE, name = CODE) => router.customers.login({ name, mac }).ok;
+const expire = (router) => (login(router), router.clock.advance('62m'));
+
+async function submit(fix, values) {
+  await press(fix);
+  await fill(values);
+  await press(fix);
+}
+
+test('an expired code tells its story as it is typed, and Renew counts one sale', async () => {
+  const { router } = await open(expire, { via: 'api' });
+  await fill({ Code: CODE });
+  await see('This code has expired.');
+  for (const text of [
+    'b1',
+    'Kiosk',
+    /Jan 2, 2027/,
+    /^Jan 7, 2027.*2:05/,
+    /^Jan 7, 2027.*3:05/,
+    OLD_PHONE,
+    /logged in$/,
+  ])
+    await see(text);
+
+  await submit('Renew', { 'Time limit': '3h' });
+  await see(FINE);
+  await see('Yes, no login since');
+  expect([login(router), router.find(USERS, CODE)['limit-uptime'], salesOf(router).length]).toEqual([
+    true,
+    '3h',
+    2,
+  ]);
+});
+
+test('Add time asks for an amount, and adds it once although the link breaks', async () => {
+  const { router, simulator } = await open((router) =>
+    router.set(USERS, CODE, { 'limit-uptime': '1h', uptime: '1h' }),
+  );
+  await check(CODE, 'This code is out of time.');
+  await submit('Add time', {});
+  await see('Fill this in.');
+  await press('30m');
+  simulator.faults.add({ kind: 'lost-request', match: { menu: USERS, verb: 'set' } });
+  await press('Add time');
+  await see(/The link broke/);
+  simulator.faults.add({ kind: 'lost-reply', match: { menu: USERS, verb: 'set' } });
+  await press('Add time');
+  await see(FINE);
+  expect(router.find(USERS, CODE)['limit-uptime']).toBe('1h30m');
+});
+
+test('Add data revives a code that is out of data', async () => {
+  const { router } = await open((router) =>
+    router.set(USERS, CODE, { 'limit-bytes-total': '1048576', 'bytes-out': '1048576' }),
+  );
+  await check(CODE, 'This code is out of data.');
+  await submit('Add data', { 'Data to add': '5 MB' });
+  await see('5.0 MiB');
+  expect(login(router)).toBe(true);
+});
+
+test("the new phone's MAC address leads to the tied code, and one tap frees it", async () => {
+  const { router } = await open((router) => (login(router), login(router, NEW_PHONE)), {
+    terms: { lockToDevice: true },
+  });
+  const stamped = commentOf(router, CODE);
+  await check('06-00-5e-00-00-09', 'This code is tied to another device.');
+  await press('Free from device');
+  await see(FINE);
+  expect([login(router, NEW_PHONE), commentOf(router, CODE)]).toEqual([true, stamped]);
+});
+
+test('a code in use elsewhere is disconnected, disabled and enabled', async () => {
+  const { router } = await open(
+    (router) => (router.set(PROFILES, 'Day', { 'shared-users': '1' }), login(router)),
+  );
+  await check('K7M 3P2', 'This code is in use elsewhere.');
+  await see(`Closest match: ${CODE}`);
+  await submit('Disconnect', {});
+  await see(FINE);
+  await submit('Disable', {});
+  await see('This code is disabled.');
+  expect(login(router)).toBe(false);
+  await press('Enable');
+  await see(FINE);
+  expect(login(router, NEW_PHONE)).toBe(true);
+});
+
+test('Change plan mends a missing profile', async () => {
+  const { router } = await open((router) => router.remove(PROFILES, 'Day'));
+  await check(CODE, "This code's profile is missing.");
+  await submit('Change plan', {});
+  await see('Choose a plan.');
+  await choose('Plan', 'default');
+  await press('Change plan');
+  await see(FINE);
+  expect(router.find(USERS, CODE).profile).toBe('default');
+});
+
+test('codes that the router lacks are explained, and near ones offered', async () => {
+  const codes = [{ name: 'void44', voidedAt: 1 }, { name: 'lost44' }];
+  await open(
+    (router) => {
+      for (const name of ['early4', 'w4x7ya', 'w4x7yc']) addVoucher(router, name);
+      expire(router);
+      login(router, NEW_PHONE, 'early4');
+      router.remove(USERS, 'early4');
+    },
+    { terms: { onExpiry: 'remove' }, codes },
+  );
+  await check(CODE, 'This code was removed after it expired.');
+  await check('early4', 'This code was removed before its validity ended.');
+  await check('void44', 'This code was voided.');
+  await check('LOST44', 'This code was removed from the router.');
+  await check('4X7', 'Which one is it?');
+  await check('w4x7ye', 'This code never existed, or it is mistyped.');
+  await press(/^w4x7yc/);
+  await see(FINE);
+  await seeNo('w4x7ya');
+});
+
+test('overdue, never-stamped and damaged codes are flagged, and so is a restart', async () => {
+  await open((router) => {
+    router.remove(SCHEDULER, 'monitor');
+    addVoucher(router, 'never', { uptime: '2h' });
+    addVoucher(router, 'damaged', { comment: 'jan/02/mar/  14:05:0' });
+    expire(router);
+    router.powerCut();
+  });
+  await check(CODE, 'This code has expired, but the router still lets it in.');
+  await check('never', 'Used, but it has no expiry');
+  await see(/Counters may have been lost/);
+  await check('damaged', 'Its expiry date is damaged');
+});
+
+test('a link opens one user, and a read-only account cannot change it', async () => {
+  const simulator = await simulate({ router: routerWithPlan() });
+  simulator.router.setAccount({ name: 'viewer', password: 'look', group: 'read' });
+  const id = addVoucher(simulator.router, 'off', { disabled: 'true' });
+  const routerId = await saveRouterFor(simulator, { username: 'viewer', password: 'look' });
+  await launchApp(`/router/${routerId}/check?userId=${id}`);
+  await see('This code is disabled.');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Enable' })).toBeDisabled());
+  expect(screen.getByRole('button', { name: 'Change plan' })).toBeDisabled();
+});
+
+test('a router with only the basic menus gives verdicts and shows no error', async () => {
+  const prepare = ({ router }) => router.add(USERS, { name: 'ko5b2l', profile: 'default' });
+  await openRouter('check', { site: 'empty', bare: true, prepare });
+  await check('K0S8Z1', FINE);
+  await check('nothing', 'This code never existed, or it is mistyped.');
+  expect(screen.queryAllByRole('alert')).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { lookUp } from '@/hotspot/diagnosis/lookup';
+import { readTypedCode } from '@/hotspot/diagnosis/typed-code';
+import { verdictOf } from '@/hotspot/diagnosis/verdict';
+import { profiles } from '@/routeros/menus/profiles';
+import { routerWithPlan } from './plans';
+import { connect } from './simulators';
+
+export const CODE = 'k7m3p2';
+export const OLD_PHONE = '02:00:5E:00:00:01';
+export const NEW_PHONE = '06:00:5E:00:00:09';
+
+/** A router that runs our scripts, reached through a real client, and what a test asks about its voucher. */
+export async function counter(protocol, options = {}) {
+  const router = routerWithPlan(options);
+  const { simulator, run } = await connect(protocol, { router });
+  const find = (text = CODE) => lookUp(run, readTypedCode(text));
+  return {
+    router,
+    run,
+    faults: simulator.faults,
+    find,
+    login: (mac = OLD_PHONE) => router.customers.login({ name: CODE, mac }),
+    shown: async () => (await find()).readings[0].user,
+    async verdict(text = CODE) {
+      const { readings, device } = await find(text);
+      return verdictOf(readings[0], await profiles.list(run), { device: device?.macAddress });
+    },
+  };
+}
+
+export const batchOf = (codes, fields = {}) => ({
+  id: 'b1',
+  routerId: 'r',
+  createdAt: Date.UTC(2027, 0, 2, 12),
+  profile: 'Day',
+  timeLimit: 0,
+  dataLimit: 0,
+  price: 5_000_000,
+  sellingPrice: 0,
+  validity: 86_400,
+  seller: 'Kiosk',
+  shape: { prefix: '', length: 6, characters: 'mixed' },
+  codes: codes.map((code) => ({ state: 'confirmed', ...code })),
+  retired: [],
+  ...fields,
+});
