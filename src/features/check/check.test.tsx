@@ -181,7 +181,7 @@ test('overdue, never-stamped and damaged codes are flagged, and so is a restart'
 
 test('a link opens one user, and a read-only account cannot change it', async () => {
   const simulator = await simulate({ router: routerWithPlan() });
-  simulator.router.setAccount({ name: 'viewer', password: 'look', group: 'read' });
+  simulator.router.setAccount({ name: 'viewer', password: 'look', policies: ['read', 'api', 'rest-api'] });
   const id = addVoucher(simulator.router, 'off', { disabled: 'true' });
   const routerId = await saveRouterFor(simulator, { username: 'viewer', password: 'look' });
   await launchApp(`/router/${routerId}/check?userId=${id}`);
