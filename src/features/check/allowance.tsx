@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Reading } from '@/hotspot/diagnosis/lookup';
+import { validityOf } from '@/hotspot/expiry/script-owner';
+import { startsValidity } from '@/hotspot/stamp';
 import type { VoucherStatus } from '@/hotspot/voucher-status';
+import type { Profile } from '@/routeros/menus/profiles';
 import { Facts, Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Grid } from '@/ui/layout';
 import { Tile } from '@/ui/tile';
 
-/** What is left, the running sessions included. */
-export function Allowance({
-  reading: { now },
-  status,
-}: {
+interface Props {
   reading: Reading;
   status: VoucherStatus;
-}): ReactNode {
+  plan: Profile | undefined;
+}
+
+/** What is left, the running sessions included. */
+export function Allowance({ reading: { user, now }, status, plan }: Props): ReactNode {
   const { t } = useTranslation(['check', 'common']);
   const format = useFormat();
   const { timeLeft, timeUsed, dataLeft, dataUsed, expiresAt } = status;
   const untilExpiry = expiresAt === undefined || now === undefined ? Infinity : Math.max(0, expiresAt - now);
-  const time = Math.min(timeLeft ?? Infinity, untilExpiry);
+  const validityToCome = plan && startsValidity(user.comment) ? validityOf(plan) : 0;
+  const time = Math.min(timeLeft ?? Infinity, untilExpiry, validityToCome || Infinity);
   return (
     <Tile style={{ flexGrow: 0 }}>
       <Grid cellWidth={120}>
@@ -35,6 +39,11 @@ export function Allowance({
         />
       </Grid>
       {expiresAt !== undefined && <Facts facts={[[t('story.expiry'), format.wallTime(expiresAt)]]} />}
+      {validityToCome > 0 && (
+        <Facts
+          facts={[[t('story.expiry'), t('story.afterLogin', { time: format.duration(validityToCome) })]]}
+        />
+      )}
     </Tile>
   );
 }

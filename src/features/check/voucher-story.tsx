@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Reading } from '@/hotspot/diagnosis/lookup';
 import type { Card } from '@/hotspot/diagnosis/past';
 import { cautionsOf, firstLoginOf } from '@/hotspot/diagnosis/story';
-import { validityOf } from '@/hotspot/expiry/script-owner';
-import { startsValidity } from '@/hotspot/stamp';
 import { isDeletedProfile } from '@/hotspot/users/user-list';
 import { cookies } from '@/routeros/menus/devices';
 import { ifAvailable } from '@/routeros/menus/menu';
@@ -44,8 +42,6 @@ export function VoucherStory({ reading, allProfiles, card, deviceNames }: Props)
   const sales = useSalesOf(user.name) ?? [];
   const cautions = cautionsOf(reading, allProfiles, { sales, routerUptime, hasCookie: held.length > 0 });
   const firstLogin = firstLoginOf(reading, allProfiles, sales);
-  const plan = allProfiles.find(({ name }) => name === user.profile);
-  const validity = plan && !firstLogin && startsValidity(user.comment) ? validityOf(plan) : 0;
 
   const devices = new Set([...sessions, user, ...held, ...sales].map(({ macAddress }) => macAddress));
   devices.delete('');
@@ -78,10 +74,6 @@ export function VoucherStory({ reading, allProfiles, card, deviceNames }: Props)
         present={[
           [t('story.plan'), isDeletedProfile(user.profile) ? t('deletedPlan') : user.profile],
           [t('story.server'), user.server],
-          [
-            t('story.expiry'),
-            validity ? t('story.afterLogin', { time: format.duration(validity) }) : undefined,
-          ],
         ]}
       />
       {devices.size > 0 && (

@@ -72,7 +72,11 @@ export function VoucherView({ reading, device }: { reading: Reading; device?: st
       )}
       <ErrorNotice error={error} />
       <ReadOnlyNotice />
-      <Allowance reading={reading} status={status} />
+      <Allowance
+        reading={reading}
+        status={status}
+        plan={allProfiles.find(({ name }) => name === user.profile)}
+      />
       <Row wrap>
         {offered
           .filter(({ name }) => !remedies.includes(name))

@@ -2,8 +2,12 @@ import type { Run } from '@/routeros/command';
 import { outcomeUnknown, RouterError } from '@/routeros/failure';
 import type { Session } from '@/routeros/menus/sessions';
 import { userChanges, users, type UserDetail, type UserFields } from '@/routeros/menus/users';
+import { MINUTE } from '@/routeros/values/duration';
+import { isPastDue } from '../expiry/past-due';
 import { disconnect } from '../sessions/disconnect';
 import { readUser, type Reading } from './lookup';
+
+const MONITOR_MARGIN = 5 * MINUTE;
 
 export type Obstacle = 'nothing-to-extend' | 'no-clock' | 'unreadable' | 'plan-gone' | 'still-online';
 
@@ -39,6 +43,10 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
   const fields = await fix.prepare(fresh);
   if (typeof fields === 'string') return { outcome: fields, reading: fresh };
   const changes = differing(fields, fresh.user);
+  // The monitor may mark it expired between our read and our write.
+  if (fields.timeLimit !== undefined && isPastDue(fresh.user, (fresh.now ?? 0) + MONITOR_MARGIN)) {
+    changes.timeLimit = fields.timeLimit;
+  }
   try {
     await users.set(run, shown.id, userChanges(changes));
   } catch (error) {

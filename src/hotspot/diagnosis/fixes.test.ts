@@ -191,6 +191,17 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     });
   });
 
+  test.each([
+    ['added time', (run, user) => addTime(run, user, HOUR, 0)],
+    ['a renewal', (run, user) => renew(run, user, { ...DAY_AGAIN, timeLimit: 0 })],
+  ])('%s survives the monitor running just before the write', async (_, fix) => {
+    const { router, run, faults, shown, login } = await counter(protocol);
+    router.set(USERS, CODE, { comment: 'jan/07/2027 14:05:30 vc:b1' });
+    faults.add({ kind: 'meanwhile', match: SET, run: () => router.clock.advance('3m') });
+    await fix(run, await shown());
+    expect(login().ok).toBe(true);
+  });
+
   test('freeing lets the new phone in, shuts the old one out and keeps the expiry', async () => {
     const { router, run, shown, login } = await counter(protocol, { terms: { lockToDevice: true } });
     login();
