@@ -62,6 +62,7 @@ export function CheckScreen(): ReactNode {
 
   return (
     <RouterScreen
+      wide
       title={t('title')}
       onRefresh={refresh}
       actions={

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { disable, disconnectAll, enable, freeFromDevice } from '@/hotspot/diagnosis/fixes';
@@ -42,6 +43,7 @@ export function useFixes({ user, sessions }: Reading, status: VoucherStatus): Fi
   const { canWrite } = useAccess();
   const confirm = useConfirm();
   const fix = useFix();
+  const focused = useIsFocused();
   // A sheet keeps the user as it was when it opened, by which a second try knows that the first arrived.
   const [open, setOpen] = useState<{ name: Exclude<FixName, keyof typeof AT_ONCE>; shown: UserDetail }>();
 
@@ -77,7 +79,8 @@ export function useFixes({ user, sessions }: Reading, status: VoucherStatus): Fi
     }));
 
   function sheet(): ReactNode {
-    if (!open) return null;
+    // A sheet would cover the screen that one of its notices leads to.
+    if (!open || !focused) return null;
     const props = { shown: open.shown, status, onClose: () => setOpen(undefined) };
     if (open.name === 'renew') return <RenewSheet {...props} />;
     return open.name === 'changePlan' ? (

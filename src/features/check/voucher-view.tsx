@@ -4,7 +4,7 @@ import { statusOf, type Reading } from '@/hotspot/diagnosis/lookup';
 import { verdictOf, type Verdict } from '@/hotspot/diagnosis/verdict';
 import { Button } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
-import { Row } from '@/ui/layout';
+import { Column, Grid, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { Loading } from '@/ui/states';
 import { useProfiles } from '../connection/router-data';
@@ -60,31 +60,38 @@ export function VoucherView({ reading, device }: { reading: Reading; device?: st
   });
   return (
     <>
-      {planMissing && isFetching ? (
-        <Loading />
-      ) : (
-        <VerdictSign
-          name={user.name}
-          tone={tone}
-          {...words}
-          actions={remedies.flatMap((remedy) => offered.filter(({ name }) => name === remedy))}
-        />
-      )}
-      <ErrorNotice error={error} />
-      <ReadOnlyNotice />
-      <Allowance
-        reading={reading}
-        status={status}
-        plan={allProfiles.find(({ name }) => name === user.profile)}
-      />
-      <Row wrap>
-        {offered
-          .filter(({ name }) => !remedies.includes(name))
-          .map(({ name, ...action }) => (
-            <Button key={name} grow {...action} />
-          ))}
-      </Row>
-      <VoucherStory reading={reading} allProfiles={allProfiles} card={card} deviceNames={names} />
+      <Grid cellWidth={440}>
+        <Column>
+          {planMissing && isFetching ? (
+            <Loading />
+          ) : (
+            <VerdictSign
+              name={user.name}
+              tone={tone}
+              {...words}
+              actions={remedies.flatMap((remedy) => offered.filter(({ name }) => name === remedy))}
+            />
+          )}
+          <ErrorNotice error={error} />
+          <ReadOnlyNotice />
+          <Allowance
+            reading={reading}
+            status={status}
+            plan={allProfiles.find(({ name }) => name === user.profile)}
+          />
+          <Row wrap>
+            {offered
+              .filter(({ name }) => !remedies.includes(name))
+              .map(({ name, ...action }) => (
+                <Button key={name} grow {...action} />
+              ))}
+          </Row>
+        </Column>
+        <Column>
+          {' '}
+          <VoucherStory reading={reading} allProfiles={allProfiles} card={card} deviceNames={names} />
+        </Column>
+      </Grid>
       {sheet}
     </>
   );
