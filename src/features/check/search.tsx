@@ -30,10 +30,8 @@ interface Props {
 export function Search({ typed, lookup, finished, onChoose, onCode }: Props): ReactNode {
   const { t } = useTranslation('check');
   const { readings, device } = lookup.data ?? {};
-  const missed = readings?.length === 0;
-  const newSales = useNewSales(missed && finished);
-  const table = useUsers(missed && finished && !device);
-  const index = useUserIndex(table.data);
+  const newSales = useNewSales(readings?.length === 0 && finished);
+  const index = useUserIndex();
   const { past, behind } = usePast();
   const guess = useMemo(() => index && past && guessCode(typed.code, index, past), [typed, index, past]);
   const list = (users: Choice[], title = t('matches.title')): ReactNode => (
@@ -77,7 +75,7 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
         </>
       );
     }
-    if (!device) return <QueryView query={table}>{guesses}</QueryView>;
+    if (!device) return finished ? <WithAllUsers>{guesses()}</WithAllUsers> : guesses();
     if (!past || behind) return <Loading />;
     const name = device.codes[0] ?? (device.macAddress && past.lastCodeByDevice.get(device.macAddress));
     if (!name) return <Notice {...t('device.unknown', { returnObjects: true })} />;
@@ -97,6 +95,11 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
       <QueryView query={lookup}>{answer}</QueryView>
     </>
   );
+}
+
+/** Showing it starts a read of the whole table, unless a recent one is at hand. */
+function WithAllUsers({ children }: { children: ReactNode }): ReactNode {
+  return <QueryView query={useUsers()}>{() => children}</QueryView>;
 }
 
 function Misread({ code, name }: { code: string; name: string }): ReactNode {

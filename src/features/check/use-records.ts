@@ -1,5 +1,5 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { notifyManager, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { NameIndex } from '@/hotspot/diagnosis/name-index';
 import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
@@ -14,6 +14,7 @@ import { useRecords, useStorage } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { useRouterQuery } from '../connection/use-router-query';
 import { useSalesBook } from '../sales/use-sales';
+import { USERS_KEY } from '../users/user-table';
 import { CHECK_KEY } from './use-lookup';
 
 /** A longer read of sales would keep the next customer waiting. */
@@ -74,7 +75,14 @@ function useBuilt<Result>(building: Promise<Result> | undefined): Result | undef
   return built;
 }
 
-export function useUserIndex(all: readonly HotspotUser[] | undefined): NameIndex<HotspotUser> | undefined {
+/** Of the users that some screen has read. It asks the router for nothing. */
+export function useUserIndex(): NameIndex<HotspotUser> | undefined {
+  const queries = useQueryClient();
+  const subscribe = useCallback(
+    (onChange: () => void) => queries.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queries],
+  );
+  const all = useSyncExternalStore(subscribe, () => queries.getQueryData<HotspotUser[]>(USERS_KEY));
   return useBuilt(useMemo(() => all && NameIndex.of(all, ({ name }) => name), [all]));
 }
 
