@@ -88,7 +88,8 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
   }
 
   // The phone's lists answer each keystroke, while the router is still being asked.
-  if (!lookup.data && !lookup.error && guessed.length > 0) return list(guessed);
+  if (!lookup.data && !lookup.error && guess?.kind === 'matches' && guess.users.length > 0)
+    return list(guess.users);
   return (
     <>
       {device && <BlockedNotice device={device} />}

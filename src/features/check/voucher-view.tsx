@@ -88,7 +88,6 @@ export function VoucherView({ reading, device }: { reading: Reading; device?: st
           </Row>
         </Column>
         <Column>
-          {' '}
           <VoucherStory reading={reading} allProfiles={allProfiles} card={card} deviceNames={names} />
         </Column>
       </Grid>

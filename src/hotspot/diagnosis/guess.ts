@@ -8,7 +8,7 @@ export type Guess<User> =
   | { kind: 'unknown'; users: User[] };
 
 /**
- * What was meant by a code that the router does not have. A whole code that once existed goes before a
+ * What was meant by a code, going by the lists on the phone. A whole code that once existed goes before a
  * likeness to a living one, which is another customer's.
  */
 export function guessCode<User extends { name: string }>(
@@ -16,12 +16,13 @@ export function guessCode<User extends { name: string }>(
   users: NameIndex<User>,
   { names }: Past,
 ): Guess<User> {
+  const listed = users.lookingLike(code).filter(({ name }) => name === code);
+  if (listed.length > 0) return { kind: 'matches', users: listed, pastNames: [] };
   if (names.lookingLike(code).includes(code)) return { kind: 'matches', users: [], pastNames: [code] };
   for (const search of ['lookingLike', 'containing'] as const) {
-    // The router has just said that it has no user of this very name, whatever an older list holds.
-    const found = users[search](code).filter(({ name }) => name !== code);
+    const found = users[search](code);
     const pastNames = names[search](code).filter((name) => !found.some((user) => user.name === name));
     if (found.length + pastNames.length > 0) return { kind: 'matches', users: found, pastNames };
   }
-  return { kind: 'unknown', users: users.oneSlipFrom(code).filter(({ name }) => name !== code) };
+  return { kind: 'unknown', users: users.oneSlipFrom(code) };
 }

@@ -38,6 +38,7 @@ test.each(['k7m3p4', 'k7m3xp2', 'k7mp2', 'km73p2'])(
 );
 
 test('a whole code goes before those that contain it, and one that existed before a likeness', async () => {
+  expect(await guess('k7m35', ['k7m3s', 'k7m35'], ['k7m35'])).toEqual(['matches', 'k7m35']);
   expect(await guess('ABC', ['abc', 'abcd'])).toEqual(['matches', 'abc']);
   expect(await guess('k7m35', ['k7m3s', 'k7m357'], ['k7m35'])).toEqual(['matches', 'gone k7m35']);
   expect(await guess('7m3', ['k7m3a'], ['k7m3a', 'k7m3x'])).toEqual(['matches', 'k7m3a', 'gone k7m3x']);
