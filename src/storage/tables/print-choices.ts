@@ -16,7 +16,6 @@ const choices = type({
 });
 
 export type PrintChoices = typeof choices.infer;
-export type Medium = typeof medium.infer;
 export type Design = PrintChoices['design'];
 export type ReceiptPrinter = NonNullable<PrintChoices['printer']>;
 
