@@ -1,0 +1,1 @@
+export { LateBackupScreen as default } from '@/features/backup/late-backup-screen';

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackupError } from '@/hotspot/backup/backup-error';
+import { MAX_BACKUP_BYTES, readHeader } from '@/hotspot/backup/header';
+import { readBackup } from '@/hotspot/backup/read-backup';
+import { summarise } from '@/hotspot/backup/summary';
+import { pickFile } from '@/platform/pick-file';
+import { Button } from '@/ui/button';
+import { FieldFrame, Input } from '@/ui/forms/input';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Tile } from '@/ui/tile';
+import { useAction } from '@/ui/use-action';
+import { FileProblem, useFileProgress } from './file-work';
+import { RestoreScreen, type OpenedBackup } from './restore-screen';
+
+export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
+  const { t } = useTranslation('backup');
+  const [file, setFile] = useState<{ name: string; bytes: Uint8Array }>();
+  const [passphrase, setPassphrase] = useState('');
+  const [opened, setOpened] = useState<OpenedBackup>();
+  const [progress, track] = useFileProgress(t('open.opening'));
+
+  async function choose(): Promise<void> {
+    const picked = await pickFile({ maxBytes: MAX_BACKUP_BYTES });
+    if (picked.kind === 'cancelled') return;
+    setFile(undefined);
+    if (picked.kind === 'too-large') throw new BackupError('too-large');
+    readHeader(picked.bytes);
+    setFile(picked);
+  }
+
+  async function open(bytes: Uint8Array): Promise<void> {
+    await track(async (onProgress) => {
+      const backup = await readBackup(bytes, passphrase, onProgress);
+      setOpened({ backup, summaries: await summarise(backup), openedAt: Date.now() });
+    });
+    setFile(undefined);
+    setPassphrase('');
+  }
+
+  const work = useAction((step: () => Promise<void>) => step());
+  const submit = (): void => work.start(file ? () => open(file.bytes) : choose);
+
+  if (opened) return <RestoreScreen {...opened} onBack={() => setOpened(undefined)} />;
+  return (
+    <Screen
+      title={t('title')}
+      banner={progress ?? (work.error ? <FileProblem error={work.error} /> : undefined)}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          icon={file ? 'lock-open-outline' : 'folder-open-outline'}
+          label={t(file ? 'open.open' : 'open.choose')}
+          busy={work.busy}
+          onPress={submit}
+        />
+      }
+    >
+      {modes}
+      {file ? (
+        <Tile title={file.name}>
+          <FieldFrame label={t('passphrase')}>
+            <Input
+              secureTextEntry
+              autoFocus
+              label={t('passphrase')}
+              value={passphrase}
+              onChangeText={setPassphrase}
+              onSubmitEditing={submit}
+            />
+          </FieldFrame>
+          <Button kind="quiet" label={t('open.another')} onPress={() => work.start(choose)} />
+        </Tile>
+      ) : (
+        <EmptyState icon="backup-restore" title={t('open.title')} text={t('open.text')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Survey } from '@/hotspot/backup/survey';
+import { Facts } from '@/ui/facts';
+import { useFormat } from '@/ui/format/use-format';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { useTotalText } from './snapshot-facts';
+
+interface Props {
+  survey: Survey;
+  hasWork: boolean;
+  /** The router that gets them. */
+  name: string;
+  age: string;
+  currency: string;
+}
+
+export function PutPreview({ survey, hasWork, name, age, currency }: Props): ReactNode {
+  const { t } = useTranslation('backup');
+  const { number } = useFormat();
+  const totalText = useTotalText(currency);
+  const { plans, users, stock, leftOut, foreignScripts, clockDiffers } = survey;
+  return (
+    <>
+      {hasWork ? (
+        <>
+          {clockDiffers && <Notice tone="warning" title={t('put.clock')} text={t('put.clockText')} />}
+          {foreignScripts.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t('put.foreign', { names: foreignScripts.join(', ') })}
+              text={t('put.foreignText')}
+            />
+          )}
+          <Facts
+            facts={[
+              [t('age'), age],
+              [t('plans'), number(plans.length)],
+              [t('users'), number(users.length)],
+              [t('stock'), totalText(stock)],
+            ]}
+          />
+        </>
+      ) : (
+        <Notice title={t('put.nothing')} />
+      )}
+      {leftOut.size > 0 && (
+        <>
+          <Text kind="heading">{t('put.leftOut')}</Text>
+          <Facts facts={[...leftOut].map(([reason, count]) => [t(`put.reasons.${reason}`), number(count)])} />
+        </>
+      )}
+      {hasWork && (
+        <>
+          <Text kind="small">{t('put.text', { target: name })}</Text>
+          <Text kind="small" color="muted">
+            {t('put.unknownUse')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}

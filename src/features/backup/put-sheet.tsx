@@ -1,0 +1,86 @@
+import { router as navigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouterSummary } from '@/hotspot/backup/summary';
+import { routers } from '@/storage/tables/routers';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Loading } from '@/ui/states';
+import { useRecord } from '@/ui/stored';
+import { ProgressSheet } from '../users/progress-sheet';
+import { PutPreview } from './put-preview';
+import { PutResult } from './put-result';
+import type { Putting } from './use-put-back';
+import { VisitProblem } from './visit-problem';
+
+interface Props {
+  putting: Putting;
+  summary: RouterSummary;
+  age: string;
+}
+
+export function PutSheet({ putting: { now, work, look, put, close }, summary, age }: Props): ReactNode {
+  const { t } = useTranslation(['backup', 'common']);
+  const target = useRecord(routers, { routerId: now?.job.targetId });
+  if (work) return <ProgressSheet {...work} />;
+  if (!now || !target) return null;
+
+  const { job, step } = now;
+  const { name } = target;
+  const title = t('put.title', { source: summary.router.name, target: name });
+  const start = (): void => put(job, t('put.working', { name }));
+  const edit = (): void => {
+    close();
+    navigation.push(`/routers/${target.id}`);
+  };
+
+  if (step.kind === 'ended') {
+    const { missing, failedPlans, error, cancelled } = step.result;
+    const finished = missing === 0 && failedPlans.size === 0 && !error && !cancelled;
+    const next = finished
+      ? { label: t('common:done'), onPress: close }
+      : { label: t('put.again'), onPress: start };
+    return (
+      <Sheet
+        title={t(finished ? 'put.done' : 'put.unfinished')}
+        onClose={close}
+        footer={<Button grow kind="primary" {...next} />}
+      >
+        <PutResult result={step.result} finished={finished} name={name} />
+      </Sheet>
+    );
+  }
+
+  const hasWork = step.kind === 'preview' && step.survey.users.length + step.survey.plans.length > 0;
+  const footer = hasWork && (
+    <>
+      <Button grow label={t('common:cancel')} onPress={close} />
+      <Button grow kind="primary" label={t('put.confirm')} onPress={start} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={close} footer={footer}>
+      {step.kind === 'looking' && <Loading label={t('put.looking', { name })} />}
+      {step.kind === 'preview' && (
+        <PutPreview
+          survey={step.survey}
+          hasWork={hasWork}
+          name={name}
+          age={age}
+          currency={summary.currency}
+        />
+      )}
+      {step.kind === 'failed' && (
+        <VisitProblem
+          router={target}
+          error={step.error}
+          onRetry={(password) => look(job, password)}
+          actions={[
+            { label: t('common:retry'), onPress: () => look(job) },
+            { label: t('editRouter'), onPress: edit },
+          ]}
+        />
+      )}
+    </Sheet>
+  );
+}

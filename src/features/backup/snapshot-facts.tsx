@@ -1,0 +1,31 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countMasked, type Snapshot } from '@/hotspot/backup/snapshot';
+import type { Total } from '@/hotspot/sales/ledger';
+import { Facts, type Fact } from '@/ui/facts';
+import { useFormat } from '@/ui/format/use-format';
+import { Notice } from '@/ui/notice';
+
+export function useTotalText(currency: string): (total: Total) => string {
+  const { t } = useTranslation('backup');
+  const format = useFormat();
+  return ({ count, amount }) => t('total', { count, amount: format.money(amount, currency) });
+}
+
+export function SnapshotFacts({ snapshot, more = [] }: { snapshot: Snapshot; more?: Fact[] }): ReactNode {
+  const { t } = useTranslation('backup');
+  const { number } = useFormat();
+  const count = useMemo(() => countMasked(snapshot), [snapshot]);
+  return (
+    <>
+      <Facts
+        facts={[
+          [t('plans'), number(snapshot.plans.length)],
+          [t('users'), number(snapshot.users.length)],
+          ...more,
+        ]}
+      />
+      {count > 0 && <Notice tone="warning" title={t('masked.title', { count })} text={t('masked.text')} />}
+    </>
+  );
+}

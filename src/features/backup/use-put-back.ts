@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+import { putBack, type PutBackResult } from '@/hotspot/backup/put-back';
+import type { Source } from '@/hotspot/backup/source';
+import { survey, type Survey } from '@/hotspot/backup/survey';
+import { useTrackedWork, type Work } from '../users/progress-sheet';
+import { useRouterVisit } from './use-router-visit';
+
+interface Job {
+  source: Source;
+  targetId: string;
+}
+
+type Step =
+  | { kind: 'looking' }
+  | { kind: 'failed'; error: unknown }
+  | { kind: 'preview'; survey: Survey }
+  | { kind: 'ended'; result: PutBackResult };
+
+export interface Putting {
+  now: { job: Job; step: Step } | undefined;
+  work: Work | undefined;
+  look(job: Job, typedPassword?: string): void;
+  put(job: Job, title: string): void;
+  close(): void;
+}
+
+export function usePutBack(): Putting {
+  const visit = useRouterVisit();
+  const [work, track] = useTrackedWork();
+  const [now, setNow] = useState<Putting['now']>();
+  const awaited = useRef<Promise<Step>>(undefined);
+
+  /** A step that ends after its sheet was closed must not open it again. */
+  function follow(job: Job, next: () => Promise<Step>): void {
+    if (awaited.current) return;
+    const pending = (awaited.current = next().catch((error: unknown): Step => ({ kind: 'failed', error })));
+    setNow({ job, step: { kind: 'looking' } });
+    void pending.then((step) => {
+      if (awaited.current !== pending) return;
+      awaited.current = undefined;
+      setNow({ job, step });
+    });
+  }
+
+  return {
+    now,
+    work,
+    look: (job, typedPassword) =>
+      follow(job, async () => ({
+        kind: 'preview',
+        survey: await visit(job.targetId, (target) => survey(target, job.source), typedPassword),
+      })),
+    put: (job, title) =>
+      follow(job, async () => ({
+        kind: 'ended',
+        result: await track(title, 0, (options) =>
+          visit(job.targetId, (target) => putBack(target, job.source, options)),
+        ),
+      })),
+    close() {
+      awaited.current = undefined;
+      setNow(undefined);
+    },
+  };
+}

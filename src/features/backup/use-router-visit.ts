@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import type { RouterTarget } from '@/hotspot/expiry/target';
+import { createClient, type RouterClient } from '@/routeros/client';
+import { resource } from '@/routeros/menus/resource';
+import { RouterError } from '@/routeros/failure';
+import { keepPassword, readPassword } from '@/storage/passwords';
+import { routers } from '@/storage/tables/routers';
+import { useStorage } from '@/ui/stored';
+import { endpointOf } from '../connection/endpoint-of';
+
+export class PasswordNeeded extends Error {}
+
+type Visit = <Result>(
+  routerId: string,
+  work: (target: RouterTarget) => Promise<Result>,
+  typedPassword?: string,
+) => Promise<Result>;
+
+/** Connects for one piece of work, and hangs up when that ends or the screen is left. */
+export function useRouterVisit(): Visit {
+  const storage = useStorage();
+  const [clients] = useState(() => new Set<RouterClient>());
+  useEffect(() => () => clients.forEach((client) => client.close()), [clients]);
+
+  return async (routerId, work, typedPassword) => {
+    const router = storage.get(routers, { routerId });
+    if (!router) throw new RouterError({ kind: 'cancelled' });
+    const password = typedPassword ?? (await readPassword(router.passwordRef));
+    if (password === null) throw new PasswordNeeded();
+    const client = createClient(endpointOf(router), { username: router.username, password });
+    clients.add(client);
+    try {
+      // One request first, since each refused login leaves an error in the router's log.
+      await resource.only(client.run);
+      if (typedPassword !== undefined) await keepPassword(router.passwordRef, typedPassword);
+      return await work({ run: client.run, storage, routerId });
+    } finally {
+      client.close();
+      clients.delete(client);
+    }
+  };
+}

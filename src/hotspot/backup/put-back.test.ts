@@ -1,0 +1,293 @@
+import { RouterError } from '@/routeros/failure';
+import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
+import { createClient } from '@/routeros/client';
+import { batches } from '@/storage/tables/batches';
+import { scriptCopies } from '@/storage/tables/expiry';
+import { backupOf, batchOf, putBatch, putRouter, savedRouter } from '@test/support/backups';
+import {
+  addMikhmonPlan,
+  addVoucher,
+  commentOf,
+  connectedSite,
+  DAY_PLAN,
+  PROFILES,
+  salesOf,
+  SCHEDULER,
+  USERS,
+} from '@test/support/plans';
+import { addRecord } from '@test/support/sales';
+import { confirmPlans } from '../expiry/confirmation';
+import { savePlan } from '../expiry/save-plan';
+import { scriptOwner } from '../expiry/script-owner';
+import { readStatusContext } from '../status-context';
+import { voucherStatus } from '../voucher-status';
+import { putBack } from './put-back';
+import { countMasked } from './snapshot';
+import { survey } from './survey';
+import { copySales, takeSnapshot } from './take-snapshot';
+
+const MB = 2 ** 20;
+
+/** A site with the plan `Day`. `backUp` makes its backup and opens it again. */
+async function openSite(options) {
+  const site = await connectedSite(options);
+  const { target, router } = site;
+  await target.storage.save([putRouter(savedRouter())]);
+  await savePlan(target, { fields: { name: 'Day', rateLimit: '1M/2M' }, terms: DAY_PLAN });
+  return {
+    ...site,
+    addCards: (...names) => names.forEach((name) => addVoucher(router, name, { password: name })),
+    names: () =>
+      router
+        .rows(USERS)
+        .filter((row) => row.default !== 'true')
+        .map(({ name }) => name)
+        .sort(),
+    wipe() {
+      router.wipe();
+      site.simulator.faults.dropConnections();
+    },
+    async backUp(reader = target) {
+      const backup = await backupOf(target.storage, { r: await takeSnapshot(reader) });
+      return { backup, routerId: 'r', snapshot: backup.snapshots.get('r') };
+    },
+  };
+}
+
+const leftOutOn = async (target, source) => Object.fromEntries((await survey(target, source)).leftOut);
+
+describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
+  test('a replacement gets the plans and stock, enforces validity and counts each sale once', async () => {
+    const { router, target, backUp, addCards, wipe } = await openSite({ version });
+    addCards('fresh');
+    addVoucher(router, 'busy', {
+      'limit-uptime': '3h',
+      'limit-bytes-total': String(100 * MB),
+      'mac-address': '02:00:5E:00:00:01',
+    });
+    router.customers.login({ name: 'busy', mac: '02:00:5E:00:00:01' });
+    router.customers.use('busy', { time: '2h', download: 30 * MB });
+    const stamp = commentOf(router, 'busy');
+    const source = await backUp();
+    wipe();
+
+    expect((await survey(target, source)).stock).toEqual({ count: 1, amount: DAY_PLAN.price });
+    expect(await putBack(target, source)).toMatchObject({ added: 2, missing: 0, error: undefined });
+    expect(router.find(PROFILES, 'Day')['rate-limit']).toBe('1M/2M');
+    expect(router.find(USERS, 'busy')).toMatchObject({
+      password: 'x',
+      comment: stamp,
+      'limit-uptime': '1h',
+      'limit-bytes-total': String(70 * MB),
+      'mac-address': '02:00:5E:00:00:01',
+    });
+
+    const { run } = target;
+    const proof = await confirmPlans(
+      target,
+      await profiles.list(run),
+      await users.list(run),
+      await readStatusContext(run),
+    );
+    expect([...proof.values()]).toEqual(['unconfirmed']);
+
+    expect(router.customers.login({ name: 'busy', mac: '02:00:5E:00:00:01' }).ok).toBe(true);
+    expect(router.customers.login({ name: 'fresh', password: 'fresh' }).ok).toBe(true);
+    expect(salesOf(router)).toEqual([expect.stringContaining('-|-fresh-|-')]);
+    router.clock.advance('1d10m');
+    expect(router.customers.login('fresh').ok).toBe(false);
+  });
+
+  test('cut off after any write, the next run finishes with no doubles', async () => {
+    const { router, target, backUp, addCards, names } = await openSite({ version });
+    addCards('a', 'b', 'c', 'd', 'e');
+    const source = await backUp();
+    let finished = false;
+    for (let cut = 0; !finished; cut++) {
+      router.wipe();
+      let writes = 0;
+      const run = async (command, options) => {
+        if (writes > cut) throw new RouterError({ kind: 'timeout' });
+        const rows = await target.run(command, options);
+        if (command.verb !== 'print' && writes++ === cut) throw new RouterError({ kind: 'timeout' });
+        return rows;
+      };
+      await putBack({ ...target, run }, source).catch(() => undefined);
+      finished = writes <= cut;
+      expect(await putBack(target, source)).toMatchObject({ missing: 0, error: undefined });
+      expect(names()).toEqual(['a', 'b', 'c', 'd', 'e']);
+      expect(router.rows(PROFILES).map(({ name }) => name)).toEqual(['default', 'Day']);
+      expect([router.rows(SCHEDULER).length, salesOf(router)]).toEqual([1, []]);
+    }
+  });
+});
+
+test('making a backup and looking at a replacement write nothing to the router', async () => {
+  const { target, backUp, addCards } = await openSite();
+  addCards('a');
+  const run = jest.fn(target.run);
+  await survey({ ...target, run }, await backUp({ ...target, run }));
+  expect(new Set(run.mock.calls.map(([{ verb }]) => verb))).toEqual(new Set(['print']));
+});
+
+test('no spent voucher comes back usable, and a member comes back ready for renewal', async () => {
+  const { router, target, backUp, wipe, names } = await openSite();
+  const spent = {
+    time: { 'limit-uptime': '1h', uptime: '1h' },
+    data: { 'limit-bytes-total': '100', 'bytes-out': '100' },
+    download: { 'limit-bytes-out': '100', 'bytes-out': '100' },
+    marked: { 'limit-uptime': '1s' },
+    soon: { comment: 'jan/07/2027 15:00:00 vc:b1' },
+  };
+  for (const [name, values] of Object.entries(spent)) {
+    addVoucher(router, name, { password: name, ...values });
+    addVoucher(router, `member-${name}`, values);
+  }
+  const source = await backUp();
+  wipe();
+  router.clock.advance('2h');
+  await putBack(target, source);
+
+  expect(names()).toEqual(
+    Object.keys(spent)
+      .map((name) => `member-${name}`)
+      .sort(),
+  );
+  for (const name of names()) {
+    expect(router.find(USERS, name)).toMatchObject({ disabled: 'true', 'limit-uptime': '1s' });
+  }
+});
+
+test('a limit on downloads alone is kept, and a part-used card without a stamp is not stock again', async () => {
+  const { router, target, backUp, wipe } = await openSite();
+  addVoucher(router, 'part', { profile: 'default', 'limit-bytes-out': '1000', 'bytes-out': '400' });
+  const source = await backUp();
+  wipe();
+  await putBack(target, source);
+  const [user] = await users.list(target.run);
+  expect(voucherStatus(user, await readStatusContext(target.run))).toMatchObject({
+    stage: 'in-use',
+    dataLeft: 600,
+  });
+});
+
+test('codes used or voided since stay spent, while later batches and paid-for cards come back', async () => {
+  const { router, target, backUp, addCards, wipe, names } = await openSite();
+  const { storage } = target;
+  addCards('used', 'voided', 'on-target', 'paid', 'misdated');
+  await storage.save([putBatch(batchOf(['used', 'voided', 'on-target', 'paid']))]);
+  const source = await backUp();
+
+  router.customers.login('used');
+  await copySales(target);
+  await storage.save([
+    putBatch(
+      batchOf(['used', { name: 'voided', voidedAt: 9 }, 'on-target', { name: 'paid', handedOverAt: 9 }]),
+    ),
+    putBatch(
+      batchOf(['later', { name: 'unsent', state: 'pending' }], {
+        id: 'b2',
+        createdAt: Date.now() + 1,
+        timeLimit: 3600,
+      }),
+    ),
+  ]);
+  wipe();
+  addRecord(router, { user: 'on-target', date: '2027-01-08' });
+  addRecord(router, { user: 'misdated', date: '1970-01-02', comment: 'vc:b1' });
+  addRecord(router, { user: 'paid', date: '2025-01-01', comment: 'vc:an-older-batch' });
+
+  expect(await leftOutOn(target, source)).toEqual({ spent: 4 });
+  await putBack(target, source);
+  expect(names()).toEqual(['later', 'paid']);
+  expect(router.find(USERS, 'later')).toMatchObject({
+    password: 'later',
+    comment: 'vc:b2',
+    'limit-uptime': '1h',
+  });
+});
+
+test('nothing that the router has is overwritten, and no voucher lands on a plan that would never end it', async () => {
+  const { router, target, backUp, addCards, wipe, names } = await openSite();
+  addCards('a', 'b');
+  addVoucher(router, 'orphan', { profile: '*99' });
+  const source = await backUp();
+  wipe();
+  router.add(PROFILES, { name: 'Day', 'rate-limit': '9M/9M' });
+  addVoucher(router, 'a', { password: 'theirs' });
+  const before = [router.rows(PROFILES), router.rows(USERS)];
+
+  expect(await leftOutOn(target, source)).toEqual({ there: 1, 'no-plan': 2 });
+  await putBack(target, source);
+  expect([router.rows(PROFILES), router.rows(USERS)]).toEqual(before);
+  expect(names()).toEqual(['a']);
+});
+
+test("Mikhmon's plans get our script, a stranger's script is only kept, and the blank default is filled in", async () => {
+  const { router, target, backUp, wipe } = await openSite();
+  addMikhmonPlan(router, 'Theirs');
+  router.add(PROFILES, { name: 'Odd', 'on-login': '/system reboot' });
+  router.set(PROFILES, 'default', { 'rate-limit': '512k/1M' });
+  const source = await backUp();
+  wipe();
+
+  expect((await survey(target, source)).foreignScripts).toEqual(['Odd']);
+  await putBack(target, source);
+  const owners = (await profiles.list(target.run)).map((profile) => [profile.name, scriptOwner(profile)]);
+  expect(Object.fromEntries(owners)).toEqual({ default: 'none', Day: 'ours', Theirs: 'ours', Odd: 'none' });
+  expect(router.find(PROFILES, 'default')['rate-limit']).toBe('512k/1M');
+  expect(target.storage.list(scriptCopies)).toMatchObject([
+    { profileName: 'Odd', onLogin: '/system reboot' },
+  ]);
+});
+
+test('a replacement that cannot enforce validity gets none of that plan’s vouchers', async () => {
+  const { target, backUp, addCards } = await openSite();
+  addCards('a');
+  const source = await backUp();
+  const other = await connectedSite({ now: '1970-01-02 00:00:00' });
+  const replacement = { ...target, run: other.target.run };
+
+  expect((await survey(replacement, source)).clockDiffers).toBe(true);
+  const result = await putBack(replacement, source);
+  expect(result).toMatchObject({ added: 0, missing: 1, failedPlans: new Map([['Day', 'clock-wrong']]) });
+  expect(other.router.find(USERS, 'a')).toBeUndefined();
+});
+
+test('another saved router is given the stock’s batches, but not the sales', async () => {
+  const { router, target, backUp, addCards } = await openSite();
+  addCards('fresh', 'used');
+  router.customers.login('used');
+  await target.storage.save([
+    putBatch(batchOf(['fresh', 'used'])),
+    putRouter(savedRouter({ id: 'new', name: 'Spare' })),
+  ]);
+  const source = await backUp();
+  const other = await connectedSite();
+
+  await putBack({ ...target, routerId: 'new', run: other.target.run }, source);
+  expect(target.storage.list(batches, 'new')).toEqual([batchOf(['fresh'], { routerId: 'new' })]);
+  expect(target.storage.list(batches, 'r')).toEqual([batchOf(['fresh', 'used'])]);
+  expect(salesOf(other.router)).toEqual([]);
+});
+
+test('masked passwords are never stored, and only our own batches can supply them', async () => {
+  const { simulator, router, target, backUp, addCards, wipe, names } = await openSite();
+  addCards('ours', 'theirs');
+  await target.storage.save([putBatch(batchOf(['ours']))]);
+  const login = { username: 'clerk', password: 'clerk-password' };
+  router.setAccount({ name: 'clerk', password: login.password, policies: ['read', 'api', 'rest-api'] });
+  const clerk = createClient(
+    { host: simulator.host, port: simulator.ports.api, protocol: 'api', tls: false },
+    login,
+  );
+  const source = await backUp({ ...target, run: clerk.run }).finally(() => clerk.close());
+  expect(countMasked(source.snapshot)).toBe(2);
+  expect(JSON.stringify(source.snapshot)).not.toContain('**');
+  wipe();
+
+  expect(await leftOutOn(target, source)).toEqual({ 'no-password': 1 });
+  await putBack(target, source);
+  expect([names(), router.find(USERS, 'ours').password]).toEqual([['ours'], 'ours']);
+});

@@ -1,0 +1,64 @@
+import { batches } from '@/storage/tables/batches';
+import { routers, type SavedRouter } from '@/storage/tables/routers';
+import { salesPages } from '@/storage/tables/sales';
+import { sites } from '@/storage/tables/sites';
+import { inSlices } from '../in-slices';
+import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+import { Ledger, type Total } from '../sales/ledger';
+import { hasVoucherComment } from '../voucher-origin';
+import { valuesIn, type Backup } from './backup';
+import { pacer } from './pacer';
+import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
+
+export interface RouterSummary {
+  router: SavedRouter;
+  currency: string;
+  batches: number;
+  sales: Total;
+  /** Both are absent for a router that was not read. */
+  snapshot?: Snapshot;
+  stock?: Total;
+}
+
+/** The unused vouchers among the users, at the price that their plan's cards show. */
+export async function stockOf(users: readonly SavedUser[], plans: readonly SavedPlan[]): Promise<Total> {
+  const prices = new Map(
+    plans.map(({ name, onLogin }) => [name, cardPrice(readPlanHeader(onLogin) ?? NO_TERMS)]),
+  );
+  const stock = { count: 0, amount: 0 };
+  await inSlices(users, ({ stage, disabled, comment, profile }) => {
+    if (stage !== 'unused' || disabled || !hasVoucherComment(comment)) return;
+    stock.count += 1;
+    stock.amount += prices.get(profile) ?? 0;
+  });
+  return stock;
+}
+
+async function salesOf(backup: Backup, routerId: string): Promise<Total> {
+  const pause = pacer();
+  const ledger = new Ledger();
+  for (const { records } of valuesIn(backup, salesPages, routerId)) {
+    await inSlices(records, (record) => ledger.add(record));
+    await pause();
+  }
+  return {
+    count: ledger.size,
+    amount: ledger.days().reduce((sum, day) => sum + ledger.totalOn(day).amount, 0),
+  };
+}
+
+export async function summarise(backup: Backup): Promise<RouterSummary[]> {
+  const summaries: RouterSummary[] = [];
+  for (const router of valuesIn(backup, routers)) {
+    const snapshot = backup.snapshots.get(router.id);
+    summaries.push({
+      router,
+      snapshot,
+      currency: valuesIn(backup, sites, router.id)[0]?.currency ?? '',
+      batches: valuesIn(backup, batches, router.id).length,
+      sales: await salesOf(backup, router.id),
+      stock: snapshot && (await stockOf(snapshot.users, snapshot.plans)),
+    });
+  }
+  return summaries;
+}
