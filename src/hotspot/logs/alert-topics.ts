@@ -5,4 +5,3 @@ export const LOG_TOPICS = ['error', 'warning', 'info', 'hotspot', 'system'] as c
 export const ALERT_TOPICS = [...LOG_TOPICS, 'login-failed', 'offline', 'restart'] as const;
 
 export type LogTopic = (typeof LOG_TOPICS)[number];
-export type AlertTopic = (typeof ALERT_TOPICS)[number];

@@ -77,6 +77,11 @@ describe('text for a notification', () => {
       'login failure for user ••• from 10.0.0.2 via ssh',
     ],
     ['could not renew "B305518", nor B771204.', 'could not renew "•••", nor •••.'],
+    [
+      'script 2027-01-06-|-06:43:28-|-B305518-|-5000 added by bob',
+      'script 2027-01-06-|-06:43:••• added by bob',
+    ],
+    ['queue <hotspot-B305518> and B771204_old.txt', 'queue <•••> and •••'],
     ['sent Password: two words', 'sent Password: •••'],
     ['ether1 link down\n\u001b[2J\u202e <b>$[x]', 'ether1 link down [2J  <b>$[x]'],
   ])('%j holds no code or password', async (message, text) => {

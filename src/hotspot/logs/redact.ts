@@ -21,7 +21,7 @@ const KNOWN_PLACES: [RegExp, string][] = [
  */
 export async function redact(run: Run, entries: readonly LogEntry[]): Promise<string[]> {
   const texts = entries.map(({ message }) => maskKnownPlaces(message));
-  const words = [...new Set(texts.flatMap((text) => text.match(WORD) ?? []))];
+  const words = [...new Set(texts.flatMap((text) => text.match(WORD) ?? []).flatMap(namesIn))];
   const named = await run({
     menu: users.path,
     verb: 'print',
@@ -30,7 +30,14 @@ export async function redact(run: Run, entries: readonly LogEntry[]): Promise<st
   }).catch(() => undefined);
   if (!named) return texts.map(() => '');
   const codes = new Set(named.map(({ name }) => name));
-  return texts.map((text) => text.replace(WORD, (word) => (codes.has(word) ? MASK : word)));
+  return texts.map((text) =>
+    text.replace(WORD, (word) => (namesIn(word).some((name) => codes.has(name)) ? MASK : word)),
+  );
+}
+
+/** A name can sit inside a longer word, as in a sales record, whose fields are joined by `-|-`. */
+function namesIn(word: string): string[] {
+  return [word, ...word.split(/-\|-|[|/@]/), ...word.split(/[^\p{L}\d]+/u)].filter((name) => name !== '');
 }
 
 function maskKnownPlaces(message: string): string {
