@@ -19,7 +19,7 @@ test('an operator watches the Dashboard, disconnects a session and gets an alert
   expect(uptime.y + uptime.height).toBeLessThan(tabs.y);
 
   await openTab(page, 'Active');
-  await page.getByRole('button', { name: /^B482913,/ }).click();
+  await page.getByRole('button', { name: /^B482913/ }).click();
   await press(page, 'Disconnect');
   await page.getByText('Disconnect B482913?').waitFor();
   await press(page, 'Disconnect');

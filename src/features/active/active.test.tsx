@@ -1,6 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { shownToasts } from '@test/device/burnt';
-import { fill, openRouter, press, saveSettings, screen, see, seeNo, waitFor } from '@test/support/app';
+import {
+  fill,
+  openRouter,
+  press,
+  saveSettings,
+  screen,
+  see,
+  seeNo,
+  waitFor,
+  within,
+} from '@test/support/app';
 
 const ACTIVE = '/ip/hotspot/active';
 
@@ -8,12 +18,12 @@ const ACTIVE = '/ip/hotspot/active';
 const topOf = (view) => StyleSheet.flatten(view.props.style)?.top ?? topOf(view.parent);
 const order = () =>
   screen
-    .getAllByRole('button', { name: /online for/ })
+    .getAllByRole('button', { name: /10\.5\.50\./ })
     .sort((one, other) => topOf(one) - topOf(other))
-    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
+    .map((row) => within(row).getAllByText(/./)[0].children[0]);
 
 async function disconnect(action) {
-  await press(/^B482913,/);
+  await press(/^B482913/);
   await press(action);
   await see(/^Device 02:00:00:00:00:17 is logged out of Cafe/);
   await press(action);
@@ -90,7 +100,7 @@ test('a refused disconnect shows the reason, and the session stays', async () =>
 
 test('Cancel sends nothing, and returns to the details', async () => {
   const { router } = await openRouter('active');
-  await press(/^B482913,/);
+  await press(/^B482913/);
   await press('Disconnect');
   await press('Cancel');
   await seeNo('Disconnect B482913?');
@@ -100,7 +110,7 @@ test('Cancel sends nothing, and returns to the details', async () => {
 
 test('a read-only account cannot disconnect', async () => {
   await openRouter('active', { policies: ['read', 'api', 'rest-api'] });
-  await press(/^B482913,/);
+  await press(/^B482913/);
   await see('Read-only account');
   expect(screen.getByRole('button', { name: 'Disconnect' })).toBeDisabled();
 });

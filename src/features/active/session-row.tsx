@@ -24,14 +24,10 @@ export const SessionRow = memo(function SessionRow({ session, deviceName, onOpen
   const styles = useStyles();
   const wide = useWideWindow();
   const { user, address, macAddress, timeLeft, speed } = session;
-  const uptime = format.duration(session.uptime);
-  const downloaded = format.bytes(session.downloaded);
-  const uploaded = format.bytes(session.uploaded);
   const line = [styles.line, wide && styles.column];
   return (
     <Pressable
       role="button"
-      aria-label={t('row', { user, address, uptime, downloaded, uploaded })}
       onPress={() => onOpen(session)}
       style={({ pressed }) => [styles.row, wide && styles.columns, pressed && styles.pressed]}
     >
@@ -55,9 +51,9 @@ export const SessionRow = memo(function SessionRow({ session, deviceName, onOpen
         </Text>
       </Row>
       <Row wrap style={[line, wide && styles.amounts]}>
-        <Amount icon="clock-outline" text={uptime} />
-        <Amount icon="arrow-down" text={downloaded} />
-        <Amount icon="arrow-up" text={uploaded} />
+        <Amount icon="clock-outline" label={t('facts.uptime')} text={format.duration(session.uptime)} />
+        <Amount icon="arrow-down" label={t('facts.downloaded')} text={format.bytes(session.downloaded)} />
+        <Amount icon="arrow-up" label={t('facts.uploaded')} text={format.bytes(session.uploaded)} />
         {timeLeft !== undefined && (
           <Badge
             label={t('left', { time: format.duration(timeLeft, timeLeft < 60 * MINUTE ? 1 : 2) })}
@@ -69,10 +65,12 @@ export const SessionRow = memo(function SessionRow({ session, deviceName, onOpen
   );
 });
 
-function Amount({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function Amount({ icon, label, text }: { icon: IconName; label: string; text: string }): ReactNode {
   return (
     <Row style={{ gap: 2 }}>
-      <Icon name={icon} color="muted" size={14} />
+      <View role="img" aria-label={label}>
+        <Icon name={icon} color="muted" size={14} />
+      </View>
       <Text kind="tiny">{text}</Text>
     </Row>
   );

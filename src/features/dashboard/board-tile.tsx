@@ -26,7 +26,7 @@ export function BoardTile({ resource }: { resource: Resource }): ReactNode {
   );
   return (
     <Tile title={resource.boardName} accessory={version}>
-      <Grid cellWidth={132}>
+      <Grid cellWidth={128}>
         <Gauge label={t('cpu')} percent={cpuLoad} note={t(cpuLoad < BUSY_PERCENT ? 'cpuCalm' : 'cpuBusy')} />
         <Gauge
           label={t('memory')}

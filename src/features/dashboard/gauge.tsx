@@ -5,12 +5,12 @@ import { useFormat } from '@/ui/format/use-format';
 import { StaleContext, Text } from '@/ui/text';
 import { themedStyles, useColors } from '@/ui/theme';
 
-const WIDTH = 132;
-const HEIGHT = 92;
+const WIDTH = 128;
+const HEIGHT = 90;
 const BLOCKS = 20;
 const SWEEP_DEGREES = 220;
-const OUTER = 65;
-const INNER = 47;
+const OUTER = 63;
+const INNER = 46;
 const STRAINED_PERCENT = 90;
 
 function point(radius: number, block: number): string {

@@ -6,8 +6,9 @@ import { LOG_TOPICS, type LogTopic } from '@/hotspot/logs/alert-topics';
 import { filterLog } from '@/hotspot/logs/filter';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
 import { ActionMenu } from '@/ui/action-menu';
-import { Chips } from '@/ui/chips';
+import { Chip } from '@/ui/chips';
 import { Toggle } from '@/ui/forms/toggle';
+import { Row } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { ErrorNotice } from '@/ui/notice';
 import { EmptyState } from '@/ui/states';
@@ -68,11 +69,6 @@ export function LogsScreen(): ReactNode {
             actions={[
               { label: t('common:refresh'), icon: 'refresh', onPress: () => void query.refetch() },
               {
-                label: t(ownLogins ? 'hideOwnLogins' : 'showOwnLogins'),
-                icon: ownLogins ? 'eye-off-outline' : 'eye-outline',
-                onPress: () => setOwnLogins(!ownLogins),
-              },
-              {
                 label: t('watch.choose'),
                 icon: 'bell-cog-outline',
                 onPress: () => navigation.push('/settings'),
@@ -83,12 +79,22 @@ export function LogsScreen(): ReactNode {
       }
     >
       <ListTools search={search} onSearch={setSearch}>
-        <Chips
-          label={t('topicFilter')}
-          options={LOG_TOPICS.map((value) => ({ value, label: t(`topics.${value}`) }))}
-          selected={topics}
-          onPress={toggleTopic}
-        />
+        <Row wrap role="group" aria-label={t('filter')} style={{ rowGap: 0, columnGap: 6 }}>
+          {LOG_TOPICS.map((topic) => (
+            <Chip
+              key={topic}
+              label={t(`topics.${topic}`)}
+              selected={topics.includes(topic)}
+              onPress={() => toggleTopic(topic)}
+            />
+          ))}
+          <Chip
+            icon="eye-off-outline"
+            label={t('hideOwnLogins')}
+            selected={!ownLogins}
+            onPress={() => setOwnLogins(!ownLogins)}
+          />
+        </Row>
       </ListTools>
       <QueryView query={query}>
         {() => (

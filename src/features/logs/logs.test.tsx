@@ -44,7 +44,6 @@ test('the newest entry is first, and topics and Search narrow the list', async (
 test("the app's own logins can be hidden", async () => {
   await openRouter('logs', { via: 'api' });
   await see(/^user admin logged in/);
-  await press('More actions');
   await press("Hide this app's logins");
   await seeNo(/^user admin logged in/);
   await see(ERROR);
