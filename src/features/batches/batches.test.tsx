@@ -1,0 +1,90 @@
+import { shareSheet } from '@test/device/react-native-share';
+import { fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { USERS } from '@test/support/plans';
+import { addRecord } from '@test/support/sales';
+import { addCards, addDayPlan, codesOn } from '@test/support/selling';
+
+const ROW = /^Day · 4 vouchers/;
+
+function openBatches(options = {}) {
+  const prepare = ({ router }) => {
+    addDayPlan(router);
+    router.customers.login(addCards(router, 4)[0]);
+    for (const user of ['old1', 'old2']) addRecord(router, { user, comment: 'vc-100-01.02.25-market' });
+  };
+  return openRouter('batches', { site: 'empty', prepare, ...options });
+}
+
+test('the list shows stock and value, and can be searched, filtered and refreshed', async () => {
+  const { router } = await openBatches();
+  await see('3 unused · 1 in use · 0 finished');
+  await see('15,000 in stock · 5,000 taken');
+  await see('Mar 14, 2026 · kiosk 2/b% · Mikhmon');
+  await see('Running low');
+  await see(/market/);
+  await fill({ Search: 'old2' });
+  await seeNo(/kiosk/);
+  await press('With unused cards');
+  await press('Clear the filter');
+  await see(/market/);
+  expect(router.journal.writes.filter(({ via }) => via !== 'script')).toEqual([]);
+
+  router.customers.login('card02');
+  await press('Refresh');
+  await see('2 unused · 2 in use · 0 finished');
+  await press('New batch');
+  await screen.findByLabelText('Count');
+});
+
+test('Share unused and Reprint leave out a voucher that has just logged in', async () => {
+  const { router } = await openBatches();
+  await press(ROW);
+  await see('Printed cards may have been sold');
+  router.customers.login('card02');
+  await press('Share unused');
+  await waitFor(() => expect(shareSheet.shared).toEqual([{ message: 'card03\ncard04' }]));
+  await press('Reprint 2 unused');
+  await see('Preview');
+  await see(/^2 vouchers/);
+});
+
+test('Void unused asks first, checks again, and reports what it kept', async () => {
+  const { router } = await openBatches();
+  await press(ROW);
+  await press('Void unused');
+  await press('Cancel');
+  expect(codesOn(router)).toHaveLength(4);
+  await press('Void unused');
+  await see('Void 3 unused vouchers?');
+  router.customers.login('card02');
+  await press('Void');
+  await see('2 vouchers voided');
+  await see('Kept, since no longer unused: 1');
+  await seeNo('Void unused');
+  expect(codesOn(router)).toEqual(['card01', 'card02']);
+});
+
+test("a voiding that the router refuses shows the router's words", async () => {
+  const { simulator } = await openBatches();
+  simulator.faults.add({
+    kind: 'refused',
+    message: 'busy',
+    match: { menu: USERS, verb: 'remove' },
+    times: Infinity,
+  });
+  await press(ROW);
+  await press('Void unused');
+  await press('Void');
+  await see('Failed: 3');
+  await see('busy');
+});
+
+test('a read-only account cannot void, nor share codes whose passwords are hidden', async () => {
+  await openBatches({ policies: ['read', 'api', 'rest-api'] });
+  await press(ROW);
+  await see('Read-only account');
+  expect(await screen.findByRole('button', { name: 'Void unused' })).toBeDisabled();
+  await press('Share unused');
+  await see(/hides passwords from this account/);
+  expect(shareSheet.shared).toEqual([]);
+});

@@ -1,0 +1,126 @@
+import { fireEvent } from '@testing-library/react-native';
+import { shareSheet } from '@test/device/react-native-share';
+import { launchApp, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { addMikhmonPlan, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
+import { addCards, codesOn } from '@test/support/selling';
+
+const ADD = { menu: USERS, verb: 'add' };
+const QR = 'QR code that logs the customer in';
+const TILE = /^Sell Day, 5,000, Valid for 1d/;
+
+function openSell({ prepare, page = 'sell', ...options } = {}) {
+  return openRouter(page, {
+    site: 'empty',
+    version: '7.9',
+    via: 'api',
+    prepare(simulator) {
+      addMikhmonPlan(simulator.router, 'Day', ',ntfc,4000,24h,5000,,Disable,');
+      prepare?.(simulator);
+    },
+    ...options,
+  });
+}
+
+async function cutOffSale() {
+  const site = await openSell();
+  await see('Day');
+  site.simulator.faults.add({ kind: 'lost-reply', match: ADD });
+  site.simulator.faults.add({ kind: 'lost-request', match: { menu: USERS, verb: 'print' }, times: Infinity });
+  await press(TILE);
+  await see('A sale of Day is unfinished');
+  site.simulator.faults.clear();
+  return site;
+}
+
+test('two taps from the Dashboard make one voucher, which can be sent, reopened and printed', async () => {
+  const { router } = await openSell({ page: 'dashboard' });
+  await press('Sell');
+  const tile = await screen.findByRole('button', { name: TILE });
+  await fireEvent.press(tile);
+  await fireEvent.press(tile);
+  await screen.findByRole('img', { name: QR });
+  const [code] = codesOn(router);
+  await see(code);
+
+  await press('Send');
+  await waitFor(() =>
+    expect(shareSheet.shared[0].message).toContain(`/login?username=${code}&password=${code}`),
+  );
+  await press('Sell another');
+  await seeNo(code);
+  expect(codesOn(router)).toEqual([code]);
+  await press(/^Day · 5,000/);
+  await see(code);
+  await press('Print');
+  await see('Preview');
+});
+
+test('a sale that was cut off shows no code, and is finished after a restart', async () => {
+  const { router, routerId } = await cutOffSale();
+  const [code] = codesOn(router);
+  await seeNo(code);
+  await screen.unmount();
+  await launchApp(`/router/${routerId}/sell`);
+  await press('Finish the sale');
+  await see(code);
+  expect(codesOn(router)).toEqual([code]);
+});
+
+test('Cancel the sale takes its voucher off the router', async () => {
+  const { router } = await cutOffSale();
+  await press('Cancel the sale');
+  await seeNo('A sale of Day is unfinished');
+  expect(codesOn(router)).toEqual([]);
+});
+
+test('a hotspot that would refuse the QR code gets a warning and a ticket without one', async () => {
+  const prepare = ({ router }) => router.set('/ip/hotspot/profile', 'hsprof1', { 'login-by': 'http-chap' });
+  await openSell({ prepare });
+  await see('The QR code will not log customers in');
+  await press(TILE);
+  await see('Join the Wi-Fi, then type the code');
+  expect(screen.queryByRole('img', { name: QR })).toBeNull();
+});
+
+test('a tap that comes before the expiry warning is asked about, and a changed price stops the sale', async () => {
+  let answer;
+  const prepare = ({ router, faults }) => {
+    router.remove(SCHEDULER, 'Day');
+    faults.add({
+      kind: 'late-reply',
+      match: { menu: SCHEDULER },
+      until: new Promise((done) => (answer = done)),
+    });
+  };
+  const { router } = await openSell({ prepare });
+  await press(TILE);
+  answer();
+  await see('Vouchers on Day may not expire');
+  router.set(PROFILES, 'Day', { 'on-login': ':put (",ntfc,6000,24h,0,,Disable,")' });
+  await press('Sell anyway');
+  await see(/This plan has just changed/);
+  await see('6,000');
+  await see('May not expire');
+  expect(codesOn(router)).toEqual([]);
+});
+
+test('low stock leads to a new batch of that plan', async () => {
+  await openSell({ prepare: ({ router }) => addCards(router, 3) });
+  await see('Only 3 unused cards of Day are left');
+  await press('Make more Day');
+  await screen.findByLabelText('Count');
+  await see('Valid for 1d from the first login');
+});
+
+test('a read-only account is told why it cannot sell', async () => {
+  await openSell({ policies: ['read', 'api'] });
+  await see('Read-only account');
+  expect(await screen.findByRole('button', { name: TILE })).toBeDisabled();
+});
+
+test('a router without plans leads to Profiles', async () => {
+  await openRouter('sell', { site: 'empty' });
+  await see('No plans to sell yet');
+  await press('Profiles');
+  await see('default');
+});
