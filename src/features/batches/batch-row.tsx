@@ -32,7 +32,10 @@ export function BatchRow({ batch }: { batch: StockBatch }): ReactNode {
       </Text>
       {unusedValue + takings > 0 && (
         <Text kind="small" color="muted">
-          {t('row.value', { unused: money(unusedValue), takings: money(takings) })}
+          {t(counts.unused > 0 ? 'row.value' : 'row.takings', {
+            unused: money(unusedValue),
+            takings: money(takings),
+          })}
         </Text>
       )}
       {batchOdds(batch) !== undefined && (

@@ -8,6 +8,9 @@ const ADD = { menu: USERS, verb: 'add' };
 const QR = 'QR code that logs the customer in';
 const TILE = /^Sell Day, 5,000, Valid for 1d/;
 
+const isLookByName = ({ menu, query = [] }) =>
+  menu === USERS && query.some((word) => word.startsWith('name='));
+
 function openSell({ prepare, page = 'sell', ...options } = {}) {
   return openRouter(page, {
     site: 'empty',
@@ -25,7 +28,7 @@ async function cutOffSale() {
   const site = await openSell();
   await see('Day');
   site.simulator.faults.add({ kind: 'lost-reply', match: ADD });
-  site.simulator.faults.add({ kind: 'lost-request', match: { menu: USERS, verb: 'print' }, times: Infinity });
+  site.simulator.faults.add({ kind: 'lost-request', match: isLookByName, times: Infinity });
   await press(TILE);
   await see('A sale of Day is unfinished');
   site.simulator.faults.clear();
@@ -49,7 +52,7 @@ test('two taps from the Dashboard make one voucher, which can be sent, reopened 
   await press('Sell another');
   await seeNo(code);
   expect(codesOn(router)).toEqual([code]);
-  await press(/^Day · 5,000/);
+  await press(/Day · 5,000/);
   await see(code);
   await press('Print');
   await see('Preview');
@@ -109,7 +112,7 @@ test('low stock leads to a new batch of that plan', async () => {
   await see('Only 3 unused cards of Day are left');
   await press('Make more Day');
   await screen.findByLabelText('Count');
-  await see('Valid for 1d from the first login');
+  await see(/Valid for 1d from the first login/);
 });
 
 test('a read-only account is told why it cannot sell', async () => {

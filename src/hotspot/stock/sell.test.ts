@@ -127,7 +127,8 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     if (inUse) shop.router.customers.login(sale.codes[0].name);
     await cancelSale(shop, sale.id);
     expect(codesOn(shop.router)).toHaveLength(inUse ? 1 : 0);
-    expect([cutOffSales(stored(shop)), finishedSales(stored(shop))]).toEqual([[], []]);
+    expect(cutOffSales(stored(shop))).toEqual([]);
+    expect(finishedSales(stored(shop))).toHaveLength(inUse ? 1 : 0);
   });
 
   test('plans come cheapest first, each with what is wrong behind it', async () => {

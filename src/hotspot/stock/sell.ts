@@ -79,13 +79,20 @@ export async function cancelSale(counter: Counter, saleId: string): Promise<stri
   const code = sale?.codes[0];
   if (!sale || !code) return [];
   const context = await readStatusContext(run);
+  const found = await findUsers(run, users, 'name', [code.name]);
+  const own = found.filter((user) => isOwnUser(voucherOf(sale, code), user));
   // The Users tab lists it, so someone may have given it out from there.
-  const unused = (await findUsers(run, users, 'name', [code.name])).filter(
-    (user) => isOwnUser(voucherOf(sale, code), user) && voucherStatus(user, context).stage === 'unused',
-  );
-  for (const { id } of unused) await users.remove(run, id);
+  if (own.some((user) => voucherStatus(user, context).stage !== 'unused')) {
+    await changeCode(counter, saleId, (latest) => ({
+      ...latest,
+      state: 'confirmed',
+      handedOverAt: Date.now(),
+    }));
+    return [];
+  }
+  for (const { id } of own) await users.remove(run, id);
   await changeCode(counter, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
-  return unused.map(({ id }) => id);
+  return own.map(({ id }) => id);
 }
 
 async function handOver(

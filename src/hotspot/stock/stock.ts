@@ -38,7 +38,7 @@ export interface PlanStock {
 }
 
 export interface Stock {
-  /** Newest first, without counter sales. */
+  /** Those with unused vouchers first, then the newest. Counter sales are left out. */
   batches: StockBatch[];
   plans: PlanStock[];
 }
@@ -124,7 +124,9 @@ export async function takeStock(
   });
   const printed = new Set(batches.map(({ plan }) => plan));
   return {
-    batches: batches.sort((a, b) => b.madeAt - a.madeAt),
+    batches: batches.sort(
+      (a, b) => Math.sign(b.counts.unused) - Math.sign(a.counts.unused) || b.madeAt - a.madeAt,
+    ),
     plans: plans.map((plan) => {
       const unused = unusedByPlan.get(plan.name) ?? 0;
       return { plan, unused, low: printed.has(plan.name) && unused < LOW_STOCK_BELOW };
