@@ -44,7 +44,7 @@ test('Share unused and Reprint leave out a voucher that has just logged in', asy
   await press('Share unused');
   await waitFor(() => expect(shareSheet.shared).toEqual([{ message: 'card03\ncard04' }]));
   await press('Reprint 2 unused');
-  await see('Preview');
+  await screen.findByLabelText('Preview');
   await see(/^2 vouchers/);
 });
 

@@ -55,7 +55,7 @@ test('two taps from the Dashboard make one voucher, which can be sent, reopened 
   await press(/Day · 5,000/);
   await see(code);
   await press('Print');
-  await see('Preview');
+  await screen.findByLabelText('Preview');
 });
 
 test('a sale that was cut off shows no code, and is finished after a restart', async () => {

@@ -1,4 +1,4 @@
-import { ALPHABETS, guessableOdds, type CodeShape } from '../vouchers/codes';
+import { guessableOdds, type CodeShape } from '../vouchers/codes';
 import type { StockBatch } from './stock';
 
 /** Worked out from the codes themselves, since only the phone that made a batch knows its shape. */
@@ -7,7 +7,7 @@ function shapeOf(names: readonly string[]): Omit<CodeShape, 'prefix'> {
   let prefix = 0;
   while (prefix < first.length && names.every((name) => name[prefix] === first[prefix])) prefix++;
   const drawn = names.map((name) => name.slice(prefix)).join('');
-  const characters: keyof typeof ALPHABETS = !/\D/.test(drawn)
+  const characters: CodeShape['characters'] = !/\D/.test(drawn)
     ? 'digits'
     : /\d/.test(drawn)
       ? 'mixed'
