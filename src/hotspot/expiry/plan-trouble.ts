@@ -53,20 +53,36 @@ export function planFault(
 }
 
 /**
- * Why vouchers issued on this profile now might never expire. After a RouterOS upgrade it runs the
- * self-test again. A profile without a validity costs no request.
+ * Why vouchers issued on each profile now might never expire, by its id. It costs the same few requests for any
+ * number of profiles, and none when none has a validity. After a RouterOS upgrade it runs the self-test again.
  */
-export async function planTrouble(target: RouterTarget, shown: Profile): Promise<PlanTrouble | undefined> {
+export async function planTroubles(
+  target: RouterTarget,
+  current: readonly Profile[],
+): Promise<Map<string, PlanTrouble>> {
   const { run } = target;
-  if (validityOf(shown) === 0) return lostItsScript(target, shown) ? 'script-gone' : undefined;
-  const [profile = shown, schedule, allowed, clock] = await Promise.all([
-    profiles.get(run, shown.id),
+  const troubles = new Map<string, PlanTrouble>();
+  for (const profile of current) if (lostItsScript(target, profile)) troubles.set(profile.id, 'script-gone');
+  const expiring = current.filter((profile) => validityOf(profile) > 0);
+  if (expiring.length === 0) return troubles;
+  const [schedule, allowed, clock] = await Promise.all([
     readSchedule(run),
     ifAvailable(schedulerAllowed.only(run)),
     ifAvailable(clockSettings.only(run)),
   ]);
-  if (allowed === false) return 'scheduler-blocked';
-  const fault = planFault(target, profile, schedule, clock?.dateStyle);
-  if (fault || !usesOurMonitor(profile)) return fault;
-  return (await proveScripts(target))?.reason;
+  for (const profile of expiring) {
+    const fault =
+      allowed === false ? 'scheduler-blocked' : planFault(target, profile, schedule, clock?.dateStyle);
+    if (fault) troubles.set(profile.id, fault);
+  }
+  const ours = expiring.filter((profile) => usesOurMonitor(profile) && !troubles.has(profile.id));
+  const failedTest = ours.length > 0 && (await proveScripts(target));
+  if (failedTest) for (const { id } of ours) troubles.set(id, failedTest.reason);
+  return troubles;
+}
+
+/** For one profile, whose script is read again in case another tool has replaced it. */
+export async function planTrouble(target: RouterTarget, shown: Profile): Promise<PlanTrouble | undefined> {
+  const profile = (validityOf(shown) > 0 && (await profiles.get(target.run, shown.id))) || shown;
+  return (await planTroubles(target, [profile])).get(shown.id);
 }

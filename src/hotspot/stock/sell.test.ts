@@ -6,10 +6,11 @@ import { TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
 import { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
+import { planTroubles } from '../expiry/plan-trouble';
 import { onLoginScript } from '../expiry/scripts/on-login';
 import { guessableOdds } from '../vouchers/codes';
 import { cutOffSales, finishedSales } from './counter-sales';
-import { plansOnSale, planTroubles } from './plans-on-sale';
+import { plansOnSale } from './plans-on-sale';
 import { cancelSale, finishSale, sellVoucher } from './sell';
 
 const ADD = { menu: USERS, verb: 'add' };
