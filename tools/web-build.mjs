@@ -4,7 +4,16 @@ import { join } from 'node:path';
 import { offlineExpo } from './offline-expo.mjs';
 import { root, runStep } from './project.mjs';
 
-const inputs = ['src', 'simulator', 'assets', 'public', 'app.json', 'tsconfig.json', 'package-lock.json'];
+const inputs = [
+  'src',
+  'simulator',
+  'assets',
+  'public',
+  'app.json',
+  'metro.config.js',
+  'tsconfig.json',
+  'package-lock.json',
+];
 const output = join(root, 'dist/web');
 const stamp = join(root, 'dist/web.sha256');
 
