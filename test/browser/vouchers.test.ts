@@ -46,3 +46,28 @@ test('ten vouchers are made and downloaded, and one is swiped away', async () =>
   await page.getByText('Edit user').waitFor();
   expect(errors).toEqual([]);
 });
+
+test('a list of 5,000 users keeps few rows behind the form, and comes back where it was', async () => {
+  const simulator = await simulate({
+    site: 'mikhmon',
+    size: { users: 5000, records: 10, unreadableRecords: 0 },
+  });
+  const { page, errors } = await app.open();
+  await addAndOpenRouter(page, simulator);
+  await openTab(page, 'Users');
+  await page.getByText('5,000 users').waitFor();
+  const bins = page.locator('[aria-label^="Delete "]');
+  const topBin = await bins.first().getAttribute('aria-label');
+  await bins.first().hover();
+  await page.mouse.wheel(0, 20_000);
+  await page.getByLabel(topBin).waitFor({ state: 'detached' });
+
+  await press(page, 'Add');
+  await fill(page, { Name: '' });
+  expect(await bins.count()).toBeLessThan(100);
+  await press(page, 'Back');
+  await bins.first().waitFor();
+  expect(await bins.count()).toBeLessThan(100);
+  await page.getByLabel(topBin).waitFor({ state: 'detached' });
+  expect(errors).toEqual([]);
+});

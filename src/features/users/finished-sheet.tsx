@@ -4,7 +4,7 @@ import { groupBy } from '@/hotspot/group-by';
 import { isSpent } from '@/hotspot/users/finished-vouchers';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useConnection } from '../connection/connection';
@@ -42,10 +42,14 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
     >
       <Text>{count > 0 ? t('finished.text', { router }) : t('finished.none')}</Text>
       {[...groupBy(finished, ({ status }) => status?.finishedBy ?? 'validity')].map(([reason, group]) => (
-        <Column key={reason} gap="xs">
-          <Text kind="strong">{t(`finished.by.${reason}`, { amount: group.length })}</Text>
+        <Notice
+          key={reason}
+          tone="neutral"
+          icon="broom"
+          title={t(`finished.by.${reason}`, { amount: group.length })}
+        >
           <UserNames users={group.map(({ user }) => user)} />
-        </Column>
+        </Notice>
       ))}
     </Sheet>
   );

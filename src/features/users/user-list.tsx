@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterUsers, NO_FILTER, type ListedUser } from '@/hotspot/users/user-list';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/forms/search-field';
 import { Column, Row, useWideWindow } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -39,8 +39,8 @@ export function UserList({ listing, selection, actions, onRefresh }: Props): Rea
     listing.whole && (listing.hasStatuses || applied.kind === 'all' || applied.kind === 'vouchers');
   const { chosen } = selection;
 
-  const list = useRef<FlashListRef<ListedUser>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [applied]);
+  const list = useRef<{ scrollToTop(): void }>(null);
+  useEffect(() => list.current?.scrollToTop(), [applied]);
   const renderItem = useCallback(
     ({ item }: { item: ListedUser }) => (
       <UserRow
@@ -91,7 +91,8 @@ export function UserList({ listing, selection, actions, onRefresh }: Props): Rea
           onChange={(search) => setFilter({ ...filter, search })}
         />
       </Column>
-      <FlashList
+
+      <LongList
         ref={list}
         data={shown}
         keyExtractor={keyOf}

@@ -9,6 +9,7 @@ import { useFormat } from '@/ui/format/use-format';
 import { SelectField, TextField } from '@/ui/forms/fields';
 import { Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
 import { useMoney } from '../site/use-site';
 import type { UserForm } from './user-form';
@@ -53,11 +54,11 @@ export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
           detail: termsOf(option),
         }))}
       />
-      {(owner === 'foreign' || owner === 'mikhmon') && (
-        <Notice
-          tone={owner === 'foreign' ? 'warning' : 'info'}
-          {...t(`form.script.${owner}`, { returnObjects: true })}
-        />
+      {owner === 'foreign' && <Notice tone="warning" {...t('form.foreignScript', { returnObjects: true })} />}
+      {owner === 'mikhmon' && (
+        <Text kind="small" color="warning">
+          {t('form.mikhmonScript')}
+        </Text>
       )}
       {profile && <PlanTroubleNotice profile={profile} />}
       <Grid>

@@ -24,9 +24,9 @@ async function setUp(protocol = 'rest', options = {}) {
 }
 
 test.each([
-  ['rest', {}, 3],
-  ['api', {}, 3],
-  ['api', { quirks: OTHER_QUIRKS }, 3],
+  ['rest', {}, 2],
+  ['api', {}, 2],
+  ['api', { quirks: OTHER_QUIRKS }, 2],
   ['rest', { bare: true }, 1],
 ])('the lean read over %s with %j gives the statuses of a full one', async (protocol, options, requests) => {
   const { run, router } = await setUp(protocol, options);

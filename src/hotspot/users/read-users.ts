@@ -4,23 +4,21 @@ import { readCount, readFlag } from '@/routeros/values/scalars';
 
 /** An unset limit costs nothing, since the router leaves it out. */
 const FIELDS = ['.id', 'name', 'profile', 'comment', 'uptime', 'limit-uptime', 'limit-bytes-total'];
-const USED_WITH_DATA_LIMIT = ['limit-bytes-total', 'uptime=0s', '#!'];
+/** Those with a data limit that have been used, and those that are disabled. */
+const NEEDING_REST = ['limit-bytes-total', 'uptime=0s', '#!', '#&', 'disabled=true', '#|'];
 
 type Rest = Map<string | undefined, Partial<HotspotUser>>;
 
 /** The fields that every row has but few rows need. Asking for them apart saves a third of the reply. */
 async function readRest(run: Run): Promise<Rest> {
-  const print = { menu: users.path, verb: 'print' };
-  const [disabled, metered] = await Promise.all([
-    run({ ...print, fields: ['.id'], where: { disabled: 'true' } }, { long: true }),
-    run({ ...print, fields: ['.id', 'bytes-in', 'bytes-out'], narrow: USED_WITH_DATA_LIMIT }, { long: true }),
-  ]);
-  const rest: Rest = new Map();
-  for (const row of metered)
-    rest.set(row['.id'], { bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']) });
-  for (const row of disabled)
-    rest.set(row['.id'], { ...rest.get(row['.id']), disabled: readFlag(row.disabled) });
-  return rest;
+  const fields = ['.id', 'disabled', 'bytes-in', 'bytes-out'];
+  const rows = await run({ menu: users.path, verb: 'print', fields, narrow: NEEDING_REST }, { long: true });
+  return new Map(
+    rows.map((row) => [
+      row['.id'],
+      { disabled: readFlag(row.disabled), bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']) },
+    ]),
+  );
 }
 
 /**
@@ -29,13 +27,14 @@ async function readRest(run: Run): Promise<Rest> {
  */
 export async function readAllUsers(
   run: Run,
-  onArriving?: (soFar: () => HotspotUser[]) => void,
+  onArriving?: (soFar: () => HotspotUser[], last: boolean) => void,
 ): Promise<HotspotUser[]> {
   const arrived = new Map<string | undefined, HotspotUser>();
+  const soFar = (): HotspotUser[] => [...arrived.values()].filter(isCustomer);
   let rest: Promise<Rest> | undefined;
 
   function askForRest(first: Row | undefined): Promise<Rest> {
-    // A minimal server sends every field anyway, and would send the whole table twice more.
+    // A minimal server sends every field anyway, and would send the whole table once more.
     const complete = !first || 'disabled' in first || 'bytes-in' in first || 'password' in first;
     rest ??= complete ? Promise.resolve<Rest>(new Map()) : readRest(run);
     return rest;
@@ -45,10 +44,11 @@ export async function readAllUsers(
     for (const row of some) if (row['.id']) arrived.set(row['.id'], users.parse(row));
     // Its failure is met below.
     if (!rest) askForRest(some[0]).catch(() => undefined);
-    onArriving?.(() => [...arrived.values()].filter(isCustomer));
+    onArriving?.(soFar, false);
   }
 
   const rows = await run({ menu: users.path, verb: 'print', fields: FIELDS }, { long: true, onRows });
+  if (arrived.size > 0) onArriving?.(soFar, true);
   const extra = await askForRest(rows[0]);
   return rows
     .map((row) => {
