@@ -106,10 +106,11 @@ test('a batch keeps its seller, its passwords and the price of the day', async (
     validity: 86_400,
   });
   site.router.set('/ip/hotspot/user/profile', '3h', { 'on-login': onLogin });
-  await site.create({ count: 5, seller: 'kiosk', password: 'random' });
+  await site.create({ count: 5, seller: 'kiosk', password: 'random', counterSale: true });
   const [batch] = site.stored();
   expect(batch).toMatchObject({
     seller: 'kiosk',
+    counterSale: true,
     price: 4_000_000,
     sellingPrice: 5_000_000,
     validity: 86_400,

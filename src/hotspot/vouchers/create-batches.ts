@@ -47,6 +47,7 @@ export async function createBatches(
   const now = Date.now();
   const made = [...chunksOf(names, count)].map((group, index): Batch => ({
     ...terms,
+    counterSale,
     id: unusedId(usedIds),
     // Keeps the batches of one run in order.
     createdAt: now + index,
