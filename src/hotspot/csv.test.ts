@@ -23,6 +23,14 @@ test.each(['k7m3p2', '583927', '0', "'tis", '2026-03-15 14:05:09'])('%j is writt
   expect(unguardCell(text)).toBe(text);
 });
 
+test.each(['1-2', 'mar5', '1.50', '5%', 'true', '3pm', ' a', '2026-03-15 14:05:09'])(
+  'an exact %j is kept from becoming a date or a number',
+  (text) => {
+    expect(cellsOf(writeCsv([[{ exact: text }]]))).toEqual([[`'${text}`]]);
+    expect(unguardCell(`'${text}`)).toBe(text);
+  },
+);
+
 test('any text comes back unchanged', () => {
   const text = fc.string({ unit: fc.constantFrom(...`'"=+-@,;01e \t\r\né😀`), maxLength: 5 });
   fc.assert(

@@ -4,6 +4,7 @@ import { writeDuration } from '@/routeros/values/duration';
 import { writeFlag } from '@/routeros/values/scalars';
 import { csvLines, writeCsv, type CsvRow } from '../csv';
 import { inSlices } from '../in-slices';
+import { typedSize } from '../input/typed-size';
 import type { Target } from './change-users';
 import { findUsers } from './find-users';
 import type { NewUser } from './new-user';
@@ -33,23 +34,26 @@ const HEADER = [
   'Data Used',
 ];
 
+const HIDDEN_PASSWORD = '*****';
+
 type Exported = NewUser & Partial<Pick<UserDetail, 'uptime' | 'bytes'>>;
 
 const duration = (seconds: number | undefined): string => (seconds ? writeDuration(seconds) : '');
 
 function rowOf(user: Exported): CsvRow {
   return [
-    user.name,
-    user.password,
-    user.profile,
+    { exact: user.name },
+    // An empty cell would import as a user that needs no password.
+    { exact: user.password ?? HIDDEN_PASSWORD },
+    { exact: user.profile },
     duration(user.timeLimit),
-    user.dataLimit || '',
-    user.comment,
+    typedSize(user.dataLimit ?? 0),
+    { exact: user.comment },
     writeFlag(user.disabled ?? false),
     user.macAddress,
-    user.server,
+    { exact: user.server },
     duration(user.uptime),
-    user.bytes || '',
+    String(user.bytes || ''),
   ];
 }
 

@@ -1,0 +1,1 @@
+export { LateImportScreen as default } from '@/features/import/late-import-screen';

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EXPIRED_MARK } from '@/hotspot/voucher-status';
+import { Badge } from '@/ui/badge';
+import { errorText } from '@/ui/error-text';
+import { useFormat } from '@/ui/format/use-format';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import type { ShownRow } from './row-groups';
+
+export function ImportRow({ row }: { row: ShownRow }): ReactNode {
+  const { t } = useTranslation('transfer');
+  const format = useFormat();
+  const line = <Badge label={t('line', { line: row.line })} />;
+
+  if ('cause' in row) {
+    const column = 'column' in row && row.column ? t(`columns.${row.column}`) : '';
+    return (
+      <ListRow title={row.name || '–'} trailing={line}>
+        <Text kind="small" color={row.cause === 'exists' ? 'muted' : 'danger'}>
+          {t(`causes.${row.cause}`, { replace: { ...row, column } })}
+        </Text>
+      </ListRow>
+    );
+  }
+
+  const { user, warning, outcome } = row;
+  const { timeLimit = 0, dataLimit = 0 } = user;
+  const details = [
+    user.profile,
+    timeLimit === EXPIRED_MARK ? t('expired') : timeLimit > 0 && format.duration(timeLimit),
+    dataLimit > 0 && format.bytes(dataLimit),
+    user.disabled && t('columns.disabled'),
+    user.comment,
+  ];
+  let note = warning && t(`warnings.${warning}`);
+  if (outcome?.state === 'failed') note = errorText(outcome.error).text ?? errorText(outcome.error).title;
+  else if (outcome?.state === 'exists') note = t('causes.exists');
+  else if (outcome && outcome.state !== 'added') note = t(`outcomes.${outcome.state}`);
+  return (
+    <ListRow title={user.name} subtitle={details.filter(Boolean).join(' · ')} trailing={line}>
+      {note ? (
+        <Text kind="small" color={outcome?.state === 'failed' ? 'danger' : 'warning'}>
+          {note}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

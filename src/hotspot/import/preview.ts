@@ -1,0 +1,85 @@
+import { validityOf } from '../expiry/script-owner';
+import { groupBy } from '../group-by';
+import { inSlices } from '../in-slices';
+import { readStamp, startsValidity } from '../stamp';
+import type { NewUser } from '../users/new-user';
+import { EXPIRED_MARK } from '../voucher-status';
+import { carryOver, planOf, type Plan } from './carry-over';
+import type { BadRow, GoodRow, UserFile } from './read-user-file';
+import type { Survey } from './survey';
+
+type RouterCause = 'exists' | 'sold' | 'reserved' | 'no-profile' | 'unknown-profile' | 'unknown-server';
+
+export type LeftOutRow = BadRow | { line: number; name: string; cause: RouterCause; value?: string };
+
+export interface ReadyRow {
+  line: number;
+  user: NewUser;
+  warning: 'never-expires' | 'stamp-ignored' | 'no-password' | undefined;
+}
+
+export interface Preview {
+  ready: ReadyRow[];
+  leftOut: LeftOutRow[];
+  /** The file's profiles that the router lacks, with the number of users on each. The empty name is for none. */
+  missingProfiles: Map<string, number>;
+}
+
+/** The router's profile to use in place of each missing one. */
+export type ProfileChoices = ReadonlyMap<string, string>;
+
+/** What importing would do. */
+export async function previewImport(
+  file: UserFile,
+  survey: Survey,
+  choices: ProfileChoices,
+): Promise<Preview> {
+  const findPlan = planFinder(survey);
+  const validities = new Map(survey.profiles.map((profile) => [profile, validityOf(profile)]));
+  const preview: Preview = { ready: [], leftOut: [...file.bad], missingProfiles: new Map() };
+
+  await inSlices(file.rows, ({ line, user }: GoodRow) => {
+    const { name, profile, server } = user;
+    const leaveOut = (cause: RouterCause, value?: string): void =>
+      void preview.leftOut.push({ line, name, cause, value });
+    if (survey.taken.has(name)) return leaveOut('exists');
+    if (survey.reserved.has(name)) return leaveOut('reserved');
+    if (survey.sold.has(name)) return leaveOut('sold');
+    if (server && survey.servers?.has(server) === false) return leaveOut('unknown-server', server);
+
+    const own = findPlan(profile);
+    if (!own) preview.missingProfiles.set(profile, (preview.missingProfiles.get(profile) ?? 0) + 1);
+    const plan = own ?? findPlan(choices.get(profile) ?? '');
+    if (!plan) return leaveOut(profile ? 'unknown-profile' : 'no-profile', profile);
+    const added = carryOver(user, plan, survey.now);
+    preview.ready.push({
+      line,
+      user: added,
+      warning: warningFor(added, Boolean(validities.get(plan.profile))),
+    });
+  });
+  preview.leftOut.sort((a, b) => a.line - b.line);
+  return preview;
+}
+
+/** Letter case counts only where it tells two profiles apart. */
+function planFinder({ profiles }: Survey): (name: string) => Plan | undefined {
+  const plans = profiles.map(planOf);
+  const exact = new Map(plans.map((plan) => [plan.profile.name, plan]));
+  const loose = groupBy(plans, ({ profile }) => profile.name.toLowerCase());
+  return (name) => {
+    const alike = loose.get(name.toLowerCase());
+    return exact.get(name) ?? (alike?.length === 1 ? alike[0] : undefined);
+  };
+}
+
+function warningFor(
+  { comment = '', password, timeLimit }: NewUser,
+  planExpires: boolean,
+): ReadyRow['warning'] {
+  if (timeLimit === EXPIRED_MARK) return undefined;
+  const stamped = readStamp(comment) !== undefined;
+  if (stamped && !planExpires) return 'stamp-ignored';
+  if (planExpires && !stamped && !startsValidity(comment)) return 'never-expires';
+  return password ? undefined : 'no-password';
+}

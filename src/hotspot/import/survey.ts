@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+import type { Run } from '@/routeros/command';
+import { readClock } from '@/routeros/menus/clock';
+import { defineMenu, ifAvailable } from '@/routeros/menus/menu';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { userNames } from '@/routeros/menus/users';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { inSlices } from '../in-slices';
+import type { SalesBook } from '../sales/book';
+import { syncSales } from '../sales/sync';
+import { findUsers, reservedNames } from '../users/find-users';
+import type { UserFile } from './read-user-file';
+
+/** What the router and its sales say about the users of a file. */
+export interface Survey {
+  profiles: Profile[];
+  now: WallTime | undefined;
+  taken: ReadonlySet<string>;
+  reserved: ReadonlySet<string>;
+  /** Undefined when the router does not list them. */
+  servers: ReadonlySet<string> | undefined;
+  /** Those that the file shows as unused, and that have had their first login since. */
+  sold: ReadonlySet<string>;
+}
+
+const serverNames = defineMenu('/ip/hotspot', type({ 'name?': 'string' }), (row) => row.name ?? '');
+
+/** Only reads. */
+export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile): Promise<Survey> {
+  const comments = new Map<string, string>();
+  await inSlices(rows, ({ user }) => comments.set(user.name, user.comment));
+  const [allProfiles, now, present, servers] = await Promise.all([
+    profiles.list(run),
+    readClock(run),
+    findUsers(run, userNames, 'name', [...comments.keys()]),
+    rows.some(({ user }) => user.server) ? ifAvailable(serverNames.list(run)) : undefined,
+    ifAvailable(syncSales(run, book)),
+  ]);
+  const sold = new Set<string>();
+  // Short codes come round again, so the batch in the comment has to match too.
+  await inSlices(
+    book.ledger.sales(),
+    ({ user, comment }) => comments.get(user) === comment && sold.add(user),
+  );
+  return {
+    profiles: allProfiles,
+    now,
+    taken: new Set(present.map(({ name }) => name)),
+    reserved: (await reservedNames(run, allProfiles)).add('default-trial'),
+    servers: servers && new Set(servers),
+    sold,
+  };
+}
