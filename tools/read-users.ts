@@ -29,8 +29,9 @@ async function main([name, ...more]: string[]): Promise<void> {
     const column = 'column' in row && row.column && english.columns[row.column];
     return { ...row, message: fill(english.causes[row.cause], { ...row, column }) };
   });
+  const { ignoredColumns, guessedWord } = file;
   const users = file.rows.map(({ user }) => user);
-  console.log(JSON.stringify({ users, badRows, ignoredColumns: file.ignoredColumns }, null, 2));
+  console.log(JSON.stringify({ users, badRows, ignoredColumns, guessedWord }, null, 2));
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

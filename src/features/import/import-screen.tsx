@@ -6,6 +6,7 @@ import { useFormat } from '@/ui/format/use-format';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { goBack } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
+import { useResource } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { ProgressSheet } from '../users/progress-sheet';
@@ -15,6 +16,8 @@ import { isSettled, useImport, type Import, type Reviewed } from './use-import';
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation(['transfer', 'common']);
   const format = useFormat();
+  // What the account may do is asked only once the router has answered something.
+  useResource();
   const job = useImport();
   const { stage, error, busy } = job;
 

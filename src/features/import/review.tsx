@@ -90,6 +90,13 @@ function Summary({ reviewed, onChoose }: Props): ReactNode {
           </Text>
         )}
       </Tile>
+      {file.guessedWord !== undefined && (
+        <Notice
+          tone="warning"
+          title={t('guessed.title', { word: file.guessedWord })}
+          text={t('guessed.text')}
+        />
+      )}
       {[...preview.missingProfiles].slice(0, MOST_PROFILE_CHOICES).map(([profile, count]) => (
         <Select
           key={profile}

@@ -110,6 +110,11 @@ test("a quoted line break under Mikhmon's header stays in its cell", async () =>
   expect(await usersIn(`${HEADER}\n"a\nb",p,Day-1,,,\n`)).toMatchObject([{ name: 'a\nb' }]);
 });
 
+test('letters that had to be guessed are shown for checking', async () => {
+  expect((await read(Buffer.from('Code\nécole\n', 'latin1'))).guessedWord).toBe('école');
+  expect((await read('Code\nécole\n')).guessedWord).toBeUndefined();
+});
+
 test('a stray byte in a UTF-8 file spoils no other row', async () => {
   const content = Buffer.concat([Buffer.from(CLEAN), Buffer.from('u,\xe4,Day-1,,,\n', 'latin1')]);
   expect(await badIn(content)).toEqual([[4, 'unreadable']]);

@@ -32,6 +32,8 @@ export interface UserFile {
   rows: GoodRow[];
   bad: BadRow[];
   ignoredColumns: string[];
+  /** A word with letters beyond ASCII from a file that does not say which alphabet it uses. */
+  guessedWord: string | undefined;
 }
 
 /** How the files of Excel, old and new, and of LibreOffice and Numbers begin. */
@@ -55,7 +57,8 @@ export async function readUserFile(bytes: Uint8Array): Promise<UserFile | { refu
   const table = await filledRows(text, layout);
   if (table.length > MOST_ROWS) return { refused: 'too-many-rows' };
   if (table.length === 0) return { refused: 'no-users' };
-  return { ...(await sortRows(table, layout)), ignoredColumns: header.ignored };
+  const guessedWord = text === unicode ? undefined : /[\u0080-\uffff][^\s,;"]{0,30}/.exec(text)?.[0];
+  return { ...(await sortRows(table, layout)), ignoredColumns: header.ignored, guessedWord };
 }
 
 /** Stops one row past the limit. Files that were joined end to end repeat their header. */
