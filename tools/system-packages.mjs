@@ -29,8 +29,8 @@ function rootPrefix() {
 }
 
 /** Installs the programs that tests call, where apt can do so unasked. Elsewhere it says how, and stops. */
-export function installSystemPackages() {
-  const missing = needs.filter(({ isPresent }) => !isPresent());
+export function installSystemPackages(wanted = needs.map(({ debian }) => debian)) {
+  const missing = needs.filter(({ debian, isPresent }) => wanted.includes(debian) && !isPresent());
   if (missing.length === 0) return;
 
   const names = missing.map(({ debian }) => debian);

@@ -1,28 +1,41 @@
-/** Steps that browser journeys share. Each takes a Playwright page. */
+/** Steps that browser journeys and the benchmark share. */
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+import type { Locator, Page } from 'playwright-core';
+import type { Ports, Simulator } from '../../simulator/listeners';
+
+type Name = string | RegExp;
+type Address = Pick<Simulator, 'host' | 'ports' | 'login'>;
+
+interface RouterOptions {
+  name?: string;
+  via?: keyof Ports;
+  password?: string;
+}
+
+export const button = (page: Page, name: Name): Locator => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: Name): Locator => page.getByRole('textbox', { name, exact: true });
+export const openTab = (page: Page, name: Name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Of several with the name, it takes the last: the one in an open sheet. */
-export const press = (page, name) => button(page, name).last().click();
+export const press = (page: Page, name: Name) => button(page, name).last().click();
 
-export async function fill(page, values) {
+export async function fill(page: Page, values: Record<string, string | number>) {
   for (const [name, text] of Object.entries(values)) await field(page, name).fill(String(text));
 }
 
-export async function choose(page, name, option) {
+export async function choose(page: Page, name: Name, option: Name) {
   await press(page, name);
   await page.getByRole('menuitem', { name: option, exact: true }).click();
 }
 
-export const setSwitch = (page, name, on) => page.getByRole('switch', { name, exact: true }).setChecked(on);
+export const setSwitch = (page: Page, name: Name, on: boolean) =>
+  page.getByRole('switch', { name, exact: true }).setChecked(on);
 
 /** Fills in the Router form from the Router list. `via` names one of the simulator's ports. */
 export async function fillRouterForm(
-  page,
-  simulator,
-  { name = 'Cafe', via = 'http', password = simulator.login.password } = {},
+  page: Page,
+  simulator: Address,
+  { name = 'Cafe', via = 'http', password = simulator.login.password }: RouterOptions = {},
 ) {
   await press(page, 'Add');
   await setSwitch(page, 'Binary API', via.startsWith('api'));
@@ -37,16 +50,17 @@ export async function fillRouterForm(
   });
 }
 
-export async function addRouter(page, simulator, options = {}) {
+export async function addRouter(page: Page, simulator: Address, options: RouterOptions = {}) {
   await fillRouterForm(page, simulator, options);
   await press(page, 'Save');
   if (options.via === 'https' || options.via === 'apiTls') await press(page, 'Trust');
   await routerCard(page, options.name).waitFor();
 }
 
-export const routerCard = (page, name = 'Cafe') => page.getByRole('button', { name: new RegExp(`^${name}`) });
+export const routerCard = (page: Page, name = 'Cafe') =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
 
-export async function addAndOpenRouter(page, simulator, options = {}) {
+export async function addAndOpenRouter(page: Page, simulator: Address, options: RouterOptions = {}) {
   await addRouter(page, simulator, options);
   await routerCard(page, options.name).click();
   await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
