@@ -1,0 +1,74 @@
+import { readUser } from '@/hotspot/diagnosis/lookup';
+import { cardOf } from '@/hotspot/diagnosis/past';
+import { keepOutOfStock, renew } from '@/hotspot/diagnosis/renew';
+import { addTime } from '@/hotspot/diagnosis/top-up';
+import { unusedOf, voidUnused } from '@/hotspot/stock/unused';
+import { removeUsers } from '@/hotspot/users/change-users';
+import { isSpent, removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
+import { batchMembers } from '@/hotspot/vouchers/membership';
+import { pick } from './events';
+import { demand, isStamped, purchase, USERS } from './model';
+import { judgeUsers, listStock, listUsers, names, ourBatches } from './screens';
+import { TIME_LIMIT } from './site';
+
+/** `qualifies` is the operator's condition, judged by the router's own row at the moment of the tap. */
+async function deleteChosen(scene, targets, remove, qualifies = () => true) {
+  const { model, router } = scene;
+  if (targets.length === 0) return;
+  await scene.confirm([], names(targets));
+  const due = names(targets).filter((name) => {
+    const row = router.find(USERS, name);
+    return !row || qualifies(row);
+  });
+  const excusedBefore = new Set(model.mayBeGone);
+  for (const name of due) model.chosen.add(name);
+  for (const name of names(targets)) model.mayBeGone.add(name);
+
+  const { outcomes } = await remove();
+  outcomes.forEach(({ state }, index) => {
+    const { name } = targets[index];
+    const there = router.find(USERS, name) !== undefined;
+    demand('only-chosen', state !== 'done' || !there, `${name} was reported deleted, and is still there`);
+    if (there && state !== 'unknown' && !excusedBefore.has(name)) model.mayBeGone.delete(name);
+  });
+}
+
+export async function bulkDelete(scene, choice) {
+  const targets = (await listUsers(scene)).filter((_, index) => (choice >> (index % 10)) & 1);
+  await deleteChosen(scene, targets, () => removeUsers(scene.app.run, targets));
+}
+
+export async function deleteFinished(scene) {
+  const targets = (await judgeUsers(scene)).flatMap(({ user, status }) => (isSpent(status) ? [user] : []));
+  const remove = () => removeFinishedVouchers(scene.app.run, targets, batchMembers(ourBatches(scene)));
+  await deleteChosen(scene, targets, remove, (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s');
+}
+
+export async function voidBatch(scene, choice) {
+  const batch = pick((await listStock(scene)).batches, choice);
+  if (!batch) return;
+  const neverUsed = ({ name, comment }) =>
+    comment === batch.key && scene.model.sales.get(purchase(name, comment)) !== true;
+  await deleteChosen(scene, unusedOf(batch), () => voidUnused(scene.app, batch), neverUsed);
+}
+
+/** After a failure the sheet stays open, and the operator taps again. */
+async function fixOne(scene, choice, fix) {
+  const listed = pick(await listUsers(scene), choice);
+  const shown = listed && (await readUser(scene.app.run, listed))?.user;
+  if (!shown) return;
+  await scene.confirm([shown.name]);
+  const { outcome } = await fix(shown).catch((error) => scene.tryAgain(error, () => fix(shown)));
+  const applied = scene.writes().filter(({ verb }) => verb === 'set').length;
+  demand('done-once', applied <= 1, `${shown.name} was changed ${applied} times`);
+  demand('done-once', outcome !== 'done' || applied === 1, `${shown.name} was reported done, unchanged`);
+}
+
+export const renewOne = (scene, choice) =>
+  fixOne(scene, choice, async (shown) => {
+    await keepOutOfStock(scene.app.storage, cardOf(shown.name, ourBatches(scene)));
+    return renew(scene.app.run, shown, { profile: shown.profile, timeLimit: TIME_LIMIT, dataLimit: 0 });
+  });
+
+export const addHour = (scene, choice) =>
+  fixOne(scene, choice, (shown) => addTime(scene.app.run, shown, 3600, TIME_LIMIT));

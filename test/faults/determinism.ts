@@ -1,0 +1,50 @@
+import { webcrypto } from 'node:crypto';
+import { Random } from '@simulator/core/random';
+
+/** No other timer has this length, and no healthy request on loopback comes near it. */
+const PATIENCE_MS = 50_001;
+const SHORT_PAUSE_MS = 1000;
+
+export const TIMING = { replyMs: PATIENCE_MS, longStartMs: PATIENCE_MS, longGapMs: PATIENCE_MS };
+
+/**
+ * Takes over the phone's clock, timeouts and random source until `release`, so that a schedule plays the
+ * same way on a busy machine. A request times out when `expireTimeouts` says so.
+ */
+export function takeControl(trueTime) {
+  const real = { setTimeout, clearTimeout, now: Date.now };
+  const timeouts = new Map();
+  const random = new Random(1);
+  let [ticks, ids] = [0, 0];
+
+  globalThis.setTimeout = (run, ms, ...args) => {
+    const timer = real.setTimeout(run, ms < SHORT_PAUSE_MS ? 0 : ms, ...args);
+    if (ms === PATIENCE_MS) timeouts.set(timer, run);
+    return timer;
+  };
+  globalThis.clearTimeout = (timer) => {
+    timeouts.delete(timer);
+    real.clearTimeout(timer);
+  };
+  Date.now = () => trueTime() + ticks;
+  webcrypto.getRandomValues = (bytes) => bytes.map(() => random.between(0, 255));
+  webcrypto.randomUUID = () => `id-${++ids}`;
+
+  return {
+    /** Keeps the operator's actions in order, although the routers' time stands still. */
+    tick: () => (ticks += 100),
+    expireTimeouts() {
+      for (const [timer, expire] of [...timeouts]) {
+        if (!timeouts.has(timer)) continue;
+        clearTimeout(timer);
+        expire();
+      }
+    },
+    release() {
+      Object.assign(globalThis, { setTimeout: real.setTimeout, clearTimeout: real.clearTimeout });
+      Date.now = real.now;
+      delete webcrypto.getRandomValues;
+      delete webcrypto.randomUUID;
+    },
+  };
+}

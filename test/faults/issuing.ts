@@ -1,0 +1,62 @@
+import { cutOffSales } from '@/hotspot/stock/counter-sales';
+import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
+import { cancelSale, finishSale, sellVoucher } from '@/hotspot/stock/sell';
+import { readUnusedVouchers } from '@/hotspot/stock/unused';
+import { openCodes } from '@/hotspot/vouchers/batch';
+import { createBatches } from '@/hotspot/vouchers/create-batches';
+import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
+import { profiles } from '@/routeros/menus/profiles';
+import { pick } from './events';
+import { listStock, names, ourBatches, showBatches, showTicket } from './screens';
+import { PLANS, TIME_LIMIT } from './site';
+
+export async function makeBatch(scene, choice) {
+  await scene.confirm();
+  const { batchIds } = await createBatches(scene.app, {
+    profile: pick(PLANS, choice),
+    // From four codes on, a recent router gets a script.
+    count: pick([3, 1, 4, 6, 2], choice),
+    batchCount: pick([1, 1, 2], choice),
+    password: pick(['code', 'random'], choice >> 1),
+    shape: { prefix: 'v', length: 6, characters: 'mixed' },
+    timeLimit: TIME_LIMIT,
+    dataLimit: 0,
+    seller: '',
+  });
+  showBatches(scene, batchIds);
+}
+
+export async function sell(scene, choice) {
+  const plan = pick(plansOnSale(await profiles.list(scene.app.run)), choice);
+  if (!plan) return;
+  await scene.confirm();
+  showTicket(scene, await sellVoucher(scene.app, plan));
+}
+
+export async function reprint(scene, choice) {
+  const batch = pick((await listStock(scene)).batches, choice);
+  if (!batch) return;
+  await scene.confirm([], names(batch.vouchers));
+  for (const { code, password } of await readUnusedVouchers(scene.app, batch)) {
+    scene.show({ name: code, password, profile: scene.router.find('/ip/hotspot/user', code)?.profile });
+  }
+}
+
+export const unfinishedBatches = (scene) =>
+  ourBatches(scene).filter((batch) => !batch.counterSale && openCodes(batch).length > 0);
+
+/** Answers the notices about cut-off batches and sales: mostly by finishing them, at times by giving up. */
+export async function finishIssuing(scene, choice) {
+  const giveUp = choice % 4 === 3;
+  const ids = unfinishedBatches(scene).map(({ id }) => id);
+  if (ids.length > 0) {
+    await scene.confirm();
+    await (giveUp ? closeBatches : resumeBatches)(scene.app, ids);
+    showBatches(scene, ids);
+  }
+  for (const { id, codes } of cutOffSales(ourBatches(scene))) {
+    await scene.confirm(giveUp ? names(codes) : []);
+    if (giveUp) await cancelSale(scene.app, id);
+    else showTicket(scene, await finishSale(scene.app, id));
+  }
+}
