@@ -15,6 +15,8 @@ export type Failure =
   /** Something answered, but not the service asked for. */
   | { kind: 'not-router'; cause: 'login-page' | 'no-rest' | 'rest-disabled' | 'other-protocol' }
   | { kind: 'bad-reply'; cause: 'malformed' | 'cut-off' | 'too-large' }
+  /** The router has no room for new users, so none was sent. */
+  | { kind: 'disk-full' }
   /** Dropped from the queue before it was sent. */
   | { kind: 'cancelled' };
 

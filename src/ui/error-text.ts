@@ -36,6 +36,7 @@ export function failureText(failure: Failure): ErrorText {
     case 'timeout':
     case 'unauthorized':
     case 'not-found':
+    case 'disk-full':
     case 'cancelled':
       return t(`errors.${failure.kind}`, { returnObjects: true });
   }

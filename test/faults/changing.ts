@@ -5,6 +5,7 @@ import { addTime } from '@/hotspot/diagnosis/top-up';
 import { unusedOf, voidUnused } from '@/hotspot/stock/unused';
 import { removeUsers } from '@/hotspot/users/change-users';
 import { isSpent, removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
+import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
 import { batchMembers } from '@/hotspot/vouchers/membership';
 import { pick } from './events';
 import { demand, isStamped, purchase, USERS } from './model';
@@ -33,15 +34,17 @@ async function deleteChosen(scene, targets, remove, qualifies = () => true) {
   });
 }
 
+const onPurpose = (scene, targets, remove) => () => deleteOnPurpose(scene.app, targets, remove);
+
 export async function bulkDelete(scene, choice) {
   const targets = (await listUsers(scene)).filter((_, index) => (choice >> (index % 10)) & 1);
-  await deleteChosen(scene, targets, () => removeUsers(scene.app.run, targets));
+  await deleteChosen(scene, targets, onPurpose(scene, targets, () => removeUsers(scene.app.run, targets)));
 }
 
 export async function deleteFinished(scene) {
   const targets = (await judgeUsers(scene)).flatMap(({ user, status }) => (isSpent(status) ? [user] : []));
   const remove = () => removeFinishedVouchers(scene.app.run, targets, batchMembers(ourBatches(scene)));
-  await deleteChosen(scene, targets, remove, (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s');
+  await deleteChosen(scene, targets, onPurpose(scene, targets, remove), (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s');
 }
 
 export async function voidBatch(scene, choice) {

@@ -16,6 +16,7 @@ export function takeControl(trueTime) {
   const timeouts = new Map();
   const random = new Random(1);
   let [ticks, ids] = [0, 0];
+  let expiring;
 
   globalThis.setTimeout = (run, ms, ...args) => {
     const timer = real.setTimeout(run, ms < SHORT_PAUSE_MS ? 0 : ms, ...args);
@@ -34,12 +35,16 @@ export function takeControl(trueTime) {
     /** Keeps the operator's actions in order, although the routers' time stands still. */
     tick: () => (ticks += 100),
     expireTimeouts() {
-      for (const [timer, expire] of [...timeouts]) {
-        if (!timeouts.has(timer)) continue;
-        clearTimeout(timer);
-        expire();
-      }
+      clearImmediate(expiring);
+      expiring = setImmediate(() => {
+        for (const [timer, expire] of [...timeouts]) {
+          if (!timeouts.has(timer)) continue;
+          clearTimeout(timer);
+          expire();
+        }
+      });
     },
+    spareTimeouts: () => clearImmediate(expiring),
     release() {
       Object.assign(globalThis, { setTimeout: real.setTimeout, clearTimeout: real.clearTimeout });
       Date.now = real.now;

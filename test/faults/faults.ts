@@ -14,7 +14,7 @@ const onWire =
     const due = counter(once ? { ...fault, times: 1 } : fault);
     function match({ verb }) {
       const strikes = verb !== 'login' && due(verb !== 'print');
-      if (strikes && timesOut) setImmediate(scene.world.control.expireTimeouts);
+      if (strikes && timesOut) scene.world.control.expireTimeouts();
       return strikes;
     }
     return scene.site.simulator.faults.add({ ...describe(fault.choice, scene), match, times: Infinity });

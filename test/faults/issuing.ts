@@ -1,6 +1,7 @@
 import { cutOffSales } from '@/hotspot/stock/counter-sales';
 import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
 import { cancelSale, finishSale, sellVoucher } from '@/hotspot/stock/sell';
+import { putBackVanished, writeOffVanished } from '@/hotspot/stock/settle-vanished';
 import { readUnusedVouchers } from '@/hotspot/stock/unused';
 import { openCodes } from '@/hotspot/vouchers/batch';
 import { createBatches } from '@/hotspot/vouchers/create-batches';
@@ -40,6 +41,18 @@ export async function reprint(scene, choice) {
   for (const { code, password } of await readUnusedVouchers(scene.app, batch)) {
     scene.show({ name: code, password, profile: scene.router.find('/ip/hotspot/user', code)?.profile });
   }
+}
+
+/** The operator knows what was deleted from the second phone, and has the rest put back. */
+export async function settleVanished(scene) {
+  const { vanished } = await listStock(scene);
+  if (vanished.length === 0) return;
+  const deleted = vanished.filter((name) => scene.model.deletedElsewhere.has(name));
+  const lost = vanished.filter((name) => !deleted.includes(name));
+  await scene.confirm();
+  await writeOffVanished(scene.app, deleted);
+  const { outcomes } = await putBackVanished(scene.app, lost);
+  if (outcomes.some(({ state }) => state === 'added')) scene.world.count('effect: lost codes were put back');
 }
 
 export const unfinishedBatches = (scene) =>

@@ -1,6 +1,6 @@
 import { addHour, bulkDelete, deleteFinished, renewOne, voidBatch } from './changing';
 import { EVENTS, passTime, pick } from './events';
-import { finishIssuing, makeBatch, reprint, sell } from './issuing';
+import { finishIssuing, makeBatch, reprint, sell, settleVanished } from './issuing';
 import { backUp, clearSales, importFile, moveToNewPhone, replaceRouter, restoreOldBackup } from './records';
 import { listSales } from './screens';
 
@@ -13,6 +13,7 @@ export const OPERATIONS = {
   batch: { weight: 5, play: makeBatch },
   'counter sale': { weight: 4, play: sell },
   'finish or give up': { weight: 3, play: finishIssuing },
+  'put back missing codes': { weight: 1, play: settleVanished },
   reprint: { weight: 1, play: reprint },
   'customers log in': { weight: 5, play: customersLogIn },
   'time passes': { weight: 2, play: ({ world }, choice) => passTime(world, pick([60, 7200, 90_000], choice)) },

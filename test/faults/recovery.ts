@@ -1,6 +1,6 @@
 import { cutOffSales } from '@/hotspot/stock/counter-sales';
 import { passTime } from './events';
-import { finishIssuing, unfinishedBatches } from './issuing';
+import { finishIssuing, settleVanished, unfinishedBatches } from './issuing';
 import { demand, isStamped, purchase, purchaseIn } from './model';
 import { Scene } from './scene';
 import { listSales, ourBatches, salesIn, showBatches } from './screens';
@@ -11,6 +11,7 @@ async function takeUpOffers(scene) {
   // A replaced router needs its plans before anything else can be finished.
   for (let round = 0; round < 2; round++) for (const attempt of [...unfinished]) await attempt(scene);
   await finishIssuing(scene, scene.world.serial);
+  await settleVanished(scene);
   const open = unfinished.size + unfinishedBatches(scene).length + cutOffSales(ourBatches(scene)).length;
   demand('recovers', open === 0, `${open} jobs are still unfinished`);
 }

@@ -47,6 +47,7 @@ export class Scene {
 
   calm() {
     this.world.phone.watchers = [];
+    this.world.control.spareTimeouts();
     this.site.simulator.faults.clear();
     this.router.beforeStatement(undefined);
   }

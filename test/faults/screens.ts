@@ -2,10 +2,12 @@ import { openSalesBook } from '@/hotspot/sales/book';
 import { syncSales } from '@/hotspot/sales/sync';
 import { readStatusContext } from '@/hotspot/status-context';
 import { readHistory } from '@/hotspot/stock/history';
+import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
 import { takeStock } from '@/hotspot/stock/stock';
 import { readAllUsers } from '@/hotspot/users/read-users';
 import { voucherStatus } from '@/hotspot/voucher-status';
 import { confirmedVouchers } from '@/hotspot/vouchers/batch';
+import { profiles } from '@/routeros/menus/profiles';
 import { batches } from '@/storage/tables/batches';
 import { demand } from './model';
 
@@ -47,8 +49,9 @@ export async function judgeUsers(scene) {
 
 export async function listStock(scene) {
   const judged = await judgeUsers(scene);
-  const { ledger } = await openSalesBook(scene.app.storage, scene.app.routerId);
-  return takeStock(judged, [], await readHistory(ourBatches(scene), ledger));
+  const { ledger } = await listSales(scene);
+  const plans = plansOnSale(await profiles.list(scene.app.run));
+  return takeStock(judged, plans, await readHistory(ourBatches(scene), ledger));
 }
 
 /** A batch's summary, and its Share and Print buttons. */

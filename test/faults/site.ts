@@ -8,7 +8,6 @@ export const START = '2027-01-31 09:00:00';
 export const SCHEDULER = '/system/scheduler';
 export const PLANS = ['Removed', 'Kept'];
 export const TIME_LIMIT = 3 * 3600;
-export const OLD_BATCH = 'vc-417-12.20.26-';
 
 const terms = { ...NO_TERMS, price: 5_000_000, validity: VALIDITY, timeLimit: TIME_LIMIT };
 const HOOKS = [onLoginScript(terms), onLoginScript({ ...terms, onExpiry: 'keep' })];
@@ -28,17 +27,19 @@ export async function openSite({ setup, quirks }, index, phone) {
   const { router, host, ports, login } = simulator;
   const model = new Model(router, phone);
 
+  const oldBatch = `vc-41${index}-12.20.26-`;
+
   PLANS.forEach((name, plan) => router.add('/ip/hotspot/user/profile', { name, 'on-login': HOOKS[plan] }));
   router.add(SCHEDULER, { ...MONITOR, policy: 'read,write' });
   for (const [number, month] of ['nov', 'dec', 'dec'].entries()) {
     const [name, profile] = [`old${number}`, PLANS[number % 2]];
-    router.add(USERS, { name, password: name, profile, comment: OLD_BATCH, 'limit-uptime': '3h' });
+    router.add(USERS, { name, password: name, profile, comment: oldBatch, 'limit-uptime': '3h' });
     model.show({ name, password: name, profile });
 
     const buyer = `gone${index}${number}`;
-    const sale = [`${month}/21/2026`, '10:00:00', buyer, 5, '', '', '1d', profile, OLD_BATCH];
+    const sale = [`${month}/21/2026`, '10:00:00', buyer, 5, '', '', '1d', profile, oldBatch];
     router.add(SCRIPTS, { name: sale.join('-|-'), comment: 'mikhmon' });
-    model.expectSale(buyer, OLD_BATCH);
+    model.expectSale(buyer, oldBatch);
   }
 
   const endpoint = { host, port: protocol === 'api' ? ports.api : ports.http, protocol, tls: false };

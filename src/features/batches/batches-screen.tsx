@@ -17,6 +17,7 @@ import { BatchRow } from './batch-row';
 import { PlanStockTile } from './plan-stock';
 import { SalesPending, StockScreen } from './stock-screen';
 import { useStock } from './use-stock';
+import { VanishedNotice } from './vanished-notice';
 
 export function BatchesScreen(): ReactNode {
   const { t } = useTranslation('batches');
@@ -66,6 +67,7 @@ function BatchList({ stock, onRefresh }: { stock: Stock; onRefresh: () => Promis
         ListHeaderComponent={
           <Column style={{ padding: search === '' ? space.md : 0 }}>
             <UnfinishedBatches />
+            <VanishedNotice vanished={stock.vanished} />
             {search === '' && <PlanStockTile plans={stock.plans} />}
             <SalesPending />
           </Column>

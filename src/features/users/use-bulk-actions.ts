@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { removeUsers, setUsers, type BulkFields, type ChangeOutcome } from '@/hotspot/users/change-users';
 import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
+import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
 import type { Members } from '@/hotspot/vouchers/membership';
 import { toasts } from '@/platform/toast';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { useAction } from '@/ui/use-action';
-import { useConnection } from '../connection/connection';
+import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from './progress-sheet';
 import { useUserCache } from './use-users';
 
@@ -30,7 +31,8 @@ export interface BulkActions {
 
 export function useBulkActions(onFinished?: () => void): BulkActions {
   const { t } = useTranslation('users');
-  const { run } = useConnection();
+  const counter = useRouterTarget();
+  const { run } = counter;
   const cache = useUserCache();
   const [work, track] = useTrackedWork();
   const [report, setReport] = useState<BulkReport>();
@@ -41,8 +43,11 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
     options: BulkOptions,
   ): Promise<BulkResult<ChangeOutcome>> {
     if (change.kind === 'change') return setUsers(run, targets, change.fields, options);
-    if (change.kind === 'delete') return removeUsers(run, targets, options);
-    return removeFinishedVouchers(run, targets, change.members, options);
+    return deleteOnPurpose(counter, targets, () =>
+      change.kind === 'delete'
+        ? removeUsers(run, targets, options)
+        : removeFinishedVouchers(run, targets, change.members, options),
+    );
   }
 
   const { start, error } = useAction(async (change: BulkChange, targets: readonly HotspotUser[]) => {

@@ -17,7 +17,7 @@ import type { Source } from './source';
 export interface LatestState {
   /** With the vouchers of later batches, and with masked passwords filled in from batches. */
   users: SavedUser[];
-  /** Names that were logged in with or voided, although the snapshot does not show it. */
+  /** Names that were logged in with, voided or deleted, although the snapshot does not show it. */
   spent: Set<string>;
   batches: Batch[];
 }
@@ -66,9 +66,9 @@ export async function latestState(target: RouterTarget, source: Source): Promise
   await inSlices(snapshot.users, (user) => users.has(user.name) || users.set(user.name, user));
   const spent = new Set<string>();
   await inSlices(all, (batch) => {
-    for (const { name, password = name, state, voidedAt } of batch.codes) {
+    for (const { name, password = name, state, voidedAt, deletedAt } of batch.codes) {
       const user = users.get(name);
-      if (voidedAt !== undefined) spent.add(name);
+      if ((voidedAt ?? deletedAt) !== undefined) spent.add(name);
       if (state !== 'confirmed') continue;
       if (!user && batch.createdAt > snapshot.takenAt) users.set(name, unusedVoucher(batch, name, password));
       else if (user && user.password === undefined) users.set(name, { ...user, password });

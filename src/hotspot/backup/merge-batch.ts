@@ -6,6 +6,7 @@ function mergeCode(here: BatchCode, other: BatchCode | undefined): BatchCode {
     ...(here.state !== 'confirmed' && other.state === 'confirmed' ? other : here),
     handedOverAt: here.handedOverAt ?? other.handedOverAt,
     voidedAt: here.voidedAt ?? other.voidedAt,
+    deletedAt: here.deletedAt ?? other.deletedAt,
   };
 }
 

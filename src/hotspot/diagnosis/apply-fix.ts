@@ -21,6 +21,8 @@ export interface FixResult {
 export interface Fix {
   /** For a fix that must never be applied twice: whether the user shows it already. */
   alreadyApplied?: (user: UserDetail) => boolean;
+  /** After a lost reply: whether the user shows this very write. `alreadyApplied` when left out. */
+  shows?: (user: UserDetail, sent: UserFields) => boolean;
   /** Does whatever must come first, and says what the user should have. */
   prepare(fresh: Reading): Promise<UserFields | Obstacle> | UserFields | Obstacle;
 }
@@ -54,7 +56,7 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
     const reading = await readAfresh(run, shown);
     // A login may have stamped or tied the user again since.
     const arrived =
-      fix.alreadyApplied?.(reading.user) ?? Object.keys(differing(changes, reading.user)).length === 0;
+      (fix.shows ?? fix.alreadyApplied)?.(reading.user, changes) ?? Object.keys(differing(changes, reading.user)).length === 0;
     if (!arrived) throw error;
     return { outcome: 'done', reading };
   }

@@ -71,6 +71,11 @@ async function resetCounters(run: Run, shown: UserDetail): Promise<Pick<UserDeta
 export function renew(run: Run, shown: UserDetail, renewal: Renewal): Promise<FixResult> {
   return applyFix(run, shown, {
     alreadyApplied: ({ comment }) => comment !== shown.comment,
+    shows({ comment }, sent) {
+      // Mikhmon's stamp replaces the whole comment, tag and all.
+      const restamped = comment !== shown.comment && splitComment(comment).note === '';
+      return restamped || renewalTag(comment) === renewalTag(sent.comment ?? '');
+    },
     async prepare({ user, sessions }) {
       const { profile, timeLimit, dataLimit } = renewal;
       if ((await profiles.list(run, { name: profile })).length === 0) return 'plan-gone';

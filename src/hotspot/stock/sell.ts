@@ -28,7 +28,7 @@ export type SaleResult =
 
 type Options = Pick<BatchOptions, 'onUsers'>;
 
-/** Makes one voucher in two requests. Rejects when it fails before anything is saved or made. */
+/** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
 export async function sellVoucher(counter: Counter, plan: Plan, options: Options = {}): Promise<SaleResult> {
   const { run, storage, routerId } = counter;
   const current = await profiles.get(run, plan.id);
@@ -64,10 +64,12 @@ export async function finishSale(
   saleId: string,
   options: Options = {},
 ): Promise<SaleResult> {
-  // Nobody has seen the code, so it cannot have been used up and removed, and it may be sent again as it is.
-  // Under a new name, a first request that arrived late would make a second voucher.
+  // A young sale is sent again as it is: under a new name, a first request that arrived late would make a
+  // second voucher. An old one that is missing may have been given out from the Users tab, and used up.
+  const sale = counter.storage.get(batches, { routerId: counter.routerId, id: saleId });
+  const state = Date.now() - (sale?.createdAt ?? 0) < YOUNG_MS ? 'pending' : 'unknown';
   await changeCode(counter, saleId, (code) =>
-    code.handedOverAt === undefined && !code.taken ? { ...code, state: 'pending' } : code,
+    code.handedOverAt === undefined && !code.taken && code.state !== 'pending' ? { ...code, state } : code,
   );
   return handOver(counter, saleId, await resumeBatches(counter, [saleId], options));
 }

@@ -7,6 +7,7 @@ import type { VoucherStatus } from '../voucher-status';
 import { isCounterSale } from './counter-sales';
 import { placeUser, type History, type Standing } from './history';
 import type { Plan } from './plans-on-sale';
+import { findVanished } from './vanished';
 
 export interface StockVoucher {
   name: string;
@@ -41,6 +42,8 @@ export interface Stock {
   /** Those with unused vouchers first, then the newest. Counter sales are left out. */
   batches: StockBatch[];
   plans: PlanStock[];
+  /** Names of our codes that the router seems to have lost, counter sales included. */
+  vanished: string[];
 }
 
 export interface JudgedUser {
@@ -106,7 +109,9 @@ export async function takeStock(
 
   const prices = new Map(plans.map(({ name, terms }) => [name, terms.price]));
   const unusedByPlan = new Map<string, number>();
+  const onRouter = new Set<string>();
   await inSlices(judged, ({ user, status }) => {
+    onRouter.add(user.name);
     const placed = status && placeUser(user, status, history);
     if (placed?.key === undefined || isCounterSale(placed.key)) return;
     const batch = batchFor(placed.key);
@@ -124,6 +129,7 @@ export async function takeStock(
   });
   const printed = new Set(batches.map(({ plan }) => plan));
   return {
+    vanished: (await findVanished(onRouter, plans, history)).map(({ name }) => name),
     batches: batches.sort(
       (a, b) => Math.sign(b.counts.unused) - Math.sign(a.counts.unused) || b.madeAt - a.madeAt,
     ),

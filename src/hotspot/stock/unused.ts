@@ -2,6 +2,7 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails, type HotspotUser } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
+import { readWaitingLogins } from '../expiry/waiting-logins';
 import { userVoucher, type Voucher } from '../printing/voucher';
 import { openSalesBook } from '../sales/book';
 import { syncSales } from '../sales/sync';
@@ -11,6 +12,7 @@ import { findUsers } from '../users/find-users';
 import type { BulkOptions, BulkResult } from '../users/outcome';
 import { voucherStatus } from '../voucher-status';
 import { updateBatch } from '../vouchers/batch';
+import { deleteOnPurpose } from '../vouchers/deletions';
 import type { Counter } from '../vouchers/fresh-codes';
 import { placeUser, readHistory, type History } from './history';
 import type { StockBatch } from './stock';
@@ -20,7 +22,7 @@ export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
 }
 
 /** The latest sales come first, since they are what tells a renewed voucher from a new one. */
-async function freshHistory({ run, storage, routerId }: Counter): Promise<History> {
+export async function freshHistory({ run, storage, routerId }: Counter): Promise<History> {
   const book = await openSalesBook(storage, routerId);
   await ifAvailable(syncSales(run, book));
   return readHistory(storage.list(batches, routerId), book.ledger);
@@ -31,10 +33,10 @@ async function stillUnused(
   batch: StockBatch,
   history: History,
 ): Promise<(user: HotspotUser) => boolean> {
-  const context = await readStatusContext(run);
+  const [context, waiting] = await Promise.all([readStatusContext(run), readWaitingLogins(run)]);
   return (user) => {
     const { key, standing } = placeUser(user, voucherStatus(user, context), history);
-    return key === batch.key && standing === 'unused';
+    return key === batch.key && standing === 'unused' && !waiting.has(user.name);
   };
 }
 
@@ -64,7 +66,7 @@ export async function voidUnused(
   const history = await freshHistory(counter);
   const targets = unusedOf(batch);
   const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(counter, batch, history);
-  const result = await removeUsers(counter.run, targets, { ...options, onlyIf });
+  const result = await deleteOnPurpose(counter, targets, () => removeUsers(counter.run, targets, { ...options, onlyIf }));
   const voided = new Set(
     targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
   );

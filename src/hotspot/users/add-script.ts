@@ -1,11 +1,9 @@
-import type { Run } from '@/routeros/command';
-import { resource } from '@/routeros/menus/resource';
 import { newUserArgs } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 import { versionAtLeast } from '@/routeros/values/scalars';
 import type { NewUser } from './new-user';
 
-/** Scripts cost three requests at the least: the version, the script and the read-back. */
+/** Scripts cost two requests at the least: the script and the read-back. */
 const FEWEST_WORTH_A_SCRIPT = 4;
 /** Few enough that the progress bar moves, and that a slow board ends well within its 60 s. */
 const USERS_PER_SCRIPT = 50;
@@ -13,8 +11,8 @@ const USERS_PER_SCRIPT = 50;
 const SCRIPT_CHARS = 32_000;
 
 /** Before 7.8 a router cannot wait for a script to end. */
-export async function scriptsAreQuicker(run: Run, count: number): Promise<boolean> {
-  return count >= FEWEST_WORTH_A_SCRIPT && versionAtLeast((await resource.only(run)).version, 7, 8);
+export function scriptsAreQuicker(version: string, count: number): boolean {
+  return count >= FEWEST_WORTH_A_SCRIPT && versionAtLeast(version, 7, 8);
 }
 
 function argument([name, value]: [string, string]): string {

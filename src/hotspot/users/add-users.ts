@@ -1,8 +1,10 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
+import { resource } from '@/routeros/menus/resource';
 import { newUserArgs, users, type HotspotUser } from '@/routeros/menus/users';
 import { groupBy } from '../group-by';
 import { addScripts, scriptsAreQuicker } from './add-script';
+import { demandRoom } from './disk-room';
 import { findUsers } from './find-users';
 import { asAdded, isOwnUser, type NewUser } from './new-user';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
@@ -49,7 +51,10 @@ class Adder {
   async addAll(): Promise<void> {
     await this.skipTakenNames();
     const free = this.pending();
-    if (await scriptsAreQuicker(this.run, free.length)) await this.addByScripts(free);
+    if (free.length === 0) return;
+    const board = await resource.only(this.run);
+    demandRoom(board, free.length);
+    if (scriptsAreQuicker(board.version, free.length)) await this.addByScripts(free);
     const missing = this.pending();
     for (const [done, job] of missing.entries()) {
       if (this.options.signal?.aborted) return;

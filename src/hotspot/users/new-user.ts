@@ -1,13 +1,14 @@
 import type { HotspotUser, UserFields } from '@/routeros/menus/users';
 import { startsValidity } from '../stamp';
+import { beforeRenewals } from '../voucher-origin';
 import { splitComment } from './comment';
 
 export type NewUser = UserFields & { name: string };
 
-/** Whether a user of the same name is the one that we asked for, even after a login has stamped it. */
+/** Whether a user of the same name is the one that we asked for, even after a login has stamped it, or a renewal. */
 export function isOwnUser({ comment = '', profile }: NewUser, found: HotspotUser): boolean {
   const { stamp, note } = splitComment(found.comment);
-  const sameComment = found.comment === comment || note === comment;
+  const sameComment = found.comment === comment || note === comment || beforeRenewals(note) === comment;
   if (sameComment && comment !== '') return true;
   // Mikhmon's stamp replaces the whole comment.
   const stampOnly = stamp !== '' && note === '' && startsValidity(comment);

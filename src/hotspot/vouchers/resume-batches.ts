@@ -68,7 +68,7 @@ async function lookForOpenCodes(
   for (const batch of open) {
     const own = openCodes(batch).flatMap((code) => {
       // With no word on it, a missing code may have been made, used and removed since.
-      if (code.state === 'unknown' || code.taken) unusable.add(code.name);
+      if (code.state === 'unknown' || code.taken || code.deletedAt) unusable.add(code.name);
       return (
         found.get(code.name)?.find((user) => !code.taken && isOwnUser(voucherOf(batch, code), user)) ?? []
       );
@@ -97,5 +97,5 @@ function reopened(batch: Batch, newNames: ReadonlyMap<string, string | undefined
 }
 
 function inState(code: BatchCode, state: BatchCode['state']): BatchCode {
-  return { ...code, state, error: undefined, taken: undefined };
+  return { ...code, state, error: undefined, taken: undefined, deletedAt: undefined };
 }

@@ -46,7 +46,8 @@ export function defineMenu<Raw, Item>(
     parse,
     list: async (run, where, options) => (await print(run, where, options)).map(parse).filter(isListed),
     get: async (run, id) => (await print(run, { '.id': id })).map(parse)[0],
-    only: async (run) => parse((await print(run))[0]),
+    // A record that has none of the wanted fields arrives over REST as no row at all.
+    only: async (run) => parse((await print(run))[0] ?? {}),
     async add(run, args) {
       const [reply] = await run({ menu: path, verb: 'add', args });
       if (reply?.ret === undefined) throw malformed();

@@ -11,9 +11,11 @@ const code = type({
   'error?': 'string',
   /** Another user has this name, so a retry draws a new one. */
   'taken?': 'boolean',
-  /** Both are the phone's time, in milliseconds. */
+  /** These are the phone's time, in milliseconds. */
   'handedOverAt?': 'number',
   'voidedAt?': 'number',
+  /** Saved before the request, so after a crash the router may still have the code. */
+  'deletedAt?': 'number',
 });
 
 const batch = type({

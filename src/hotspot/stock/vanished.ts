@@ -1,0 +1,29 @@
+import { inSlices } from '../in-slices';
+import type { NewUser } from '../users/new-user';
+import { confirmedCodes, voucherOf } from '../vouchers/batch';
+import type { History } from './history';
+import type { Plan } from './plans-on-sale';
+
+/**
+ * Our codes that have left the router, with no sale and no deletion from this phone. A full disk loses
+ * them, and so does a router that is restored from an older copy.
+ */
+export async function findVanished(
+  onRouter: ReadonlySet<string>,
+  plans: readonly Plan[],
+  history: History,
+): Promise<NewUser[]> {
+  // A plan that ends vouchers and records no sale leaves no trace of a used one.
+  const traceable = plans.filter(({ terms }) => terms.recordsSales).map(({ name }) => name);
+  const vanished: NewUser[] = [];
+  await inSlices(history.ours, (batch) => {
+    if (!traceable.includes(batch.profile)) return;
+    for (const code of confirmedCodes(batch)) {
+      const issued = !batch.counterSale || code.handedOverAt !== undefined;
+      if (issued && !onRouter.has(code.name) && !history.soldFrom.has(code.name)) {
+        vanished.push(voucherOf(batch, code));
+      }
+    }
+  });
+  return vanished;
+}

@@ -1,0 +1,41 @@
+// Each break takes one safeguard out of the app, by replacing a piece of its source text in memory.
+
+const inHotspot = (name, file, from, to) => ({ name, file: `src/hotspot/${file}.ts`, from, to });
+const inRouterOs = (name, file, from, to) => ({ name, file: `src/routeros/${file}.ts`, from, to });
+
+export const BREAKS = [
+  inHotspot('show unconfirmed codes', 'vouchers/batch', "state === 'confirmed' &&", ''),
+  inHotspot('trust a script without reading back', 'users/add-users', "jobs.slice(0, sent), { state: 'pending' }", "jobs.slice(0, sent), { state: 'added' }"),
+  inHotspot('take any namesake for our user', 'users/add-users', 'isOwnUser(user, other)', 'true'),
+  inHotspot('resume without looking on the router', 'vouchers/resume-batches', 'if (own.length === 0) continue;', 'continue;'),
+  inHotspot('send an unanswered code again under its old name', 'vouchers/resume-batches', "code.state === 'unknown' || code.taken || code.deletedAt", 'code.taken'),
+  inHotspot('not know our own code once it is renewed', 'users/new-user', '|| beforeRenewals(note) === comment', ''),
+  inHotspot('issue codes on a full disk', 'users/disk-room', 'freeDisk < needed', 'false'),
+  inHotspot('not notice lost codes', 'stock/vanished', 'return vanished;', 'return [];'),
+  inHotspot('put back a code that was sold', 'stock/vanished', '&& !history.soldFrom.has(code.name)', ''),
+  inHotspot('delete before noting it on the phone', 'vouchers/deletions', 'await markDeleted(counter, names);', ''),
+  inHotspot('delete by id alone', 'users/change-users', 'const ids = jobs.map(({ id }) => id);\n    const found = new Map((await findUsers(this.run, users, \'id\', ids)).map((user) => [user.id, user]));', 'const found = new Map(jobs.map((job) => [job.id, job]));'),
+  inHotspot('call a user with a new id gone', 'users/change-users', 'moved.has(job)', 'false'),
+  inHotspot('void without checking each voucher again', 'users/change-users', 'qualifies && !qualifies(user)', 'false'),
+  inHotspot('void a login that waits for its stamp', 'stock/unused', '&& !waiting.has(user.name)', ''),
+  inHotspot('repeat a fix without looking', 'diagnosis/apply-fix', 'fix.alreadyApplied?.(fresh.user)', 'false'),
+  inHotspot('take any new comment for our renewal', 'diagnosis/apply-fix', 'fix.shows ?? ', ''),
+  inHotspot('clear sales by id alone', 'sales/clear', 'names.get(id) === name', 'true'),
+  inHotspot('hold a sale twice', 'sales/ledger', 'return this.keys.has(recordKey(record));\n  }\n\n  add(record: string): void {\n    const key = recordKey(record);\n    if (this.keys.has(key)) return;', 'return false; } add(record) { const key = recordKey(record);'),
+  inHotspot('believe a quick sync whose ends have changed', 'sales/new-records', 'missing === 0 && !mayGoOn', 'true'),
+  inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
+  inHotspot('let an old backup overwrite a batch', 'backup/merge-batch', 'if (!here) return', 'return'),
+  inHotspot('put back spent codes from a backup', 'backup/survey', 'latest.spent.has(user.name)', 'false'),
+  inHotspot('stamp by a clock that is not trusted', 'expiry/scripts/on-login', ':if ($Trusted) do={', ':if (true) do={'),
+  inHotspot('record a sale with no saved row first', 'expiry/scripts/first-login', '/system script add name=$Key comment=($Tag . $Who) source=$Entry', ':set Entry $Entry'),
+  inRouterOs('take a cut-off API reply as whole', 'api/session', 'hungUp(error) && rows.length > 0 ? cutOff : error', 'rows.length > 0 ? undefined : error'),
+  inRouterOs('take a login page for an empty list', 'rest/reply', "throw new RouterError({ kind: 'not-router', cause: 'login-page' });", 'return { rows, empty: false };'),
+  inRouterOs('fail on a record with no wanted field', 'menus/menu', '[0] ?? {}', '[0]'),
+  inRouterOs('send to the router that was opened before', 'client', 'run: queue.run,\n    close() {', 'run: (globalThis.firstRun ??= queue.run), close() { delete globalThis.firstRun;'),
+  {
+    name: 'carry on after a failed save',
+    file: 'src/storage/storage.ts',
+    from: 'this.database.write([FORMAT_RECORD, ...due])',
+    to: 'this.database.write([FORMAT_RECORD, ...due]).catch(() => undefined)',
+  },
+];

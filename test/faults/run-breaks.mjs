@@ -1,0 +1,25 @@
+import { BREAKS } from './breaks.mjs';
+import { runJobs } from './workers.mjs';
+
+const [SEEDS, PER_SEED] = [100, 100];
+const jobs = Array.from({ length: SEEDS }, (_, index) => ({ seed: index + 1, count: PER_SEED, shrink: false }));
+
+const wanted = process.argv.slice(2);
+const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
+let missed = 0;
+for (const broken of chosen) {
+  let [played, caughtBy] = [0, undefined];
+  await runJobs(jobs, {
+    processes: 1,
+    broken,
+    onResult(result) {
+      played += result.played;
+      caughtBy = result.failure && (result.failure.promise ?? result.failure.message);
+      return caughtBy !== undefined;
+    },
+  });
+  if (!caughtBy) missed++;
+  console.log(`${broken.name}: ${caughtBy ? `caught by ${caughtBy}` : 'NOT CAUGHT'} after ${played}`);
+}
+console.log(`${chosen.length - missed} of ${chosen.length} breaks caught`);
+process.exitCode = missed === 0 && chosen.length > 0 ? 0 : 1;
