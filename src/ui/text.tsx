@@ -1,6 +1,8 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { useDirection } from './direction';
 import { textStyles, useColors, type Colors } from './theme';
+import { inReadingOrder, runsRightToLeft } from './translations/reading-order';
 
 /** Inside it, text is greyed out: the values are the last known ones. */
 export const StaleContext = createContext(false);
@@ -13,9 +15,12 @@ interface Props extends TextProps {
 
 const GREYED_WHEN_STALE: (keyof Colors)[] = ['ink', 'accent', 'good', 'series'];
 
-export function Text({ kind = 'body', color = 'ink', centered, style, ...rest }: Props): ReactNode {
+export function Text({ kind = 'body', color = 'ink', centered, style, children, ...rest }: Props): ReactNode {
   const colors = useColors();
   const greyed = useContext(StaleContext) && GREYED_WHEN_STALE.includes(color);
+  const mirrored = useDirection() === 'rtl' && typeof children === 'string';
+  // A code or an address on its own runs left to right, and gains no mark that could be copied with it.
+  const arabic = mirrored && runsRightToLeft(children);
   return (
     <NativeText
       role={kind === 'title' || kind === 'heading' ? 'heading' : undefined}
@@ -23,8 +28,11 @@ export function Text({ kind = 'body', color = 'ink', centered, style, ...rest }:
       style={[
         textStyles[kind],
         { color: colors[greyed ? 'muted' : color], textAlign: centered ? 'center' : 'start' },
+        mirrored && { writingDirection: arabic ? 'rtl' : 'ltr' },
         style,
       ]}
-    />
+    >
+      {arabic ? inReadingOrder(children) : children}
+    </NativeText>
   );
 }

@@ -14,6 +14,7 @@ import { Tile } from '@/ui/tile';
 import project from '../../../package.json';
 import { AlertSettings } from './alert-settings';
 import { ClearData } from './clear-data';
+import { LanguageSetting } from './language-setting';
 import { LockSetting } from './lock-setting';
 import { RefreshSettings } from './refresh-settings';
 import { useChangeSettings } from './use-change-settings';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
     <Screen wide title={t('title')} banner={error ? <ErrorNotice error={error} /> : undefined}>
       <Grid cellWidth={320}>
         <Tile title={t('app')}>
+          <LanguageSetting />
           <FieldFrame label={t('theme.label')}>
             <Chips
               label={t('theme.label')}

@@ -1,4 +1,3 @@
-import '@/ui/translations/setup';
 import { focusManager } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { ConfirmProvider } from '@/ui/confirm';
 import { SettingsContext, useRecord } from '@/ui/stored';
 import { ThemeProvider } from '@/ui/theme-provider';
+import { LanguageProvider } from '@/ui/translations/language-provider';
 import { AppLock } from '../lock/app-lock';
 import { StorageGate } from './storage-gate';
 
@@ -33,14 +33,16 @@ function App(): ReactNode {
   const current = useRecord(settings) ?? DEFAULT_SETTINGS;
   return (
     <SettingsContext value={current}>
-      <ThemeProvider choice={current.theme}>
-        <AppLock>
-          <ConfirmProvider>
-            <Stack screenOptions={{ headerShown: false }} />
-          </ConfirmProvider>
-        </AppLock>
-        <toasts.Host />
-      </ThemeProvider>
+      <LanguageProvider choice={current.language}>
+        <ThemeProvider choice={current.theme}>
+          <AppLock>
+            <ConfirmProvider>
+              <Stack screenOptions={{ headerShown: false }} />
+            </ConfirmProvider>
+          </AppLock>
+          <toasts.Host />
+        </ThemeProvider>
+      </LanguageProvider>
     </SettingsContext>
   );
 }

@@ -10,6 +10,7 @@ import { EmptyState } from '@/ui/states';
 import { StorageContext } from '@/ui/stored';
 import { useColors } from '@/ui/theme';
 import { ThemeProvider } from '@/ui/theme-provider';
+import { LanguageProvider } from '@/ui/translations/language-provider';
 
 async function launch(): Promise<Storage> {
   const storage = await Storage.open(await orFail('read-failed', openDatabase));
@@ -32,9 +33,11 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   if (!outcome) return null;
   if ('storage' in outcome) return <StorageContext value={outcome.storage}>{children}</StorageContext>;
   return (
-    <ThemeProvider choice="system">
-      <Unreadable error={outcome.error} onRetry={open} />
-    </ThemeProvider>
+    <LanguageProvider choice="system">
+      <ThemeProvider choice="system">
+        <Unreadable error={outcome.error} onRetry={open} />
+      </ThemeProvider>
+    </LanguageProvider>
   );
 }
 

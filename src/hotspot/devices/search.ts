@@ -1,5 +1,5 @@
 import { readTypedMac } from '../input/typed-mac';
-import { plainText } from '../input/typed-text';
+import { plainText, searchForm } from '../input/typed-text';
 
 export interface Searchable {
   macAddress?: string;
@@ -11,7 +11,7 @@ export function deviceSearch(typed: string): (item: Searchable) => boolean {
   const wanted = plainText(typed);
   const digits = (readTypedMac(typed)?.toLowerCase() ?? wanted).replace(/[\s:-]/g, '');
   return ({ macAddress = '', texts }) =>
-    texts.some((text) => text?.toLowerCase().includes(wanted)) ||
+    texts.some((text) => searchForm(text ?? '').includes(wanted)) ||
     (digits !== '' && macAddress.replaceAll(':', '').toLowerCase().includes(digits)) ||
     wanted === '';
 }

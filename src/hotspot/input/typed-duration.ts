@@ -3,23 +3,28 @@ import { plainText, readDecimal, type InputProblem } from './typed-text';
 
 const LONGEST = 3650 * DAY;
 
-const UNITS: [RegExp, number][] = [
-  [/^(w|wks?|weeks?)$/, WEEK],
-  [/^(d|days?)$/, DAY],
-  [/^(h|hrs?|hours?)$/, HOUR],
-  [/^(m|mins?|minutes?)$/, MINUTE],
-  [/^(s|secs?|seconds?)$/, 1],
+type Unit = 'w' | 'd' | 'h' | 'm' | 's';
+
+/** A language's own words for each unit, with spaces between. `j` is a day in French and an hour in Indonesian. */
+type UnitWords = Partial<Record<Unit, string>>;
+
+const UNITS: [Unit, RegExp, number][] = [
+  ['w', /^(w|wks?|weeks?)$/, WEEK],
+  ['d', /^(d|days?)$/, DAY],
+  ['h', /^(h|hrs?|hours?)$/, HOUR],
+  ['m', /^(m|mins?|minutes?)$/, MINUTE],
+  ['s', /^(s|secs?|seconds?)$/, 1],
 ];
 
-const PART = /(\d{1,12}(?:[.,]\d{1,6})?) ?([a-z]+) ?/g;
+const PART = /(\d{1,12}(?:[.,]\d{1,6})?) ?(\p{L}+) ?/gu;
 
 /** Seconds from `90m`, `1h 30m`, `1.5 hours` or `01:30:00`. Empty is 0, which means no limit. */
-export function readTypedDuration(text: string): number | InputProblem {
-  const seconds = readSeconds(plainText(text).replace(/\s+/g, ' '));
+export function readTypedDuration(text: string, words: UnitWords = {}): number | InputProblem {
+  const seconds = readSeconds(plainText(text).replace(/\s+/g, ' '), words);
   return typeof seconds === 'number' && seconds > LONGEST ? 'too-large' : seconds;
 }
 
-function readSeconds(text: string): number | InputProblem {
+function readSeconds(text: string, words: UnitWords): number | InputProblem {
   if (/^0*$/.test(text)) return 0;
   if (/^[\d.,]+$/.test(text)) return 'needs-unit';
   // Hours and minutes, or minutes and seconds?
@@ -31,7 +36,13 @@ function readSeconds(text: string): number | InputProblem {
   let seconds = 0;
   for (const [, amount = '', unit = ''] of text.matchAll(PART)) {
     const count = readDecimal(amount);
-    const size = UNITS.find(([names]) => names.test(unit))?.[1];
+    const size = UNITS.find(
+      ([letter, names]) =>
+        names.test(unit) ||
+        plainText(words[letter] ?? '')
+          .split(' ')
+          .includes(unit),
+    )?.[2];
     if (size === undefined) return 'unreadable';
     if (count === 'ambiguous') return count;
     seconds += count * size;

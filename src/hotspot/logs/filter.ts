@@ -1,5 +1,5 @@
 import type { LogEntry } from '@/routeros/menus/log';
-import { plainText } from '../input/typed-text';
+import { plainText, searchForm } from '../input/typed-text';
 import type { LogTopic } from './alert-topics';
 import { isOwnLogin } from './own-activity';
 
@@ -17,7 +17,7 @@ export function filterLog(entries: readonly LogEntry[], filter: LogFilter): LogE
   const isShown = (entry: LogEntry): boolean =>
     (filter.topics.length === 0 || filter.topics.some((topic) => entry.topics.includes(topic))) &&
     (filter.hideLoginsOf === undefined || !isOwnLogin(entry, filter.hideLoginsOf)) &&
-    (wanted === '' || `${entry.time} ${entry.topics.join()} ${entry.message}`.toLowerCase().includes(wanted));
+    (wanted === '' || searchForm(`${entry.time} ${entry.topics.join()} ${entry.message}`).includes(wanted));
   return entries.filter(isShown).reverse();
 }
 

@@ -52,7 +52,11 @@ export function currencyDecimals(currency: string): number {
 
 export function createFormat(locale: string, t: TFunction): Format {
   const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
-  const times = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
+  const times = remembered(
+    (options: Intl.DateTimeFormatOptions) =>
+      // Routers keep this calendar, whichever one the region prefers.
+      new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory' }),
+  );
   const number = (value: number): string => numbers({}).format(value);
   const oneDecimal = (value: number): string =>
     numbers({ minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(value);

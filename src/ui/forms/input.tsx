@@ -83,6 +83,7 @@ export const useInputStyles = themedStyles((colors) => ({
     minHeight: TARGET,
     paddingEnd: space.md,
     color: colors.ink,
+    textAlign: 'start',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -47,7 +47,9 @@ function amountRule(
 }
 
 /** Each of these reads an empty field as 0. */
-export const durationText = amountRule('duration', readTypedDuration);
+export const durationText = amountRule('duration', (text) =>
+  readTypedDuration(text, t('unitWords', { returnObjects: true })),
+);
 export const sizeText = amountRule('size', readTypedSize);
 
 export function moneyText(currencyDecimals: number): TextRule<number> {

@@ -1,0 +1,2 @@
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+export {};

@@ -1,0 +1,2 @@
+import '@formatjs/intl-pluralrules/locale-data/tr.js';
+export {};
