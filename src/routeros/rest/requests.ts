@@ -5,6 +5,8 @@ export interface RestRequest {
   method: 'GET' | 'PUT' | 'PATCH' | 'DELETE' | 'POST';
   url: string;
   data?: object;
+  /** Its query string only spares the router work, since the reply is filtered again here. */
+  queryOptional?: boolean;
 }
 
 /** The plain REST form of a command, which the simplest server has. Undefined where only POST can say it. */
@@ -29,7 +31,9 @@ export function getRequest(command: Command): RestRequest {
     values.length === 1 ? values.map((value) => `${field}=${encodeURIComponent(value)}`) : [],
   );
   if (command.fields) query.push(`.proplist=${command.fields.join(',')}`);
-  return { method: 'GET', url: `/rest${command.menu}${query.length > 0 ? '?' : ''}${query.join('&')}` };
+  const url = `/rest${command.menu}`;
+  if (query.length === 0) return { method: 'GET', url };
+  return { method: 'GET', url: `${url}?${query.join('&')}`, queryOptional: !command.routerFilters };
 }
 
 export function postRequest(command: Command): RestRequest {

@@ -174,3 +174,27 @@ describe.each([[NOT_FOUND], [[404, '<pre>Cannot POST</pre>']], [[405, '']], [[50
     });
   },
 );
+
+describe.each([[NOT_FOUND], [[404, '']], [refused('unknown path')]])(
+  'a minimal server that answers every query string with %j',
+  (unknown) => {
+    const users = [{ name: 'a' }, { name: 'b' }];
+    const pages = { 'GET /rest/system/resource': { version: '7.15' }, [`GET /rest${menu}`]: users };
+    const start = () => restServer((line) => (pages[line] ? [200, pages[line]] : unknown));
+
+    test('is asked without one from then on, and its rows are filtered here', async () => {
+      const server = await start();
+      const { run } = clientFor(server.endpoint);
+      expect(await run({ ...PRINT, where: { name: 'b' } })).toEqual([users[1]]);
+      server.requests.length = 0;
+      expect(await run({ ...PRINT, fields: ['name'] })).toEqual(users);
+      expect(server.requests).toMatchObject([{ line: `GET /rest${menu}` }]);
+    });
+
+    test('gives no rows for a filter that only the router can apply', async () => {
+      const { run } = clientFor((await start()).endpoint);
+      await run({ ...PRINT, fields: ['name'] });
+      await expect(run({ ...PRINT, where: { comment: 'x' }, routerFilters: true })).rejects.toThrow();
+    });
+  },
+);

@@ -4,6 +4,7 @@ import type { Endpoint, Login } from '../endpoint';
 import { failedWith, RouterError, type Failure } from '../failure';
 import type { SendOptions, Transport } from '../transport';
 import { createHttp } from './http';
+import { hasRows, withQueryFallback } from './query-fallback';
 import type { Missing } from './reply';
 import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestRequest } from './requests';
 
@@ -12,13 +13,12 @@ const GENERIC_REFUSAL = 'missing or invalid resource identifier';
 const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'no such command' };
 
 export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
-  const http = createHttp(endpoint, login, timing);
+  const http = withQueryFallback(createHttp(endpoint, login, timing));
 
   async function serves(request: RestRequest): Promise<boolean> {
     try {
-      return 'rows' in (await http.request(request, {}));
+      return await hasRows(http.request(request, {}));
     } catch (error) {
-      if (failedWith(error, 'unsupported', 'refused')) return false;
       // The request before this one did go out, so it must not look as if it never had.
       throw failedWith(error, 'cancelled') ? new RouterError({ kind: 'offline', cause: 'closed' }) : error;
     }
