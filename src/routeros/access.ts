@@ -19,7 +19,7 @@ export async function readAccess(run: Run, username: string): Promise<Access> {
   };
 }
 
-async function readPolicies(run: Run, name: string): Promise<string[] | undefined> {
+export async function readPolicies(run: Run, name: string): Promise<string[] | undefined> {
   const options = { priority: 'poll' } as const;
   const [user] = await run({ menu: '/user', verb: 'print', where: { name }, fields: ['group'] }, options);
   if (!user?.group) return undefined;

@@ -1,6 +1,7 @@
 import { createApiTransport } from './api/transport';
 import type { Run } from './command';
 import { TIMING, type Timing } from './deadline';
+import { withEmptyPasswords } from './empty-passwords';
 import type { Endpoint, Login } from './endpoint';
 import { failedWith, hungUp, RouterError } from './failure';
 import { withFilter } from './filter';
@@ -23,7 +24,7 @@ export function createClient(endpoint: Endpoint, login: Login, timing?: Partial<
     transport.parallelReads,
   );
   return {
-    run: queue.run,
+    run: withEmptyPasswords(queue.run, login.username),
     close() {
       queue.close();
       transport.close();

@@ -33,7 +33,7 @@ const PATH = '/ip/hotspot/user';
 const ANY_DEVICE = '00:00:00:00:00:00';
 
 /** The router keeps a row of its own for trial users' counters, which is nobody's voucher. */
-export const isCustomer = ({ name }: HotspotUser): boolean => name !== 'default-trial';
+export const isCustomer = ({ name }: Pick<HotspotUser, 'name'>): boolean => name !== 'default-trial';
 
 const listShape = type({
   '.id': 'string',
