@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { POLL_SECONDS } from '@/storage/tables/settings';
 import { Select } from '@/ui/forms/select';
 import { useSettings } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import type { ChangeSettings } from './use-change-settings';
 
-const SECONDS = {
-  dashboardPollSec: [2, 3, 5, 10, 15, 30],
-  activePollSec: [3, 5, 10, 15, 30, 60],
-};
+function choices(name: keyof typeof POLL_SECONDS): number[] {
+  const { least, most } = POLL_SECONDS[name];
+  return Array.from({ length: most - least + 1 }, (_, step) => least + step);
+}
 
 export function RefreshSettings({ change }: { change: ChangeSettings }): ReactNode {
   const { t } = useTranslation('settings');
   const current = useSettings();
-  const interval = (name: keyof typeof SECONDS): ReactNode => (
+  const interval = (name: keyof typeof POLL_SECONDS): ReactNode => (
     <Select
       label={t(`refresh.${name}`)}
-      options={[...new Set([...SECONDS[name], current[name]])]
-        .sort((a, b) => a - b)
-        .map((count) => ({ value: count, label: t('refresh.every', { count }) }))}
+      options={choices(name).map((count) => ({ value: count, label: t('refresh.every', { count }) }))}
       value={current[name]}
       onChange={(seconds) => change(() => ({ [name]: seconds }))}
     />

@@ -72,6 +72,17 @@ describe('Settings', () => {
     await waitFor(() => expect(screen.getByText('Theme')).toHaveStyle({ color: palettes.dark.ink }));
   });
 
+  test.each([
+    ['Dashboard refresh', 'dashboardPollSec', 29],
+    ['Active sessions refresh', 'activePollSec', 58],
+  ])('%s offers every second of its range', async (label, field, choices) => {
+    await launchApp('/settings');
+    await press(label);
+    expect(await screen.findAllByRole('menuitem')).toHaveLength(choices);
+    await press('Every 7 seconds', 'menuitem');
+    await stored({ [field]: 7 });
+  });
+
   test('shows a failed save, and not the choice that failed', async () => {
     await launchApp('/settings');
     await see('Theme');

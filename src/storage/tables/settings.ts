@@ -1,9 +1,17 @@
 import { type } from 'arktype';
 import { defineTable } from '../table';
 
+export const POLL_SECONDS = {
+  dashboardPollSec: { least: 2, most: 30 },
+  activePollSec: { least: 3, most: 60 },
+};
+
+const within = ({ least, most }: { least: number; most: number }) =>
+  type('number.integer').atLeast(least).atMost(most);
+
 const shape = type({
-  dashboardPollSec: '2 <= number.integer <= 30',
-  activePollSec: '3 <= number.integer <= 60',
+  dashboardPollSec: within(POLL_SECONDS.dashboardPollSec),
+  activePollSec: within(POLL_SECONDS.activePollSec),
   appLock: 'boolean',
   theme: "'system' | 'light' | 'dark'",
   /** A language code, or `system`. */
