@@ -11,6 +11,12 @@ import { ConnectedNotice } from './connected-notice';
 import { ProblemNotice } from './problem-notice';
 import { useDiagnosis } from './use-diagnosis';
 
+export interface Tester {
+  test(): void;
+  /** Whether what the form holds now has been tested, and worked. */
+  passed: boolean;
+}
+
 interface Props {
   /** The form's values; undefined while they are incomplete. */
   endpoint: Endpoint | undefined;
@@ -21,7 +27,7 @@ interface Props {
   onSwitch(endpoint: Endpoint): void;
   /** The operator approved this key. It is tested at once. */
   onTrust(pinnedKey: string): void;
-  ref?: Ref<{ test(): void }>;
+  ref?: Ref<Tester>;
 }
 
 /** The "Test connection" button, its verdict and the ways out of each failure. */
@@ -37,7 +43,7 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
     setReview(undefined);
     start(target, login);
   }
-  useImperativeHandle(ref, () => ({ test: () => test() }));
+  useImperativeHandle(ref, () => ({ test: () => test(), passed: diagnosis?.ok === true }));
 
   // After a switch the form's own endpoint is tested, since it may know an approved key for that port.
   const switchingTo = useRef<Endpoint>(undefined);

@@ -12,7 +12,7 @@ import { EmptyState } from '@/ui/states';
 import { useRecord } from '@/ui/stored';
 import { space } from '@/ui/theme';
 import { CertificateSheet } from '../doctor/certificate-sheet';
-import { ConnectionTest } from '../doctor/connection-test';
+import { ConnectionTest, type Tester } from '../doctor/connection-test';
 import { useNoScreenshots } from '../lock/use-no-screenshots';
 import { AddressFields } from './address-fields';
 import { LoginFields } from './login-fields';
@@ -40,8 +40,8 @@ function RouterForm({ saved }: { saved: SavedRouter | undefined }): ReactNode {
   useNoScreenshots();
   const draft = useRouterDraft(saved);
   const { form, endpoint, login, hostChanged } = draft;
-  const save = useSaveRouter(draft, saved);
-  const tester = useRef<{ test(): void }>(null);
+  const tester = useRef<Tester>(null);
+  const save = useSaveRouter(draft, saved, tester);
   const [scrollRef, revealVerdict] = useRevealOnGrowth();
 
   const askForPassword = (): void => {

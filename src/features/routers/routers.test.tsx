@@ -201,14 +201,15 @@ describe('the Router form', () => {
     expect([phoneNetwork.dialled, await storedRouters()]).toEqual([[], []]);
   });
 
-  test('tests the connection, and the card then shows online', async () => {
+  test('a passed test is saved as a sighting, so the card needs no probe to know of it', async () => {
     const simulator = await simulate({ bare: true });
     await fillFor(simulator, 'http');
     await toggle('HTTPS');
     await press('Test connection');
     await see(/.+, RouterOS 7\./);
+    simulator.faults.linkDown();
     await press('Save');
-    await within(await findCard()).findByText('Online');
+    expect(await within(await findCard()).findByText(/^Last seen/)).toBeOnTheScreen();
   });
 
   test('takes the service that a failed test offers', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Certificate } from '@/routeros/tls/certificate';
 import { saveRouter } from '@/storage/saved-routers';
@@ -7,6 +7,7 @@ import type { SavedRouter } from '@/storage/tables/routers';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useStorage } from '@/ui/stored';
 import { useAction, type ActionState } from '@/ui/use-action';
+import type { Tester } from '../doctor/connection-test';
 import { certificateToApprove } from './certificate-to-approve';
 import { draftEndpoint, draftRecord, needsApproval, passwordSource, type Approval } from './router-draft';
 import type { Fields } from './router-fields';
@@ -23,6 +24,7 @@ interface Review {
 export function useSaveRouter(
   { form, approval, approve }: RouterDraft,
   saved: SavedRouter | undefined,
+  tester: RefObject<Tester | null>,
 ): ActionState<[]> & { review: Review | undefined } {
   const { t } = useTranslation('routers');
   const storage = useStorage();
@@ -55,9 +57,10 @@ export function useSaveRouter(
       const approved = await approvalFor(fields);
       // The operator may have discarded the form while the router was being asked.
       if (approved === 'declined' || !navigation.isFocused()) return;
+      const seen = tester.current?.passed && { lastStatus: 'online' as const, lastSeenAt: Date.now() };
       await saveRouter(
         storage,
-        draftRecord(fields, approved, saved),
+        { ...draftRecord(fields, approved, saved), ...seen },
         source === 'typed' ? fields.password : undefined,
       );
       leave();
