@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { userVoucher } from '@/hotspot/printing/voucher';
-import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import type { Offer } from '@/hotspot/stock/plans-on-sale';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -12,7 +12,7 @@ import { useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
 
 interface Props {
-  plan: Plan;
+  plan: Offer;
   mayNotExpire: boolean;
   busy: boolean;
   disabled: boolean;
@@ -28,14 +28,14 @@ export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props):
   return (
     <Tile
       mango
-      aria-label={[t('sellPlan', { plan: plan.name }), price, ...terms, warning].filter(Boolean).join(', ')}
+      aria-label={[t('sellPlan', { plan: plan.label }), price, ...terms, warning].filter(Boolean).join(', ')}
       disabled={disabled}
       style={{ minHeight: 132 }}
       onPress={onSell}
     >
       <Row>
         <Text kind="strong" color="onMango" style={{ flex: 1 }}>
-          {plan.name}
+          {plan.label}
         </Text>
         {busy && <ActivityIndicator aria-hidden size={20} color={colors.onMango} />}
       </Row>

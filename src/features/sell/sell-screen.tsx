@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import { cutOffSales, finishedSales } from '@/hotspot/stock/counter-sales';
-import { plansOnSale, type Plan } from '@/hotspot/stock/plans-on-sale';
+import { hasLimits, plansOnSale, type Offer, type Plan } from '@/hotspot/stock/plans-on-sale';
 import { batches } from '@/storage/tables/batches';
 import { Grid } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -19,6 +19,7 @@ import { LoginNotice } from '../printing/use-login';
 import { PlanTile } from './plan-tile';
 import { CutOffSale, RecentSales } from './sale-lists';
 import { useLowStock } from './use-low-stock';
+import { useOffers } from './use-offers';
 import { usePlanTroubles, type TroublesQuery } from './use-plan-troubles';
 import { useSelling, type Selling } from './use-selling';
 
@@ -26,27 +27,36 @@ export function SellScreen(): ReactNode {
   const { t } = useTranslation('sell');
   const query = useProfiles();
   const plans = useMemo(() => plansOnSale(query.data ?? []), [query.data]);
+  const offers = useOffers(plans);
   const troubles = usePlanTroubles(plans);
   const selling = useSelling(troubles);
   const all = useRecords(batches, useConnection().router.id);
   const [cutOff, finished] = useMemo(() => [cutOffSales(all), finishedSales(all)], [all]);
   // A sale that is under way is saved as unfinished too.
-  const sellingPlan = plans.find(({ id }) => id === selling.busyWith)?.name;
+  const sellingPlan = offers.data?.find(({ key }) => key === selling.busyWith)?.name;
   return (
     <RouterScreen
       wide
       title={t('title')}
       banner={selling.error ? <ErrorNotice error={selling.error} /> : undefined}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), offers.refetch()])}
     >
       <ReadOnlyNotice />
       {cutOff.map(
         (sale) => sale.profile !== sellingPlan && <CutOffSale key={sale.id} sale={sale} selling={selling} />,
       )}
       <QueryView query={query}>
-        {() =>
-          plans.length > 0 ? <Plans plans={plans} troubles={troubles} selling={selling} /> : <NoPlans />
-        }
+        {() => (
+          <QueryView query={offers}>
+            {(onSale) =>
+              onSale.length > 0 ? (
+                <Plans plans={plans} offers={onSale} troubles={troubles} selling={selling} />
+              ) : (
+                <NoPlans />
+              )
+            }
+          </QueryView>
+        )}
       </QueryView>
       <RecentSales sales={finished} />
     </RouterScreen>
@@ -68,12 +78,13 @@ function NoPlans(): ReactNode {
 
 interface PlansProps {
   plans: readonly Plan[];
+  offers: readonly Offer[];
   troubles: TroublesQuery;
   selling: Selling;
 }
 
 /** Notices arrive later than the tiles, so they go below: a tile must never move under a finger. */
-function Plans({ plans, troubles, selling }: PlansProps): ReactNode {
+function Plans({ plans, offers, troubles, selling }: PlansProps): ReactNode {
   const { t } = useTranslation(['sell', 'expiry']);
   const go = useGo();
   const { canWrite } = useAccess();
@@ -83,12 +94,12 @@ function Plans({ plans, troubles, selling }: PlansProps): ReactNode {
     <>
       <Text color="muted">{t('hint')}</Text>
       <Grid>
-        {plans.map((plan) => (
+        {offers.map((plan) => (
           <PlanTile
-            key={plan.id}
+            key={plan.key}
             plan={plan}
             mayNotExpire={troubles.data?.has(plan.id) ?? false}
-            busy={selling.busyWith === plan.id}
+            busy={selling.busyWith === plan.key}
             disabled={!canWrite || selling.busyWith !== undefined}
             onSell={() => selling.sell(plan)}
           />
@@ -106,7 +117,7 @@ function Plans({ plans, troubles, selling }: PlansProps): ReactNode {
       {lowStock.map((stock) => (
         <LowStockNotice key={stock.plan.id} {...stock} />
       ))}
-      {plans.some((plan) => scriptOwner(plan) === 'mikhmon') && (
+      {offers.some((offer) => scriptOwner(offer) === 'mikhmon' && !hasLimits(offer)) && (
         <Text kind="small" color="muted">
           {t('mikhmonLimits')}
         </Text>

@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { shareSheet } from '@test/device/react-native-share';
 import { launchApp, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
-import { addMikhmonPlan, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
+import { addMikhmonPlan, PROFILES, SCHEDULER, SCRIPTS, USERS } from '@test/support/plans';
 import { addCards, codesOn } from '@test/support/selling';
 
 const ADD = { menu: USERS, verb: 'add' };
@@ -126,4 +126,15 @@ test('a router without plans leads to Profiles', async () => {
   await see('No plans to sell yet');
   await press('Profiles');
   await see('default');
+});
+
+test("Mikhmon's Quick Print package is a tile, and its voucher gets the package's limits", async () => {
+  const source = '#Three hours#all#vc#6#D#mix#Day#3h#0##1d#4000_5000#Disable';
+  const { router } = await openSell({
+    prepare: ({ router }) =>
+      router.add(SCRIPTS, { name: 'Quick_Print_3', comment: 'QuickPrintMikhmon', source }),
+  });
+  await press(/^Sell Three hours, 5,000/);
+  await screen.findByRole('img', { name: QR });
+  expect(router.rows(USERS, { profile: 'Day' })).toMatchObject([{ 'limit-uptime': '3h' }]);
 });

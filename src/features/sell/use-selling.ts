@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import type { Offer, Plan } from '@/hotspot/stock/plans-on-sale';
 import { cancelSale, finishSale, sellVoucher, type SaleResult } from '@/hotspot/stock/sell';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
@@ -14,10 +14,10 @@ import { useUserCache } from '../users/use-users';
 import type { TroublesQuery } from './use-plan-troubles';
 
 export interface Selling {
-  sell: (plan: Plan) => void;
+  sell: (offer: Offer) => void;
   finish: (saleId: string) => void;
   cancel: (saleId: string) => void;
-  /** The id of the plan or the sale that is being worked on. */
+  /** The key of the offer, or the id of the sale, that is being worked on. */
   busyWith: string | undefined;
   error: unknown;
 }
@@ -69,8 +69,11 @@ export function useSelling(troubles: TroublesQuery): Selling {
   });
   const options = { onUsers: cache.keep };
   return {
-    sell: (plan) =>
-      start(plan.id, async () => (await mayIssue(plan)) && show(await sellVoucher(counter, plan, options))),
+    sell: (offer) =>
+      start(
+        offer.key,
+        async () => (await mayIssue(offer)) && show(await sellVoucher(counter, offer, options)),
+      ),
     finish: (saleId) => start(saleId, async () => show(await finishSale(counter, saleId, options))),
     cancel: (saleId) => start(saleId, async () => cache.forget(await cancelSale(counter, saleId))),
     busyWith: busy ? subject : undefined,

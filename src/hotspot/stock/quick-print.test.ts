@@ -1,0 +1,48 @@
+import { profiles } from '@/routeros/menus/profiles';
+import { addMikhmonPlan, connectedSite, SCRIPTS, USERS } from '@test/support/plans';
+import { offersOf, plansOnSale } from './plans-on-sale';
+import { readQuickPrints } from './quick-print';
+import { sellVoucher } from './sell';
+
+async function siteWith(packages, { header = ',ntfc,4000,1d,5000,,Disable,', ...options } = {}) {
+  const { router, target } = await connectedSite(options);
+  addMikhmonPlan(router, 'Day', header);
+  for (const [label, rest] of Object.entries(packages)) {
+    const source = `#${label}#all#vc#6#D#mix#${rest}`;
+    router.add(SCRIPTS, { name: `Quick_Print_${label}`, comment: 'QuickPrintMikhmon', source });
+  }
+  const plans = plansOnSale(await profiles.list(target.run));
+  return { router, target, offers: offersOf(plans, await readQuickPrints(target.run)) };
+}
+
+test.each(['7.24', '6.49'])(
+  "on %s each package is sold with its limits, at its profile's price",
+  async (version) => {
+    const { router, target, offers } = await siteWith(
+      { Short: 'Day#3H#1073741824#a#b#7d#1_2#Enable', Long: 'Day#0###1d#4000_5000#Disable' },
+      { version },
+    );
+    const terms = { price: 4_000_000, sellingPrice: 5_000_000, validity: 86_400 };
+    expect(offers).toMatchObject([
+      { label: 'Short', terms: { ...terms, timeLimit: 10_800, dataLimit: 2 ** 30 } },
+      { label: 'Long', terms: { ...terms, timeLimit: 0, dataLimit: 0 } },
+    ]);
+    expect(router.journal.writes).toEqual([]);
+    await sellVoucher(target, offers[0]);
+    expect(router.rows(USERS, { profile: 'Day' })).toMatchObject([
+      { 'limit-uptime': '3h', 'limit-bytes-total': '1073741824' },
+    ]);
+  },
+);
+
+test.each([
+  ['its profile is gone', 'Week#3h#0#', {}],
+  ['its time cannot be read', 'Day#soon#0#', {}],
+  ['its data cannot be read', 'Day#3h#1GB#', {}],
+  ['it is cut short', 'Day#3h', {}],
+  ['the plan has limits of its own', 'Day#3h#0#', { header: ',ntfc,4000,1d,5000,,Disable,time=60,' }],
+  ['the router has no scripts menu', 'Day#3h#0#', { bare: true }],
+])('a package is not offered when %s', async (_, rest, options) => {
+  const { offers } = await siteWith({ Short: rest }, options);
+  expect(offers.map(({ label }) => label)).toEqual(['Day']);
+});
