@@ -3,6 +3,7 @@ import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
 import { readBackup } from '@/hotspot/backup/read-backup';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { savePlan } from '@/hotspot/expiry/save-plan';
+import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { readPassword } from '@/storage/passwords';
 import { routers } from '@/storage/tables/routers';
 import { filePicker } from '@test/device/expo-document-picker';
@@ -17,7 +18,7 @@ import {
   quickFile,
   savedRouter,
 } from '@test/support/backups';
-import { addVoucher, connectedSite, DAY_PLAN, PROFILES, USERS } from '@test/support/plans';
+import { addVoucher, connectedSite, DAY_PLAN, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
 
 // The real key takes seconds under Babel. The browser journey derives it in full.
 jest.mock('@/hotspot/backup/envelope', () => {
@@ -134,8 +135,9 @@ describe('restoring', () => {
     await press('Open backup');
   }
 
-  async function previewOnSavedRouter(options) {
+  async function previewOnSavedRouter({ prepare, ...options } = {}) {
     const site = await lostSite();
+    prepare?.(site);
     await saveRouterFor(site.simulator, { name: 'Spare', ...options });
     await launchApp('/backup');
     await press('Restore a backup');
@@ -230,6 +232,35 @@ describe('restoring', () => {
     await press('Continue');
     await see('Finished');
     expect(router.rows(USERS, { profile: 'Day' }).map(({ name }) => name)).toEqual(['aaa', 'bbb']);
+  });
+
+  test('Cancel during the work stops before any user is added, and Continue finishes it', async () => {
+    const { simulator, router } = await previewOnSavedRouter();
+    await see('Put the backup of Cafe on Spare?');
+    await screen.findByRole('button', { name: 'Put on the router' });
+    let answer;
+    const until = new Promise((resolve) => (answer = resolve));
+    simulator.faults.add({ kind: 'late-reply', until, match: { menu: USERS, verb: 'print' } });
+    await press('Put on the router');
+    await screen.findByRole('progressbar');
+    await press('Cancel');
+    answer();
+    await see('2 users are still missing.');
+    expect(router.rows(USERS, { profile: 'Day' })).toEqual([]);
+    await press('Continue');
+    await see('Finished');
+    expect(router.rows(USERS, { profile: 'Day' })).toHaveLength(2);
+  });
+
+  test("a plan whose monitor would end the router's own overdue vouchers is not made, with the reason", async () => {
+    const prepare = ({ router }) => {
+      router.add(PROFILES, { name: 'Week', 'on-login': onLoginScript(DAY_PLAN) });
+      addVoucher(router, 'late', { profile: 'Week', comment: 'jan/01/2020 09:00:00' });
+    };
+    const { router } = await previewOnSavedRouter({ prepare });
+    await press('Put on the router');
+    await see(/would end overdue vouchers on this router/);
+    expect([router.find(PROFILES, 'Day'), router.rows(SCHEDULER)]).toEqual([undefined, []]);
   });
 
   test('Cancel at the preview writes nothing, and an offline router offers Retry and its form', async () => {

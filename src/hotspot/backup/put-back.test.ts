@@ -1,5 +1,6 @@
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
+import { scheduler } from '@/routeros/menus/scheduler';
 import { users } from '@/routeros/menus/users';
 import { createClient } from '@/routeros/client';
 import { batches } from '@/storage/tables/batches';
@@ -221,6 +222,22 @@ test('nothing that the router has is overwritten, and no voucher lands on a plan
   expect(await leftOutOn(target, source)).toEqual({ there: 1, 'no-plan': 2 });
   await putBack(target, source);
   expect([router.rows(PROFILES), router.rows(USERS)]).toEqual(before);
+  expect(names()).toEqual(['a']);
+});
+
+test('vouchers wait while the plan that the router already has is not enforced', async () => {
+  const { router, target, backUp, addCards, names } = await openSite();
+  addCards('a');
+  const source = await backUp();
+  await users.remove(target.run, router.find(USERS, 'a')['.id']);
+  const monitor = router.rows(SCHEDULER)[0]['.id'];
+  await scheduler.set(target.run, monitor, { disabled: 'yes' });
+
+  expect(await leftOutOn(target, source)).toEqual({ 'plan-broken': 1 });
+  await putBack(target, source);
+  expect(names()).toEqual([]);
+  await scheduler.set(target.run, monitor, { disabled: 'no' });
+  await putBack(target, source);
   expect(names()).toEqual(['a']);
 });
 

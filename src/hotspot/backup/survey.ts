@@ -6,6 +6,7 @@ import { servers } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import { HOUR } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { readPlanTroubles } from '../expiry/plan-trouble';
 import { scriptOwner, validityOf } from '../expiry/script-owner';
 import type { RouterTarget } from '../expiry/target';
 import { inSlices } from '../in-slices';
@@ -19,7 +20,8 @@ import { stockOf } from './summary';
 import { copySales } from './take-snapshot';
 
 /** `no-plan` also covers a plan of that name which would let its vouchers run for ever. */
-export type LeftOut = 'there' | 'spent' | 'finished' | 'no-password' | 'no-plan' | 'unreadable';
+export type LeftOut =
+  'there' | 'spent' | 'finished' | 'no-password' | 'no-plan' | 'plan-broken' | 'unreadable';
 
 /** What putting a snapshot on this router would do now. */
 export interface Survey {
@@ -55,6 +57,16 @@ function sortPlans(saved: SavedPlan[], present: Profile[]): { plans: Survey['pla
   return { plans, usable };
 }
 
+/** The router's own plans that name a validity and would not enforce it. */
+async function brokenPlans(target: RouterTarget, present: Profile[]): Promise<Set<string>> {
+  const expiring = present.filter((profile) => validityOf(profile) > 0);
+  const troubles = await readPlanTroubles(target, expiring);
+  const stillExpire = [undefined, 'script-outdated', 'second-monitor'];
+  return new Set(
+    expiring.filter(({ id }) => !stillExpire.includes(troubles.get(id))).map(({ name }) => name),
+  );
+}
+
 async function serverNames(run: Run): Promise<Set<string>> {
   const rows = await ifAvailable(run({ menu: servers.path, verb: 'print', fields: ['name'] }));
   return new Set(rows?.map(({ name = '' }) => name));
@@ -82,6 +94,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   await copySales(target);
   const latest = await latestState(target, source);
   const { plans, usable } = sortPlans(snapshot.plans, present);
+  const broken = await brokenPlans(target, present);
   const now = Math.max(clock ?? 0, snapshot.routerTime ?? 0);
 
   function whyNot(user: SavedUser): LeftOut | undefined {
@@ -91,6 +104,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     // Someone with a password of their own may come back to renew. A used-up card is litter.
     if (isFinished(user, now) && (user.password ?? user.name) === user.name) return 'finished';
     if (user.password === undefined) return 'no-password';
+    if (broken.has(user.profile)) return 'plan-broken';
     return usable.has(user.profile) ? undefined : 'no-plan';
   }
 

@@ -53,10 +53,10 @@ export function planFault(
 }
 
 /**
- * Why vouchers issued on each profile now might never expire, by its id. It costs the same few requests for any
- * number of profiles, and none when none has a validity. After a RouterOS upgrade it runs the self-test again.
+ * Why vouchers issued on each profile now might never expire, by its id, as far as reading can tell. It costs
+ * the same few requests for any number of profiles, and none when none has a validity.
  */
-export async function planTroubles(
+export async function readPlanTroubles(
   target: RouterTarget,
   current: readonly Profile[],
 ): Promise<Map<string, PlanTrouble>> {
@@ -75,7 +75,16 @@ export async function planTroubles(
       allowed === false ? 'scheduler-blocked' : planFault(target, profile, schedule, clock?.dateStyle);
     if (fault) troubles.set(profile.id, fault);
   }
-  const ours = expiring.filter((profile) => usesOurMonitor(profile) && !troubles.has(profile.id));
+  return troubles;
+}
+
+/** The same, and after a RouterOS upgrade it runs the self-test again, which writes to the router. */
+export async function planTroubles(
+  target: RouterTarget,
+  current: readonly Profile[],
+): Promise<Map<string, PlanTrouble>> {
+  const troubles = await readPlanTroubles(target, current);
+  const ours = current.filter((profile) => usesOurMonitor(profile) && !troubles.has(profile.id));
   const failedTest = ours.length > 0 && (await proveScripts(target));
   if (failedTest) for (const { id } of ours) troubles.set(id, failedTest.reason);
   return troubles;
