@@ -51,7 +51,7 @@ interface PlanProps extends Props {
 export function PlanFields({ offersRecording, children, ...form }: PlanProps): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const { control } = form;
-  const [price, validity] = useWatch({ control, name: ['price', 'validity'] });
+  const [price, sellingPrice, validity] = useWatch({ control, name: ['price', 'sellingPrice', 'validity'] });
   const expires = validity.trim() !== '';
   const noLimit = t('common:noLimit');
   return (
@@ -65,7 +65,7 @@ export function PlanFields({ offersRecording, children, ...form }: PlanProps): R
         <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />
       </Grid>
       <ProfileText {...form} name="validity" placeholder={noLimit} hint={t('hints.validity')} />
-      {price.trim() !== '' && !expires && (
+      {(price + sellingPrice).trim() !== '' && !expires && (
         <Text kind="label" color="warning">
           {t('plan.notCounted')}
         </Text>
