@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { charts } from '@/storage/tables/charts';
 import {
   openRouter,
@@ -65,6 +66,22 @@ test('the count of active users leads to Active', async () => {
   await openRouter('dashboard');
   await press(/Active users/);
   await see('B482913');
+});
+
+test('Check a code opens its screen', async () => {
+  await openRouter('dashboard');
+  await press('Check a code');
+  expect(await screen.findByLabelText('Code')).toBeOnTheScreen();
+});
+
+test('pulling down reads the router again, without waiting for the next poll', async () => {
+  const { router } = await openRouter('dashboard', { prepare: () => saveSettings({ dashboardPollSec: 30 }) });
+  await chart(1);
+  router.journal.clear();
+  const [scroller] = screen.container.queryAll(({ props }) => props.refreshControl !== undefined);
+  await act(() => scroller.props.refreshControl.props.onRefresh());
+  await chart(2);
+  expect(asked(router, '/system/resource')).not.toEqual([]);
 });
 
 test('Reboot asks first, and names the router', async () => {

@@ -86,3 +86,20 @@ test('a damaged stamp leads to its user, and is never offered for repair', async
   await press('Open wrecked');
   await screen.findByDisplayValue('wrecked');
 });
+
+test.each([
+  ['Open Profiles', 'No speed limit'],
+  ['Open Sales', 'Sales'],
+])('%s leads there', async (link, text) => {
+  await openRouter('expiry', { site: 'empty', prepare: ({ router }) => router.fillDisk() });
+  await press(link);
+  expect(await see(text)).toBeOnTheScreen();
+});
+
+test("the voucher form's warning leads to the check, and a plan there to its form", async () => {
+  await openRouter('user/new', { site: 'empty', prepare: ({ router }) => addMikhmonPlan(router) });
+  await press('Check expiry');
+  await see('Expiry is not working');
+  await press(/^Day/);
+  expect(await screen.findByLabelText('Validity')).toHaveDisplayValue('1d');
+});
