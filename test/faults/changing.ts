@@ -29,7 +29,11 @@ async function deleteChosen(scene, targets, remove, qualifies = () => true) {
   outcomes.forEach(({ state }, index) => {
     const { name } = targets[index];
     const there = router.find(USERS, name) !== undefined;
-    demand('only-chosen', state !== 'done' || !there, `${name} was reported deleted, and is still there`);
+    demand(
+      'only-chosen',
+      !there || !['done', 'gone'].includes(state),
+      `${name} was reported ${state}, and is still there`,
+    );
     if (there && state !== 'unknown' && !excusedBefore.has(name)) model.mayBeGone.delete(name);
   });
 }
@@ -38,13 +42,22 @@ const onPurpose = (scene, targets, remove) => () => deleteOnPurpose(scene.app, t
 
 export async function bulkDelete(scene, choice) {
   const targets = (await listUsers(scene)).filter((_, index) => (choice >> (index % 10)) & 1);
-  await deleteChosen(scene, targets, onPurpose(scene, targets, () => removeUsers(scene.app.run, targets)));
+  await deleteChosen(
+    scene,
+    targets,
+    onPurpose(scene, targets, () => removeUsers(scene.app.run, targets)),
+  );
 }
 
 export async function deleteFinished(scene) {
   const targets = (await judgeUsers(scene)).flatMap(({ user, status }) => (isSpent(status) ? [user] : []));
   const remove = () => removeFinishedVouchers(scene.app.run, targets, batchMembers(ourBatches(scene)));
-  await deleteChosen(scene, targets, onPurpose(scene, targets, remove), (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s');
+  await deleteChosen(
+    scene,
+    targets,
+    onPurpose(scene, targets, remove),
+    (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s',
+  );
 }
 
 export async function voidBatch(scene, choice) {

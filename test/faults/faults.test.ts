@@ -29,7 +29,10 @@ test(
       ...named('setup', SETUPS),
       ...named('quirk', sides),
       ...named('finished', operations),
-      ...named('struck', operations.filter((name) => !WITHOUT_REQUESTS.includes(name))),
+      ...named(
+        'struck',
+        operations.filter((name) => !WITHOUT_REQUESTS.includes(name)),
+      ),
       ...named('fault', Object.keys(FAULTS)),
       ...named('between screen and tap', Object.keys(EVENTS)),
       ...named('effect', ['a script was cut off', 'a name was taken', 'lost codes were put back']),

@@ -43,8 +43,8 @@ function failStore() {
 function takeName({ site: { router, model }, operation, world }, _, { args = {} }) {
   const name = args.name ?? / name="?(\w+)/.exec(args.script ?? '')?.[1];
   if (!name || !['batch', 'counter sale'].includes(operation) || router.find(USERS, name)) return;
-  if (model.shown.has(name)) return;
-  router.add(USERS, { name, password: 'theirs', comment: 'vc-theirs' });
+  if (model.shown.has(name) || !router.find('/ip/hotspot/user/profile', 'Kept')) return;
+  router.add(USERS, { name, password: 'theirs', profile: 'Kept', comment: 'vc-theirs' });
   world.count('effect: a name was taken');
 }
 
@@ -74,11 +74,11 @@ export const FAULTS = {
   'store write fails': onPhone(({ store, writes, done }) => store && writes && !done, failStore),
   'store fails': onPhone(({ store, done }) => store && !done, failStore),
   'killed at a request': onPhone(
-    ({ store, done }, choice) => !store && done === (choice % 3 > 0),
+    ({ store, done }, choice) => !store && done === choice % 3 > 0,
     (phone) => phone.kill(),
   ),
   'killed at a store write': onPhone(
-    ({ store, writes, done }, choice) => store && writes && done === (choice % 2 > 0),
+    ({ store, writes, done }, choice) => store && writes && done === choice % 2 > 0,
     (phone) => phone.kill(),
   ),
 };

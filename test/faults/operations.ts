@@ -16,7 +16,10 @@ export const OPERATIONS = {
   'put back missing codes': { weight: 1, play: settleVanished },
   reprint: { weight: 1, play: reprint },
   'customers log in': { weight: 5, play: customersLogIn },
-  'time passes': { weight: 2, play: ({ world }, choice) => passTime(world, pick([60, 7200, 90_000], choice)) },
+  'time passes': {
+    weight: 2,
+    play: ({ world }, choice) => passTime(world, pick([60, 7200, 90_000], choice)),
+  },
   renewal: { weight: 3, play: renewOne },
   'added time': { weight: 2, play: addHour },
   'bulk delete': { weight: 2, play: bulkDelete },

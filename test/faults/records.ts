@@ -40,12 +40,18 @@ export function importFile(first, choice) {
     const file = await readUserFile(bytes);
     const survey = await surveyRouter(run, await openSalesBook(storage, routerId), file);
     const { ready, missingProfiles } = await previewImport(file, survey, new Map());
-    const wanted = ready.map(({ user }) => user).filter(({ name }) => name !== 'old0' || survey.taken.has(name));
+    const wanted = ready
+      .map(({ user }) => user)
+      .filter(({ name }) => name !== 'old0' || survey.taken.has(name));
     await scene.confirm();
     const { outcomes } = await addUsers(run, wanted);
     outcomes.forEach(({ state }, index) => state === 'added' && scene.show(wanted[index]));
     // A disk that fills during an import may forget it. The file is the only record, so it is imported again.
-    return outcomes.every(({ state }) => state === 'added') && missingProfiles.size === 0 && !scene.model.diskIsFull;
+    return (
+      outcomes.every(({ state }) => state === 'added') &&
+      missingProfiles.size === 0 &&
+      !scene.model.diskIsFull
+    );
   });
 }
 
@@ -54,7 +60,10 @@ export async function clearSales(scene, choice) {
   const book = await openSalesBook(storage, routerId);
   const months = (await findOldMonths(run, book, await readClock(run))).slice(0, 1 + (choice % 3));
   let inFile = [];
-  const exported = await exportOldMonths(months, async (sales) => (inFile = sales.map(({ record }) => record)));
+  const exported = await exportOldMonths(
+    months,
+    async (sales) => (inFile = sales.map(({ record }) => record)),
+  );
   await scene.confirm(inFile);
   await clearOldMonths(run, book, exported);
 }

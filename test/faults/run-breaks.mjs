@@ -2,7 +2,11 @@ import { BREAKS } from './breaks.mjs';
 import { runJobs } from './workers.mjs';
 
 const [SEEDS, PER_SEED] = [100, 100];
-const jobs = Array.from({ length: SEEDS }, (_, index) => ({ seed: index + 1, count: PER_SEED, shrink: false }));
+const jobs = Array.from({ length: SEEDS }, (_, index) => ({
+  seed: index + 1,
+  count: PER_SEED,
+  shrink: false,
+}));
 
 const wanted = process.argv.slice(2);
 const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));

@@ -11,7 +11,12 @@ export const TIME_LIMIT = 3 * 3600;
 
 const terms = { ...NO_TERMS, price: 5_000_000, validity: VALIDITY, timeLimit: TIME_LIMIT };
 const HOOKS = [onLoginScript(terms), onLoginScript({ ...terms, onExpiry: 'keep' })];
-const MONITOR = { name: 'Hotspot Monitor expiry', 'on-event': monitorScript(), 'start-time': 'startup', interval: '1m' };
+const MONITOR = {
+  name: 'Hotspot Monitor expiry',
+  'on-event': monitorScript(),
+  'start-time': 'startup',
+  interval: '1m',
+};
 
 /** A router with two plans, a few of Mikhmon's vouchers and some old sales. Both sites use the same names. */
 export async function openSite({ setup, quirks }, index, phone) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isReadable, type Voucher } from '@/hotspot/printing/voucher';
 import type { StockBatch } from '@/hotspot/stock/stock';
 import { readUnusedVouchers, unusedOf, voidUnused } from '@/hotspot/stock/unused';
-import type { ChangeOutcome } from '@/hotspot/users/change-users';
+import { leavesListStale, type ChangeOutcome } from '@/hotspot/users/change-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
 import { vouchersText } from '@/hotspot/vouchers/batch';
 import { sharing } from '@/platform/share';
@@ -81,7 +81,7 @@ export function useBatchActions(): BatchActions {
       targets.filter((_, index) => ['done', 'gone'].includes(states[index] ?? '')).map(({ id }) => id),
     );
     cache.keep(voided.outcomes.flatMap((outcome) => (outcome.state === 'skipped' && outcome.user) || []));
-    if (states.includes('unknown')) void cache.reload();
+    if (leavesListStale(targets, voided.outcomes)) void cache.reload();
     for (const queryKey of [SESSIONS_KEY, LOW_STOCK_KEY]) void queries.invalidateQueries({ queryKey });
     setResult(voided);
   }

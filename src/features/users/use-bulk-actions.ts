@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeUsers, setUsers, type BulkFields, type ChangeOutcome } from '@/hotspot/users/change-users';
+import {
+  removeUsers,
+  setUsers,
+  type BulkFields,
+  leavesListStale,
+  type ChangeOutcome,
+} from '@/hotspot/users/change-users';
 import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
 import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
@@ -61,7 +67,7 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
       outcome?.state === 'gone' || (outcome?.state === 'done' && !outcome.user);
     cache.forget(targets.filter((_, index) => vanished(outcomes[index])).map(({ id }) => id));
     cache.keep(outcomes.flatMap((outcome) => ('user' in outcome && outcome.user) || []));
-    if (outcomes.some(({ state }) => state === 'unknown')) void cache.reload();
+    if (leavesListStale(targets, outcomes)) void cache.reload();
 
     if (outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))) {
       toasts.show(t(`bulk.${verb}.done`, { count: targets.length }));

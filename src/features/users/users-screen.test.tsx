@@ -136,7 +136,7 @@ test('a finished voucher that is renewed after the preview stays', async () => {
   await see('Out of time: 1');
   router.set(USERS, 'B771204', { 'limit-uptime': '2h' });
   await press('Remove 2 vouchers');
-  await see('1 kept: renewed or online');
+  await see('1 kept: changed or online');
   expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B000001' }]);
 });
 

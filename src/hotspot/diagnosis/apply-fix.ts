@@ -56,7 +56,8 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
     const reading = await readAfresh(run, shown);
     // A login may have stamped or tied the user again since.
     const arrived =
-      (fix.shows ?? fix.alreadyApplied)?.(reading.user, changes) ?? Object.keys(differing(changes, reading.user)).length === 0;
+      (fix.shows ?? fix.alreadyApplied)?.(reading.user, changes) ??
+      Object.keys(differing(changes, reading.user)).length === 0;
     if (!arrived) throw error;
     return { outcome: 'done', reading };
   }

@@ -10,6 +10,7 @@ import { isOwnUser } from '../users/new-user';
 import { voucherStatus } from '../voucher-status';
 import { updateBatch, voucherOf } from '../vouchers/batch';
 import { ALPHABETS, randomText, type CodeShape } from '../vouchers/codes';
+import { markDeleted } from '../vouchers/deletions';
 import type { Counter } from '../vouchers/fresh-codes';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
@@ -18,6 +19,8 @@ import type { Plan } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
 const SHAPE: CodeShape = { prefix: '', length: 8, characters: 'mixed' };
+
+const YOUNG_MS = 10 * 60_000;
 
 export type SaleResult =
   | { kind: 'sold'; saleId: string }
@@ -92,6 +95,7 @@ export async function cancelSale(counter: Counter, saleId: string): Promise<stri
     }));
     return [];
   }
+  if (own.length > 0) await markDeleted(counter, [code.name]);
   for (const { id } of own) await users.remove(run, id);
   await changeCode(counter, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
   return own.map(({ id }) => id);

@@ -66,7 +66,9 @@ export async function voidUnused(
   const history = await freshHistory(counter);
   const targets = unusedOf(batch);
   const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(counter, batch, history);
-  const result = await deleteOnPurpose(counter, targets, () => removeUsers(counter.run, targets, { ...options, onlyIf }));
+  const result = await deleteOnPurpose(counter, targets, () =>
+    removeUsers(counter.run, targets, { ...options, onlyIf }),
+  );
   const voided = new Set(
     targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
   );

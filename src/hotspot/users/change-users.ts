@@ -35,6 +35,14 @@ export function setUsers(
   return new Changer(run, fields, options).changeAll(targets);
 }
 
+/** True when the outcomes do not say what the router now has, or show that its ids have changed. */
+export function leavesListStale(targets: readonly Target[], outcomes: readonly ChangeOutcome[]): boolean {
+  return outcomes.some(
+    (outcome, index) =>
+      outcome.state === 'unknown' || (outcome.state === 'skipped' && outcome.user?.id !== targets[index]?.id),
+  );
+}
+
 const USERS_PER_REQUEST = 100;
 
 type Job = Target & { index: number };
@@ -116,12 +124,14 @@ class Changer {
     const qualifies = await this.options.onlyIf?.();
     const ids = jobs.map(({ id }) => id);
     const found = new Map((await findUsers(this.run, users, 'id', ids)).map((user) => [user.id, user]));
+    const moved = await this.findMoved(jobs.filter(({ id, name }) => found.get(id)?.name !== name));
     const due: Checked[] = [];
     for (const job of jobs) {
       const user = found.get(job.id);
-      if (user?.name !== job.name) {
-        const weRemovedIt = !fields && outcomes[job.index]?.state === 'unknown';
-        outcomes[job.index] = { state: weRemovedIt ? 'done' : 'gone' };
+      if (moved.has(job)) {
+        outcomes[job.index] = { state: 'skipped', user: moved.get(job) };
+      } else if (user?.name !== job.name) {
+        outcomes[job.index] = { state: this.mayHaveRemoved(job) ? 'done' : 'gone' };
       } else if (fields && alreadyHas(user, fields)) {
         outcomes[job.index] = { state: 'done', user };
       } else if (qualifies && !qualifies(user)) {
@@ -132,6 +142,19 @@ class Changer {
       }
     }
     return due;
+  }
+
+  private mayHaveRemoved({ index }: Job): boolean {
+    return !this.fields && this.outcomes[index]?.state === 'unknown';
+  }
+
+  /** A name that lives on under another id is not gone. It may be a namesake, so it is left alone. */
+  private async findMoved(missing: Job[]): Promise<Map<Job, HotspotUser | undefined>> {
+    const jobs = missing.filter((job) => !this.mayHaveRemoved(job));
+    const names = jobs.map(({ name }) => name);
+    const found = names.length > 0 ? await findUsers(this.run, users, 'name', names) : [];
+    const byName = new Map(found.map((user) => [user.name, user]));
+    return new Map(jobs.filter(({ name }) => byName.has(name)).map((job) => [job, byName.get(job.name)]));
   }
 
   private report(latest: Job[]): void {

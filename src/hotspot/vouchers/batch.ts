@@ -30,7 +30,9 @@ export function openCodes({ codes }: Batch): BatchCode[] {
 
 /** The only ones that may be shown, shared or printed. */
 export function confirmedCodes({ codes }: Batch): BatchCode[] {
-  return codes.filter(({ state, voidedAt, deletedAt }) => state === 'confirmed' && (voidedAt ?? deletedAt) === undefined);
+  return codes.filter(
+    ({ state, voidedAt, deletedAt }) => state === 'confirmed' && (voidedAt ?? deletedAt) === undefined,
+  );
 }
 
 export function confirmedVouchers(batch: Batch): NewUser[] {

@@ -180,7 +180,11 @@ test('a refused code is recorded, the batch goes on, and a retry sends only that
 
 test('a script that fails in silence is followed by plain adds, which bring the reason', async () => {
   const site = await setUp();
-  site.router.fillDisk('refuses');
+  site.faults.add({
+    kind: 'meanwhile',
+    match: { verb: 'execute' },
+    run: () => site.router.fillDisk('refuses'),
+  });
   await site.create();
   expect(site.stored()[0].codes.every(({ state, error }) => state === 'failed' && /space/.test(error))).toBe(
     true,
