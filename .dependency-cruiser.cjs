@@ -64,7 +64,8 @@ const rules = [
   },
   {
     name: 'product-uses-no-test-code',
-    from: {},
+    comment: 'The benchmark is no part of the product, and drives the browser as the tests do.',
+    from: { pathNot: '^bench/' },
     to: { path: ['^test/', testTools] },
   },
   { name: 'no-cycles', from: {}, to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } } },

@@ -3,9 +3,11 @@ import { useIsFocused } from 'expo-router';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform } from 'react-native';
 
-type Props<Item> = Omit<FlashListProps<Item>, 'onScroll' | 'initialScrollIndex'> & {
-  ref?: Ref<{ scrollToTop(): void }>;
-};
+export interface LongListRef {
+  scrollToTop(): void;
+}
+
+type Props<Item> = Omit<FlashListProps<Item>, 'initialScrollIndex'> & { ref?: Ref<LongListRef> };
 
 /**
  * A FlashList that is safe behind another screen. Hidden in a browser, every row measures nothing and the
@@ -28,7 +30,10 @@ export function LongList<Item>({ ref, ...props }: Props<Item>): ReactNode {
       {...props}
       ref={list}
       initialScrollIndex={startAt > 0 ? startAt : undefined}
-      onScroll={() => (firstRow.current = list.current?.getFirstVisibleIndex() ?? 0)}
+      onScroll={(event) => {
+        firstRow.current = list.current?.getFirstVisibleIndex() ?? 0;
+        props.onScroll?.(event);
+      }}
     />
   );
 }

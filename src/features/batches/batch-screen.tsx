@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import type { StockBatch, StockVoucher } from '@/hotspot/stock/stock';
 import { Button } from '@/ui/button';
 import { Column, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LongList } from '@/ui/long-list';
 import { ErrorNotice } from '@/ui/notice';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/theme';
@@ -43,7 +43,7 @@ export function BatchScreen(): ReactNode {
               <ErrorNotice error={actions.error} />
             </Column>
           )}
-          <FlashList
+          <LongList
             tabIndex={0}
             data={batch?.vouchers}
             numColumns={columns}

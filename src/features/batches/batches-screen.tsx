@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findBatches } from '@/hotspot/stock/find-batches';
@@ -7,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Column, useWideWindow } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
+import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/theme';
@@ -56,7 +56,7 @@ function BatchList({ stock, onRefresh }: { stock: Stock; onRefresh: () => Promis
       <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
         <Chips label={t('filter.label')} options={options} selected={[inStock]} onPress={setInStock} />
       </ListTools>
-      <FlashList
+      <LongList
         data={shown}
         numColumns={useWideWindow() ? 2 : 1}
         keyExtractor={({ key }) => key}

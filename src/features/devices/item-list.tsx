@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { deviceSearch } from '@/hotspot/devices/search';
@@ -7,6 +6,7 @@ import { Badge } from '@/ui/badge';
 import type { Action } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { NothingMatches } from '@/ui/list-tools';
+import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { QueryView } from '../connection/query-view';
@@ -64,7 +64,7 @@ export function ItemList<Data>({
     <>
       <QueryView query={query}>
         {(data) => (
-          <FlashList
+          <LongList
             tabIndex={canWrite ? undefined : 0}
             data={items(data).filter(deviceSearch(search))}
             keyExtractor={({ key }) => key}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/ui/chips';
@@ -6,6 +5,7 @@ import { Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Select } from '@/ui/forms/select';
 import { Column, Grid } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -59,7 +59,7 @@ export function Review({ reviewed, onChoose }: Props): ReactNode {
     </Column>
   );
   return (
-    <FlashList
+    <LongList
       data={shown?.rows}
       keyExtractor={({ line }) => String(line)}
       renderItem={({ item }) => <ImportRow row={item} />}

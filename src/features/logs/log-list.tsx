@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '@/routeros/menus/log';
 import { Button } from '@/ui/button';
+import { LongList, type LongListRef } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { space } from '@/ui/theme';
 import { LogRow } from './log-row';
@@ -20,15 +20,15 @@ const NEAR_TOP = 8;
 /** New entries come in at the top, but wait behind a button while someone is reading further down. */
 export function LogList({ entries, empty, onRefresh }: Props): ReactNode {
   const { t } = useTranslation('logs');
-  const list = useRef<FlashListRef<LogEntry>>(null);
+  const list = useRef<LongListRef<LogEntry>>(null);
   const [held, setHeld] = useState<readonly LogEntry[]>();
   const showNewest = (): void => {
     setHeld(undefined);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToTop();
   };
   return (
     <View style={styles.fill}>
-      <FlashList
+      <LongList
         ref={list}
         tabIndex={0}
         data={held ?? entries}

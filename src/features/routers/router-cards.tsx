@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { plainText } from '@/hotspot/input/typed-text';
@@ -6,6 +5,7 @@ import type { SavedRouter } from '@/storage/tables/routers';
 import { Chip } from '@/ui/chips';
 import { SearchField } from '@/ui/forms/search-field';
 import { Column, Row, useWideWindow } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/theme';
@@ -65,7 +65,7 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
           </Row>
         </Column>
       )}
-      <FlashList
+      <LongList
         data={shown}
         numColumns={columns}
         keyExtractor={({ router }) => router.id}
