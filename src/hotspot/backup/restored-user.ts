@@ -1,5 +1,6 @@
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readStamp } from '../stamp';
+import { readableText } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
 import { hasVoucherComment, renewalComment, renewalTag } from '../voucher-origin';
 import { EXPIRED_MARK } from '../voucher-status';
@@ -26,7 +27,7 @@ export function restoredUser(user: SavedUser, now: WallTime, servers: ReadonlySe
     password,
     profile,
     macAddress,
-    comment: commentFor(user),
+    comment: readableText(commentFor(user)),
     server: servers.has(user.server) ? user.server : '',
     disabled: user.disabled || finished,
     timeLimit: finished ? EXPIRED_MARK : user.timeLeft,

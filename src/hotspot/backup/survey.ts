@@ -11,6 +11,7 @@ import { scriptOwner, validityOf } from '../expiry/script-owner';
 import type { RouterTarget } from '../expiry/target';
 import { inSlices } from '../in-slices';
 import type { Total } from '../sales/ledger';
+import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
 import { latestState, type LatestState } from './latest-state';
 import { isFinished, restoredUser } from './restored-user';
@@ -100,7 +101,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   function whyNot(user: SavedUser): LeftOut | undefined {
     if (existing.has(user.name)) return 'there';
     if (latest.spent.has(user.name)) return 'spent';
-    if (user.stage === 'unreadable') return 'unreadable';
+    if (user.stage === 'unreadable' || lostBytes(user.name + (user.password ?? ''))) return 'unreadable';
     // Someone with a password of their own may come back to renew. A used-up card is litter.
     if (isFinished(user, now) && (user.password ?? user.name) === user.name) return 'finished';
     if (user.password === undefined) return 'no-password';

@@ -1,10 +1,11 @@
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown, RouterError } from '@/routeros/failure';
 import type { Session } from '@/routeros/menus/sessions';
-import { userChanges, users, type UserDetail, type UserFields } from '@/routeros/menus/users';
+import { type UserDetail, type UserFields } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
 import { isPastDue } from '../expiry/past-due';
 import { disconnect } from '../sessions/disconnect';
+import { setKeepingNote } from '../users/foreign-bytes';
 import { readUser, type Reading } from './lookup';
 
 const MONITOR_MARGIN = 5 * MINUTE;
@@ -50,7 +51,7 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
     changes.timeLimit = fields.timeLimit;
   }
   try {
-    await users.set(run, shown.id, userChanges(changes));
+    await setKeepingNote(run, fresh.user, changes);
   } catch (error) {
     if (!outcomeUnknown(error)) throw error;
     const reading = await readAfresh(run, shown);

@@ -1,7 +1,7 @@
-import { users } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { NO_TERMS, readPlanHeader } from '../plan';
+import { setKeepingNote } from '../users/foreign-bytes';
 import { checkExpiry, type ExpiryCheck } from './check';
 import { setClock } from './clock';
 import { cutOff } from './cut-off';
@@ -22,7 +22,7 @@ function risks(repair: Repair): string[] {
 }
 
 async function repairClock({ run }: RouterTarget, { clock, moved }: ClockRepair): Promise<RepairOutcome> {
-  for (const { user, comment } of moved) await users.set(run, user.id, { comment });
+  for (const { user, comment } of moved) await setKeepingNote(run, user, { comment });
   await setClock(run, clock.phoneNow, clock.dateStyle);
   return { kind: 'repaired' };
 }

@@ -11,6 +11,7 @@ import { writeMoney } from '../money';
 import { readPlanHeader, type PlanTerms } from '../plan';
 import { readSale } from '../sales/sale';
 import { startsValidity, writeStamp } from '../stamp';
+import { setKeepingNote } from '../users/foreign-bytes';
 import { batchOrigin, renewalTag } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import { LIVE } from './scripts/edition';
@@ -75,5 +76,5 @@ export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded 
     const name = [date, time, user.name, ...plan, user.comment].join(SEPARATOR);
     await storedScripts.add(run, { name, source: date, comment: LIVE.salesComment });
   }
-  await users.set(run, user.id, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
+  await setKeepingNote(run, user, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
 }

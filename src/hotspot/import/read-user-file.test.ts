@@ -121,6 +121,12 @@ test('a stray byte in a UTF-8 file spoils no other row', async () => {
   expect(await usersIn(content)).toEqual(USERS);
 });
 
+test('bytes of an old code page in a comment become a mark, and the rest of it stays', async () => {
+  expect(await usersIn('user,pass,comment\nk7,x,vc:b1 \ufffd\ufffd é\n')).toMatchObject([
+    { comment: 'vc:b1 ? é' },
+  ]);
+});
+
 test('a repeated row counts once, and rows that disagree are both left out', async () => {
   const content = 'user,pass\na,1\na,1\nb,1\nb,2\n';
   expect(await badIn(content)).toEqual([

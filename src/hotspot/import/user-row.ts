@@ -5,6 +5,7 @@ import { readTypedMac } from '../input/typed-mac';
 import { readTypedSize } from '../input/typed-size';
 import { plainText, type InputProblem } from '../input/typed-text';
 import { readStamp } from '../stamp';
+import { readableText } from '../users/foreign-bytes';
 import type { Column } from './columns';
 import { wasRewritten } from '../rewritten-cells';
 import type { Layout, TableRow } from './table';
@@ -125,7 +126,7 @@ export function readUserRow(
   if (!password && (!profile || raw('password') === undefined)) fail('missing-cells');
   if (/^[*•●]+$/.test(password)) fail('masked');
 
-  const comment = checked('comment', LONGEST_COMMENT);
+  const comment = readableText(checked('comment', LONGEST_COMMENT));
   const stamp = readStamp(comment);
   const rewritten = !stamp && !isGuarded(raw('comment') ?? '') && wasRewritten(comment);
   // Without its stamp a finished voucher would work again, and for ever.

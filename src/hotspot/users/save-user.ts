@@ -1,10 +1,11 @@
 import type { Run } from '@/routeros/command';
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
-import { userChanges, userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
+import { userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
 import { addUsers } from './add-users';
 import { splitComment } from './comment';
 import { findUsers, reservedNames } from './find-users';
+import { setKeepingNote } from './foreign-bytes';
 import type { NewUser } from './new-user';
 
 export type SaveResult =
@@ -55,8 +56,9 @@ export async function editUser(
   if (problem) return problem;
 
   const { note, ...fields } = edits;
-  const { stamp } = splitComment((await read()).comment);
+  const current = await read();
+  const { stamp } = splitComment(current.comment);
   const comment = note === undefined ? undefined : [stamp, note].filter(Boolean).join(' ');
-  await users.set(run, opened.id, userChanges({ ...fields, comment }));
+  await setKeepingNote(run, current, { ...fields, comment });
   return { user: await read() };
 }

@@ -1,0 +1,71 @@
+import type { Run } from '@/routeros/command';
+import { failedWith, RouterError } from '@/routeros/failure';
+import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
+import { quoted } from '@/routeros/script-text';
+import { randomId } from '@/platform/random';
+
+// A router stores bytes. Those typed in an old code page reach us as U+FFFD or, over REST, perhaps as Latin-1.
+const MAY_BE_MISREAD = /[\u0080-\u00ff\ufffd]/;
+const NOT_ASCII = /[\u0080-\uffff]/;
+
+const RUNNER = 'hotspot-monitor-edit';
+const LOOKS = 6;
+const LOOK_AGAIN_MS = 500;
+
+/** Whether the text lost bytes on its way from a router. */
+export const lostBytes = (text: string): boolean => text.includes('\ufffd');
+
+/** For a copy on another router, where the lost bytes cannot follow. */
+export const readableText = (text: string): string => text.replace(/\ufffd+/g, '?');
+
+/** In the ASCII start of a text, characters and bytes count alike. */
+function split(text: string): [ascii: string, rest: string] {
+  const at = text.search(NOT_ASCII);
+  return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at)];
+}
+
+function editScript({ id, comment: old }: HotspotUser, { comment = '', ...others }: UserFields): string {
+  const [[oldStart], [newStart]] = [split(old), split(comment)];
+  const args = Object.entries(userChanges(others)).map(([name, value]) => ` ${name}=(${quoted(value)})`);
+  if (!/^\*[0-9A-F]+$/.test(id)) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+  const rest = `[:pick $Note ${oldStart.length} [:len $Note]]`;
+  const set = `/ip hotspot user set $User comment=(${quoted(newStart)} . ${rest})${args.join('')}`;
+  return [
+    `:local User ${id}`,
+    `:local Note [:tostr [/ip hotspot user get $User comment]]`,
+    // A login may have stamped it since it was read.
+    `:if ([:pick ("." . $Note) 0 ${oldStart.length + 1}] = (${quoted(`.${oldStart}`)})) do={${set}}`,
+  ].join(';');
+}
+
+async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
+  const script = { name: `${RUNNER}-${randomId()}`, comment: RUNNER, policy: 'read,write' };
+  const id = await storedScripts.add(run, { ...script, source: editScript(user, fields) });
+  try {
+    await run({ menu: storedScripts.path, verb: 'run', ids: [id] });
+    // Some routers may answer before the script has ended.
+    for (let look = 0; look < LOOKS; look += 1) {
+      if ((await users.get(run, user.id))?.comment !== user.comment) return;
+      await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+    }
+    throw new RouterError({ kind: 'timeout' });
+  } finally {
+    await storedScripts.remove(run, id).catch(() => undefined);
+  }
+}
+
+/**
+ * Changes a user in one write. Where the new comment carries over text that may not have reached us intact,
+ * the router copies that text itself, so that its bytes stay as they were.
+ */
+export async function setKeepingNote(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
+  const [[, before], [, after]] = [split(user.comment), split(fields.comment ?? '')];
+  const plainly = (): Promise<void> => users.set(run, user.id, userChanges(fields));
+  if (!MAY_BE_MISREAD.test(before) || before.trimEnd() !== after.trimEnd()) return plainly();
+  if (fields.comment === user.comment) return setKeepingNote(run, user, { ...fields, comment: undefined });
+  await editOnRouter(run, user, fields).catch((error: unknown) => {
+    if (!failedWith(error, 'unsupported') || lostBytes(before)) throw error;
+    return plainly();
+  });
+}
