@@ -7,6 +7,7 @@ import { printChoices } from './tables/print-choices';
 import { routers } from './tables/routers';
 import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
+import { sightings } from './tables/sightings';
 import { sites } from './tables/sites';
 import { watches } from './tables/watches';
 
@@ -18,6 +19,7 @@ export const tables: readonly Table<unknown>[] = [
   printChoices,
   charts,
   watches,
+  sightings,
   deleteChecks,
   salesMarks,
   salesPages,

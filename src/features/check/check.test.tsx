@@ -25,6 +25,7 @@ import {
 import { fireEvent } from '@testing-library/react-native';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
+import { sightings } from '@/storage/tables/sightings';
 
 const FINE = 'This code is fine.';
 
@@ -177,6 +178,23 @@ test('overdue, never-stamped and damaged codes are flagged, and so is a restart'
   await check('never', 'Used, but it has no expiry');
   await see(/Counters may have been lost/);
   await check('damaged', 'Its expiry date is damaged');
+});
+
+test('a code that was seen online is flagged, although a power cut left no trace of it', async () => {
+  const router = routerWithPlan({ terms: { recordsSales: false } });
+  router.customers.login(CODE);
+  router.clock.advance('2h');
+  const { routerId } = await openRouter('active', { router });
+  await see(CODE);
+  await waitFor(async () => expect((await storedData()).list(sightings)).toHaveLength(1));
+  await screen.unmount();
+
+  router.customers.logout(CODE);
+  router.powerCut();
+  router.set(USERS, CODE, { comment: 'vc:b1', uptime: '0s' });
+  await launchApp(`/router/${routerId}/check`);
+  await check(CODE, 'Used, but it has no expiry');
+  await see(/Counters may have been lost/);
 });
 
 test('a link opens one user, and a read-only account cannot change it', async () => {

@@ -8,11 +8,13 @@ import { cookies } from '@/routeros/menus/devices';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
+import { sightings } from '@/storage/tables/sightings';
 import { useFormat } from '@/ui/format/use-format';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { useRecord } from '@/ui/stored';
 import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
+import { useConnection, useGo } from '../connection/connection';
 import { useRouterQuery } from '../connection/use-router-query';
 import { History, LogLines } from './story';
 import { CHECK_KEY } from './use-lookup';
@@ -40,7 +42,14 @@ export function VoucherStory({ reading, allProfiles, card, deviceNames }: Props)
     }).data ?? {};
   useNewSales();
   const sales = useSalesOf(user.name) ?? [];
-  const cautions = cautionsOf(reading, allProfiles, { sales, routerUptime, hasCookie: held.length > 0 });
+  const seen = useRecord(sightings, { routerId: useConnection().router.id });
+  const sighting = seen?.find((each) => each.user === user.name);
+  const cautions = cautionsOf(reading, allProfiles, {
+    sales,
+    routerUptime,
+    hasCookie: held.length > 0,
+    sighting,
+  });
   const firstLogin = firstLoginOf(reading, allProfiles, sales);
 
   const devices = new Set([...sessions, user, ...held, ...sales].map(({ macAddress }) => macAddress));

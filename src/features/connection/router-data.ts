@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { noteOnline } from '@/hotspot/sessions/sightings';
 import { statusContext } from '@/hotspot/status-context';
 import type { StatusContext } from '@/hotspot/voucher-status';
 import type { Run } from '@/routeros/command';
@@ -8,6 +9,8 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource, type Resource } from '@/routeros/menus/resource';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { useStorage } from '@/ui/stored';
+import { useConnection } from './connection';
 import { useReadAhead, useRouterQuery } from './use-router-query';
 
 /** Invalidate these after a write that changes them. */
@@ -30,7 +33,15 @@ export function useProfiles(): UseQueryResult<Profile[]> {
 const SESSIONS = { key: SESSIONS_KEY, read: sessions.list, freshSeconds: 2 };
 
 export function useSessions(pollSeconds?: number): UseQueryResult<Session[]> {
-  return useRouterQuery({ ...SESSIONS, pollSeconds });
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  const query = useRouterQuery({ ...SESSIONS, pollSeconds });
+  // An old reply from the cache must not pass for a sighting of now. The next reading makes up for a failed save.
+  const online = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
+  useEffect(() => {
+    if (online) noteOnline(storage, routerId, online).catch(() => undefined);
+  }, [storage, routerId, online]);
+  return query;
 }
 
 export function useReadSessionsAhead(): () => void {

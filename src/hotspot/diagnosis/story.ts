@@ -1,8 +1,9 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { WallTime } from '@/routeros/values/wall-time';
+import type { Sighting } from '@/storage/tables/sightings';
 import { validityOf } from '../expiry/script-owner';
 import type { Sale } from '../sales/sale';
-import { readStamp } from '../stamp';
+import { readStamp, startsValidity } from '../stamp';
 import { batchOrigin, beforeRenewals, renewalTag, type BatchOrigin } from '../voucher-origin';
 import type { VoucherStatus } from '../voucher-status';
 import { statusOf, type Reading } from './lookup';
@@ -48,6 +49,17 @@ export interface Evidence {
   routerUptime: number | undefined;
   /** A cookie shows that a device has logged in, even when the counters do not. */
   hasCookie: boolean;
+  /** When this phone last saw the user online. */
+  sighting?: Sighting;
+}
+
+/** Whether the router has restarted since the phone saw a session, and shows less use than there was then. */
+function forgotSession(reading: Reading, { sighting, routerUptime = Infinity }: Evidence): boolean {
+  if (!sighting || renewalTag(reading.user.comment)) return false;
+  const { stage, timeUsed } = statusOf(reading, []);
+  return (
+    Date.now() - routerUptime * 1000 >= sighting.at && (stage === 'unused' || timeUsed < sighting.online)
+  );
 }
 
 /** Reasons to doubt the figures. */
@@ -56,15 +68,18 @@ export function cautionsOf(reading: Reading, profiles: readonly Profile[], evide
   const { problem, stage } = statusOf(reading, profiles);
   const { sales, routerUptime = Infinity, hasCookie } = evidence;
   const firstLogin = firstLoginOf(reading, profiles, sales);
+  const forgotten = forgotSession(reading, evidence);
+  const expires = profiles.some((profile) => profile.name === user.profile && validityOf(profile) > 0);
   const cautions: Caution[] = [];
   if (problem && problem !== 'overdue') cautions.push(problem);
   // A power cut can take the stamp and the counters, and leave the sale as the only trace.
   else if (firstLogin && readStamp(user.comment) === undefined) cautions.push('never-stamped');
+  else if (forgotten && expires && startsValidity(user.comment)) cautions.push('never-stamped');
 
   const restarted =
     firstLogin && now !== undefined
       ? now - firstLogin.at > routerUptime
       : user.uptime > routerUptime || (hasCookie && stage === 'unused');
-  if (restarted && stage !== 'finished') cautions.push('counters-lost');
+  if ((restarted || forgotten) && stage !== 'finished') cautions.push('counters-lost');
   return cautions;
 }
