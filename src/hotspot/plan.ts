@@ -1,4 +1,4 @@
-import { readDuration, writeDuration } from '@/routeros/values/duration';
+import { DAY, readDuration, writeDuration } from '@/routeros/values/duration';
 import { readCount } from '@/routeros/values/scalars';
 import { readMoney, writeMoney, type Money } from './money';
 
@@ -32,6 +32,9 @@ export const NO_TERMS: PlanTerms = {
   otherFields: [],
 };
 
+/** Past this, an end date would be none that a stamp or a calendar can hold. */
+const LONGEST_VALIDITY = 36_500 * DAY;
+
 const HEADER = /^\s*:put\s*\(?"(,[^"\\$]*)"/;
 const OWN_FIELD = /^(time|data)=/;
 
@@ -48,7 +51,7 @@ export function readPlanHeader(onLogin: string): PlanTerms | undefined {
   return {
     price: readMoney(price) ?? 0,
     sellingPrice: readMoney(sellingPrice) ?? 0,
-    validity: expires ? (readDuration(validity.trim().toLowerCase()) ?? 0) : 0,
+    validity: expires ? Math.min(readDuration(validity.trim().toLowerCase()) ?? 0, LONGEST_VALIDITY) : 0,
     onExpiry: mode.startsWith('ntf') ? 'keep' : 'remove',
     recordsSales: !expires || mode.endsWith('c'),
     lockToDevice: lock === 'Enable',

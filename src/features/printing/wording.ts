@@ -14,6 +14,8 @@ export interface Wording {
 
 /** Every part of a duration: a customer is owed the minutes too. */
 const ALL_PARTS = 4;
+/** A QR code holds about twice this, by when no camera could read it. */
+const LONGEST_LINK = 1000;
 
 export function voucherWords(voucher: ReadableVoucher, wording: Wording): VoucherWords {
   const { t, format, hotspotName, currency, address } = wording;
@@ -25,6 +27,7 @@ export function voucherWords(voucher: ReadableVoucher, wording: Wording): Vouche
     timeLimit > 0 && t('card.timeLimit', { time: format.duration(timeLimit, ALL_PARTS) }),
     dataLimit > 0 && format.bytes(dataLimit),
   ];
+  const link = address && loginLink(address, voucher);
   return {
     title: hotspotName || t('card.untitled'),
     login,
@@ -32,7 +35,7 @@ export function voucherWords(voucher: ReadableVoucher, wording: Wording): Vouche
     terms: terms.filter((term) => term !== false),
     price: price > 0 ? format.money(price, currency) : '',
     where: address ? t('card.where', { address: address.replace('http://', '') }) : '',
-    link: address && loginLink(address, voucher),
+    link: link && link.length <= LONGEST_LINK ? link : undefined,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Row } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
-import { ifAvailable } from '@/routeros/menus/menu';
+import { identified, ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
@@ -64,7 +64,7 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
   const context = statusContext(routerTime, await sessions.list(run), allProfiles);
   const showsPasswords = rows.some(({ password = '' }) => /[^*]/.test(password));
   const users: SavedUser[] = [];
-  await inSlices(rows, (row) => {
+  await inSlices(identified(rows), (row) => {
     const user = savedUserOf(row, context, showsPasswords);
     if (user) users.push(user);
   });

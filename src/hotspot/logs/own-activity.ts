@@ -8,8 +8,9 @@ export interface OwnAccount {
 }
 
 // A logging rule can put a prefix before any message.
-const LOGIN = /\buser (.+) logged (?:in|out)(?: from (\S+))? via (?:rest-api|api|api-ssl)$/;
-const FAILED_LOGIN = /\blogin failure for user (.+?)(?: from (\S+))? via (?:rest-api|api|api-ssl)$/;
+const LOGIN = /\buser (.{1,255}) logged (?:in|out)(?: from (\S{1,64}))? via (?:rest-api|api|api-ssl)$/;
+const FAILED_LOGIN =
+  /\blogin failure for user (.{1,255}?)(?: from (\S{1,64}))? via (?:rest-api|api|api-ssl)$/;
 /** Older versions name only the account. Newer ones add the service, which is `script` for a batch, and more. */
 const CHANGE =
   /\b(?:added|changed|removed|moved|reset|scheduled|rebooted) by (?:(?:rest-api|api|api-ssl|script):)?(.*)/;

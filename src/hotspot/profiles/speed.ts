@@ -14,7 +14,7 @@ const FASTEST = 4_000_000_000;
 // A small number with no unit was surely meant as megabits or kilobits.
 const SLOWEST_BARE = 16_000;
 
-const RATE = /^(\d+(?:\.\d+)?)([kmg]?)$/i;
+const RATE = /^(\d{1,10}(?:\.\d+)?)([kmg]?)$/i;
 
 function readRate(text: string): number | undefined {
   const [, amount, prefix = ''] = RATE.exec(text) ?? [];

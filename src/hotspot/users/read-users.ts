@@ -1,4 +1,5 @@
 import type { Row, Run } from '@/routeros/command';
+import { identified } from '@/routeros/menus/menu';
 import { isCustomer, users, type HotspotUser } from '@/routeros/menus/users';
 import { readCount, readFlag } from '@/routeros/values/scalars';
 
@@ -50,7 +51,7 @@ export async function readAllUsers(
   const rows = await run({ menu: users.path, verb: 'print', fields: FIELDS }, { long: true, onRows });
   if (arrived.size > 0) onArriving?.(soFar, true);
   const extra = await askForRest(rows[0]);
-  return rows
+  return identified(rows)
     .map((row) => {
       const user = arrived.get(row['.id']) ?? users.parse(row);
       return extra.has(user.id) ? { ...user, ...extra.get(user.id) } : user;

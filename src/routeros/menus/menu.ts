@@ -25,6 +25,13 @@ export interface Menu<Item> {
 
 const malformed = (): RouterError => new RouterError({ kind: 'bad-reply', cause: 'malformed' });
 
+/** Leaves out a stray row that nothing identifies. A reply made only of those is no list of this menu. */
+export function identified(rows: readonly Row[]): (Row & { '.id': string })[] {
+  const known = rows.filter((row): row is Row & { '.id': string } => row['.id'] !== undefined);
+  if (known.length === 0 && rows.length > 0) throw malformed();
+  return known;
+}
+
 /** Shapes require only what identifies a row, so that one odd value never hides a whole list. */
 export function defineMenu<Raw, Item>(
   path: string,
@@ -44,7 +51,10 @@ export function defineMenu<Raw, Item>(
   return {
     path,
     parse,
-    list: async (run, where, options) => (await print(run, where, options)).map(parse).filter(isListed),
+    async list(run, where, options) {
+      const rows = await print(run, where, options);
+      return (fields.includes('.id') ? identified(rows) : rows).map(parse).filter(isListed);
+    },
     get: async (run, id) => (await print(run, { '.id': id })).map(parse)[0],
     // A record that has none of the wanted fields arrives over REST as no row at all.
     only: async (run) => parse((await print(run))[0] ?? {}),

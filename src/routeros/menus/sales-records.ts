@@ -1,5 +1,6 @@
-import type { Command, Row, Run, RunOptions } from '../command';
+import type { Command, Run, RunOptions } from '../command';
 import { RouterError } from '../failure';
+import { identified } from './menu';
 
 /** A sale is kept as a script that never runs, with all of its facts in the name. */
 export interface SalesRecord {
@@ -18,18 +19,14 @@ const SALES = {
 
 const malformed = (): RouterError => new RouterError({ kind: 'bad-reply', cause: 'malformed' });
 
-function readRecord({ '.id': id, name = '' }: Row): SalesRecord {
-  if (id === undefined) throw malformed();
-  return { id, name };
-}
-
 /** All of them, or those with the given ids. */
 export async function listSalesRecords(
   run: Run,
   ids?: readonly string[],
   options?: RunOptions,
 ): Promise<SalesRecord[]> {
-  return (await run({ ...SALES, ids, fields: ['.id', 'name'] }, { long: true, ...options })).map(readRecord);
+  const rows = await run({ ...SALES, ids, fields: ['.id', 'name'] }, { long: true, ...options });
+  return identified(rows).map(({ '.id': id, name = '' }) => ({ id, name }));
 }
 
 export async function countSalesRecords(run: Run): Promise<number> {

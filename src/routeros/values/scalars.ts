@@ -1,6 +1,6 @@
 /** A counter or a limit. Absent, or a word such as `none`, is 0. */
 export function readCount(text: string | undefined): number {
-  return text !== undefined && /^\d+$/.test(text) ? Number(text) : 0;
+  return text !== undefined && /^\d+$/.test(text) ? Math.min(Number(text), 2 ** 64) : 0;
 }
 
 export function readFlag(text: string | undefined): boolean {
