@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RouterSummary } from '@/hotspot/backup/summary';
 import { routers } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Loading } from '@/ui/states';
 import { useRecord } from '@/ui/stored';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function PutSheet({ putting: { now, work, look, put, close }, summary, age }: Props): ReactNode {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t } = useTranslation(['backup', 'common', 'connection']);
   const target = useRecord(routers, { routerId: now?.job.targetId });
   if (work) return <ProgressSheet {...work} />;
   if (!now || !target) return null;
@@ -51,16 +52,20 @@ export function PutSheet({ putting: { now, work, look, put, close }, summary, ag
     );
   }
 
+  const readOnly = step.kind === 'preview' && !step.canWrite;
   const hasWork = step.kind === 'preview' && step.survey.users.length + step.survey.plans.length > 0;
   const footer = hasWork && (
     <>
       <Button grow label={t('common:cancel')} onPress={close} />
-      <Button grow kind="primary" label={t('put.confirm')} onPress={start} />
+      <Button grow kind="primary" label={t('put.confirm')} disabled={readOnly} onPress={start} />
     </>
   );
   return (
     <Sheet title={title} onClose={close} footer={footer}>
       {step.kind === 'looking' && <Loading label={t('put.looking', { name })} />}
+      {readOnly && (
+        <Notice icon="eye-outline" title={t('connection:readOnly')} text={t('connection:readOnlyText')} />
+      )}
       {step.kind === 'preview' && (
         <PutPreview
           survey={step.survey}

@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { putBack, type PutBackResult } from '@/hotspot/backup/put-back';
 import type { Source } from '@/hotspot/backup/source';
 import { survey, type Survey } from '@/hotspot/backup/survey';
+import type { RouterTarget } from '@/hotspot/expiry/target';
+import { readAccess } from '@/routeros/access';
+import { routers } from '@/storage/tables/routers';
 import { useTrackedWork, type Work } from '../users/progress-sheet';
 import { useRouterVisit } from './use-router-visit';
 
@@ -13,7 +16,7 @@ interface Job {
 type Step =
   | { kind: 'looking' }
   | { kind: 'failed'; error: unknown }
-  | { kind: 'preview'; survey: Survey }
+  | { kind: 'preview'; survey: Survey; canWrite: boolean }
   | { kind: 'ended'; result: PutBackResult };
 
 export interface Putting {
@@ -22,6 +25,13 @@ export interface Putting {
   look(job: Job, typedPassword?: string): void;
   put(job: Job, title: string): void;
   close(): void;
+}
+
+async function preview(target: RouterTarget, source: Source): Promise<Step> {
+  const { run, storage, routerId } = target;
+  const found = await survey(target, source);
+  const { canWrite } = await readAccess(run, storage.get(routers, { routerId })?.username ?? '');
+  return { kind: 'preview', survey: found, canWrite };
 }
 
 export function usePutBack(): Putting {
@@ -46,10 +56,7 @@ export function usePutBack(): Putting {
     now,
     work,
     look: (job, typedPassword) =>
-      follow(job, async () => ({
-        kind: 'preview',
-        survey: await visit(job.targetId, (target) => survey(target, job.source), typedPassword),
-      })),
+      follow(job, () => visit(job.targetId, (target) => preview(target, job.source), typedPassword)),
     put: (job, title) =>
       follow(job, async () => ({
         kind: 'ended',

@@ -9,7 +9,7 @@ import { useSettings } from '@/ui/stored';
 import { QueryView } from '../connection/query-view';
 import { useResource } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice } from '../connection/use-access';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { TakingsTile } from '../sales/takings-tile';
 import { BoardTile } from './board-tile';
 import { JobTiles } from './job-tiles';
@@ -23,6 +23,7 @@ export function DashboardScreen(): ReactNode {
   const queries = useQueryClient();
   const resource = useResource(useSettings().dashboardPollSec);
   const reboot = useReboot();
+  const { canWrite } = useAccess();
   const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
   // Every other read waits for this one, so that nothing is ahead of it on a slow link.
   const online = useOnlineCount({ enabled: resource.data !== undefined });
@@ -39,7 +40,15 @@ export function DashboardScreen(): ReactNode {
           <ActionMenu
             onSign
             label={t('common:moreActions')}
-            actions={[{ label: t('reboot.action'), icon: 'restart', kind: 'danger', onPress: reboot.start }]}
+            actions={[
+              {
+                label: t('reboot.action'),
+                icon: 'restart',
+                kind: 'danger',
+                disabled: !canWrite,
+                onPress: reboot.start,
+              },
+            ]}
           />
         </>
       }

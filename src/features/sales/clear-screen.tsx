@@ -11,6 +11,7 @@ import { EmptyState, Loading, Progress } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import { RouterScreen } from '../connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { useMoney } from '../site/use-site';
 import { useClearing } from './use-clearing';
 import { useSalesBook } from './use-sales';
@@ -30,6 +31,7 @@ function Clearing({ book }: { book: SalesBook }): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const format = useFormat();
   const money = useMoney();
+  const { canWrite } = useAccess();
   const { months, chosen, count, choose, isExported, exportChosen, clear, removed } = useClearing(
     book,
     goBack,
@@ -56,13 +58,14 @@ function Clearing({ book }: { book: SalesBook }): ReactNode {
               kind="danger"
               label={t('clear.action')}
               busy={clear.busy}
-              disabled={!isExported}
+              disabled={!isExported || !canWrite}
               onPress={clear.start}
             />
           </>
         )
       }
     >
+      <ReadOnlyNotice />
       <ErrorNotice
         error={months.error}
         actions={[{ label: t('common:retry'), onPress: () => void months.refetch() }]}

@@ -9,6 +9,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
+import { useAccess } from '../connection/use-access';
 import { useMoney } from '../site/use-site';
 import type { Selling } from './use-selling';
 
@@ -18,7 +19,7 @@ const MOST_RECENT = 20;
 export function CutOffSale({ sale, selling }: { sale: Batch; selling: Selling }): ReactNode {
   const { t } = useTranslation('sell');
   const format = useFormat();
-  const disabled = selling.busyWith !== undefined;
+  const disabled = !useAccess().canWrite || selling.busyWith !== undefined;
   return (
     <Notice
       tone="warning"

@@ -8,6 +8,7 @@ import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { useRecords } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
+import { useAccess } from '../connection/use-access';
 import { ProgressSheet } from '../users/progress-sheet';
 import { BatchSummary } from './batch-summary';
 import { ShareButtons } from './share-buttons';
@@ -21,6 +22,7 @@ export function UnfinishedBatches(): ReactNode {
   const open = useMemo(() => all.filter((batch) => !batch.counterSale && openCodes(batch).length > 0), [all]);
   const runner = useBatchRun();
   const confirm = useConfirm();
+  const { canWrite } = useAccess();
   const focused = useIsFocused();
 
   if (runner.work) return <ProgressSheet {...runner.work} />;
@@ -51,7 +53,7 @@ export function UnfinishedBatches(): ReactNode {
       text={t('unfinished.text', { count: open.flatMap(openCodes).length })}
       actions={[
         { label: t('unfinished.giveUp.confirm'), onPress: giveUp },
-        { label: t('unfinished.resume'), onPress: () => runner.resume(ids) },
+        { label: t('unfinished.resume'), disabled: !canWrite, onPress: () => runner.resume(ids) },
       ]}
     >
       <ErrorNotice error={runner.error} />
