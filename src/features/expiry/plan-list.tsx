@@ -14,6 +14,7 @@ const TONES = {
   failing: 'danger',
   broken: 'danger',
   theirs: 'info',
+  newer: 'info',
 } as const;
 
 export function PlanList({ plans }: { plans: readonly CheckedPlan[] }): ReactNode {
@@ -23,7 +24,7 @@ export function PlanList({ plans }: { plans: readonly CheckedPlan[] }): ReactNod
   return (
     <Tile flush title={t('plans')} style={{ flexGrow: 0 }}>
       {plans.map(({ profile, fault, confirmation }) => {
-        const state = fault ? 'broken' : (confirmation ?? 'theirs');
+        const state = fault === 'newer-scripts' ? 'newer' : fault ? 'broken' : (confirmation ?? 'theirs');
         return (
           <ListRow key={profile.id} title={profile.name} onPress={() => go.push(`profile/${profile.id}`)}>
             <Row>

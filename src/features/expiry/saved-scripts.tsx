@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreCopy } from '@/hotspot/expiry/script-copies';
+import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import { toasts } from '@/platform/toast';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
 import { Button } from '@/ui/button';
@@ -24,7 +25,10 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
   const target = useRouterTarget();
   const queries = useQueryClient();
   const { canWrite } = useAccess();
-  const renamed = useProfiles().data?.every(({ name }) => name !== copy.profileName);
+  const allProfiles = useProfiles().data;
+  const profile = allProfiles?.find(({ name }) => name === copy.profileName);
+  const renamed = allProfiles && !profile;
+  const newer = profile && scriptOwner(profile) === 'newer';
   const names = { name: copy.profileName, router: useConnection().router.name };
   const restore = useAction(async () => {
     await restoreCopy(target, copy).finally(() => void queries.invalidateQueries());
@@ -40,7 +44,7 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
           grow
           kind="danger"
           label={t('copies.restore')}
-          disabled={!canWrite || renamed}
+          disabled={!canWrite || renamed || newer}
           busy={restore.busy}
           onPress={restore.start}
         />

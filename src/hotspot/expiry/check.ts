@@ -99,10 +99,11 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
 }
 
 /** `unproven` found nothing wrong, but has not seen a real login stamped on each of our plans. */
-export function verdictOf(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' {
+export function verdictOf(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' | 'newer' {
   const { clock, plans } = check;
   if (check.overdue.length + check.unstamped.length + check.damaged.length > 0) return 'broken';
   if (plans.length === 0) return 'unused';
+  if (plans.some(({ fault }) => fault === 'newer-scripts')) return 'newer';
   const failing = plans.some(({ fault, confirmation }) => fault || confirmation === 'failing');
   if (failing || check.schedulerBlocked || clock?.fault === 'wrong') return 'broken';
   return !clock || plans.some(({ confirmation }) => confirmation === 'unconfirmed') ? 'unproven' : 'working';

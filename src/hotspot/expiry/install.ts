@@ -12,7 +12,13 @@ import { scheduler, schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
-import { installMonitor, mikhmonMonitor, removeIdleMonitor, type Schedule } from './monitor-entry';
+import {
+  hasNewerScripts,
+  installMonitor,
+  mikhmonMonitor,
+  removeIdleMonitor,
+  type Schedule,
+} from './monitor-entry';
 import { expiryOf } from './past-due';
 import { saveCopy } from './script-copies';
 import { usesOurMonitor } from './script-owner';
@@ -44,6 +50,7 @@ export async function startEnforcing(
   schedule: Schedule,
 ): Promise<CannotEnforce | undefined> {
   const { run } = target;
+  if (hasNewerScripts(schedule, [])) return cannotEnforce('newer-scripts');
   if ((await ifAvailable(schedulerAllowed.only(run))) === false) return cannotEnforce('scheduler-blocked');
   const failure = await proveScripts(target);
   if (failure) return failure;

@@ -1,11 +1,12 @@
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { profiles } from '@/routeros/menus/profiles';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
 import { MINUTE, readDuration, writeDuration } from '@/routeros/values/duration';
 import { usesOurMonitor } from './script-owner';
 import { monitorScript } from './scripts/monitor';
+import { isNewer } from './scripts/seal';
 
 // Mikhmon names its entries after profiles, whose names it keeps free of spaces.
 const NAME = 'Hotspot Monitor expiry';
@@ -20,6 +21,11 @@ export async function readSchedule(run: Run): Promise<Schedule> {
 
 const ourEntry = (schedule: Schedule): ScheduledScript | undefined =>
   schedule.find(({ name }) => name === NAME);
+
+/** Whether a later version of the app has written any script on this router. This one then changes none. */
+export function hasNewerScripts(schedule: Schedule, allProfiles: readonly Profile[]): boolean {
+  return isNewer(ourEntry(schedule)?.script ?? '') || allProfiles.some(({ onLogin }) => isNewer(onLogin));
+}
 
 export function monitorState(schedule: Schedule): MonitorState {
   const entry = ourEntry(schedule);
@@ -62,5 +68,6 @@ export async function installMonitor(run: Run, schedule: Schedule): Promise<void
 
 export async function removeIdleMonitor(run: Run): Promise<void> {
   const entry = ourEntry(await readSchedule(run));
-  if (entry && !(await profiles.list(run)).some(usesOurMonitor)) await scheduler.remove(run, entry.id);
+  if (!entry || isNewer(entry.script)) return;
+  if (!(await profiles.list(run)).some(usesOurMonitor)) await scheduler.remove(run, entry.id);
 }

@@ -4,7 +4,7 @@ import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import { clockSettings } from '@/routeros/menus/time-source';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
+import { hasNewerScripts, mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
 import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
 import { proveScripts, type CannotEnforce } from './self-test';
 import type { RouterTarget } from './target';
@@ -17,7 +17,8 @@ export type PlanFault =
   | 'mikhmon-failing'
   | 'second-monitor'
   | 'script-outdated'
-  | 'script-gone';
+  | 'script-gone'
+  | 'newer-scripts';
 
 export type PlanTrouble = PlanFault | CannotEnforce['reason'];
 
@@ -38,10 +39,12 @@ export function planFault(
   schedule: Schedule,
   dateStyle: DateStyle | undefined,
 ): PlanFault | undefined {
+  if (scriptOwner(profile) === 'newer') return 'newer-scripts';
   if (lostItsScript(target, profile)) return 'script-gone';
   if (validityOf(profile) === 0) return undefined;
   const theirs = mikhmonMonitor(schedule, profile.name);
   if (usesOurMonitor(profile)) {
+    if (hasNewerScripts(schedule, [])) return 'newer-scripts';
     const state = monitorState(schedule);
     if (state !== 'running') return `monitor-${state}`;
     if (scriptOwner(profile) === 'outdated') return 'script-outdated';

@@ -53,7 +53,7 @@ function clockRepair({ users, plans }: ExpiryCheck, clock: ClockReading): ClockR
 /** Everything that a repair would touch, or undefined when it would change nothing. */
 export function planRepair(check: ExpiryCheck): Repair | undefined {
   const { clock, schedule, unstamped, overdue } = check;
-  if (!clock) return undefined;
+  if (!clock || check.plans.some(({ fault }) => fault === 'newer-scripts')) return undefined;
   if (clock.fault === 'wrong') return clockRepair(check, clock);
 
   const plans = check.schedulerBlocked ? [] : check.plans.filter(({ profile }) => validityOf(profile) > 0);

@@ -22,7 +22,7 @@ import { planTrouble } from './plan-trouble';
 import { forgetPlan, savePlan } from './save-plan';
 import { restoreCopy } from './script-copies';
 import { scriptOwner } from './script-owner';
-import { digest } from './scripts/on-login';
+import { seal } from './scripts/seal';
 
 const NEW_DAY = { fields: { name: 'Day' }, terms: DAY_PLAN };
 const names = (router, menu) => router.rows(menu).map(({ name }) => name);
@@ -180,7 +180,7 @@ test('a script of ours that the operator added to is no longer ours to replace',
   expect(outcome).toMatchObject({ replaces: { owner: 'foreign' } });
 
   const older = ours.slice(0, ours.indexOf(';:local Seal')).replace('21600s', '60s');
-  expect(scriptOwner({ onLogin: `${older};:local Seal "${digest(older)}"` })).toBe('outdated');
+  expect(scriptOwner({ onLogin: seal(older) })).toBe('outdated');
 });
 
 test('a plan is confirmed by a real login, and fails loudly when one was not stamped', async () => {

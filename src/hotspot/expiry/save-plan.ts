@@ -9,6 +9,7 @@ import { watchedPlans } from '@/storage/tables/expiry';
 import { NO_TERMS, readPlanHeader, writePlanHeader, type PlanTerms } from '../plan';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
+  hasNewerScripts,
   mikhmonMonitor,
   monitorState,
   readSchedule,
@@ -18,7 +19,7 @@ import {
 import { isPastDue } from './past-due';
 import { scriptOwner, usesOurMonitor } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
-import type { CannotEnforce } from './self-test';
+import { cannotEnforce, type CannotEnforce } from './self-test';
 import type { RouterTarget } from './target';
 
 export interface PlanDraft {
@@ -55,9 +56,10 @@ function scriptFor({ fields, terms }: PlanDraft, current: Profile | undefined): 
 async function newlyWatched(
   run: Run,
   schedule: Schedule,
+  allProfiles: readonly Profile[],
   current: Profile | undefined,
 ): Promise<HotspotUser[]> {
-  const watched = (await profiles.list(run)).filter(usesOurMonitor).map(({ name }) => name);
+  const watched = allProfiles.filter(usesOurMonitor).map(({ name }) => name);
   const names = monitorState(schedule) === 'running' ? [] : watched;
   if (current && !usesOurMonitor(current)) names.push(current.name);
   return names.length > 0 ? users.list(run, { profile: names }, { long: true }) : [];
@@ -84,7 +86,9 @@ export async function savePlan(
 
   const enforced = usesOurMonitor({ onLogin });
   const schedule = await readSchedule(run);
-  const members = enforced ? await newlyWatched(run, schedule, current) : [];
+  const allProfiles = await profiles.list(run);
+  if (hasNewerScripts(schedule, allProfiles)) return cannotEnforce('newer-scripts');
+  const members = enforced ? await newlyWatched(run, schedule, allProfiles, current) : [];
   const now = members.length > 0 ? await readClock(run) : undefined;
   const owner = current && scriptOwner(current);
   const request: ConsentRequest = {

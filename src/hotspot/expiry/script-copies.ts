@@ -6,7 +6,7 @@ import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans, type ScriptCopy } from '@/storage/tables/expiry';
 import { mikhmonMonitor, readSchedule, removeIdleMonitor } from './monitor-entry';
 import { scriptOwner } from './script-owner';
-import { digest } from './scripts/on-login';
+import { digest } from './scripts/seal';
 import type { RouterTarget } from './target';
 
 /** Saves whatever of these we did not write. Resolves with the copy's id, if one was needed and is new. */

@@ -1,15 +1,17 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import { readPlanHeader } from '../plan';
 import { LIVE } from './scripts/edition';
-import { isSealed, onLoginScript } from './scripts/on-login';
+import { onLoginScript } from './scripts/on-login';
+import { isNewer, isSealed } from './scripts/seal';
 
-/** `outdated` is ours from another version of the app. One of ours that somebody edited is `foreign`. */
-export type ScriptOwner = 'none' | 'ours' | 'outdated' | 'mikhmon' | 'foreign';
+/** `outdated` is ours from an earlier version of the app. One of ours that somebody edited is `foreign`. */
+export type ScriptOwner = 'none' | 'ours' | 'outdated' | 'newer' | 'mikhmon' | 'foreign';
 
 type Scripted = Pick<Profile, 'onLogin'>;
 
 export function scriptOwner({ onLogin }: Scripted): ScriptOwner {
   if (onLogin.trim() === '') return 'none';
+  if (isNewer(onLogin)) return 'newer';
   const terms = readPlanHeader(onLogin);
   if (!terms) return 'foreign';
   if (isSealed(onLogin)) return onLogin === onLoginScript(terms) ? 'ours' : 'outdated';

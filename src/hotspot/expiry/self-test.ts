@@ -20,12 +20,13 @@ import { clockWasSet } from './clock';
 import { REHEARSAL } from './scripts/edition';
 import { orderHead } from './scripts/first-login';
 import { monitorScript } from './scripts/monitor';
-import { digest, onLoginScript } from './scripts/on-login';
+import { onLoginScript } from './scripts/on-login';
+import { digest } from './scripts/seal';
 import type { RouterTarget } from './target';
 
 export interface CannotEnforce {
   kind: 'cannot-enforce';
-  reason: 'scheduler-blocked' | 'needs-rights' | 'clock-wrong' | 'self-test-failed';
+  reason: 'scheduler-blocked' | 'needs-rights' | 'clock-wrong' | 'self-test-failed' | 'newer-scripts';
   /** The router's own words, when it had any. */
   detail: string;
 }

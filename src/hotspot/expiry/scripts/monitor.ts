@@ -2,6 +2,7 @@ import { minuteRank, nameTheMonth, readClock, STAMP_PATTERN } from './calendar';
 import { compact } from './compact';
 import { LIVE, type Edition } from './edition';
 import { addSale, findUser, isFirstLogin, leaveWaiting, stampAndSell } from './first-login';
+import { seal } from './seal';
 
 /** Plans are known by the tag in their script, so a rename changes nothing. */
 const readPlan = `
@@ -63,7 +64,7 @@ const endOverdue = `
 
 /** The one scheduler script that serves every plan on a router. */
 export function monitorScript(edition = LIVE): string {
-  return compact(`
+  const body = compact(`
     :local Tag "${edition.tag}"
     :local Bar "-|-"
     ${readClock(edition)}
@@ -72,4 +73,5 @@ export function monitorScript(edition = LIVE): string {
       ${stampWaitingLogins(edition)}
       ${endOverdue}
     }`);
+  return seal(body);
 }

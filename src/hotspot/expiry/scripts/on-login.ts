@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { writeDuration } from '@/routeros/values/duration';
 import { writeMoney } from '../../money';
 import { NO_TERMS, writePlanHeader, type PlanTerms } from '../../plan';
@@ -7,6 +5,7 @@ import { readClock } from './calendar';
 import { compact } from './compact';
 import { LIVE, type Edition } from './edition';
 import { addSale, findUser, isFirstLogin, leaveWaiting, orderHead, stampAndSell } from './first-login';
+import { seal } from './seal';
 
 const lockToDevice = `
   :do {
@@ -43,15 +42,6 @@ function startValidity(terms: PlanTerms, edition: Edition): string {
         }
       }
     } on-error={}`;
-}
-
-export const digest = (script: string): string => bytesToHex(sha256(utf8ToBytes(script))).slice(0, 12);
-
-const seal = (script: string): string => `${script};:local Seal "${digest(script)}"`;
-
-/** True for a script that any version of this app wrote, as long as nobody has edited it. */
-export function isSealed(script: string): boolean {
-  return seal(script.slice(0, script.lastIndexOf(';:local Seal '))) === script;
 }
 
 /** Empty for a profile with no terms, which stays a plain one. */
