@@ -6,6 +6,11 @@ const engine = initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist
 /** Real SQLite in memory. `file` outlives the app within one test, as a file would. */
 export const sqlite = { file: undefined, failingReads: false, failingWrites: false };
 
+/** Gives the phone a database file from elsewhere. */
+export async function loadDatabaseFile(bytes) {
+  sqlite.file = new (await engine).Database(bytes);
+}
+
 export async function openDatabaseAsync() {
   sqlite.file ??= new (await engine).Database();
   const { file } = sqlite;

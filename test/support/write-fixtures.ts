@@ -1,0 +1,123 @@
+// Writes test/fixtures/format-<n>/, which every later version must open whole: npm run fixtures
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
+import { writeBackup } from '@/hotspot/backup/write-backup';
+import { checkExpiry } from '@/hotspot/expiry/check';
+import { savePlan } from '@/hotspot/expiry/save-plan';
+import { setWatch } from '@/hotspot/logs/watch-state';
+import { Watcher } from '@/hotspot/logs/watcher';
+import { readLogo } from '@/hotspot/printing/logo';
+import { refusesDeleteInUse } from '@/hotspot/profiles/delete-check';
+import { noteRouterClock } from '@/hotspot/sales/router-now';
+import { noteOnline } from '@/hotspot/sessions/sightings';
+import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
+import { sellVoucher } from '@/hotspot/stock/sell';
+import { createBatches } from '@/hotspot/vouchers/create-batches';
+import { openDatabase } from '@/platform/database';
+import { profiles } from '@/routeros/menus/profiles';
+import { sessions } from '@/routeros/menus/sessions';
+import { changeSettings } from '@/storage/change-settings';
+import { FORMAT_VERSION } from '@/storage/format';
+import { saveRouter } from '@/storage/saved-routers';
+import { tables } from '@/storage/schema';
+import { Storage } from '@/storage/storage';
+import { put } from '@/storage/table';
+import { batches } from '@/storage/tables/batches';
+import { charts } from '@/storage/tables/charts';
+import { DEFAULT_PRINT_CHOICES, printChoices } from '@/storage/tables/print-choices';
+import { sites } from '@/storage/tables/sites';
+import { sqlite } from '../device/expo-sqlite';
+import { PASSPHRASE } from './backups';
+import {
+  addMikhmonPlan,
+  connectedSite,
+  DAY_PLAN,
+  phoneTimeOf,
+  PROFILES,
+  SCHEDULER,
+  SCRIPTS,
+  USERS,
+} from './plans';
+import { sampleRouter } from './sample-router';
+import { sampleLogo } from './sample-vouchers';
+
+const routerId = 'cafe';
+
+async function setUpPhone(storage) {
+  const place = { routerId };
+  const logo = readLogo(sampleLogo(8, 8)).url;
+  const printer = { kind: 'network', host: 'printer.test', port: 9100 };
+  await saveRouter(
+    storage,
+    sampleRouter({ useHttps: true, port: 443, pinnedKey: 'ab'.repeat(32) }),
+    'not-kept',
+  );
+  await changeSettings(storage, () => ({ theme: 'dark', activePollSec: 10, appLock: true }));
+  await storage.save([
+    put(sites, place, {
+      currency: 'KES',
+      hotspotName: 'Café قهوة',
+      loginAddress: 'http://wifi.example',
+      logo,
+    }),
+    put(printChoices, place, { ...DEFAULT_PRINT_CHOICES, mediumForOne: 'roll58', printer }),
+    put(charts, place, { interfaceName: 'ether2' }),
+  ]);
+}
+
+/** Two plans, a batch of five with one in use, a counter sale, and a login that still waits for its stamp. */
+async function trade(router, target) {
+  const { run, storage } = target;
+  const takeOver = { id: addMikhmonPlan(router).id, fields: {}, terms: { ...DAY_PLAN, timeLimit: 10_800 } };
+  await savePlan(target, takeOver, await savePlan(target, takeOver));
+  const hour = { ...DAY_PLAN, price: 250, validity: 3600, onExpiry: 'remove', lockToDevice: true };
+  await savePlan(target, { fields: { name: 'Hour', rateLimit: '512k/2M' }, terms: hour });
+
+  const shape = { prefix: 'D', length: 6, characters: 'mixed' };
+  const order = { profile: 'Day', timeLimit: 10_800, dataLimit: 0, seller: 'Kiosk', shape };
+  const { batchIds } = await createBatches(target, { ...order, count: 5, batchCount: 1, password: 'random' });
+  await sellVoucher(target, plansOnSale(await profiles.list(run))[0]);
+
+  const [used, waiting] = storage.get(batches, { routerId, id: batchIds[0] }).codes;
+  router.customers.login(used.name);
+  router.clock.advance('1h');
+  await noteOnline(storage, routerId, await sessions.list(run));
+  await checkExpiry(target, phoneTimeOf(router));
+  await noteRouterClock(run, storage, routerId);
+  await setWatch(storage, routerId, true);
+  await new Watcher(storage, { id: routerId, username: 'admin' }, () => {}).poll(run, ['error']);
+
+  router.reboot({ clock: '1970' });
+  router.customers.login(waiting.name);
+}
+
+test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
+  const folder = join(__dirname, `../fixtures/format-${FORMAT_VERSION}`);
+  if (existsSync(folder))
+    throw new Error(`${folder} is frozen. A change of shape needs a new format version.`);
+
+  const { simulator, router, target: connection } = await connectedSite();
+  const storage = await Storage.open(await openDatabase());
+  const target = { run: connection.run, storage, routerId };
+  await setUpPhone(storage);
+  await trade(router, target);
+  const snapshot = await takeSnapshot(target);
+  // A profile delete that the link cut off leaves its reminder.
+  simulator.faults.linkDown();
+  await expect(refusesDeleteInUse(target)).rejects.toThrow();
+
+  const empty = [];
+  for (const table of tables) if ((await storage.dump(table)).length === 0) empty.push(table.name);
+  expect(empty).toEqual([]);
+
+  const backup = await writeBackup(storage, new Map([[routerId, snapshot]]), PASSPHRASE);
+  const menus = [PROFILES, USERS, SCRIPTS, SCHEDULER].map((menu) => [
+    menu,
+    router.rows(menu).filter((row) => row.default !== 'true'),
+  ]);
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'phone.sqlite'), sqlite.file.export());
+  writeFileSync(join(folder, 'backup.hsbackup'), backup);
+  writeFileSync(join(folder, 'router.json'), `${JSON.stringify(Object.fromEntries(menus), null, 2)}\n`);
+});
