@@ -129,9 +129,12 @@ test('a finished voucher stays if it was renewed, came online or is no voucher',
 test.each([
   [['read', 'api', 'rest-api', 'sensitive'], "'=pw"],
   [['read', 'api', 'rest-api'], '*****'],
-])('an export holds only the chosen users, and marks a password that it may not read', async (policies, password) => {
-  const fields = { password: '=pw', 'limit-uptime': '3h', comment: 'a,b' };
-  const { run, targets } = await setUp(3, { policies, fields });
-  const [, ...lines] = (await usersCsv(await readChosenUsers(run, [targets[1]]))).trim().split('\r\n');
-  expect(lines).toEqual([`"u1","${password}","default","3h","","a,b","no","","","",""`]);
-});
+])(
+  'an export holds only the chosen users, and marks a password that it may not read',
+  async (policies, password) => {
+    const fields = { password: '=pw', 'limit-uptime': '3h', comment: 'a,b' };
+    const { run, targets } = await setUp(3, { policies, fields });
+    const [, ...lines] = (await usersCsv(await readChosenUsers(run, [targets[1]]))).trim().split('\r\n');
+    expect(lines).toEqual([`"u1","${password}","default","3h","","a,b","no","","","",""`]);
+  },
+);

@@ -47,8 +47,10 @@ describe.each([
       return site;
     }
 
-    test('added time, which is added once although the reply is lost', async () => {
+    test('added time, which is added once although replies are lost', async () => {
       const { router, run, shown, faults } = await stampedVoucher();
+      faults.add({ kind: 'lost-reply', match: { verb: 'add' } });
+      await expect(addTime(run, await shown(), 3600, 0)).rejects.toThrow();
       faults.add({ kind: 'lost-reply', match: { verb: 'run' } });
       expect((await addTime(run, await shown(), 3600, 0)).outcome).toBe('done');
       expect(router.find(USERS, CODE)).toMatchObject({

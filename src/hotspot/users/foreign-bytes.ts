@@ -3,7 +3,6 @@ import { failedWith, RouterError } from '@/routeros/failure';
 import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
-import { randomId } from '@/platform/random';
 
 // A router stores bytes. Those typed in an old code page reach us as U+FFFD or, over REST, perhaps as Latin-1.
 const MAY_BE_MISREAD = /[\u0080-\u00ff\ufffd]/;
@@ -40,8 +39,14 @@ function editScript({ id, comment: old }: HotspotUser, { comment = '', ...others
 }
 
 async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
-  const script = { name: `${RUNNER}-${randomId()}`, comment: RUNNER, policy: 'read,write' };
-  const id = await storedScripts.add(run, { ...script, source: editScript(user, fields) });
+  // An earlier edit may have been cut off.
+  for (const { id } of await storedScripts.list(run, { name: RUNNER }, { long: true }))
+    await storedScripts.remove(run, id);
+  const id = await storedScripts.add(run, {
+    name: RUNNER,
+    policy: 'read,write',
+    source: editScript(user, fields),
+  });
   try {
     await run({ menu: storedScripts.path, verb: 'run', ids: [id] });
     // Some routers may answer before the script has ended.
