@@ -198,3 +198,24 @@ describe.each([[NOT_FOUND], [[404, '']], [refused('unknown path')]])(
     });
   },
 );
+
+describe('a POST that is answered with 400', () => {
+  const DISABLE = { menu, verb: 'disable', ids: ['*1'] };
+
+  test('is unsupported on a minimal server that says so to every one', async () => {
+    const server = await restServer((line) =>
+      line.startsWith('GET') ? [200, [{ name: 'a' }, { name: 'b' }]] : refused('unknown path'),
+    );
+    const { run } = clientFor(server.endpoint);
+    expect(await run({ ...PRINT, where: { name: ['b', 'c'] } })).toEqual([{ name: 'b' }]);
+    expect(await failureOf(run(DISABLE))).toMatchObject({ kind: 'unsupported' });
+  });
+
+  test('is a refusal, in its own words, on a router that takes others', async () => {
+    const server = await restServer((line) => (line.endsWith('/print') ? [200, {}] : refused('failure: no')));
+    expect(await failureOf(clientFor(server.endpoint).run(DISABLE))).toEqual({
+      kind: 'refused',
+      detail: 'failure: no',
+    });
+  });
+});

@@ -11,9 +11,11 @@ import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestReques
 /** All that PATCH and DELETE say, whatever went wrong. */
 const GENERIC_REFUSAL = 'missing or invalid resource identifier';
 const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'no such command' };
+const COMMAND_REQUEST = postRequest({ menu: '/system/resource', verb: 'print', fields: ['version'] });
 
 export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
   const http = withQueryFallback(createHttp(endpoint, login, timing));
+  let takesCommands: boolean | undefined;
 
   async function serves(request: RestRequest): Promise<boolean> {
     try {
@@ -60,9 +62,24 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
     }
   }
 
+  /** A minimal server takes one POST, for traffic, and may turn down any other as a bad request. */
+  async function performPost(command: Command, options: SendOptions): Promise<Row[]> {
+    if (command.verb === 'monitor-traffic') return perform(command, postRequest(command), options);
+    try {
+      const rows = await perform(command, postRequest(command), options);
+      takesCommands = true;
+      return rows;
+    } catch (error) {
+      if (!failedWith(error, 'refused')) throw error;
+      // A refusal stays one when the link breaks just after it.
+      takesCommands ??= await serves(COMMAND_REQUEST).catch(() => undefined);
+      throw takesCommands === false ? new RouterError(NO_SUCH_PATH) : error;
+    }
+  }
+
   async function sendPost(command: Command, options: SendOptions): Promise<Row[]> {
     try {
-      return await perform(command, postRequest(command), options);
+      return await performPost(command, options);
     } catch (error) {
       // The rows can be picked out of the whole table instead.
       const pickable = command.verb === 'print' && !command.args && !command.routerFilters;
