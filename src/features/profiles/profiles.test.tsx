@@ -149,3 +149,11 @@ test('an account that may only read is offered no changes', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled());
   expect(screen.getByRole('button', { name: 'Delete Day' })).toBeDisabled();
 });
+
+test.each(['Price', 'Selling price'])('%s without a validity is said to count no sales', async (field) => {
+  await openRouter('profile/new');
+  await fill({ [field]: '2000' });
+  expect(await see(/^Without a validity, its sales are not counted/)).toBeOnTheScreen();
+  await fill({ Validity: '365d' });
+  await seeNo(/^Without a validity/);
+});
