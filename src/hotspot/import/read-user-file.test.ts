@@ -127,6 +127,12 @@ test('bytes of an old code page in a comment become a mark, and the rest of it s
   ]);
 });
 
+test.each(['"', ',', 'x'])('a line of 100,000 times %s is a bad row, and hides no other', async (sign) => {
+  const content = `user,pass\na,1\n${sign.repeat(100_000)}\nb,2\n`;
+  expect(await badIn(content)).toEqual([[3, 'long-line']]);
+  expect(await usersIn(content)).toMatchObject([{ name: 'a' }, { name: 'b' }]);
+});
+
 test('a repeated row counts once, and rows that disagree are both left out', async () => {
   const content = 'user,pass\na,1\na,1\nb,1\nb,2\n';
   expect(await badIn(content)).toEqual([

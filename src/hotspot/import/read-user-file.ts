@@ -73,7 +73,8 @@ async function filledRows(text: string, layout: Layout): Promise<TableRow[]> {
   const isHeader = (cells: string[]): boolean =>
     [...layout.header.places.values()].every((place) => bare(cells[place]) === bare(layout.headings[place]));
   await inSlices(untilFull(), (row) => {
-    if (row.cells.some((cell) => cell.trim() !== '') && !isHeader(row.cells)) table.push(row);
+    if (row.flaw === 'long-line' || (row.cells.some((cell) => cell.trim() !== '') && !isHeader(row.cells)))
+      table.push(row);
   });
   return table;
 }

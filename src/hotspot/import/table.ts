@@ -4,7 +4,8 @@ import { readHeader, type Header } from './columns';
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Titles and a `sep=` line may stand above the header. */
 const MOST_LINES_TO_HEADER = 100;
-const LONGEST_HEADER = 20_000;
+/** The parser's memory grows with every stray quote and empty cell in a row. */
+const LONGEST_ROW = 20_000;
 const MOST_LINES_IN_A_ROW = 30;
 
 interface Line {
@@ -25,7 +26,7 @@ export interface Layout {
 export interface TableRow {
   line: number;
   cells: string[];
-  flaw?: 'quotes' | 'cut-short';
+  flaw?: 'quotes' | 'cut-short' | 'long-line';
 }
 
 const LINE = /([^\r\n]*)(\r\n|\r|\n|$)/y;
@@ -52,7 +53,7 @@ export function findLayout(file: string): Layout | undefined {
     line && line.number <= MOST_LINES_TO_HEADER;
     line = lineAfter(file, line)
   ) {
-    if (line.text.length > LONGEST_HEADER) continue;
+    if (line.text.length > LONGEST_ROW) continue;
     let best: Layout | undefined;
     for (const separator of SEPARATORS) {
       const headings = split(line.text, separator).cells;
@@ -71,13 +72,18 @@ export function findLayout(file: string): Layout | undefined {
 export function* rowsBelow(file: string, layout: Layout): Generator<TableRow> {
   const { header, separator } = layout;
   for (let line = lineAfter(file, layout.line); line; line = lineAfter(file, line)) {
+    if (line.text.length > LONGEST_ROW) {
+      yield { line: line.number, cells: line.text.slice(0, LONGEST_ROW).split(separator), flaw: 'long-line' };
+      continue;
+    }
     const first = line;
     let { text } = line;
     let row = split(text, separator);
     while (row.quotes === 'open' && line.number - first.number < MOST_LINES_IN_A_ROW) {
       const more = lineAfter(file, line);
       const inBareComment = header.isMikhmon && row.cells.length >= header.width;
-      if (!more || (inBareComment && more.text.split(separator).length >= header.width)) break;
+      if (!more || text.length + more.text.length > LONGEST_ROW) break;
+      if (inBareComment && more.text.split(separator).length >= header.width) break;
       text += line.ending + more.text;
       line = more;
       row = split(text, separator);
