@@ -4,7 +4,8 @@ import { readHistory, type History } from '@/hotspot/stock/history';
 import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
 import { takeStock, type Stock } from '@/hotspot/stock/stock';
 import { batches } from '@/storage/tables/batches';
-import { useRecords } from '@/ui/stored';
+import { sightings } from '@/storage/tables/sightings';
+import { useRecord, useRecords } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { useProfiles, useSessions } from '../connection/router-data';
 import { useSalesBook } from '../sales/use-sales';
@@ -27,12 +28,14 @@ function useLatest<Result>(work: Promise<Result> | undefined): Result | undefine
 }
 
 function useHistory(book: ReturnType<typeof useSalesBook>['data']): History | undefined {
-  const ours = useRecords(batches, useConnection().router.id);
+  const routerId = useConnection().router.id;
+  const ours = useRecords(batches, routerId);
+  const seen = useRecord(sightings, { routerId });
   const version = book?.version();
   return useLatest(
     useMemo(
-      () => (book && version !== undefined ? readHistory(ours, book.ledger) : undefined),
-      [ours, book, version],
+      () => (book && version !== undefined ? readHistory(ours, book.ledger, seen) : undefined),
+      [ours, book, version, seen],
     ),
   );
 }

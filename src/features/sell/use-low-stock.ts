@@ -4,6 +4,7 @@ import { readLowStock } from '@/hotspot/stock/low-stock';
 import type { Plan } from '@/hotspot/stock/plans-on-sale';
 import type { PlanStock } from '@/hotspot/stock/stock';
 import { batches } from '@/storage/tables/batches';
+import { sightings } from '@/storage/tables/sightings';
 import { useRecords } from '@/ui/stored';
 import { useRouterQuery } from '../connection/use-router-query';
 import { useRouterTarget } from '../connection/use-router-target';
@@ -14,7 +15,7 @@ export function useLowStock(plans: readonly Plan[], enabled: boolean): readonly 
   const { storage, routerId } = useRouterTarget();
   const ours = useRecords(batches, routerId);
   const history = async (): Promise<History> =>
-    readHistory(ours, (await openSalesBook(storage, routerId)).ledger);
+    readHistory(ours, (await openSalesBook(storage, routerId)).ledger, storage.get(sightings, { routerId }));
   const query = useRouterQuery({
     key: [
       ...LOW_STOCK_KEY,

@@ -1,5 +1,6 @@
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
+import type { Sighting } from '@/storage/tables/sightings';
 import { inSlices } from '../in-slices';
 import type { Ledger } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
@@ -16,6 +17,8 @@ export interface History {
   sales: ReadonlyMap<string, readonly Sale[]>;
   /** The batch of each name's latest sale. Mikhmon's short codes come round again. */
   soldFrom: ReadonlyMap<string, string>;
+  /** When the phone last saw each name online, in milliseconds. */
+  seenOnline: ReadonlyMap<string, number>;
 }
 
 /**
@@ -24,7 +27,11 @@ export interface History {
  */
 export type Standing = 'unused' | 'held' | 'in-use' | 'finished' | 'removed';
 
-export async function readHistory(ours: readonly Batch[], ledger: Ledger): Promise<History> {
+export async function readHistory(
+  ours: readonly Batch[],
+  ledger: Ledger,
+  seen: readonly Sighting[] = [],
+): Promise<History> {
   const issued = new Map<string, { key: string; code: BatchCode }>();
   await inSlices(ours, ({ id, codes }) => {
     const key = batchComment(id);
@@ -43,13 +50,21 @@ export async function readHistory(ours: readonly Batch[], ledger: Ledger): Promi
     sales.get(key)?.push(sale);
     soldFrom.set(sale.user, key);
   });
-  return { ours, issued, sales, soldFrom };
+  return { ours, issued, sales, soldFrom, seenOnline: new Map(seen.map(({ user, at }) => [user, at])) };
 }
 
 export interface Placed {
   /** Undefined for a user of no batch. */
   key: string | undefined;
   standing: Standing;
+}
+
+/** A power cut can make a used voucher look new. A sighting from before its batch was of an earlier namesake. */
+function wasSeenOnline({ name, comment }: HotspotUser, { seenOnline }: History): boolean {
+  const at = seenOnline.get(name);
+  if (at === undefined) return false;
+  const origin = batchOrigin(comment);
+  return origin?.maker !== 'mikhmon' || at >= (origin.madeOn ?? 0) * 1000;
 }
 
 export function placeUser(user: HotspotUser, status: VoucherStatus, history: History): Placed {
@@ -65,6 +80,7 @@ export function placeUser(user: HotspotUser, status: VoucherStatus, history: His
     named !== undefined &&
     named === comment &&
     named !== soldFrom &&
+    !wasSeenOnline(user, history) &&
     !user.disabled &&
     !isCounterSale(named) &&
     issued?.code.handedOverAt === undefined;

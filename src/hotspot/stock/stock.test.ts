@@ -7,9 +7,11 @@ import { memoryDatabase } from '@/platform/database/memory';
 import { profiles } from '@/routeros/menus/profiles';
 import { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
+import { sightings } from '@/storage/tables/sightings';
 import { MONEY_UNIT } from '../money';
 import { openSalesBook } from '../sales/book';
 import { syncSales } from '../sales/sync';
+import { noteOnline } from '../sessions/sightings';
 import { readStatusContext } from '../status-context';
 import { readAllUsers } from '../users/read-users';
 import { voucherStatus } from '../voucher-status';
@@ -29,7 +31,7 @@ const plansOf = async ({ run }) => plansOnSale(await profiles.list(run));
 async function historyOf({ run, storage, routerId }) {
   const book = await openSalesBook(storage, routerId);
   await syncSales(run, book);
-  return readHistory(storage.list(batches, routerId), book.ledger);
+  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
 }
 
 async function stockOf(site) {
@@ -123,6 +125,21 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
         plans: [{ unused: 0, low: false }],
       });
     }
+  });
+
+  test('a voucher that was seen online is stock no more, unless its batch is from after that', async () => {
+    const site = await openShop();
+    const { names } = await makeBatch(site, 3);
+    const [older] = addCards(site.router, 2);
+    site.router.add(USERS, { name: 'again', profile: 'Day', comment: 'vc-417-03.14.99-' });
+    await noteOnline(
+      site.storage,
+      site.routerId,
+      [names[0], older, 'again'].map((user) => ({ user, uptime: 60 })),
+    );
+    const vouchers = (await stockOf(site)).batches.flatMap((batch) => batch.vouchers);
+    const held = vouchers.filter(({ standing }) => standing !== 'unused').map(({ name }) => name);
+    expect([held.sort(), vouchers.length]).toEqual([[names[0], older].sort(), 6]);
   });
 
   test('voiding and reprinting spare whatever was used, renewed or handed over after the list was read', async () => {

@@ -2,6 +2,7 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails, type HotspotUser } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
+import { sightings } from '@/storage/tables/sightings';
 import { readWaitingLogins } from '../expiry/waiting-logins';
 import { userVoucher, type Voucher } from '../printing/voucher';
 import { openSalesBook } from '../sales/book';
@@ -25,7 +26,7 @@ export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
 export async function freshHistory({ run, storage, routerId }: Counter): Promise<History> {
   const book = await openSalesBook(storage, routerId);
   await ifAvailable(syncSales(run, book));
-  return readHistory(storage.list(batches, routerId), book.ledger);
+  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
 }
 
 async function stillUnused(
