@@ -94,6 +94,13 @@ export const BREAKS = [
     'hungUp(error) && rows.length > 0 ? cutOff : error',
     'rows.length > 0 ? undefined : error',
   ),
+  inRouterOs('believe one 404 page', 'rest/transport', "reply.missing !== 'page-404'", 'true'),
+  inHotspot(
+    'sell the plan of a cut-off self-test',
+    'stock/plans-on-sale',
+    '&& !profile.onLogin.includes(REHEARSAL.tag)',
+    '',
+  ),
   inRouterOs(
     'take a login page for an empty list',
     'rest/reply',
@@ -104,8 +111,8 @@ export const BREAKS = [
   inRouterOs(
     'send to the router that was opened before',
     'client',
-    'run: queue.run,\n    close() {',
-    'run: (globalThis.firstRun ??= queue.run), close() { delete globalThis.firstRun;',
+    'return {\n    run: withEmptyPasswords(queue.run,',
+    'const closeOwn = queue.close; queue.close = () => (delete globalThis.firstRun, closeOwn()); return { run: withEmptyPasswords((globalThis.firstRun ??= queue.run),',
   ),
   {
     name: 'carry on after a failed save',

@@ -8,7 +8,7 @@ import { SETUPS } from './schedule';
 const SEEDS = [1, 2, 3];
 const PER_SEED = 100;
 const PATIENCE_MS = 300_000;
-const WITHOUT_REQUESTS = ['customers log in', 'time passes'];
+const WITHOUT_REQUESTS = ['customers log in', 'time passes', 'power cut, then room is made'];
 
 const named = (kind, names) => names.map((name) => `${kind}: ${name}`);
 

@@ -9,6 +9,11 @@ async function customersLogIn(scene, choice) {
   for (const who of [choice, choice >> 3]) EVENTS['customer logs in'](scene, who);
 }
 
+function makeRoom({ router }) {
+  router.powerCut();
+  router.freeDisk();
+}
+
 export const OPERATIONS = {
   batch: { weight: 5, play: makeBatch },
   'counter sale': { weight: 4, play: sell },
@@ -20,6 +25,7 @@ export const OPERATIONS = {
     weight: 2,
     play: ({ world }, choice) => passTime(world, pick([60, 7200, 90_000], choice)),
   },
+  'power cut, then room is made': { weight: 1, play: makeRoom },
   renewal: { weight: 3, play: renewOne },
   'added time': { weight: 2, play: addHour },
   'bulk delete': { weight: 2, play: bulkDelete },

@@ -12,15 +12,21 @@ const wanted = process.argv.slice(2);
 const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
 let missed = 0;
 for (const broken of chosen) {
-  let [played, caughtBy] = [0, undefined];
+  let [played, failure] = [0, undefined];
   await runJobs(jobs, {
     processes: 1,
     broken,
     onResult(result) {
       played += result.played;
-      caughtBy = result.failure && (result.failure.promise ?? result.failure.message);
-      return caughtBy !== undefined;
+      failure = result.failure;
+      return failure !== undefined;
     },
+  });
+  // The same schedule must pass with the safeguard in place, or it shows nothing about the break.
+  let caughtBy;
+  await runJobs(failure ? [{ schedule: failure.schedule }] : [], {
+    processes: 1,
+    onResult: (result) => void (caughtBy = result.failure ? undefined : failure.promise),
   });
   if (!caughtBy) missed++;
   console.log(`${broken.name}: ${caughtBy ? `caught by ${caughtBy}` : 'NOT CAUGHT'} after ${played}`);

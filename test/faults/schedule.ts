@@ -23,8 +23,10 @@ const weighted = (entries) =>
 /** Each operation, event and fault reads its details from one of these: which voucher, how many, which byte. */
 const choice = fc.noBias(fc.nat(9999));
 
+const oneOf = (...values) => fc.noBias(fc.constantFrom(...values));
+
 const fault = fc.record({
-  kind: fc.noBias(fc.constantFrom(...Object.keys(FAULTS))),
+  kind: oneOf(...Object.keys(FAULTS)),
   // Most requests are reads, and most harm is done around the few writes.
   onWrite: fc.boolean(),
   at: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 4 }), fc.integer({ min: 1, max: 30 })),
@@ -32,18 +34,66 @@ const fault = fc.record({
   choice,
 });
 
-const step = fc.record({
-  operation: weighted(Object.entries(OPERATIONS).map(([name, { weight }]) => [name, weight])),
-  site: fc.constantFrom(0, 0, 0, 1),
-  choice,
-  /** What happens between the screen showing its list and the operator confirming. */
-  meanwhile: fc.option(fc.noBias(fc.constantFrom(...Object.keys(EVENTS))), { freq: 2 }),
-  faults: fc.array(fault, { maxLength: 3 }),
-});
+const step = (fields = {}) =>
+  fc.record({
+    operation: weighted(Object.entries(OPERATIONS).map(([name, { weight }]) => [name, weight])),
+    site: oneOf(0, 0, 0, 1),
+    choice,
+    /** What happens between the screen showing its list and the operator confirming. */
+    meanwhile: fc.option(oneOf(...Object.keys(EVENTS)), { freq: 2 }),
+    faults: fc.array(fault, { maxLength: 3 }),
+    ...fields,
+  });
 
-const site = fc.record({ setup: fc.noBias(fc.constantFrom(...SETUPS)), quirks: fc.subarray(OTHER_SIDES) });
+const onFirstSite = (operation, fields) => step({ operation, site: fc.constant(0), ...fields });
+
+const issuingUnder = (...kinds) =>
+  onFirstSite(oneOf('batch', 'counter sale'), {
+    faults: fc.tuple(
+      fc.record({
+        kind: oneOf(...kinds),
+        onWrite: oneOf(true),
+        at: oneOf(1, 1, 2),
+        times: oneOf(1000),
+        choice,
+      }),
+    ),
+  });
+
+/** Recovery needs several steps in the right order, which single steps would seldom give. */
+const episode = fc.oneof(
+  fc.tuple(
+    issuingUnder('lost reply', 'silent link', 'killed at a request', 'second phone takes the name'),
+    step(),
+    onFirstSite(oneOf('finish or give up')),
+  ),
+  fc.tuple(
+    issuingUnder('full disk'),
+    onFirstSite(oneOf('power cut, then room is made')),
+    step(),
+    onFirstSite(oneOf('put back missing codes')),
+  ),
+  fc.tuple(
+    onFirstSite(oneOf('backup')),
+    step(),
+    step(),
+    onFirstSite(oneOf('restore an old backup', 'move to a new phone', 'replace the router')),
+  ),
+  fc.tuple(
+    onFirstSite(oneOf('customers log in')),
+    step(),
+    onFirstSite(oneOf('void', 'renewal', 'added time', 'delete finished', 'reprint')),
+  ),
+);
+
+const site = fc.record({ setup: oneOf(...SETUPS), quirks: fc.subarray(OTHER_SIDES) });
 
 export const schedule = fc.record({
-  steps: fc.array(step, { minLength: 1, maxLength: 10 }),
+  steps: fc
+    .array(fc.oneof({ arbitrary: fc.tuple(step()), weight: 3 }, { arbitrary: episode, weight: 1 }), {
+      minLength: 1,
+      maxLength: 7,
+    })
+    .map((groups) => groups.flat()),
   sites: fc.tuple(site, site),
 });

@@ -1,8 +1,11 @@
 import { shareSheet } from '@test/device/react-native-share';
-import { fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { fill, openRouter, press, screen, see, seeNo, storedData, waitFor } from '@test/support/app';
+import { batchOf } from '@test/support/complaints';
 import { USERS } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 import { addCards, addDayPlan, codesOn } from '@test/support/selling';
+import { put } from '@/storage/table';
+import { batches } from '@/storage/tables/batches';
 
 const ROW = /^Day · 4 vouchers/;
 
@@ -87,4 +90,36 @@ test('a read-only account cannot void, nor share codes whose passwords are hidde
   await press('Share unused');
   await see(/hides passwords from this account/);
   expect(shareSheet.shared).toEqual([]);
+});
+
+function openWithLostCodes() {
+  async function prepare({ router }, routerId) {
+    addDayPlan(router);
+    const batch = batchOf([{ name: 'lost1' }, { name: 'lost2' }], { routerId });
+    await (await storedData()).save([put(batches, batch, batch)]);
+  }
+  return openBatches({ prepare });
+}
+
+test('Put back restores the codes that the router lost, once its disk has room', async () => {
+  const { router } = await openWithLostCodes();
+  await see('2 vouchers are missing from the router');
+  router.fillDisk();
+  await press('Put back');
+  await press('Put them back');
+  await see("The router's disk is full");
+  router.freeDisk();
+  await press('Put back');
+  await press('Put them back');
+  await see('2 unused · 0 in use · 0 finished');
+  await seeNo(/missing from the router/);
+  expect(codesOn(router)).toEqual(['lost1', 'lost2']);
+});
+
+test('They were deleted stops the question and leaves the router alone', async () => {
+  const { router } = await openWithLostCodes();
+  await press('They were deleted');
+  await press('Leave them off');
+  await seeNo(/missing from the router/);
+  expect(codesOn(router)).toEqual([]);
 });

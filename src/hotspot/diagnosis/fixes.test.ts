@@ -279,3 +279,14 @@ test('a card that is about to be renewed is marked as handed over', async () => 
     false,
   ]);
 });
+
+test('a renewal that was lost is not reported done because a first login changed the comment', async () => {
+  const { run, router, faults, login, shown } = await counter('api');
+  function loginThenPowerCut() {
+    login();
+    router.powerCut();
+  }
+  faults.add({ kind: 'meanwhile', match: SET, run: loginThenPowerCut });
+  await expect(renew(run, await shown(), DAY_AGAIN)).rejects.toThrow('offline');
+  expect(commentOf(router, CODE)).not.toContain('renewed');
+});

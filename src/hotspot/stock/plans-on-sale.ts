@@ -1,4 +1,5 @@
 import type { Profile } from '@/routeros/menus/profiles';
+import { REHEARSAL } from '../expiry/scripts/edition';
 import { cardPrice, readPlanHeader, type PlanTerms } from '../plan';
 import type { QuickPrint } from './quick-print';
 
@@ -11,7 +12,8 @@ export function plansOnSale(allProfiles: readonly Profile[]): Plan[] {
   return allProfiles
     .flatMap((profile) => {
       const terms = readPlanHeader(profile.onLogin);
-      return terms ? [{ ...profile, terms }] : [];
+      // A self-test that was cut off leaves its plan behind, and the next one deletes it.
+      return terms && !profile.onLogin.includes(REHEARSAL.tag) ? [{ ...profile, terms }] : [];
     })
     .sort((a, b) => cardPrice(a.terms) - cardPrice(b.terms) || a.terms.validity - b.terms.validity);
 }

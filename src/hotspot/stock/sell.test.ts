@@ -5,9 +5,11 @@ import { addDayPlan, codesOn, SHOP_PLAN, vouchersOn } from '@test/support/sellin
 import { TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
 import { Storage } from '@/storage/storage';
+import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { planTroubles } from '../expiry/plan-trouble';
 import { onLoginScript } from '../expiry/scripts/on-login';
+import { REHEARSAL } from '../expiry/scripts/edition';
 import { guessableOdds } from '../vouchers/codes';
 import { cutOffSales, finishedSales } from './counter-sales';
 import { plansOnSale } from './plans-on-sale';
@@ -33,6 +35,25 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     shop.faults.clear();
     return cutOffSales(stored(shop))[0];
   }
+
+  test('a cut-off sale whose code has gone after a long while is finished under a new code', async () => {
+    const shop = await openShop();
+    const sale = await sellUnheard(shop);
+    const [{ name }] = sale.codes;
+    shop.router.remove(USERS, name);
+    await shop.storage.save([put(batches, sale, { ...sale, createdAt: sale.createdAt - 86_400_000 })]);
+    expect(await finishSale(shop, sale.id)).toMatchObject({ kind: 'sold' });
+    expect(codesOn(shop.router)).toEqual([expect.not.stringContaining(name)]);
+  });
+
+  test('a cancelled code does not come back when the cancelling was cut off', async () => {
+    const shop = await openShop();
+    const sale = await sellUnheard(shop);
+    shop.faults.add({ kind: 'lost-reply', match: { verb: 'remove' } });
+    await expect(cancelSale(shop, sale.id)).rejects.toThrow('offline');
+    await finishSale(shop, sale.id);
+    expect(codesOn(shop.router)).toEqual([expect.not.stringContaining(sale.codes[0].name)]);
+  });
 
   test("a sale takes three requests, has the plan's limits, and counts once at its first login", async () => {
     const shop = await openShop();
@@ -145,4 +166,10 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       ['Stopped', 'monitor-disabled'],
     ]);
   });
+});
+
+test('the plan that a cut-off self-test left behind is not on sale', () => {
+  const left = { name: 'Hotspot Monitor test', onLogin: onLoginScript(SHOP_PLAN, REHEARSAL) };
+  const day = { name: 'Day', onLogin: onLoginScript(SHOP_PLAN) };
+  expect(plansOnSale([left, day])).toMatchObject([{ name: 'Day' }]);
 });

@@ -197,3 +197,14 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     });
   });
 });
+
+test('a first login that waits for its stamp is not voided, although a power cut took its counters', async () => {
+  const site = await openSite();
+  addDayPlan(site.router);
+  const { names } = await makeBatch(site, 2);
+  site.router.powerCut({ clock: '1970' });
+  site.router.customers.login(names[0]);
+  site.router.powerCut({ clock: '1970' });
+  await voidUnused(site, (await stockOf(site)).batches[0]);
+  expect(codesOn(site.router)).toEqual([names[0]]);
+});

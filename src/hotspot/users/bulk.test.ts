@@ -138,3 +138,11 @@ test.each([
     expect(lines).toEqual([`"u1","${password}","default","3h","","a,b","no","","","",""`]);
   },
 );
+
+test('a user that has another id by now is reported as kept, not as gone', async () => {
+  const { run, router, targets, names } = await setUp(1);
+  router.remove(USERS, 'u0');
+  const id = router.add(USERS, { name: 'u0' });
+  expect((await removeUsers(run, targets)).outcomes).toMatchObject([{ state: 'skipped', user: { id } }]);
+  expect(names()).toEqual(['u0']);
+});

@@ -316,3 +316,16 @@ test('an account that may not write stops the run at once', async () => {
   expect((await site.create()).stoppedBy.failure.kind).toBe('forbidden');
   expect(site.states()).toEqual(all(20, 'pending'));
 });
+
+test('an unanswered code that was renewed meanwhile is still known as ours', async () => {
+  const site = await setUp();
+  site.faults.add({ kind: 'lost-reply', match: ADD });
+  site.faults.add({ kind: 'lost-request', match: () => site.onRouter().length > 0, times: Infinity });
+  await site.create({ count: 1 });
+  site.faults.clear();
+  expect(site.states()).toEqual(['unknown']);
+  const [{ name, comment }] = site.onRouter();
+  site.router.set(USERS, name, { comment: `vc-renewed-k7m3p ${comment}` });
+  await site.resume();
+  site.expectExactly(1);
+});

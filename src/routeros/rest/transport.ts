@@ -5,13 +5,16 @@ import { failedWith, RouterError, type Failure } from '../failure';
 import type { SendOptions, Transport } from '../transport';
 import { createHttp } from './http';
 import { hasRows, withQueryFallback } from './query-fallback';
-import type { Missing } from './reply';
+import type { Missing, Reply } from './reply';
 import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestRequest } from './requests';
 
 /** All that PATCH and DELETE say, whatever went wrong. */
 const GENERIC_REFUSAL = 'missing or invalid resource identifier';
 const NO_SUCH_PATH: Failure = { kind: 'unsupported', detail: 'no such command' };
 const COMMAND_REQUEST = postRequest({ menu: '/system/resource', verb: 'print', fields: ['version'] });
+const NO_REST: Failure = { kind: 'not-router', cause: 'no-rest' };
+
+const isVersionRequest = ({ url }: RestRequest): boolean => url.startsWith('/rest/system/resource');
 
 export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
   const http = withQueryFallback(createHttp(endpoint, login, timing));
@@ -28,18 +31,23 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
 
   /** "The row is gone" passes for a finished delete, so it is said only when nothing else explains a 404. */
   async function explain(command: Command, request: RestRequest, how: Missing): Promise<Failure> {
-    const noRest =
-      request.url.startsWith('/rest/system/resource') ||
-      (how !== 'json-404' && !(await serves(VERSION_REQUEST)));
-    if (noRest) return { kind: 'not-router', cause: 'no-rest' };
+    if (isVersionRequest(request) || (how !== 'json-404' && !(await serves(VERSION_REQUEST)))) return NO_REST;
     if (!command.ids || how === 'method') return NO_SUCH_PATH;
     if (request.method !== 'POST') return { kind: 'not-found' };
     const count = postRequest({ menu: command.menu, verb: 'print', args: { 'count-only': '' } });
     return how === 'json-404' && (await serves(count)) ? { kind: 'not-found' } : NO_SUCH_PATH;
   }
 
-  async function perform(command: Command, request: RestRequest, options: SendOptions): Promise<Row[]> {
+  /** A hotspot's login page can be a 404 too. It has run nothing, so the request is safe to repeat. */
+  async function ask(request: RestRequest, options: SendOptions): Promise<Reply> {
     const reply = await http.request(request, options);
+    if (!('missing' in reply) || reply.missing !== 'page-404') return reply;
+    if (isVersionRequest(request) || !(await serves(VERSION_REQUEST))) throw new RouterError(NO_REST);
+    return http.request(request, options);
+  }
+
+  async function perform(command: Command, request: RestRequest, options: SendOptions): Promise<Row[]> {
+    const reply = await ask(request, options);
     if ('missing' in reply) throw new RouterError(await explain(command, request, reply.missing));
     const { rows, empty } = reply;
     if (command.verb === 'print' && empty) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
