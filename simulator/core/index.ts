@@ -3,9 +3,8 @@ import type { MikhmonSize } from '../sites/mikhmon';
 import type { MachineOptions } from './options';
 import { Router } from './router';
 
-export type { Reply, Request } from './journal';
 export { CURRENT_VERSION, SAMPLE_LOGIN } from './options';
-export { DEFAULT_QUIRKS, OTHER_QUIRKS, QUIRKS, type Quirks } from './quirks';
+export { OTHER_QUIRKS, QUIRKS, type Quirks } from './quirks';
 export type { Router } from './router';
 export { Trap } from './trap';
 

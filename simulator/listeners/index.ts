@@ -12,7 +12,6 @@ import { Service, type Connection, type Front } from './service';
 import { Network, Wire, type Traffic } from './wire';
 
 export { certificate, type CertificateKind } from './certificates';
-export type { Fault } from './faults';
 
 const HOST = '127.0.0.1';
 

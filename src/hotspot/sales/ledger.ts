@@ -67,10 +67,4 @@ export class Ledger {
     await inSlices(this.sales(), (sale) => sale.user === user && found.push(sale));
     return found.sort((a, b) => a.at - b.at);
   }
-
-  async soldNames(): Promise<Set<string>> {
-    const names = new Set<string>();
-    await inSlices(this.sales(), ({ user }) => names.add(user));
-    return names;
-  }
 }
