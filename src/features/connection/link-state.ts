@@ -1,3 +1,4 @@
+import { Listeners } from '@/lib/listeners';
 import { RouterError, type Failure } from '@/routeros/failure';
 
 export interface LinkState {
@@ -30,14 +31,11 @@ export class LinkMonitor {
   private answeredAt: number | undefined;
   /** By read, since one round of polling makes several. */
   private readonly misses = new Map<string, number>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   readonly current = (): LinkState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   answered(): void {
     this.answeredAt = Date.now();
@@ -54,6 +52,6 @@ export class LinkMonitor {
 
   private change(state: LinkState): void {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

@@ -1,3 +1,5 @@
+import { Listeners } from '@/lib/listeners';
+
 /** In milliseconds. Anyone can set the wall clock, and the steady one may stand still while the phone sleeps. */
 interface Clocks {
   wall: number;
@@ -22,7 +24,7 @@ export type LockPhase = 'open' | 'away' | 'locked';
 
 export class Lock {
   private leftAt: Clocks | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   constructor(
     private phase: LockPhase,
@@ -31,10 +33,7 @@ export class Lock {
 
   readonly current = (): LockPhase => this.phase;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   left(): void {
     if (this.phase !== 'open') return;
@@ -70,6 +69,6 @@ export class Lock {
 
   private enter(phase: LockPhase): void {
     this.phase = phase;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

@@ -1,3 +1,4 @@
+import { Listeners } from '@/lib/listeners';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { Storage } from '@/storage/storage';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
@@ -21,7 +22,7 @@ export function readingKey(router: SavedRouter): string {
 export class FleetWatch {
   private readings: ReadonlyMap<string, Reading | undefined> = new Map();
   private running: AbortController | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   constructor(
     private readonly storage: Storage,
@@ -31,10 +32,7 @@ export class FleetWatch {
   /** By `readingKey`. */
   readonly current = (): ReadonlyMap<string, Reading | undefined> => this.readings;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Resolves after the first round. */
   start(): Promise<void> {
@@ -86,6 +84,6 @@ export class FleetWatch {
     const key = readingKey(router);
     if (JSON.stringify(reading) === JSON.stringify(this.readings.get(key))) return;
     this.readings = new Map(this.readings).set(key, reading);
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

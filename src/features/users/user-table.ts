@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { readAllUsers } from '@/hotspot/users/read-users';
+import { Listeners } from '@/lib/listeners';
 import type { Run } from '@/routeros/command';
 import type { HotspotUser } from '@/routeros/menus/users';
 
@@ -21,7 +22,7 @@ function withEdits(all: HotspotUser[], edits: Edits): HotspotUser[] {
 /** One router's users in its query cache. */
 export class UserTable {
   arriving: readonly HotspotUser[] | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
   /** A read that began before a write must not undo it, so each running read collects the edits. */
   private readonly duringReads = new Set<Map<string, HotspotUser | undefined>>();
 
@@ -67,13 +68,10 @@ export class UserTable {
     return this.queries.invalidateQueries({ queryKey: USERS_KEY }, { cancelRefetch: false });
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   private show(arriving: readonly HotspotUser[] | undefined): void {
     this.arriving = arriving;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

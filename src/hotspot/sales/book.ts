@@ -1,3 +1,4 @@
+import { Listeners } from '@/lib/listeners';
 import { randomId } from '@/platform/random';
 import { oneAtATime } from '@/storage/one-at-a-time';
 import type { Storage } from '@/storage/storage';
@@ -22,7 +23,7 @@ export class SalesBook {
   private openPage: SalesPage | undefined;
   /** Of the last write that this book made or found, and of one that is under way. */
   private revisions: (string | undefined)[] = [];
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
   private settledSize = 0;
 
   private constructor(
@@ -44,10 +45,7 @@ export class SalesBook {
   /** Changes once a reading from the router has been taken in whole. */
   readonly version = (): number => this.settledSize;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   private get mark(): SalesMark | undefined {
     return this.storage.get(salesMarks, { routerId: this.routerId });
@@ -75,7 +73,7 @@ export class SalesBook {
       if (waiting.length > 0) await breathe();
     } while (waiting.length > 0);
     this.settledSize = this.ledger.size;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 
   private async write(records: string[], state: Pick<SalesMark, 'phoneOnly' | 'seen'>): Promise<void> {
