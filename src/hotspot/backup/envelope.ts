@@ -3,6 +3,7 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { randomBytes } from '@/platform/random';
+import { pacer } from '../in-slices';
 import { BackupError, orDamaged } from './backup-error';
 import {
   HEADER_BYTES,
@@ -12,7 +13,6 @@ import {
   SALT_BYTES,
   writeHeader,
 } from './header';
-import { pacer } from './pacer';
 
 /** 16 MiB, and about 3 seconds on a server's core without a JIT. A cheap phone needs several times that. */
 const COST = 14;

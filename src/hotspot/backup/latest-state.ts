@@ -2,14 +2,13 @@ import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
 import type { RouterTarget } from '../expiry/target';
-import { inSlices } from '../in-slices';
+import { inSlices, pacer } from '../in-slices';
 import { readSale, type Sale } from '../sales/sale';
 import { startsValidity } from '../stamp';
 import { batchComment } from '../voucher-origin';
 import { valuesIn } from './backup';
 import { matchRouters } from './match-routers';
 import { mergeBatch } from './merge-batch';
-import { pacer } from './pacer';
 import type { SavedUser } from './snapshot';
 import type { Source } from './source';
 

@@ -3,9 +3,9 @@ import { randomId } from '@/platform/random';
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages } from '@/storage/tables/sales';
+import { pacer } from '../in-slices';
 import { recordKey } from '../sales/sale';
 import { valuesIn, type Backup } from './backup';
-import { pacer } from './pacer';
 
 /** Adds, on pages of their own, the sales of the backup's router that the phone's router lacks. */
 export async function mergeSales(

@@ -6,11 +6,11 @@ import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesMarks, salesPages } from '@/storage/tables/sales';
 import { DEFAULT_SETTINGS, settings, type Settings } from '@/storage/tables/settings';
+import { pacer } from '../in-slices';
 import { isOf, valuesIn, type Backup, type BackupRecord } from './backup';
 import { matchRouters } from './match-routers';
 import { mergeBatch } from './merge-batch';
 import { mergeSales } from './merge-sales';
-import { pacer } from './pacer';
 
 const same = (one: unknown, other: unknown): boolean => JSON.stringify(one) === JSON.stringify(other);
 

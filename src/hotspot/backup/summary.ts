@@ -2,12 +2,11 @@ import { batches } from '@/storage/tables/batches';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
-import { inSlices } from '../in-slices';
+import { inSlices, pacer } from '../in-slices';
 import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
 import { Ledger, type Total } from '../sales/ledger';
 import { hasVoucherComment } from '../voucher-origin';
 import { valuesIn, type Backup } from './backup';
-import { pacer } from './pacer';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 
 export interface RouterSummary {

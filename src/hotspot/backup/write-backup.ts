@@ -5,8 +5,8 @@ import type { Table } from '@/storage/table';
 import { routers } from '@/storage/tables/routers';
 import { watches } from '@/storage/tables/watches';
 import { chunksOf } from '../chunks';
+import { pacer } from '../in-slices';
 import { seal, type SealOptions } from './envelope';
-import { pacer } from './pacer';
 import type { Snapshot } from './snapshot';
 
 const USERS_PER_LINE = 200;
