@@ -3,7 +3,7 @@ import type { Run } from './command';
 import { TIMING, type Timing } from './deadline';
 import { withEmptyPasswords } from './empty-passwords';
 import type { Endpoint, Login } from './endpoint';
-import { failedWith, hungUp, RouterError } from './failure';
+import { failedWith, hungUp, malformedReply, RouterError } from './failure';
 import { withFilter } from './filter';
 import { createQueue } from './queue';
 import { createRestTransport } from './rest/transport';
@@ -58,6 +58,6 @@ function withSecondTry(send: Send): Send {
 function withOwnErrors(send: Send): Send {
   return (command, options) =>
     send(command, options).catch((error: unknown) => {
-      throw error instanceof RouterError ? error : new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+      throw error instanceof RouterError ? error : malformedReply();
     });
 }

@@ -28,6 +28,10 @@ export class RouterError extends Error {
   }
 }
 
+export function malformedReply(): RouterError {
+  return new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+}
+
 export function failedWith(error: unknown, ...kinds: Failure['kind'][]): error is RouterError {
   return error instanceof RouterError && kinds.includes(error.failure.kind);
 }

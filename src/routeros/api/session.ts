@@ -1,6 +1,6 @@
 import type { Row } from '../command';
 import { startDeadline, type Deadline, type Timing } from '../deadline';
-import { hungUp, RouterError, type Failure } from '../failure';
+import { hungUp, malformedReply, RouterError, type Failure } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 import type { Link } from '../link';
 import { refusal } from '../refusal';
@@ -53,7 +53,7 @@ export function createSession(link: Link, timing: Timing): Session {
   const take = createSentenceReader((words, size) => {
     const { type, tag = '', row } = parseReply(words);
     if (type === '!fatal') throw new RouterError(CLOSED);
-    if (type[0] !== '!') throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+    if (type[0] !== '!') throw malformedReply();
     const call = calls.get(tag);
     if (!call) return;
     refuseOver(LIMITS.replyBytes, (call.size += size));

@@ -1,4 +1,4 @@
-import { RouterError } from '../failure';
+import { malformedReply } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 
 export function encodeLength(length: number): Uint8Array {
@@ -40,7 +40,7 @@ export function createSentenceReader(
       let length = bytes[at] ?? 0;
       let start = at + 1;
       if (length > 0x7f) {
-        if (length > 0xf7) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+        if (length > 0xf7) throw malformedReply();
         const following = Math.clz32(~(length << 24));
         if (start + following > bytes.length) break;
         length &= 0x7f >> following;

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { Run } from '../command';
-import { RouterError } from '../failure';
+import { malformedReply } from '../failure';
 import { readCount, readFlag } from '../values/scalars';
 import { defineMenu } from './menu';
 
@@ -44,7 +44,6 @@ export async function readRates(run: Run, name: string): Promise<Rates> {
     args: { interface: name, once: '' },
   });
   const row = rows.find((each) => each.name === name) ?? rows[0];
-  if (row?.['rx-bits-per-second'] === undefined)
-    throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+  if (row?.['rx-bits-per-second'] === undefined) throw malformedReply();
   return { receive: readCount(row['rx-bits-per-second']), transmit: readCount(row['tx-bits-per-second']) };
 }

@@ -1,5 +1,5 @@
 import type { Row } from '../command';
-import { RouterError } from '../failure';
+import { malformedReply } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 
 /** Stands for the rows already taken, so that the rest is still a JSON array. */
@@ -64,7 +64,7 @@ export function parseJson(text: string): unknown {
 
 function toRow(value: unknown): Row {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) {
-    throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+    throw malformedReply();
   }
   const row = value as Record<string, unknown>;
   for (const field in row) {

@@ -2,7 +2,7 @@ import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 import { Buffer } from 'buffer';
 import { HTTPParser } from 'http-parser-js';
 import type { Endpoint } from '../endpoint';
-import { RouterError } from '../failure';
+import { malformedReply, RouterError } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 import type { Link } from '../link';
 import { authority, type Channel, type ReadBody } from './channel';
@@ -40,7 +40,7 @@ export function socketChannel(endpoint: Endpoint, link: Link): Channel {
       refuseOver(LIMITS.replyBytes, (received += bytes.length));
       const parsed = parser.execute(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
       if (typeof parsed === 'number') return;
-      throw head ? new RouterError({ kind: 'bad-reply', cause: 'malformed' }) : otherProtocol();
+      throw head ? malformedReply() : otherProtocol();
     }
 
     const data: ReadBody = async () => {

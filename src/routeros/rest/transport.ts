@@ -1,7 +1,7 @@
 import type { Command, Row } from '../command';
 import type { Timing } from '../deadline';
 import type { Endpoint, Login } from '../endpoint';
-import { failedWith, RouterError, type Failure } from '../failure';
+import { failedWith, malformedReply, RouterError, type Failure } from '../failure';
 import type { SendOptions, Transport } from '../transport';
 import { createHttp } from './http';
 import { hasRows, withQueryFallback } from './query-fallback';
@@ -50,7 +50,7 @@ export function createRestTransport(endpoint: Endpoint, login: Login, timing: Ti
     const reply = await ask(request, options);
     if ('missing' in reply) throw new RouterError(await explain(command, request, reply.missing));
     const { rows, empty } = reply;
-    if (command.verb === 'print' && empty) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+    if (command.verb === 'print' && empty) throw malformedReply();
     if (request.method === 'PUT') return [{ ret: rows[0]?.['.id'] ?? rows[0]?.ret }];
     if (request.method === 'PATCH' || request.method === 'DELETE') return [];
     return rows.length === 1 && Object.keys(rows[0] ?? {}).length === 0 ? [] : rows;

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { RouterError } from '../failure';
+import { malformedReply } from '../failure';
 import { BIT_STRING, derValues, SEQUENCE, type DerValue } from './der';
 
 export interface Certificate {
@@ -24,7 +24,7 @@ export function parseCertificate(der: Uint8Array): Certificate {
   const fields = derValues(signed?.content);
   const [, , issuer, validity, subject, keyInfo] = fields[0]?.tag === VERSION_TAG ? fields.slice(1) : fields;
   const key = keyBits(keyInfo);
-  if (!key) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+  if (!key) throw malformedReply();
   return {
     fingerprint: bytesToHex(sha256(der)),
     keyHash: bytesToHex(sha256(key)),
