@@ -4,6 +4,7 @@ import { userDetails, type UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
 import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+import { findUsers } from '../users/find-users';
 import { EXPIRED_MARK } from '../voucher-status';
 
 /** What a customer is handed. Times are seconds, and 0 is unset. */
@@ -44,18 +45,11 @@ export function batchVoucher(batch: Batch, { name, password = name }: BatchCode)
   return { code: name, password, plan, validity, timeLimit, dataLimit, price: cardPrice(batch) };
 }
 
-const MOST_READ_SINGLY = 10;
-
 /** Lists leave passwords out, so these users are read again. Those that are gone are left out. */
 export async function readVouchers(run: Run, ids: readonly string[]): Promise<Voucher[]> {
-  const [plans, found] = await Promise.all([
-    profiles.list(run),
-    ids.length > MOST_READ_SINGLY
-      ? userDetails.list(run, undefined, { long: true })
-      : Promise.all(ids.map((id) => userDetails.get(run, id))),
-  ]);
+  const [plans, found] = await Promise.all([profiles.list(run), findUsers(run, userDetails, 'id', ids)]);
   const planByName = new Map(plans.map((plan) => [plan.name, plan]));
-  const userById = new Map(found.map((user) => [user?.id, user]));
+  const userById = new Map(found.map((user) => [user.id, user]));
   return ids.flatMap((id) => {
     const user = userById.get(id);
     return user ? [userVoucher(user, planByName.get(user.profile))] : [];

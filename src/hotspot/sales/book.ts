@@ -5,6 +5,7 @@ import type { Storage } from '@/storage/storage';
 import { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages, type SalesMark, type SalesPage } from '@/storage/tables/sales';
+import { chunksOf } from '../chunks';
 import { breathe, inSlices } from '../in-slices';
 import { Ledger } from './ledger';
 import { recordKey } from './sale';
@@ -102,9 +103,7 @@ function* recordsOn(pages: readonly SalesPage[]): Generator<string> {
 function paginate(open: SalesPage | undefined, records: readonly string[]): SalesPage[] {
   const room = open ? PAGE_SIZE - open.records.length : 0;
   const pages = open && room > 0 ? [{ ...open, records: [...open.records, ...records.slice(0, room)] }] : [];
-  for (let start = room; start < records.length; start += PAGE_SIZE) {
-    pages.push({ id: randomId(), records: records.slice(start, start + PAGE_SIZE) });
-  }
+  for (const some of chunksOf(records.slice(room), PAGE_SIZE)) pages.push({ id: randomId(), records: some });
   return pages;
 }
 
