@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { RouterTarget } from '@/hotspot/expiry/target';
-import { createClient, type RouterClient } from '@/routeros/client';
+import type { RouterClient } from '@/routeros/client';
 import { resource } from '@/routeros/menus/resource';
 import { RouterError } from '@/routeros/failure';
 import { keepPassword, readPassword } from '@/storage/passwords';
 import { routers } from '@/storage/tables/routers';
 import { useStorage } from '@/ui/stored';
-import { endpointOf } from '../connection/endpoint-of';
+import { clientFor } from '../connection/saved-client';
 
 export class PasswordNeeded extends Error {}
 
@@ -27,7 +27,7 @@ export function useRouterVisit(): Visit {
     if (!router) throw new RouterError({ kind: 'cancelled' });
     const password = typedPassword ?? (await readPassword(router.passwordRef));
     if (password === null) throw new PasswordNeeded();
-    const client = createClient(endpointOf(router), { username: router.username, password });
+    const client = clientFor(router, password);
     clients.add(client);
     try {
       // One request first, since each refused login leaves an error in the router's log.

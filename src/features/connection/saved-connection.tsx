@@ -1,14 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createClient } from '@/routeros/client';
 import { readPassword } from '@/storage/passwords';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { goBack, Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { useRecord } from '@/ui/stored';
 import { ConnectionProvider } from './connection-provider';
-import { endpointOf } from './endpoint-of';
 import { PasswordScreen } from './password-screen';
+import { clientFor, connectionKey } from './saved-client';
 
 export function SavedConnection({
   routerId,
@@ -30,9 +29,8 @@ export function SavedConnection({
       </Screen>
     );
   }
-  const identity = JSON.stringify([endpointOf(router), router.username, router.passwordRef]);
   return (
-    <WithPassword key={identity} router={router}>
+    <WithPassword key={connectionKey(router)} router={router}>
       {children}
     </WithPassword>
   );
@@ -55,10 +53,7 @@ function WithPassword({ router, children }: { router: SavedRouter; children: Rea
     );
   }
   return (
-    <ConnectionProvider
-      router={router}
-      connect={() => createClient(endpointOf(router), { username: router.username, password })}
-    >
+    <ConnectionProvider router={router} connect={() => clientFor(router, password)}>
       {children}
     </ConnectionProvider>
   );

@@ -1,5 +1,5 @@
 import { countSessions } from '@/hotspot/sessions/count';
-import { createClient, type RouterClient } from '@/routeros/client';
+import type { RouterClient } from '@/routeros/client';
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
@@ -8,6 +8,7 @@ import { probeReachable } from '@/routeros/probe';
 import { readPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { endpointOf } from '../connection/endpoint-of';
+import { clientFor } from '../connection/saved-client';
 import type { Reading, Trouble } from './reading';
 
 export interface ProbeResult {
@@ -27,7 +28,7 @@ export function createProbe(
   async function logIn(router: SavedRouter): Promise<RouterClient | undefined> {
     const password = await readPassword(router.passwordRef).catch(() => null);
     if (password === null || signal.aborted) return undefined;
-    const client = createClient(endpointOf(router), { username: router.username, password }, TIMING);
+    const client = clientFor(router, password, TIMING);
     clients.set(router.id, client);
     return client;
   }
