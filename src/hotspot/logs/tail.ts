@@ -1,7 +1,7 @@
 import type { Run } from '@/routeros/command';
 import { log, type LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { idNumber } from '@/routeros/values/scalars';
+import { idNumber, idsFrom } from '@/routeros/values/scalars';
 import { countRows } from '../count-rows';
 import { markOf, readsLike } from './mark';
 
@@ -58,7 +58,7 @@ async function readAfter(run: Run, last: LogEntry | undefined): Promise<LogEntry
   if (!mark) return undefined;
   const from = idNumber(mark.id);
   for (const size of WINDOWS) {
-    const ids = Array.from({ length: size }, (_, step) => `*${(from + step).toString(16).toUpperCase()}`);
+    const ids = idsFrom(from, size);
     const [first, ...added] = (await ifAvailable(log.list(run, { '.id': ids }))) ?? [];
     if (first?.id !== mark.id || !readsLike(first, mark)) return undefined;
     if (idNumber((added.at(-1) ?? first).id) + WIDEST_ID_GAP < from + size) return added;

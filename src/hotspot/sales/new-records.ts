@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
 import { countSalesRecords, listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
-import { idNumber } from '@/routeros/values/scalars';
+import { idNumber, idsFrom } from '@/routeros/values/scalars';
 import type { RouterList } from './book';
 
 /** Spare ids in each request, for those that other scripts have taken. */
@@ -9,10 +9,6 @@ const MOST_IDS = 400;
 /** The router tries each id on every record, so beyond this the whole list is less work. */
 const MOST_NEW = 2000;
 const MOST_REQUESTS = 12;
-
-function idsAfter(last: number, count: number): string[] {
-  return Array.from({ length: count }, (_, index) => `*${(last + index + 1).toString(16).toUpperCase()}`);
-}
 
 /**
  * A router cannot list "all after this id", so the next ids are asked for one by one. The answer is believed
@@ -32,7 +28,7 @@ export async function readNewRecords(
   const anchorIds = seen.anchors.map(({ id }) => id);
   const [counted, rows] = await Promise.all([
     countSalesRecords(run),
-    listSalesRecords(run, [...anchorIds, ...idsAfter(asked, SPARE_IDS)]),
+    listSalesRecords(run, [...anchorIds, ...idsFrom(asked + 1, SPARE_IDS)]),
   ]);
   let total = counted;
   asked += SPARE_IDS;
@@ -48,7 +44,7 @@ export async function readNewRecords(
     if (missing === 0 && !mayGoOn) return { total, records };
     if (missing > MOST_NEW) break;
     if (missing >= 0) {
-      const ids = idsAfter(asked, Math.min(MOST_IDS, missing + SPARE_IDS));
+      const ids = idsFrom(asked + 1, Math.min(MOST_IDS, missing + SPARE_IDS));
       const more = await listSalesRecords(run, ids);
       if (more.length === 0 && missing > 0) break;
       asked += ids.length;

@@ -16,6 +16,11 @@ export function idNumber(id: string): number {
   return Number.parseInt(id.slice(1), 16);
 }
 
+/** So many ids in a row, starting with that number. */
+export function idsFrom(first: number, count: number): string[] {
+  return Array.from({ length: count }, (_, step) => `*${(first + step).toString(16).toUpperCase()}`);
+}
+
 /** Whether a version such as `7.14.2 (stable)` or `7.1beta4` is the given one or later. */
 export function versionAtLeast(version: string, major: number, minor: number): boolean {
   const [ownMajor = 0, ownMinor = 0] = version.split('.').map((part) => Number.parseInt(part, 10));
