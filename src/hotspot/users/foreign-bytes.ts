@@ -1,5 +1,5 @@
 import type { Run } from '@/routeros/command';
-import { failedWith, RouterError } from '@/routeros/failure';
+import { failedWith, malformedReply, RouterError } from '@/routeros/failure';
 import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
@@ -27,7 +27,7 @@ function split(text: string): [ascii: string, rest: string] {
 function editScript({ id, comment: old }: HotspotUser, { comment = '', ...others }: UserFields): string {
   const [[oldStart], [newStart]] = [split(old), split(comment)];
   const args = Object.entries(userChanges(others)).map(([name, value]) => ` ${name}=(${quoted(value)})`);
-  if (!/^\*[0-9A-F]+$/.test(id)) throw new RouterError({ kind: 'bad-reply', cause: 'malformed' });
+  if (!/^\*[0-9A-F]+$/.test(id)) throw malformedReply();
   const rest = `[:pick $Note ${oldStart.length} [:len $Note]]`;
   const set = `/ip hotspot user set $User comment=(${quoted(newStart)} . ${rest})${args.join('')}`;
   return [

@@ -1,5 +1,5 @@
 import type { Command, Row, Run, RunOptions } from '../command';
-import { failedWith, RouterError } from '../failure';
+import { failedWith, malformedReply } from '../failure';
 
 /** The part of an arktype object type that a menu needs. Its keys are the fields to ask for. */
 interface RowShape<Raw> {
@@ -23,12 +23,10 @@ export interface Menu<Item> {
   remove(run: Run, id: string): Promise<void>;
 }
 
-const malformed = (): RouterError => new RouterError({ kind: 'bad-reply', cause: 'malformed' });
-
 /** Leaves out a stray row that nothing identifies. A reply made only of those is no list of this menu. */
 export function identified(rows: readonly Row[]): (Row & { '.id': string })[] {
   const known = rows.filter((row): row is Row & { '.id': string } => row['.id'] !== undefined);
-  if (known.length === 0 && rows.length > 0) throw malformed();
+  if (known.length === 0 && rows.length > 0) throw malformedReply();
   return known;
 }
 
@@ -42,7 +40,7 @@ export function defineMenu<Raw, Item>(
   const fields = shape.props.map(({ key }) => String(key));
 
   const parse = (row: Row | undefined): Item => {
-    if (!shape.allows(row)) throw malformed();
+    if (!shape.allows(row)) throw malformedReply();
     return read(row as Raw);
   };
   const print = (run: Run, where?: Command['where'], options?: RunOptions): Promise<Row[]> =>
@@ -60,7 +58,7 @@ export function defineMenu<Raw, Item>(
     only: async (run) => parse((await print(run))[0] ?? {}),
     async add(run, args) {
       const [reply] = await run({ menu: path, verb: 'add', args });
-      if (reply?.ret === undefined) throw malformed();
+      if (reply?.ret === undefined) throw malformedReply();
       return reply.ret;
     },
     async set(run, id, args) {

@@ -1,5 +1,5 @@
 import type { Command, Run, RunOptions } from '../command';
-import { RouterError } from '../failure';
+import { malformedReply } from '../failure';
 import { identified } from './menu';
 
 /** A sale is kept as a script that never runs, with all of its facts in the name. */
@@ -17,8 +17,6 @@ const SALES = {
   routerFilters: true,
 } satisfies Command;
 
-const malformed = (): RouterError => new RouterError({ kind: 'bad-reply', cause: 'malformed' });
-
 /** All of them, or those with the given ids. */
 export async function listSalesRecords(
   run: Run,
@@ -31,7 +29,7 @@ export async function listSalesRecords(
 
 export async function countSalesRecords(run: Run): Promise<number> {
   const [reply] = await run({ ...SALES, args: { 'count-only': '' } }, { long: true });
-  if (!/^\d+$/.test(reply?.ret ?? '')) throw malformed();
+  if (!/^\d+$/.test(reply?.ret ?? '')) throw malformedReply();
   return Number(reply?.ret);
 }
 
