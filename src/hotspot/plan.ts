@@ -61,6 +61,11 @@ export function readPlanHeader(onLogin: string): PlanTerms | undefined {
   };
 }
 
+/** `NO_TERMS` for a plain profile, and for none. */
+export function termsOf(profile: { onLogin: string } | undefined): PlanTerms {
+  return readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+}
+
 /** The header's statement. Our own fields go last, where Mikhmon does not look. */
 export function writePlanHeader(terms: PlanTerms): string {
   const expires = terms.validity > 0;

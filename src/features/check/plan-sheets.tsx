@@ -7,7 +7,7 @@ import { changePlan } from '@/hotspot/diagnosis/fixes';
 import { keepOutOfStock, limitsOn, renew } from '@/hotspot/diagnosis/renew';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
-import { cardPrice, NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { cardPrice, termsOf } from '@/hotspot/plan';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
@@ -85,7 +85,7 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
     })(),
   );
 
-  const terms = readPlanHeader(plan?.onLogin ?? '') ?? NO_TERMS;
+  const terms = termsOf(plan);
   const noLimit = t('common:noLimit');
   return (
     <FixSheet {...props} name="renew" action={action}>

@@ -4,7 +4,7 @@ import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { plainText, readTypedInteger } from '@/hotspot/input/typed-text';
 import { writeMoney, type Money } from '@/hotspot/money';
-import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { termsOf } from '@/hotspot/plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { burstExceeded, readRateLimit, readTypedSpeed, typedSpeed } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -48,7 +48,7 @@ export type TextName =
 
 export function profileValues(profile: Profile | undefined): ProfileValues {
   const speed = readRateLimit(profile?.rateLimit ?? '');
-  const terms = readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+  const terms = termsOf(profile);
   return {
     name: profile?.name ?? '',
     download: typedSpeed(speed?.download ?? 0),

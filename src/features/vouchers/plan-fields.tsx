@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
-import { cardPrice, NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { cardPrice, termsOf } from '@/hotspot/plan';
 import { isDeletedProfile } from '@/hotspot/users/user-list';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useFormat } from '@/ui/format/use-format';
@@ -32,8 +32,8 @@ export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
   const { control } = form;
   const profile = useChosenProfile({ form, allProfiles });
 
-  function termsOf({ onLogin }: Profile): string {
-    const terms = readPlanHeader(onLogin) ?? NO_TERMS;
+  function offerOf(plan: Profile): string {
+    const terms = termsOf(plan);
     const price = cardPrice(terms) > 0 && money(cardPrice(terms));
     const validity = terms.validity > 0 && t('form.validFor', { duration: format.duration(terms.validity) });
     return [price, validity].filter(Boolean).join(' · ');
@@ -47,11 +47,11 @@ export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
         control={control}
         name="profile"
         label={t('form.profile')}
-        hint={orphaned ? t('form.profileDeleted') : profile && termsOf(profile)}
+        hint={orphaned ? t('form.profileDeleted') : profile && offerOf(profile)}
         options={allProfiles.map((option) => ({
           value: option.name,
           label: option.name,
-          detail: termsOf(option),
+          detail: offerOf(option),
         }))}
       />
       {owner === 'foreign' && <Notice tone="warning" {...t('form.foreignScript', { returnObjects: true })} />}

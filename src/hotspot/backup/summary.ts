@@ -3,7 +3,7 @@ import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
 import { inSlices, pacer } from '../in-slices';
-import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+import { cardPrice, termsOf } from '../plan';
 import { Ledger, type Total } from '../sales/ledger';
 import { hasVoucherComment } from '../voucher-origin';
 import { valuesIn, type Backup } from './backup';
@@ -21,9 +21,7 @@ export interface RouterSummary {
 
 /** The unused vouchers among the users, at the price that their plan's cards show. */
 export async function stockOf(users: readonly SavedUser[], plans: readonly SavedPlan[]): Promise<Total> {
-  const prices = new Map(
-    plans.map(({ name, onLogin }) => [name, cardPrice(readPlanHeader(onLogin) ?? NO_TERMS)]),
-  );
+  const prices = new Map(plans.map((plan) => [plan.name, cardPrice(termsOf(plan))]));
   const stock = { count: 0, amount: 0 };
   await inSlices(users, ({ stage, disabled, comment, profile }) => {
     if (stage !== 'unused' || disabled || !hasVoucherComment(comment)) return;

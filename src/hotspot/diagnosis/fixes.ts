@@ -3,7 +3,7 @@ import { cookies } from '@/routeros/menus/devices';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
-import { NO_TERMS, readPlanHeader } from '../plan';
+import { termsOf } from '../plan';
 import { applyFix, endSessions, readAfresh, type FixResult } from './apply-fix';
 import { statusOf } from './lookup';
 
@@ -29,7 +29,7 @@ export function changePlan(run: Run, shown: UserDetail, profile: string): Promis
       const [plan] = await profiles.list(run, { name: profile });
       if (!plan) return 'plan-gone';
       if (statusOf(fresh, []).stage !== 'unused') return { profile };
-      const { timeLimit, dataLimit } = readPlanHeader(plan.onLogin) ?? NO_TERMS;
+      const { timeLimit, dataLimit } = termsOf(plan);
       return timeLimit || dataLimit ? { profile, timeLimit, dataLimit } : { profile };
     },
   });

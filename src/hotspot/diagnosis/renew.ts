@@ -3,7 +3,7 @@ import { failedWith, outcomeUnknown } from '@/routeros/failure';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { users, type UserDetail } from '@/routeros/menus/users';
 import type { Storage } from '@/storage/storage';
-import { NO_TERMS, readPlanHeader, type PlanTerms } from '../plan';
+import { NO_TERMS, termsOf, type PlanTerms } from '../plan';
 import { readStamp } from '../stamp';
 import { splitComment } from '../users/comment';
 import { renewalComment, renewalTag } from '../voucher-origin';
@@ -21,7 +21,7 @@ export interface Renewal extends Limits {
 
 /** The plan's limits. Mikhmon's plans name none, so on its own plan a voucher falls back on what it was sold with. */
 export function limitsOn(profile: Profile | undefined, user: UserDetail, card?: Card): Limits {
-  const plan = readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+  const plan = termsOf(profile);
   let sold: Limits = NO_TERMS;
   if (card && card.batch.profile === profile?.name) sold = card.batch;
   else if (user.profile === profile?.name) sold = user;

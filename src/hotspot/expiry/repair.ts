@@ -1,6 +1,6 @@
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { NO_TERMS, readPlanHeader } from '../plan';
+import { readPlanHeader, termsOf } from '../plan';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { checkExpiry, type ExpiryCheck } from './check';
 import { setClock } from './clock';
@@ -54,7 +54,7 @@ async function repairScripts(
   const failure = needsMonitor ? await startEnforcing(target, check.schedule) : undefined;
   if (failure) return failure;
   for (const profile of repair.rewrite) {
-    const onLogin = onLoginScript(readPlanHeader(profile.onLogin) ?? NO_TERMS);
+    const onLogin = onLoginScript(termsOf(profile));
     await installScript(target, check.schedule, profile, { onLogin }, check.users);
   }
   await ignoreAsProof(target, check, repair);

@@ -6,7 +6,7 @@ import { scheduler } from '@/routeros/menus/scheduler';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { NO_TERMS, readPlanHeader, writePlanHeader, type PlanTerms } from '../plan';
+import { termsOf, writePlanHeader, type PlanTerms } from '../plan';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
   hasNewerScripts,
@@ -42,7 +42,7 @@ export type SaveOutcome = { kind: 'saved'; id: string } | ConsentRequest | Canno
 
 /** The script to write, or undefined when the profile's own can stay. */
 function scriptFor({ fields, terms }: PlanDraft, current: Profile | undefined): string | undefined {
-  const currentTerms = readPlanHeader(current?.onLogin ?? '') ?? NO_TERMS;
+  const currentTerms = termsOf(current);
   const wanted = terms ?? currentTerms;
   if (writePlanHeader(wanted) !== writePlanHeader(currentTerms)) return onLoginScript(wanted);
   // Mikhmon's script and monitor both hold the profile's name, and would stop working.

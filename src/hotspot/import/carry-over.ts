@@ -1,6 +1,6 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { NO_TERMS, readPlanHeader, type PlanTerms } from '../plan';
+import { termsOf, type PlanTerms } from '../plan';
 import { readStamp } from '../stamp';
 import type { NewUser } from '../users/new-user';
 import { hasVoucherComment, renewalComment, renewalTag } from '../voucher-origin';
@@ -13,7 +13,7 @@ export interface Plan {
 }
 
 export function planOf(profile: Profile): Plan {
-  return { profile, terms: readPlanHeader(profile.onLogin) ?? NO_TERMS };
+  return { profile, terms: termsOf(profile) };
 }
 
 /** A new user's counters start at zero, so what was left becomes the limit, and a finished user gets the mark. */

@@ -3,7 +3,7 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { userDetails, type UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
-import { cardPrice, NO_TERMS, readPlanHeader } from '../plan';
+import { cardPrice, termsOf } from '../plan';
 import { findUsers } from '../users/find-users';
 import { EXPIRED_MARK } from '../voucher-status';
 
@@ -27,7 +27,7 @@ export function isReadable(voucher: Voucher): voucher is ReadableVoucher {
 }
 
 export function userVoucher(user: UserFields & { name: string }, profile: Profile | undefined): Voucher {
-  const terms = readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS;
+  const terms = termsOf(profile);
   return {
     code: user.name,
     password: user.password,

@@ -1,6 +1,6 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { PlanDraft } from '../expiry/save-plan';
-import { NO_TERMS, readPlanHeader, type PlanTerms } from '../plan';
+import { NO_TERMS, termsOf, type PlanTerms } from '../plan';
 import { readRateLimit, writeRateLimit, type Speed } from './speed';
 
 /** Everything that the operator can set on a profile. */
@@ -42,7 +42,6 @@ export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft
   const newSpeed = differences(speedOf(opened), speed);
   if (!isEmpty(newSpeed)) fields.rateLimit = writeRateLimit({ ...speedOf(now), ...newSpeed });
 
-  const termsOf = ({ onLogin }: Profile): PlanTerms => readPlanHeader(onLogin) ?? NO_TERMS;
   const newTerms = termChanges(termsOf(opened), terms);
   return { id: opened.id, fields, terms: isEmpty(newTerms) ? undefined : { ...termsOf(now), ...newTerms } };
 }

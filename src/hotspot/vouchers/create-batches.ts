@@ -2,7 +2,7 @@ import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { chunksOf } from '../chunks';
-import { NO_TERMS, readPlanHeader } from '../plan';
+import { termsOf } from '../plan';
 import { ALPHABETS, randomText } from './codes';
 import { freshCodes, type Counter } from './fresh-codes';
 import { sendBatches, type BatchOptions, type BatchRun } from './send-batches';
@@ -41,7 +41,7 @@ export async function createBatches(
   if (!names) return { batchIds: [], problem: 'too-few-codes' };
   if (options.signal?.aborted) return { batchIds: [] };
 
-  const { price, sellingPrice, validity } = readPlanHeader(plan.onLogin) ?? NO_TERMS;
+  const { price, sellingPrice, validity } = termsOf(plan);
   const terms = { routerId, profile, timeLimit, dataLimit, price, sellingPrice, validity, seller, shape };
   const usedIds = new Set(storage.list(batches, routerId).map(({ id }) => id));
   const now = Date.now();
