@@ -1,3 +1,4 @@
+import { changedFields, isEmpty } from '@/lib/changed-fields';
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown, RouterError } from '@/routeros/failure';
 import type { Session } from '@/routeros/menus/sessions';
@@ -34,18 +35,13 @@ export async function readAfresh(run: Run, shown: UserDetail): Promise<Reading> 
   return reading;
 }
 
-function differing(fields: UserFields, user: UserDetail): UserFields {
-  const entries = Object.entries(fields) as [keyof UserFields, unknown][];
-  return Object.fromEntries(entries.filter(([field, value]) => value !== undefined && user[field] !== value));
-}
-
 /** After any failure it may be called again with the same `shown`, the user as the operator saw it. */
 export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<FixResult> {
   const fresh = await readAfresh(run, shown);
   if (fix.alreadyApplied?.(fresh.user)) return { outcome: 'overtaken', reading: fresh };
   const fields = await fix.prepare(fresh);
   if (typeof fields === 'string') return { outcome: fields, reading: fresh };
-  const changes = differing(fields, fresh.user);
+  const changes = changedFields(fresh.user, fields);
   // The monitor may mark it expired between our read and our write.
   if (fields.timeLimit !== undefined && isPastDue(fresh.user, (fresh.now ?? 0) + MONITOR_MARGIN)) {
     changes.timeLimit = fields.timeLimit;
@@ -58,7 +54,7 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
     // A login may have stamped or tied the user again since.
     const arrived =
       (fix.shows ?? fix.alreadyApplied)?.(reading.user, changes) ??
-      Object.keys(differing(changes, reading.user)).length === 0;
+      isEmpty(changedFields(reading.user, changes));
     if (!arrived) throw error;
     return { outcome: 'done', reading };
   }

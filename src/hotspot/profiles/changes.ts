@@ -1,3 +1,4 @@
+import { changedFields, isEmpty } from '@/lib/changed-fields';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { PlanDraft } from '../expiry/save-plan';
 import { NO_TERMS, termsOf, type PlanTerms } from '../plan';
@@ -11,17 +12,10 @@ export interface ProfileDraft extends Pick<Profile, 'name' | 'sharedUsers' | 'se
 
 const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };
 
-function differences<Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> {
-  const changed = Object.entries(after).filter(([key, value]) => value !== before[key as keyof Fields]);
-  return Object.fromEntries(changed) as Partial<Fields>;
-}
-
-const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;
-
 /** Without a validity the router does nothing at expiry, so those two choices are no change. */
 function termChanges(before: PlanTerms, terms: ProfileDraft['terms']): Partial<PlanTerms> {
   const idle = terms.validity === 0 && { onExpiry: before.onExpiry, recordsSales: before.recordsSales };
-  return differences(before, { ...terms, ...idle });
+  return changedFields(before, { ...terms, ...idle });
 }
 
 export function newProfile({ speed, terms, ...fields }: ProfileDraft): PlanDraft {
@@ -35,11 +29,11 @@ export function newProfile({ speed, terms, ...fields }: ProfileDraft): PlanDraft
 /** Only what the operator changed since the form `opened`, laid over what the router holds `now`. */
 export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft): PlanDraft {
   const { speed, terms, name, ...plain } = draft;
-  const fields: PlanDraft['fields'] = differences(opened, plain);
+  const fields: PlanDraft['fields'] = changedFields(opened, plain);
   if (name !== opened.name.trim()) fields.name = name;
 
   const speedOf = ({ rateLimit }: Profile): Speed => readRateLimit(rateLimit) ?? NO_SPEED;
-  const newSpeed = differences(speedOf(opened), speed);
+  const newSpeed = changedFields(speedOf(opened), speed);
   if (!isEmpty(newSpeed)) fields.rateLimit = writeRateLimit({ ...speedOf(now), ...newSpeed });
 
   const newTerms = termChanges(termsOf(opened), terms);

@@ -1,3 +1,4 @@
+import { changedFields, isEmpty } from '@/lib/changed-fields';
 import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
@@ -132,7 +133,7 @@ class Changer {
         outcomes[job.index] = { state: 'skipped', user: moved.get(job) };
       } else if (user?.name !== job.name) {
         outcomes[job.index] = { state: this.mayHaveRemoved(job) ? 'done' : 'gone' };
-      } else if (fields && alreadyHas(user, fields)) {
+      } else if (fields && isEmpty(changedFields(user, fields))) {
         outcomes[job.index] = { state: 'done', user };
       } else if (qualifies && !qualifies(user)) {
         outcomes[job.index] = { state: 'skipped', user };
@@ -160,8 +161,4 @@ class Changer {
   private report(latest: Job[]): void {
     this.options.onProgress?.((latest.at(-1)?.index ?? 0) + 1, this.outcomes.length);
   }
-}
-
-function alreadyHas(user: HotspotUser, fields: BulkFields): boolean {
-  return Object.entries(fields).every(([field, value]) => user[field as keyof BulkFields] === value);
 }
