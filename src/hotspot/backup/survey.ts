@@ -1,8 +1,6 @@
-import type { Run } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
-import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
-import { servers } from '@/routeros/menus/servers';
+import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import { HOUR } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
@@ -68,11 +66,6 @@ async function brokenPlans(target: RouterTarget, present: Profile[]): Promise<Se
   );
 }
 
-async function serverNames(run: Run): Promise<Set<string>> {
-  const rows = await ifAvailable(run({ menu: servers.path, verb: 'print', fields: ['name'] }));
-  return new Set(rows?.map(({ name = '' }) => name));
-}
-
 function differs(clock: WallTime | undefined, { routerTime, takenAt }: Snapshot): boolean {
   if (clock === undefined || routerTime === undefined) return false;
   return Math.abs(clock - routerTime - (Date.now() - takenAt) / 1000) > HOUR / 3;
@@ -82,10 +75,10 @@ function differs(clock: WallTime | undefined, { routerTime, takenAt }: Snapshot)
 export async function survey(target: RouterTarget, source: Source): Promise<Survey> {
   const { run } = target;
   const { snapshot } = source;
-  const [clock, present, knownServers] = await Promise.all([
+  const [clock, present, knownServers = new Set<string>()] = await Promise.all([
     readClock(run),
     profiles.list(run),
-    serverNames(run),
+    readServerNames(run),
   ]);
   const existing = new Map<string, string>();
   await inSlices(await userNames.list(run, undefined, { long: true }), ({ name, id }) =>

@@ -1,8 +1,8 @@
-import { type } from 'arktype';
 import type { Run } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
-import { defineMenu, ifAvailable } from '@/routeros/menus/menu';
+import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { inSlices } from '../in-slices';
@@ -23,8 +23,6 @@ export interface Survey {
   sold: ReadonlySet<string>;
 }
 
-const serverNames = defineMenu('/ip/hotspot', type({ 'name?': 'string' }), (row) => row.name ?? '');
-
 /** Only reads. */
 export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile): Promise<Survey> {
   const comments = new Map<string, string>();
@@ -33,7 +31,7 @@ export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile
     profiles.list(run),
     readClock(run),
     findUsers(run, userNames, 'name', [...comments.keys()]),
-    rows.some(({ user }) => user.server) ? ifAvailable(serverNames.list(run)) : undefined,
+    rows.some(({ user }) => user.server) ? readServerNames(run) : undefined,
     ifAvailable(syncSales(run, book)),
   ]);
   const sold = new Set<string>();
@@ -47,7 +45,7 @@ export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile
     now,
     taken: new Set(present.map(({ name }) => name)),
     reserved: (await reservedNames(run, allProfiles)).add('default-trial'),
-    servers: servers && new Set(servers),
+    servers,
     sold,
   };
 }

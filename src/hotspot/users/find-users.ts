@@ -1,7 +1,7 @@
 import type { Run } from '@/routeros/command';
-import { defineMenu, ifAvailable, type Menu } from '@/routeros/menus/menu';
+import { ifAvailable, type Menu } from '@/routeros/menus/menu';
 import type { Profile } from '@/routeros/menus/profiles';
-import { type } from 'arktype';
+import { schedulerNames } from '@/routeros/menus/scheduler';
 
 /** A router tests every row against every value, so past this many it is quicker to read them all. */
 export const MOST_PER_QUERY = 200;
@@ -19,8 +19,6 @@ export async function findUsers<User extends { id: string; name: string }>(
   const wanted = new Set(values);
   return (await menu.list(run, undefined, { long: true })).filter((user) => wanted.has(user[key]));
 }
-
-const schedulerNames = defineMenu('/system/scheduler', type({ 'name?': 'string' }), (row) => row.name ?? '');
 
 /** Mikhmon's login script deletes the scheduler entry named like the user, and names its monitors after profiles. */
 export async function reservedNames(run: Run, allProfiles: readonly Profile[]): Promise<Set<string>> {

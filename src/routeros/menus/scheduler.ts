@@ -35,6 +35,12 @@ export const scheduler = defineMenu(
   }),
 );
 
+export const schedulerNames = defineMenu(
+  scheduler.path,
+  type({ 'name?': 'string' }),
+  (row) => row.name ?? '',
+);
+
 /** Whether the router's device mode lets the scheduler run. */
 export const schedulerAllowed = defineMenu('/system/device-mode', type({ 'scheduler?': 'string' }), (row) =>
   readFlag(row.scheduler ?? 'true'),

@@ -1,12 +1,21 @@
 import { type } from 'arktype';
+import type { Run } from '../command';
 import { readFlag } from '../values/scalars';
-import { defineMenu } from './menu';
+import { defineMenu, ifAvailable } from './menu';
 
 export const servers = defineMenu(
   '/ip/hotspot',
   type({ '.id': 'string', 'profile?': 'string', 'disabled?': 'string' }),
   (row) => ({ profile: row.profile ?? '', disabled: readFlag(row.disabled) }),
 );
+
+const serverNames = defineMenu(servers.path, type({ 'name?': 'string' }), (row) => row.name ?? '');
+
+/** Undefined where the router will not list them. */
+export async function readServerNames(run: Run): Promise<Set<string> | undefined> {
+  const names = await ifAvailable(serverNames.list(run));
+  return names && new Set(names);
+}
 
 export const serverProfiles = defineMenu(
   '/ip/hotspot/profile',
