@@ -1,7 +1,7 @@
 import type { Run } from '@/routeros/command';
-import { readClock } from '@/routeros/menus/clock';
+import { clockSettings, readClock } from '@/routeros/menus/clock';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { clockSettings, readTimeSource } from '@/routeros/menus/time-source';
+import { readTimeSource } from '@/routeros/menus/time-source';
 import { MINUTE } from '@/routeros/values/duration';
 import { writeWallTime, type DateStyle, type WallTime } from '@/routeros/values/wall-time';
 import { LIVE } from './scripts/edition';

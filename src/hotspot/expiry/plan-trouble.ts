@@ -1,7 +1,7 @@
+import { clockSettings } from '@/routeros/menus/clock';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { schedulerAllowed } from '@/routeros/menus/scheduler';
-import { clockSettings } from '@/routeros/menus/time-source';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { hasNewerScripts, mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';

@@ -25,19 +25,3 @@ export async function readTimeSource(run: Run): Promise<TimeSource> {
   if (ntp?.enabled) return ntp.synchronised ? 'ntp' : 'none';
   return (await ifAvailable(cloudAnswered.only(run))) ? 'cloud' : 'none';
 }
-
-/** Seconds east of UTC: `+07:00`, or a count that wraps round 2^32 when it is negative. */
-function readZoneOffset(text: string): number | undefined {
-  if (/^-?\d+$/.test(text)) return Number(text) | 0;
-  const parts = /^([+-]?)(\d\d):(\d\d)/.exec(text);
-  return parts ? (parts[1] === '-' ? -60 : 60) * (Number(parts[2]) * 60 + Number(parts[3])) : undefined;
-}
-
-export const clockSettings = defineMenu(
-  '/system/clock',
-  type({ 'date?': 'string', 'gmt-offset?': 'string' }),
-  (row) => ({
-    dateStyle: row.date?.includes('/') ? ('named' as const) : ('iso' as const),
-    zoneOffset: readZoneOffset(row['gmt-offset'] ?? ''),
-  }),
-);
