@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { putBack, type PutBackResult } from '@/hotspot/backup/put-back';
 import type { Source } from '@/hotspot/backup/source';
 import { survey, type Survey } from '@/hotspot/backup/survey';
-import type { RouterTarget } from '@/hotspot/expiry/target';
+import type { RouterTarget } from '@/hotspot/router-target';
 import { readAccess } from '@/routeros/access';
 import { routers } from '@/storage/tables/routers';
 import { useTrackedWork, type Work } from '../users/progress-sheet';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import type { RouterTarget } from '@/hotspot/expiry/target';
+import type { RouterTarget } from '@/hotspot/router-target';
 import type { RouterClient } from '@/routeros/client';
-import { resource } from '@/routeros/menus/resource';
 import { RouterError } from '@/routeros/failure';
+import { resource } from '@/routeros/menus/resource';
 import { keepPassword, readPassword } from '@/storage/passwords';
 import { routers } from '@/storage/tables/routers';
 import { useStorage } from '@/ui/stored';

@@ -33,7 +33,7 @@ export interface BatchActions {
 export function useBatchActions(): BatchActions {
   const { t } = useTranslation(['batches', 'printing']);
   const { router } = useConnection();
-  const counter = useRouterTarget();
+  const target = useRouterTarget();
   const queries = useQueryClient();
   const cache = useUserCache();
   const confirm = useConfirm();
@@ -43,7 +43,7 @@ export function useBatchActions(): BatchActions {
   const [result, setResult] = useState<BatchActions['result']>();
 
   async function unusedNow(batch: StockBatch): Promise<Voucher[]> {
-    const vouchers = await readUnusedVouchers(counter, batch);
+    const vouchers = await readUnusedVouchers(target, batch);
     if (vouchers.length < batch.counts.unused) {
       void queries.invalidateQueries({ queryKey: SESSIONS_KEY });
       void cache.reload();
@@ -69,7 +69,7 @@ export function useBatchActions(): BatchActions {
       danger: true,
     });
     if (!agreed) return;
-    const voided = await track(t('void.working'), 0, (options) => voidUnused(counter, batch, options)).catch(
+    const voided = await track(t('void.working'), 0, (options) => voidUnused(target, batch, options)).catch(
       (error: unknown) => {
         // Saving may have failed after the router had removed them.
         void cache.reload();

@@ -18,7 +18,7 @@ const CODES_SHOWN = 12;
 export function VanishedNotice({ vanished }: Pick<Stock, 'vanished'>): ReactNode {
   const { t } = useTranslation('batches');
   const { router } = useConnection();
-  const counter = useRouterTarget();
+  const target = useRouterTarget();
   const cache = useUserCache();
   const confirm = useConfirm();
   const { canWrite } = useAccess();
@@ -28,7 +28,7 @@ export function VanishedNotice({ vanished }: Pick<Stock, 'vanished'>): ReactNode
 
   async function putBack(): Promise<void> {
     const { outcomes, stoppedBy } = await track(t('vanished.working'), count, (options) =>
-      putBackVanished(counter, vanished, options),
+      putBackVanished(target, vanished, options),
     );
     const error = stoppedBy ?? outcomes.find((outcome) => outcome.state === 'failed')?.error;
     if (error) throw error;
@@ -41,7 +41,7 @@ export function VanishedNotice({ vanished }: Pick<Stock, 'vanished'>): ReactNode
       confirm: t(`vanished.${choice}.confirm`),
     });
     if (!agreed) return;
-    await (choice === 'putBack' ? putBack() : writeOffVanished(counter, vanished)).finally(cache.reload);
+    await (choice === 'putBack' ? putBack() : writeOffVanished(target, vanished)).finally(cache.reload);
   });
 
   if (work) return <ProgressSheet {...work} />;

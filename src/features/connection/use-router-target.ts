@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { RouterTarget } from '@/hotspot/expiry/target';
+import type { RouterTarget } from '@/hotspot/router-target';
 import { useStorage } from '@/ui/stored';
 import { useConnection } from './connection';
 

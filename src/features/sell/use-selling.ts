@@ -24,7 +24,7 @@ export interface Selling {
 
 export function useSelling(troubles: TroublesQuery): Selling {
   const { t } = useTranslation(['sell', 'expiry', 'vouchers']);
-  const counter = useRouterTarget();
+  const target = useRouterTarget();
   const queries = useQueryClient();
   const cache = useUserCache();
   const confirm = useConfirm();
@@ -72,10 +72,10 @@ export function useSelling(troubles: TroublesQuery): Selling {
     sell: (offer) =>
       start(
         offer.key,
-        async () => (await mayIssue(offer)) && show(await sellVoucher(counter, offer, options)),
+        async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer, options)),
       ),
-    finish: (saleId) => start(saleId, async () => show(await finishSale(counter, saleId, options))),
-    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelSale(counter, saleId))),
+    finish: (saleId) => start(saleId, async () => show(await finishSale(target, saleId, options))),
+    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelSale(target, saleId))),
     busyWith: busy ? subject : undefined,
     error,
   };

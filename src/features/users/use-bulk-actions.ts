@@ -37,7 +37,7 @@ export interface BulkActions {
 
 export function useBulkActions(onFinished?: () => void): BulkActions {
   const { t } = useTranslation('users');
-  const counter = useRouterTarget();
+  const target = useRouterTarget();
   const { run } = counter;
   const cache = useUserCache();
   const [work, track] = useTrackedWork();
@@ -49,7 +49,7 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
     options: BulkOptions,
   ): Promise<BulkResult<ChangeOutcome>> {
     if (change.kind === 'change') return setUsers(run, targets, change.fields, options);
-    return deleteOnPurpose(counter, targets, () =>
+    return deleteOnPurpose(target, targets, () =>
       change.kind === 'delete'
         ? removeUsers(run, targets, options)
         : removeFinishedVouchers(run, targets, change.members, options),

@@ -5,9 +5,10 @@ import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
 import type { BatchOptions, BatchRun } from '@/hotspot/vouchers/send-batches';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { ExplainedError } from '@/ui/error-text';
-import { useRecords, useStorage } from '@/ui/stored';
+import { useRecords } from '@/ui/stored';
 import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
+import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from '../users/progress-sheet';
 import { useUserCache } from '../users/use-users';
 
@@ -26,8 +27,7 @@ export interface BatchRunner {
 
 export function useBatchRun(): BatchRunner {
   const { t } = useTranslation('vouchers');
-  const { run, router } = useConnection();
-  const counter = { run, storage: useStorage(), routerId: router.id };
+  const target = useRouterTarget();
   const onUsers = useUserCache().keep;
   const [work, track] = useTrackedWork();
   const [batchIds, setBatchIds] = useState<string[]>();
@@ -44,10 +44,10 @@ export function useBatchRun(): BatchRunner {
   return {
     create: (order) =>
       start(t('batch.working'), order.count * order.batchCount, (options) =>
-        createBatches(counter, order, options),
+        createBatches(target, order, options),
       ),
-    resume: (ids) => start(t('batch.working'), 0, (options) => resumeBatches(counter, ids, options)),
-    close: (ids) => start(t('unfinished.checking'), 0, (options) => closeBatches(counter, ids, options)),
+    resume: (ids) => start(t('batch.working'), 0, (options) => resumeBatches(target, ids, options)),
+    close: (ids) => start(t('unfinished.checking'), 0, (options) => closeBatches(target, ids, options)),
     work,
     batchIds,
     forget: () => setBatchIds(undefined),

@@ -3,14 +3,14 @@ import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { sites } from '@/storage/tables/sites';
-import type { RouterTarget } from '../expiry/target';
 import { groupBy } from '../group-by';
 import { inSlices } from '../in-slices';
+import type { RouterTarget } from '../router-target';
 import { valuesIn } from './backup';
 import type { LatestState } from './latest-state';
+import { mergeBatch } from './merge-batch';
 import type { SavedUser } from './snapshot';
 import type { Source } from './source';
-import { mergeBatch } from './merge-batch';
 
 /** Stamps that the old router wrote must not count as proof that the new one stamps. */
 async function discountStamps(

@@ -1,8 +1,8 @@
 import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
-import type { RouterTarget } from '../expiry/target';
 import { inSlices, pacer } from '../in-slices';
+import type { RouterTarget } from '../router-target';
 import { readSale, type Sale } from '../sales/sale';
 import { startsValidity } from '../stamp';
 import { batchComment } from '../voucher-origin';

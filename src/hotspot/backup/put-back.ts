@@ -1,5 +1,5 @@
 import type { RouterError } from '@/routeros/failure';
-import type { RouterTarget } from '../expiry/target';
+import type { RouterTarget } from '../router-target';
 import { addUsers } from '../users/add-users';
 import type { BulkOptions } from '../users/outcome';
 import { adopt } from './adopt';

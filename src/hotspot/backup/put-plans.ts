@@ -4,8 +4,8 @@ import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import { savePlan } from '../expiry/save-plan';
 import { scriptOwner } from '../expiry/script-owner';
 import type { CannotEnforce } from '../expiry/self-test';
-import type { RouterTarget } from '../expiry/target';
 import { readPlanHeader } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { isRefusal } from '../users/outcome';
 import type { Survey } from './survey';
 

@@ -6,6 +6,7 @@ import { sessions } from '@/routeros/menus/sessions';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
 import { groupBy } from '../group-by';
+import type { RouterTarget } from '../router-target';
 import { statusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
 import { examineClock, type ClockReading } from './clock';
@@ -14,7 +15,6 @@ import { readSchedule, type Schedule } from './monitor-entry';
 import { expiryOf } from './past-due';
 import { planFault, type PlanFault } from './plan-trouble';
 import { scriptOwner, validityOf } from './script-owner';
-import type { RouterTarget } from './target';
 import { findUnstamped, type Unstamped } from './unstamped';
 
 export interface CheckedPlan {

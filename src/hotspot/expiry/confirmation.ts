@@ -4,11 +4,11 @@ import { users, type HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { groupBy } from '../group-by';
+import type { RouterTarget } from '../router-target';
 import { readStamp } from '../stamp';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import { examineClock } from './clock';
 import { usesOurMonitor } from './script-owner';
-import type { RouterTarget } from './target';
 
 /** The self-test cannot fire the real hook, so only a customer's login confirms a plan. */
 export type Confirmation = 'confirmed' | 'unconfirmed' | 'failing';

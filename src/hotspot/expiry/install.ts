@@ -12,6 +12,7 @@ import { scheduler, schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
+import type { RouterTarget } from '../router-target';
 import {
   hasNewerScripts,
   installMonitor,
@@ -23,7 +24,6 @@ import { expiryOf } from './past-due';
 import { saveCopy } from './script-copies';
 import { usesOurMonitor } from './script-owner';
 import { cannotEnforce, proveScripts, type CannotEnforce } from './self-test';
-import type { RouterTarget } from './target';
 
 export async function writeProfile(
   run: Run,

@@ -4,10 +4,10 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
+import type { RouterTarget } from '../router-target';
 import { hasNewerScripts, mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
 import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
 import { proveScripts, type CannotEnforce } from './self-test';
-import type { RouterTarget } from './target';
 
 export type PlanFault =
   | 'monitor-missing'

@@ -1,6 +1,7 @@
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { readPlanHeader, termsOf } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { checkExpiry, type ExpiryCheck } from './check';
 import { setClock } from './clock';
@@ -9,7 +10,6 @@ import { installScript, startEnforcing } from './install';
 import { planRepair, type ClockRepair, type Repair, type ScriptRepair } from './repair-plan';
 import { onLoginScript } from './scripts/on-login';
 import type { CannotEnforce } from './self-test';
-import type { RouterTarget } from './target';
 import { stampNow } from './unstamped';
 
 /** `changed`: the router is no longer as the preview showed it, and nothing was done. */

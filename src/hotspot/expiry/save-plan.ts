@@ -7,6 +7,7 @@ import { users, type HotspotUser } from '@/routeros/menus/users';
 import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { termsOf, writePlanHeader, type PlanTerms } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
   hasNewerScripts,
@@ -20,7 +21,6 @@ import { isPastDue } from './past-due';
 import { scriptOwner, usesOurMonitor } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
 import { cannotEnforce, type CannotEnforce } from './self-test';
-import type { RouterTarget } from './target';
 
 export interface PlanDraft {
   /** Absent for a new profile. */

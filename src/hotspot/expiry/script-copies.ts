@@ -4,10 +4,10 @@ import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
 import { writeFlag } from '@/routeros/values/scalars';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans, type ScriptCopy } from '@/storage/tables/expiry';
+import type { RouterTarget } from '../router-target';
 import { mikhmonMonitor, readSchedule, removeIdleMonitor } from './monitor-entry';
 import { scriptOwner } from './script-owner';
 import { digest } from './scripts/seal';
-import type { RouterTarget } from './target';
 
 /** Saves whatever of these we did not write. Resolves with the copy's id, if one was needed and is new. */
 export async function saveCopy(

@@ -14,6 +14,7 @@ import { oneAtATime } from '@/storage/one-at-a-time';
 import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS, type PlanTerms } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { readStamp } from '../stamp';
 import { EXPIRED_MARK } from '../voucher-status';
 import { clockWasSet } from './clock';
@@ -22,7 +23,6 @@ import { orderHead } from './scripts/first-login';
 import { monitorScript } from './scripts/monitor';
 import { onLoginScript } from './scripts/on-login';
 import { digest } from './scripts/seal';
-import type { RouterTarget } from './target';
 
 export interface CannotEnforce {
   kind: 'cannot-enforce';

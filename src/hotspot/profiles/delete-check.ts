@@ -6,7 +6,7 @@ import { newUserArgs, users } from '@/routeros/menus/users';
 import { oneAtATime } from '@/storage/one-at-a-time';
 import { drop, put } from '@/storage/table';
 import { deleteChecks } from '@/storage/tables/delete-checks';
-import type { RouterTarget } from '../expiry/target';
+import type { RouterTarget } from '../router-target';
 
 /** One name for the profile and its user, so that leftovers are found without their ids. */
 const THROWAWAY = 'zz-hotspot-monitor-delete-check';

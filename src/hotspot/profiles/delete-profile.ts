@@ -4,7 +4,7 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { forgetPlan } from '../expiry/save-plan';
-import type { RouterTarget } from '../expiry/target';
+import type { RouterTarget } from '../router-target';
 import { refusesDeleteInUse } from './delete-check';
 
 export type DeleteOutcome = { kind: 'deleted' } | { kind: 'in-use'; users: number };

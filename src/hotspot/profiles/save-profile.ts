@@ -1,7 +1,7 @@
 import { failedWith, RouterError } from '@/routeros/failure';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { savePlan, type ConsentRequest, type SaveOutcome } from '../expiry/save-plan';
-import type { RouterTarget } from '../expiry/target';
+import type { RouterTarget } from '../router-target';
 import { editedProfile, newProfile, type ProfileDraft } from './changes';
 
 const NO_RATE_LIMIT = '0/0';

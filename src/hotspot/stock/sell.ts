@@ -4,6 +4,7 @@ import { users } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import type { RouterTarget } from '../router-target';
 import { readStatusContext } from '../status-context';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
@@ -11,10 +12,9 @@ import { voucherStatus } from '../voucher-status';
 import { updateBatch, voucherOf } from '../vouchers/batch';
 import { ALPHABETS, randomText, type CodeShape } from '../vouchers/codes';
 import { markDeleted } from '../vouchers/deletions';
-import type { Counter } from '../vouchers/fresh-codes';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
-import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
+import { cutOffSales, SALE_ID_PREFIX } from './target-sales';
 import type { Plan } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
@@ -32,8 +32,12 @@ export type SaleResult =
 type Options = Pick<BatchOptions, 'onUsers'>;
 
 /** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
-export async function sellVoucher(counter: Counter, plan: Plan, options: Options = {}): Promise<SaleResult> {
-  const { run, storage, routerId } = counter;
+export async function sellVoucher(
+  target: RouterTarget,
+  plan: Plan,
+  options: Options = {},
+): Promise<SaleResult> {
+  const { run, storage, routerId } = target;
   const current = await profiles.get(run, plan.id);
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
@@ -43,7 +47,7 @@ export async function sellVoucher(counter: Counter, plan: Plan, options: Options
   const begun = cutOffSales(storage.list(batches, routerId)).find((sale) =>
     Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
   );
-  if (begun) return finishSale(counter, begun.id, options);
+  if (begun) return finishSale(target, begun.id, options);
 
   const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
   const sale: Batch = {
@@ -58,28 +62,28 @@ export async function sellVoucher(counter: Counter, plan: Plan, options: Options
     retired: [],
   };
   await storage.save([put(batches, sale, sale)]);
-  return handOver(counter, sale.id, await sendBatches(counter, [sale.id], options));
+  return handOver(target, sale.id, await sendBatches(target, [sale.id], options));
 }
 
 /** Looks on the router first, and sends the voucher again only when it is missing. */
 export async function finishSale(
-  counter: Counter,
+  target: RouterTarget,
   saleId: string,
   options: Options = {},
 ): Promise<SaleResult> {
   // A young sale is sent again as it is: under a new name, a first request that arrived late would make a
   // second voucher. An old one that is missing may have been given out from the Users tab, and used up.
-  const sale = counter.storage.get(batches, { routerId: counter.routerId, id: saleId });
+  const sale = target.storage.get(batches, { routerId: target.routerId, id: saleId });
   const state = Date.now() - (sale?.createdAt ?? 0) < YOUNG_MS ? 'pending' : 'unknown';
-  await changeCode(counter, saleId, (code) =>
+  await changeCode(target, saleId, (code) =>
     code.handedOverAt === undefined && !code.taken && code.state !== 'pending' ? { ...code, state } : code,
   );
-  return handOver(counter, saleId, await resumeBatches(counter, [saleId], options));
+  return handOver(target, saleId, await resumeBatches(target, [saleId], options));
 }
 
 /** Gives up a sale that was cut off, and takes its voucher off the router. Resolves with the removed ids. */
-export async function cancelSale(counter: Counter, saleId: string): Promise<string[]> {
-  const { run, storage, routerId } = counter;
+export async function cancelSale(target: RouterTarget, saleId: string): Promise<string[]> {
+  const { run, storage, routerId } = target;
   const sale = cutOffSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
   const code = sale?.codes[0];
   if (!sale || !code) return [];
@@ -88,35 +92,35 @@ export async function cancelSale(counter: Counter, saleId: string): Promise<stri
   const own = found.filter((user) => isOwnUser(voucherOf(sale, code), user));
   // The Users tab lists it, so someone may have given it out from there.
   if (own.some((user) => voucherStatus(user, context).stage !== 'unused')) {
-    await changeCode(counter, saleId, (latest) => ({
+    await changeCode(target, saleId, (latest) => ({
       ...latest,
       state: 'confirmed',
       handedOverAt: Date.now(),
     }));
     return [];
   }
-  if (own.length > 0) await markDeleted(counter, [code.name]);
+  if (own.length > 0) await markDeleted(target, [code.name]);
   for (const { id } of own) await users.remove(run, id);
-  await changeCode(counter, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
+  await changeCode(target, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
   return own.map(({ id }) => id);
 }
 
 async function handOver(
-  counter: Counter,
+  target: RouterTarget,
   saleId: string,
   { problem, stoppedBy }: BatchRun,
 ): Promise<SaleResult> {
-  const code = counter.storage.get(batches, { routerId: counter.routerId, id: saleId })?.codes[0];
+  const code = target.storage.get(batches, { routerId: target.routerId, id: saleId })?.codes[0];
   if (code?.state !== 'confirmed' || code.voidedAt !== undefined) {
     const refusal = code?.error ? new RouterError({ kind: 'refused', detail: code.error }) : undefined;
     return { kind: 'cut-off', problem, stoppedBy: stoppedBy ?? refusal };
   }
-  await changeCode(counter, saleId, (latest) => ({ handedOverAt: Date.now(), ...latest }));
+  await changeCode(target, saleId, (latest) => ({ handedOverAt: Date.now(), ...latest }));
   return { kind: 'sold', saleId };
 }
 
 function changeCode(
-  { storage, routerId }: Counter,
+  { storage, routerId }: RouterTarget,
   id: string,
   change: (code: BatchCode) => BatchCode,
 ): Promise<void> {

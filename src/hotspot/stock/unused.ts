@@ -5,6 +5,7 @@ import { batches } from '@/storage/tables/batches';
 import { sightings } from '@/storage/tables/sightings';
 import { readWaitingLogins } from '../expiry/waiting-logins';
 import { userVoucher, type Voucher } from '../printing/voucher';
+import type { RouterTarget } from '../router-target';
 import { openSalesBook } from '../sales/book';
 import { syncSales } from '../sales/sync';
 import { readStatusContext } from '../status-context';
@@ -14,7 +15,6 @@ import type { BulkOptions, BulkResult } from '../users/outcome';
 import { voucherStatus } from '../voucher-status';
 import { updateBatch } from '../vouchers/batch';
 import { deleteOnPurpose } from '../vouchers/deletions';
-import type { Counter } from '../vouchers/fresh-codes';
 import { placeUser, readHistory, type History } from './history';
 import type { StockBatch } from './stock';
 
@@ -23,14 +23,14 @@ export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
 }
 
 /** The latest sales come first, since they are what tells a renewed voucher from a new one. */
-export async function freshHistory({ run, storage, routerId }: Counter): Promise<History> {
+export async function freshHistory({ run, storage, routerId }: RouterTarget): Promise<History> {
   const book = await openSalesBook(storage, routerId);
   await ifAvailable(syncSales(run, book));
   return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
 }
 
 async function stillUnused(
-  { run }: Counter,
+  { run }: RouterTarget,
   batch: StockBatch,
   history: History,
 ): Promise<(user: HotspotUser) => boolean> {
@@ -42,13 +42,13 @@ async function stillUnused(
 }
 
 /** The batch's stock as the router has it now, with passwords, to print or share. */
-export async function readUnusedVouchers(counter: Counter, batch: StockBatch): Promise<Voucher[]> {
-  const history = await freshHistory(counter);
-  const isUnused = await stillUnused(counter, batch, history);
+export async function readUnusedVouchers(target: RouterTarget, batch: StockBatch): Promise<Voucher[]> {
+  const history = await freshHistory(target);
+  const isUnused = await stillUnused(target, batch, history);
   const names = unusedOf(batch).map(({ name }) => name);
   const [found, allProfiles] = await Promise.all([
-    findUsers(counter.run, userDetails, 'name', names),
-    profiles.list(counter.run),
+    findUsers(target.run, userDetails, 'name', names),
+    profiles.list(target.run),
   ]);
   const planByName = new Map(allProfiles.map((profile) => [profile.name, profile]));
   return found.filter(isUnused).map((user) => {
@@ -60,21 +60,21 @@ export async function readUnusedVouchers(counter: Counter, batch: StockBatch): P
 
 /** Removes the batch's stock. Outcomes follow `unusedOf`; a voucher that is stock no longer is `skipped`. */
 export async function voidUnused(
-  counter: Counter,
+  target: RouterTarget,
   batch: StockBatch,
   options: BulkOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {
-  const history = await freshHistory(counter);
+  const history = await freshHistory(target);
   const targets = unusedOf(batch);
-  const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(counter, batch, history);
-  const result = await deleteOnPurpose(counter, targets, () =>
-    removeUsers(counter.run, targets, { ...options, onlyIf }),
+  const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(target, batch, history);
+  const result = await deleteOnPurpose(target, targets, () =>
+    removeUsers(target.run, targets, { ...options, onlyIf }),
   );
   const voided = new Set(
     targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
   );
   if (batch.ours && voided.size > 0) {
-    await updateBatch(counter.storage, batch.ours, (latest) => ({
+    await updateBatch(target.storage, batch.ours, (latest) => ({
       ...latest,
       codes: latest.codes.map((code) => (voided.has(code.name) ? { ...code, voidedAt: Date.now() } : code)),
     }));

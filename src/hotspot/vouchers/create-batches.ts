@@ -3,8 +3,9 @@ import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { chunksOf } from '../chunks';
 import { termsOf } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { ALPHABETS, randomText } from './codes';
-import { freshCodes, type Counter } from './fresh-codes';
+import { freshCodes } from './fresh-codes';
 import { sendBatches, type BatchOptions, type BatchRun } from './send-batches';
 
 export const MOST_CODES = 200;
@@ -27,17 +28,17 @@ const ID_LENGTH = 6;
  * storage fails before that save, with nothing made. Later failures are part of the result.
  */
 export async function createBatches(
-  counter: Counter,
+  target: RouterTarget,
   order: BatchOrder,
   options: BatchOptions = {},
 ): Promise<BatchRun> {
-  const { run, storage, routerId } = counter;
+  const { run, storage, routerId } = target;
   const { profile, timeLimit, dataLimit, seller, shape, counterSale, count, batchCount } = order;
   // A router would take a name that it lacks for the start of another profile's.
   const allProfiles = await profiles.list(run);
   const plan = allProfiles.find(({ name }) => name === profile);
   if (!plan) return { batchIds: [], problem: 'profile-missing' };
-  const names = await freshCodes(counter, allProfiles, shape, count * batchCount);
+  const names = await freshCodes(target, allProfiles, shape, count * batchCount);
   if (!names) return { batchIds: [], problem: 'too-few-codes' };
   if (options.signal?.aborted) return { batchIds: [] };
 
@@ -56,7 +57,7 @@ export async function createBatches(
   }));
   await storage.save(made.map((batch) => put(batches, batch, batch)));
   return sendBatches(
-    counter,
+    target,
     made.map(({ id }) => id),
     options,
   );

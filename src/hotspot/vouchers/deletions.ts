@@ -1,11 +1,11 @@
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
+import type { RouterTarget } from '../router-target';
 import type { ChangeOutcome, Target } from '../users/change-users';
 import type { BulkResult } from '../users/outcome';
-import type { Counter } from './fresh-codes';
 
 function setDeletedAt(
-  { storage, routerId }: Counter,
+  { storage, routerId }: RouterTarget,
   names: readonly string[],
   deletedAt: number | undefined,
 ): Promise<void> {
@@ -20,23 +20,23 @@ function setDeletedAt(
 }
 
 /** Nothing puts these codes back on a router afterwards. */
-export function markDeleted(counter: Counter, names: readonly string[]): Promise<void> {
-  return setDeletedAt(counter, names, Date.now());
+export function markDeleted(target: RouterTarget, names: readonly string[]): Promise<void> {
+  return setDeletedAt(target, names, Date.now());
 }
 
 const SPARED = new Set<ChangeOutcome['state']>(['pending', 'failed', 'skipped']);
 
 /** Notes the deletion before `remove` sends it, so that after a crash no deleted code passes for a lost one. */
 export async function deleteOnPurpose(
-  counter: Counter,
+  target: RouterTarget,
   targets: readonly Target[],
   remove: () => Promise<BulkResult<ChangeOutcome>>,
 ): Promise<BulkResult<ChangeOutcome>> {
   const names = targets.map(({ name }) => name);
-  await markDeleted(counter, names);
+  await markDeleted(target, names);
   const result = await remove();
   const spared = names.filter((_, index) => SPARED.has(result.outcomes[index]?.state ?? 'pending'));
   // The outcomes matter more than a mark that stays on a working code.
-  await setDeletedAt(counter, spared, undefined).catch(() => undefined);
+  await setDeletedAt(target, spared, undefined).catch(() => undefined);
   return result;
 }

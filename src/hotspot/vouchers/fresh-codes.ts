@@ -1,21 +1,13 @@
-import type { Run } from '@/routeros/command';
 import type { Profile } from '@/routeros/menus/profiles';
 import { userNames } from '@/routeros/menus/users';
-import type { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
+import type { RouterTarget } from '../router-target';
 import { findUsers, reservedNames } from '../users/find-users';
 import { drawCodes, type CodeShape } from './codes';
 
-/** What a batch is made on. */
-export interface Counter {
-  run: Run;
-  storage: Storage;
-  routerId: string;
-}
-
 /** Codes that the router does not hold, and that were never issued here: an old card must not work again. */
 export async function freshCodes(
-  { run, storage, routerId }: Counter,
+  { run, storage, routerId }: RouterTarget,
   allProfiles: readonly Profile[],
   shape: CodeShape,
   count: number,

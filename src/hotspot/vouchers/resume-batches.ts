@@ -2,10 +2,11 @@ import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { groupBy } from '../group-by';
+import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
 import { openCodes, updateBatch, voucherOf } from './batch';
-import { freshCodes, type Counter } from './fresh-codes';
+import { freshCodes } from './fresh-codes';
 import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-batches';
 
 /**
@@ -13,35 +14,35 @@ import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-
  * what is missing. A confirmed code is never sent again, even when it has gone from the router.
  */
 export async function resumeBatches(
-  counter: Counter,
+  target: RouterTarget,
   batchIds: string[],
   options: BatchOptions = {},
 ): Promise<BatchRun> {
   const prepared = await batchRun(batchIds, async () => {
-    const unusable = await lookForOpenCodes(counter, batchIds, options);
-    const allProfiles = await profiles.list(counter.run);
-    for (const batch of unfinished(counter, batchIds)) {
+    const unusable = await lookForOpenCodes(target, batchIds, options);
+    const allProfiles = await profiles.list(target.run);
+    for (const batch of unfinished(target, batchIds)) {
       if (!allProfiles.some(({ name }) => name === batch.profile)) return 'profile-missing';
       const old = openCodes(batch).filter(({ name }) => unusable.has(name));
-      const fresh = old.length > 0 ? await freshCodes(counter, allProfiles, batch.shape, old.length) : [];
+      const fresh = old.length > 0 ? await freshCodes(target, allProfiles, batch.shape, old.length) : [];
       if (!fresh) return 'too-few-codes';
       const newNames = new Map(old.map(({ name }, index) => [name, fresh[index]]));
-      await updateBatch(counter.storage, batch, (latest) => reopened(latest, newNames));
+      await updateBatch(target.storage, batch, (latest) => reopened(latest, newNames));
     }
     return undefined;
   });
-  return prepared.problem || prepared.stoppedBy ? prepared : sendBatches(counter, batchIds, options);
+  return prepared.problem || prepared.stoppedBy ? prepared : sendBatches(target, batchIds, options);
 }
 
 /** Ends batches at the codes that the router has, and gives up the rest. */
 export async function closeBatches(
-  counter: Counter,
+  target: RouterTarget,
   batchIds: string[],
   options: BatchOptions = {},
 ): Promise<void> {
-  await lookForOpenCodes(counter, batchIds, options);
-  for (const place of unfinished(counter, batchIds)) {
-    await updateBatch(counter.storage, place, (batch) => {
+  await lookForOpenCodes(target, batchIds, options);
+  for (const place of unfinished(target, batchIds)) {
+    await updateBatch(target.storage, place, (batch) => {
       const open = new Set(openCodes(batch));
       const retired = [...batch.retired, ...[...open].map(({ name }) => name)];
       return { ...batch, retired, codes: batch.codes.filter((code) => !open.has(code)) };
@@ -49,7 +50,7 @@ export async function closeBatches(
   }
 }
 
-function unfinished({ storage, routerId }: Counter, batchIds: string[]): Batch[] {
+function unfinished({ storage, routerId }: RouterTarget, batchIds: string[]): Batch[] {
   return batchIds
     .flatMap((id) => storage.get(batches, { routerId, id }) ?? [])
     .filter((batch) => openCodes(batch).length > 0);
@@ -57,13 +58,13 @@ function unfinished({ storage, routerId }: Counter, batchIds: string[]): Batch[]
 
 /** Confirms the open codes that the router has after all, and returns the names that must not be sent. */
 async function lookForOpenCodes(
-  counter: Counter,
+  target: RouterTarget,
   batchIds: string[],
   options: BatchOptions,
 ): Promise<Set<string>> {
-  const open = unfinished(counter, batchIds);
+  const open = unfinished(target, batchIds);
   const names = open.flatMap(openCodes).map(({ name }) => name);
-  const found = groupBy(await findUsers(counter.run, users, 'name', names), ({ name }) => name);
+  const found = groupBy(await findUsers(target.run, users, 'name', names), ({ name }) => name);
   const unusable = new Set(found.keys());
   for (const batch of open) {
     const own = openCodes(batch).flatMap((code) => {
@@ -75,7 +76,7 @@ async function lookForOpenCodes(
     });
     if (own.length === 0) continue;
     const made = new Set(own.map(({ name }) => name));
-    await updateBatch(counter.storage, batch, (latest) => ({
+    await updateBatch(target.storage, batch, (latest) => ({
       ...latest,
       codes: latest.codes.map((code) => (made.has(code.name) ? inState(code, 'confirmed') : code)),
     }));

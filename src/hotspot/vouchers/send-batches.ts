@@ -2,10 +2,10 @@ import { RouterError } from '@/routeros/failure';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { StorageError } from '@/storage/storage-error';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import type { RouterTarget } from '../router-target';
 import { addUsers, type AddOutcome } from '../users/add-users';
 import type { BulkOptions } from '../users/outcome';
 import { openCodes, updateBatch, voucherOf } from './batch';
-import type { Counter } from './fresh-codes';
 
 export interface BatchOptions extends BulkOptions {
   /** Users as the router confirms them, for a list to show without reading the table. */
@@ -35,8 +35,12 @@ export async function batchRun(
 }
 
 /** Creates the `pending` codes, whose names the caller has just found free. */
-export function sendBatches(counter: Counter, batchIds: string[], options: BatchOptions): Promise<BatchRun> {
-  const { storage, routerId } = counter;
+export function sendBatches(
+  target: RouterTarget,
+  batchIds: string[],
+  options: BatchOptions,
+): Promise<BatchRun> {
+  const { storage, routerId } = target;
   const sizeOf = (id: string): number => pendingCodes(storage.get(batches, { routerId, id })).length;
   const total = batchIds.reduce((sum, id) => sum + sizeOf(id), 0);
   return batchRun(batchIds, async () => {
@@ -45,7 +49,7 @@ export function sendBatches(counter: Counter, batchIds: string[], options: Batch
     for (const id of batchIds) {
       if (options.signal?.aborted) break;
       const size = sizeOf(id);
-      await sendBatch(counter, id, {
+      await sendBatch(target, id, {
         ...options,
         onProgress: (done) => options.onProgress?.(before + done, total),
       });
@@ -60,7 +64,7 @@ function pendingCodes(batch: Batch | undefined): BatchCode[] {
 }
 
 async function sendBatch(
-  { run, storage, routerId }: Counter,
+  { run, storage, routerId }: RouterTarget,
   id: string,
   options: BatchOptions,
 ): Promise<void> {
