@@ -38,7 +38,7 @@ export interface BulkActions {
 export function useBulkActions(onFinished?: () => void): BulkActions {
   const { t } = useTranslation('users');
   const target = useRouterTarget();
-  const { run } = counter;
+  const { run } = target;
   const cache = useUserCache();
   const [work, track] = useTrackedWork();
   const [report, setReport] = useState<BulkReport>();

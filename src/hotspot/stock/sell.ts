@@ -14,7 +14,7 @@ import { ALPHABETS, randomText, type CodeShape } from '../vouchers/codes';
 import { markDeleted } from '../vouchers/deletions';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
-import { cutOffSales, SALE_ID_PREFIX } from './target-sales';
+import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
 import type { Plan } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
