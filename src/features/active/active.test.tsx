@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { ACTIVE } from '@simulator/core/paths';
 import { shownToasts } from '@test/device/burnt';
 import {
   fill,
@@ -11,8 +12,6 @@ import {
   waitFor,
   within,
 } from '@test/support/app';
-
-const ACTIVE = '/ip/hotspot/active';
 
 /** The list reuses its rows, so their order on screen is in their positions and not in the tree. */
 const topOf = (view) => StyleSheet.flatten(view.props.style)?.top ?? topOf(view.parent);

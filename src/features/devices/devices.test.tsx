@@ -1,6 +1,6 @@
+import { BINDINGS } from '@simulator/core/paths';
 import { fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
 
-const BINDINGS = '/ip/hotspot/ip-binding';
 const TILL = '02:00:5E:0A:00:01';
 
 /** Taps a row, chooses an action and confirms it. */

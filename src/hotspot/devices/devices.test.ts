@@ -1,11 +1,11 @@
 import { bindings, hosts, leases } from '@/routeros/menus/devices';
+import { BINDINGS } from '@simulator/core/paths';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { bind, readBindingTarget, unbind } from './bindings';
 import { listGarden, openInGarden, readDestination } from './garden';
 import { deviceNames, devicesOf } from './hosts';
 import { deviceSearch } from './search';
 
-const BINDINGS = '/ip/hotspot/ip-binding';
 const MAC = '02:00:5E:0A:00:01';
 const ONLINE = '02:00:00:00:00:17';
 const device = (macAddress) => ({ macAddress, address: '' });

@@ -1,4 +1,5 @@
 import { sessions } from '@/routeros/menus/sessions';
+import { ACTIVE } from '@simulator/core/paths';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { countSessions } from './count';
 import { disconnect } from './disconnect';
@@ -6,7 +7,6 @@ import { arrange } from './order';
 import { userOfSession } from './session-user';
 import { withSpeeds } from './speeds';
 
-const ACTIVE = '/ip/hotspot/active';
 const [PHONE, LAPTOP] = ['02:00:5E:00:00:01', '02:00:5E:00:00:02'];
 
 async function family(protocol, options = {}) {
