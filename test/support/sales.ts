@@ -1,9 +1,8 @@
 import { memoryDatabase } from '@/platform/database/memory';
 import { readWallTime } from '@/routeros/values/wall-time';
 import { Storage } from '@/storage/storage';
+import { SCRIPTS } from '@simulator/core/paths';
 import { connect } from './simulators';
-
-export const SCRIPTS = '/system/script';
 
 export const wall = (text) => readWallTime(text.slice(0, 10), text.slice(11) || '00:00:00');
 

@@ -1,5 +1,6 @@
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
+import { SCRIPTS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
 import {
   choose,
@@ -13,7 +14,7 @@ import {
   storedData,
   waitFor,
 } from '@test/support/app';
-import { addRecord, addRecords, recordsOn, SCRIPTS } from '@test/support/sales';
+import { addRecord, addRecords, recordsOn } from '@test/support/sales';
 
 function seed(router) {
   addRecords(router, 4, { date: 'jan/10/2026', price: '100' });

@@ -1,6 +1,7 @@
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
-import { addRecord, addRecords, openSite, recordsOn, SCRIPTS, wall } from '@test/support/sales';
+import { SCRIPTS } from '@simulator/core/paths';
+import { addRecord, addRecords, openSite, recordsOn, wall } from '@test/support/sales';
 import { openSalesBook, SalesBook } from './book';
 import { clearOldMonths, exportOldMonths, findOldMonths } from './clear';
 import { countPhoneOnlySales } from './phone-only';
