@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { listen, smallWebRoot } from '@test/support/browser-servers';
+import { listen, smallWebRoot } from '@test/support/loopback-servers';
 import { WebSocket } from 'ws';
 import { startServer } from './server';
 

@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { startBrowserApp } from '@test/support/browser';
-import { listen, smallWebRoot } from '@test/support/browser-servers';
+import { listen, smallWebRoot } from '@test/support/loopback-servers';
 
 let app;
 beforeAll(async () => {

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { createServer as createTlsServer } from 'node:tls';
 import { startBrowserApp } from '@test/support/browser';
-import { closedPort, listen, smallWebRoot } from '@test/support/browser-servers';
+import { closedPort, listen, smallWebRoot } from '@test/support/loopback-servers';
 import { buildSync } from 'esbuild';
 import { generate } from 'selfsigned';
 import { startServer } from '../../desktop/server';

@@ -5,7 +5,7 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { listen } from '@test/support/browser-servers';
+import { listen } from '@test/support/loopback-servers';
 import manifest from '../../package.json';
 import { root, run, scratchFolder } from './project';
 

@@ -6,7 +6,7 @@ import { createSentenceReader, encodeSentence } from '@/routeros/api/words';
 import { createClient } from '@/routeros/client';
 import type { Timing } from '@/routeros/deadline';
 import type { Endpoint } from '@/routeros/endpoint';
-import { listen } from './browser-servers';
+import { listen } from './loopback-servers';
 import { phoneNetwork } from './phone-network';
 
 // Servers that say exactly what a test tells them to, for replies that the simulator would never give.

@@ -1,4 +1,4 @@
-import { closedPort } from '@test/support/browser-servers';
+import { closedPort } from '@test/support/loopback-servers';
 import { nativeEvents } from '@test/support/native-sockets';
 import { phoneNetwork } from '@test/support/phone-network';
 import { rawServer, until } from '@test/support/scripted-servers';
