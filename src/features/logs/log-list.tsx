@@ -20,7 +20,7 @@ const NEAR_TOP = 8;
 /** New entries come in at the top, but wait behind a button while someone is reading further down. */
 export function LogList({ entries, empty, onRefresh }: Props): ReactNode {
   const { t } = useTranslation('logs');
-  const list = useRef<LongListRef<LogEntry>>(null);
+  const list = useRef<LongListRef>(null);
   const [held, setHeld] = useState<readonly LogEntry[]>();
   const showNewest = (): void => {
     setHeld(undefined);
