@@ -261,7 +261,7 @@ describe('screen privacy', () => {
     await waitFor(() => expect(screenCapture.blur).toBe(1));
   });
 
-  test('Android blocks screenshots on both screens with a password, in the background, and with the lock on', async () => {
+  test('Android blocks screenshots on each screen with a password, in the background, and with the lock on', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     await saveCafe();
     secureStore.items.clear();
@@ -273,6 +273,10 @@ describe('screen privacy', () => {
       await press('Back');
       await blocked(false);
     }
+    await navigate('/backup');
+    await blocked(true);
+    await press('Back');
+    await blocked(false);
     await setAppState('background');
     await blocked(true);
     await setAppState('active');
