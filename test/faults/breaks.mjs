@@ -32,7 +32,7 @@ export const BREAKS = [
   ),
   inHotspot('issue codes on a full disk', 'users/disk-room', 'freeDisk < needed', 'false'),
   inHotspot('not notice lost codes', 'stock/vanished', 'return vanished;', 'return [];'),
-  inHotspot('put back a code that was sold', 'stock/vanished', '&& !history.soldFrom.has(code.name)', ''),
+  inHotspot('put back a code that was sold', 'stock/vanished', '&& !used', ''),
   inHotspot(
     'delete before noting it on the phone',
     'vouchers/deletions',

@@ -8,7 +8,7 @@ import { isSpent, removeFinishedVouchers } from '@/hotspot/users/finished-vouche
 import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
 import { batchMembers } from '@/hotspot/vouchers/membership';
 import { pick } from './events';
-import { demand, isStamped, purchase, USERS } from './model';
+import { demand, isRehearsal, isStamped, purchase, USERS } from './model';
 import { judgeUsers, listStock, listUsers, names, ourBatches } from './screens';
 import { TIME_LIMIT } from './site';
 
@@ -70,7 +70,10 @@ export async function voidBatch(scene, choice) {
 
 /** After a failure the sheet stays open, and the operator taps again. */
 async function fixOne(scene, choice, fix) {
-  const listed = pick(await listUsers(scene), choice);
+  const listed = pick(
+    (await listUsers(scene)).filter(({ name }) => !isRehearsal(name)),
+    choice,
+  );
   const shown = listed && (await readUser(scene.app.run, listed))?.user;
   if (!shown) return;
   await scene.confirm([shown.name]);

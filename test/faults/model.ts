@@ -30,7 +30,7 @@ export function demand(promise, holds, detail) {
 }
 
 export const isStamped = ({ comment = '' }) => /^[a-z]{3}\/\d\d\/\d{4} /.test(comment);
-const isRehearsal = (name = '') => /hotspot-test|Hotspot Monitor test/.test(name);
+export const isRehearsal = (name = '') => /hotspot-test|Hotspot Monitor test/.test(name);
 
 /** A voucher's comment changes with each renewal, so the two together name one thing that was paid for. */
 export const purchase = (name, comment) => `${name} ${comment}`;

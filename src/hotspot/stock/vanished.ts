@@ -5,8 +5,8 @@ import type { History } from './history';
 import type { Plan } from './plans-on-sale';
 
 /**
- * Our codes that have left the router, with no sale and no deletion from this phone. A full disk loses
- * them, and so does a router that is restored from an older copy.
+ * Our codes that have left the router, with no sign of use and no deletion from this phone. A full disk
+ * loses them, and so does a router that is restored from an older copy.
  */
 export async function findVanished(
   onRouter: ReadonlySet<string>,
@@ -20,9 +20,8 @@ export async function findVanished(
     if (!traceable.includes(batch.profile)) return;
     for (const code of confirmedCodes(batch)) {
       const issued = !batch.counterSale || code.handedOverAt !== undefined;
-      if (issued && !onRouter.has(code.name) && !history.soldFrom.has(code.name)) {
-        vanished.push(voucherOf(batch, code));
-      }
+      const used = history.soldFrom.has(code.name) || history.seenOnline.has(code.name);
+      if (issued && !used && !onRouter.has(code.name)) vanished.push(voucherOf(batch, code));
     }
   });
   return vanished;
