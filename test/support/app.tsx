@@ -10,6 +10,7 @@ import { saveRouter } from '@/storage/saved-routers';
 import { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
+import './quiet-console';
 import { simulate } from './simulators';
 
 export { screen, waitFor, within } from '@testing-library/react-native';
@@ -26,6 +27,8 @@ routes.keys().forEach((route) => routes(route));
 
 // Real sockets and polls update the screens at any time, not only inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+// A frame that is still due would run after Jest has taken the globals away.
+afterAll(() => new Promise(requestAnimationFrame));
 
 /** What the app has stored, read afresh. Write through it only while the app is not running. */
 export const storedData = async () => Storage.open(await openDatabase());
