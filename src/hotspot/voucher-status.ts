@@ -44,8 +44,8 @@ export function voucherStatus(user: HotspotUser, context: StatusContext): Vouche
   const expiresAt = typeof stamp === 'object' ? stamp.expiresAt : undefined;
   const pastStamp = expiresAt !== undefined && context.now !== undefined && expiresAt <= context.now;
   const marked = user.timeLimit === EXPIRED_MARK;
-  const timeLeft = left(user.timeLimit, marked ? EXPIRED_MARK : timeUsed);
-  const dataLeft = left(user.dataLimit, dataUsed);
+  const timeLeft = amountLeft(user.timeLimit, marked ? EXPIRED_MARK : timeUsed);
+  const dataLeft = amountLeft(user.dataLimit, dataUsed);
   const online = sessions.length > 0;
   const wasUsed = online || timeUsed > 0 || dataUsed > 0;
 
@@ -68,6 +68,7 @@ export function voucherStatus(user: HotspotUser, context: StatusContext): Vouche
   return { stage, finishedBy, online, timeUsed, dataUsed, timeLeft, dataLeft, expiresAt, problem };
 }
 
-function left(limit: number, used: number): number | undefined {
+/** Undefined without a limit. */
+export function amountLeft(limit: number, used: number): number | undefined {
   return limit > 0 ? Math.max(0, limit - used) : undefined;
 }

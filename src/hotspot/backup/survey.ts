@@ -9,10 +9,11 @@ import { scriptOwner, validityOf } from '../expiry/script-owner';
 import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/ledger';
+import { isUsedUp } from '../users/carry-over';
 import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
 import { latestState, type LatestState } from './latest-state';
-import { isFinished, restoredUser } from './restored-user';
+import { restoredUser } from './restored-user';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 import type { Source } from './source';
 import { stockOf } from './summary';
@@ -96,7 +97,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     if (latest.spent.has(user.name)) return 'spent';
     if (user.stage === 'unreadable' || lostBytes(user.name + (user.password ?? ''))) return 'unreadable';
     // Someone with a password of their own may come back to renew. A used-up card is litter.
-    if (isFinished(user, now) && (user.password ?? user.name) === user.name) return 'finished';
+    if (isUsedUp(user, now) && (user.password ?? user.name) === user.name) return 'finished';
     if (user.password === undefined) return 'no-password';
     if (broken.has(user.profile)) return 'plan-broken';
     return usable.has(user.profile) ? undefined : 'no-plan';

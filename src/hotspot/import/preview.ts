@@ -4,7 +4,7 @@ import { inSlices } from '../in-slices';
 import { readStamp, startsValidity } from '../stamp';
 import type { NewUser } from '../users/new-user';
 import { EXPIRED_MARK } from '../voucher-status';
-import { carryOver, planOf, type Plan } from './carry-over';
+import { importedUser, planOf, type Plan } from './imported-user';
 import type { BadRow, GoodRow, UserFile } from './read-user-file';
 import type { Survey } from './survey';
 
@@ -51,7 +51,7 @@ export async function previewImport(
     if (!own) preview.missingProfiles.set(profile, (preview.missingProfiles.get(profile) ?? 0) + 1);
     const plan = own ?? findPlan(choices.get(profile) ?? '');
     if (!plan) return leaveOut(profile ? 'unknown-profile' : 'no-profile', profile);
-    const added = carryOver(user, plan, survey.now);
+    const added = importedUser(user, plan, survey.now);
     preview.ready.push({
       line,
       user: added,

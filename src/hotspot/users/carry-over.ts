@@ -1,0 +1,45 @@
+import type { UserFields } from '@/routeros/menus/users';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { readStamp } from '../stamp';
+import { hasVoucherComment, renewalComment, renewalTag } from '../voucher-origin';
+import { EXPIRED_MARK, type VoucherStatus } from '../voucher-status';
+
+/** What a user had left where it came from. */
+interface Remainder {
+  comment: string;
+  stage: VoucherStatus['stage'] | 'unreadable';
+  /** Absent without a limit, so 0 means that nothing is left. */
+  timeLeft?: number;
+  dataLeft?: number;
+}
+
+export function isUsedUp(
+  { stage, timeLeft, dataLeft, comment }: Remainder,
+  now: WallTime | undefined,
+): boolean {
+  const stamp = readStamp(comment);
+  const past = typeof stamp === 'object' && now !== undefined && stamp.expiresAt <= now;
+  return past || stage === 'finished' || timeLeft === 0 || dataLeft === 0;
+}
+
+/** A new user's counters start at zero, so what was left becomes the limit, and a finished user gets the mark. */
+export function carryOver(
+  user: Remainder,
+  now: WallTime | undefined,
+  how: 'imported' | 'restored',
+): Required<Pick<UserFields, 'comment' | 'timeLimit' | 'dataLimit'>> {
+  const { comment, stage, timeLeft = 0, dataLeft } = user;
+  const finished = isUsedUp(user, now);
+  const passesForStock =
+    !finished &&
+    stage === 'in-use' &&
+    hasVoucherComment(comment) &&
+    !readStamp(comment) &&
+    !renewalTag(comment);
+  return {
+    comment: passesForStock ? renewalComment(how, comment) : comment,
+    timeLimit: finished ? EXPIRED_MARK : timeLeft,
+    // A limit of 0 would be none at all.
+    dataLimit: dataLeft === undefined ? 0 : Math.max(1, dataLeft),
+  };
+}
