@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { readHistory, type History } from '@/hotspot/stock/history';
 import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
 import { takeStock, type Stock } from '@/hotspot/stock/stock';
 import { batches } from '@/storage/tables/batches';
 import { sightings } from '@/storage/tables/sightings';
 import { useRecord, useRecords } from '@/ui/stored';
+import { useLatest } from '@/ui/use-latest';
 import { useConnection } from '../connection/connection';
 import { useProfiles, useSessions } from '../connection/router-data';
 import { useSalesBook } from '../sales/use-sales';
@@ -15,17 +16,6 @@ import { useUsers } from '../users/use-users';
 export type StockQuery = Pick<UseQueryResult<Stock>, 'data' | 'error'> & {
   refetch: () => Promise<unknown>;
 };
-
-/** The result of the latest work, with the earlier one kept until it is ready. */
-function useLatest<Result>(work: Promise<Result> | undefined): Result | undefined {
-  const [result, setResult] = useState<Result>();
-  useEffect(() => {
-    let current = true;
-    void work?.then((value) => current && setResult(value));
-    return () => void (current = false);
-  }, [work]);
-  return result;
-}
 
 function useHistory(book: ReturnType<typeof useSalesBook>['data']): History | undefined {
   const routerId = useConnection().router.id;

@@ -1,5 +1,5 @@
 import { notifyManager, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { NameIndex } from '@/hotspot/diagnosis/name-index';
 import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
@@ -11,6 +11,7 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { useRecords, useStorage } from '@/ui/stored';
+import { useLatest } from '@/ui/use-latest';
 import { useConnection } from '../connection/connection';
 import { useRouterQuery } from '../connection/use-router-query';
 import { useSalesBook } from '../sales/use-sales';
@@ -64,17 +65,6 @@ export function useLogEntries(): readonly LogEntry[] | undefined {
   }).data?.entries;
 }
 
-/** The last result stays in use while the next is being built. */
-function useBuilt<Result>(building: Promise<Result> | undefined): Result | undefined {
-  const [built, setBuilt] = useState<Result>();
-  useEffect(() => {
-    let current = true;
-    void building?.then((result) => current && setBuilt(result));
-    return () => void (current = false);
-  }, [building]);
-  return built;
-}
-
 /** Of the users that some screen has read. It asks the router for nothing. */
 export function useUserIndex(): NameIndex<HotspotUser> | undefined {
   const queries = useQueryClient();
@@ -83,7 +73,7 @@ export function useUserIndex(): NameIndex<HotspotUser> | undefined {
     [queries],
   );
   const all = useSyncExternalStore(subscribe, () => queries.getQueryData<HotspotUser[]>(USERS_KEY));
-  return useBuilt(useMemo(() => all && NameIndex.of(all, ({ name }) => name), [all]));
+  return useLatest(useMemo(() => all && NameIndex.of(all, ({ name }) => name), [all]));
 }
 
 /** `behind` is true while it lacks sales that the phone has. */
@@ -95,6 +85,6 @@ export function usePast(): { past: Past | undefined; behind: boolean } {
     () => (isPending ? undefined : indexPast(book?.ledger, all).then((past) => ({ past, version }))),
     [isPending, book, version, all],
   );
-  const built = useBuilt(building);
+  const built = useLatest(building);
   return { past: built?.past, behind: built?.version !== version };
 }

@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import type { SalesBook } from '@/hotspot/sales/book';
 import type { DayRange } from '@/hotspot/sales/days';
 import { handedOverUnused } from '@/hotspot/sales/handed-over';
-import type { Total } from '@/hotspot/sales/ledger';
+import type { Ledger, Total } from '@/hotspot/sales/ledger';
 import { buildReport, chartBars, type Bars, type Report } from '@/hotspot/sales/report';
-import { batches } from '@/storage/tables/batches';
+import { batches, type Batch } from '@/storage/tables/batches';
 import { useRecords } from '@/ui/stored';
+import { useLatest } from '@/ui/use-latest';
 import { useConnection } from '../connection/connection';
 
 export interface ShownReport extends Report {
@@ -13,23 +14,22 @@ export interface ShownReport extends Report {
   handedOver: Total;
 }
 
+async function addUp(ledger: Ledger, range: DayRange, ownBatches: readonly Batch[]): Promise<ShownReport> {
+  const [report, handedOver] = await Promise.all([
+    buildReport(ledger, range, ownBatches),
+    handedOverUnused(ledger, ownBatches),
+  ]);
+  return { ...report, handedOver, chart: chartBars(ledger, range) };
+}
+
 /** The last finished report stays on show, under its own range, while the next is added up. */
 export function useReport(book: SalesBook | undefined, { first, last }: DayRange): ShownReport | undefined {
   const ownBatches = useRecords(batches, useConnection().router.id);
-  const [shown, setShown] = useState<ShownReport>();
   const version = book?.version();
-  useEffect(() => {
-    if (!book) return;
-    const { ledger } = book;
-    let wanted = true;
-    void Promise.all([
-      buildReport(ledger, { first, last }, ownBatches),
-      handedOverUnused(ledger, ownBatches),
-    ]).then(
-      ([report, handedOver]) =>
-        wanted && setShown({ ...report, handedOver, chart: chartBars(ledger, report.range) }),
-    );
-    return () => void (wanted = false);
-  }, [book, version, first, last, ownBatches]);
-  return shown;
+  return useLatest(
+    useMemo(
+      () => (book && version !== undefined ? addUp(book.ledger, { first, last }, ownBatches) : undefined),
+      [book, version, first, last, ownBatches],
+    ),
+  );
 }
