@@ -9,10 +9,10 @@ import { syncSales, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { batches, type Batch } from '@/storage/tables/batches';
-import { useRecords, useStorage } from '@/ui/stored';
+import { useStorage } from '@/ui/stored';
 import { useLatest } from '@/ui/use-latest';
 import { useConnection } from '../connection/connection';
+import { useRouterBatches } from '../connection/use-router-batches';
 import { useRouterQuery } from '../connection/use-router-query';
 import { useSalesBook } from '../sales/use-sales';
 import { USERS_KEY } from '../users/user-table';
@@ -22,12 +22,8 @@ import { CHECK_KEY } from './use-lookup';
 const WHOLE_READ_LIMIT = 2000;
 const LOG_KEY = [...CHECK_KEY, 'log'];
 
-function useBatches(): readonly Batch[] {
-  return useRecords(batches, useConnection().router.id);
-}
-
 export function useCard(name: string): Card | undefined {
-  const all = useBatches();
+  const all = useRouterBatches();
   return useMemo(() => cardOf(name, all), [name, all]);
 }
 
@@ -78,7 +74,7 @@ export function useUserIndex(): NameIndex<HotspotUser> | undefined {
 
 /** `behind` is true while it lacks sales that the phone has. */
 export function usePast(): { past: Past | undefined; behind: boolean } {
-  const all = useBatches();
+  const all = useRouterBatches();
   const { data: book, isPending } = useSalesBook();
   const version = book?.version();
   const building = useMemo(

@@ -4,10 +4,9 @@ import type { DayRange } from '@/hotspot/sales/days';
 import { handedOverUnused } from '@/hotspot/sales/handed-over';
 import type { Ledger, Total } from '@/hotspot/sales/ledger';
 import { buildReport, chartBars, type Bars, type Report } from '@/hotspot/sales/report';
-import { batches, type Batch } from '@/storage/tables/batches';
-import { useRecords } from '@/ui/stored';
+import type { Batch } from '@/storage/tables/batches';
 import { useLatest } from '@/ui/use-latest';
-import { useConnection } from '../connection/connection';
+import { useRouterBatches } from '../connection/use-router-batches';
 
 export interface ShownReport extends Report {
   chart: Bars;
@@ -24,7 +23,7 @@ async function addUp(ledger: Ledger, range: DayRange, ownBatches: readonly Batch
 
 /** The last finished report stays on show, under its own range, while the next is added up. */
 export function useReport(book: SalesBook | undefined, { first, last }: DayRange): ShownReport | undefined {
-  const ownBatches = useRecords(batches, useConnection().router.id);
+  const ownBatches = useRouterBatches();
   const version = book?.version();
   return useLatest(
     useMemo(

@@ -2,13 +2,11 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openCodes } from '@/hotspot/vouchers/batch';
-import { batches } from '@/storage/tables/batches';
 import { useConfirm } from '@/ui/confirm';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { useRecords } from '@/ui/stored';
-import { useConnection } from '../connection/connection';
 import { useAccess } from '../connection/use-access';
+import { useRouterBatches } from '../connection/use-router-batches';
 import { ProgressSheet } from '../users/progress-sheet';
 import { BatchSummary } from './batch-summary';
 import { ShareButtons } from './share-buttons';
@@ -17,7 +15,7 @@ import { useBatchRun } from './use-batch-run';
 /** Offers to finish the batches that a crash, a failure or a cancel left open. */
 export function UnfinishedBatches(): ReactNode {
   const { t } = useTranslation('vouchers');
-  const all = useRecords(batches, useConnection().router.id);
+  const all = useRouterBatches();
   // The Sell screen finishes its own sales.
   const open = useMemo(() => all.filter((batch) => !batch.counterSale && openCodes(batch).length > 0), [all]);
   const runner = useBatchRun();

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { createBatches, type BatchOrder } from '@/hotspot/vouchers/create-batches';
 import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
 import type { BatchOptions, BatchRun } from '@/hotspot/vouchers/send-batches';
-import { batches, type Batch } from '@/storage/tables/batches';
+import type { Batch } from '@/storage/tables/batches';
 import { ExplainedError } from '@/ui/error-text';
-import { useRecords } from '@/ui/stored';
 import { useAction } from '@/ui/use-action';
-import { useConnection } from '../connection/connection';
+import { useRouterBatches } from '../connection/use-router-batches';
 import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from '../users/progress-sheet';
 import { useUserCache } from '../users/use-users';
@@ -57,6 +56,6 @@ export function useBatchRun(): BatchRunner {
 
 /** The batches of a run, as they are stored now. */
 export function useBatches(batchIds: readonly string[]): Batch[] {
-  const all = useRecords(batches, useConnection().router.id);
+  const all = useRouterBatches();
   return batchIds.flatMap((wanted) => all.find(({ id }) => id === wanted) ?? []);
 }
