@@ -3,17 +3,16 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { NameIndex } from '@/hotspot/diagnosis/name-index';
 import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
-import { openSalesBook } from '@/hotspot/sales/book';
 import type { Sale } from '@/hotspot/sales/sale';
-import { syncSales, type SyncOutcome } from '@/hotspot/sales/sync';
+import { copySales, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { useStorage } from '@/ui/stored';
 import { useLatest } from '@/ui/use-latest';
 import { useConnection } from '../connection/connection';
 import { useRouterBatches } from '../connection/use-router-batches';
 import { useRouterQuery } from '../connection/use-router-query';
+import { useRouterTarget } from '../connection/use-router-target';
 import { useSalesBook } from '../sales/use-sales';
 import { USERS_KEY } from '../users/user-table';
 import { CHECK_KEY } from './use-lookup';
@@ -29,14 +28,12 @@ export function useCard(name: string): Card | undefined {
 
 /** Brings in the router's newest sales. Null on a router that has none to give. */
 export function useNewSales(enabled = true): UseQueryResult<SyncOutcome | null> {
-  const storage = useStorage();
-  const { router, isDemo } = useConnection();
+  const target = useRouterTarget();
+  const { isDemo } = useConnection();
   const wholeReadLimit = isDemo ? undefined : WHOLE_READ_LIMIT;
   return useRouterQuery({
     key: [...CHECK_KEY, 'sales'],
-    read: async (run) =>
-      (await ifAvailable(syncSales(run, await openSalesBook(storage, router.id), { wholeReadLimit }))) ??
-      null,
+    read: async (run) => (await copySales({ ...target, run }, { wholeReadLimit })).outcome ?? null,
     enabled,
   });
 }

@@ -2,9 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { openSalesBook, type SalesBook } from '@/hotspot/sales/book';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
-import { syncSales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
+import { copySales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { Run } from '@/routeros/command';
-import { ifAvailable } from '@/routeros/menus/menu';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { clockOffsets, salesMarks } from '@/storage/tables/sales';
 import { useRecord, useStorage } from '@/ui/stored';
@@ -43,7 +42,7 @@ export function useSalesSync(
     // No report can be drawn before "today" is known. After that, the sales matter more.
     const clockKnown = storage.get(clockOffsets, { routerId }) !== undefined;
     if (!clockKnown) await noteRouterClock(run, storage, routerId);
-    const outcome = await ifAvailable(syncSales(run, await openSalesBook(storage, routerId), options));
+    const { outcome } = await copySales({ run, storage, routerId }, options);
     if (clockKnown) await noteRouterClock(run, storage, routerId);
     return outcome ?? null;
   }

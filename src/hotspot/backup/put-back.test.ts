@@ -21,12 +21,13 @@ import { addRecord } from '@test/support/sales';
 import { confirmPlans } from '../expiry/confirmation';
 import { savePlan } from '../expiry/save-plan';
 import { scriptOwner } from '../expiry/script-owner';
+import { copySales } from '../sales/sync';
 import { readStatusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
 import { putBack } from './put-back';
 import { countMasked } from './snapshot';
 import { survey } from './survey';
-import { copySales, takeSnapshot } from './take-snapshot';
+import { takeSnapshot } from './take-snapshot';
 
 const MB = 2 ** 20;
 

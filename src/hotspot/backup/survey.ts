@@ -9,6 +9,7 @@ import { scriptOwner, validityOf } from '../expiry/script-owner';
 import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/ledger';
+import { copySales } from '../sales/sync';
 import { isUsedUp } from '../users/carry-over';
 import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
@@ -17,7 +18,6 @@ import { restoredUser } from './restored-user';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 import type { Source } from './source';
 import { stockOf } from './summary';
-import { copySales } from './take-snapshot';
 
 /** `no-plan` also covers a plan of that name which would let its vouchers run for ever. */
 export type LeftOut =

@@ -1,14 +1,13 @@
 import type { Row } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
-import { identified, ifAvailable } from '@/routeros/menus/menu';
+import { identified } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
 import { readCount } from '@/routeros/values/scalars';
 import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
-import { openSalesBook } from '../sales/book';
-import { syncSales } from '../sales/sync';
+import { copySales } from '../sales/sync';
 import { statusContext } from '../status-context';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import type { SavedUser, Snapshot } from './snapshot';
@@ -48,10 +47,6 @@ function savedUserOf(row: Row, context: StatusContext, showsPasswords: boolean):
   const password = showsPasswords && row.password === undefined ? '' : user.password;
   const { timeLeft } = status;
   return { name, password, profile, comment, disabled, macAddress, server, stage, timeLeft, dataLeft };
-}
-
-export async function copySales({ run, storage, routerId }: RouterTarget): Promise<void> {
-  await ifAvailable(syncSales(run, await openSalesBook(storage, routerId)));
 }
 
 /** Reads the plans and users, and brings the phone's sales up to date. It writes nothing to the router. */

@@ -1,9 +1,11 @@
 import type { Run } from '@/routeros/command';
+import { ifAvailable } from '@/routeros/menus/menu';
 import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import { WEEK } from '@/routeros/values/duration';
 import { idNumber } from '@/routeros/values/scalars';
 import { inSlices } from '../in-slices';
-import type { RouterList, SalesBook } from './book';
+import type { RouterTarget } from '../router-target';
+import { openSalesBook, type RouterList, type SalesBook } from './book';
 import { readNewRecords } from './new-records';
 
 /** A removal and an addition in the middle of the list can cancel out in the count. This bounds how long. */
@@ -64,4 +66,13 @@ export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}):
     await readWholeList(run, book, onProgress).finally(() => onProgress?.(0));
     return { kind: 'current' };
   });
+}
+
+/** Opens the phone's copy and brings it up to date. No `outcome` comes from a router that has no sales to give. */
+export async function copySales(
+  { run, storage, routerId }: RouterTarget,
+  options?: SyncOptions,
+): Promise<{ book: SalesBook; outcome: SyncOutcome | undefined }> {
+  const book = await openSalesBook(storage, routerId);
+  return { book, outcome: await ifAvailable(syncSales(run, book, options)) };
 }

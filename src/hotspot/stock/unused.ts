@@ -1,4 +1,3 @@
-import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails, type HotspotUser } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
@@ -6,8 +5,7 @@ import { sightings } from '@/storage/tables/sightings';
 import { readWaitingLogins } from '../expiry/waiting-logins';
 import { userVoucher, type Voucher } from '../printing/voucher';
 import type { RouterTarget } from '../router-target';
-import { openSalesBook } from '../sales/book';
-import { syncSales } from '../sales/sync';
+import { copySales } from '../sales/sync';
 import { readStatusContext } from '../status-context';
 import { removeUsers, type ChangeOutcome } from '../users/change-users';
 import { findUsers } from '../users/find-users';
@@ -23,10 +21,13 @@ export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
 }
 
 /** The latest sales come first, since they are what tells a renewed voucher from a new one. */
-export async function freshHistory({ run, storage, routerId }: RouterTarget): Promise<History> {
-  const book = await openSalesBook(storage, routerId);
-  await ifAvailable(syncSales(run, book));
-  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
+export async function freshHistory(target: RouterTarget): Promise<History> {
+  const { book } = await copySales(target);
+  return readHistory(
+    target.storage.list(batches, target.routerId),
+    book.ledger,
+    storage.get(sightings, { routerId }),
+  );
 }
 
 async function stillUnused(
