@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { diagnose, type Diagnosis } from '@/routeros/doctor/diagnose';
 import type { Endpoint, Login } from '@/routeros/endpoint';
+import { useAbortable } from '@/ui/use-abortable';
 
 interface Test {
   /** What was tested. */
@@ -17,16 +18,14 @@ export interface DiagnosisState {
 /** A test counts only while the form still holds what was tested, so no answer is shown for another router. */
 export function useDiagnosis(endpoint: Endpoint | undefined, login: Login | undefined): DiagnosisState {
   const [test, setTest] = useState<Test>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useAbortable();
 
   const current = endpoint && login && test?.key === keyOf(endpoint, login) ? test : undefined;
   return {
     busy: current !== undefined && !current.diagnosis,
     diagnosis: current?.diagnosis,
     start(target, credentials) {
-      running.current?.abort();
-      const { signal } = (running.current = new AbortController());
+      const signal = running.begin();
       const key = keyOf(target, credentials);
       setTest({ key });
       void diagnose(target, credentials, { signal }).then((diagnosis) => {

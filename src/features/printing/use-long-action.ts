@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useAbortable } from '@/ui/use-abortable';
 import { useAction, type ActionState } from '@/ui/use-action';
 import type { Progress } from './progress';
 
@@ -12,12 +13,8 @@ export interface LongAction<Args extends unknown[]> extends ActionState<Args> {
 export function useLongAction<Args extends unknown[]>(
   work: (progress: Progress, ...args: Args) => Promise<unknown>,
 ): LongAction<Args> {
-  const running = useRef<AbortController>(undefined);
+  const running = useAbortable();
   const [done, report] = useState(0);
-  useEffect(() => () => running.current?.abort(), []);
-  const action = useAction((...args: Args) => {
-    running.current = new AbortController();
-    return work({ report, signal: running.current.signal }, ...args);
-  });
-  return { ...action, done, stop: () => running.current?.abort() };
+  const action = useAction((...args: Args) => work({ report, signal: running.begin() }, ...args));
+  return { ...action, done, stop: running.stop };
 }

@@ -1,15 +1,16 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BulkOptions } from '@/hotspot/users/outcome';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Progress } from '@/ui/states';
+import { useAbortable } from '@/ui/use-abortable';
 
 export interface Work {
   title: string;
   done: number;
   total: number;
-  stop: AbortController;
+  stop: () => void;
 }
 
 type Track = <Result>(
@@ -21,13 +22,12 @@ type Track = <Result>(
 /** Runs long jobs for a `ProgressSheet`. Leaving the screen cancels the one under way. */
 export function useTrackedWork(): [Work | undefined, Track] {
   const [work, setWork] = useState<Work>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useAbortable();
   const track: Track = (title, total, job) => {
-    const stop = (running.current = new AbortController());
+    const { stop } = running;
     setWork({ title, done: 0, total, stop });
     return job({
-      signal: stop.signal,
+      signal: running.begin(),
       onProgress: (done, all) => setWork({ title, done, total: all, stop }),
     }).finally(() => setWork(undefined));
   };
@@ -38,7 +38,7 @@ export function ProgressSheet({ title, done, total, stop }: Work): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const [stopping, setStopping] = useState(false);
   const cancel = (): void => {
-    stop.abort();
+    stop();
     setStopping(true);
   };
   return (
