@@ -20,6 +20,12 @@ export function errorText(error: unknown): ErrorText {
   return t('errors.unexpected', { returnObjects: true });
 }
 
+/** One line, for a place that already says what failed. */
+export function errorReason(error: unknown): string {
+  const { title, text } = errorText(error);
+  return text ?? title;
+}
+
 export function failureText(failure: Failure): ErrorText {
   switch (failure.kind) {
     case 'refused':

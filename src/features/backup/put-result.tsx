@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PutBackResult } from '@/hotspot/backup/put-back';
 import type { PlanFailure } from '@/hotspot/backup/put-plans';
-import { errorText } from '@/ui/error-text';
+import { errorReason } from '@/ui/error-text';
 import { ErrorNotice, Notice } from '@/ui/notice';
 
 interface Props {
@@ -20,8 +20,7 @@ export function PutResult({
   function why(failure: PlanFailure): string {
     if (failure === 'would-cut-off') return t('put.would-cut-off');
     if (typeof failure === 'string') return t(`expiry:cannotEnforce.${failure}`);
-    const { title, text } = errorText(failure);
-    return text ?? title;
+    return errorReason(failure);
   }
   return (
     <>

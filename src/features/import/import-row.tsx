@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EXPIRED_MARK } from '@/hotspot/voucher-status';
 import { Badge } from '@/ui/badge';
-import { errorText } from '@/ui/error-text';
+import { errorReason } from '@/ui/error-text';
 import { useFormat } from '@/ui/format/use-format';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -34,7 +34,7 @@ export function ImportRow({ row }: { row: ShownRow }): ReactNode {
     user.comment,
   ];
   let note = warning && t(`warnings.${warning}`);
-  if (outcome?.state === 'failed') note = errorText(outcome.error).text ?? errorText(outcome.error).title;
+  if (outcome?.state === 'failed') note = errorReason(outcome.error);
   else if (outcome?.state === 'exists') note = t('causes.exists');
   else if (outcome && outcome.state !== 'added') note = t(`outcomes.${outcome.state}`);
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@/hotspot/group-by';
 import { Button } from '@/ui/button';
-import { errorText } from '@/ui/error-text';
+import { errorReason } from '@/ui/error-text';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import type { Tone } from '@/ui/theme';
@@ -52,14 +52,13 @@ function ReportSheet({ bulk, report }: { bulk: BulkActions; report: BulkReport }
       <ErrorNotice error={report.stoppedBy} />
       {groups.map((group, index) => {
         const { state = 'pending', error } = group[0] ?? {};
-        const reason = error && errorText(error);
         const count = group.length;
         return (
           <Notice
             key={index}
             tone={TONES[state]}
             title={state === 'done' ? t(`bulk.${verb}.done`, { count }) : t(`bulk.${state}`, { count })}
-            text={reason?.text ?? reason?.title}
+            text={error && errorReason(error)}
           >
             <UserNames users={group.map(({ user }) => user)} />
           </Notice>
