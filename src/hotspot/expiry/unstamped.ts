@@ -5,18 +5,15 @@ import { listSalesRecords } from '@/routeros/menus/sales-records';
 import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
-import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import type { WallTime } from '@/routeros/values/wall-time';
 import { groupBy } from '../group-by';
-import { writeMoney } from '../money';
 import { readPlanHeader, type PlanTerms } from '../plan';
-import { readSale } from '../sales/sale';
+import { FIELD_SEPARATOR, readSale, writeSale } from '../sales/sale';
 import { startsValidity, writeStamp } from '../stamp';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { batchOrigin, renewalTag } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import { LIVE } from './scripts/edition';
-
-const SEPARATOR = '-|-';
 
 /** A voucher that was used and can still log in, but has no end. */
 export interface Unstamped {
@@ -41,10 +38,10 @@ export async function findUnstamped(
   if (open.length === 0) return [];
   const records = (await ifAvailable(listSalesRecords(run))) ?? [];
   // Nearly every record is of a stamped user, and is not worth reading in full.
-  const wanted = new Set(open.map(({ name }) => name.split(SEPARATOR, 1)[0]));
+  const wanted = new Set(open.map(({ name }) => name.split(FIELD_SEPARATOR, 1)[0]));
   const sales = groupBy(
     records
-      .filter(({ name }) => wanted.has(name.split(SEPARATOR, 3)[2]))
+      .filter(({ name }) => wanted.has(name.split(FIELD_SEPARATOR, 3)[2]))
       .flatMap(({ name }) => readSale(name) ?? []),
     ({ user }) => user,
   );
@@ -71,9 +68,17 @@ export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded 
   // The router may have stamped it since it was read.
   if ((await users.get(run, user.id))?.comment !== user.comment) return;
   if (terms.recordsSales && !saleRecorded) {
-    const [date = '', time] = writeWallTime(expiresAt - terms.validity, 'named').split(' ');
-    const plan = [writeMoney(terms.price), '', '', writeDuration(terms.validity), user.profile];
-    const name = [date, time, user.name, ...plan, user.comment].join(SEPARATOR);
+    const name = writeSale({
+      at: expiresAt - terms.validity,
+      user: user.name,
+      price: terms.price,
+      address: '',
+      macAddress: '',
+      validity: writeDuration(terms.validity),
+      profile: user.profile,
+      comment: user.comment,
+    });
+    const [date = ''] = name.split(FIELD_SEPARATOR, 1);
     await storedScripts.add(run, { name, source: date, comment: LIVE.salesComment });
   }
   await setKeepingNote(run, user, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });

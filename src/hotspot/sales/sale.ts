@@ -1,5 +1,5 @@
-import { readWallTime, type WallTime } from '@/routeros/values/wall-time';
-import { readMoney, type Money } from '../money';
+import { readWallTime, writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { readMoney, writeMoney, type Money } from '../money';
 
 /** A first login, as the router recorded it. */
 export interface Sale {
@@ -18,13 +18,13 @@ export interface Sale {
   comment: string;
 }
 
-const SEPARATOR = '-|-';
+export const FIELD_SEPARATOR = '-|-';
 const MAC_FIELD = 5;
 const MAC_ADDRESS = /^[\da-f]{2}(?::[\da-f]{2}){5}$/i;
 
 /** Undefined for a record without a readable date, time or price. */
 export function readSale(record: string): Sale | undefined {
-  const fields = record.split(SEPARATOR);
+  const fields = record.split(FIELD_SEPARATOR);
   // A user's name may hold the separator, which moves every later field.
   const found = fields.findIndex((field, index) => index >= MAC_FIELD && MAC_ADDRESS.test(field));
   const mac = found < 0 ? MAC_FIELD : found;
@@ -35,17 +35,26 @@ export function readSale(record: string): Sale | undefined {
   return {
     record,
     at,
-    user: fields.slice(2, mac - 2).join(SEPARATOR),
+    user: fields.slice(2, mac - 2).join(FIELD_SEPARATOR),
     price,
     address: fields[mac - 1] ?? '',
     macAddress: fields[mac] ?? '',
     validity: fields[mac + 1] ?? '',
     profile: fields[mac + 2] ?? '',
-    comment: fields.slice(mac + 3).join(SEPARATOR),
+    comment: fields.slice(mac + 3).join(FIELD_SEPARATOR),
   };
+}
+
+/** The record that a router's own script would have written. */
+export function writeSale(sale: Omit<Sale, 'record'>): string {
+  const { at, user, price, address, macAddress, validity, profile, comment } = sale;
+  const moment = writeWallTime(at, 'named').split(' ');
+  return [...moment, user, writeMoney(price), address, macAddress, validity, profile, comment].join(
+    FIELD_SEPARATOR,
+  );
 }
 
 /** Text in an old code page reads differently on each protocol, and must not make one sale two. */
 export function recordKey(record: string): string {
-  return record.includes(SEPARATOR) ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
+  return record.includes(FIELD_SEPARATOR) ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
 }
