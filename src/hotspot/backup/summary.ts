@@ -5,6 +5,7 @@ import { sites } from '@/storage/tables/sites';
 import { inSlices, pacer } from '../in-slices';
 import { cardPrice, termsOf } from '../plan';
 import { Ledger, type Total } from '../sales/ledger';
+import { totalOf } from '../sales/report';
 import { hasVoucherComment } from '../voucher-origin';
 import { valuesIn, type Backup } from './backup';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
@@ -38,10 +39,7 @@ async function salesOf(backup: Backup, routerId: string): Promise<Total> {
     await inSlices(records, (record) => ledger.add(record));
     await pause();
   }
-  return {
-    count: ledger.size,
-    amount: ledger.days().reduce((sum, day) => sum + ledger.totalOn(day).amount, 0),
-  };
+  return { count: ledger.size, amount: totalOf(ledger).amount };
 }
 
 export async function summarise(backup: Backup): Promise<RouterSummary[]> {

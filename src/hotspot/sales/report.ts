@@ -44,7 +44,7 @@ function dayLine(ledger: Ledger, day: WallTime): Line<WallTime> {
   return { subject: day, ...ledger.totalOn(day) };
 }
 
-export function totalOf(ledger: Ledger, range: DayRange): Total {
+export function totalOf(ledger: Ledger, range?: DayRange): Total {
   const total = { count: 0, amount: 0 };
   for (const day of ledger.days(range)) {
     const { count, amount } = ledger.totalOn(day);
