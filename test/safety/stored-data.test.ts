@@ -17,7 +17,7 @@ import { putBack } from '@/hotspot/backup/put-back';
 import { readBackup } from '@/hotspot/backup/read-backup';
 import { restoreBackup } from '@/hotspot/backup/restore';
 import { summarise } from '@/hotspot/backup/summary';
-import { checkExpiry, verdictOf } from '@/hotspot/expiry/check';
+import { checkExpiry, expiryVerdict } from '@/hotspot/expiry/check';
 import { planTrouble } from '@/hotspot/expiry/plan-trouble';
 import { planRepair } from '@/hotspot/expiry/repair-plan';
 import { savePlan } from '@/hotspot/expiry/save-plan';
@@ -215,7 +215,7 @@ describe('from a newer version', () => {
     const before = everything();
 
     const check = await checkExpiry(target, phoneTimeOf(router));
-    expect([verdictOf(check), planRepair(check)]).toEqual(['newer', undefined]);
+    expect([expiryVerdict(check), planRepair(check)]).toEqual(['newer', undefined]);
     const [day] = await profiles.list(target.run, { name: 'Day' });
     expect(await planTrouble(target, day)).toBe('newer-scripts');
     for (const draft of [{ id: day.id, fields: {} }, { fields: { name: 'Week' } }]) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { verdictOf, type ExpiryCheck } from '@/hotspot/expiry/check';
+import { expiryVerdict, type ExpiryCheck } from '@/hotspot/expiry/check';
 import { Button } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon } from '@/ui/icon';
@@ -22,7 +22,7 @@ export function Verdict({ check }: { check: ExpiryCheck }): ReactNode {
   const { t } = useTranslation('expiry');
   const format = useFormat();
   const go = useGo();
-  const verdict = verdictOf(check);
+  const verdict = expiryVerdict(check);
   return (
     <Tile style={{ flexGrow: 0 }}>
       <Row gap="md" aria-live="polite">

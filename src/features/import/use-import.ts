@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
 import { MOST_FILE_BYTES, readUserFile, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
-import { surveyRouter, type Survey } from '@/hotspot/import/survey';
+import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
 import { openSalesBook } from '@/hotspot/sales/book';
 import { addUsers, type AddOutcome } from '@/hotspot/users/add-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
@@ -16,7 +16,7 @@ import { useUserCache } from '../users/use-users';
 export interface Reviewed {
   fileName: string;
   file: UserFile;
-  survey: Survey;
+  survey: ImportSurvey;
   choices: ProfileChoices;
   preview: Preview;
   /** Its outcomes follow `preview.ready`. */

@@ -99,7 +99,7 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
 }
 
 /** `unproven` found nothing wrong, but has not seen a real login stamped on each of our plans. */
-export function verdictOf(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' | 'newer' {
+export function expiryVerdict(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' | 'newer' {
   const { clock, plans } = check;
   if (check.overdue.length + check.unstamped.length + check.damaged.length > 0) return 'broken';
   if (plans.length === 0) return 'unused';

@@ -6,7 +6,7 @@ import type { NewUser } from '../users/new-user';
 import { EXPIRED_MARK } from '../voucher-status';
 import { importedUser, planOf, type Plan } from './imported-user';
 import type { BadRow, GoodRow, UserFile } from './read-user-file';
-import type { Survey } from './survey';
+import type { ImportSurvey } from './survey';
 
 type RouterCause = 'exists' | 'sold' | 'reserved' | 'no-profile' | 'unknown-profile' | 'unknown-server';
 
@@ -31,7 +31,7 @@ export type ProfileChoices = ReadonlyMap<string, string>;
 /** What importing would do. */
 export async function previewImport(
   file: UserFile,
-  survey: Survey,
+  survey: ImportSurvey,
   choices: ProfileChoices,
 ): Promise<Preview> {
   const findPlan = planFinder(survey);
@@ -63,7 +63,7 @@ export async function previewImport(
 }
 
 /** Letter case counts only where it tells two profiles apart. */
-function planFinder({ profiles }: Survey): (name: string) => Plan | undefined {
+function planFinder({ profiles }: ImportSurvey): (name: string) => Plan | undefined {
   const plans = profiles.map(planOf);
   const exact = new Map(plans.map((plan) => [plan.profile.name, plan]));
   const loose = groupBy(plans, ({ profile }) => profile.name.toLowerCase());

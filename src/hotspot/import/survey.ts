@@ -12,7 +12,7 @@ import { findUsers, reservedNames } from '../users/find-users';
 import type { UserFile } from './read-user-file';
 
 /** What the router and its sales say about the users of a file. */
-export interface Survey {
+export interface ImportSurvey {
   profiles: Profile[];
   now: WallTime | undefined;
   taken: ReadonlySet<string>;
@@ -24,7 +24,7 @@ export interface Survey {
 }
 
 /** Only reads. */
-export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile): Promise<Survey> {
+export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile): Promise<ImportSurvey> {
   const comments = new Map<string, string>();
   await inSlices(rows, ({ user }) => comments.set(user.name, user.comment));
   const [allProfiles, now, present, servers] = await Promise.all([
