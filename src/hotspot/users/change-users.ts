@@ -7,7 +7,7 @@ import { findUsers } from './find-users';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 
 /** A user as a list showed it. After a reboot or a restore its id may be another's, so the name must match too. */
-export type Target = Pick<HotspotUser, 'id' | 'name'>;
+export type UserRef = Pick<HotspotUser, 'id' | 'name'>;
 
 /** `user` is the row as it is now, absent once removed. `gone` had vanished before we reached it. */
 export type ChangeOutcome = { state: 'done' | 'skipped'; user?: HotspotUser } | { state: 'gone' } | Unsettled;
@@ -21,7 +21,7 @@ export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled' | 'tim
 
 export function removeUsers(
   run: Run,
-  targets: readonly Target[],
+  targets: readonly UserRef[],
   options: ChangeOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {
   return new Changer(run, undefined, options).changeAll(targets);
@@ -29,7 +29,7 @@ export function removeUsers(
 
 export function setUsers(
   run: Run,
-  targets: readonly Target[],
+  targets: readonly UserRef[],
   fields: BulkFields,
   options: ChangeOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {
@@ -37,7 +37,7 @@ export function setUsers(
 }
 
 /** True when the outcomes do not say what the router now has, or show that its ids have changed. */
-export function leavesListStale(targets: readonly Target[], outcomes: readonly ChangeOutcome[]): boolean {
+export function leavesListStale(targets: readonly UserRef[], outcomes: readonly ChangeOutcome[]): boolean {
   return outcomes.some(
     (outcome, index) =>
       outcome.state === 'unknown' || (outcome.state === 'skipped' && outcome.user?.id !== targets[index]?.id),
@@ -46,7 +46,7 @@ export function leavesListStale(targets: readonly Target[], outcomes: readonly C
 
 const USERS_PER_REQUEST = 100;
 
-type Job = Target & { index: number };
+type Job = UserRef & { index: number };
 type Checked = Job & { user: HotspotUser };
 
 class Changer {
@@ -60,7 +60,7 @@ class Changer {
     private readonly options: ChangeOptions,
   ) {}
 
-  changeAll(targets: readonly Target[]): Promise<BulkResult<ChangeOutcome>> {
+  changeAll(targets: readonly UserRef[]): Promise<BulkResult<ChangeOutcome>> {
     this.outcomes = targets.map(() => ({ state: 'pending' }));
     const jobs = targets.map(({ id, name }, index) => ({ id, name, index }));
     return untilStopped(this.outcomes, async () => {

@@ -3,7 +3,7 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { readStatusContext } from '../status-context';
 import { voucherStatus, type VoucherStatus } from '../voucher-status';
 import { isVoucher, type Members } from '../vouchers/membership';
-import { removeUsers, type ChangeOutcome, type Target } from './change-users';
+import { removeUsers, type ChangeOutcome, type UserRef } from './change-users';
 import type { BulkOptions, BulkResult } from './outcome';
 
 /** Never one that is online, or whose figures cannot be trusted. */
@@ -14,7 +14,7 @@ export function isSpent({ stage, online, problem }: VoucherStatus): boolean {
 /** Judges each voucher again just before it goes, so one that was renewed or logged in meanwhile is `skipped`. */
 export function removeFinishedVouchers(
   run: Run,
-  targets: readonly Target[],
+  targets: readonly UserRef[],
   members: Members,
   options: BulkOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {

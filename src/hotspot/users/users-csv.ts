@@ -5,12 +5,12 @@ import { writeFlag } from '@/routeros/values/scalars';
 import { csvLines, writeCsv, type CsvRow } from '../csv';
 import { inSlices } from '../in-slices';
 import { typedSize } from '../input/typed-size';
-import type { Target } from './change-users';
+import type { UserRef } from './change-users';
 import { findUsers } from './find-users';
 import type { NewUser } from './new-user';
 
 /** The chosen users as the router has them now, passwords included, in the order given. Any that have gone are left out. */
-export async function readChosenUsers(run: Run, chosen: readonly Target[]): Promise<UserDetail[]> {
+export async function readChosenUsers(run: Run, chosen: readonly UserRef[]): Promise<UserDetail[]> {
   const ids = chosen.map(({ id }) => id);
   const found = new Map((await findUsers(run, userDetails, 'id', ids)).map((user) => [user.id, user]));
   return chosen.flatMap(({ id, name }) => {

@@ -1,7 +1,7 @@
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import type { RouterTarget } from '../router-target';
-import type { ChangeOutcome, Target } from '../users/change-users';
+import type { ChangeOutcome, UserRef } from '../users/change-users';
 import type { BulkResult } from '../users/outcome';
 
 function setDeletedAt(
@@ -29,7 +29,7 @@ const SPARED = new Set<ChangeOutcome['state']>(['pending', 'failed', 'skipped'])
 /** Notes the deletion before `remove` sends it, so that after a crash no deleted code passes for a lost one. */
 export async function deleteOnPurpose(
   target: RouterTarget,
-  targets: readonly Target[],
+  targets: readonly UserRef[],
   remove: () => Promise<BulkResult<ChangeOutcome>>,
 ): Promise<BulkResult<ChangeOutcome>> {
   const names = targets.map(({ name }) => name);
