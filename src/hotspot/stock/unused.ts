@@ -23,11 +23,8 @@ export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
 /** The latest sales come first, since they are what tells a renewed voucher from a new one. */
 export async function freshHistory(target: RouterTarget): Promise<History> {
   const { book } = await copySales(target);
-  return readHistory(
-    target.storage.list(batches, target.routerId),
-    book.ledger,
-    storage.get(sightings, { routerId }),
-  );
+  const { storage, routerId } = target;
+  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
 }
 
 async function stillUnused(
