@@ -1,2 +1,25 @@
 import '@formatjs/intl-pluralrules/locale-data/es.js';
-export {};
+
+export { default as active } from './active.json';
+export { default as backup } from './backup.json';
+export { default as batches } from './batches.json';
+export { default as check } from './check.json';
+export { default as common } from './common.json';
+export { default as connection } from './connection.json';
+export { default as dashboard } from './dashboard.json';
+export { default as devices } from './devices.json';
+export { default as doctor } from './doctor.json';
+export { default as expiry } from './expiry.json';
+export { default as lock } from './lock.json';
+export { default as logs } from './logs.json';
+export { default as more } from './more.json';
+export { default as printing } from './printing.json';
+export { default as profiles } from './profiles.json';
+export { default as routers } from './routers.json';
+export { default as sales } from './sales.json';
+export { default as sell } from './sell.json';
+export { default as settings } from './settings.json';
+export { default as site } from './site.json';
+export { default as transfer } from './transfer.json';
+export { default as users } from './users.json';
+export { default as vouchers } from './vouchers.json';
