@@ -5,19 +5,7 @@ export const USERS = '/ip/hotspot/user';
 export const SCRIPTS = '/system/script';
 export const VALIDITY = 86_400;
 
-export const PROMISES = {
-  'shown-exists': 'each code that was shown, shared or printed exists exactly once',
-  'phone-knows': 'the router holds no code of ours that the phone does not know',
-  'sales-match': 'sales equal first logins',
-  'only-chosen': 'nothing was deleted or changed that was not chosen',
-  'whole-lists': 'no partial list was shown as whole',
-  'right-router': 'no action reached the wrong router',
-  'stays-gone': 'no used or deleted code came back as new',
-  'done-once': 'a renewal or added time is applied once, and only reported when it was',
-  'disk-room': 'no code is issued on a disk that was already full',
-  recovers: 'the app does not crash, and finishes its work once the faults have stopped',
-};
-
+/** `promise` is one of the names in docs/reliability.md. */
 export class Violation extends Error {
   constructor(promise, detail) {
     super(`${promise}: ${detail}`);
