@@ -8,7 +8,7 @@ import { readStamp } from '../stamp';
 import { splitComment } from '../users/comment';
 import { renewalComment, renewalTag } from '../voucher-origin';
 import { EXPIRED_MARK } from '../voucher-status';
-import { updateBatch } from '../vouchers/batch';
+import { updateCodes } from '../vouchers/batch';
 import { ALPHABETS, randomText } from '../vouchers/codes';
 import { applyFix, endSessions, readAfresh, type FixResult } from './apply-fix';
 import type { Card } from './past';
@@ -34,12 +34,7 @@ export function limitsOn(profile: Profile | undefined, user: UserDetail, card?: 
 /** Comes before a renewal: one that is cut off after the counters were reset can look like an unsold card. */
 export async function keepOutOfStock(storage: Storage, card: Card | undefined): Promise<void> {
   if (!card || card.code.handedOverAt !== undefined) return;
-  await updateBatch(storage, card.batch, (batch) => ({
-    ...batch,
-    codes: batch.codes.map((code) =>
-      code.name === card.code.name ? { ...code, handedOverAt: Date.now() } : code,
-    ),
-  }));
+  await updateCodes(storage, card.batch, [card.code.name], (code) => ({ ...code, handedOverAt: Date.now() }));
 }
 
 const TAG_LENGTH = 5;

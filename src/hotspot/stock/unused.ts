@@ -11,7 +11,7 @@ import { removeUsers, type ChangeOutcome } from '../users/change-users';
 import { findUsers } from '../users/find-users';
 import type { BulkOptions, BulkResult } from '../users/outcome';
 import { voucherStatus } from '../voucher-status';
-import { updateBatch } from '../vouchers/batch';
+import { updateCodes } from '../vouchers/batch';
 import { deleteOnPurpose } from '../vouchers/deletions';
 import { placeUser, readHistory, type History } from './history';
 import type { StockBatch } from './stock';
@@ -72,10 +72,7 @@ export async function voidUnused(
     targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
   );
   if (batch.ours && voided.size > 0) {
-    await updateBatch(target.storage, batch.ours, (latest) => ({
-      ...latest,
-      codes: latest.codes.map((code) => (voided.has(code.name) ? { ...code, voidedAt: Date.now() } : code)),
-    }));
+    await updateCodes(target.storage, batch.ours, voided, (code) => ({ ...code, voidedAt: Date.now() }));
   }
   return result;
 }

@@ -18,6 +18,20 @@ export function updateBatch(
   });
 }
 
+/** Changes the codes with these names, and leaves the rest. */
+export function updateCodes(
+  storage: Storage,
+  place: BatchPlace,
+  names: Iterable<string>,
+  change: (code: BatchCode) => BatchCode,
+): Promise<void> {
+  const chosen = new Set(names);
+  return updateBatch(storage, place, (batch) => ({
+    ...batch,
+    codes: batch.codes.map((code) => (chosen.has(code.name) ? change(code) : code)),
+  }));
+}
+
 export function voucherOf(batch: Batch, { name, password = name }: BatchCode): NewUser {
   const { profile, timeLimit, dataLimit } = batch;
   return { name, password, profile, timeLimit, dataLimit, comment: batchComment(batch.id) };

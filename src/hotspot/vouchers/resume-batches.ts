@@ -5,7 +5,7 @@ import { groupBy } from '../group-by';
 import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
-import { openCodes, updateBatch, voucherOf } from './batch';
+import { openCodes, updateBatch, updateCodes, voucherOf } from './batch';
 import { freshCodes } from './fresh-codes';
 import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-batches';
 
@@ -75,11 +75,8 @@ async function lookForOpenCodes(
       );
     });
     if (own.length === 0) continue;
-    const made = new Set(own.map(({ name }) => name));
-    await updateBatch(target.storage, batch, (latest) => ({
-      ...latest,
-      codes: latest.codes.map((code) => (made.has(code.name) ? inState(code, 'confirmed') : code)),
-    }));
+    const made = own.map(({ name }) => name);
+    await updateCodes(target.storage, batch, made, (code) => inState(code, 'confirmed'));
     options.onUsers?.(own);
   }
   return unusable;
