@@ -1,3 +1,4 @@
+import type { Profile } from '@/routeros/menus/profiles';
 import { DAY, readDuration, writeDuration } from '@/routeros/values/duration';
 import { readCount } from '@/routeros/values/scalars';
 import { readMoney, writeMoney, type Money } from './money';
@@ -18,6 +19,10 @@ export interface PlanTerms {
   dataLimit: number;
   /** Header fields that another tool added, kept for it. */
   otherFields: readonly string[];
+}
+
+export interface Plan extends Profile {
+  terms: PlanTerms;
 }
 
 export const NO_TERMS: PlanTerms = {

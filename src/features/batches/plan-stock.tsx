@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import type { Plan } from '@/hotspot/plan';
 import type { PlanStock } from '@/hotspot/stock/stock';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';

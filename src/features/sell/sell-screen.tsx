@@ -1,8 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
+import type { Plan } from '@/hotspot/plan';
 import { cutOffSales, finishedSales } from '@/hotspot/stock/counter-sales';
-import { hasLimits, plansOnSale, type Offer, type Plan } from '@/hotspot/stock/plans-on-sale';
+import { hasLimits, plansOnSale, type Offer } from '@/hotspot/stock/plans-on-sale';
 import { Grid } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { EmptyState } from '@/ui/states';

@@ -1,7 +1,7 @@
+import type { Plan } from '@/hotspot/plan';
 import { openSalesBook } from '@/hotspot/sales/book';
 import { readHistory, type History } from '@/hotspot/stock/history';
 import { readLowStock } from '@/hotspot/stock/low-stock';
-import type { Plan } from '@/hotspot/stock/plans-on-sale';
 import type { PlanStock } from '@/hotspot/stock/stock';
 import { batches } from '@/storage/tables/batches';
 import { sightings } from '@/storage/tables/sightings';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { hasLimits, offersOf, type Offer, type Plan } from '@/hotspot/stock/plans-on-sale';
+import type { Plan } from '@/hotspot/plan';
+import { hasLimits, offersOf, type Offer } from '@/hotspot/stock/plans-on-sale';
 import { readQuickPrints } from '@/hotspot/stock/quick-print';
 import { useRouterQuery } from '../connection/use-router-query';
 

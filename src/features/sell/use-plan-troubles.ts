@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { planTroubles, type PlanTrouble } from '@/hotspot/expiry/plan-trouble';
-import type { Plan } from '@/hotspot/stock/plans-on-sale';
+import type { Plan } from '@/hotspot/plan';
 import { useAccess } from '../connection/use-access';
 import { useRouterQuery } from '../connection/use-router-query';
 import { useRouterTarget } from '../connection/use-router-target';

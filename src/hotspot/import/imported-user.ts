@@ -1,22 +1,16 @@
-import type { Profile } from '@/routeros/menus/profiles';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { termsOf, type PlanTerms } from '../plan';
+import type { Plan } from '../plan';
 import { carryOver } from '../users/carry-over';
 import type { NewUser } from '../users/new-user';
 import { amountLeft, EXPIRED_MARK } from '../voucher-status';
 import type { FileUser } from './user-row';
 
-export interface Plan {
-  profile: Profile;
-  terms: PlanTerms;
-}
-
-export function planOf(profile: Profile): Plan {
-  return { profile, terms: termsOf(profile) };
-}
-
 /** A limit that the file has no column for is the plan's. */
-export function importedUser(user: FileUser, { profile, terms }: Plan, now: WallTime | undefined): NewUser {
+export function importedUser(
+  user: FileUser,
+  { name: profile, terms }: Plan,
+  now: WallTime | undefined,
+): NewUser {
   const { timeUsed, dataUsed, timeLimit = terms.timeLimit, dataLimit = terms.dataLimit, ...kept } = user;
   const remainder = {
     comment: user.comment,
@@ -24,5 +18,5 @@ export function importedUser(user: FileUser, { profile, terms }: Plan, now: Wall
     timeLeft: amountLeft(timeLimit, timeUsed),
     dataLeft: amountLeft(dataLimit, dataUsed),
   } as const;
-  return { ...kept, profile: profile.name, ...carryOver(remainder, now, 'imported') };
+  return { ...kept, profile, ...carryOver(remainder, now, 'imported') };
 }

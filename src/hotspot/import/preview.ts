@@ -1,10 +1,10 @@
-import { validityOf } from '../expiry/script-owner';
 import { groupBy } from '../group-by';
 import { inSlices } from '../in-slices';
+import { termsOf, type Plan } from '../plan';
 import { readStamp, startsValidity } from '../stamp';
 import type { NewUser } from '../users/new-user';
 import { EXPIRED_MARK } from '../voucher-status';
-import { importedUser, planOf, type Plan } from './imported-user';
+import { importedUser } from './imported-user';
 import type { BadRow, GoodRow, UserFile } from './read-user-file';
 import type { ImportSurvey } from './survey';
 
@@ -35,7 +35,6 @@ export async function previewImport(
   choices: ProfileChoices,
 ): Promise<Preview> {
   const findPlan = planFinder(survey);
-  const validities = new Map(survey.profiles.map((profile) => [profile, validityOf(profile)]));
   const preview: Preview = { ready: [], leftOut: [...file.bad], missingProfiles: new Map() };
 
   await inSlices(file.rows, ({ line, user }: GoodRow) => {
@@ -55,7 +54,7 @@ export async function previewImport(
     preview.ready.push({
       line,
       user: added,
-      warning: warningFor(added, Boolean(validities.get(plan.profile))),
+      warning: warningFor(added, plan.terms.validity > 0),
     });
   });
   preview.leftOut.sort((a, b) => a.line - b.line);
@@ -64,9 +63,9 @@ export async function previewImport(
 
 /** Letter case counts only where it tells two profiles apart. */
 function planFinder({ profiles }: ImportSurvey): (name: string) => Plan | undefined {
-  const plans = profiles.map(planOf);
-  const exact = new Map(plans.map((plan) => [plan.profile.name, plan]));
-  const loose = groupBy(plans, ({ profile }) => profile.name.toLowerCase());
+  const plans = profiles.map((profile) => ({ ...profile, terms: termsOf(profile) }));
+  const exact = new Map(plans.map((plan) => [plan.name, plan]));
+  const loose = groupBy(plans, ({ name }) => name.toLowerCase());
   return (name) => {
     const alike = loose.get(name.toLowerCase());
     return exact.get(name) ?? (alike?.length === 1 ? alike[0] : undefined);

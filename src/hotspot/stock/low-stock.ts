@@ -1,10 +1,10 @@
 import type { Run } from '@/routeros/command';
 import { users } from '@/routeros/menus/users';
 import { countRows } from '../count-rows';
+import type { Plan } from '../plan';
 import { readStatusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
 import type { History } from './history';
-import type { Plan } from './plans-on-sale';
 import { takeStock, type PlanStock } from './stock';
 
 /** Past this many users that have never logged out, a plan is taken to have stock. */

@@ -1,11 +1,7 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import { REHEARSAL } from '../expiry/scripts/edition';
-import { cardPrice, readPlanHeader, type PlanTerms } from '../plan';
+import { cardPrice, readPlanHeader, type Plan } from '../plan';
 import type { QuickPrint } from './quick-print';
-
-export interface Plan extends Profile {
-  terms: PlanTerms;
-}
 
 /** The profiles that carry terms, cheapest first. */
 export function plansOnSale(allProfiles: readonly Profile[]): Plan[] {

@@ -4,6 +4,7 @@ import { users } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import type { Plan } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { readStatusContext } from '../status-context';
 import { findUsers } from '../users/find-users';
@@ -15,7 +16,6 @@ import { markDeleted } from '../vouchers/deletions';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
 import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
-import type { Plan } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
 const SHAPE: CodeShape = { prefix: '', length: 8, characters: 'mixed' };

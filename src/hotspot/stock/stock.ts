@@ -2,11 +2,11 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import type { Batch } from '@/storage/tables/batches';
 import { inSlices } from '../in-slices';
 import type { Money } from '../money';
+import type { Plan } from '../plan';
 import { batchComment, batchOrigin } from '../voucher-origin';
 import type { VoucherStatus } from '../voucher-status';
 import { isCounterSale } from './counter-sales';
 import { placeUser, type History, type Standing } from './history';
-import type { Plan } from './plans-on-sale';
 import { findVanished } from './vanished';
 
 export interface StockVoucher {

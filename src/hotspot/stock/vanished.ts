@@ -1,8 +1,8 @@
 import { inSlices } from '../in-slices';
+import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
 import { confirmedCodes, voucherOf } from '../vouchers/batch';
 import type { History } from './history';
-import type { Plan } from './plans-on-sale';
 
 /**
  * Our codes that have left the router, with no sign of use and no deletion from this phone. A full disk
