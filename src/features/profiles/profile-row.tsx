@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cardPrice, NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { cardPrice, termsOf } from '@/hotspot/plan';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
 import { IconButton } from '@/ui/button';
@@ -44,7 +44,7 @@ export function ProfileRow({ profile, onOpen, onDelete, children }: Props): Reac
   const money = useMoney();
   const wide = useWideWindow();
   const limits = useLimitTexts(profile);
-  const terms = readPlanHeader(profile.onLogin) ?? NO_TERMS;
+  const terms = termsOf(profile);
   const Cells = wide ? Row : Column;
   return (
     <ListRow

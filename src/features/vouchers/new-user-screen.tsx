@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
+import { termsOf } from '@/hotspot/plan';
 import { createUser } from '@/hotspot/users/save-user';
 import type { Profile } from '@/routeros/menus/profiles';
 import { batches, type Batch } from '@/storage/tables/batches';
@@ -42,7 +42,7 @@ export function NewUserScreen(): ReactNode {
 }
 
 const planLimits = (profile: Profile | undefined): ReturnType<typeof limitsText> =>
-  limitsText(readPlanHeader(profile?.onLogin ?? '') ?? NO_TERMS);
+  limitsText(termsOf(profile));
 
 /** Starts from the plan that the link names, or else the last batch's. `default` comes last: it seldom limits anything. */
 function useStartingText(allProfiles: readonly Profile[]): Partial<FormText> {
