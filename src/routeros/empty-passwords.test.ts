@@ -1,4 +1,5 @@
-import { connectedSite, USERS } from '@test/support/plans';
+import { USERS } from '@simulator/core/paths';
+import { connectedSite } from '@test/support/plans';
 import { userDetails } from './menus/users';
 
 const NOT_SENSITIVE = ['read', 'write', 'api', 'rest-api'];

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
+import { PROFILES } from '@simulator/core/paths';
 import { PASSPHRASE } from '@test/support/backups';
 import { startBrowserApp } from '@test/support/browser';
 import { addAndOpenRouter, button, choose, fill, openTab, press, routerCard } from '@test/support/journeys';
-import { DAY_PLAN, PROFILES, salesOf } from '@test/support/plans';
+import { DAY_PLAN, salesOf } from '@test/support/plans';
 import { printedPdf, scanQrCodes } from '@test/support/printed-pages';
 import { simulate } from '@test/support/simulators';
 

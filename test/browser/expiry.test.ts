@@ -1,6 +1,7 @@
+import { USERS } from '@simulator/core/paths';
 import { startBrowserApp } from '@test/support/browser';
 import { addAndOpenRouter, openTab, press } from '@test/support/journeys';
-import { addMikhmonPlan, addVoucher, USERS } from '@test/support/plans';
+import { addMikhmonPlan, addVoucher } from '@test/support/plans';
 import { simulate } from '@test/support/simulators';
 
 let app;

@@ -1,9 +1,10 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
+import { USERS } from '@simulator/core/paths';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
 import { startBrowserApp } from '@test/support/browser';
 import { addAndOpenRouter, choose, fill, openTab, press, routerCard } from '@test/support/journeys';
-import { salesOf, USERS } from '@test/support/plans';
+import { salesOf } from '@test/support/plans';
 import { printedPdf, scanQrCodes } from '@test/support/printed-pages';
 import { simulate } from '@test/support/simulators';
 

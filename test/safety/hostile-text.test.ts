@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
+import { PROFILES, USERS } from '@simulator/core/paths';
 import { backupOf, phoneWith, putRouter, savedRouter } from '@test/support/backups';
 import { HOSTILE_TEXTS } from '@test/support/hostile-text';
-import { commentOf, DAY_PLAN, PROFILES, scriptErrors, USERS } from '@test/support/plans';
+import { commentOf, DAY_PLAN, scriptErrors } from '@test/support/plans';
 import { english, sampleVoucher, sampleWording, unwatched } from '@test/support/sample-vouchers';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { sheetHtml } from '@/features/printing/sheet-html';

@@ -1,3 +1,4 @@
+import { USERS } from '@simulator/core/paths';
 import {
   fill,
   launchApp,
@@ -14,7 +15,7 @@ import {
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { filePicker } from '@test/device/expo-document-picker';
 import { batchOf, PASSPHRASE, putBatch, putRouter, quickFile, savedRouter } from '@test/support/backups';
-import { addMikhmonPlan, connectedSite, USERS } from '@test/support/plans';
+import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 
 // Active, Batches, Check, Expiry, Import, Profiles, Sell and Users show this in their own tests.

@@ -1,18 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { everythingIn, PASSPHRASE, phoneWith } from '@test/support/backups';
-import {
-  commentOf,
-  connectedSite,
-  DAY_PLAN,
-  phoneTimeOf,
-  PROFILES,
-  salesOf,
-  SCHEDULER,
-  scriptErrors,
-  SCRIPTS,
-  USERS,
-} from '@test/support/plans';
+import { commentOf, connectedSite, DAY_PLAN, phoneTimeOf, salesOf, scriptErrors } from '@test/support/plans';
 import { putBack } from '@/hotspot/backup/put-back';
 import { readBackup } from '@/hotspot/backup/read-backup';
 import { restoreBackup } from '@/hotspot/backup/restore';

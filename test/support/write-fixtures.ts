@@ -27,18 +27,10 @@ import { batches } from '@/storage/tables/batches';
 import { charts } from '@/storage/tables/charts';
 import { DEFAULT_PRINT_CHOICES, printChoices } from '@/storage/tables/print-choices';
 import { sites } from '@/storage/tables/sites';
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
-import {
-  addMikhmonPlan,
-  connectedSite,
-  DAY_PLAN,
-  phoneTimeOf,
-  PROFILES,
-  SCHEDULER,
-  SCRIPTS,
-  USERS,
-} from './plans';
+import { addMikhmonPlan, connectedSite, DAY_PLAN, phoneTimeOf } from './plans';
 import { sampleRouter } from './sample-router';
 import { sampleLogo } from './sample-vouchers';
 

@@ -6,6 +6,7 @@ import { savePlan } from '@/hotspot/expiry/save-plan';
 import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { readPassword } from '@/storage/passwords';
 import { routers } from '@/storage/tables/routers';
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { filePicker } from '@test/device/expo-document-picker';
 import { fileSystem } from '@test/device/expo-file-system';
 import { shareSheet } from '@test/device/react-native-share';
@@ -18,7 +19,7 @@ import {
   quickFile,
   savedRouter,
 } from '@test/support/backups';
-import { addVoucher, connectedSite, DAY_PLAN, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
+import { addVoucher, connectedSite, DAY_PLAN } from '@test/support/plans';
 
 // The real key takes seconds under Babel. The browser journey derives it in full.
 jest.mock('@/hotspot/backup/envelope', () => {

@@ -1,7 +1,7 @@
+import { USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
 import { fill, openRouter, press, screen, see, seeNo, storedData, waitFor } from '@test/support/app';
 import { batchOf } from '@test/support/complaints';
-import { USERS } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 import { addCards, addDayPlan, codesOn } from '@test/support/selling';
 import { put } from '@/storage/table';

@@ -1,3 +1,4 @@
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import {
   choose,
   fill,
@@ -13,15 +14,7 @@ import {
   waitFor,
 } from '@test/support/app';
 import { batchOf, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
-import {
-  addVoucher,
-  commentOf,
-  PROFILES,
-  routerWithPlan,
-  salesOf,
-  SCHEDULER,
-  USERS,
-} from '@test/support/plans';
+import { addVoucher, commentOf, routerWithPlan, salesOf } from '@test/support/plans';
 import { fireEvent } from '@testing-library/react-native';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';

@@ -1,5 +1,6 @@
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
-import { addMikhmonPlan, addVoucher, PROFILES, SCHEDULER, USERS } from '@test/support/plans';
+import { addMikhmonPlan, addVoucher } from '@test/support/plans';
 
 const LONG_AGO = '2025-11-13 09:00:00';
 

@@ -1,7 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
 import { launchApp, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
-import { addMikhmonPlan, PROFILES, SCHEDULER, SCRIPTS, USERS } from '@test/support/plans';
+import { addMikhmonPlan } from '@test/support/plans';
 import { addCards, codesOn } from '@test/support/selling';
 
 const ADD = { menu: USERS, verb: 'add' };

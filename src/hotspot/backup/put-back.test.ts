@@ -5,18 +5,9 @@ import { users } from '@/routeros/menus/users';
 import { createClient } from '@/routeros/client';
 import { batches } from '@/storage/tables/batches';
 import { scriptCopies } from '@/storage/tables/expiry';
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { backupOf, batchOf, putBatch, putRouter, savedRouter } from '@test/support/backups';
-import {
-  addMikhmonPlan,
-  addVoucher,
-  commentOf,
-  connectedSite,
-  DAY_PLAN,
-  PROFILES,
-  salesOf,
-  SCHEDULER,
-  USERS,
-} from '@test/support/plans';
+import { addMikhmonPlan, addVoucher, commentOf, connectedSite, DAY_PLAN, salesOf } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 import { confirmPlans } from '../expiry/confirmation';
 import { savePlan } from '../expiry/save-plan';

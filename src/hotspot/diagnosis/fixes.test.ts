@@ -1,5 +1,6 @@
+import { PROFILES, USERS } from '@simulator/core/paths';
 import { batchOf, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
-import { commentOf, DAY_PLAN, PROFILES, salesOf, USERS } from '@test/support/plans';
+import { commentOf, DAY_PLAN, salesOf } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';
 import { profiles } from '@/routeros/menus/profiles';

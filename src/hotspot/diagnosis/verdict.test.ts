@@ -1,5 +1,6 @@
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { batchOf, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
-import { addVoucher, PROFILES, salesOf, SCHEDULER, USERS } from '@test/support/plans';
+import { addVoucher, salesOf } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';

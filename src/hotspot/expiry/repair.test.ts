@@ -1,3 +1,4 @@
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import {
   addMikhmonPlan,
   addVoucher,
@@ -5,11 +6,7 @@ import {
   connectedSite,
   DAY_PLAN,
   phoneTimeOf,
-  PROFILES,
   salesOf,
-  SCHEDULER,
-  SCRIPTS,
-  USERS,
 } from '@test/support/plans';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
 import { scriptCopies } from '@/storage/tables/expiry';

@@ -1,16 +1,6 @@
 import { OTHER_QUIRKS } from '@simulator/core';
-import {
-  addMikhmonPlan,
-  addVoucher,
-  commentOf,
-  connectedSite,
-  DAY_PLAN,
-  PROFILES,
-  salesOf,
-  SCHEDULER,
-  SCRIPTS,
-  USERS,
-} from '@test/support/plans';
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
+import { addMikhmonPlan, addVoucher, commentOf, connectedSite, DAY_PLAN, salesOf } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { scriptCopies, selfTests } from '@/storage/tables/expiry';

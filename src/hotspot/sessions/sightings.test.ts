@@ -1,6 +1,6 @@
+import { USERS } from '@simulator/core/paths';
 import { phoneWith } from '@test/support/backups';
 import { CODE, counter } from '@test/support/complaints';
-import { USERS } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { sessions } from '@/routeros/menus/sessions';

@@ -1,5 +1,6 @@
 import { profiles } from '@/routeros/menus/profiles';
-import { addMikhmonPlan, connectedSite, SCRIPTS, USERS } from '@test/support/plans';
+import { SCRIPTS, USERS } from '@simulator/core/paths';
+import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { offersOf, plansOnSale } from './plans-on-sale';
 import { readQuickPrints } from './quick-print';
 import { sellVoucher } from './sell';

@@ -1,5 +1,6 @@
 import { OTHER_QUIRKS } from '@simulator/core';
-import { addMikhmonPlan, PROFILES, salesOf, SCHEDULER, USERS } from '@test/support/plans';
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
+import { addMikhmonPlan, salesOf } from '@test/support/plans';
 import { openSite } from '@test/support/sales';
 import { addDayPlan, codesOn, SHOP_PLAN, vouchersOn } from '@test/support/selling';
 import { TRANSPORTS } from '@test/support/simulators';

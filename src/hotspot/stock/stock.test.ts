@@ -1,5 +1,5 @@
+import { USERS } from '@simulator/core/paths';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
-import { USERS } from '@test/support/plans';
 import { addRecord, openSite } from '@test/support/sales';
 import { addCards, addDayPlan, codesOn, MIKHMON_BATCH, SHOP_PLAN } from '@test/support/selling';
 import { TRANSPORTS } from '@test/support/simulators';

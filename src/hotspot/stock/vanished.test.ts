@@ -1,4 +1,4 @@
-import { USERS } from '@test/support/plans';
+import { USERS } from '@simulator/core/paths';
 import { openSite } from '@test/support/sales';
 import { addDayPlan, codesOn, vouchersOn } from '@test/support/selling';
 import { profiles } from '@/routeros/menus/profiles';

@@ -1,15 +1,7 @@
+import { SCRIPTS, USERS } from '@simulator/core/paths';
 import { backupOf, phoneWith, putRouter, savedRouter } from '@test/support/backups';
 import { CODE, counter } from '@test/support/complaints';
-import {
-  addVoucher,
-  commentOf,
-  connectedSite,
-  DAY_PLAN,
-  phoneTimeOf,
-  salesOf,
-  SCRIPTS,
-  USERS,
-} from '@test/support/plans';
+import { addVoucher, commentOf, connectedSite, DAY_PLAN, phoneTimeOf, salesOf } from '@test/support/plans';
 import { connect } from '@test/support/simulators';
 import { userDetails } from '@/routeros/menus/users';
 import { putBack } from '../backup/put-back';

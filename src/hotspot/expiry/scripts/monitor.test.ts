@@ -1,14 +1,12 @@
 import { OTHER_QUIRKS } from '@simulator/core';
+import { PROFILES, SCRIPTS, USERS } from '@simulator/core/paths';
 import {
   addMikhmonPlan,
   addVoucher,
   commentOf,
-  PROFILES,
   routerWithPlan,
   salesOf,
   scriptErrors,
-  SCRIPTS,
-  USERS,
 } from '@test/support/plans';
 import { monitorScript } from './monitor';
 

@@ -1,15 +1,7 @@
 import fc from 'fast-check';
 import { OTHER_QUIRKS } from '@simulator/core';
-import {
-  addVoucher,
-  commentOf,
-  DAY_PLAN,
-  routerWithPlan,
-  salesOf,
-  scriptErrors,
-  SCRIPTS,
-  USERS,
-} from '@test/support/plans';
+import { SCRIPTS, USERS } from '@simulator/core/paths';
+import { addVoucher, commentOf, DAY_PLAN, routerWithPlan, salesOf, scriptErrors } from '@test/support/plans';
 import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
 import { readStamp } from '@/hotspot/stamp';
 import { writeWallTime } from '@/routeros/values/wall-time';
