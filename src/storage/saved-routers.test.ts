@@ -1,7 +1,7 @@
 import { fileSystem } from '@test/device/expo-file-system';
 import { secureStore, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from '@test/device/expo-secure-store';
 import { sqlite } from '@test/device/expo-sqlite';
-import { sampleRouter } from '@test/support/sample-router';
+import { sampleRouter } from '@test/support/sample-records';
 import { openDatabase } from '@/platform/database';
 import { secrets } from '@/platform/secrets';
 import { sharing } from '@/platform/share';

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { sqlite } from '@test/device/expo-sqlite';
-import { sampleRouter } from '@test/support/sample-router';
+import { sampleRouter } from '@test/support/sample-records';
 import { openDatabase } from '@/platform/database';
 import { changeSettings } from './change-settings';
 import { FORMAT_RECORD, FORMAT_VERSION } from './format';

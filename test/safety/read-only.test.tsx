@@ -14,9 +14,10 @@ import {
 } from '@test/support/app';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { filePicker } from '@test/device/expo-document-picker';
-import { batchOf, PASSPHRASE, putBatch, putRouter, quickFile, savedRouter } from '@test/support/backups';
+import { PASSPHRASE, putBatch, putRouter, quickFile, savedRouter } from '@test/support/backups';
 import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
+import { batchOf } from '@test/support/sample-records';
 
 // Active, Batches, Check, Expiry, Import, Profiles, Sell and Users show this in their own tests.
 const READ_ONLY = { policies: ['read', 'api', 'rest-api', 'sensitive'] };

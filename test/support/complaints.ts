@@ -3,6 +3,7 @@ import { readTypedCode } from '@/hotspot/diagnosis/typed-code';
 import { verdictOf } from '@/hotspot/diagnosis/verdict';
 import { profiles } from '@/routeros/menus/profiles';
 import { routerWithPlan } from './plans';
+import { batchOf } from './sample-records';
 import { connect } from './simulators';
 
 export const CODE = 'k7m3p2';
@@ -28,19 +29,5 @@ export async function counter(protocol, options = {}) {
   };
 }
 
-export const batchOf = (codes, fields = {}) => ({
-  id: 'b1',
-  routerId: 'r',
-  createdAt: Date.UTC(2027, 0, 2, 12),
-  profile: 'Day',
-  timeLimit: 0,
-  dataLimit: 0,
-  price: 5_000_000,
-  sellingPrice: 0,
-  validity: 86_400,
-  seller: 'Kiosk',
-  shape: { prefix: '', length: 6, characters: 'mixed' },
-  codes: codes.map((code) => ({ state: 'confirmed', ...code })),
-  retired: [],
-  ...fields,
-});
+export const kioskBatch = (codes, fields = {}) =>
+  batchOf(codes, { createdAt: Date.UTC(2027, 0, 2, 12), seller: 'Kiosk', ...fields });

@@ -31,7 +31,7 @@ import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
 import { addMikhmonPlan, connectedSite, DAY_PLAN, phoneTimeOf } from './plans';
-import { sampleRouter } from './sample-router';
+import { sampleRouter } from './sample-records';
 import { sampleLogo } from './sample-vouchers';
 
 const routerId = 'cafe';

@@ -1,7 +1,7 @@
 import { USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
 import { fill, openRouter, press, screen, see, seeNo, storedData, waitFor } from '@test/support/app';
-import { batchOf } from '@test/support/complaints';
+import { kioskBatch } from '@test/support/complaints';
 import { addRecord } from '@test/support/sales';
 import { addCards, addDayPlan, codesOn } from '@test/support/selling';
 import { put } from '@/storage/table';
@@ -95,7 +95,7 @@ test('a read-only account cannot void, nor share codes whose passwords are hidde
 function openWithLostCodes() {
   async function prepare({ router }, routerId) {
     addDayPlan(router);
-    const batch = batchOf([{ name: 'lost1' }, { name: 'lost2' }], { routerId });
+    const batch = kioskBatch([{ name: 'lost1' }, { name: 'lost2' }], { routerId });
     await (await storedData()).save([put(batches, batch, batch)]);
   }
   return openBatches({ prepare });

@@ -13,7 +13,7 @@ import {
   storedData,
   waitFor,
 } from '@test/support/app';
-import { batchOf, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
+import { kioskBatch, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { addVoucher, commentOf, routerWithPlan, salesOf } from '@test/support/plans';
 import { fireEvent } from '@testing-library/react-native';
 import { put } from '@/storage/table';
@@ -26,7 +26,7 @@ async function open(arrange, { terms, codes = [{ name: CODE }], ...options } = {
   const router = routerWithPlan({ terms: { validity: 3600, ...terms } });
   arrange(router);
   async function prepare(_, routerId) {
-    const batch = batchOf(codes, { routerId });
+    const batch = kioskBatch(codes, { routerId });
     await (await storedData()).save([put(batches, batch, batch)]);
   }
   return openRouter('check', { router, prepare, ...options });

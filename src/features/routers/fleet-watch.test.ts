@@ -1,6 +1,6 @@
 import { secureStore } from '@test/device/expo-secure-store';
 import { phoneNetwork } from '@test/support/phone-network';
-import { sampleRouter } from '@test/support/sample-router';
+import { sampleRouter } from '@test/support/sample-records';
 import { clientFor, rawServer, until } from '@test/support/scripted-servers';
 import { simulate } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';

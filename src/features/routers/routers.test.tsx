@@ -17,7 +17,7 @@ import {
 } from '@test/support/app';
 import { setAppState } from '@test/support/app-state';
 import { phoneNetwork } from '@test/support/phone-network';
-import { sampleRouter } from '@test/support/sample-router';
+import { sampleRouter } from '@test/support/sample-records';
 import { readPassword } from '@/storage/passwords';
 import { saveRouter } from '@/storage/saved-routers';
 import { put } from '@/storage/table';

@@ -21,7 +21,7 @@ import {
 } from '@test/support/app';
 import { setAppState } from '@test/support/app-state';
 import { phoneNetwork } from '@test/support/phone-network';
-import { sampleRouter } from '@test/support/sample-router';
+import { sampleRouter } from '@test/support/sample-records';
 import { sharing } from '@/platform/share';
 import { unlock } from '@/platform/unlock';
 import { saveRouter } from '@/storage/saved-routers';

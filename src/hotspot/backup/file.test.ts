@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 import { put } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
-import {
-  batchOf,
-  PASSPHRASE,
-  phoneWith,
-  putBatch,
-  putRouter,
-  quickFile,
-  savedRouter,
-} from '@test/support/backups';
+import { PASSPHRASE, phoneWith, putBatch, putRouter, quickFile, savedRouter } from '@test/support/backups';
+import { batchOf } from '@test/support/sample-records';
 import { valuesIn } from './backup';
 import { BackupError } from './backup-error';
 import { seal, unseal } from './envelope';

@@ -8,16 +8,9 @@ import { salesMarks } from '@/storage/tables/sales';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { DEFAULT_SITE, sites } from '@/storage/tables/sites';
 import { watches } from '@/storage/tables/watches';
-import {
-  backupOf,
-  batchOf,
-  everythingIn,
-  phoneWith,
-  putBatch,
-  putRouter,
-  savedRouter,
-} from '@test/support/backups';
+import { backupOf, everythingIn, phoneWith, putBatch, putRouter, savedRouter } from '@test/support/backups';
 import { record } from '@test/support/sales';
+import { batchOf } from '@test/support/sample-records';
 import { openSalesBook } from '../sales/book';
 import { restoreBackup } from './restore';
 import { summarise } from './summary';

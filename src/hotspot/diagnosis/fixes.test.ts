@@ -1,5 +1,5 @@
 import { PROFILES, USERS } from '@simulator/core/paths';
-import { batchOf, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
+import { kioskBatch, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { commentOf, DAY_PLAN, salesOf } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';
@@ -264,7 +264,7 @@ test('a router that cannot reset counters gets the new limit on top of them', as
 test('a plan that names no limits renews with those that the card was sold with', () => {
   const plan = { name: 'Day', onLogin: '' };
   const marked = { profile: 'Day', timeLimit: 1, dataLimit: 500 };
-  const card = cardOf(CODE, [batchOf([{ name: CODE }], { timeLimit: HOUR })]);
+  const card = cardOf(CODE, [kioskBatch([{ name: CODE }], { timeLimit: HOUR })]);
   expect(limitsOn(plan, marked, card)).toEqual({ timeLimit: HOUR, dataLimit: 0 });
   expect(limitsOn(plan, marked)).toEqual({ timeLimit: 0, dataLimit: 500 });
   expect(limitsOn({ ...plan, name: 'Other' }, marked, card)).toEqual({ timeLimit: 0, dataLimit: 0 });
@@ -272,7 +272,7 @@ test('a plan that names no limits renews with those that the card was sold with'
 
 test('a card that is about to be renewed is marked as handed over', async () => {
   const storage = await Storage.open(memoryDatabase());
-  const batch = batchOf([{ name: CODE }, { name: 'other' }]);
+  const batch = kioskBatch([{ name: CODE }, { name: 'other' }]);
   await storage.save([put(batches, batch, batch)]);
   await keepOutOfStock(storage, cardOf(CODE, [batch]));
   expect(storage.get(batches, batch).codes.map(({ handedOverAt }) => handedOverAt > 0)).toEqual([

@@ -1,4 +1,4 @@
-import { batchOf, NEW_PHONE } from '@test/support/complaints';
+import { kioskBatch, NEW_PHONE } from '@test/support/complaints';
 import { Ledger } from '../sales/ledger';
 import { guessCode } from './guess';
 import { logLinesOf } from './log-lines';
@@ -14,7 +14,7 @@ async function guess(typed, names, past = []) {
   const found = guessCode(
     typed,
     users,
-    await indexPast(undefined, [batchOf(past.map((name) => ({ name })))]),
+    await indexPast(undefined, [kioskBatch(past.map((name) => ({ name })))]),
   );
   return [
     found.kind,

@@ -1,5 +1,5 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
-import { batchOf, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
+import { kioskBatch, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { addVoucher, salesOf } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
@@ -71,7 +71,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
 
   test('a voided card is told from a disabled one, on the router or off it', async () => {
     const { router, run, find } = await counter(protocol);
-    const card = cardOf(CODE, [batchOf([{ name: CODE, voidedAt: 1 }])]);
+    const card = cardOf(CODE, [kioskBatch([{ name: CODE, voidedAt: 1 }])]);
     router.set(USERS, CODE, { disabled: 'true' });
     expect(verdictOf((await find()).readings[0], await profiles.list(run), { card })).toBe('voided');
     expect(goneVerdictOf({ sales: [], card }, 0)).toBe('voided');
@@ -89,7 +89,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(login().ok).toBe(false);
     expect(goneVerdictOf(traces, await readClock(run))).toBe('removed-after-expiry');
 
-    const batch = batchOf([{ name: 'made' }, { name: 'refused', state: 'failed' }]);
+    const batch = kioskBatch([{ name: 'made' }, { name: 'refused', state: 'failed' }]);
     const verdicts = ['made', 'refused', 'other'].map((name) =>
       goneVerdictOf({ sales: [], card: cardOf(name, [batch]) }, 0),
     );
