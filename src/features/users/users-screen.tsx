@@ -97,7 +97,7 @@ export function UsersScreen(): ReactNode {
       {...(selecting ?? browsing)}
       banner={bulk.error ? <ErrorNotice error={bulk.error} /> : undefined}
     >
-      <QueryView query={{ data: listing, error: query.error, refetch: query.refetch as never }}>
+      <QueryView query={{ data: listing, error: query.error, refetch: query.refetch }}>
         {(loaded) => (
           <UserList listing={loaded} selection={selection} actions={actions} onRefresh={refresh} />
         )}
