@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   ground: '#F4F0FC',
@@ -68,6 +68,8 @@ export const OUTLINE = 2;
 export const TARGET = 48;
 
 export const fonts = { regular: 'Rubik-Regular', bold: 'Rubik-SemiBold', heavy: 'Rubik-ExtraBold' };
+/** The device's own fixed-width font. */
+export const CODE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 const textStyle = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/ui/text';
-import { RADIUS, space, themedStyles } from '@/ui/theme';
+import { CODE_FONT, RADIUS, space, themedStyles } from '@/ui/theme';
 
 /** Text to compare or type exactly: fixed width, and left to right in every language. */
 export function CodeBlock({ lines, centered }: { lines: readonly string[]; centered?: boolean }): ReactNode {
@@ -31,5 +31,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.wash,
   },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), writingDirection: 'ltr' },
+  code: { fontFamily: CODE_FONT, writingDirection: 'ltr' },
 }));

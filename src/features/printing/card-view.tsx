@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Image, Platform, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { Image, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { FRAME, type Box, type Shape, type TextLook } from '@/hotspot/printing/shapes';
 import { PRINT_COLORS } from '@/ui/print-colors';
+import { CODE_FONT } from '@/ui/theme';
 import { QrCode } from './qr-code';
-
-export const CODE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 /** The device's own fonts, as on the printed page. */
 const FACES: Record<TextLook['face'], TextStyle> = {

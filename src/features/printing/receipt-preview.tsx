@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { ROLLS, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
 import { PRINT_COLORS } from '@/ui/print-colors';
-import { CODE_FONT } from './card-view';
+import { CODE_FONT } from '@/ui/theme';
 import { PreviewFrame } from './preview-frame';
 import { QrCode } from './qr-code';
 
