@@ -26,7 +26,7 @@ Router
   --password TEXT     (${SAMPLE_LOGIN.password})
   --policies LIST     such as read,api,rest-api (all)
   --device-mode M     advanced, home or basic
-  --bare              only the REST paths of the app's specification
+  --bare              a minimal server: plain REST on the basic menus
   --quirk NAME=VALUE  an unconfirmed behaviour; may be repeated
   --other-quirks      every unconfirmed behaviour the other way
   --list-quirks       print them and stop

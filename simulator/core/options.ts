@@ -21,7 +21,7 @@ export interface MachineOptions {
   accounts?: readonly AccountOptions[];
   /** The policies of the default account. */
   policies?: readonly string[];
-  /** Serves only the REST paths of the app's specification, and ignores query strings. */
+  /** A minimal server: it has only plain REST on the basic menus, and ignores query strings. */
   bare?: boolean;
   deviceMode?: 'advanced' | 'home' | 'basic';
   quirks?: Partial<Quirks>;

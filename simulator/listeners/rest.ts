@@ -152,7 +152,7 @@ export class RestServer {
       return this.run(http.method, parsed, caller, `${secure ? 'https' : 'http'}://${http.headers.host}`);
     } catch (error) {
       if (!(error instanceof Trap)) throw error;
-      // The specification's server explains a refusal; a real router's PATCH and DELETE do not.
+      // A minimal server explains a refusal; a real router's PATCH and DELETE do not.
       const explains = router.machine.options.bare && error.kind === 'refused';
       return explains ? failure(400, error.message) : refusal(http.method, error);
     }

@@ -122,7 +122,7 @@ test('on loopback no other port is tried, unless the caller names it', async () 
   });
 });
 
-test("a server with only the specification's paths connects", async () => {
+test('a minimal server connects', async () => {
   await routerWith(['http'], { bare: true });
   expect(await diagnose(http, simulator.login)).toMatchObject({
     ok: true,
