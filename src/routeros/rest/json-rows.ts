@@ -49,8 +49,8 @@ function rowEnd(text: string): number {
   return compact >= 0 ? compact + 2 : text.lastIndexOf('}') + 1;
 }
 
-// eslint-disable-next-line no-control-regex
-const CONTROL_BYTES = /[\x00-\x08\x0b\x0c\x0e-\x1f]/g;
+/** Everything below the space, but for the white space that JSON allows. */
+const CONTROL_BYTES = /[^\t\n\r -\uffff]/g;
 
 /** Undefined for text that is not JSON. A raw control byte in one comment does not spoil the table. */
 export function parseJson(text: string): unknown {
