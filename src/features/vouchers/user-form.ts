@@ -1,7 +1,7 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { type } from 'arktype';
 import { t } from 'i18next';
-import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { MOST_BATCHES, MOST_CODES, type BatchOrder } from '@/hotspot/vouchers/create-batches';
@@ -54,14 +54,11 @@ type BatchValues = typeof batch.infer;
 export type FormText = Omit<typeof single.inferIn, 'mode'> &
   Omit<typeof batch.inferIn, 'mode'> & { mode: 'single' | 'batch' };
 export type UserForm = UseFormReturn<FormText, unknown, SingleValues | BatchValues>;
-type FormResolver = Resolver<FormText, unknown, SingleValues | BatchValues>;
-
-const resolver: FormResolver = (text, context, options) =>
-  (arktypeResolver((text.mode === 'batch' ? batch : single) as typeof single) as unknown as FormResolver)(
-    text,
-    context,
-    options,
-  );
+const resolver = arktypeResolver(
+  type('object')
+    .as<FormText>()
+    .pipe((text) => (text.mode === 'batch' ? batch(text) : single(text))),
+);
 
 const EMPTY: FormText = {
   mode: 'single',
