@@ -51,7 +51,7 @@ export interface JudgedUser {
   status: VoucherStatus | undefined;
 }
 
-export const LOW_STOCK_BELOW = 10;
+const LOW_STOCK_BELOW = 10;
 
 function emptyBatch(key: string, ours: Batch | undefined): StockBatch {
   const origin = batchOrigin(key);
