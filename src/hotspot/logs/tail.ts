@@ -1,8 +1,8 @@
 import type { Run } from '@/routeros/command';
+import { countRows } from '@/routeros/menus/count-rows';
 import { log, type LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { idNumber, idsFrom } from '@/routeros/values/scalars';
-import { countRows } from '../count-rows';
 import { markOf, readsLike } from './mark';
 
 /** The phone's copy of the log. */

@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
+import { countRows } from '@/routeros/menus/count-rows';
 import { sessions } from '@/routeros/menus/sessions';
-import { countRows } from '../count-rows';
 
 export interface SessionCount {
   online: number;

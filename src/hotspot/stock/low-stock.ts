@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
+import { countRows } from '@/routeros/menus/count-rows';
 import { users } from '@/routeros/menus/users';
-import { countRows } from '../count-rows';
 import type { Plan } from '../plan';
 import { readStatusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
