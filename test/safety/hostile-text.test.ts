@@ -8,7 +8,7 @@ import { connect, TRANSPORTS } from '@test/support/simulators';
 import { sheetHtml } from '@/features/printing/sheet-html';
 import { voucherMessage } from '@/features/printing/wording';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
-import { unguardCell } from '@/hotspot/csv';
+import { unguardCell } from '@/hotspot/documents/csv';
 import { readUser } from '@/hotspot/diagnosis/lookup';
 import { renew } from '@/hotspot/diagnosis/renew';
 import { savePlan } from '@/hotspot/expiry/save-plan';

@@ -2,7 +2,7 @@ import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import { HOSTILE_TEXTS } from '@test/support/hostile-text';
 import { english } from '@test/support/sample-vouchers';
-import { csvLines, unguardCell } from '@/hotspot/csv';
+import { csvLines, unguardCell } from '@/hotspot/documents/csv';
 import { readDestination } from '@/hotspot/devices/garden';
 import { logLinesOf } from '@/hotspot/diagnosis/log-lines';
 import { readTypedCode, shapeOf } from '@/hotspot/diagnosis/typed-code';

@@ -1,5 +1,5 @@
 import { chunksOf } from '@/hotspot/chunks';
-import { html } from '@/hotspot/html';
+import { html } from '@/hotspot/documents/html';
 import { breathe } from '@/hotspot/in-slices';
 import { drawQr } from '@/hotspot/printing/qr';
 import { FRAME, type Box, type Shape } from '@/hotspot/printing/shapes';

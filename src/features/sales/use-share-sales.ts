@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CSV_TYPE } from '@/hotspot/csv';
+import { CSV_TYPE } from '@/hotspot/documents/csv';
 import { isoDay, type DayRange } from '@/hotspot/sales/days';
 import type { Sale } from '@/hotspot/sales/sale';
 import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CSV_TYPE } from '@/hotspot/csv';
+import { CSV_TYPE } from '@/hotspot/documents/csv';
 import type { BulkFields } from '@/hotspot/users/change-users';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import { readChosenUsers, usersCsv } from '@/hotspot/users/users-csv';

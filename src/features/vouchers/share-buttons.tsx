@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CSV_TYPE } from '@/hotspot/csv';
+import { CSV_TYPE } from '@/hotspot/documents/csv';
 import { batchVoucher } from '@/hotspot/printing/voucher';
 import { usersCsv } from '@/hotspot/users/users-csv';
 import { confirmedCodes, confirmedVouchers, vouchersText } from '@/hotspot/vouchers/batch';

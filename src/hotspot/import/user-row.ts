@@ -1,5 +1,6 @@
 import { readDuration } from '@/routeros/values/duration';
-import { unguardCell } from '../csv';
+import { unguardCell } from '../documents/csv';
+import { wasRewritten } from '../documents/rewritten-cells';
 import { readTypedDuration } from '../input/typed-duration';
 import { readTypedMac } from '../input/typed-mac';
 import { readTypedSize } from '../input/typed-size';
@@ -7,7 +8,6 @@ import { plainText, type InputProblem } from '../input/typed-text';
 import { readStamp } from '../stamp';
 import { readableText } from '../users/foreign-bytes';
 import type { Column } from './columns';
-import { wasRewritten } from '../rewritten-cells';
 import type { Layout, TableRow } from './table';
 
 /** Times are seconds and sizes are bytes. A limit of 0 is none, and it is undefined without its column. */

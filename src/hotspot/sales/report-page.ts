@@ -1,4 +1,4 @@
-import { html } from '../html';
+import { html } from '../documents/html';
 
 /** A report in words, ready to be laid out. */
 export interface WordedReport {

@@ -1,5 +1,5 @@
 import { writeWallTime } from '@/routeros/values/wall-time';
-import { csvLines, writeCsv, type CsvRow } from '../csv';
+import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
 import { inSlices } from '../in-slices';
 import { MONEY_UNIT } from '../money';
 import type { Sale } from './sale';
