@@ -18,6 +18,17 @@
       #root {
         display: flex;
       }
+      /* Mango and ink together show on every ground. Inside the box, where a list cannot clip it. */
+      :focus-visible:not(input, [tabindex='-1']) {
+        outline: 3px solid #ffb81f;
+        outline-offset: -3px;
+        box-shadow: inset 0 0 0 5px #1b1035;
+      }
+      :is([role='switch'], [aria-pressed]):focus-visible:not([tabindex='-1']) {
+        border-radius: 10px;
+        outline-offset: 0;
+        box-shadow: 0 0 0 5px #1b1035;
+      }
     </style>
   </head>
   <body>

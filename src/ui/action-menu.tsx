@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { IconButton, Button, type Action } from './button';
-import { Column } from './layout';
-import { Sheet } from './sheet';
+import { Pressable } from 'react-native';
+import { IconButton, type Action } from './button';
+import { Icon } from './icon';
+import { Sheet, useChoiceStyles } from './sheet';
+import { Text } from './text';
 
 interface SheetProps {
   title: string;
@@ -10,17 +12,31 @@ interface SheetProps {
 }
 
 export function ActionSheet({ title, actions, onClose }: SheetProps): ReactNode {
-  const choose = (action: Action): void => {
+  const styles = useChoiceStyles();
+  const choose = (index: number): void => {
     onClose();
-    action.onPress();
+    actions[index]?.onPress();
   };
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Column gap="sm">
-        {actions.map((action) => (
-          <Button key={action.label} {...action} onPress={() => choose(action)} />
-        ))}
-      </Column>
+    <Sheet flush title={title} onClose={onClose}>
+      {actions.map(({ label, icon, kind, disabled }, index) => {
+        const danger = kind === 'danger' && 'danger';
+        return (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            disabled={disabled}
+            onPress={() => choose(index)}
+            style={({ pressed }) => [styles.choice, pressed && styles.washed, disabled && styles.faded]}
+          >
+            {icon && <Icon name={icon} color={danger || 'accent'} />}
+            <Text kind="strong" color={danger || 'ink'} style={styles.words}>
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ export function Badge({
       }}
     >
       {icon && <Icon name={icon} color={text} size={14} />}
-      <Text kind="tiny" color={text}>
+      <Text kind="tiny" color={text} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { StaleContext, Text } from './text';
 import { outlined, RADIUS, raised, space, TARGET, themedStyles, useColors, type Colors } from './theme';
 
@@ -22,6 +22,9 @@ const LOOKS = {
   quiet: { fill: undefined, text: 'accent' },
 } satisfies Record<string, { fill: keyof Colors | undefined; text: keyof Colors }>;
 
+/** How far labels may grow with the person's text size. Set around buttons that never scroll away. */
+export const MostLabelZoom = createContext<number | undefined>(undefined);
+
 interface Props extends Action {
   /** Shows that the work is under way, and ignores further taps. */
   busy?: boolean;
@@ -32,6 +35,7 @@ interface Props extends Action {
 export function Button({ label, onPress, icon, kind = 'secondary', disabled, busy, grow }: Props): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const mostZoom = useContext(MostLabelZoom);
   const { fill } = LOOKS[kind];
   const text = disabled ? 'muted' : LOOKS[kind].text;
   return (
@@ -51,13 +55,9 @@ export function Button({ label, onPress, icon, kind = 'secondary', disabled, bus
         disabled && fill && styles.disabled,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden size={20} color={colors[text]} />
-      ) : (
-        icon && <Icon name={icon} color={text} size={22} />
-      )}
+      {busy ? <Spinner color={text} /> : icon && <Icon name={icon} color={text} size={22} />}
       <StaleContext value={false}>
-        <Text kind="strong" color={text} centered style={styles.label}>
+        <Text kind="strong" color={text} centered maxFontSizeMultiplier={mostZoom} style={styles.label}>
           {label}
         </Text>
       </StaleContext>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { StaleContext, Text } from './text';
@@ -55,20 +55,41 @@ interface ChipsProps<Value> {
   /** The chosen value, or all of them where several may be chosen. */
   selected: readonly Value[];
   onPress: (value: Value) => void;
+  /** Further chips in the same row. */
+  children?: ReactNode;
 }
 
-export function Chips<Value>({ label, options, selected, onPress }: ChipsProps<Value>): ReactNode {
+export function Chips<Value>({ label, options, selected, onPress, children }: ChipsProps<Value>): ReactNode {
   return (
-    <Row wrap role="group" aria-label={label} style={{ rowGap: 0, columnGap: 6 }}>
+    <Row wrap role="group" aria-label={label} style={{ rowGap: 0, columnGap: 6, flexShrink: 1 }}>
       {options.map(({ value, label: name }) => (
         <Chip key={name} label={name} selected={selected.includes(value)} onPress={() => onPress(value)} />
       ))}
+      {children}
     </Row>
+  );
+}
+
+/** Keeps chips to one line that scrolls sideways, so that they leave a small screen to what they filter. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      <View>{children}</View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  stripContent: { paddingHorizontal: space.md },
   pressed: { opacity: 0.6 },
   chip: {
     ...outlined(colors),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FittedText } from './fitted-text';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
@@ -29,7 +30,7 @@ export function Figure({ label, value, note }: { label: string; value: string; n
       <Text kind="label" color="muted">
         {label}
       </Text>
-      <Text kind="figure">{value}</Text>
+      <FittedText kind="figure">{value}</FittedText>
       {note ? (
         <Text kind="small" color="muted">
           {note}

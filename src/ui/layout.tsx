@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useFontScale } from './text-size';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -21,7 +22,7 @@ export function Row({ gap = 'sm', grow, wrap, style, ...rest }: Props & { wrap?:
 
 /** Equal cells side by side, as many as fit at `cellWidth` and the person's text size. */
 export function Grid({ cellWidth = 140, children }: { cellWidth?: number; children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
       {Children.toArray(children).map((child, index) => (
@@ -36,7 +37,7 @@ export function Grid({ cellWidth = 140, children }: { cellWidth?: number; childr
   );
 }
 
-/** A laptop or a tablet on its side. */
+/** A laptop or a tablet on its side, unless large text takes up the room. */
 export function useWideWindow(): boolean {
-  return useWindowDimensions().width >= 900;
+  return useWindowDimensions().width / Math.max(1, useFontScale()) >= 900;
 }

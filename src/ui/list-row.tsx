@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { DescribedControl } from './described-control';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useFontScale } from './text-size';
 import { space, themedStyles } from './theme';
 
-interface Props extends Pick<
-  PressableProps,
-  'onPress' | 'onLongPress' | 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
-> {
+interface Props extends Pick<PressableProps, 'onPress' | 'onLongPress' | 'disabled'> {
   title: string;
+  /** The subtitle only explains the title, and is no part of the row's name. */
+  explained?: boolean;
   subtitle?: string;
   icon?: IconName;
   /** At the end of the row: a badge, a figure. A row that leads somewhere shows an arrow there. */
@@ -20,8 +21,12 @@ interface Props extends Pick<
   children?: ReactNode;
 }
 
+/** With less than this left for the words, what trails them moves to a line of its own. */
+const LEAST_TEXT_WIDTH = 110;
+
 export function ListRow({
   title,
+  explained,
   subtitle,
   icon,
   trailing,
@@ -31,10 +36,11 @@ export function ListRow({
   ...press
 }: Props): ReactNode {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const content = (
     <>
       {icon && <Icon name={icon} color="accent" />}
-      <View style={styles.lines}>
+      <View style={[styles.lines, { flexBasis: LEAST_TEXT_WIDTH * (trailing ? fontScale : 1) }]}>
         <Text kind="strong">{title}</Text>
         {subtitle ? (
           <Text kind="small" color="muted">
@@ -46,14 +52,29 @@ export function ListRow({
       {trailing ?? (press.onPress && !control && <Icon name="chevron-right" color="muted" />)}
     </>
   );
+  const style = ({ pressed }: { pressed: boolean }): StyleProp<ViewStyle> => [
+    styles.body,
+    pressed && styles.washed,
+  ];
+  if (explained)
+    return (
+      <DescribedControl
+        label={title}
+        description={subtitle}
+        {...press}
+        style={(state) => [styles.row, style(state)]}
+      >
+        {content}
+      </DescribedControl>
+    );
   return (
     <View style={[styles.row, selected && styles.washed]}>
       {press.onPress ? (
-        <Pressable role="button" {...press} style={({ pressed }) => [styles.body, pressed && styles.washed]}>
+        <Pressable role="button" {...press} style={(state) => [styles.grow, style(state)]}>
           {content}
         </Pressable>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <View style={[styles.grow, styles.body]}>{content}</View>
       )}
       {control}
     </View>
@@ -68,15 +89,17 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  grow: { flex: 1 },
   body: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 2,
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  lines: { flex: 1, gap: 2 },
+  lines: { flexGrow: 1, flexShrink: 1, gap: 2 },
   washed: { backgroundColor: colors.wash },
 }));

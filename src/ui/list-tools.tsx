@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChipStrip } from './chips';
 import { SearchField } from './forms/search-field';
 import { useWideWindow } from './layout';
 import { EmptyState } from './states';
@@ -23,7 +24,11 @@ export function ListTools({ search, onSearch, placeholder, children }: Props): R
       <View style={wide && styles.search}>
         <SearchField value={search} onChange={onSearch} placeholder={placeholder} />
       </View>
-      {children}
+      {children && (
+        <View style={styles.chips}>
+          <ChipStrip>{children}</ChipStrip>
+        </View>
+      )}
     </View>
   );
 }
@@ -54,5 +59,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingBottom: space.md,
   },
+  chips: { maxWidth: '100%' },
   search: { flexGrow: 1, flexBasis: 280 },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, type Action } from './button';
 import { errorText } from './error-text';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, useWideWindow } from './layout';
 import { StaleContext, Text } from './text';
 import { OUTLINE, RADIUS, space, TONES, useColors, type Tone } from './theme';
 
@@ -33,6 +33,7 @@ export function Notice({
   children,
 }: Props): ReactNode {
   const colors = useColors();
+  const wide = useWideWindow();
   const look = TONES[tone];
   const box = {
     backgroundColor: colors[look.fill],
@@ -55,7 +56,7 @@ export function Notice({
         {actions.length > 0 && (
           <Row wrap>
             {actions.map((action) => (
-              <Button key={action.label} {...action} grow />
+              <Button key={action.label} {...action} grow={!wide} />
             ))}
           </Row>
         )}

@@ -3,11 +3,12 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
-import { Column, Row } from './layout';
+import { IconButton, MostLabelZoom } from './button';
+import { Column, Row, useWideWindow } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
-import { OUTLINE, space, themedStyles } from './theme';
+import { MOST_FRAME_ZOOM, OUTLINE, space, themedStyles } from './theme';
+import { usePage } from './use-page';
 
 export interface ScreenProps {
   title: string;
@@ -26,6 +27,7 @@ export interface ScreenProps {
   wide?: boolean;
   /** A tab bar below keeps clear of the home bar. */
   inTabs?: boolean;
+  /** Adds the Refresh button, and a pull unless the content brings its own list. */
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
@@ -42,8 +44,10 @@ export function Screen(props: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const wideWindow = useWideWindow();
   const focused = useIsFocused();
   const refreshControl = usePullToRefresh(onRefresh);
+  usePage(focused, title, subtitle);
   const measure = [styles.measure, (wide || list) && styles.wide];
   return (
     <KeyboardAvoidingView
@@ -51,7 +55,7 @@ export function Screen(props: ScreenProps): ReactNode {
       // A screen behind another keeps its state, but must not take the keyboard's focus.
       style={[styles.screen, !focused && styles.behind]}
     >
-      <View style={[styles.sign, { paddingTop: insets.top }]}>
+      <View role="banner" style={[styles.sign, { paddingTop: insets.top }]}>
         <Row gap="xs" style={[measure, styles.header]}>
           {leading === undefined ? (
             <IconButton onSign icon="arrow-left" label={t('back')} onPress={goBack} />
@@ -59,20 +63,36 @@ export function Screen(props: ScreenProps): ReactNode {
             leading
           )}
           <View style={[styles.titles, leading === null && styles.firstTitles]}>
-            <Text kind="title" color="onSign" numberOfLines={2}>
+            <Text kind="title" color="onSign" numberOfLines={2} maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
               {title}
             </Text>
             {subtitle ? (
-              <Text kind="small" color="onSignMuted" numberOfLines={1}>
+              <Text
+                kind="small"
+                color="onSignMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MOST_FRAME_ZOOM}
+              >
                 {subtitle}
               </Text>
             ) : null}
           </View>
+          {onRefresh && (
+            <IconButton onSign icon="refresh" label={t('refresh')} onPress={() => void onRefresh()} />
+          )}
           {actions}
         </Row>
       </View>
       <View role="main" style={[styles.body, !inTabs && { paddingBottom: insets.bottom }]}>
-        {banner ? <View style={[measure, styles.banner]}>{banner}</View> : null}
+        {banner ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.banners}
+            contentContainerStyle={[measure, styles.banner]}
+          >
+            {banner}
+          </ScrollView>
+        ) : null}
         {list ? (
           <View style={[measure, styles.body]}>{children}</View>
         ) : (
@@ -87,9 +107,11 @@ export function Screen(props: ScreenProps): ReactNode {
         )}
         {footer ? (
           <View style={styles.footer}>
-            <Row wrap style={[measure, styles.footerRow]}>
-              {footer}
-            </Row>
+            <View style={measure}>
+              <Row wrap style={[styles.footerRow, wideWindow && (wide || list) && styles.atTheEnd]}>
+                <MostLabelZoom value={MOST_FRAME_ZOOM}>{footer}</MostLabelZoom>
+              </Row>
+            </View>
           </View>
         ) : null}
       </View>
@@ -107,9 +129,11 @@ const useStyles = themedStyles((colors) => ({
   titles: { flex: 1, paddingVertical: space.xs },
   firstTitles: { paddingStart: space.md },
   body: { flex: 1 },
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   banner: { padding: space.md, paddingBottom: 0, gap: space.sm },
   scrolled: { flexGrow: 1 },
   content: { padding: space.md, paddingBottom: space.xl },
   footer: { backgroundColor: colors.surface, borderTopWidth: OUTLINE, borderColor: colors.rule },
+  atTheEnd: { width: 440, alignSelf: 'flex-end' },
   footerRow: { paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

@@ -2,11 +2,11 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
+import { IconButton, MostLabelZoom } from './button';
 import { CoveredContext } from './covered';
 import { Row, useWideWindow } from './layout';
 import { StaleContext, Text } from './text';
-import { outlined, space, themedStyles } from './theme';
+import { MOST_FRAME_ZOOM, outlined, space, themedStyles } from './theme';
 
 interface Props {
   title: string;
@@ -26,7 +26,9 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
   const wide = useWideWindow();
   const insets = useSafeAreaInsets();
   const covered = useContext(CoveredContext);
-  const margins = { marginTop: insets.top + space.xl, marginBottom: insets.bottom + space.sm };
+  const place = wide
+    ? { marginVertical: space.xl }
+    : [styles.docked, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }];
   return (
     <Modal
       transparent
@@ -40,17 +42,10 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
         behavior="padding"
         style={[styles.backdrop, wide && styles.centred, { direction: i18n.dir() }]}
       >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
         <StaleContext value={false}>
-          <View accessibilityViewIsModal style={[styles.sheet, margins]}>
+          <View accessibilityViewIsModal style={[styles.sheet, place]}>
             <Row style={styles.top}>
-              <Text kind="title" style={styles.title}>
+              <Text kind="title" maxFontSizeMultiplier={MOST_FRAME_ZOOM} style={styles.title}>
                 {title}
               </Text>
               {onClose && <IconButton icon="close" label={t('close')} onPress={onClose} />}
@@ -60,11 +55,19 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
             </ScrollView>
             {footer && (
               <Row wrap style={styles.footer}>
-                {footer}
+                <MostLabelZoom value={MOST_FRAME_ZOOM}>{footer}</MostLabelZoom>
               </Row>
             )}
           </View>
         </StaleContext>
+        {/* Last, since a browser gives the focus to whatever comes first. */}
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -75,7 +78,6 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: space.sm,
     backgroundColor: colors.backdrop,
   },
   centred: { justifyContent: 'center' },
@@ -84,11 +86,30 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 520,
     flexShrink: 1,
+    zIndex: 1,
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   top: { minHeight: 56, paddingStart: space.lg, paddingEnd: space.xs },
   title: { flex: 1, paddingVertical: space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   footer: { padding: space.lg, paddingTop: space.sm },
+}));
+
+/** The rows of a `flush` sheet that offers a choice. */
+export const useChoiceStyles = themedStyles((colors) => ({
+  choice: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  washed: { backgroundColor: colors.wash },
+  faded: { opacity: 0.5 },
+  words: { flex: 1 },
 }));

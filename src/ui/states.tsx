@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { Button, type Action } from './button';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
+import { Spinner } from './spinner';
 import { Text } from './text';
 import { outlined, space, themedStyles } from './theme';
 
@@ -44,8 +44,8 @@ export function Loading({ label }: { label?: string }): ReactNode {
   const styles = useStyles();
   return (
     <Column style={styles.centre}>
-      <ActivityIndicator size={36} aria-label={label ?? t('loading')} />
-      <Text color="muted" centered>
+      <Spinner size={36} />
+      <Text role="status" color="muted" centered>
         {label ?? t('loading')}
       </Text>
     </Column>

@@ -4,7 +4,7 @@ import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
 import { Rubik_800ExtraBold } from '@expo-google-fonts/rubik/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
@@ -13,7 +13,9 @@ import {
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
+import { page } from '@/platform/page';
 import type { Settings } from '@/storage/tables/settings';
+import { TextSizeProvider } from './text-size';
 import { ColorsContext, fonts, palettes } from './theme';
 
 const FONT_FILES = {
@@ -56,11 +58,12 @@ export function ThemeProvider({
   const scheme = choice === 'system' ? system : choice;
   const theme = useMemo(() => paperTheme(scheme), [scheme]);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  useEffect(() => page.listenToKeys(), []);
   return (
     <ColorsContext value={palettes[scheme]}>
       <PaperProvider theme={theme}>
         <StatusBar style="light" />
-        {(fontsLoaded || fontError) && children}
+        <TextSizeProvider>{(fontsLoaded || fontError) && children}</TextSizeProvider>
       </PaperProvider>
     </ColorsContext>
   );

@@ -66,29 +66,34 @@ export const RADIUS = 10;
 export const OUTLINE = 2;
 /** The least size of anything that can be tapped. */
 export const TARGET = 48;
+/** Headers and fixed buttons grow no further with the person's text size, so that the content keeps its room. */
+export const MOST_FRAME_ZOOM = 1.3;
 
 export const fonts = { regular: 'Rubik-Regular', bold: 'Rubik-SemiBold', heavy: 'Rubik-ExtraBold' };
 /** The device's own fixed-width font. */
 export const CODE_FONT = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
-const textStyle = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+export type SizedStyle = TextStyle & { fontSize: number; lineHeight: number };
+
+const textStyle = (fontFamily: string, fontSize: number, lineHeight: number): SizedStyle => ({
   fontFamily,
   fontSize,
   lineHeight,
-  // Figures that refresh must not jitter.
-  fontVariant: ['tabular-nums'],
 });
 
+/** Figures that refresh must not jitter. Sentences do without, since it also widens their brackets. */
+const steady = (style: SizedStyle): SizedStyle => ({ ...style, fontVariant: ['tabular-nums'] });
+
 export const textStyles = {
-  hero: textStyle(fonts.heavy, 40, 48),
-  figure: textStyle(fonts.heavy, 26, 32),
+  hero: steady(textStyle(fonts.heavy, 40, 48)),
+  figure: steady(textStyle(fonts.heavy, 26, 32)),
   title: textStyle(fonts.heavy, 21, 26),
   heading: textStyle(fonts.heavy, 17, 22),
-  strong: textStyle(fonts.bold, 16, 22),
+  strong: steady(textStyle(fonts.bold, 16, 22)),
   body: textStyle(fonts.regular, 16, 22),
   label: textStyle(fonts.bold, 14, 18),
-  small: textStyle(fonts.regular, 14, 19),
-  tiny: textStyle(fonts.bold, 12, 16),
+  small: steady(textStyle(fonts.regular, 14, 19)),
+  tiny: steady(textStyle(fonts.bold, 12, 16)),
 };
 
 export const TONES = {

@@ -64,7 +64,7 @@ test('a printed card logs a customer in, expires with the app closed, and counts
   await see(page, '1 user');
   await see(page, new URL(links[0]).searchParams.get('username'));
   await openFromMore(page, 'Batches');
-  await see(page, '5 unused · 0 in use · 1 finished');
+  await see(page, '5 unused · 0 in use · 1 expired');
   await see(page, '25,000 in stock · 5,000 taken');
   await press(page, 'Back');
   await openFromMore(page, 'Sales');

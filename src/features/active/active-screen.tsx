@@ -1,28 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { deviceSearch } from '@/hotspot/devices/search';
 import { SESSION_ORDERS } from '@/hotspot/sessions/order';
 import type { LiveSession } from '@/hotspot/sessions/speeds';
-import { IconButton } from '@/ui/button';
 import { Chips } from '@/ui/chips';
+import { useWideWindow } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
+import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { MOST_FRAME_ZOOM, space } from '@/ui/theme';
 import { useHeld } from '@/ui/use-held';
 import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
 import { useDeviceNames } from '../devices/device-data';
-import { SessionRow } from './session-row';
+import { SessionRow, SessionTitles } from './session-row';
 import { SessionSheet } from './session-sheet';
 import { useLiveSessions } from './use-live-sessions';
 
 export function ActiveScreen(): ReactNode {
   const { t } = useTranslation(['active', 'common', 'connection']);
   const go = useGo();
+  const wide = useWideWindow();
   const { query, sessions, order, sortBy } = useLiveSessions();
   const names = useDeviceNames({ enabled: query.isSuccess && !query.isFetching });
   const [search, setSearch] = useState('');
@@ -52,15 +54,18 @@ export function ActiveScreen(): ReactNode {
       inTabs
       list
       title={t('connection:tabs.active')}
+      onRefresh={refresh}
       actions={
-        <>
-          {query.data && (
-            <Text kind="label" color="onSign" maxFontSizeMultiplier={1.3}>
-              {t('online', { count: sessions.length })}
-            </Text>
-          )}
-          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-        </>
+        query.data && (
+          <Text
+            kind="label"
+            color="onSign"
+            maxFontSizeMultiplier={MOST_FRAME_ZOOM}
+            style={{ paddingEnd: space.md }}
+          >
+            {t('online', { count: sessions.length })}
+          </Text>
+        )
       }
     >
       <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
@@ -74,7 +79,8 @@ export function ActiveScreen(): ReactNode {
       <QueryView query={query}>
         {() => (
           <View style={{ flex: 1 }} {...touchProps}>
-            <FlashList
+            {wide && shown.length > 0 && <SessionTitles />}
+            <LongList
               // Another order starts at the top again.
               key={order}
               data={shown}

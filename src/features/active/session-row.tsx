@@ -4,13 +4,26 @@ import { Pressable, View } from 'react-native';
 import type { LiveSession } from '@/hotspot/sessions/speeds';
 import { MINUTE } from '@/routeros/values/duration';
 import { Badge } from '@/ui/badge';
+import { Cells, ColumnTitles } from '@/ui/columns';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon, type IconName } from '@/ui/icon';
 import { Row, useWideWindow } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { useFontScale } from '@/ui/text-size';
+import { space, TARGET, themedStyles } from '@/ui/theme';
 
 const ENDING_SOON = 10 * MINUTE;
+const COLUMNS = {
+  user: 3,
+  device: 3.6,
+  address: 3,
+  macAddress: 4.2,
+  uptime: 2.2,
+  downloaded: 2.6,
+  uploaded: 2.4,
+  speed: 3,
+  timeLeft: 2.8,
+};
 
 interface Props {
   session: LiveSession;
@@ -22,48 +35,84 @@ export const SessionRow = memo(function SessionRow({ session, deviceName, onOpen
   const { t } = useTranslation('active');
   const format = useFormat();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const wide = useWideWindow();
   const { user, address, macAddress, timeLeft, speed } = session;
-  const line = [styles.line, wide && styles.column];
+  const name = (
+    <Text kind="strong" style={styles.shrinks}>
+      {user}
+    </Text>
+  );
+  const rate = (
+    <Text kind="strong" color="accent">
+      {speed ? format.bitRate(speed.up + speed.down) : ''}
+    </Text>
+  );
+  const left = timeLeft !== undefined && (
+    <Badge
+      label={t('left', { time: format.duration(timeLeft, timeLeft < 60 * MINUTE ? 1 : 2) })}
+      tone={timeLeft < ENDING_SOON ? 'warning' : 'good'}
+    />
+  );
+  const uptime = format.duration(session.uptime);
+  const downloaded = format.bytes(session.downloaded);
+  const uploaded = format.bytes(session.uploaded);
   return (
     <Pressable
       role="button"
       onPress={() => onOpen(session)}
       style={({ pressed }) => [styles.row, wide && styles.columns, pressed && styles.pressed]}
     >
-      <Row style={line}>
-        <View style={styles.names}>
-          <Text kind="strong">{user}</Text>
-          <Text kind="small" color="muted" numberOfLines={1} style={styles.device}>
-            {deviceName}
-          </Text>
-        </View>
-        <Text kind="strong" color="accent">
-          {speed ? format.bitRate(speed.up + speed.down) : ''}
-        </Text>
-      </Row>
-      <Row wrap style={line}>
-        <Text kind="small" color="muted">
-          {address}
-        </Text>
-        <Text kind="small" color="muted">
-          {macAddress}
-        </Text>
-      </Row>
-      <Row wrap style={[line, wide && styles.amounts]}>
-        <Amount icon="clock-outline" label={t('facts.uptime')} text={format.duration(session.uptime)} />
-        <Amount icon="arrow-down" label={t('facts.downloaded')} text={format.bytes(session.downloaded)} />
-        <Amount icon="arrow-up" label={t('facts.uploaded')} text={format.bytes(session.uploaded)} />
-        {timeLeft !== undefined && (
-          <Badge
-            label={t('left', { time: format.duration(timeLeft, timeLeft < 60 * MINUTE ? 1 : 2) })}
-            tone={timeLeft < ENDING_SOON ? 'warning' : 'good'}
-          />
-        )}
-      </Row>
+      {wide ? (
+        <Cells
+          shares={COLUMNS}
+          cells={{
+            user: name,
+            device: deviceName ?? '',
+            address,
+            macAddress,
+            uptime,
+            downloaded,
+            uploaded,
+            speed: rate,
+            timeLeft: left,
+          }}
+        />
+      ) : (
+        <>
+          <Row wrap style={styles.line}>
+            <View style={[styles.names, { flexBasis: 120 * fontScale }]}>
+              {name}
+              <Text kind="small" color="muted" numberOfLines={1} style={styles.device}>
+                {deviceName}
+              </Text>
+            </View>
+            {rate}
+          </Row>
+          <Row wrap style={styles.line}>
+            <Text kind="small" color="muted">
+              {address}
+            </Text>
+            <Text kind="small" color="muted">
+              {macAddress}
+            </Text>
+          </Row>
+          <Row wrap style={styles.line}>
+            <Amount icon="clock-outline" label={t('facts.uptime')} text={uptime} />
+            <Amount icon="arrow-down" label={t('facts.downloaded')} text={downloaded} />
+            <Amount icon="arrow-up" label={t('facts.uploaded')} text={uploaded} />
+            {left}
+          </Row>
+        </>
+      )}
     </Pressable>
   );
 });
+
+export function SessionTitles(): ReactNode {
+  const { t } = useTranslation('active');
+  return <ColumnTitles shares={COLUMNS} titleOf={(column) => t(`facts.${column}`)} />;
+}
 
 function Amount({ icon, label, text }: { icon: IconName; label: string; text: string }): ReactNode {
   return (
@@ -86,10 +135,16 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
   },
   pressed: { backgroundColor: colors.wash },
-  columns: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  columns: { minHeight: TARGET, flexDirection: 'row', paddingHorizontal: space.lg },
   line: { minHeight: 22, rowGap: 0, alignContent: 'center' },
-  column: { flex: 1 },
-  amounts: { flex: 1.2 },
-  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  shrinks: { flexShrink: 1 },
+  names: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
   device: { flexGrow: 1, flexBasis: 60 },
 }));

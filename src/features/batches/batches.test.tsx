@@ -20,7 +20,7 @@ function openBatches(options = {}) {
 
 test('the list shows stock and value, and can be searched, filtered and refreshed', async () => {
   const { router } = await openBatches();
-  await see('3 unused · 1 in use · 0 finished');
+  await see('3 unused · 1 in use · 0 expired');
   await see('15,000 in stock · 5,000 taken');
   await see('Mar 14, 2026 · kiosk 2/b% · Mikhmon');
   await see('Running low');
@@ -34,7 +34,7 @@ test('the list shows stock and value, and can be searched, filtered and refreshe
 
   router.customers.login('card02');
   await press('Refresh');
-  await see('2 unused · 2 in use · 0 finished');
+  await see('2 unused · 2 in use · 0 expired');
   await press('New batch');
   await screen.findByLabelText('Count');
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Stock } from '@/hotspot/stock/stock';
-import { IconButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
@@ -17,15 +16,8 @@ interface Props {
 
 /** The frame that the list of batches and a batch's own screen share. */
 export function StockScreen({ title, query, footer, children }: Props): ReactNode {
-  const { t } = useTranslation();
-  const refresh = (): void => void query.refetch();
   return (
-    <RouterScreen
-      list
-      title={title}
-      actions={<IconButton onSign icon="refresh" label={t('refresh')} onPress={refresh} />}
-      footer={footer}
-    >
+    <RouterScreen list title={title} onRefresh={query.refetch} footer={footer}>
       <QueryView query={query}>{children}</QueryView>
     </RouterScreen>
   );

@@ -61,14 +61,7 @@ export function CheckScreen(): ReactNode {
   }
 
   return (
-    <RouterScreen
-      wide
-      title={t('title')}
-      onRefresh={refresh}
-      actions={
-        <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-      }
-    >
+    <RouterScreen wide title={t('title')} onRefresh={refresh}>
       <FieldFrame label={t('code')}>
         <Input
           label={t('code')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { VoucherStatus } from '@/hotspot/voucher-status';
 import type { UserDetail } from '@/routeros/menus/users';
 import { Button } from '@/ui/button';
+import { EnterSubmits } from '@/ui/forms/enter-submits';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -34,7 +35,7 @@ export function FixSheet({ name, shown, action, onClose, children }: Props): Rea
     >
       <Text kind="strong">{t('target', { name: shown.name, router: router.name })}</Text>
       <ErrorNotice error={action.error} />
-      {children}
+      <EnterSubmits value={action.start}>{children}</EnterSubmits>
     </Sheet>
   );
 }

@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/ui/action-menu';
-import { IconButton } from '@/ui/button';
 import { Column, Grid } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings } from '@/ui/stored';
@@ -35,22 +34,19 @@ export function DashboardScreen(): ReactNode {
       onRefresh={refresh}
       banner={reboot.error ? <ErrorNotice error={reboot.error} /> : undefined}
       actions={
-        <>
-          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-          <ActionMenu
-            onSign
-            label={t('common:moreActions')}
-            actions={[
-              {
-                label: t('reboot.action'),
-                icon: 'restart',
-                kind: 'danger',
-                disabled: !canWrite,
-                onPress: reboot.start,
-              },
-            ]}
-          />
-        </>
+        <ActionMenu
+          onSign
+          label={t('common:moreActions')}
+          actions={[
+            {
+              label: t('reboot.action'),
+              icon: 'restart',
+              kind: 'danger',
+              disabled: !canWrite,
+              onPress: reboot.start,
+            },
+          ]}
+        />
       }
     >
       <LinkNote />

@@ -1,8 +1,9 @@
 import { useContext, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFormat } from '@/ui/format/use-format';
 import { StaleContext, Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { themedStyles, useColors } from '@/ui/theme';
 
 const WIDTH = 128;
@@ -35,7 +36,7 @@ export function Gauge({ label, percent, note }: Props): ReactNode {
   const styles = useStyles();
   const figure = useFormat().percent(percent);
   const stale = useContext(StaleContext);
-  const zoom = Math.min(useWindowDimensions().fontScale, 1.8);
+  const zoom = Math.min(useFontScale(), 1.8);
   const lit = Math.ceil((Math.min(percent, 100) / 100) * BLOCKS);
   const paint = stale ? 'muted' : percent >= STRAINED_PERCENT ? 'danger' : 'accent';
   return (

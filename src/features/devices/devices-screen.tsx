@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { ListTools } from '@/ui/list-tools';
 import { ErrorNotice } from '@/ui/notice';
@@ -37,9 +37,7 @@ export function DevicesScreen(): ReactNode {
     <RouterScreen
       list
       title={t('title')}
-      actions={
-        <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-      }
+      onRefresh={refresh}
       banner={
         !canWrite ? <ReadOnlyNotice /> : actions.error ? <ErrorNotice error={actions.error} /> : undefined
       }

@@ -20,7 +20,6 @@ interface Props {
 
 export function CertificateSheet({ certificate, host, changed, onTrust, onClose }: Props): ReactNode {
   const { t } = useTranslation(['doctor', 'common']);
-  const { fingerprint, keyHash, subject, issuer, validUntil } = certificate;
   return (
     <Sheet
       title={t(changed ? 'certificate.changedTitle' : 'certificate.title')}
@@ -32,7 +31,7 @@ export function CertificateSheet({ certificate, host, changed, onTrust, onClose 
             grow
             kind={changed ? 'danger' : 'primary'}
             label={t('certificate.trust')}
-            onPress={() => onTrust(keyHash)}
+            onPress={() => onTrust(certificate.keyHash)}
           />
         </>
       }
@@ -46,6 +45,16 @@ export function CertificateSheet({ certificate, host, changed, onTrust, onClose 
       ) : (
         <Text>{t('certificate.firstUse', { host })}</Text>
       )}
+      <CertificateFacts certificate={certificate} />
+    </Sheet>
+  );
+}
+
+export function CertificateFacts({ certificate }: { certificate: Certificate }): ReactNode {
+  const { t } = useTranslation('doctor');
+  const { fingerprint, subject, issuer, validUntil } = certificate;
+  return (
+    <>
       <Column gap="sm">
         <Text kind="label">{t('certificate.fingerprint')}</Text>
         <CodeBlock centered lines={[inBlocks(fingerprint)]} />
@@ -60,7 +69,7 @@ export function CertificateSheet({ certificate, host, changed, onTrust, onClose 
           [t('certificate.validUntil'), validUntil],
         ]}
       />
-    </Sheet>
+    </>
   );
 }
 

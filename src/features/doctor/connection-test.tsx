@@ -54,6 +54,11 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
     test();
   });
 
+  function trust(pinnedKey: string): void {
+    form.onTrust(pinnedKey);
+    test(endpoint && { ...endpoint, pinnedKey });
+  }
+
   const problem = diagnosis?.ok === false ? diagnosis : undefined;
   // A changed key never opens the dialog by itself: its warning must be read first.
   const firstUse =
@@ -73,6 +78,7 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
           pinning={firstUse}
           newPassword={newPassword}
           onReview={() => setReview('asked')}
+          onTrust={trust}
           onSwitch={(other) => {
             switchingTo.current = other;
             form.onSwitch(other);
@@ -85,10 +91,7 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
           host={endpoint.host}
           changed={problem.cause === 'changed-certificate'}
           onClose={() => setReview('dismissed')}
-          onTrust={(pinnedKey) => {
-            form.onTrust(pinnedKey);
-            test({ ...endpoint, pinnedKey });
-          }}
+          onTrust={trust}
         />
       )}
     </Column>

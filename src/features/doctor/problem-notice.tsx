@@ -6,6 +6,7 @@ import type { Endpoint } from '@/routeros/endpoint';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { CertificateFacts } from './certificate-sheet';
 import { CommandsButton } from './commands';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
   pinning: boolean;
   newPassword: string;
   onReview(): void;
+  onTrust(pinnedKey: string): void;
   onSwitch(endpoint: Endpoint): void;
 }
 
@@ -24,20 +26,30 @@ export function ProblemNotice({
   pinning,
   newPassword,
   onReview,
+  onTrust,
   onSwitch,
 }: Props): ReactNode {
   const { t } = useTranslation('doctor');
   const { cause, alternative, certificate } = problem;
   const message = pinning ? 'unapproved-certificate' : cause;
+  // Nearly every new router stops here, so the way on is in the notice itself.
+  const firstSight = message === 'untrusted-certificate' && certificate;
   const values = { host: endpoint.host, port: endpoint.port, service: serviceName(endpoint) };
   return (
     <Notice
-      tone={pinning ? 'warning' : 'danger'}
+      tone={pinning || firstSight ? 'warning' : 'danger'}
       title={t(`causes.${message}.title`, values)}
       text={t(`causes.${message}.text`, values)}
     >
-      {certificate && (
-        <Button icon="certificate-outline" label={t('certificate.review')} onPress={onReview} />
+      {firstSight ? (
+        <>
+          <CertificateFacts certificate={firstSight} />
+          <Button kind="primary" label={t('certificate.trust')} onPress={() => onTrust(firstSight.keyHash)} />
+        </>
+      ) : (
+        certificate && (
+          <Button icon="certificate-outline" label={t('certificate.review')} onPress={onReview} />
+        )
       )}
       {alternative && (
         <>

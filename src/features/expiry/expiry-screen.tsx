@@ -28,7 +28,6 @@ export function ExpiryScreen(): ReactNode {
   return (
     <RouterScreen
       title={t('title')}
-      onRefresh={query.refetch}
       footer={
         query.data && (
           <>

@@ -24,7 +24,7 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
         </Text>
         <Badge label={entry.topics.join(', ')} tone={tone} icon={tone === 'neutral' ? undefined : 'alert'} />
       </Row>
-      <Text selectable style={[styles.message, wide && styles.messageColumn]}>
+      <Text kind="small" selectable style={[styles.message, wide && styles.messageColumn]}>
         {entry.message}
       </Text>
     </View>

@@ -6,9 +6,8 @@ import { LOG_TOPICS, type LogTopic } from '@/hotspot/logs/alert-topics';
 import { filterLog } from '@/hotspot/logs/filter';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
 import { ActionMenu } from '@/ui/action-menu';
-import { Chip } from '@/ui/chips';
+import { Chip, Chips } from '@/ui/chips';
 import { Toggle } from '@/ui/forms/toggle';
-import { Row } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { ErrorNotice } from '@/ui/notice';
 import { EmptyState } from '@/ui/states';
@@ -79,22 +78,19 @@ export function LogsScreen(): ReactNode {
       }
     >
       <ListTools search={search} onSearch={setSearch}>
-        <Row wrap role="group" aria-label={t('filter')} style={{ rowGap: 0, columnGap: 6 }}>
-          {LOG_TOPICS.map((topic) => (
-            <Chip
-              key={topic}
-              label={t(`topics.${topic}`)}
-              selected={topics.includes(topic)}
-              onPress={() => toggleTopic(topic)}
-            />
-          ))}
+        <Chips
+          label={t('filter')}
+          options={LOG_TOPICS.map((value) => ({ value, label: t(`topics.${value}`) }))}
+          selected={topics}
+          onPress={toggleTopic}
+        >
           <Chip
             icon="eye-off-outline"
             label={t('hideOwnLogins')}
             selected={!ownLogins}
             onPress={() => setOwnLogins(!ownLogins)}
           />
-        </Row>
+        </Chips>
       </ListTools>
       <QueryView query={query}>
         {() => (

@@ -35,7 +35,7 @@ export function MoreScreen(): ReactNode {
     <ListRow
       key={name}
       icon={icon}
-      aria-label={t(`${name}.title`)}
+      explained
       title={t(`${name}.title`)}
       subtitle={t(`${name}.text`)}
       onPress={onPress}

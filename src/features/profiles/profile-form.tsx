@@ -6,7 +6,7 @@ import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { currencyDecimals } from '@/ui/format/format';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Grid } from '@/ui/layout';
@@ -50,26 +50,26 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
           </>
         ) : undefined
       }
-      footer={
-        <>
-          {profile && (
-            <Button
-              kind="danger"
-              label={t('common:delete')}
-              busy={remove.busy}
-              disabled={!canWrite || save.busy}
-              onPress={() => remove.start(profile)}
-            />
-          )}
-          <Button
-            grow
-            kind="primary"
-            label={t('common:save')}
-            busy={save.busy}
-            disabled={!canWrite || remove.busy}
-            onPress={form.onSubmit}
+      actions={
+        profile && (
+          <IconButton
+            onSign
+            icon="trash-can-outline"
+            label={t('common:delete')}
+            disabled={!canWrite || save.busy || remove.busy}
+            onPress={() => remove.start(profile)}
           />
-        </>
+        )
+      }
+      footer={
+        <Button
+          grow
+          kind="primary"
+          label={t('common:save')}
+          busy={save.busy}
+          disabled={!canWrite || remove.busy}
+          onPress={form.onSubmit}
+        />
       }
     >
       <ReadOnlyNotice />

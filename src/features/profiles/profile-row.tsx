@@ -4,11 +4,15 @@ import { cardPrice, termsOf } from '@/hotspot/plan';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
 import { IconButton } from '@/ui/button';
+import { Cells } from '@/ui/columns';
 import { useFormat } from '@/ui/format/use-format';
-import { Column, Row, useWideWindow } from '@/ui/layout';
+import { Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { MOST_FRAME_ZOOM } from '@/ui/theme';
 import { useMoney } from '../site/use-site';
+
+const COLUMNS = { price: 5, speed: 4, logins: 4 };
 
 interface Props {
   profile: Profile;
@@ -43,13 +47,31 @@ export function ProfileRow({ profile, onOpen, onDelete, children }: Props): Reac
   const format = useFormat();
   const money = useMoney();
   const wide = useWideWindow();
-  const limits = useLimitTexts(profile);
+  const [speed, logins] = useLimitTexts(profile);
   const terms = termsOf(profile);
-  const Cells = wide ? Row : Column;
+  const price = (
+    <Row wrap style={{ flexShrink: 1, rowGap: 0, alignItems: 'baseline' }}>
+      {cardPrice(terms) > 0 && (
+        <Text kind="figure" color="accent" maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
+          {money(cardPrice(terms))}
+        </Text>
+      )}
+      {terms.validity > 0 && (
+        <Text kind="label">{t('row.validity', { time: format.duration(terms.validity, 4) })}</Text>
+      )}
+    </Row>
+  );
   return (
     <ListRow
       title={profile.name}
       onPress={onOpen}
+      trailing={
+        wide ? (
+          <Row style={{ width: '78%' }}>
+            <Cells shares={COLUMNS} cells={{ price, speed, logins }} />
+          </Row>
+        ) : undefined
+      }
       control={
         <IconButton
           icon="trash-can-outline"
@@ -59,25 +81,17 @@ export function ProfileRow({ profile, onOpen, onDelete, children }: Props): Reac
         />
       }
     >
-      <Cells style={{ rowGap: 2 }}>
-        <Row wrap grow={wide} style={{ rowGap: 0, alignItems: 'baseline' }}>
-          {cardPrice(terms) > 0 && (
-            <Text kind="figure" color="accent">
-              {money(cardPrice(terms))}
-            </Text>
-          )}
-          {terms.validity > 0 && (
-            <Text kind="label">{t('row.validity', { time: format.duration(terms.validity, 4) })}</Text>
-          )}
-        </Row>
-        {limits.map((text) => (
-          <Column key={text} grow={wide}>
-            <Text kind="small" color="muted">
-              {text}
-            </Text>
-          </Column>
-        ))}
-      </Cells>
+      {!wide && (
+        <>
+          {price}
+          <Text kind="small" color="muted">
+            {speed}
+          </Text>
+          <Text kind="small" color="muted">
+            {logins}
+          </Text>
+        </>
+      )}
       {children}
     </ListRow>
   );

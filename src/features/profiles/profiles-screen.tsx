@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
+import { LongList } from '@/ui/long-list';
 import { ErrorNotice } from '@/ui/notice';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
@@ -29,9 +29,7 @@ export function ProfilesScreen(): ReactNode {
     <RouterScreen
       list
       title={t('title')}
-      actions={
-        <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-      }
+      onRefresh={refresh}
       banner={remove.error ? <ErrorNotice error={remove.error} /> : !canWrite && <ReadOnlyNotice />}
       footer={
         <Button
@@ -46,7 +44,7 @@ export function ProfilesScreen(): ReactNode {
     >
       <QueryView query={query}>
         {(profiles) => (
-          <FlashList
+          <LongList
             data={profiles}
             keyExtractor={({ id }) => id}
             refreshControl={refreshControl}

@@ -1,11 +1,14 @@
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { readTypedHost } from '@/hotspot/input/typed-host';
 import { ToggleField } from '@/ui/forms/fields';
 import { FieldFrame, Input } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { useFontScale } from '@/ui/text-size';
 import { usualPort, type RouterForm, type TypedFields } from './router-fields';
 
 type Service = Partial<Pick<TypedFields, 'useHttps' | 'binaryApi'>>;
@@ -17,6 +20,7 @@ export function AddressFields({ form }: { form: RouterForm }): ReactNode {
   const host = useController({ control, name: 'host' });
   const port = useController({ control, name: 'port' });
   const [useHttps, binaryApi] = useWatch({ control, name: ['useHttps', 'binaryApi'] });
+  const fontScale = useFontScale();
   const portTyped = useRef(false);
 
   function chooseService(change: Service): void {
@@ -47,30 +51,36 @@ export function AddressFields({ form }: { form: RouterForm }): ReactNode {
 
   return (
     <>
-      <FieldFrame label={t('form.host')} hint={t('form.hostHint')} error={host.fieldState.error?.message}>
-        <Input
-          ref={host.field.ref}
-          label={t('form.host')}
-          inputMode="url"
-          enterKeyHint="next"
-          value={host.field.value}
-          invalid={host.fieldState.invalid}
-          onChangeText={typeHost}
-          onBlur={tidyHost}
-          onSubmitEditing={() => setFocus('username')}
-        />
-      </FieldFrame>
-      <FieldFrame label={t('form.port')} error={port.fieldState.error?.message}>
-        <Input
-          ref={port.field.ref}
-          label={t('form.port')}
-          inputMode="numeric"
-          value={port.field.value}
-          invalid={port.fieldState.invalid}
-          onChangeText={typePort}
-          onBlur={port.field.onBlur}
-        />
-      </FieldFrame>
+      <Row wrap gap="md" style={{ alignItems: 'flex-start' }}>
+        <View style={{ flexGrow: 20, flexShrink: 1, flexBasis: 190 * fontScale }}>
+          <FieldFrame label={t('form.host')} hint={t('form.hostHint')} error={host.fieldState.error?.message}>
+            <Input
+              ref={host.field.ref}
+              label={t('form.host')}
+              inputMode="url"
+              enterKeyHint="next"
+              value={host.field.value}
+              invalid={host.fieldState.invalid}
+              onChangeText={typeHost}
+              onBlur={tidyHost}
+              onSubmitEditing={() => setFocus('username')}
+            />
+          </FieldFrame>
+        </View>
+        <View style={{ flexGrow: 1, flexBasis: 84 * fontScale }}>
+          <FieldFrame label={t('form.port')} error={port.fieldState.error?.message}>
+            <Input
+              ref={port.field.ref}
+              label={t('form.port')}
+              inputMode="numeric"
+              value={port.field.value}
+              invalid={port.fieldState.invalid}
+              onChangeText={typePort}
+              onBlur={port.field.onBlur}
+            />
+          </FieldFrame>
+        </View>
+      </Row>
       <Toggle
         label={t('form.https')}
         hint={t(binaryApi ? 'form.httpsHintApi' : 'form.httpsHint')}

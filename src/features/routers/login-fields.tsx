@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/forms/fields';
-import { Row } from '@/ui/layout';
+import { Grid, Row } from '@/ui/layout';
 import type { RouterForm } from './router-fields';
 
 interface Props {
@@ -23,22 +23,24 @@ export function LoginFields({ form, hostChanged, onSubmit }: Props): ReactNode {
   };
   return (
     <>
-      <TextField
-        control={control}
-        name="username"
-        label={t('form.username')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <TextField
-        secureTextEntry
-        control={control}
-        name="password"
-        label={t('form.password')}
-        hint={keeping ? t(hostChanged ? 'form.hostChanged' : 'form.keptHint') : undefined}
-        enterKeyHint="go"
-        onSubmitEditing={onSubmit}
-      />
+      <Grid>
+        <TextField
+          control={control}
+          name="username"
+          label={t('form.username')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <TextField
+          secureTextEntry
+          control={control}
+          name="password"
+          label={t('form.password')}
+          hint={keeping ? t(hostChanged ? 'form.hostChanged' : 'form.keptHint') : undefined}
+          enterKeyHint="go"
+          onSubmitEditing={onSubmit}
+        />
+      </Grid>
       {keeping && (
         <Row>
           <Button kind="quiet" icon="key-remove" label={t('form.forget')} onPress={forget} />

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { plainText } from '@/hotspot/input/typed-text';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { Chip } from '@/ui/chips';
-import { SearchField } from '@/ui/forms/search-field';
-import { Column, Row, useWideWindow } from '@/ui/layout';
+import { useWideWindow } from '@/ui/layout';
+import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
-import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/theme';
 import { readingKey, type FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
@@ -27,7 +26,7 @@ interface Props {
 
 /** Always by name, so that no probe moves a card from under a finger. */
 export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props): ReactNode {
-  const { t } = useTranslation(['routers', 'common']);
+  const { t } = useTranslation('routers');
   const readings = useSyncExternalStore(watch.subscribe, watch.current);
   const refreshControl = usePullToRefresh(onRefresh);
   const columns = useWideWindow() ? 3 : 1;
@@ -53,19 +52,18 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
   return (
     <>
       {many && (
-        <Column gap="xs" style={{ padding: space.md, paddingBottom: 0 }}>
-          <SearchField value={search} onChange={setSearch} />
-          <Row>
-            <Chip
-              icon={troubled.length > 0 ? 'alert' : 'check'}
-              label={t('needAttention', { count: troubled.length })}
-              selected={troubledOnly}
-              onPress={() => setTroubledOnly(!troubledOnly)}
-            />
-          </Row>
-        </Column>
+        <ListTools search={search} onSearch={setSearch}>
+          <Chip
+            icon={troubled.length > 0 ? 'alert' : 'check'}
+            label={t('needAttention', { count: troubled.length })}
+            selected={troubledOnly}
+            onPress={() => setTroubledOnly(!troubledOnly)}
+          />
+        </ListTools>
       )}
       <LongList
+        // Cards keep the heights that they had side by side.
+        key={columns}
         data={shown}
         numColumns={columns}
         keyExtractor={({ router }) => router.id}
@@ -74,13 +72,7 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('common:nothingMatches')}
-            actions={[{ label: t('common:clearFilter'), onPress: clearFilter }]}
-          />
-        }
+        ListEmptyComponent={<NothingMatches onClear={clearFilter} />}
       />
     </>
   );

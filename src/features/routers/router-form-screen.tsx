@@ -98,7 +98,8 @@ function useRevealOnGrowth(): [Scroller, (event: LayoutChangeEvent) => void] {
   const scroller: Scroller = useRef(null);
   const lastHeight = useRef(Infinity);
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.height > lastHeight.current) scroller.current?.scrollTo({ y: layout.y - space.md });
+    if (layout.height > lastHeight.current)
+      scroller.current?.scrollTo({ y: layout.y - space.md, animated: false });
     lastHeight.current = layout.height;
   };
   return [scroller, onLayout];

@@ -242,7 +242,6 @@ describe('the Router form', () => {
   test('a certificate trusted in a test turns the switch on, and is not asked about again', async () => {
     await fillFor(await simulate({ tls: true }), 'https');
     await press('Test connection');
-    await press('Review certificate');
     await press('Trust');
     await see('Connected');
     expect(await savedAfterSave()).toMatchObject({ allowSelfSigned: true, pinnedKey: expect.any(String) });

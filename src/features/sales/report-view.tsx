@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '@/ui/facts';
+import { FittedText } from '@/ui/fitted-text';
 import { Column, Grid } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -11,16 +12,12 @@ import { SalesChart } from './sales-chart';
 import { useBreakdowns, useRangeText } from './use-breakdowns';
 import type { ShownReport } from './use-report';
 
-/** Characters that fit a small phone in the largest type. */
-const LONGEST_HERO = 11;
-
 export function ReportView({ report }: { report: ShownReport }): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
   const rangeText = useRangeText();
   const breakdowns = useBreakdowns();
   const { range, total, handedOver, chart } = report;
-  const amount = money(total.amount);
   return (
     <>
       <Tile>
@@ -29,7 +26,7 @@ export function ReportView({ report }: { report: ShownReport }): ReactNode {
             <Text kind="label" color="muted">
               {rangeText(range)}
             </Text>
-            <Text kind={amount.length > LONGEST_HERO ? 'figure' : 'hero'}>{amount}</Text>
+            <FittedText kind="hero">{money(total.amount)}</FittedText>
             <Text color="muted">{t('count', { count: total.count })}</Text>
           </Column>
           {handedOver.count > 0 && (

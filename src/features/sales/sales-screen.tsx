@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/sales/days';
 import { syncSales } from '@/hotspot/sales/sync';
 import { ActionMenu } from '@/ui/action-menu';
-import { Button, IconButton } from '@/ui/button';
-import { Chips } from '@/ui/chips';
+import { Button } from '@/ui/button';
+import { Chips, ChipStrip } from '@/ui/chips';
 import { ErrorNotice } from '@/ui/notice';
 import { Loading } from '@/ui/states';
 import { useAction } from '@/ui/use-action';
@@ -47,17 +47,14 @@ export function SalesScreen(): ReactNode {
       onRefresh={refresh}
       banner={error ? <ErrorNotice error={error} /> : undefined}
       actions={
-        <>
-          <IconButton onSign icon="refresh" label={t('common:refresh')} onPress={() => void refresh()} />
-          <ActionMenu
-            onSign
-            label={t('common:moreActions')}
-            actions={[
-              { label: t('readAll'), icon: 'database-sync-outline', onPress: readAll.start },
-              { label: t('clear.title'), icon: 'broom', onPress: () => go.push('clear-sales') },
-            ]}
-          />
-        </>
+        <ActionMenu
+          onSign
+          label={t('common:moreActions')}
+          actions={[
+            { label: t('readAll'), icon: 'database-sync-outline', onPress: readAll.start },
+            { label: t('clear.title'), icon: 'broom', onPress: () => go.push('clear-sales') },
+          ]}
+        />
       }
       footer={
         <>
@@ -79,12 +76,17 @@ export function SalesScreen(): ReactNode {
         </>
       }
     >
-      <Chips<NamedRange | 'other'>
-        label={t('period')}
-        options={[...NAMED_RANGES, 'other' as const].map((value) => ({ value, label: t(`ranges.${value}`) }))}
-        selected={[typeof choice === 'string' ? choice : 'other']}
-        onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
-      />
+      <ChipStrip>
+        <Chips<NamedRange | 'other'>
+          label={t('period')}
+          options={[...NAMED_RANGES, 'other' as const].map((value) => ({
+            value,
+            label: t(`ranges.${value}`),
+          }))}
+          selected={[typeof choice === 'string' ? choice : 'other']}
+          onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
+        />
+      </ChipStrip>
       <SyncState sync={sync} read={read} hasReport={known === true} />
       {report ? <ReportView report={report} /> : known && <Loading />}
       {book && <OddRecords ledger={book.ledger} now={now} />}

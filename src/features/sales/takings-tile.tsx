@@ -4,7 +4,7 @@ import { namedRange } from '@/hotspot/sales/days';
 import { totalOf } from '@/hotspot/sales/report';
 import { Figure } from '@/ui/facts';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import { useConnection, useGo } from '../connection/connection';
@@ -39,22 +39,19 @@ export function TakingsTile(): ReactNode {
   const figure = (name: 'today' | 'thisMonth'): ReactNode => {
     const total = book && known ? totalOf(book.ledger, namedRange(name, now)) : undefined;
     return (
-      // Sized by its amount, which moves to a line of its own sooner than break in two.
-      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
-        <Figure
-          label={t(`ranges.${name}`)}
-          value={total ? money(total.amount) : '–'}
-          note={total && t('count', { count: total.count })}
-        />
-      </Column>
+      <Figure
+        label={t(`ranges.${name}`)}
+        value={total ? money(total.amount) : '–'}
+        note={total && t('count', { count: total.count })}
+      />
     );
   };
   return (
     <Tile title={t('takings')} accessory={<Icon name="chevron-right" />} onPress={() => go.push('sales')}>
-      <Row wrap gap="md">
+      <Grid cellWidth={120}>
         {figure('today')}
         {figure('thisMonth')}
-      </Row>
+      </Grid>
       {waiting !== undefined && (
         <Text kind="label" color="accent">
           {t('tapToRead', { count: waiting })}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { userVoucher } from '@/hotspot/printing/voucher';
 import type { Offer } from '@/hotspot/stock/plans-on-sale';
 import { Badge } from '@/ui/badge';
+import { FittedText } from '@/ui/fitted-text';
 import { Column, Row } from '@/ui/layout';
+import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
 import { Tile } from '@/ui/tile';
 import { useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
@@ -21,7 +21,6 @@ interface Props {
 
 export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props): ReactNode {
   const { t } = useTranslation('sell');
-  const colors = useColors();
   const voucher = userVoucher({ ...plan.terms, name: '' }, plan);
   const { price, terms } = voucherWords({ ...voucher, password: '' }, useWording());
   const warning = mayNotExpire ? t('mayNotExpire') : undefined;
@@ -37,11 +36,11 @@ export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props):
         <Text kind="strong" color="onMango" style={{ flex: 1 }}>
           {plan.label}
         </Text>
-        {busy && <ActivityIndicator aria-hidden size={20} color={colors.onMango} />}
+        {busy && <Spinner color="onMango" />}
       </Row>
-      <Text kind="figure" color="onMango">
+      <FittedText kind="figure" color="onMango">
         {price || t('noPrice')}
-      </Text>
+      </FittedText>
       <Column style={{ gap: 0 }}>
         {terms.map((term) => (
           <Text key={term} kind="small" color="onMango">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { VoucherWords } from '@/hotspot/printing/voucher-words';
+import { FittedText } from '@/ui/fitted-text';
 import { Column, Row } from '@/ui/layout';
 import { PRINT_COLORS } from '@/ui/print-colors';
 import { Text } from '@/ui/text';
@@ -50,13 +51,13 @@ export function Ticket({ words, logo }: Props): ReactNode {
         <Perforation />
         <Column gap="sm" style={styles.login}>
           {login.map(({ label, value }) => (
-            <View key={label}>
+            <View key={label} style={styles.line}>
               <Text kind="label" color="muted" centered>
                 {label}
               </Text>
-              <Text kind="hero" centered selectable maxFontSizeMultiplier={1} style={styles.code}>
+              <FittedText kind="hero" centered selectable style={styles.code}>
                 {value}
-              </Text>
+              </FittedText>
             </View>
           ))}
           {link && (
@@ -146,6 +147,7 @@ const useStyles = themedStyles((colors) => ({
   },
   firstHole: { marginStart: -NOTCH / 2 },
   login: { alignItems: 'center', paddingHorizontal: space.sm, paddingTop: space.md },
-  code: { letterSpacing: 2, writingDirection: 'ltr' },
+  line: { alignSelf: 'stretch', paddingHorizontal: space.sm },
+  code: { letterSpacing: 1, writingDirection: 'ltr' },
   qr: { borderRadius: RADIUS, overflow: 'hidden' },
 }));

@@ -3,11 +3,11 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { toasts } from '@/platform/toast';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { ConfirmProvider } from '@/ui/confirm';
 import { SettingsContext, useRecord } from '@/ui/stored';
 import { ThemeProvider } from '@/ui/theme-provider';
+import { ToastHost } from '@/ui/toast-host';
 import { LanguageProvider } from '@/ui/translations/language-provider';
 import { AppLock } from '../lock/app-lock';
 import { StorageGate } from './storage-gate';
@@ -40,7 +40,7 @@ function App(): ReactNode {
               <Stack screenOptions={{ headerShown: false }} />
             </ConfirmProvider>
           </AppLock>
-          <toasts.Host />
+          <ToastHost />
         </ThemeProvider>
       </LanguageProvider>
     </SettingsContext>

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MONEY_UNIT } from '@/hotspot/money';
 import { useFormat } from '@/ui/format/use-format';
-import { FieldFrame } from '@/ui/forms/input';
 import { SearchField } from '@/ui/forms/search-field';
+import { PickerField } from '@/ui/forms/select';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
 import { currencyName, findCurrencies, listCurrencies } from './currencies';
 
 const SAMPLE = 5000 * MONEY_UNIT;
@@ -51,14 +50,14 @@ function CurrencySheet({ value, onChange, onClose }: Props & { onClose: () => vo
 export function CurrencyField({ value, onChange }: Props): ReactNode {
   const { t, i18n } = useTranslation('site');
   const format = useFormat();
-  const [open, setOpen] = useState(false);
   const chosen = value ? `${value} · ${currencyName(value, i18n.language)}` : t('noCurrency');
   return (
-    <FieldFrame label={t('currency')} hint={t('sample', { amount: format.money(SAMPLE, value) })}>
-      <Tile flush>
-        <ListRow aria-label={t('chosenCurrency', { chosen })} title={chosen} onPress={() => setOpen(true)} />
-      </Tile>
-      {open && <CurrencySheet value={value} onChange={onChange} onClose={() => setOpen(false)} />}
-    </FieldFrame>
+    <PickerField
+      label={t('currency')}
+      hint={t('sample', { amount: format.money(SAMPLE, value) })}
+      chosen={chosen}
+    >
+      {(close) => <CurrencySheet value={value} onChange={onChange} onClose={close} />}
+    </PickerField>
   );
 }

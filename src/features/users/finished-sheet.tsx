@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Shows what "Remove finished vouchers" would remove. Nothing beyond that list goes. */
+/** Shows what "Remove expired vouchers" would remove. Nothing beyond that list goes. */
 export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const router = useConnection().router.name;

@@ -4,7 +4,6 @@ import { groupBy } from '@/hotspot/group-by';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { Chip, Chips, type Option } from '@/ui/chips';
 import { OptionSheet } from '@/ui/forms/select';
-import { Row } from '@/ui/layout';
 import { useBatchWords } from '../vouchers/use-batch-words';
 
 const KINDS = ['all', 'vouchers', 'unused', 'expired'] as const;
@@ -42,13 +41,12 @@ export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
       }));
 
   return (
-    <Row wrap style={{ rowGap: 0, columnGap: 6 }}>
-      <Chips
-        label={t('filter.kind')}
-        options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
-        selected={[filter.kind]}
-        onPress={(kind) => onChange({ ...filter, kind })}
-      />
+    <Chips
+      label={t('filter.kind')}
+      options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+      selected={[filter.kind]}
+      onPress={(kind) => onChange({ ...filter, kind })}
+    >
       <ChoiceChip
         any={t('filter.anyProfile')}
         title={t('filter.profile')}
@@ -65,7 +63,7 @@ export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
         options={batchOptions}
         onChange={(batchKey) => onChange({ ...filter, batchKey })}
       />
-    </Row>
+    </Chips>
   );
 }
 

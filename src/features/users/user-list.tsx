@@ -2,8 +2,8 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, ty
 import { useTranslation } from 'react-i18next';
 import { filterUsers, NO_FILTER, type ListedUser } from '@/hotspot/users/user-list';
 import { Button } from '@/ui/button';
-import { SearchField } from '@/ui/forms/search-field';
 import { Column, Row, useWideWindow } from '@/ui/layout';
+import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState, Loading } from '@/ui/states';
@@ -14,7 +14,7 @@ import { UnfinishedBatches } from '../vouchers/unfinished-batches';
 import type { Listing } from './use-listed-users';
 import type { Selection } from './use-selection';
 import { UserFilters } from './user-filters';
-import { ColumnTitles, UserRow, type RowActions } from './user-row';
+import { UserTitles, UserRow, type RowActions } from './user-row';
 
 interface Props {
   listing: Listing;
@@ -28,7 +28,7 @@ const keyOf = ({ user }: ListedUser): string => user.id;
 const FROM_THE_TOP = { disabled: true };
 
 export function UserList({ listing, selection, actions, onRefresh }: Props): ReactNode {
-  const { t } = useTranslation(['users', 'common']);
+  const { t } = useTranslation('users');
   const wide = useWideWindow();
   const refreshControl = usePullToRefresh(onRefresh);
   const [filter, setFilter] = useState(NO_FILTER);
@@ -56,9 +56,6 @@ export function UserList({ listing, selection, actions, onRefresh }: Props): Rea
   const header = (
     <>
       <Column gap="xs" style={{ paddingHorizontal: space.md }}>
-        <UserFilters entries={entries} filter={filter} onChange={setFilter} />
-        <ReadOnlyNotice />
-        <UnfinishedBatches />
         <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
           <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
             {settled ? t('count', { count: shown.length }) : t('stillReading', { count: entries.length })}
@@ -70,27 +67,28 @@ export function UserList({ listing, selection, actions, onRefresh }: Props): Rea
             onPress={() => selection.choose(chosen ? shown.map(({ user }) => user) : [])}
           />
         </Row>
+        <ReadOnlyNotice />
+        <UnfinishedBatches />
       </Column>
-      {wide && shown.length > 0 && <ColumnTitles />}
+      {wide && shown.length > 0 && <UserTitles />}
     </>
   );
-  const clear = { label: t('common:clearFilter'), onPress: () => setFilter(NO_FILTER) };
   const nothing =
     entries.length === 0 ? (
       <EmptyState icon="ticket-confirmation-outline" title={t('empty.title')} text={t('empty.text')} />
     ) : (
-      <EmptyState icon="magnify" title={t('common:nothingMatches')} actions={[clear]} />
+      <NothingMatches onClear={() => setFilter(NO_FILTER)} />
     );
 
   return (
     <>
-      <Column style={{ padding: space.md, paddingBottom: space.xs }}>
-        <SearchField
-          value={filter.search}
-          placeholder={t('searchHint')}
-          onChange={(search) => setFilter({ ...filter, search })}
-        />
-      </Column>
+      <ListTools
+        search={filter.search}
+        placeholder={t('searchHint')}
+        onSearch={(search) => setFilter({ ...filter, search })}
+      >
+        <UserFilters entries={entries} filter={filter} onChange={setFilter} />
+      </ListTools>
 
       <LongList
         ref={list}

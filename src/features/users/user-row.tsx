@@ -6,6 +6,7 @@ import { isDeletedProfile, type ListedUser } from '@/hotspot/users/user-list';
 import { EXPIRED_MARK } from '@/hotspot/voucher-status';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/button';
+import { Cells, ColumnTitles } from '@/ui/columns';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -47,7 +48,7 @@ export const UserRow = memo(function UserRow({ entry, wide, selected, actions }:
             onLongPress={() => wasSwipe() || actions.toggle(user)}
             style={({ pressed }) => [styles.body, pressed && styles.washed]}
           >
-            {wide ? <Cells entry={entry} /> : <Lines entry={entry} />}
+            {wide ? <UserCells entry={entry} /> : <Lines entry={entry} />}
             {selecting && (
               <View style={styles.end}>
                 <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} color="accent" />
@@ -119,43 +120,20 @@ function Lines({ entry }: { entry: ListedUser }): ReactNode {
 
 const COLUMNS = { name: 3, profile: 3, used: 2, limit: 2.5, comment: 6, status: 3 };
 
-function Cells({ entry }: { entry: ListedUser }): ReactNode {
-  const words = useWords(entry);
-  return (
-    <Row grow gap="md">
-      <Text kind="strong" style={{ flex: COLUMNS.name }}>
-        {entry.user.name}
-      </Text>
-      {(['profile', 'used', 'limit', 'comment'] as const).map((column) => (
-        <Text
-          key={column}
-          kind="small"
-          color={column === 'comment' ? 'muted' : 'ink'}
-          numberOfLines={2}
-          style={{ flex: COLUMNS[column] }}
-        >
-          {words[column]}
-        </Text>
-      ))}
-      <Row style={{ flex: COLUMNS.status }}>
-        {entry.status && <StatusBadge status={entry.status} disabled={entry.user.disabled} />}
-      </Row>
-    </Row>
+function UserCells({ entry }: { entry: ListedUser }): ReactNode {
+  const { user } = entry;
+  const name = (
+    <Text kind="strong" style={useStyles().shrinks}>
+      {user.name}
+    </Text>
   );
+  const status = entry.status && <StatusBadge status={entry.status} disabled={user.disabled} />;
+  return <Cells shares={COLUMNS} cells={{ ...useWords(entry), name, status }} />;
 }
 
-export function ColumnTitles(): ReactNode {
+export function UserTitles(): ReactNode {
   const { t } = useTranslation('users');
-  const styles = useStyles();
-  return (
-    <Row gap="md" style={[styles.washed, styles.titles]}>
-      {(Object.keys(COLUMNS) as (keyof typeof COLUMNS)[]).map((column) => (
-        <Text key={column} kind="label" style={{ flex: COLUMNS[column] }}>
-          {t(`columns.${column}`)}
-        </Text>
-      ))}
-    </Row>
-  );
+  return <ColumnTitles shares={COLUMNS} titleOf={(column) => t(`columns.${column}`)} end={TARGET} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -178,6 +156,5 @@ const useStyles = themedStyles((colors) => ({
   lines: { flex: 1, gap: 2 },
   top: { justifyContent: 'space-between', rowGap: 0 },
   shrinks: { flexShrink: 1 },
-  titles: { paddingStart: space.lg, paddingEnd: TARGET, paddingVertical: space.sm },
   washed: { backgroundColor: colors.wash },
 }));

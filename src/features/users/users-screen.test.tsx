@@ -107,7 +107,7 @@ test('the export holds the selected users and no others', async () => {
   await openUsers();
   await selectVouchers();
   await press('More actions');
-  await press('Export as CSV');
+  await press('Export CSV');
   await waitFor(() => expect(shareSheet.shared).toHaveLength(1));
   const lines = shareSheet.shared[0].content.trim().split('\r\n').slice(1);
   expect(lines.map((line) => line.split(',')[1])).toEqual(VOUCHERS.map((code) => `"${code}"`));
@@ -132,7 +132,7 @@ test('a finished voucher that is renewed after the preview stays', async () => {
   const spent = { name: 'B000001', comment: 'vc:b1', 'limit-uptime': '1s' };
   const { router } = await openUsers({ prepare: (site) => site.router.add(USERS, spent) });
   await press('More actions');
-  await press('Remove finished vouchers');
+  await press('Remove expired vouchers');
   await see('Out of time: 1');
   router.set(USERS, 'B771204', { 'limit-uptime': '2h' });
   await press('Remove 2 vouchers');

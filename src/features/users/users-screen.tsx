@@ -47,32 +47,24 @@ export function UsersScreen(): ReactNode {
 
   const browsing = {
     title: t('title'),
+    onRefresh: refresh,
     actions: (
-      <>
-        <IconButton
-          onSign
-          icon="refresh"
-          label={t('common:refresh')}
-          disabled={query.isFetching}
-          onPress={() => void refresh()}
-        />
-        <ActionMenu
-          onSign
-          label={t('common:moreActions')}
-          actions={[
-            {
-              label: t('finished.title'),
-              icon: 'broom',
-              disabled: !canWrite || !listing?.hasStatuses,
-              onPress: () => setCleaning(true),
-            },
-          ]}
-        />
-      </>
+      <ActionMenu
+        onSign
+        label={t('common:moreActions')}
+        actions={[
+          {
+            label: t('finished.title'),
+            icon: 'broom',
+            disabled: !canWrite || !listing?.hasStatuses,
+            onPress: () => setCleaning(true),
+          },
+        ]}
+      />
     ),
     footer: (
       <>
-        <Button grow icon="speedometer" label={t('profiles')} onPress={() => go.push('profiles')} />
+        <Button grow icon="tag-multiple-outline" label={t('profiles')} onPress={() => go.push('profiles')} />
         <Button
           grow
           kind="primary"

@@ -17,11 +17,11 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
   const separatePassword = useWatch({ control, name: 'separatePassword' });
   return (
     <>
-      <PlanFields form={form} allProfiles={allProfiles} />
       <Grid>
         <TextField control={control} name="count" label={t('batch.count')} inputMode="numeric" />
         <TextField control={control} name="batchCount" label={t('batch.batchCount')} inputMode="numeric" />
       </Grid>
+      <PlanFields form={form} allProfiles={allProfiles} />
       <Grid>
         <TextField control={control} name="prefix" label={t('batch.prefix')} />
         <TextField control={control} name="length" label={t('batch.length')} inputMode="numeric" />

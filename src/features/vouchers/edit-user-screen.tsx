@@ -10,6 +10,7 @@ import { userDetails, type UserDetail } from '@/routeros/menus/users';
 import { Button, IconButton } from '@/ui/button';
 import { Facts } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
+import { EnterSubmits } from '@/ui/forms/enter-submits';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -120,7 +121,9 @@ function EditUserForm({
     >
       <ReadOnlyNotice />
       <Usage user={user} />
-      <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
+      <EnterSubmits value={canWrite ? save.start : undefined}>
+        <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
+      </EnterSubmits>
       <BulkSheets bulk={bulk} />
     </RouterScreen>
   );

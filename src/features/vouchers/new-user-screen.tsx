@@ -7,6 +7,7 @@ import { createUser } from '@/hotspot/users/save-user';
 import type { Profile } from '@/routeros/menus/profiles';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { Button } from '@/ui/button';
+import { EnterSubmits } from '@/ui/forms/enter-submits';
 import { ChipsField } from '@/ui/forms/fields';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Column } from '@/ui/layout';
@@ -78,7 +79,7 @@ function usePlanLimits(form: UserForm, profile: Profile | undefined): void {
 }
 
 function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): ReactNode {
-  const { t } = useTranslation(['vouchers', 'common']);
+  const { t } = useTranslation(['vouchers', 'batches', 'common']);
   const { run } = useConnection();
   const { canWrite } = useAccess();
   const form = useUserForm(useStartingText(allProfiles));
@@ -115,7 +116,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
   return (
     <RouterScreen
       neverStale
-      title={t('form.newTitle')}
+      title={t(mode === 'batch' ? 'batches:new' : 'form.newTitle')}
       footer={
         <Column grow gap="sm">
           <ErrorNotice error={mode === 'batch' ? runner.error : create.error} />
@@ -137,11 +138,13 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
         label={t('form.mode')}
         options={MODES.map((value) => ({ value, label: t(`form.${value}`) }))}
       />
-      {mode === 'batch' ? (
-        <BatchFields form={form} allProfiles={allProfiles} />
-      ) : (
-        <SingleFields form={form} allProfiles={allProfiles} onSubmit={create.start} />
-      )}
+      <EnterSubmits value={canWrite ? create.start : undefined}>
+        {mode === 'batch' ? (
+          <BatchFields form={form} allProfiles={allProfiles} />
+        ) : (
+          <SingleFields form={form} allProfiles={allProfiles} onSubmit={create.start} />
+        )}
+      </EnterSubmits>
       {progress}
     </RouterScreen>
   );

@@ -192,7 +192,7 @@ test('a masked password is never written back, and the form can delete its user'
   await press('Save');
   await press(/^clerk/);
   expect(router.find(USERS, 'clerk').password).toBe('counter-42');
-  await see('Check a code');
+  await see('Check this code');
   await press('Delete');
   await see('Delete 1 user?');
   await press('Delete');

@@ -1,9 +1,11 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';
 import { Text } from '../text';
-import { outlined, space, TARGET, textStyles, themedStyles, useColors } from '../theme';
+import { useTextStyle } from '../text-size';
+import { outlined, space, TARGET, themedStyles, useColors } from '../theme';
+import { EnterSubmits } from './enter-submits';
 
 interface FrameProps {
   label: string;
@@ -40,6 +42,8 @@ export interface InputProps extends TextInputProps {
 export function Input({ label, invalid, icon, accessory, onBlur, ...rest }: InputProps): ReactNode {
   const colors = useColors();
   const styles = useInputStyles();
+  const sized = useTextStyle('body');
+  const submit = useContext(EnterSubmits);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
@@ -51,13 +55,15 @@ export function Input({ label, invalid, icon, accessory, onBlur, ...rest }: Inpu
         autoCorrect={false}
         autoComplete="off"
         placeholderTextColor={colors.muted}
+        // A phone's return key puts the keyboard away, which must not send a half-filled form.
+        onSubmitEditing={Platform.OS === 'web' ? () => submit?.() : undefined}
         {...rest}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={styles.text}
+        style={[sized, styles.text]}
       />
       {accessory}
     </View>
@@ -77,7 +83,6 @@ export const useInputStyles = themedStyles((colors) => ({
   focused: { outlineColor: colors.mango, outlineWidth: 3, outlineStyle: 'solid' },
   invalid: { borderColor: colors.danger },
   text: {
-    ...textStyles.body,
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,

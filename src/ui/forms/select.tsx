@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Option } from '../chips';
+import { DescribedControl } from '../described-control';
 import { Icon } from '../icon';
-import { Sheet } from '../sheet';
+import { Sheet, useChoiceStyles } from '../sheet';
 import { Text } from '../text';
-import { space, themedStyles } from '../theme';
+import { space } from '../theme';
 import { FieldFrame, useInputStyles } from './input';
 
 interface ChoiceProps<Value> {
@@ -16,7 +17,7 @@ interface ChoiceProps<Value> {
 }
 
 export function OptionSheet<Value>(props: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
-  const styles = useStyles();
+  const styles = useChoiceStyles();
   const choose = (value: Value): void => {
     props.onClose();
     props.onChange(value);
@@ -25,13 +26,15 @@ export function OptionSheet<Value>(props: ChoiceProps<Value> & { onClose: () => 
     <Sheet flush title={props.label} onClose={props.onClose}>
       <View role="menu" aria-label={props.label}>
         {props.options.map(({ value, label, detail }) => (
-          <Pressable
+          <DescribedControl
             key={String(value)}
             role="menuitem"
-            aria-label={label}
+            label={label}
+            description={detail}
+            aria-current={value === props.value}
             accessibilityState={{ selected: value === props.value }}
             onPress={() => choose(value)}
-            style={({ pressed }) => [styles.option, (pressed || value === props.value) && styles.washed]}
+            style={({ pressed }) => [styles.choice, (pressed || value === props.value) && styles.washed]}
           >
             <View style={styles.words}>
               <Text kind="strong">{label}</Text>
@@ -42,7 +45,7 @@ export function OptionSheet<Value>(props: ChoiceProps<Value> & { onClose: () => 
               ) : null}
             </View>
             {value === props.value && <Icon name="check-bold" color="accent" />}
-          </Pressable>
+          </DescribedControl>
         ))}
       </View>
     </Sheet>
@@ -55,47 +58,51 @@ export interface SelectProps<Value> extends ChoiceProps<Value> {
 }
 
 export function Select<Value>({ hint, error, ...choice }: SelectProps<Value>): ReactNode {
+  const chosen = choice.options.find(({ value }) => value === choice.value)?.label;
+  return (
+    <PickerField label={choice.label} hint={hint} error={error} chosen={chosen}>
+      {(close) => <OptionSheet {...choice} onClose={close} />}
+    </PickerField>
+  );
+}
+
+interface PickerProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  chosen: string | undefined;
+  /** The sheet that a press opens. */
+  children: (close: () => void) => ReactNode;
+}
+
+export function PickerField({ chosen, children, ...frame }: PickerProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const input = useInputStyles();
-  const styles = useStyles();
-  const chosen = choice.options.find(({ value }) => value === choice.value)?.label;
+  const styles = useChoiceStyles();
+  const shown = chosen ?? t('choose');
   return (
-    <FieldFrame label={choice.label} hint={hint} error={error}>
-      <Pressable
-        role="button"
-        aria-label={choice.label}
+    <FieldFrame {...frame}>
+      <DescribedControl
+        label={frame.label}
+        description={shown}
         aria-expanded={open}
-        accessibilityHint={chosen}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [
           input.box,
-          styles.box,
-          error ? input.invalid : undefined,
+          BOX,
+          frame.error ? input.invalid : undefined,
           pressed && styles.washed,
         ]}
       >
         <Text color={chosen ? 'ink' : 'muted'} style={styles.words}>
-          {chosen ?? t('choose')}
+          {shown}
         </Text>
         <Icon name="chevron-down" />
-      </Pressable>
-      {open && <OptionSheet {...choice} onClose={() => setOpen(false)} />}
+      </DescribedControl>
+      {open && children(() => setOpen(false))}
     </FieldFrame>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  box: { minHeight: 52, paddingEnd: space.md },
-  option: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.rule,
-  },
-  washed: { backgroundColor: colors.wash },
-  words: { flex: 1 },
-}));
+const BOX = { minHeight: 52, paddingEnd: space.md };

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { DescribedControl } from '../described-control';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { outlined, space, TARGET, themedStyles } from '../theme';
+import { MOST_FRAME_ZOOM, outlined, space, TARGET, themedStyles } from '../theme';
 
 export interface ToggleProps {
   label: string;
@@ -18,17 +19,21 @@ export interface ToggleProps {
 export function Toggle({ label, hint, value, onChange, disabled, onSign }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <DescribedControl
       role="switch"
-      aria-label={label}
+      label={label}
       aria-checked={value}
-      accessibilityHint={hint}
+      description={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={({ pressed }) => [styles.row, onSign && styles.inHeader, (pressed || disabled) && styles.faded]}
     >
       <View style={!onSign && styles.words}>
-        <Text kind="strong" color={onSign ? 'onSign' : 'ink'}>
+        <Text
+          kind="strong"
+          color={onSign ? 'onSign' : 'ink'}
+          maxFontSizeMultiplier={onSign ? MOST_FRAME_ZOOM : undefined}
+        >
           {label}
         </Text>
         {hint ? (
@@ -42,7 +47,7 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
           {value && <Icon name="check-bold" size={14} color="mango" />}
         </View>
       </View>
-    </Pressable>
+    </DescribedControl>
   );
 }
 

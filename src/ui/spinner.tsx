@@ -1,0 +1,16 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Icon } from './icon';
+import { useColors, type Colors } from './theme';
+
+/** Decoration beside words that say what is under way. It stands still for those who ask for less motion. */
+export function Spinner({ size = 20, color = 'accent' }: { size?: number; color?: keyof Colors }): ReactNode {
+  const colors = useColors();
+  const [still, setStill] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced && setStill(true));
+  }, []);
+  if (still) return <Icon name="timer-sand" size={size} color={color} />;
+  return <ActivityIndicator aria-hidden size={size} color={colors[color]} />;
+}

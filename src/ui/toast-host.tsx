@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { toasts } from '@/platform/toast';
+import { useTextStyle } from './text-size';
+import { RADIUS, useColors } from './theme';
+
+export function ToastHost(): ReactNode {
+  const { ink, ground } = useColors();
+  const { fontFamily, fontSize } = useTextStyle('strong');
+  return (
+    <toasts.Host look={{ background: ink, color: ground, borderRadius: RADIUS, fontFamily, fontSize }} />
+  );
+}

@@ -1,0 +1,50 @@
+import { startSimulator } from '@simulator/listeners';
+import { addAndOpenRouter } from '@test/support/journeys';
+import { dailyWork, lists, vouchers } from './daily-work';
+import { firstMinute } from './first-minute';
+import { emptySite, readOnly, trouble } from './states';
+import { backup, plansAndTakings, upkeep } from './upkeep';
+
+/** Between them they show every screen, sheet and state once. Each starts from a fresh install. */
+export const CHAPTERS = {
+  'first-minute': firstMinute,
+  'daily-work': dailyWork,
+  lists,
+  vouchers,
+  'plans-and-takings': plansAndTakings,
+  upkeep,
+  backup,
+  'empty-site': emptySite,
+  'read-only': readOnly,
+  trouble,
+};
+
+/** Walks one chapter, and calls `atStop(page, name)` wherever there is something new to look at. */
+export async function walk(app, chapter, atStop, options = {}) {
+  const simulators = [];
+  const visit = await app.open({ reducedMotion: 'reduce', ...options });
+  const { page } = visit;
+
+  async function simulate(settings) {
+    simulators.push(await startSimulator({ now: '2027-01-20 15:40:00', ...settings }));
+    return simulators.at(-1);
+  }
+  async function openSite(settings) {
+    const simulator = await simulate(settings);
+    await addAndOpenRouter(page, simulator, { name: 'Harbour Café', via: settings.tls ? 'https' : 'http' });
+    return simulator;
+  }
+  /** `sign` is a text that shows the screen to be ready. */
+  async function stop(name, sign) {
+    await page.getByText(sign).filter({ visible: true }).first().waitFor();
+    await atStop(page, name);
+  }
+
+  try {
+    await CHAPTERS[chapter]({ page, simulate, openSite, stop });
+    return visit;
+  } finally {
+    await page.close();
+    await Promise.all(simulators.map((simulator) => simulator.close()));
+  }
+}

@@ -1,0 +1,88 @@
+import { readFile } from 'node:fs/promises';
+import { button, choose, fill, press } from '@test/support/journeys';
+import { BUSY_SITE, chooseCurrency, chooseFile, openFromMore, pressFirst } from './steps';
+
+export async function plansAndTakings({ page, openSite, stop }) {
+  await openSite(BUSY_SITE);
+  await chooseCurrency(page);
+  await openFromMore(page, 'Profiles');
+  await stop('profiles', 'Family-Month');
+  await pressFirst(page, /^1-Day/);
+  await stop('profile-edit', 'Sell it as a plan');
+  await fill(page, { Validity: '2d' });
+  await press(page, 'Save');
+  await stop('profile-consent', 'Replace and save');
+  await press(page, 'Close');
+  await press(page, 'Back');
+  await stop('discard', 'Discard your changes?');
+  await press(page, 'Discard');
+  await press(page, 'Back');
+
+  await press(page, 'Sales');
+  await stop('sales', 'By seller');
+  await press(page, 'Other dates');
+  await stop('sales-dates', 'Choose the dates');
+  await press(page, 'Close');
+  await press(page, 'More actions');
+  await press(page, 'Clear old months');
+  await stop('sales-clear', /records to remove/);
+}
+
+export async function upkeep({ page, openSite, stop }) {
+  const { router } = await openSite(BUSY_SITE);
+  await openFromMore(page, 'Devices');
+  await stop('devices', /10\.5\.50/);
+  await press(page, 'Bindings');
+  await press(page, 'Add');
+  await stop('binding-new', 'New binding');
+  await press(page, 'Close');
+  await press(page, 'Walled garden');
+  await stop('walled-garden', 'menu.example');
+  await press(page, 'Back');
+
+  await press(page, 'Import users');
+  await stop('import-start', 'Bring users in from a file');
+  const rows = [
+    'Username,Password,Profile,Time limit',
+    'ana,pw1,1-Day,',
+    'budi,pw2,Gold,',
+    'cem,pw3,1-Day,soon',
+  ];
+  await chooseFile(page, 'Choose a file', 'users.csv', rows.join('\n') + '\n');
+  await stop('import-preview', 'Ready to add');
+  await pressFirst(page, /^Import \d/);
+  await stop('import-done', /users? added/);
+  await press(page, 'Back');
+
+  router.add('/ip/hotspot/user', { name: 'missed', profile: '1-Day', uptime: '2h', comment: 'vc:b1' });
+  await press(page, 'Is expiry working?');
+  await stop('expiry', 'Expiry is not working');
+  await press(page, 'Repair');
+  await stop('expiry-repair', 'Repair now');
+}
+
+export async function backup({ page, openSite, stop }) {
+  const passphrase = 'mango roof ladder 7';
+  await openSite({ site: 'small' });
+  await openFromMore(page, 'Backup');
+  await button(page, 'Read Harbour Café again').or(button(page, 'Read Harbour Café')).click();
+  await button(page, 'Read Harbour Café again').waitFor();
+  await fill(page, { Passphrase: passphrase, 'Passphrase again': passphrase });
+  await stop('backup-make', 'Lock the file');
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Save backup')]);
+
+  await press(page, 'Restore a backup');
+  await stop('restore-start', 'New phone, or new router?');
+  await chooseFile(
+    page,
+    'Choose a file',
+    download.suggestedFilename(),
+    await readFile(await download.path()),
+  );
+  await fill(page, { Passphrase: passphrase });
+  await stop('restore-locked', 'Open backup');
+  await press(page, 'Open backup');
+  await stop('restore-preview', 'On this device');
+  await choose(page, 'Put Harbour Café on a router', 'Harbour Café');
+  await stop('restore-router', 'There is nothing to add');
+}
