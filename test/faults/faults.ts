@@ -49,7 +49,7 @@ function takeName({ site: { router, model }, operation, world }, _, { args = {} 
 }
 
 // A router that is given new ids is down for far longer than any request waits.
-const { 'ids change hands': _, ...SUDDEN_EVENTS } = EVENTS;
+const SUDDEN_EVENTS = Object.entries(EVENTS).filter(([name]) => name !== 'ids change hands');
 
 /** Each arms itself for one scene, and returns something that counts its strikes. */
 export const FAULTS = {
@@ -68,7 +68,7 @@ export const FAULTS = {
   ),
   'spurious 401': onWire(() => ({ kind: 'unauthorized' })),
   'login page': onWire((choice) => ({ kind: 'login-page', status: pick([200, 302, 404], choice) })),
-  ...Object.fromEntries(Object.entries(SUDDEN_EVENTS).map(([name, happen]) => [name, justBefore(happen)])),
+  ...Object.fromEntries(SUDDEN_EVENTS.map(([name, happen]) => [name, justBefore(happen)])),
   'power cut within a script': justBefore((scene, choice) => cutPowerWithin(scene, choice % 8)),
   'second phone takes the name': justBefore(takeName),
   'store write fails': onPhone(({ store, writes, done }) => store && writes && !done, failStore),

@@ -59,9 +59,9 @@ export class Scene {
   }
 
   async play(action) {
-    const { world, model } = this;
+    const { world } = this;
     const { operation, faults, choice } = this.#step;
-    const diskWasFull = model.diskIsFull;
+    const { fullDisk } = this.router.machine;
     world.control.tick();
     const armed = faults.map((fault) => FAULTS[fault.kind](this, fault));
     let failure;
@@ -78,7 +78,7 @@ export class Scene {
     faults.forEach(({ kind }, index) => {
       if (armed[index].struck > 0) world.count(`fault: ${kind}`, `struck: ${operation}`);
     });
-    this.#judge(diskWasFull && model.diskIsFull);
+    this.#judge(fullDisk !== undefined && fullDisk === this.router.machine.fullDisk);
     return failure;
   }
 

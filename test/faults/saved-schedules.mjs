@@ -1,0 +1,39 @@
+// For the breaks that random schedules take hundreds of tries to reach. These are played first.
+
+const fault = (kind, fields) => ({ kind, onWrite: true, at: 1, times: 1, choice: 0, ...fields });
+const step = (operation, fields) => ({ operation, site: 0, choice: 0, faults: [], ...fields });
+
+const on = (setup, steps, quirks = []) => ({
+  steps,
+  sites: [
+    { setup, quirks },
+    { setup: 'api 6.49', quirks: [] },
+  ],
+});
+
+export const SAVED_SCHEDULES = {
+  'not know our own code once it is renewed': on('api 6.49', [
+    step('batch', { faults: [fault('store write fails', { at: 3 })] }),
+    step('renewal', { choice: 6 }),
+  ]),
+  'void a login that waits for its stamp': on('api 6.49', [
+    step('customers log in', { choice: 3, meanwhile: 'wrong clock' }),
+    step('power cut, then room is made'),
+    step('void'),
+  ]),
+  'take any new comment for our renewal': on('api 6.49', [
+    step('renewal', { faults: [fault('power fails during a login', { at: 2 })] }),
+  ]),
+  'believe one 404 page': on('rest 7.9', [
+    step('bulk delete', { choice: 1, faults: [fault('login page', { choice: 2 })] }),
+  ]),
+  'sell the plan of a cut-off self-test': on('api 6.49', [
+    step('replace the router', { faults: [fault('lost reply', { times: 1000 })] }),
+    step('counter sale'),
+  ]),
+  'fail on a record with no wanted field': on(
+    'rest 7.9',
+    [step('replace the router')],
+    [['oldDeviceMode', 'some-features']],
+  ),
+};
