@@ -24,6 +24,14 @@ test('a user whose uptime has reached its limit is finished', () =>
     finishedBy: 'time',
   }));
 
+test.each([
+  ['has', '1h', 3600],
+  ['has not', '0s', 0],
+])('a session counts once when the router %s added it to the totals', (_, left, timeLeft) => {
+  const session = { uptime: '2h', 'session-time-left': left };
+  expect(statusOf({ uptime: '2h', 'limit-uptime': '3h' }, [session])).toMatchObject({ timeLeft });
+});
+
 test('a running session counts although the router has not added it yet', () =>
   expect(statusOf({ uptime: '0s', 'limit-uptime': '3h' }, [{ uptime: '2h' }])).toMatchObject({
     stage: 'in-use',

@@ -31,11 +31,18 @@ export interface StatusContext {
   expiringProfiles: ReadonlySet<string>;
 }
 
+/** Some routers may add a session to its user's totals as it runs. Its own time left then gives that away. */
+function isCounted({ uptime, timeLeft }: Session, user: HotspotUser): boolean {
+  const leftByTotals = user.timeLimit - user.uptime;
+  if (timeLeft === undefined || leftByTotals <= 0 || uptime === 0 || user.uptime < uptime / 2) return false;
+  return Math.abs(leftByTotals - timeLeft) < uptime / 2;
+}
+
 export function voucherStatus(user: HotspotUser, context: StatusContext): VoucherStatus {
   const sessions = context.sessionsByUser.get(user.name) ?? [];
   let timeUsed = user.uptime;
   let dataUsed = user.bytes;
-  for (const session of sessions) {
+  for (const session of sessions.filter((each) => !isCounted(each, user))) {
     timeUsed += session.uptime;
     dataUsed += session.uploaded + session.downloaded;
   }

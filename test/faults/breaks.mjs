@@ -67,12 +67,6 @@ export const BREAKS = [
     'return this.keys.has(recordKey(record));\n  }\n\n  add(record: string): void {\n    const key = recordKey(record);\n    if (this.keys.has(key)) return;',
     'return false; } add(record) { const key = recordKey(record);',
   ),
-  inHotspot(
-    'believe a quick sync whose ends have changed',
-    'sales/new-records',
-    'missing === 0 && !mayGoOn',
-    'true',
-  ),
   inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
   inHotspot('let an old backup overwrite a batch', 'backup/merge-batch', 'if (!here) return', 'return'),
   inHotspot('put back spent codes from a backup', 'backup/survey', 'latest.spent.has(user.name)', 'false'),

@@ -9,9 +9,10 @@ function login({ router, model }, user) {
   if (!user) return;
   const { boots } = router.machine;
   const { ok } = router.customers.login(user.name);
+  if (boots === router.machine.boots) return void (ok && model.loggedIn(user));
   // A customer whose login died with the router tries again.
-  if (boots !== router.machine.boots) login({ router, model }, user);
-  else if (ok) model.loggedIn(user);
+  router.clock.advance(1);
+  login({ router, model }, user);
 }
 
 export function cutPowerWithin({ site: { router }, world }, statements) {

@@ -45,6 +45,8 @@ export class Model {
   chosen = new Set();
   #everHeld = new Set();
   #comments = new Map();
+  /** Made by this app, as opposed to imported or someone else's. */
+  ours = new Set();
 
   constructor(router, phone) {
     Object.assign(this, { router, phone });
@@ -130,6 +132,8 @@ export class Model {
     const before = this.#comments.get(name);
     this.#everHeld.add(name);
     this.#comments.set(name, comment);
+    if (comment.includes('vc:')) this.ours.add(name);
+    if (dead && this.diskIsFull && this.firstLogins.has(name)) this.mayBeGone.add(name);
     const renewed = before !== undefined && before !== comment && !isStamped({ comment });
     if (dead || renewed) this.#waitingLoginLost(name, before);
     // A customer who is online at a renewal may be taken by the monitor for its first login.

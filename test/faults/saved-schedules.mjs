@@ -24,6 +24,9 @@ export const SAVED_SCHEDULES = {
   'take any new comment for our renewal': on('api 6.49', [
     step('renewal', { faults: [fault('power fails during a login', { at: 2 })] }),
   ]),
+  'take a cut-off API reply as whole': on('api 6.49', [
+    step('bulk delete', { faults: [fault('cut reply', { onWrite: false, choice: 250 })] }),
+  ]),
   'believe one 404 page': on('rest 7.9', [
     step('bulk delete', { choice: 1, faults: [fault('login page', { choice: 2 })] }),
   ]),

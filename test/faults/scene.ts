@@ -93,7 +93,7 @@ export class Scene {
       demand('disk-room', verb !== 'add' || !diskStayedFull, `${name} was added`);
       if (verb !== 'remove') continue;
       model.mayBeGone.add(name);
-      if (name.match(/^(old|file)/) === null) model.mustBeGone.add(name);
+      if (model.ours.has(name)) model.mustBeGone.add(name);
     }
     model.chosen.clear();
   }

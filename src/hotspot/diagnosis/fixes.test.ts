@@ -281,6 +281,14 @@ test('a card that is about to be renewed is marked as handed over', async () => 
   ]);
 });
 
+test('an unconfirmed sale stays unfinished when its code is renewed', async () => {
+  const storage = await Storage.open(memoryDatabase());
+  const batch = kioskBatch([{ name: CODE, state: 'unknown' }]);
+  await storage.save([put(batches, batch, batch)]);
+  await keepOutOfStock(storage, cardOf(CODE, [batch]));
+  expect(storage.get(batches, batch).codes).toEqual([{ name: CODE, state: 'unknown' }]);
+});
+
 test('a renewal that was lost is not reported done because a first login changed the comment', async () => {
   const { run, router, faults, login, shown } = await counter('api');
   function loginThenPowerCut() {

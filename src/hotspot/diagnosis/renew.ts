@@ -33,7 +33,8 @@ export function limitsOn(profile: Profile | undefined, user: UserDetail, card?: 
 
 /** Comes before a renewal: one that is cut off after the counters were reset can look like an unsold card. */
 export async function keepOutOfStock(storage: Storage, card: Card | undefined): Promise<void> {
-  if (!card || card.code.handedOverAt !== undefined) return;
+  // An unconfirmed sale that counted as handed over would never be finished.
+  if (card?.code.state !== 'confirmed' || card.code.handedOverAt !== undefined) return;
   await updateCodes(storage, card.batch, [card.code.name], (code) => ({ ...code, handedOverAt: Date.now() }));
 }
 
