@@ -103,10 +103,12 @@ export const BREAKS = [
   ),
   inRouterOs('fail on a record with no wanted field', 'menus/menu', '[0] ?? {}', '[0]'),
   inRouterOs(
-    'send to the router that was opened before',
+    'write to the router that was opened first',
     'client',
     'return {\n    run: withEmptyPasswords(queue.run,',
-    'const closeOwn = queue.close; queue.close = () => (delete globalThis.firstRun, closeOwn()); return { run: withEmptyPasswords((globalThis.firstRun ??= queue.run),',
+    `const first = (globalThis.firstRun ??= queue.run), close = queue.close;
+    queue.close = () => (delete globalThis.firstRun, close());
+    return { run: withEmptyPasswords((command, options) => (isRead(command) ? queue.run : first)(command, options),`,
   ),
   {
     name: 'carry on after a failed save',

@@ -27,6 +27,7 @@ export const SAVED_SCHEDULES = {
   'take a cut-off API reply as whole': on('api 6.49', [
     step('bulk delete', { faults: [fault('cut reply', { onWrite: false, choice: 250 })] }),
   ]),
+  'write to the router that was opened first': on('api 6.49', [step('clear old sales', { site: 1 })]),
   'believe one 404 page': on('rest 7.9', [
     step('bulk delete', { choice: 1, faults: [fault('login page', { choice: 2 })] }),
   ]),
