@@ -13,7 +13,7 @@ export function Facts({ facts }: { facts: readonly Fact[] }): ReactNode {
         value ? (
           <Row key={label} wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
             <Text color="muted">{label}</Text>
-            <Text kind="strong" selectable style={{ flexShrink: 1 }}>
+            <Text kind="strong" selectable style={{ maxWidth: '100%' }}>
               {value}
             </Text>
           </Row>

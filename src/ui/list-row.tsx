@@ -94,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 56,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     rowGap: 2,
     alignItems: 'center',
     columnGap: space.md,

@@ -13,6 +13,8 @@ import { usePage } from './use-page';
 export interface ScreenProps {
   title: string;
   subtitle?: string;
+  /** A count, between the title and the buttons. */
+  note?: string;
   /** Replaces the Back button; null for none. */
   leading?: ReactNode;
   /** Header buttons, each with `onSign`. */
@@ -77,6 +79,11 @@ export function Screen(props: ScreenProps): ReactNode {
               </Text>
             ) : null}
           </View>
+          {props.note ? (
+            <Text kind="label" color="onSign" maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
+              {props.note}
+            </Text>
+          ) : null}
           {onRefresh && (
             <IconButton onSign icon="refresh" label={t('refresh')} onPress={() => void onRefresh()} />
           )}
@@ -134,6 +141,6 @@ const useStyles = themedStyles((colors) => ({
   scrolled: { flexGrow: 1 },
   content: { padding: space.md, paddingBottom: space.xl },
   footer: { backgroundColor: colors.surface, borderTopWidth: OUTLINE, borderColor: colors.rule },
-  atTheEnd: { width: 440, alignSelf: 'flex-end' },
+  atTheEnd: { minWidth: 440, maxWidth: 720, alignSelf: 'flex-end' },
   footerRow: { paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, MostLabelZoom } from './button';
 import { CoveredContext } from './covered';
+import { useDirection } from './direction';
 import { Row, useWideWindow } from './layout';
 import { StaleContext, Text } from './text';
 import { MOST_FRAME_ZOOM, outlined, space, themedStyles } from './theme';
@@ -21,7 +22,8 @@ interface Props {
 
 /** A dialog under the thumb, or in the middle of a wide window. Render it only while it is open. */
 export function Sheet({ title, onClose, footer, flush, children }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const direction = useDirection();
   const styles = useStyles();
   const wide = useWideWindow();
   const insets = useSafeAreaInsets();
@@ -40,7 +42,7 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, wide && styles.centred, { direction: i18n.dir() }]}
+        style={[styles.backdrop, wide && styles.centred, { direction }]}
       >
         <StaleContext value={false}>
           <View accessibilityViewIsModal style={[styles.sheet, place]}>

@@ -10,8 +10,6 @@ import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/text';
-import { MOST_FRAME_ZOOM, space } from '@/ui/theme';
 import { useHeld } from '@/ui/use-held';
 import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
@@ -22,7 +20,7 @@ import { SessionSheet } from './session-sheet';
 import { useLiveSessions } from './use-live-sessions';
 
 export function ActiveScreen(): ReactNode {
-  const { t } = useTranslation(['active', 'common', 'connection']);
+  const { t } = useTranslation(['active', 'connection']);
   const go = useGo();
   const wide = useWideWindow();
   const { query, sessions, order, sortBy } = useLiveSessions();
@@ -55,18 +53,7 @@ export function ActiveScreen(): ReactNode {
       list
       title={t('connection:tabs.active')}
       onRefresh={refresh}
-      actions={
-        query.data && (
-          <Text
-            kind="label"
-            color="onSign"
-            maxFontSizeMultiplier={MOST_FRAME_ZOOM}
-            style={{ paddingEnd: space.md }}
-          >
-            {t('online', { count: sessions.length })}
-          </Text>
-        )
-      }
+      note={query.data && t('online', { count: sessions.length })}
     >
       <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
         <Chips

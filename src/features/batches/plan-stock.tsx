@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Plan } from '@/hotspot/plan';
 import type { PlanStock } from '@/hotspot/stock/stock';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Tile } from '@/ui/tile';
@@ -39,24 +40,32 @@ export function LowStockNotice({ plan, unused }: PlanStock): ReactNode {
 export function PlanStockTile({ plans }: { plans: readonly PlanStock[] }): ReactNode {
   const { t } = useTranslation('batches');
   const money = useMoney();
+  const wide = useWideWindow();
   const makeMore = useMakeMore();
   if (plans.length === 0) return null;
   return (
     <Tile flush title={t('stock.title')}>
-      {plans.map(({ plan, unused, low }) => (
-        <ListRow
-          key={plan.id}
-          title={plan.name}
-          subtitle={t('stock.line', { amount: unused, value: money(unused * plan.terms.price) })}
-          control={<IconButton icon="plus-box-outline" {...makeMore(plan)} />}
-        >
-          {low && (
-            <Row>
-              <Badge tone="warning" icon="alert-outline" label={t(unused > 0 ? 'stock.low' : 'stock.out')} />
-            </Row>
-          )}
-        </ListRow>
-      ))}
+      <Row wrap style={{ gap: 0, alignItems: 'stretch' }}>
+        {plans.map(({ plan, unused, low }) => (
+          <View key={plan.id} style={{ width: wide ? '50%' : '100%', justifyContent: 'flex-end' }}>
+            <ListRow
+              title={plan.name}
+              subtitle={t('stock.line', { amount: unused, value: money(unused * plan.terms.price) })}
+              control={<IconButton icon="plus-box-outline" {...makeMore(plan)} />}
+            >
+              {low && (
+                <Row>
+                  <Badge
+                    tone="warning"
+                    icon="alert-outline"
+                    label={t(unused > 0 ? 'stock.low' : 'stock.out')}
+                  />
+                </Row>
+              )}
+            </ListRow>
+          </View>
+        ))}
+      </Row>
     </Tile>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDirection } from '@/ui/direction';
 import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
 
@@ -15,7 +15,7 @@ interface Props {
 /** The row springs back at once, so a list that reuses it for another user never finds it open. */
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const styles = useStyles();
-  const rightToLeft = useTranslation().i18n.dir() === 'rtl';
+  const rightToLeft = useDirection() === 'rtl';
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
   const behind = (): ReactNode => (

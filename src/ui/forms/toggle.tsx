@@ -30,7 +30,7 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
     >
       <View style={!onSign && styles.words}>
         <Text
-          kind="strong"
+          kind={onSign ? 'tiny' : 'strong'}
           color={onSign ? 'onSign' : 'ink'}
           maxFontSizeMultiplier={onSign ? MOST_FRAME_ZOOM : undefined}
         >
@@ -53,7 +53,8 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
 
 const useStyles = themedStyles((colors) => ({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  inHeader: { paddingHorizontal: space.sm },
+  // The label goes under the switch, which leaves the title its width in any language.
+  inHeader: { flexDirection: 'column-reverse', justifyContent: 'center', gap: 0, padding: space.xs },
   faded: { opacity: 0.6 },
   words: { flex: 1 },
   track: {

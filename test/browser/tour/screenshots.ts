@@ -38,6 +38,7 @@ async function main() {
     );
 
   async function shoot(page, stop) {
+    if (stop in PUBLISHED) await page.locator('[data-sonner-toast]').waitFor({ state: 'detached' });
     for (const view of values.view) {
       await show(page, view);
       await page.screenshot({ path: join(root, 'screenshots', view, `${stop}.png`) });

@@ -16,12 +16,6 @@ export async function chooseCurrency(page) {
   await press(page, 'Currency');
   await pressFirst(page, /IDR/);
   await press(page, 'Save');
-  await toastGone(page);
-}
-
-export async function toastGone(page) {
-  await page.getByText('Saved').waitFor();
-  await page.getByText('Saved').waitFor({ state: 'detached' });
 }
 
 export async function chooseFile(page, buttonName, name, content) {

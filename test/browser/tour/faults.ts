@@ -1,0 +1,38 @@
+import axe from 'axe-core';
+
+/** Voice control and scripted checks find these by name, so no screen may have two of one. */
+const UNIQUE_NAMES =
+  /^ *- (button|textbox|switch|tab) "(Add|Name|Host|Port|HTTPS|Username|Password|Test connection|Save|Dashboard|Users|Active|Logs|Batch|Count|Prefix|Code length|Profile|Create|Retry failed|Share|Search|Profiles|Shared users|Trust|Check a code|Code|Watch)"/gm;
+
+export async function axeFindings(page) {
+  if (!(await page.evaluate('window.axe !== undefined'))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({
+      resultTypes: ['violations'],
+      rules: { 'label-content-name-mismatch': { enabled: true } },
+    }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes: [{ html, failureSummary }] }) => `${id}: ${html.slice(0, 120)} ${failureSummary}`);
+}
+
+/** Text and controls that run past the window's sides, other than in a strip that scrolls sideways. */
+export const overflowing = (page) =>
+  page.evaluate(() => {
+    const inStrip = (element) =>
+      element && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+    return [...document.querySelectorAll('[dir=auto], button, input')]
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < -1 || right > innerWidth + 1) && !inStrip(element);
+      })
+      .map((element) => `overflow: ${element.textContent || element.ariaLabel}`);
+  });
+
+export async function repeatedNames(page) {
+  const sheet = page.getByRole('dialog');
+  const tree = await ((await sheet.count()) > 0 ? sheet.last() : page.locator('#root')).ariaSnapshot();
+  const names = [...tree.matchAll(UNIQUE_NAMES)].map(([, role, name]) => `${role} ${name}`);
+  return names.filter((name, index) => names.indexOf(name) !== index).map((name) => `repeated: ${name}`);
+}
