@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { FRAME, type Box, type Shape, type TextLook } from '@/hotspot/printing/shapes';
 import { PRINT_COLORS } from '@/ui/print-colors';
+import { inReadingOrder } from '@/ui/translations/reading-order';
 import { CODE_FONT } from '@/ui/theme';
 import { QrCode } from './qr-code';
 
@@ -60,7 +61,7 @@ export function CardView({ shapes, scale, logoUrl }: Props): ReactNode {
             allowFontScaling={false}
             style={[place, FACES[shape.face], look]}
           >
-            {shape.text}
+            {shape.face === 'code' ? shape.text : inReadingOrder(shape.text)}
           </Text>
         );
       }

@@ -7,6 +7,7 @@ import { layOutPage, sheetGrid, type PlacedCard, type SheetStyle } from '@/hotsp
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { PAPERS } from '@/platform/print/types';
 import { PRINT_COLORS } from '@/ui/print-colors';
+import { inReadingOrder } from '@/ui/translations/reading-order';
 import type { Progress } from './progress';
 import { voucherWords, type Wording } from './wording';
 
@@ -35,7 +36,7 @@ function shapeHtml(shape: Shape, classes: Classes): string {
   if (shape.kind === 'text') {
     const { face, size, height, align, text } = shape;
     const look = `${placed(shape)};font-size:${mm(size)};line-height:${mm(height)};text-align:${align}`;
-    return `<p class="${face} ${classes.of(look)}" dir="auto">${asText(text)}</p>`;
+    return `<p class="${face} ${classes.of(look)}" dir="auto">${asText(face === 'code' ? text : inReadingOrder(text))}</p>`;
   }
   const place = classes.of(placed(shape));
   if (shape.kind !== 'qr') return `<div class="${shape.kind} ${place}"></div>`;

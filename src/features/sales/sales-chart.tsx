@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import type { DayRange } from '@/hotspot/sales/days';
 import type { Bars } from '@/hotspot/sales/report';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { Direction } from '@/ui/direction';
 import { useFormat } from '@/ui/format/use-format';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { OUTLINE, themedStyles } from '@/ui/theme';
+import { OUTLINE, space, themedStyles } from '@/ui/theme';
 import { useMoney } from '../site/use-site';
 
 /** Days before the range, drawn for comparison, are hollow. */
@@ -29,28 +30,30 @@ export function SalesChart({ unit, bars, range }: Bars & { range: DayRange }): R
       <Text kind="tiny" color="muted">
         {peak}
       </Text>
-      <View style={[styles.plot, { columnGap: bars.length > 31 ? 1 : 3 }]}>
-        {bars.map(({ subject, amount }) => (
-          <View key={subject} style={styles.slot}>
-            {amount > 0 && (
-              <View
-                style={[
-                  styles.bar,
-                  unit === 'day' && subject < range.first && styles.hollow,
-                  { height: `${(100 * amount) / best.amount}%` },
-                ]}
-              />
-            )}
-          </View>
-        ))}
-      </View>
-      <Row style={{ justifyContent: 'space-between' }}>
-        {[...new Set([first, last])].map(({ subject }) => (
-          <Text key={subject} kind="tiny" color="muted" style={{ flexShrink: 1 }}>
-            {when(subject)}
-          </Text>
-        ))}
-      </Row>
+      <Direction value="ltr" style={{ gap: space.xs }}>
+        <View style={[styles.plot, { columnGap: bars.length > 31 ? 1 : 3 }]}>
+          {bars.map(({ subject, amount }) => (
+            <View key={subject} style={styles.slot}>
+              {amount > 0 && (
+                <View
+                  style={[
+                    styles.bar,
+                    unit === 'day' && subject < range.first && styles.hollow,
+                    { height: `${(100 * amount) / best.amount}%` },
+                  ]}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+        <Row style={{ justifyContent: 'space-between' }}>
+          {[...new Set([first, last])].map(({ subject }) => (
+            <Text key={subject} kind="tiny" color="muted" style={{ flexShrink: 1 }}>
+              {when(subject)}
+            </Text>
+          ))}
+        </Row>
+      </Direction>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type { HotspotUser } from '@/routeros/menus/users';
 import { inSlices } from '../in-slices';
-import { plainText } from '../input/typed-text';
+import { plainText, searchForm } from '../input/typed-text';
 import { voucherStatus, type StatusContext, type VoucherStatus } from '../voucher-status';
 import { batchKeyOf, isVoucher, type Members } from '../vouchers/membership';
 
@@ -22,8 +22,6 @@ export interface UserFilter {
 }
 
 export const NO_FILTER: UserFilter = { search: '', kind: 'all' };
-
-const searchForm = (text: string): string => (/^[ -~\n]*$/.test(text) ? text.toLowerCase() : plainText(text));
 
 function listed(user: HotspotUser, members: Members): ListedUser {
   return {

@@ -1,5 +1,6 @@
 import { useContext, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { useDirection } from '../direction';
 import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';
 import { Text } from '../text';
@@ -44,6 +45,8 @@ export function Input({ label, invalid, icon, accessory, onBlur, ...rest }: Inpu
   const styles = useInputStyles();
   const sized = useTextStyle('body');
   const submit = useContext(EnterSubmits);
+  // What is typed sets its own direction. Until then the placeholder follows the language.
+  const empty = { writingDirection: useDirection() };
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
@@ -63,7 +66,7 @@ export function Input({ label, invalid, icon, accessory, onBlur, ...rest }: Inpu
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[sized, styles.text]}
+        style={[sized, styles.text, !rest.value && empty]}
       />
       {accessory}
     </View>

@@ -9,27 +9,27 @@ import { useLocale } from './use-locale';
 /** Shows nothing until the first language is in, so that English never flashes by. */
 export function LanguageProvider({ choice, children }: { choice: string; children: ReactNode }): ReactNode {
   const { language, tag } = useLocale(choice);
-  const [shown, setShown] = useState<string>();
+  const [direction, setDirection] = useState<'ltr' | 'rtl'>();
 
   useEffect(() => {
     let wanted = true;
-    const show = (next: string): void => {
+    const show = async (): Promise<void> => {
+      // A browser can fail to fetch a language, and the app must still open.
+      const loaded = await loadLanguage(language).then(
+        () => true,
+        () => false,
+      );
       if (!wanted) return;
-      void i18next.changeLanguage(next);
-      if (Platform.OS === 'web')
-        Object.assign(document.documentElement, { lang: next, dir: i18next.dir(next) });
-      setShown(next);
+      if (loaded) await i18next.changeLanguage(tag);
+      const dir = i18next.dir();
+      if (Platform.OS === 'web') Object.assign(document.documentElement, { lang: i18next.language, dir });
+      setDirection(dir);
     };
-    // A browser can fail to fetch a language, and the app must still open.
-    loadLanguage(language).then(
-      () => show(tag),
-      () => show(i18next.language),
-    );
+    void show();
     return () => void (wanted = false);
   }, [language, tag]);
 
-  if (!shown) return null;
-  const direction = i18next.dir(shown);
+  if (!direction) return null;
   return (
     <LocaleProvider direction={direction}>
       <Direction value={direction} style={{ flex: 1 }}>

@@ -30,9 +30,15 @@ function readDeviceTag(deviceTag: string): Locale[] {
   const [code = '', ...rest] = deviceTag.toLowerCase().split(/[-_]/);
   const language = FORMER_CODES.get(code) ?? code;
   if (!isLanguage(language)) return [];
-  // A single letter starts an extension, whose keys look like regions.
   const region = /^(?:[a-z]{4}-)?([a-z]{2}|\d{3})(?:-|$)/.exec(rest.join('-'))?.[1];
-  return [{ language, tag: region ? `${language}-${region.toUpperCase()}` : language }];
+  // A phone in Arabic can be set to either kind of digits.
+  const digits = /-nu-(latn|arab)\b/.exec(deviceTag)?.[1];
+  return [
+    {
+      language,
+      tag: [language, region?.toUpperCase(), digits && `u-nu-${digits}`].filter(Boolean).join('-'),
+    },
+  ];
 }
 
 /** `choice` is the saved setting, and `deviceTags` are the device's languages, best first. */

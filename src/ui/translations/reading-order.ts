@@ -2,7 +2,7 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT = /[\u0600-\u06ff\u200f]/;
 
 /** Latin words and numbers, with the signs and spaces inside them but not those around them. */
-const LATIN_RUN = /[\w*\u00c0-\u024f]+(?:(?:[.,:/@+=?&#%-]{1,4}| > | )[\w*\u00c0-\u024f]+)*/g;
+const LATIN_RUN = /[\w*$\u00c0-\u024f]+(?:(?:[.,:/@+=?&#%-]{1,4}| > | )[\w*$\u00c0-\u024f]+)*/g;
 
 export function runsRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT.test(text);
@@ -12,6 +12,8 @@ export function runsRightToLeft(text: string): boolean {
  * Left alone, an Arabic sentence shows `2026-03-14` as `14-03-2026` and scrambles a MAC address, and one that
  * starts with a Latin name runs backwards. The marks are for drawing only: never store or share the result.
  */
-export function inReadingOrder(arabic: string): string {
-  return RIGHT_TO_LEFT_MARK + arabic.replace(LATIN_RUN, '\u2066$&\u2069');
+export function inReadingOrder(text: string): string {
+  if (!runsRightToLeft(text)) return text;
+  // The Arabic zero is a raised dot, so a dot between two parts would read as a digit.
+  return RIGHT_TO_LEFT_MARK + text.replaceAll(' · ', '، ').replace(LATIN_RUN, '\u2066$&\u2069');
 }
