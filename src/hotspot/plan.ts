@@ -41,7 +41,7 @@ export const NO_TERMS: PlanTerms = {
 const LONGEST_VALIDITY = 36_500 * DAY;
 
 const HEADER = /^\s*:put\s*\(?"(,[^"\\$]*)"/;
-const OWN_FIELD = /^(time|data)=/;
+const OWN_FIELD = /^(time|data|sales)=/;
 
 /** Reads the label at the start of an on-login script, in the layout that Mikhmon shares. */
 export function readPlanHeader(onLogin: string): PlanTerms | undefined {
@@ -53,12 +53,12 @@ export function readPlanHeader(onLogin: string): PlanTerms | undefined {
   const expires = /^(rem|ntf)/.test(mode);
   const otherFields = rest.filter((field) => !OWN_FIELD.test(field));
   if (otherFields.at(-1) === '') otherFields.pop();
+  const prices = { price: readMoney(price) ?? 0, sellingPrice: readMoney(sellingPrice) ?? 0 };
   return {
-    price: readMoney(price) ?? 0,
-    sellingPrice: readMoney(sellingPrice) ?? 0,
+    ...prices,
     validity: expires ? Math.min(readDuration(validity.trim().toLowerCase()) ?? 0, LONGEST_VALIDITY) : 0,
     onExpiry: mode.startsWith('ntf') ? 'keep' : 'remove',
-    recordsSales: !expires || mode.endsWith('c'),
+    recordsSales: expires ? mode.endsWith('c') : ownField('sales') > 0 || cardPrice(prices) === 0,
     lockToDevice: lock === 'Enable',
     timeLimit: ownField('time'),
     dataLimit: ownField('data'),
@@ -85,8 +85,19 @@ export function writePlanHeader(terms: PlanTerms): string {
     ...terms.otherFields,
     ...(terms.timeLimit > 0 ? [`time=${terms.timeLimit}`] : []),
     ...(terms.dataLimit > 0 ? [`data=${terms.dataLimit}`] : []),
+    ...(countsWithoutValidity(terms) ? ['sales=1'] : []),
   ];
   return `:put (",${fields.join(',')},")`;
+}
+
+/** Whether a first login goes into the takings. With neither a validity nor a price there is nothing to count. */
+export function countsSales(terms: PlanTerms): boolean {
+  return terms.recordsSales && (terms.validity > 0 || cardPrice(terms) > 0);
+}
+
+/** Mikhmon has no mode for this, so the header says it in a field of our own. */
+export function countsWithoutValidity(terms: PlanTerms): boolean {
+  return terms.validity === 0 && countsSales(terms);
 }
 
 /** What the customer pays. */

@@ -1,4 +1,4 @@
-import { createRouter } from '@simulator/core';
+import { createRouter, OTHER_QUIRKS } from '@simulator/core';
 import { monitorScript } from '@/hotspot/expiry/scripts/monitor';
 import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { NO_TERMS } from '@/hotspot/plan';
@@ -6,6 +6,14 @@ import { memoryDatabase } from '@/platform/database/memory';
 import { Storage } from '@/storage/storage';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { connect } from './simulators';
+
+export const ROUTER_KINDS = [
+  { version: '6.49' },
+  { version: '7.9' },
+  { version: '7.24' },
+  { version: '6.49', quirks: OTHER_QUIRKS },
+  { version: '7.24', quirks: OTHER_QUIRKS },
+];
 
 export const DAY_PLAN = { ...NO_TERMS, price: 5_000_000, validity: 86_400, onExpiry: 'keep' };
 const START = '2027-01-07 14:05:09';
@@ -20,7 +28,16 @@ export const addVoucher = (router, name, values = {}) =>
   router.add(USERS, { name, password: 'x', profile: 'Day', comment: 'vc:b1', ...values });
 export const commentOf = (router, name) => router.rows(USERS, { name })[0]?.comment;
 export const salesOf = (router) => router.rows(SCRIPTS, { comment: 'mikhmon' }).map(({ name }) => name);
+export const ownRows = (router) => router.rows(SCRIPTS).filter(({ comment }) => comment !== 'mikhmon');
 export const scriptErrors = (router) => router.rows('/log', { topics: 'script,error' });
+
+/** Numbers the script statements that `action` makes the router run, from 1. */
+export function statementsOf(router, action) {
+  let count = 0;
+  router.beforeStatement(() => void count++);
+  action(router);
+  return Array.from({ length: count }, (_, index) => index + 1);
+}
 
 /** A router, without sockets, that holds our scripts, the plan `Day` and its voucher `k7m3p2`. */
 export function routerWithPlan({ terms = {}, ...options } = {}) {

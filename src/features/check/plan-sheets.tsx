@@ -7,7 +7,7 @@ import { changePlan } from '@/hotspot/diagnosis/fixes';
 import { keepOutOfStock, limitsOn, renew } from '@/hotspot/diagnosis/renew';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
-import { cardPrice, termsOf } from '@/hotspot/plan';
+import { cardPrice, countsSales, termsOf } from '@/hotspot/plan';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
@@ -100,7 +100,7 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
         <TextField control={control} name="timeLimit" label={t('renew.timeLimit')} placeholder={noLimit} />
         <TextField control={control} name="dataLimit" label={t('renew.dataLimit')} placeholder={noLimit} />
       </Grid>
-      <Text color="muted">{t(terms.validity > 0 && terms.recordsSales ? 'renew.sale' : 'renew.noSale')}</Text>
+      <Text color="muted">{t(countsSales(terms) ? 'renew.sale' : 'renew.noSale')}</Text>
       {status.stage !== 'finished' && (
         <Notice tone="warning" {...t('renew.stillRunning', { returnObjects: true })} />
       )}

@@ -43,7 +43,7 @@ export function BasicFields({ burst, ...form }: Props & { burst: string }): Reac
 }
 
 interface PlanProps extends Props {
-  /** Only for a Mikhmon profile that was set to record no sales. */
+  /** For a profile that records no sales yet. */
   offersRecording: boolean;
   children: ReactNode;
 }
@@ -51,7 +51,11 @@ interface PlanProps extends Props {
 export function PlanFields({ offersRecording, children, ...form }: PlanProps): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const { control } = form;
-  const [price, sellingPrice, validity] = useWatch({ control, name: ['price', 'sellingPrice', 'validity'] });
+  const [price, sellingPrice, validity, recordsSales] = useWatch({
+    control,
+    name: ['price', 'sellingPrice', 'validity', 'recordsSales'],
+  });
+  const priced = (price + sellingPrice).trim() !== '';
   const expires = validity.trim() !== '';
   const noLimit = t('common:noLimit');
   return (
@@ -65,11 +69,6 @@ export function PlanFields({ offersRecording, children, ...form }: PlanProps): R
         <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />
       </Grid>
       <ProfileText {...form} name="validity" placeholder={noLimit} hint={t('hints.validity')} />
-      {(price + sellingPrice).trim() !== '' && !expires && (
-        <Text kind="label" color="warning">
-          {t('plan.notCounted')}
-        </Text>
-      )}
       {expires && (
         <ChipsField
           control={control}
@@ -78,7 +77,7 @@ export function PlanFields({ offersRecording, children, ...form }: PlanProps): R
           options={(['remove', 'keep'] as const).map((value) => ({ value, label: t(`onExpiry.${value}`) }))}
         />
       )}
-      {expires && offersRecording && (
+      {(expires ? offersRecording || !recordsSales : priced) && (
         <ToggleField control={control} name="recordsSales" label={t('fields.recordsSales')} />
       )}
       <Grid cellWidth={120}>

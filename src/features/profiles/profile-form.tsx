@@ -1,6 +1,6 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
-import { useMemo, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
@@ -28,10 +28,16 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
     [profile, currency],
   );
   const defaultValues = profileValues(profile);
-  const { control, handleSubmit, formState } = useForm<ProfileValues, unknown, ProfileDraft>({
+  const { control, handleSubmit, formState, setValue } = useForm<ProfileValues, unknown, ProfileDraft>({
     resolver,
     defaultValues,
   });
+  // Mikhmon cannot count sales without a validity, so there the switch being off was nobody's choice.
+  const gainsValidity =
+    useWatch({ control, name: 'validity' }).trim() !== '' && defaultValues.validity === '';
+  useEffect(() => {
+    if (gainsValidity) setValue('recordsSales', true);
+  }, [gainsValidity, setValue]);
   const leave = useLeaveGuard(formState.isDirty);
   const save = useSaveProfile(profile, leave);
   const remove = useDeleteProfile(leave);

@@ -27,7 +27,7 @@ export function SellScreen(): ReactNode {
   const { t } = useTranslation('sell');
   const query = useProfiles();
   const plans = useMemo(() => plansOnSale(query.data ?? []), [query.data]);
-  const offers = useOffers(plans);
+  const offers = useOffers(query.data);
   const troubles = usePlanTroubles(plans);
   const selling = useSelling(troubles);
   const all = useRouterBatches();

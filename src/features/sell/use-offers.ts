@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import type { Plan } from '@/hotspot/plan';
-import { hasLimits, offersOf, type Offer } from '@/hotspot/stock/plans-on-sale';
+import { hasLimits, offersOf, plansOnSale, type Offer } from '@/hotspot/stock/plans-on-sale';
 import { readQuickPrints } from '@/hotspot/stock/quick-print';
+import type { Profile } from '@/routeros/menus/profiles';
 import { useRouterQuery } from '../connection/use-router-query';
 
 interface OffersQuery {
@@ -10,18 +10,18 @@ interface OffersQuery {
   refetch: () => Promise<unknown>;
 }
 
-/** Undefined until Mikhmon's packages are in: without them a voucher would be sold with no limits. */
-export function useOffers(plans: readonly Plan[]): OffersQuery {
-  const enabled = !plans.every(hasLimits);
+/** Waits for Mikhmon's packages where, without them, a voucher would be sold with no limits, or none at all. */
+export function useOffers(profiles: readonly Profile[] | undefined): OffersQuery {
   const { data, error, refetch } = useRouterQuery({
     key: ['quick-prints'],
     read: readQuickPrints,
     freshSeconds: 600,
-    enabled,
+    enabled: profiles !== undefined,
   });
-  const offers = useMemo(
-    () => (data || !enabled ? offersOf(plans, data ?? []) : undefined),
-    [plans, data, enabled],
-  );
+  const offers = useMemo(() => {
+    const plans = plansOnSale(profiles ?? []);
+    const ready = data !== undefined || (plans.length > 0 && plans.every(hasLimits));
+    return ready ? offersOf(profiles ?? [], data ?? []) : undefined;
+  }, [profiles, data]);
   return { data: offers, error, refetch };
 }

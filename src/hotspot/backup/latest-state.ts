@@ -43,7 +43,7 @@ function unusedVoucher(batch: Batch, name: string, password: string): SavedUser 
     comment: batchComment(batch.id),
     disabled: false,
     macAddress: '',
-    server: '',
+    server: batch.server ?? '',
     stage: 'unused',
     timeLeft: batch.timeLimit || undefined,
     dataLeft: batch.dataLimit || undefined,

@@ -7,6 +7,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import { readPlanTroubles } from '../expiry/plan-trouble';
 import { scriptOwner, validityOf } from '../expiry/script-owner';
 import { inSlices } from '../in-slices';
+import { NO_TERMS, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/ledger';
 import { copySales } from '../sales/sync';
@@ -103,6 +104,8 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     return usable.has(user.profile) ? undefined : 'no-plan';
   }
 
+  const finalPlans = [...present, ...plans.map(({ plan }) => plan)];
+  const terms = new Map(finalPlans.map((plan) => [plan.name, termsOf(plan)]));
   const due: SavedUser[] = [];
   const users: NewUser[] = [];
   const leftOut = new Map<LeftOut, number>();
@@ -110,7 +113,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     const reason = whyNot(user);
     if (reason) return void leftOut.set(reason, (leftOut.get(reason) ?? 0) + 1);
     due.push(user);
-    users.push(restoredUser(user, now, knownServers));
+    users.push(restoredUser(user, now, knownServers, terms.get(user.profile) ?? NO_TERMS));
   });
   return {
     plans,

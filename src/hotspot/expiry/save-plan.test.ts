@@ -23,7 +23,7 @@ test.each([{ version: '6.49' }, { version: '7.9' }, {}, { quirks: OTHER_QUIRKS }
   async (options) => {
     const { router, target } = await connectedSite(options);
     const { id } = await savePlan(target, NEW_DAY);
-    expect(router.journal.requests.filter(({ verb }) => verb === 'run')).toHaveLength(2);
+    expect(router.journal.requests.filter(({ verb }) => verb === 'run')).toHaveLength(3);
     expect([USERS, PROFILES, SCRIPTS].map((menu) => names(router, menu))).toEqual([
       ['default-trial'],
       ['default', 'Day'],

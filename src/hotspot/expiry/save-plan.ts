@@ -6,7 +6,7 @@ import { scheduler } from '@/routeros/menus/scheduler';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { termsOf, writePlanHeader, type PlanTerms } from '../plan';
+import { countsWithoutValidity, termsOf, writePlanHeader, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
@@ -20,7 +20,7 @@ import {
 import { isPastDue } from './past-due';
 import { scriptOwner, usesOurMonitor } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
-import { cannotEnforce, type CannotEnforce } from './self-test';
+import { cannotEnforce, proveScripts, type CannotEnforce } from './self-test';
 
 export interface PlanDraft {
   /** Absent for a new profile. */
@@ -101,7 +101,9 @@ export async function savePlan(
   };
   if (!covers(consent, request)) return request;
 
-  const failure = enforced ? await startEnforcing(target, schedule) : undefined;
+  let failure: CannotEnforce | undefined;
+  if (enforced) failure = await startEnforcing(target, schedule);
+  else if (countsWithoutValidity(termsOf({ onLogin }))) failure = await proveScripts(target);
   if (failure) return failure;
   return {
     kind: 'saved',

@@ -15,7 +15,7 @@ import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
-import { readStamp } from '../stamp';
+import { COUNTED_MARK, readStamp } from '../stamp';
 import { EXPIRED_MARK } from '../voucher-status';
 import { clockWasSet } from './clock';
 import { REHEARSAL } from './scripts/edition';
@@ -39,11 +39,13 @@ export const cannotEnforce = (reason: CannotEnforce['reason'], detail = ''): Can
 
 // Long enough to cross a month's end on any day.
 const TERMS: PlanTerms = { ...NO_TERMS, validity: 45 * DAY + HOUR, onExpiry: 'keep', lockToDevice: true };
+const NO_VALIDITY: PlanTerms = { ...NO_TERMS, price: 1000 };
 const PROFILE = 'Hotspot Monitor test';
 const USERS = {
   hooked: 'hotspot-test-login',
   waiting: 'hotspot-test-waiting',
   overdue: 'hotspot-test-overdue',
+  counted: 'hotspot-test-counted',
 };
 const NOTE = 'vc:test';
 const DEVICE = '02:00:5E:00:53:01';
@@ -52,6 +54,7 @@ const ROW_COMMENTS = [
   RUNNER,
   REHEARSAL.salesComment,
   ...Object.values(USERS).map((name) => REHEARSAL.tag + name),
+  REHEARSAL.countingTag + USERS.counted,
 ];
 const LOOKS = 10;
 const LOOK_AGAIN_MS = 500;
@@ -94,8 +97,10 @@ async function rehearse(run: Run, now: WallTime): Promise<void> {
     comment: REHEARSAL.tag + USERS.waiting,
     source: `${orderHead(TERMS.validity, true)}0`,
   });
-  const login = `:local user ${quoted(USERS.hooked)};:local address 192.0.2.1;:local "mac-address" ${quoted(DEVICE)}`;
-  await runStored(run, 'login', `${login};${hook}`);
+  const login = (name: string): string =>
+    `:local user ${quoted(name)};:local address 192.0.2.1;:local "mac-address" ${quoted(DEVICE)}`;
+  await runStored(run, 'login', `${login(USERS.hooked)};${hook}`);
+  await runStored(run, 'count', `${login(USERS.counted)};${onLoginScript(NO_VALIDITY, REHEARSAL)}`);
   await runStored(run, 'monitor', monitorScript(REHEARSAL));
 }
 
@@ -114,7 +119,9 @@ async function resultIsRight(run: Run, startedAt: WallTime): Promise<boolean> {
   return (
     wasSold(USERS.hooked) &&
     wasSold(USERS.waiting) &&
-    sales.length === 2 &&
+    user(USERS.counted)?.comment === `${COUNTED_MARK} ${NOTE}` &&
+    sales.some(({ name }) => name.includes(`-|-${USERS.counted}-|-1-|-`)) &&
+    sales.length === 3 &&
     user(USERS.hooked)?.macAddress === DEVICE &&
     user(USERS.overdue)?.timeLimit === EXPIRED_MARK
   );
@@ -141,7 +148,7 @@ async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefi
 
 async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {
   const { version } = await resource.only(run);
-  const scripts = digest(onLoginScript(TERMS) + monitorScript());
+  const scripts = digest(onLoginScript(TERMS) + onLoginScript(NO_VALIDITY) + monitorScript());
   const passed = storage.get(selfTests, { routerId });
   if (passed?.version === version && passed.scripts === scripts) return undefined;
 
@@ -156,7 +163,7 @@ async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<Cann
 // Two tests at once would remove each other's users.
 const inTurn = oneAtATime();
 
-/** Runs both scripts on throwaway users, unless they have already passed on this RouterOS version. */
+/** Runs the scripts on throwaway users, unless they have already passed on this RouterOS version. */
 export function proveScripts(target: RouterTarget): Promise<CannotEnforce | undefined> {
   return inTurn(() => proveOnce(target));
 }

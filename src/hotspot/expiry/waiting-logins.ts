@@ -10,6 +10,8 @@ export async function readWaitingLogins(run: Run): Promise<Set<string>> {
   const print = { menu: storedScripts.path, verb: 'print', fields: ['comment'], narrow: NOT_A_SALE };
   const rows = (await ifAvailable(run(print, { long: true }))) ?? [];
   return new Set(
-    rows.flatMap(({ comment }) => (comment?.startsWith(LIVE.tag) ? [comment.slice(LIVE.tag.length)] : [])),
+    [LIVE.tag, LIVE.countingTag].flatMap((tag) =>
+      rows.flatMap(({ comment }) => (comment?.startsWith(tag) ? [comment.slice(tag.length)] : [])),
+    ),
   );
 }

@@ -18,5 +18,5 @@ export function importedUser(
     timeLeft: amountLeft(timeLimit, timeUsed),
     dataLeft: amountLeft(dataLimit, dataUsed),
   } as const;
-  return { ...kept, profile, ...carryOver(remainder, now, 'imported') };
+  return { ...kept, profile, ...carryOver(remainder, now, 'imported', terms) };
 }

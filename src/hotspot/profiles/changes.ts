@@ -12,9 +12,9 @@ export interface ProfileDraft extends Pick<Profile, 'name' | 'sharedUsers' | 'se
 
 const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };
 
-/** Without a validity the router does nothing at expiry, so those two choices are no change. */
+/** Without a validity the router does nothing at expiry, so that choice is no change. */
 function termChanges(before: PlanTerms, terms: ProfileDraft['terms']): Partial<PlanTerms> {
-  const idle = terms.validity === 0 && { onExpiry: before.onExpiry, recordsSales: before.recordsSales };
+  const idle = terms.validity === 0 && { onExpiry: before.onExpiry };
   return changedFields(before, { ...terms, ...idle });
 }
 

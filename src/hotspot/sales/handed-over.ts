@@ -2,11 +2,12 @@ import type { Batch } from '@/storage/tables/batches';
 import { inSlices } from '../in-slices';
 import type { Ledger, Total } from './ledger';
 
-/** Vouchers given out at the counter whose first login is still to come. Only a plan with a validity records one. */
+/** Vouchers given out at the counter whose first login is still to come. */
 export async function handedOverUnused(ledger: Ledger, batches: readonly Batch[]): Promise<Total> {
   const waiting = new Map<string, Batch>();
   await inSlices(batches, (batch) => {
-    if (batch.validity === 0) return;
+    // On a plan that counts no sales, nothing would ever take it off this figure.
+    if (!(batch.countsSales ?? batch.validity > 0)) return;
     for (const { name, handedOverAt, voidedAt } of batch.codes) {
       if (handedOverAt !== undefined && voidedAt === undefined) waiting.set(name, batch);
     }

@@ -1,6 +1,6 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import { REHEARSAL } from '../expiry/scripts/edition';
-import { cardPrice, readPlanHeader, type Plan } from '../plan';
+import { cardPrice, NO_TERMS, readPlanHeader, type Plan } from '../plan';
 import type { QuickPrint } from './quick-print';
 
 /** The profiles that carry terms, cheapest first. */
@@ -18,20 +18,34 @@ export function plansOnSale(allProfiles: readonly Profile[]): Plan[] {
 export interface Offer extends Plan {
   key: string;
   label: string;
+  server?: string;
 }
 
 export const hasLimits = ({ terms }: Plan): boolean => terms.timeLimit > 0 || terms.dataLimit > 0;
 
-/** A plan with no limits of its own is sold as its Quick Print packages, where it has any. */
-export function offersOf(plans: readonly Plan[], quickPrints: readonly QuickPrint[]): Offer[] {
-  return plans.flatMap((plan) => {
-    const packages = hasLimits(plan) ? [] : quickPrints.filter(({ profile }) => profile === plan.name);
-    if (packages.length === 0) return [{ ...plan, key: plan.id, label: plan.name }];
-    return packages.map(({ id, label, timeLimit, dataLimit }) => ({
+function packagesOf(plan: Plan, quickPrints: readonly QuickPrint[]): Offer[] {
+  return quickPrints
+    .filter(({ profile }) => profile === plan.name)
+    .map(({ id, label, server, timeLimit, dataLimit }) => ({
       ...plan,
       key: plan.id + id,
       label,
+      server,
       terms: { ...plan.terms, timeLimit, dataLimit },
     }));
+}
+
+/**
+ * A plan with no limits of its own is sold as its Quick Print packages, where it has any. Those on plain
+ * profiles go last, so that no tile moves when they arrive.
+ */
+export function offersOf(allProfiles: readonly Profile[], quickPrints: readonly QuickPrint[]): Offer[] {
+  const onPlans = plansOnSale(allProfiles).flatMap((plan) => {
+    const packages = hasLimits(plan) ? [] : packagesOf(plan, quickPrints);
+    return packages.length > 0 ? packages : [{ ...plan, key: plan.id, label: plan.name }];
   });
+  const onPlain = allProfiles
+    .filter(({ onLogin }) => !readPlanHeader(onLogin))
+    .flatMap((profile) => packagesOf({ ...profile, terms: NO_TERMS }, quickPrints));
+  return [...onPlans, ...onPlain];
 }

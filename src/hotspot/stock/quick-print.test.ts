@@ -1,19 +1,31 @@
 import { profiles } from '@/routeros/menus/profiles';
+<<<<<<< HEAD
 import { SCRIPTS, USERS } from '@simulator/core/paths';
 import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { offersOf, plansOnSale } from './plans-on-sale';
+=======
+import { userDetails } from '@/routeros/menus/users';
+import { addMikhmonPlan, connectedSite, SCRIPTS, USERS } from '@test/support/plans';
+import { offersOf } from './plans-on-sale';
+>>>>>>> f818acc (Count the sales of plans without a validity, and sell every Quick Print package)
 import { readQuickPrints } from './quick-print';
 import { sellVoucher } from './sell';
 
-async function siteWith(packages, { header = ',ntfc,4000,1d,5000,,Disable,', ...options } = {}) {
+async function siteWith(
+  packages,
+  { header = ',ntfc,4000,1d,5000,,Disable,', server = 'all', ...options } = {},
+) {
   const { router, target } = await connectedSite(options);
   addMikhmonPlan(router, 'Day', header);
   for (const [label, rest] of Object.entries(packages)) {
-    const source = `#${label}#all#vc#6#D#mix#${rest}`;
+    const source = `#${label}#${server}#vc#6#D#mix#${rest}`;
     router.add(SCRIPTS, { name: `Quick_Print_${label}`, comment: 'QuickPrintMikhmon', source });
   }
-  const plans = plansOnSale(await profiles.list(target.run));
-  return { router, target, offers: offersOf(plans, await readQuickPrints(target.run)) };
+  return {
+    router,
+    target,
+    offers: offersOf(await profiles.list(target.run), await readQuickPrints(target.run)),
+  };
 }
 
 test.each(['7.24', '6.49'])(
@@ -46,4 +58,31 @@ test.each([
 ])('a package is not offered when %s', async (_, rest, options) => {
   const { offers } = await siteWith({ Short: rest }, options);
   expect(offers.map(({ label }) => label)).toEqual(['Day']);
+});
+
+test('a package on a plain profile is sold with its limits, and the profile stays plain', async () => {
+  const { router, target, offers } = await siteWith({ Guest: 'default#2h#0#' });
+  expect(offers.map(({ label }) => label)).toEqual(['Day', 'Guest']);
+  expect(await sellVoucher(target, offers[1])).toMatchObject({ kind: 'sold' });
+  expect(router.rows(USERS, { 'limit-uptime': '2h' })).toMatchObject([{ profile: 'default' }]);
+  expect(router.journal.writes.map(({ menu }) => menu)).toEqual([USERS]);
+});
+
+test.each([
+  ['hotspot1', 'hotspot1'],
+  ['all', ''],
+  ['', ''],
+])("a package's server “%s” goes to its voucher", async (server, expected) => {
+  const { target, offers } = await siteWith({ Short: 'Day#3h#0#' }, { server });
+  await sellVoucher(target, offers[0]);
+  expect(await userDetails.list(target.run, { profile: 'Day' })).toMatchObject([{ server: expected }]);
+});
+
+test('a package whose server is gone makes no voucher', async () => {
+  const { router, target, offers } = await siteWith({ Short: 'Day#3h#0#' }, { server: 'gone' });
+  expect(await sellVoucher(target, offers[0])).toMatchObject({
+    kind: 'cut-off',
+    stoppedBy: { message: expect.stringContaining('server') },
+  });
+  expect(router.rows(USERS, { profile: 'Day' })).toEqual([]);
 });

@@ -8,16 +8,25 @@ export interface QuickPrint {
   id: string;
   label: string;
   profile: string;
+  /** Undefined where its vouchers work on every hotspot server. */
+  server: string | undefined;
   timeLimit: number;
   dataLimit: number;
 }
 
 /** Its copies of the validity, the prices and the lock go stale, so those are read from the profile. */
 function readQuickPrint(id: string, source: string): QuickPrint | undefined {
-  const [, label, , , , , , profile, time, data] = source.split('#').map((field) => field.trim());
+  const [, label, server, , , , , profile, time, data] = source.split('#').map((field) => field.trim());
   const timeLimit = readDuration(time?.toLowerCase() || '0');
   if (!label || !profile || timeLimit === undefined || !/^\d*$/.test(data ?? 'missing')) return undefined;
-  return { id, label, profile, timeLimit, dataLimit: Number(data) };
+  return {
+    id,
+    label,
+    profile,
+    server: server && server !== 'all' ? server : undefined,
+    timeLimit,
+    dataLimit: Number(data),
+  };
 }
 
 const stored = defineMenu('/system/script', type({ '.id': 'string', 'source?': 'string' }), (row) =>

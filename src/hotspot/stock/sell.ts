@@ -4,7 +4,7 @@ import { users } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
-import type { Plan } from '../plan';
+import { countsSales, type Plan } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { readStatusContext } from '../status-context';
 import { findUsers } from '../users/find-users';
@@ -16,6 +16,7 @@ import { markDeleted } from '../vouchers/deletions';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
 import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
+import type { Offer } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
 const SHAPE: CodeShape = { prefix: '', length: 8, characters: 'mixed' };
@@ -34,7 +35,7 @@ type Options = Pick<BatchOptions, 'onUsers'>;
 /** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
 export async function sellVoucher(
   target: RouterTarget,
-  plan: Plan,
+  plan: Plan & Pick<Offer, 'server'>,
   options: Options = {},
 ): Promise<SaleResult> {
   const { run, storage, routerId } = target;
@@ -42,7 +43,15 @@ export async function sellVoucher(
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
   const { price, sellingPrice, validity, timeLimit, dataLimit } = plan.terms;
-  const terms = { profile: plan.name, price, sellingPrice, validity, timeLimit, dataLimit };
+  const terms = {
+    profile: plan.name,
+    server: plan.server,
+    price,
+    sellingPrice,
+    validity,
+    timeLimit,
+    dataLimit,
+  };
   // Tapping the plan again is the natural retry.
   const begun = cutOffSales(storage.list(batches, routerId)).find((sale) =>
     Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
@@ -57,6 +66,7 @@ export async function sellVoucher(
     createdAt: Date.now(),
     seller: '',
     counterSale: true,
+    countsSales: countsSales(plan.terms),
     shape: SHAPE,
     codes: [{ name: draw(), state: 'pending' }],
     retired: [],

@@ -14,7 +14,9 @@ export async function findVanished(
   history: History,
 ): Promise<NewUser[]> {
   // A plan that ends vouchers and records no sale leaves no trace of a used one.
-  const traceable = plans.filter(({ terms }) => terms.recordsSales).map(({ name }) => name);
+  const traceable = plans
+    .filter(({ terms }) => terms.recordsSales || terms.validity === 0)
+    .map(({ name }) => name);
   const vanished: NewUser[] = [];
   await inSlices(history.ours, (batch) => {
     if (!traceable.includes(batch.profile)) return;

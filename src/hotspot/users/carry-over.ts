@@ -1,6 +1,7 @@
 import type { UserFields } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { readStamp } from '../stamp';
+import { countsWithoutValidity, type PlanTerms } from '../plan';
+import { COUNTED_MARK, readStamp, startsValidity } from '../stamp';
 import { hasVoucherComment, renewalComment, renewalTag } from '../voucher-origin';
 import { EXPIRED_MARK, type VoucherStatus } from '../voucher-status';
 
@@ -22,22 +23,29 @@ export function isUsedUp(
   return past || stage === 'finished' || timeLeft === 0 || dataLeft === 0;
 }
 
+type Move = 'imported' | 'restored';
+
+/** With its counters at zero, a used voucher must pass neither for stock nor for a new sale. */
+function usedComment(comment: string, how: Move, terms: PlanTerms): string {
+  if (!startsValidity(comment)) return comment;
+  const renewed = renewalTag(comment) !== undefined;
+  // A backup calls a renewed voucher in use before its next login too, and that login is a sale.
+  const saleToCome = renewed && how === 'restored';
+  if (countsWithoutValidity(terms) && !saleToCome) return `${COUNTED_MARK} ${comment}`.trimEnd();
+  return hasVoucherComment(comment) && !renewed ? renewalComment(how, comment) : comment;
+}
+
 /** A new user's counters start at zero, so what was left becomes the limit, and a finished user gets the mark. */
 export function carryOver(
   user: Remainder,
   now: WallTime | undefined,
-  how: 'imported' | 'restored',
+  how: Move,
+  terms: PlanTerms,
 ): Required<Pick<UserFields, 'comment' | 'timeLimit' | 'dataLimit'>> {
   const { comment, stage, timeLeft = 0, dataLeft } = user;
   const finished = isUsedUp(user, now);
-  const passesForStock =
-    !finished &&
-    stage === 'in-use' &&
-    hasVoucherComment(comment) &&
-    !readStamp(comment) &&
-    !renewalTag(comment);
   return {
-    comment: passesForStock ? renewalComment(how, comment) : comment,
+    comment: !finished && stage === 'in-use' ? usedComment(comment, how, terms) : comment,
     timeLimit: finished ? EXPIRED_MARK : timeLeft,
     // A limit of 0 would be none at all.
     dataLimit: dataLeft === undefined ? 0 : Math.max(1, dataLeft),

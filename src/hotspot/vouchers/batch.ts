@@ -33,8 +33,16 @@ export function updateCodes(
 }
 
 export function voucherOf(batch: Batch, { name, password = name }: BatchCode): NewUser {
-  const { profile, timeLimit, dataLimit } = batch;
-  return { name, password, profile, timeLimit, dataLimit, comment: batchComment(batch.id) };
+  const { profile, timeLimit, dataLimit, server } = batch;
+  return {
+    name,
+    password,
+    profile,
+    timeLimit,
+    dataLimit,
+    comment: batchComment(batch.id),
+    ...(server && { server }),
+  };
 }
 
 /** The codes that are still to be made: never sent, refused, or without an answer. */

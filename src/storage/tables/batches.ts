@@ -31,6 +31,10 @@ const batch = type({
   price: 'number',
   sellingPrice: 'number',
   validity: 'number',
+  /** Kept for a counter sale. */
+  'countsSales?': 'boolean',
+  /** The one hotspot server that its vouchers work on. */
+  'server?': 'string',
   seller: 'string',
   /** One voucher, made for a customer who was waiting. */
   'counterSale?': 'boolean',

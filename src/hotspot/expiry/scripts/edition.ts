@@ -4,12 +4,24 @@ import { HOUR } from '@/routeros/values/duration';
 export interface Edition {
   /** Marks the plans that the monitor looks after, and the scripts' own rows in `/system script`. */
   tag: string;
+  /** Marks the rows of plans without a validity, which the monitor leaves alone. */
+  countingTag: string;
   salesComment: string;
   /** Seconds after a boot from which the clock is believed although nothing has confirmed it. */
   clockWait: number;
 }
 
-export const LIVE: Edition = { tag: 'hotspot-monitor:', salesComment: 'mikhmon', clockWait: 6 * HOUR };
+export const LIVE: Edition = {
+  tag: 'hotspot-monitor:',
+  countingTag: 'hotspot-sale:',
+  salesComment: 'mikhmon',
+  clockWait: 6 * HOUR,
+};
 
 /** Touches no real plan, and writes nothing that could be counted as a sale. */
-export const REHEARSAL: Edition = { tag: 'hotspot-test:', salesComment: 'hotspot-test', clockWait: 0 };
+export const REHEARSAL: Edition = {
+  tag: 'hotspot-test:',
+  countingTag: 'hotspot-test-sale:',
+  salesComment: 'hotspot-test',
+  clockWait: 0,
+};

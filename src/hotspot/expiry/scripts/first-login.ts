@@ -30,13 +30,11 @@ export const addSale = ({ salesComment }: Edition): string =>
   `/system script add name=[:pick $Entry 21 [:len $Entry]] comment="${salesComment}" source=[:pick $Entry 21 32]`;
 
 /**
- * Carries out `$Order`. The stamp and the sale are first saved together, in a row whose name the router
+ * Carries out `$Order` with `$Stamp`. The stamp and the sale are first saved together, in a row whose name the router
  * keeps unique. Whoever finds that name taken, after a power cut or in a second login at the same moment,
  * finishes the work with the row's values, and the router refuses the repeated sale.
  */
-export const stampAndSell = (sell: string): string => `
-  :local Minutes [:tonum [:pick $Order 1 ${ORDER_HEAD_LENGTH}]]
-  ${addValidity}
+export const sellOnce = (sell: string): string => `
   :local Entry ([:pick $Order 0 1] . $Stamp . [:pick $Now 0 11] . $Bar . [:pick $Now 12 20] . $Bar . $Who . $Bar . [:pick $Order ${ORDER_HEAD_LENGTH} [:len $Order]] . $Bar . $Note)
   :do {
     /system script add name=$Key comment=($Tag . $Who) source=$Entry
@@ -48,4 +46,25 @@ export const stampAndSell = (sell: string): string => `
       :do {${sell}} on-error={}
     }
     /ip hotspot user set $User comment=([:pick $Entry 1 21] . " " . $Note)
+  }`;
+
+export const stampAndSell = (sell: string): string => `
+  :local Minutes [:tonum [:pick $Order 1 ${ORDER_HEAD_LENGTH}]]
+  ${addValidity}
+  ${sellOnce(sell)}`;
+
+/** Runs `finish` on the `$Order` of each row that `$Tag` marks, and then `remove` on that `$Row`. */
+export const finishWaiting = (tag: string, finish: string, remove: string): string => `
+  :foreach Row in=[/system script find where comment~("^" . $Tag)] do={
+    :do {
+      :local Who [/system script get $Row comment]
+      :set Who [:pick $Who ${tag.length} [:len $Who]]
+      ${findUser}
+      # Once the user is stamped or renewed, the row has another key.
+      :if ([:typeof [:find [/system script get $Row name] $Key]] = "num") do={
+        :local Order [/system script get $Row source]
+        ${finish}
+      }
+    } on-error={}
+    ${remove}
   }`;

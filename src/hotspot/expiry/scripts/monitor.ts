@@ -1,7 +1,7 @@
 import { minuteRank, nameTheMonth, readClock, STAMP_PATTERN } from './calendar';
 import { compact } from './compact';
 import { LIVE, type Edition } from './edition';
-import { addSale, findUser, isFirstLogin, leaveWaiting, stampAndSell } from './first-login';
+import { addSale, findUser, finishWaiting, isFirstLogin, leaveWaiting, stampAndSell } from './first-login';
 import { seal } from './seal';
 
 /** Plans are known by the tag in their script, so a rename changes nothing. */
@@ -22,21 +22,6 @@ const noteMissedLogins = ({ tag }: Edition): string => `
         }
       }
     } on-error={}
-  }`;
-
-const stampWaitingLogins = (edition: Edition): string => `
-  :foreach Row in=[/system script find where comment~("^" . $Tag)] do={
-    :do {
-      :local Who [/system script get $Row comment]
-      :set Who [:pick $Who ${edition.tag.length} [:len $Who]]
-      ${findUser}
-      # Once the user is stamped or renewed, the row has another key.
-      :if ([:typeof [:find [/system script get $Row name] $Key]] = "num") do={
-        :local Order [/system script get $Row source]
-        ${stampAndSell(addSale(edition))}
-      }
-    } on-error={}
-    /system script remove $Row
   }`;
 
 const endOverdue = `
@@ -70,7 +55,7 @@ export function monitorScript(edition = LIVE): string {
     ${readClock(edition)}
     ${noteMissedLogins(edition)}
     :if ($Trusted) do={
-      ${stampWaitingLogins(edition)}
+      ${finishWaiting(edition.tag, stampAndSell(addSale(edition)), '/system script remove $Row')}
       ${endOverdue}
     }`);
   return seal(body);

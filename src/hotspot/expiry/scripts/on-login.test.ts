@@ -1,7 +1,22 @@
 import fc from 'fast-check';
-import { OTHER_QUIRKS } from '@simulator/core';
+<<<<<<< HEAD
 import { SCRIPTS, USERS } from '@simulator/core/paths';
 import { addVoucher, commentOf, DAY_PLAN, routerWithPlan, salesOf, scriptErrors } from '@test/support/plans';
+=======
+import {
+  addVoucher,
+  commentOf,
+  DAY_PLAN,
+  ownRows,
+  ROUTER_KINDS,
+  routerWithPlan,
+  statementsOf,
+  salesOf,
+  scriptErrors,
+  SCRIPTS,
+  USERS,
+} from '@test/support/plans';
+>>>>>>> f818acc (Count the sales of plans without a validity, and sell every Quick Print package)
 import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
 import { readStamp } from '@/hotspot/stamp';
 import { writeWallTime } from '@/routeros/values/wall-time';
@@ -11,14 +26,6 @@ import { onLoginScript } from './on-login';
 const PHONE = { mac: '02:00:5E:00:00:01' };
 const OTHER_PHONE = { mac: '02:00:5E:00:00:02' };
 const STAMPED = 'jan/08/2027 14:05:09 vc:b1';
-const ownRows = (router) => router.rows(SCRIPTS).filter(({ comment }) => comment !== 'mikhmon');
-
-function statementsOf(router, action) {
-  let count = 0;
-  router.beforeStatement(() => void count++);
-  action(router);
-  return Array.from({ length: count }, (_, index) => index + 1);
-}
 
 test('both scripts are plain ASCII and fit in a RouterOS 6 variable', () => {
   const most = {
@@ -27,25 +34,22 @@ test('both scripts are plain ASCII and fit in a RouterOS 6 variable', () => {
     timeLimit: 1e9,
     dataLimit: 1e15,
   };
-  for (const script of [monitorScript(), onLoginScript({ ...DAY_PLAN, ...most, lockToDevice: true })]) {
+  const hooks = [most.validity, 0].map((validity) =>
+    onLoginScript({ ...DAY_PLAN, ...most, validity, lockToDevice: true }),
+  );
+  for (const script of [monitorScript(), ...hooks]) {
     expect(script).toMatch(/^[ -~]{1,4095}$/);
   }
 });
 
-test('a profile with no terms gets no script, and one with only a price gets only the label', () => {
+test('a profile with no terms gets no script, and one with only a price that is not counted gets only the label', () => {
   expect(onLoginScript(NO_TERMS)).toBe('');
-  const priced = onLoginScript({ ...NO_TERMS, price: 250 });
+  const priced = onLoginScript({ ...NO_TERMS, price: 250, recordsSales: false });
   expect(readPlanHeader(priced).price).toBe(250);
   expect(priced).not.toContain('/ip');
 });
 
-describe.each([
-  { version: '6.49' },
-  { version: '7.9' },
-  { version: '7.24' },
-  { version: '6.49', quirks: OTHER_QUIRKS },
-  { version: '7.24', quirks: OTHER_QUIRKS },
-])('on RouterOS $version, case $#', (options) => {
+describe.each(ROUTER_KINDS)('on RouterOS $version, case $#', (options) => {
   test('the first login is stamped and sold, and later ones are not', () => {
     const router = routerWithPlan(options);
     const { address } = router.customers.login({ name: 'k7m3p2', ...PHONE });
@@ -242,6 +246,6 @@ test.each([86_400, 0])(
     router.set(USERS, 'k7m3p2', { 'mac-address': '00:00:00:00:00:00' });
     expect(router.customers.login({ name: 'k7m3p2', ...OTHER_PHONE }).ok).toBe(true);
     expect(router.find(USERS, 'k7m3p2')['mac-address']).toBe(OTHER_PHONE.mac);
-    expect(commentOf(router, 'k7m3p2')).toBe(validity ? STAMPED : 'vc:b1');
+    expect(commentOf(router, 'k7m3p2')).toBe(validity ? STAMPED : 'first login counted: vc:b1');
   },
 );

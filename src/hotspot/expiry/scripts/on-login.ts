@@ -1,11 +1,25 @@
 import { writeDuration } from '@/routeros/values/duration';
 import { writeMoney } from '../../money';
-import { NO_TERMS, writePlanHeader, type PlanTerms } from '../../plan';
+import { countsWithoutValidity, NO_TERMS, writePlanHeader, type PlanTerms } from '../../plan';
+import { COUNTED_MARK } from '../../stamp';
 import { readClock } from './calendar';
 import { compact } from './compact';
 import { LIVE, type Edition } from './edition';
-import { addSale, findUser, isFirstLogin, leaveWaiting, orderHead, stampAndSell } from './first-login';
+import {
+  addSale,
+  findUser,
+  finishWaiting,
+  isFirstLogin,
+  leaveWaiting,
+  orderHead,
+  sellOnce,
+  stampAndSell,
+} from './first-login';
 import { seal } from './seal';
+
+const whoLoggedIn = `
+  :local Who [:tostr $user]
+  :local Mac [:tostr $"mac-address"]`;
 
 const lockToDevice = `
   :do {
@@ -44,14 +58,50 @@ function startValidity(terms: PlanTerms, edition: Edition): string {
     } on-error={}`;
 }
 
+/**
+ * For a plan without a validity, which has no monitor: each login notes itself if it is a first one, and then
+ * finishes every sale that is waiting, whether for the clock or since a power cut.
+ */
+function countSales(terms: PlanTerms, edition: Edition): string {
+  const finish = `
+    :local Stamp "${COUNTED_MARK}"
+    ${sellOnce(addOwnedSale(edition))}
+    /system script remove [find where name=$Key]`;
+  return `
+    :local Tag "${edition.countingTag}"
+    :local Bar "-|-"
+    :do {
+      ${whoLoggedIn}
+      ${terms.lockToDevice ? lockToDevice : ''}
+      ${findUser}
+      :if ${isFirstLogin} do={
+        # One that was in use before the plan counted sales is no new sale. The minute allows for a late hook.
+        :local New (([/ip hotspot user get $User uptime] < 1m) && (!($Note ~ "^vc-renewed-(imported|restored)")))
+        :foreach Session in=[/ip hotspot active find where user=$Who] do={
+          :do {
+            :if ([/ip hotspot active get $Session uptime] >= 1m) do={:set New false}
+          } on-error={}
+        }
+        :if ($New) do={
+          ${leaveWaiting(`("${orderHead(0, true)}${writeMoney(terms.price)}-|-" . [:tostr $address] . $Bar . $Mac . $Bar . $Bar . [/ip hotspot user get $User profile])`)}
+        }
+      }
+    } on-error={}
+    ${readClock(edition)}
+    :if ($Trusted) do={
+      # Another login may have removed the row.
+      ${finishWaiting(edition.countingTag, finish, ':do {/system script remove $Row} on-error={}')}
+    }`;
+}
+
 /** Empty for a profile with no terms, which stays a plain one. */
 export function onLoginScript(terms: PlanTerms, edition = LIVE): string {
   const header = writePlanHeader(terms);
   if (header === writePlanHeader(NO_TERMS)) return '';
+  if (countsWithoutValidity(terms)) return seal(`${header};${compact(countSales(terms, edition))}`);
   if (terms.validity === 0 && !terms.lockToDevice) return seal(header);
   const body = compact(`
-    :local Who [:tostr $user]
-    :local Mac [:tostr $"mac-address"]
+    ${whoLoggedIn}
     ${terms.validity > 0 ? startValidity(terms, edition) : ''}
     ${terms.lockToDevice ? lockToDevice : ''}`);
   return seal(`${header};${body}`);
