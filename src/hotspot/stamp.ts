@@ -29,11 +29,11 @@ export function writeStamp({ expiresAt, style, note }: Stamp): string {
 /** Takes the stamp's place on a plan without a validity. The scripts need it to be as long as one. */
 export const COUNTED_MARK = 'first login counted:';
 
-export const isCounted = (comment: string): boolean => comment.startsWith(COUNTED_MARK);
+export const hasCountedMark = (comment: string): boolean => comment.startsWith(COUNTED_MARK);
 
 /** The comment without its stamp or mark. */
 export function noteOf(comment: string): string {
-  if (isCounted(comment)) return comment.slice(COUNTED_MARK.length).replace(/^ /, '');
+  if (hasCountedMark(comment)) return comment.slice(COUNTED_MARK.length).replace(/^ /, '');
   const stamp = readStamp(comment);
   return typeof stamp === 'object' ? stamp.note : comment;
 }

@@ -1,5 +1,5 @@
 import { readDate, type WallTime } from '@/routeros/values/wall-time';
-import { isCounted, noteOf, readStamp } from './stamp';
+import { hasCountedMark, noteOf, readStamp } from './stamp';
 
 /** `key` is the comment that the members of a batch share before their first login. */
 export type BatchOrigin =
@@ -25,7 +25,7 @@ export function batchOrigin(comment: string): BatchOrigin | undefined {
 
 /** Members of our own batches are vouchers too, whatever their comment has become. */
 export function hasVoucherComment(comment: string): boolean {
-  return /^(vc:|vc-|up-)/.test(comment) || isCounted(comment) || readStamp(comment) !== undefined;
+  return /^(vc:|vc-|up-)/.test(comment) || hasCountedMark(comment) || readStamp(comment) !== undefined;
 }
 
 const RENEWAL = /^vc-renewed-(\w+) ?/;

@@ -1,7 +1,7 @@
 import type { Session } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { isCounted, readStamp, startsValidity } from './stamp';
+import { hasCountedMark, readStamp, startsValidity } from './stamp';
 import { renewalTag } from './voucher-origin';
 
 /** A time limit of one second marks a voucher that was kept after its validity ended. */
@@ -54,7 +54,7 @@ export function voucherStatus(user: HotspotUser, context: StatusContext): Vouche
   const timeLeft = amountLeft(user.timeLimit, marked ? EXPIRED_MARK : timeUsed);
   const dataLeft = amountLeft(user.dataLimit, dataUsed);
   const online = sessions.length > 0;
-  const wasUsed = online || timeUsed > 0 || dataUsed > 0 || isCounted(user.comment);
+  const wasUsed = online || timeUsed > 0 || dataUsed > 0 || hasCountedMark(user.comment);
 
   let finishedBy: VoucherStatus['finishedBy'];
   if (marked || pastStamp) finishedBy = 'validity';

@@ -3,7 +3,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Sighting } from '@/storage/tables/sightings';
 import { validityOf } from '../expiry/script-owner';
 import type { Sale } from '../sales/sale';
-import { isCounted, readStamp, startsValidity } from '../stamp';
+import { hasCountedMark, readStamp, startsValidity } from '../stamp';
 import { batchOrigin, beforeRenewals, renewalTag, type BatchOrigin } from '../voucher-origin';
 import type { VoucherStatus } from '../voucher-status';
 import { statusOf, type Reading } from './lookup';
@@ -30,7 +30,7 @@ export function firstLoginOf(
   const tag = renewalTag(user.comment);
   let sale: Sale | undefined;
   if (tag) sale = sales.find(({ comment }) => renewalTag(comment) === tag);
-  else if (stamp || isCounted(user.comment)) sale = sales.at(-1);
+  else if (stamp || hasCountedMark(user.comment)) sale = sales.at(-1);
   // Any other comment may be shared with a sale from before a reset.
   else if (batchOrigin(user.comment)) sale = sales.find(({ comment }) => comment === user.comment);
   if (sale) return { at: sale.at, estimated: false };
@@ -73,7 +73,7 @@ export function cautionsOf(reading: Reading, profiles: readonly Profile[], evide
   const cautions: Caution[] = [];
   if (problem && problem !== 'overdue') cautions.push(problem);
   // A power cut can take the stamp and the counters, and leave the sale as the only trace.
-  else if (firstLogin && !isCounted(user.comment) && readStamp(user.comment) === undefined)
+  else if (firstLogin && !hasCountedMark(user.comment) && readStamp(user.comment) === undefined)
     cautions.push('never-stamped');
   else if (forgotten && expires && startsValidity(user.comment)) cautions.push('never-stamped');
 

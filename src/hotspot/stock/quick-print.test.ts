@@ -1,13 +1,8 @@
 import { profiles } from '@/routeros/menus/profiles';
-<<<<<<< HEAD
 import { SCRIPTS, USERS } from '@simulator/core/paths';
-import { addMikhmonPlan, connectedSite } from '@test/support/plans';
-import { offersOf, plansOnSale } from './plans-on-sale';
-=======
 import { userDetails } from '@/routeros/menus/users';
-import { addMikhmonPlan, connectedSite, SCRIPTS, USERS } from '@test/support/plans';
+import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { offersOf } from './plans-on-sale';
->>>>>>> f818acc (Count the sales of plans without a validity, and sell every Quick Print package)
 import { readQuickPrints } from './quick-print';
 import { sellVoucher } from './sell';
 

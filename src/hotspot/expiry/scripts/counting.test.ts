@@ -1,17 +1,14 @@
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import {
   addVoucher,
   commentOf,
   connectedSite,
   ownRows,
-  PROFILES,
   ROUTER_KINDS,
   routerWithPlan,
   salesOf,
-  SCHEDULER,
   scriptErrors,
-  SCRIPTS,
   statementsOf,
-  USERS,
 } from '@test/support/plans';
 import { renew } from '@/hotspot/diagnosis/renew';
 import { NO_TERMS, termsOf } from '@/hotspot/plan';

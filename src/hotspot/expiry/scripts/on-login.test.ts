@@ -1,8 +1,5 @@
 import fc from 'fast-check';
-<<<<<<< HEAD
 import { SCRIPTS, USERS } from '@simulator/core/paths';
-import { addVoucher, commentOf, DAY_PLAN, routerWithPlan, salesOf, scriptErrors } from '@test/support/plans';
-=======
 import {
   addVoucher,
   commentOf,
@@ -10,13 +7,10 @@ import {
   ownRows,
   ROUTER_KINDS,
   routerWithPlan,
-  statementsOf,
   salesOf,
   scriptErrors,
-  SCRIPTS,
-  USERS,
+  statementsOf,
 } from '@test/support/plans';
->>>>>>> f818acc (Count the sales of plans without a validity, and sell every Quick Print package)
 import { NO_TERMS, readPlanHeader } from '@/hotspot/plan';
 import { readStamp } from '@/hotspot/stamp';
 import { writeWallTime } from '@/routeros/values/wall-time';
