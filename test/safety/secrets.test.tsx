@@ -141,7 +141,7 @@ test('after a whole day of use, a router password is only in the secure store an
   await press('Select');
   await press('Select all');
   await press('More actions');
-  await shares('Export as CSV');
+  await shares('Export CSV');
 
   cafe.faults.add({ kind: 'unauthorized', times: Infinity });
   await see('Wrong username or password');
