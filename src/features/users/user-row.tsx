@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { splitComment } from '@/hotspot/users/comment';
+import { splitComment } from '@/hotspot/stamp';
 import { isDeletedProfile, type ListedUser } from '@/hotspot/users/user-list';
 import { EXPIRED_MARK } from '@/hotspot/voucher-status';
 import type { HotspotUser } from '@/routeros/menus/users';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { splitComment } from '@/hotspot/users/comment';
+import { splitComment } from '@/hotspot/stamp';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
 import { voucherStatus } from '@/hotspot/voucher-status';
 import { RouterError } from '@/routeros/failure';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { splitComment } from '@/hotspot/users/comment';
+import { splitComment } from '@/hotspot/stamp';
 import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { UserDetail } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/button';

@@ -1,7 +1,6 @@
 import type { HotspotUser, UserFields } from '@/routeros/menus/users';
-import { startsValidity } from '../stamp';
+import { splitComment, startsValidity } from '../stamp';
 import { beforeRenewals } from '../voucher-origin';
-import { splitComment } from './comment';
 
 export type NewUser = UserFields & { name: string };
 
