@@ -5,7 +5,7 @@ import { readClock } from '@/routeros/menus/clock';
 import type { Menu } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
-import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { newUserArgs, userDetails } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 import { DAY, HOUR } from '@/routeros/values/duration';
@@ -57,7 +57,6 @@ const ROW_COMMENTS = [
   REHEARSAL.countingTag + USERS.counted,
 ];
 const LOOKS = 10;
-const LOOK_AGAIN_MS = 500;
 
 async function cleanUp(run: Run): Promise<void> {
   const removeAll = async (
@@ -132,12 +131,8 @@ async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefi
   await cleanUp(run);
   try {
     await rehearse(run, now);
-    // Some routers may answer `run` before the script has ended.
-    for (let look = 0; look < LOOKS; look += 1) {
-      if (await resultIsRight(run, now)) return undefined;
-      await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
-    }
-    return cannotEnforce('self-test-failed');
+    const passed = await awaitScriptEffect(LOOKS, () => resultIsRight(run, now));
+    return passed ? undefined : cannotEnforce('self-test-failed');
   } catch (error) {
     if (!failedWith(error, 'refused', 'unsupported')) throw error;
     return cannotEnforce('self-test-failed', 'detail' in error.failure ? error.failure.detail : '');

@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, malformedReply, RouterError } from '@/routeros/failure';
-import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 
@@ -10,7 +10,6 @@ const NOT_ASCII = /[\u0080-\uffff]/;
 
 const RUNNER = 'hotspot-monitor-edit';
 const LOOKS = 6;
-const LOOK_AGAIN_MS = 500;
 
 /** Whether the text lost bytes on its way from a router. */
 export const lostBytes = (text: string): boolean => text.includes('\ufffd');
@@ -49,12 +48,8 @@ async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Pr
   });
   try {
     await run({ menu: storedScripts.path, verb: 'run', ids: [id] });
-    // Some routers may answer before the script has ended.
-    for (let look = 0; look < LOOKS; look += 1) {
-      if ((await users.get(run, user.id))?.comment !== user.comment) return;
-      await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
-    }
-    throw new RouterError({ kind: 'timeout' });
+    const changed = async (): Promise<boolean> => (await users.get(run, user.id))?.comment !== user.comment;
+    if (!(await awaitScriptEffect(LOOKS, changed))) throw new RouterError({ kind: 'timeout' });
   } finally {
     await storedScripts.remove(run, id).catch(() => undefined);
   }

@@ -1,4 +1,5 @@
 import BleManager, { type Characteristic } from 'react-native-ble-manager';
+import { sleep } from '@/lib/sleep';
 import { PrinterError, type PrinterLink } from '../printer/types';
 import { readyRadio, step } from './radio';
 import type { Bluetooth } from './types';
@@ -15,8 +16,6 @@ const DRAIN_MS = 300;
 const PRINTER_SERVICE = /^((0000)?(18f0|ff00|ffe0)\b|e7810a71|49535343)/i;
 /** The standard services, such as the one that holds the device's name. */
 const STANDARD_SERVICE = /^(0000)?18[0-9a-e][0-9a-f]\b/i;
-
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 function findInput(characteristics: Characteristic[]): Characteristic | undefined {
   const writable = characteristics.filter(
@@ -37,7 +36,7 @@ function linkTo(id: string, { service, characteristic, properties }: Characteris
     properties.Write
       ? BleManager.write(id, service, characteristic, packet)
       : BleManager.writeWithoutResponse(id, service, characteristic, packet).then(() =>
-          pause(PACKET_PAUSE_MS),
+          sleep(PACKET_PAUSE_MS),
         );
   return {
     async send(bytes) {
@@ -45,7 +44,7 @@ function linkTo(id: string, { service, characteristic, properties }: Characteris
         await step(write([...bytes.subarray(start, start + PACKET_BYTES)]), 'interrupted');
     },
     async close() {
-      if (!properties.Write) await pause(DRAIN_MS);
+      if (!properties.Write) await sleep(DRAIN_MS);
       await disconnect(id);
     },
   };

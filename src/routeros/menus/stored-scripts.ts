@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { sleep } from '@/lib/sleep';
 import { defineMenu } from './menu';
 
 /** Sales live here too, by the thousand: always list with a filter. */
@@ -7,3 +8,14 @@ export const storedScripts = defineMenu(
   type({ '.id': 'string', 'name?': 'string', 'comment?': 'string' }),
   (row) => ({ id: row['.id'], name: row.name ?? '', comment: row.comment ?? '' }),
 );
+
+const LOOK_AGAIN_MS = 500;
+
+/** Some routers may answer `run` before the script has ended. False when it has not shown after so many looks. */
+export async function awaitScriptEffect(looks: number, hasShown: () => Promise<boolean>): Promise<boolean> {
+  for (let look = 0; look < looks; look += 1) {
+    if (await hasShown()) return true;
+    await sleep(LOOK_AGAIN_MS);
+  }
+  return false;
+}
