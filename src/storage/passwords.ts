@@ -1,5 +1,5 @@
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { secrets } from '@/platform/secrets';
-import { oneAtATime } from './one-at-a-time';
 import { orFail } from './storage-error';
 
 // The secure store cannot list its keys, and iOS keeps them over a reinstall.

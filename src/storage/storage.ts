@@ -1,7 +1,7 @@
 import { createStore } from 'tinybase/store';
+import { oneAtATime } from '@/lib/one-at-a-time';
 import type { Database, RecordChange, RecordKey, StoredRecord } from '@/platform/database/types';
 import { checkFormat, FORMAT_RECORD } from './format';
-import { oneAtATime } from './one-at-a-time';
 import { tables } from './schema';
 import { orFail, StorageError } from './storage-error';
 import type { Place, Table } from './table';

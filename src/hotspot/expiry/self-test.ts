@@ -1,3 +1,4 @@
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
@@ -10,7 +11,6 @@ import { newUserArgs, userDetails } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 import { DAY, HOUR } from '@/routeros/values/duration';
 import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
-import { oneAtATime } from '@/storage/one-at-a-time';
 import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS, type PlanTerms } from '../plan';

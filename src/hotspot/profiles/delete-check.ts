@@ -1,9 +1,9 @@
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
 import { newUserArgs, users } from '@/routeros/menus/users';
-import { oneAtATime } from '@/storage/one-at-a-time';
 import { drop, put } from '@/storage/table';
 import { deleteChecks } from '@/storage/tables/delete-checks';
 import type { RouterTarget } from '../router-target';

@@ -1,6 +1,6 @@
 import { Listeners } from '@/lib/listeners';
+import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
-import { oneAtATime } from '@/storage/one-at-a-time';
 import type { Storage } from '@/storage/storage';
 import { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
