@@ -1,3 +1,4 @@
+import { chunksOf } from '@/lib/chunks';
 import { Listeners } from '@/lib/listeners';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
@@ -5,7 +6,6 @@ import type { Storage } from '@/storage/storage';
 import { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages, type SalesMark, type SalesPage } from '@/storage/tables/sales';
-import { chunksOf } from '../chunks';
 import { breathe, inSlices } from '../in-slices';
 import { Ledger } from './ledger';
 import { recordKey } from './sale';

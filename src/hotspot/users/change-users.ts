@@ -1,8 +1,8 @@
 import { changedFields, isEmpty } from '@/lib/changed-fields';
+import { chunksOf } from '@/lib/chunks';
 import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
-import { chunksOf } from '../chunks';
 import { findUsers } from './find-users';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 

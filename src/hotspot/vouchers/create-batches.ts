@@ -1,7 +1,7 @@
+import { chunksOf } from '@/lib/chunks';
 import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
-import { chunksOf } from '../chunks';
 import { termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { ALPHABETS, randomText } from './codes';
