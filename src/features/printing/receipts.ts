@@ -1,7 +1,7 @@
-import { breathe } from '@/hotspot/in-slices';
 import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
 import { printableText, printsExactly } from '@/hotspot/printing/receipt-letters';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { breathe } from '@/lib/in-slices';
 import { openNetworkPrinter } from '@/platform/printer/network';
 import type { PrinterLink } from '@/platform/printer/types';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';

@@ -1,10 +1,10 @@
 import { html } from '@/hotspot/documents/html';
-import { breathe } from '@/hotspot/in-slices';
 import { drawQr } from '@/hotspot/printing/qr';
 import { FRAME, type Box, type Shape } from '@/hotspot/printing/shapes';
 import { layOutPage, sheetGrid, type PlacedCard, type SheetStyle } from '@/hotspot/printing/sheet';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { chunksOf } from '@/lib/chunks';
+import { breathe } from '@/lib/in-slices';
 import { PAPERS } from '@/platform/print/types';
 import { PRINT_COLORS } from '@/ui/print-colors';
 import { inReadingOrder } from '@/ui/translations/reading-order';

@@ -2,8 +2,8 @@ import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { pacer } from '@/lib/in-slices';
 import { randomBytes } from '@/platform/random';
-import { pacer } from '../in-slices';
 import { BackupError, orDamaged } from './backup-error';
 import {
   HEADER_BYTES,

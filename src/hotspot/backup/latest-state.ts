@@ -1,7 +1,7 @@
+import { inSlices, pacer } from '@/lib/in-slices';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
-import { inSlices, pacer } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import { readSale, type Sale } from '../sales/sale';
 import { startsValidity } from '../stamp';

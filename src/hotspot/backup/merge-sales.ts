@@ -1,9 +1,9 @@
+import { pacer } from '@/lib/in-slices';
 import type { RecordChange } from '@/platform/database/types';
 import { randomId } from '@/platform/random';
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages } from '@/storage/tables/sales';
-import { pacer } from '../in-slices';
 import { recordKey } from '../sales/sale';
 import { valuesIn, type Backup } from './backup';
 

@@ -1,3 +1,4 @@
+import { pacer } from '@/lib/in-slices';
 import type { RecordChange } from '@/platform/database/types';
 import { randomId } from '@/platform/random';
 import type { Storage } from '@/storage/storage';
@@ -6,7 +7,6 @@ import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesMarks, salesPages } from '@/storage/tables/sales';
 import { DEFAULT_SETTINGS, settings, type Settings } from '@/storage/tables/settings';
-import { pacer } from '../in-slices';
 import { isOf, valuesIn, type Backup, type BackupRecord } from './backup';
 import { matchRouters } from './match-routers';
 import { mergeBatch } from './merge-batch';

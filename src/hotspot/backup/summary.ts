@@ -1,8 +1,8 @@
+import { inSlices, pacer } from '@/lib/in-slices';
 import { batches } from '@/storage/tables/batches';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
-import { inSlices, pacer } from '../in-slices';
 import { cardPrice, termsOf } from '../plan';
 import { Ledger, type Total } from '../sales/ledger';
 import { totalOf } from '../sales/report';

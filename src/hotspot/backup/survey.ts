@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import { readClock } from '@/routeros/menus/clock';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { readServerNames } from '@/routeros/menus/servers';
@@ -6,7 +7,6 @@ import { HOUR } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readPlanTroubles } from '../expiry/plan-trouble';
 import { scriptOwner, validityOf } from '../expiry/script-owner';
-import { inSlices } from '../in-slices';
 import { NO_TERMS, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/ledger';

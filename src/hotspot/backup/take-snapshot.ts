@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Row } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
 import { identified } from '@/routeros/menus/menu';
@@ -5,7 +6,6 @@ import { profiles } from '@/routeros/menus/profiles';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
 import { readCount } from '@/routeros/values/scalars';
-import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import { copySales } from '../sales/sync';
 import { statusContext } from '../status-context';

@@ -1,11 +1,11 @@
 import { chunksOf } from '@/lib/chunks';
+import { pacer } from '@/lib/in-slices';
 import { FORMAT_VERSION } from '@/storage/format';
 import { tables } from '@/storage/schema';
 import type { Storage } from '@/storage/storage';
 import type { Table } from '@/storage/table';
 import { routers } from '@/storage/tables/routers';
 import { watches } from '@/storage/tables/watches';
-import { pacer } from '../in-slices';
 import { seal, type SealOptions } from './envelope';
 import type { Snapshot } from './snapshot';
 

@@ -1,4 +1,4 @@
-import { inSlices } from '../in-slices';
+import { inSlices } from '@/lib/in-slices';
 import { shapeOf } from './typed-code';
 
 /** Few enough to read out to a customer. */

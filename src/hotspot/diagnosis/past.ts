@@ -1,5 +1,5 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
-import { inSlices } from '../in-slices';
 import type { Ledger } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
 import { NameIndex } from './name-index';

@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { breathe, inSlices } from '../in-slices';
+import { breathe, inSlices } from '@/lib/in-slices';
 import { findLayout, rowsBelow, type Layout, type TableRow } from './table';
 import { readUserRow, type FileUser, type RowProblem } from './user-row';
 

@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
 import { ifAvailable } from '@/routeros/menus/menu';
@@ -5,7 +6,6 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { inSlices } from '../in-slices';
 import type { SalesBook } from '../sales/book';
 import { syncSales } from '../sales/sync';
 import { findUsers, reservedNames } from '../users/find-users';

@@ -1,4 +1,5 @@
 import { chunksOf } from '@/lib/chunks';
+import { breathe, inSlices } from '@/lib/in-slices';
 import { Listeners } from '@/lib/listeners';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
@@ -6,7 +7,6 @@ import type { Storage } from '@/storage/storage';
 import { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages, type SalesMark, type SalesPage } from '@/storage/tables/sales';
-import { breathe, inSlices } from '../in-slices';
 import { Ledger } from './ledger';
 import { recordKey } from './sale';
 

@@ -1,8 +1,8 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { listSalesRecords, removeSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { inSlices } from '../in-slices';
 import type { Money } from '../money';
 import { SalesBook } from './book';
 import { EARLIEST_REAL_TIME, monthOf } from './days';

@@ -1,5 +1,5 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Batch } from '@/storage/tables/batches';
-import { inSlices } from '../in-slices';
 import type { Ledger, Total } from './ledger';
 
 /** Vouchers given out at the counter whose first login is still to come. */

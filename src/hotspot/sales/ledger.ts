@@ -1,5 +1,5 @@
+import { inSlices } from '@/lib/in-slices';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { inSlices } from '../in-slices';
 import type { Money } from '../money';
 import { dayOf, EARLIEST_REAL_TIME, type DayRange } from './days';
 import { readSale, recordKey, type Sale } from './sale';

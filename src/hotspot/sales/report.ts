@@ -1,7 +1,7 @@
+import { inSlices } from '@/lib/in-slices';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { Batch } from '@/storage/tables/batches';
-import { inSlices } from '../in-slices';
 import type { Money } from '../money';
 import { monthOf, type DayRange } from './days';
 import type { Ledger, Total } from './ledger';

@@ -1,6 +1,6 @@
+import { inSlices } from '@/lib/in-slices';
 import { writeWallTime } from '@/routeros/values/wall-time';
 import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
-import { inSlices } from '../in-slices';
 import { MONEY_UNIT } from '../money';
 import type { Sale } from './sale';
 import type { SourceFinder } from './sources';

@@ -1,9 +1,9 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import { WEEK } from '@/routeros/values/duration';
 import { idNumber } from '@/routeros/values/scalars';
-import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import { openSalesBook, type RouterList, type SalesBook } from './book';
 import { readNewRecords } from './new-records';

@@ -1,7 +1,7 @@
+import { inSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Sighting } from '@/storage/tables/sightings';
-import { inSlices } from '../in-slices';
 import type { Ledger } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
 import { batchComment, batchOrigin, hasVoucherComment } from '../voucher-origin';

@@ -1,6 +1,6 @@
+import { inSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { Batch } from '@/storage/tables/batches';
-import { inSlices } from '../in-slices';
 import type { Money } from '../money';
 import type { Plan } from '../plan';
 import { batchComment, batchOrigin } from '../voucher-origin';

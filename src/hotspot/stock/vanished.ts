@@ -1,4 +1,4 @@
-import { inSlices } from '../in-slices';
+import { inSlices } from '@/lib/in-slices';
 import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
 import { confirmedCodes, voucherOf } from '../vouchers/batch';

@@ -1,5 +1,5 @@
+import { inSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { inSlices } from '../in-slices';
 import { plainText, searchForm } from '../input/typed-text';
 import { voucherStatus, type StatusContext, type VoucherStatus } from '../voucher-status';
 import { batchKeyOf, isVoucher, type Members } from '../vouchers/membership';

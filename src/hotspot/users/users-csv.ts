@@ -1,9 +1,9 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import { userDetails, type UserDetail } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import { writeFlag } from '@/routeros/values/scalars';
 import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
-import { inSlices } from '../in-slices';
 import { typedSize } from '../input/typed-size';
 import type { UserRef } from './change-users';
 import { findUsers } from './find-users';

@@ -1,6 +1,6 @@
+import { inSlices } from '@/lib/in-slices';
 import { randomBytes } from '@/platform/random';
 import type { Batch } from '@/storage/tables/batches';
-import { inSlices } from '../in-slices';
 
 /** `length` does not count the prefix. */
 export type CodeShape = Batch['shape'];
