@@ -1,5 +1,5 @@
 /** Each layer of src/ may import only those after it. */
-const layers = ['app', 'features', 'ui', 'hotspot', 'routeros', 'storage', 'platform'];
+const layers = ['app', 'features', 'ui', 'hotspot', 'routeros', 'storage', 'platform', 'lib'];
 
 const tests = '\\.test\\.tsx?$';
 const nodeSide = '^simulator/(cli|listeners/)';
@@ -29,7 +29,7 @@ const rules = [
   })),
   {
     name: 'logic-has-no-react',
-    from: { path: '^src/(hotspot|routeros|storage)/' },
+    from: { path: '^src/(hotspot|routeros|storage|lib)/' },
     to: {
       path: packages(['react', 'react-[^/]+', '@tanstack/react-query', 'expo-router', 'tinybase/ui-react']),
     },
