@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Direction } from '@/ui/direction';
 import { Text } from '@/ui/text';
 import { CODE_FONT, RADIUS, space, themedStyles } from '@/ui/theme';
 
@@ -7,7 +7,7 @@ import { CODE_FONT, RADIUS, space, themedStyles } from '@/ui/theme';
 export function CodeBlock({ lines, centered }: { lines: readonly string[]; centered?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.block}>
+    <Direction value="ltr" style={styles.block}>
       {lines.map((line) => (
         <Text
           key={line}
@@ -19,17 +19,16 @@ export function CodeBlock({ lines, centered }: { lines: readonly string[]; cente
           {line}
         </Text>
       ))}
-    </View>
+    </Direction>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   block: {
-    direction: 'ltr',
     gap: space.sm,
     padding: space.md,
     borderRadius: RADIUS,
     backgroundColor: colors.wash,
   },
-  code: { fontFamily: CODE_FONT, writingDirection: 'ltr' },
+  code: { fontFamily: CODE_FONT },
 }));

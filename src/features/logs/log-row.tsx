@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { isFailedHotspotLogin } from '@/hotspot/logs/filter';
 import type { LogEntry } from '@/routeros/menus/log';
 import { Badge } from '@/ui/badge';
+import { Direction } from '@/ui/direction';
 import { Row, useWideWindow } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles, type Tone } from '@/ui/theme';
@@ -24,9 +25,12 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
         </Text>
         <Badge label={entry.topics.join(', ')} tone={tone} icon={tone === 'neutral' ? undefined : 'alert'} />
       </Row>
-      <Text kind="small" selectable style={[styles.message, wide && styles.messageColumn]}>
-        {entry.message}
-      </Text>
+      {/* Routers write in English. */}
+      <Direction value="ltr" style={wide && styles.messageColumn}>
+        <Text kind="small" selectable>
+          {entry.message}
+        </Text>
+      </Direction>
     </View>
   );
 });
@@ -43,7 +47,5 @@ const useStyles = themedStyles((colors) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
   origin: { justifyContent: 'space-between', rowGap: 0 },
   originColumn: { width: 330, justifyContent: 'flex-start' },
-  // Routers write in English.
-  message: { direction: 'ltr' },
   messageColumn: { flex: 1 },
 }));
