@@ -42,7 +42,8 @@ export async function dailyWork({ page, openSite, stop }) {
 }
 
 export async function lists({ page, openSite, stop }) {
-  await openSite(BUSY_SITE);
+  // Sessions have a speed only while time passes.
+  await openSite({ ...BUSY_SITE, realTime: true });
   await openTab(page, 'Users');
   await stop('users', /^\d+ users$/);
   await press(page, 'Any profile');

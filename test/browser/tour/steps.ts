@@ -1,6 +1,6 @@
 import { fill, openTab, press } from '@test/support/journeys';
 
-export const BUSY_SITE = { site: 'demo', realTime: true, tls: true };
+export const BUSY_SITE = { site: 'demo', tls: true };
 
 /** Presses the first button whose name fits. */
 export const pressFirst = (page, name) => page.getByRole('button', { name }).first().click();
