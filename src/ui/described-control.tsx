@@ -19,14 +19,13 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** A control that shows more than its name. */
-export function DescribedControl(props: Props): ReactNode {
-  const { label, description, ...control } = props;
-  if (Platform.OS === 'web' && description) return <Overlaid {...props} />;
+export function DescribedControl({ label, description, ...control }: Props): ReactNode {
+  if (Platform.OS === 'web' && description) return <Overlaid label={label} {...control} />;
   return <Pressable role="button" aria-label={label} accessibilityHint={description} {...control} />;
 }
 
 /** Voice control in a browser expects all text inside a control to be its name, so the text lies beneath. */
-function Overlaid({ label, description: _shownInChildren, style, children, ...control }: Props): ReactNode {
+function Overlaid({ label, style, children, ...control }: Omit<Props, 'description'>): ReactNode {
   const id = useId();
   const [pressed, setPressed] = useState(false);
   return (
