@@ -53,3 +53,6 @@ export function scanQrCodes(pdf, { pageNumber = 1, paper = 'a4' } = {}) {
     return jsQR(card.data, card.width, card.height, { inversionAttempts: 'dontInvert' })?.data ?? [];
   });
 }
+
+export const firstPagePicture = (pdf, dotsPerInch) =>
+  poppler('pdftoppm', ['-png', '-r', String(dotsPerInch), '-l', '1', '-'], pdf);

@@ -111,7 +111,7 @@ test('Put back restores the codes that the router lost, once its disk has room',
   router.freeDisk();
   await press('Put back');
   await press('Put them back');
-  await see('2 unused · 0 in use · 0 finished');
+  await see('2 unused · 0 in use · 0 expired');
   await seeNo(/missing from the router/);
   expect(codesOn(router)).toEqual(['lost1', 'lost2']);
 });

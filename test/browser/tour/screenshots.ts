@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { startBrowserApp } from '@test/support/browser';
-import { printedPdf } from '@test/support/printed-pages';
+import { firstPagePicture, printedPdf } from '@test/support/printed-pages';
 import { CHAPTERS, walk } from './tour';
 import { show, VIEWS } from './views';
 
@@ -19,10 +19,8 @@ const PUBLISHED = {
 async function publish(page, stop) {
   const images = join(root, 'docs/images');
   if (stop in PUBLISHED) await page.screenshot({ path: join(images, `${PUBLISHED[stop]}.png`) });
-  if (stop === 'print-sheet') {
-    const options = ['-png', '-r', '80', '-singlefile', '-', join(images, 'sheet')];
-    execFileSync('pdftoppm', options, { input: await printedPdf(page) });
-  }
+  if (stop === 'print-sheet')
+    writeFileSync(join(images, 'sheet.png'), firstPagePicture(await printedPdf(page), 80));
 }
 
 /** `npm run screenshots -- [--view phone]... [chapter]...` */
