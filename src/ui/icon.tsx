@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
+import { useDirection } from './direction';
 import { useColors, type Colors } from './theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -11,20 +12,26 @@ interface Props {
   size?: number;
 }
 
-const MIRRORED = { transform: [{ scaleX: -1 }] };
-
-/** Decoration only: the control around it carries the name. */
+/**
+ * Decoration only: the control around it carries the name. The theme has loaded the font, which the
+ * library's own component would look for again for every icon of every row.
+ */
 export function Icon({ name, color = 'ink', size = 24 }: Props): ReactNode {
   const colors = useColors();
-  const { i18n } = useTranslation();
-  const mirrored = /-(left|right)$/.test(name) && i18n.dir() === 'rtl';
+  const mirrored = useDirection() === 'rtl' && /-(left|right)$/.test(name);
   return (
-    <MaterialCommunityIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={mirrored && MIRRORED}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colors[color] }, mirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,39 +1,39 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { Activity, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform } from 'react-native';
 
 export interface LongListRef {
   scrollToTop(): void;
 }
 
-type Props<Item> = Omit<FlashListProps<Item>, 'initialScrollIndex'> & { ref?: Ref<LongListRef> };
+type Props<Item> = Omit<FlashListProps<Item>, 'onLoad' | 'drawDistance'> & { ref?: Ref<LongListRef> };
+
+/** Each pass over the first rows lays the screen out again, and the list's own step of two needs many. */
+const FEW_PASSES = { initialDrawBatchSize: 6 };
 
 /**
- * A FlashList that is safe behind another screen. Hidden in a browser, every row measures nothing and the
- * list would mount them all, so there it is taken down and later put back at the same row.
+ * A FlashList that shows its first rows before it draws those out of view, and is safe behind another screen.
+ * Hidden in a browser, every row measures nothing and the list would mount them all, so there it is paused.
  */
 export function LongList<Item>({ ref, ...props }: Props<Item>): ReactNode {
-  const focused = useIsFocused();
+  const paused = !useIsFocused() && Platform.OS === 'web';
   const list = useRef<FlashListRef<Item>>(null);
-  const firstRow = useRef(0);
+  const [painted, setPainted] = useState(false);
   useImperativeHandle(
     ref,
     () => ({ scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }) }),
     [],
   );
-  if (Platform.OS !== 'web') return <FlashList {...props} ref={list} />;
-  if (!focused) return null;
-  const startAt = Math.min(firstRow.current, (props.data?.length ?? 0) - 1);
   return (
-    <FlashList
-      {...props}
-      ref={list}
-      initialScrollIndex={startAt > 0 ? startAt : undefined}
-      onScroll={(event) => {
-        firstRow.current = list.current?.getFirstVisibleIndex() ?? 0;
-        props.onScroll?.(event);
-      }}
-    />
+    <Activity mode={paused ? 'hidden' : 'visible'}>
+      <FlashList
+        {...props}
+        ref={list}
+        overrideProps={FEW_PASSES}
+        drawDistance={painted ? undefined : 0}
+        onLoad={() => setPainted(true)}
+      />
+    </Activity>
   );
 }

@@ -17,13 +17,10 @@ import { useReadAhead, useRouterQuery } from './use-router-query';
 export const PROFILES_KEY = ['profiles'];
 export const SESSIONS_KEY = ['sessions'];
 
+export const RESOURCE = { key: ['resource'], read: resource.only };
+
 export function useResource(pollSeconds?: number): UseQueryResult<Resource> {
-  return useRouterQuery({
-    key: ['resource'],
-    read: resource.only,
-    pollSeconds,
-    freshSeconds: pollSeconds ?? 300,
-  });
+  return useRouterQuery({ ...RESOURCE, pollSeconds, freshSeconds: pollSeconds ?? 300 });
 }
 
 export function useProfiles(): UseQueryResult<Profile[]> {

@@ -1,13 +1,15 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readPassword } from '@/storage/passwords';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { goBack, Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { useRecord } from '@/ui/stored';
+import { LockContext } from '../lock/lock-context';
 import { ConnectionProvider } from './connection-provider';
 import { PasswordScreen } from './password-screen';
-import { clientFor, connectionKey } from './saved-client';
+import { connectionKey } from './saved-client';
+import { endHeadStart, lineOpenedAhead, openSavedLine } from './saved-line';
 
 export function SavedConnection({
   routerId,
@@ -37,23 +39,24 @@ export function SavedConnection({
 }
 
 function WithPassword({ router, children }: { router: SavedRouter; children: ReactNode }): ReactNode {
-  const [found, setFound] = useState<{ password: string | null; error?: unknown }>();
+  const lock = useContext(LockContext);
+  const [line, setLine] = useState(() => lineOpenedAhead(router));
+  const [missing, setMissing] = useState<{ error?: unknown }>();
+  const connect = (password: string): void => setLine(openSavedLine(router, password, lock));
+  const onRead = useEffectEvent((password: string | null) =>
+    password === null ? setMissing({}) : connect(password),
+  );
   useEffect(() => {
+    if (line) return endHeadStart(line);
     readPassword(router.passwordRef).then(
-      (password) => setFound({ password }),
-      (error: unknown) => setFound({ password: null, error }),
+      (password) => onRead(password),
+      (error: unknown) => setMissing({ error }),
     );
-  }, [router.passwordRef]);
+  }, [line, router.passwordRef]);
 
-  if (!found) return null;
-  const { password, error } = found;
-  if (password === null) {
-    return (
-      <PasswordScreen router={router} readError={error} onKept={(typed) => setFound({ password: typed })} />
-    );
-  }
+  if (!line) return missing && <PasswordScreen router={router} readError={missing.error} onKept={connect} />;
   return (
-    <ConnectionProvider router={router} connect={() => clientFor(router, password)}>
+    <ConnectionProvider router={router} line={line}>
       {children}
     </ConnectionProvider>
   );

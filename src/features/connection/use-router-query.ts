@@ -1,4 +1,10 @@
-import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useContext } from 'react';
 import type { Run } from '@/routeros/command';
@@ -6,7 +12,7 @@ import { CoveredContext } from '@/ui/covered';
 import { useConnection, useLinkState, type Connection } from './connection';
 import { linkFailure, needsOperator } from './link-state';
 
-interface Options<Data> {
+export interface Options<Data> {
   key: QueryKey;
   read: (run: Run) => Promise<Data>;
   /** Never for a big table. */
@@ -19,6 +25,8 @@ interface Options<Data> {
   /** Off for big tables, where comparing replies to keep unchanged rows costs more than it saves. */
   structuralSharing?: boolean;
 }
+
+type Way = Pick<Connection, 'run' | 'link'>;
 
 const RETRY_SECONDS = 5;
 
@@ -36,6 +44,7 @@ export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Dat
     enabled: enabled && focused && !covered,
     staleTime: freshSeconds * 1000,
     structuralSharing,
+    retryOnMount: !stopped,
     refetchOnWindowFocus: !stopped,
     refetchInterval({ state }) {
       const seconds = pollSeconds ?? (linkFailure(state.error) && RETRY_SECONDS);
@@ -48,18 +57,21 @@ export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Dat
 export function useReadAhead(options: Options<unknown>): () => void {
   const connection = useConnection();
   const queries = useQueryClient();
-  return () => {
-    if (needsOperator(connection.link.current())) return;
-    void queries.prefetchQuery({
-      queryKey: options.key,
-      queryFn: () => readAndReport(connection, options),
-      staleTime: (options.freshSeconds ?? 0) * 1000,
-    });
-  };
+  return () => readAhead(connection, queries, options);
+}
+
+export function readAhead(way: Way, queries: QueryClient, options: Options<unknown>): void {
+  if (needsOperator(way.link.current())) return;
+  void queries.prefetchQuery({
+    queryKey: options.key,
+    queryFn: () => readAndReport(way, options),
+    staleTime: (options.freshSeconds ?? 0) * 1000,
+    structuralSharing: options.structuralSharing,
+  });
 }
 
 async function readAndReport<Data>(
-  { run, link }: Connection,
+  { run, link }: Way,
   { key, read, pollSeconds }: Options<Data>,
 ): Promise<Data> {
   const priority = pollSeconds ? 'poll' : 'action';

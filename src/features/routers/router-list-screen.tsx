@@ -1,5 +1,5 @@
 import { router as navigation } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
@@ -10,6 +10,8 @@ import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { useRecords } from '@/ui/stored';
 import { DEMO_ROUTER_ID } from '../connection/connection';
+import { openAhead } from '../connection/saved-line';
+import { LockContext } from '../lock/lock-context';
 import { RouterCards } from './router-cards';
 import { useDeleteRouter } from './use-delete-router';
 import { useFleetWatch } from './use-fleet-watch';
@@ -22,6 +24,7 @@ export function RouterListScreen(): ReactNode {
   const { t } = useTranslation(['routers', 'common', 'settings']);
   const saved = useRecords(routers);
   const watch = useFleetWatch(saved.length);
+  const lock = useContext(LockContext);
   const remove = useDeleteRouter();
   const [chosen, setChosen] = useState<SavedRouter>();
   const empty = saved.length === 0;
@@ -30,9 +33,12 @@ export function RouterListScreen(): ReactNode {
     (router: SavedRouter) => {
       watch.stop();
       watch.allowLogin(router);
-      navigation.navigate(dashboardOf(router.id));
+      // A transition draws the screens in steps, between which the connection gets its turns.
+      void openAhead(router, lock).then(() =>
+        navigation.navigate(dashboardOf(router.id), { inTransition: true }),
+      );
     },
-    [watch],
+    [watch, lock],
   );
   const refresh = (): Promise<void> => {
     saved.forEach((router) => watch.allowLogin(router));

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { reportPage } from '@/hotspot/sales/report-page';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction, type ActionState } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
@@ -40,6 +39,7 @@ export function useExportPdf(unreadable: number): ActionState<[ShownReport]> {
     const notes = [t('count', { count: total.count })];
     if (handedOver.count > 0) notes.push(t('pdf.handedOver', { amount: money(handedOver.amount) }));
     if (unreadable > 0) notes.push(t('unreadable.title', { count: unreadable }));
+    const { reportPage } = await import('@/hotspot/sales/report-page');
     const html = reportPage({
       title: t('pdf.title', { name }),
       language: i18n.language,

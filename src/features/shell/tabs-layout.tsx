@@ -7,6 +7,7 @@ import { useWideWindow } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, space, TARGET, themedStyles } from '@/ui/theme';
 import { useReadSessionsAhead } from '../connection/router-data';
+import { useReadUsersAhead } from '../users/use-users';
 
 const TABS = {
   dashboard: 'gauge',
@@ -33,7 +34,10 @@ export function TabsLayout(): ReactNode {
 function TabBar({ state, navigateToTab, insets, wide }: BottomTabBarProps & { wide: boolean }): ReactNode {
   const { t } = useTranslation('connection');
   const styles = useStyles();
-  const readSessions = useReadSessionsAhead();
+  const readAhead: Record<string, () => void> = {
+    users: useReadUsersAhead(),
+    active: useReadSessionsAhead(),
+  };
   return (
     <View
       role="tablist"
@@ -54,7 +58,7 @@ function TabBar({ state, navigateToTab, insets, wide }: BottomTabBarProps & { wi
             aria-label={t(`tabs.${name}`)}
             aria-selected={selected}
             onPress={() => {
-              if (name === 'active') readSessions();
+              if (!selected) readAhead[name]?.();
               navigateToTab(route.key);
             }}
             style={({ pressed }) => [

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRef, useState, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDirection } from '@/ui/direction';
 import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
@@ -12,34 +12,56 @@ interface Props {
   children: (wasSwipe: () => boolean) => ReactNode;
 }
 
-/** The row springs back at once, so a list that reuses it for another user never finds it open. */
+const TRAVEL = 120;
+const SLACK = 10;
+
+/**
+ * The row springs back at once, so a list that reuses it for another user never finds it open.
+ * That needs one gesture and one value, where the library's Swipeable builds a dozen for every row.
+ */
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const styles = useStyles();
-  const rightToLeft = useDirection() === 'rtl';
-  const row = useRef<SwipeableMethods>(null);
-  const swiping = useRef(false);
-  const behind = (): ReactNode => (
-    <View style={styles.behind}>
-      <Icon name="trash-can-outline" color="danger" />
-    </View>
-  );
+  const toStart = useDirection() === 'rtl' ? 1 : -1;
+  const [shift] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
+  const pulled = useRef(0);
+  const pan = usePanGesture({
+    enabled: onDelete !== undefined,
+    disableReanimated: true,
+    activeOffsetX: toStart * SLACK,
+    onActivate: () => setSwiping(true),
+    onUpdate({ translationX }) {
+      pulled.current = Math.min(TRAVEL, Math.max(0, toStart * translationX));
+      shift.setValue(toStart * pulled.current);
+    },
+    onDeactivate({ canceled }) {
+      if (!canceled && pulled.current > TRAVEL / 2) onDelete?.();
+      pulled.current = 0;
+      const back = { toValue: 0, duration: 150, useNativeDriver: Platform.OS !== 'web' };
+      Animated.timing(shift, back).start(() => setSwiping(false));
+    },
+  });
   return (
-    <Swipeable
-      ref={row}
-      enabled={onDelete !== undefined}
-      {...(rightToLeft ? { renderLeftActions: behind } : { renderRightActions: behind })}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
-      onSwipeableWillOpen={() => {
-        row.current?.close();
-        onDelete?.();
-      }}
-    >
-      {children(() => swiping.current)}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={styles.frame}>
+        {swiping && (
+          <View style={styles.behind}>
+            <Icon name="trash-can-outline" color="danger" />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children(() => swiping)}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  behind: { width: 120, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.dangerWash },
+  frame: { overflow: 'hidden' },
+  behind: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: TRAVEL / 3,
+    backgroundColor: colors.dangerWash,
+  },
 }));

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { useRouterQuery } from '../connection/use-router-query';
+import { useReadAhead, useRouterQuery, type Options } from '../connection/use-router-query';
 import { UserTable, USERS_KEY } from './user-table';
 
 const tables = new WeakMap<QueryClient, UserTable>();
@@ -13,14 +13,17 @@ function useUserTable(): UserTable {
   return table;
 }
 
+function useUsersRead(): Options<HotspotUser[]> {
+  return { key: USERS_KEY, read: useUserTable().read, freshSeconds: 300, structuralSharing: false };
+}
+
 /** The whole table, read once and then kept up through `useUserCache`. `bytes` is read only where there is a data limit. */
 export function useUsers(): UseQueryResult<HotspotUser[]> {
-  return useRouterQuery({
-    key: USERS_KEY,
-    read: useUserTable().read,
-    freshSeconds: 300,
-    structuralSharing: false,
-  });
+  return useRouterQuery(useUsersRead());
+}
+
+export function useReadUsersAhead(): () => void {
+  return useReadAhead(useUsersRead());
 }
 
 /** The users so far, during the first read. They are not the whole table, and not enough for a status. */

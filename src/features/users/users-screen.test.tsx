@@ -64,7 +64,7 @@ test('the bin or a swipe deletes only after confirmation, and the table is not r
   await press('Delete staff');
   await see(/removes staff from Cafe/);
   await press('Cancel');
-  await fireEvent(screen.getByText('B305518'), 'swipeableWillOpen');
+  await fireEvent(screen.getByText('B305518'), 'delete');
   await press('Delete');
   await listed(['B482913', 'B771204', 'staff']);
   expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B305518' }]);
