@@ -40,6 +40,12 @@ const rules = [
     to: { path: ['^src/routeros/(rest|api)/', '^src/platform/(socket|http)/', packages(['axios'])] },
   },
   {
+    name: 'lists-are-long-lists',
+    comment: 'Hidden in a browser, a bare FlashList mounts every row.',
+    from: { path: '^src/', pathNot: '^src/ui/long-list' },
+    to: { path: packages(['@shopify/flash-list']) },
+  },
+  {
     name: 'simulator-stands-alone',
     comment: 'A simulator that shared code with the app would share its mistakes.',
     from: { path: '^simulator/' },

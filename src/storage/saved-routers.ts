@@ -20,6 +20,9 @@ export async function saveRouter(
   await removeOrphanPasswords(storage).catch(() => undefined);
 }
 
+/** `lastSeenAt` is shown to the minute, and a write at every probe would wear the phone's flash. */
+const SEEN_PRECISION_MS = 60_000;
+
 export function noteRouterStatus(
   storage: Storage,
   routerId: string,
@@ -28,6 +31,8 @@ export function noteRouterStatus(
   return storage.save(() => {
     const router = storage.get(routers, { routerId });
     if (!router) return [];
+    const seenLongAgo = Date.now() - (router.lastSeenAt ?? 0) > SEEN_PRECISION_MS;
+    if (status === router.lastStatus && !(status === 'online' && seenLongAgo)) return [];
     const seen = status === 'online' && { lastSeenAt: Date.now() };
     return [put(routers, { routerId }, { ...router, ...seen, lastStatus: status })];
   });

@@ -24,9 +24,10 @@ export function useConnection(): Connection {
   return connection;
 }
 
-export function useLinkState(): LinkState {
+/** Renders again only when the selected part changes. */
+export function useLinkState<Part>(select: (state: LinkState) => Part): Part {
   const { link } = useConnection();
-  return useSyncExternalStore(link.subscribe, link.current);
+  return useSyncExternalStore(link.subscribe, () => select(link.current()));
 }
 
 /** Parameters end up in a browser's history: pass ids, never codes or passwords. */

@@ -13,7 +13,7 @@ export function LinkBanner(): ReactNode {
   const { t } = useTranslation('connection');
   const format = useFormat();
   const { router, reconnect } = useConnection();
-  const state = useLinkState();
+  const state = useLinkState((whole) => whole);
   const retry = useAction(reconnect);
   if (!state.failure) return null;
 

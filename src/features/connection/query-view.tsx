@@ -16,7 +16,7 @@ interface Props<Data> {
 /** The loading and error states around a read. The last data stays on show when a later read fails. */
 export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
   const { t } = useTranslation(['connection', 'common']);
-  const down = useLinkState().failure !== undefined;
+  const down = useLinkState(({ failure }) => failure !== undefined);
   // The screen's banner explains a failure of the link.
   const ownError = linkFailure(query.error) ? undefined : query.error;
   const notice = ownError && (

@@ -16,7 +16,7 @@ interface Props extends Omit<ScreenProps, 'subtitle'> {
 export function RouterScreen({ banner, neverStale, children, ...screen }: Props): ReactNode {
   const { t } = useTranslation('connection');
   const { router, isDemo } = useConnection();
-  const down = useLinkState().failure !== undefined;
+  const down = useLinkState(({ failure }) => failure !== undefined);
   const focused = useIsFocused();
   const toRouters = (
     <IconButton onSign icon="arrow-left" label={t('routers')} onPress={() => navigation.dismissTo('/')} />

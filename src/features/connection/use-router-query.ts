@@ -34,7 +34,7 @@ const RETRY_SECONDS = 5;
 export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Data> {
   const { key, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
   const connection = useConnection();
-  const stopped = needsOperator(useLinkState());
+  const stopped = useLinkState(needsOperator);
   const focused = useIsFocused() || options.outOfView === true;
   const covered = useContext(CoveredContext);
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon } from '@/ui/icon';
@@ -9,7 +9,7 @@ import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
 
 /** What an operator does all day: sell, check a code, see who is online. */
-export function JobTiles({ online }: { online: number | undefined }): ReactNode {
+export const JobTiles = memo(function JobTiles({ online }: { online: number | undefined }): ReactNode {
   const { t } = useTranslation('dashboard');
   const format = useFormat();
   const styles = useStyles();
@@ -50,7 +50,7 @@ export function JobTiles({ online }: { online: number | undefined }): ReactNode 
       </Row>
     </Grid>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   job: { minHeight: TARGET, justifyContent: 'center' },

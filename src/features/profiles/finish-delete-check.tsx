@@ -6,7 +6,7 @@ import { useRouterTarget } from '../connection/use-router-target';
 /** Each time the router answers again, removes the throwaway rows of a profile delete that was cut off. */
 export function FinishDeleteCheck(): ReactNode {
   const target = useRouterTarget();
-  const { phase, failure } = useLinkState();
+  const { phase, failure } = useLinkState((whole) => whole);
   const answers = phase === 'connected' && !failure;
   useEffect(() => {
     // A failure keeps the reminder stored, for the next time.

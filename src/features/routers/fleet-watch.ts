@@ -8,8 +8,6 @@ import { createProbe, type ProbeResult } from './router-probe';
 
 const AT_ONCE = 4;
 const BETWEEN_ROUNDS_MS = 30_000;
-/** `lastSeenAt` is shown to the minute, and a write at every probe would wear the phone's flash. */
-const SEEN_PRECISION_MS = 60_000;
 /** A router that was just added goes first. Those that were silent last time cost the most, and go last. */
 const ORDER = { unknown: 0, online: 1, offline: 2 };
 
@@ -74,8 +72,6 @@ export class FleetWatch {
 
   private async note(router: SavedRouter, { status, reading }: ProbeResult): Promise<void> {
     if (!this.refused(router)) this.show(router, reading);
-    const seenLongAgo = Date.now() - (router.lastSeenAt ?? 0) > SEEN_PRECISION_MS;
-    if (status === router.lastStatus && !(status === 'online' && seenLongAgo)) return;
     // The next round writes it again.
     await noteRouterStatus(this.storage, router.id, status).catch(() => undefined);
   }

@@ -49,7 +49,9 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
             <Icon name="trash-can-outline" color="danger" />
           </View>
         )}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children(() => swiping)}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>
+          {children(() => swiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
