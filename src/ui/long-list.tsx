@@ -11,6 +11,8 @@ type Props<Item> = Omit<FlashListProps<Item>, 'onLoad' | 'drawDistance'> & { ref
 
 /** Each pass over the first rows lays the screen out again, and the list's own step of two needs many. */
 const FEW_PASSES = { initialDrawBatchSize: 6 };
+/** Every row drawn out of view is drawn again at each search key. */
+const DRAWN_AHEAD = 150;
 
 /**
  * A FlashList that shows its first rows before it draws those out of view, and is safe behind another screen.
@@ -31,7 +33,7 @@ export function LongList<Item>({ ref, ...props }: Props<Item>): ReactNode {
         {...props}
         ref={list}
         overrideProps={FEW_PASSES}
-        drawDistance={painted ? undefined : 0}
+        drawDistance={painted ? DRAWN_AHEAD : 0}
         onLoad={() => setPainted(true)}
       />
     </Activity>

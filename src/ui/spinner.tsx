@@ -1,8 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator as CssIndicator, Platform } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon } from './icon';
 import { useColors, type Colors } from './theme';
+
+/** In a browser, Paper's indicator renders again for every frame, while the screen is at its busiest. */
+const Indicator = Platform.OS === 'web' ? CssIndicator : ActivityIndicator;
 
 /** Decoration beside words that say what is under way. It stands still for those who ask for less motion. */
 export function Spinner({ size = 20, color = 'accent' }: { size?: number; color?: keyof Colors }): ReactNode {
@@ -12,5 +15,5 @@ export function Spinner({ size = 20, color = 'accent' }: { size?: number; color?
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced && setStill(true));
   }, []);
   if (still) return <Icon name="timer-sand" size={size} color={color} />;
-  return <ActivityIndicator aria-hidden size={size} color={colors[color]} />;
+  return <Indicator aria-hidden size={size} color={colors[color]} />;
 }

@@ -1,0 +1,100 @@
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterUsers, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
+import { Button } from '@/ui/button';
+import { Column, Row, useWideWindow } from '@/ui/layout';
+import { NothingMatches } from '@/ui/list-tools';
+import { LongList, type LongListRef } from '@/ui/long-list';
+import { usePullToRefresh } from '@/ui/pull-to-refresh';
+import { EmptyState, Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { space, TARGET } from '@/ui/theme';
+import { ReadOnlyNotice } from '../connection/use-access';
+import { UnfinishedBatches } from '../vouchers/unfinished-batches';
+import type { Listing } from './use-listed-users';
+import type { Selection } from './use-selection';
+import { UserTitles, UserRow, type RowActions } from './user-row';
+
+export interface ListProps {
+  listing: Listing;
+  selection: Selection;
+  actions: RowActions;
+  onRefresh: () => Promise<unknown>;
+}
+
+interface Props extends ListProps {
+  filter: UserFilter;
+  onClearFilter: () => void;
+}
+
+const keyOf = ({ user }: ListedUser): string => user.id;
+/** The list would otherwise hold its old first row in place, and hide a new user above it. */
+const FROM_THE_TOP = { disabled: true };
+
+/** Left alone while a key goes into the search field, and drawn once the filter has caught up. */
+export const UserResults = memo(function UserResults(props: Props): ReactNode {
+  const { listing, filter, selection, actions, onRefresh, onClearFilter } = props;
+  const { t } = useTranslation('users');
+  const wide = useWideWindow();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const { entries } = listing;
+  const shown = useMemo(() => filterUsers(entries, filter), [entries, filter]);
+  const settled =
+    listing.whole && (listing.hasStatuses || filter.kind === 'all' || filter.kind === 'vouchers');
+  const { chosen } = selection;
+
+  const list = useRef<LongListRef>(null);
+  useEffect(() => list.current?.scrollToTop(), [filter]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListedUser }) => (
+      <UserRow
+        entry={item}
+        wide={wide}
+        selected={chosen && chosen.get(item.user.id) === item.user.name}
+        actions={actions}
+      />
+    ),
+    [wide, chosen, actions],
+  );
+
+  const header = (
+    <>
+      <Column gap="xs" style={{ paddingHorizontal: space.md }}>
+        <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
+          <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
+            {settled ? t('count', { count: shown.length }) : t('stillReading', { count: entries.length })}
+          </Text>
+          <Button
+            kind="quiet"
+            label={t(chosen ? 'selection.all' : 'selection.start')}
+            disabled={!settled || shown.length === 0}
+            onPress={() => selection.choose(chosen ? shown.map(({ user }) => user) : [])}
+          />
+        </Row>
+        <ReadOnlyNotice />
+        <UnfinishedBatches />
+      </Column>
+      {wide && shown.length > 0 && <UserTitles />}
+    </>
+  );
+  const nothing =
+    entries.length === 0 ? (
+      <EmptyState icon="ticket-confirmation-outline" title={t('empty.title')} text={t('empty.text')} />
+    ) : (
+      <NothingMatches onClear={onClearFilter} />
+    );
+
+  return (
+    <LongList
+      ref={list}
+      data={shown}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      ListEmptyComponent={settled ? nothing : <Loading />}
+    />
+  );
+});
