@@ -8,7 +8,6 @@ import { Chips } from '@/ui/chips';
 import { useWideWindow } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
-import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { useHeld } from '@/ui/use-held';

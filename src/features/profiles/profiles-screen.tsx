@@ -5,7 +5,6 @@ import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
 import { Button } from '@/ui/button';
 import { LongList } from '@/ui/long-list';
 import { ErrorNotice } from '@/ui/notice';
-import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState } from '@/ui/states';
 import { useGo } from '../connection/connection';
