@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDirection } from '@/ui/direction';
@@ -6,6 +6,7 @@ import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
 
 interface Props {
+  testID: string;
   /** Asks for confirmation. Without it the row does not move. */
   onDelete: (() => void) | undefined;
   /** A browser ends a drag with a click, which `wasSwipe` lets the row ignore. */
@@ -19,24 +20,21 @@ const SLACK = 10;
  * The row springs back at once, so a list that reuses it for another user never finds it open.
  * That needs one gesture and one value, where the library's Swipeable builds a dozen for every row.
  */
-export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+export function SwipeToDelete({ testID, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
   const toStart = useDirection() === 'rtl' ? 1 : -1;
   const [shift] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
-  const pulled = useRef(0);
+  const pulled = (moved: number): number => Math.min(TRAVEL, Math.max(0, toStart * moved));
   const pan = usePanGesture({
+    testID,
     enabled: onDelete !== undefined,
     disableReanimated: true,
     activeOffsetX: toStart * SLACK,
     onActivate: () => setSwiping(true),
-    onUpdate({ translationX }) {
-      pulled.current = Math.min(TRAVEL, Math.max(0, toStart * translationX));
-      shift.setValue(toStart * pulled.current);
-    },
-    onDeactivate({ canceled }) {
-      if (!canceled && pulled.current > TRAVEL / 2) onDelete?.();
-      pulled.current = 0;
+    onUpdate: ({ translationX }) => shift.setValue(toStart * pulled(translationX)),
+    onDeactivate({ canceled, translationX }) {
+      if (!canceled && pulled(translationX) > TRAVEL / 2) onDelete?.();
       const back = { toValue: 0, duration: 150, useNativeDriver: Platform.OS !== 'web' };
       Animated.timing(shift, back).start(() => setSwiping(false));
     },

@@ -38,7 +38,7 @@ export const UserRow = memo(function UserRow({ entry, wide, selected, actions }:
   const { remove } = actions;
   const onDelete = remove && !selecting ? () => remove(user) : undefined;
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete testID={user.id} onDelete={onDelete}>
       {(wasSwipe) => (
         <View style={[styles.row, selected && styles.washed]}>
           <Pressable

@@ -1,4 +1,6 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
 import { shareSheet } from '@test/device/react-native-share';
 import { choose, fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
@@ -64,7 +66,15 @@ test('the bin or a swipe deletes only after confirmation, and the table is not r
   await press('Delete staff');
   await see(/removes staff from Cafe/);
   await press('Cancel');
-  await fireEvent(screen.getByText('B305518'), 'delete');
+  const row = getByGestureTestId(router.find(USERS, 'B305518')['.id']);
+  const swipe = (translationX) =>
+    act(async () =>
+      fireGestureHandler(row, [{ translationX: 0 }, { translationX }, { state: State.END, translationX }]),
+    );
+  await swipe(-30);
+  await swipe(100);
+  expect(screen.queryByText('Delete 1 user?')).toBeNull();
+  await swipe(-100);
   await press('Delete');
   await listed(['B482913', 'B771204', 'staff']);
   expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B305518' }]);

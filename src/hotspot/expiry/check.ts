@@ -5,7 +5,7 @@ import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import { sessions } from '@/routeros/menus/sessions';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
-import { groupBy } from '../group-by';
+import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import { statusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
@@ -62,11 +62,13 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
   // No stamp can be judged by a wrong clock.
   const now = clock?.fault === 'wrong' ? undefined : clock?.now;
   const context = statusContext(now, online, allProfiles);
-  const byProblem = groupBy(allUsers, (user) => voucherStatus(user, context).problem);
-  const overdue = (byProblem.get('overdue') ?? []).filter(
-    (user) => (expiryOf(user) ?? 0) + MONITOR_DELAY < (now ?? 0),
-  );
-  const damaged = byProblem.get('damaged-stamp') ?? [];
+  const overdue: HotspotUser[] = [];
+  const damaged: HotspotUser[] = [];
+  await inSlices(allUsers, (user) => {
+    const { problem } = voucherStatus(user, context);
+    if (problem === 'overdue' && (expiryOf(user) ?? 0) + MONITOR_DELAY < (now ?? 0)) overdue.push(user);
+    if (problem === 'damaged-stamp') damaged.push(user);
+  });
 
   const confirmations = await confirmPlans(target, allProfiles, allUsers, context);
   // Our scripts hold back stamps for as long as they do not trust the clock.
