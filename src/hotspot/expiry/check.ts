@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
@@ -5,7 +6,6 @@ import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import { sessions } from '@/routeros/menus/sessions';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
-import { inSlices } from '../in-slices';
 import type { RouterTarget } from '../router-target';
 import { statusContext } from '../status-context';
 import { voucherStatus } from '../voucher-status';
