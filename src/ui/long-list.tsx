@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Activity, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform } from 'react-native';
 
 export interface LongListRef {
@@ -27,6 +27,11 @@ export function LongList<Item>({ ref, ...props }: Props<Item>): ReactNode {
     () => ({ scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }) }),
     [],
   );
+  useEffect(() => {
+    if (Platform.OS !== 'web' || paused) return;
+    // A scroll that ended while the list was hidden was reported as being at the top.
+    (list.current?.getScrollableNode() as HTMLElement | undefined)?.dispatchEvent(new Event('scroll'));
+  }, [paused]);
   return (
     <Activity mode={paused ? 'hidden' : 'visible'}>
       <FlashList
