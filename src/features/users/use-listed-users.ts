@@ -4,14 +4,13 @@ import { createLister, type ListedUser } from '@/hotspot/users/user-list';
 import type { StatusContext } from '@/hotspot/voucher-status';
 import { batchMembers, type Members } from '@/hotspot/vouchers/membership';
 import { users, type HotspotUser } from '@/routeros/menus/users';
-import { batches } from '@/storage/tables/batches';
-import { useRecords } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { useStatusContext } from '../connection/router-data';
+import { useRouterBatches } from '../connection/use-router-batches';
 import { useArrivingUsers, useUserCache } from './use-users';
 
 export function useBatchMembers(): Members {
-  const all = useRecords(batches, useConnection().router.id);
+  const all = useRouterBatches();
   return useMemo(() => batchMembers(all), [all]);
 }
 
