@@ -10,7 +10,8 @@ import { saveRouter } from '@/storage/saved-routers';
 import { Storage } from '@/storage/storage';
 import { routers } from '@/storage/tables/routers';
 import { endpointOf } from '../connection/endpoint-of';
-import { FleetWatch, readingKey } from './fleet-watch';
+import { connectionKey } from '../connection/saved-client';
+import { FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
 
 let storage;
@@ -22,7 +23,7 @@ beforeEach(async () => {
 afterEach(() => watch.stop());
 
 const saved = (routerId = 'cafe') => storage.get(routers, { routerId });
-const reading = (routerId = 'cafe') => watch.current().get(readingKey(saved(routerId)));
+const reading = (routerId = 'cafe') => watch.current().get(connectionKey(saved(routerId)));
 
 async function save(simulator, via, { password = simulator.login.password, ...fields } = {}) {
   const tls = via === 'https' || via === 'apiTls';

@@ -2,7 +2,7 @@ import { Listeners } from '@/lib/listeners';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { Storage } from '@/storage/storage';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
-import { endpointOf } from '../connection/endpoint-of';
+import { connectionKey } from '../connection/saved-client';
 import { troubleOf, type Reading } from './reading';
 import { createProbe, type ProbeResult } from './router-probe';
 
@@ -10,11 +10,6 @@ const AT_ONCE = 4;
 const BETWEEN_ROUNDS_MS = 30_000;
 /** A router that was just added goes first. Those that were silent last time cost the most, and go last. */
 const ORDER = { unknown: 0, online: 1, offline: 2 };
-
-/** A reading belongs to one address and login, so an edit leaves it behind. */
-export function readingKey(router: SavedRouter): string {
-  return JSON.stringify([router.id, endpointOf(router), router.username, router.passwordRef]);
-}
 
 /** Probes every saved router, round after round, between `start` and `stop`. */
 export class FleetWatch {
@@ -27,7 +22,7 @@ export class FleetWatch {
     private readonly betweenRoundsMs = BETWEEN_ROUNDS_MS,
   ) {}
 
-  /** By `readingKey`. */
+  /** By `connectionKey`. */
   readonly current = (): ReadonlyMap<string, Reading | undefined> => this.readings;
 
   readonly subscribe = this.listeners.subscribe;
@@ -67,7 +62,7 @@ export class FleetWatch {
   }
 
   private refused(router: SavedRouter): boolean {
-    return troubleOf(this.readings.get(readingKey(router))) === 'login';
+    return troubleOf(this.readings.get(connectionKey(router))) === 'login';
   }
 
   private async note(router: SavedRouter, { status, reading }: ProbeResult): Promise<void> {
@@ -77,7 +72,7 @@ export class FleetWatch {
   }
 
   private show(router: SavedRouter, reading: Reading | undefined): void {
-    const key = readingKey(router);
+    const key = connectionKey(router);
     if (JSON.stringify(reading) === JSON.stringify(this.readings.get(key))) return;
     this.readings = new Map(this.readings).set(key, reading);
     this.listeners.notify();

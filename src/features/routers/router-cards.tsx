@@ -8,7 +8,8 @@ import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { space } from '@/ui/theme';
-import { readingKey, type FleetWatch } from './fleet-watch';
+import { connectionKey } from '../connection/saved-client';
+import { type FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
 import { RouterCard } from './router-card';
 
@@ -34,7 +35,7 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
   const [troubledOnly, setTroubledOnly] = useState(false);
 
   const all = saved
-    .map((router) => ({ router, reading: readings.get(readingKey(router)) }))
+    .map((router) => ({ router, reading: readings.get(connectionKey(router)) }))
     .sort((a, b) => byName(a.router.name, b.router.name) || a.router.createdAt - b.router.createdAt);
   const troubled = all.filter(({ router, reading }) => needsAttention(router, reading));
   const many = saved.length > FEW;
