@@ -1,9 +1,9 @@
+import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { groupBy } from './group-by';
 import { readPlanHeader } from './plan';
 import type { StatusContext } from './voucher-status';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '@/hotspot/group-by';
 import { batchOdds } from '@/hotspot/stock/guessable';
 import type { StockBatch } from '@/hotspot/stock/stock';
+import { groupBy } from '@/lib/group-by';
 import { Facts, Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Grid } from '@/ui/layout';

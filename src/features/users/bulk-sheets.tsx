@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '@/hotspot/group-by';
+import { groupBy } from '@/lib/group-by';
 import { Button } from '@/ui/button';
 import { errorReason } from '@/ui/error-text';
 import { ErrorNotice, Notice } from '@/ui/notice';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '@/hotspot/group-by';
 import { isSpent } from '@/hotspot/users/finished-vouchers';
 import type { ListedUser } from '@/hotspot/users/user-list';
+import { groupBy } from '@/lib/group-by';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';

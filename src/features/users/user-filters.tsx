@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '@/hotspot/group-by';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
+import { groupBy } from '@/lib/group-by';
 import { Chip, Chips, type Option } from '@/ui/chips';
 import { OptionSheet } from '@/ui/forms/select';
 import { useBatchWords } from '../vouchers/use-batch-words';

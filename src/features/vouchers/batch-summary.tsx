@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '@/hotspot/group-by';
 import { confirmedVouchers, openCodes, vouchersText } from '@/hotspot/vouchers/batch';
 import { MOST_CODES } from '@/hotspot/vouchers/create-batches';
+import { groupBy } from '@/lib/group-by';
 import type { BatchCode } from '@/storage/tables/batches';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';

@@ -1,10 +1,10 @@
+import { groupBy } from '@/lib/group-by';
 import { inSlices } from '@/lib/in-slices';
 import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { sites } from '@/storage/tables/sites';
-import { groupBy } from '../group-by';
 import type { RouterTarget } from '../router-target';
 import { valuesIn } from './backup';
 import type { LatestState } from './latest-state';

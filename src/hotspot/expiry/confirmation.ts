@@ -1,9 +1,9 @@
+import { groupBy } from '@/lib/group-by';
 import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { groupBy } from '../group-by';
 import type { RouterTarget } from '../router-target';
 import { readStamp } from '../stamp';
 import { voucherStatus, type StatusContext } from '../voucher-status';

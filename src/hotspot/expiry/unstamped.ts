@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -6,7 +7,6 @@ import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { groupBy } from '../group-by';
 import { readPlanHeader, type PlanTerms } from '../plan';
 import { FIELD_SEPARATOR, readSale, writeSale } from '../sales/sale';
 import { startsValidity, writeStamp } from '../stamp';

@@ -1,5 +1,5 @@
+import { groupBy } from '@/lib/group-by';
 import { inSlices } from '@/lib/in-slices';
-import { groupBy } from '../group-by';
 import { termsOf, type Plan } from '../plan';
 import { readStamp, startsValidity } from '../stamp';
 import type { NewUser } from '../users/new-user';

@@ -1,8 +1,8 @@
+import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { resource } from '@/routeros/menus/resource';
 import { newUserArgs, users, type HotspotUser } from '@/routeros/menus/users';
-import { groupBy } from '../group-by';
 import { addScripts, scriptsAreQuicker } from './add-script';
 import { demandRoom } from './disk-room';
 import { findUsers } from './find-users';

@@ -1,4 +1,4 @@
-import { groupBy } from '../group-by';
+import { groupBy } from '@/lib/group-by';
 import { ALPHABETS, drawCodes, guessableOdds, randomText } from './codes';
 
 let mockBytes;

@@ -1,7 +1,7 @@
+import { groupBy } from '@/lib/group-by';
 import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
-import { groupBy } from '../group-by';
 import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
