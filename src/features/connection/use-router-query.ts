@@ -87,3 +87,9 @@ async function readAndReport<Data>(
     throw error;
   }
 }
+
+/** Reads everything in view again. A read that is under way is left to finish. */
+export function useRefreshAll(): () => Promise<void> {
+  const queries = useQueryClient();
+  return () => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+}

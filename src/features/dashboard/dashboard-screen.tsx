@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/ui/action-menu';
@@ -9,6 +8,7 @@ import { QueryView } from '../connection/query-view';
 import { useResource } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { useRefreshAll } from '../connection/use-router-query';
 import { TakingsTile } from '../sales/takings-tile';
 import { BoardTile } from './board-tile';
 import { JobTiles } from './job-tiles';
@@ -19,11 +19,10 @@ import { useReboot } from './use-reboot';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation(['dashboard', 'common', 'connection']);
-  const queries = useQueryClient();
   const resource = useResource(useSettings().dashboardPollSec);
   const reboot = useReboot();
   const { canWrite } = useAccess();
-  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  const refresh = useRefreshAll();
   // Every other read waits for this one, so that nothing is ahead of it on a slow link.
   const online = useOnlineCount({ enabled: resource.data !== undefined });
   return (

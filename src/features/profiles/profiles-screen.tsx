@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
@@ -12,6 +11,7 @@ import { QueryView } from '../connection/query-view';
 import { useProfiles } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { useRefreshAll } from '../connection/use-router-query';
 import { FailingPlanAlert, PlanBadge } from './plan-states';
 import { ProfileRow } from './profile-row';
 import { useDeleteProfile } from './use-delete-profile';
@@ -22,8 +22,7 @@ export function ProfilesScreen(): ReactNode {
   const query = useProfiles();
   const remove = useDeleteProfile();
   const { canWrite } = useAccess();
-  const queries = useQueryClient();
-  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  const refresh = useRefreshAll();
   const refreshControl = usePullToRefresh(refresh);
   return (
     <RouterScreen

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HotspotUser } from '@/routeros/menus/users';
@@ -9,6 +8,7 @@ import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
 import { useAccess } from '../connection/use-access';
+import { useRefreshAll } from '../connection/use-router-query';
 import { BulkSheets } from './bulk-sheets';
 import { FinishedSheet } from './finished-sheet';
 import { SelectionBar } from './selection-bar';
@@ -25,7 +25,6 @@ export function UsersScreen(): ReactNode {
   // First, so that the table leads the queue and the small reads follow it.
   const query = useUsers();
   const listing = useListing(query.data);
-  const queries = useQueryClient();
   const go = useGo();
   const { canWrite } = useAccess();
   const selection = useSelection();
@@ -43,7 +42,7 @@ export function UsersScreen(): ReactNode {
     () => selection.chosen && query.data?.filter(({ id, name }) => selection.chosen?.get(id) === name),
     [selection.chosen, query.data],
   );
-  const refresh = (): Promise<void> => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  const refresh = useRefreshAll();
 
   const browsing = {
     title: t('title'),
