@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, MostLabelZoom } from './button';
+import { usePage } from './hooks/use-page';
+import { usePullToRefresh } from './hooks/use-pull-to-refresh';
 import { Column, Row, useWideWindow } from './layout';
-import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 import { MOST_FRAME_ZOOM, OUTLINE, space, themedStyles } from './theme';
-import { usePage } from './use-page';
 
 export interface ScreenProps {
   title: string;

@@ -6,7 +6,7 @@ import { toasts } from '@/platform/toast';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction, type ActionState } from '@/ui/use-action';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useConnection } from '../connection/connection';
 import { SESSIONS_KEY } from '../connection/router-data';
 import { useUserCache } from '../users/use-users';

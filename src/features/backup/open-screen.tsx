@@ -7,10 +7,10 @@ import { summarise } from '@/hotspot/backup/summary';
 import { pickFile } from '@/platform/pick-file';
 import { Button } from '@/ui/button';
 import { FieldFrame, Input } from '@/ui/forms/input';
+import { useAction } from '@/ui/hooks/use-action';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Tile } from '@/ui/tile';
-import { useAction } from '@/ui/use-action';
 import { FileProblem, useFileProgress } from './file-work';
 import { RestoreScreen, type OpenedBackup } from './restore-screen';
 

@@ -9,11 +9,11 @@ import { routers } from '@/storage/tables/routers';
 import { Button, IconButton } from '@/ui/button';
 import { Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useRecords, useStorage } from '@/ui/stored';
 import { Text } from '@/ui/text';
-import { useAction } from '@/ui/use-action';
 import { SummaryTile } from './summary-tile';
 
 export interface OpenedBackup {

@@ -10,7 +10,7 @@ import { vouchersText } from '@/hotspot/vouchers/batch';
 import { sharing } from '@/platform/share';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction } from '@/ui/use-action';
+import { useAction } from '@/ui/hooks/use-action';
 import { useConnection } from '../connection/connection';
 import { SESSIONS_KEY } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';

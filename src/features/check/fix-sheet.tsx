@@ -4,10 +4,10 @@ import type { VoucherStatus } from '@/hotspot/voucher-status';
 import type { UserDetail } from '@/routeros/menus/users';
 import { Button } from '@/ui/button';
 import { EnterSubmits } from '@/ui/forms/enter-submits';
+import type { ActionState } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import type { ActionState } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import type { FixName } from './use-fix';
 

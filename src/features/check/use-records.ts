@@ -8,7 +8,7 @@ import { copySales, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { useLatest } from '@/ui/use-latest';
+import { useLatest } from '@/ui/hooks/use-latest';
 import { useConnection } from '../connection/connection';
 import { useRouterBatches } from '../connection/use-router-batches';
 import { useRouterQuery } from '../connection/use-router-query';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '@/ui/button';
 import { failureText } from '@/ui/error-text';
 import { useFormat } from '@/ui/format/use-format';
+import { useAction } from '@/ui/hooks/use-action';
 import { Notice } from '@/ui/notice';
-import { useAction } from '@/ui/use-action';
 import { useConnection, useLinkState } from './connection';
 import { needsOperator } from './link-state';
 

@@ -4,9 +4,9 @@ import { keepPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
 import { FieldFrame, Input } from '@/ui/forms/input';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { useAction } from '@/ui/use-action';
 import { useNoScreenshots } from '../lock/use-no-screenshots';
 
 interface Props {

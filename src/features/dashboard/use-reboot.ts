@@ -3,8 +3,8 @@ import { noteRebootOrder } from '@/hotspot/logs/watch-state';
 import { reboot } from '@/hotspot/monitor/reboot';
 import { toasts } from '@/platform/toast';
 import { useConfirm } from '@/ui/confirm';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
-import { useAction, type ActionState } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 
 export function useReboot(): ActionState<[]> {

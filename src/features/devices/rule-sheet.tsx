@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { toasts } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { useAction } from '@/ui/use-action';
 import { DEVICES_KEY } from './device-data';
 
 interface Props {

@@ -6,8 +6,8 @@ import { cookies, type Cookie } from '@/routeros/menus/devices';
 import { walledGarden, type GardenRule } from '@/routeros/menus/walled-garden';
 import type { Action } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { useAction } from '@/ui/hooks/use-action';
 import type { IconName } from '@/ui/icon';
-import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { DEVICES_KEY } from './device-data';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { diagnose, type Diagnosis } from '@/routeros/doctor/diagnose';
 import type { Endpoint, Login } from '@/routeros/endpoint';
-import { useAbortable } from '@/ui/use-abortable';
+import { useAbortable } from '@/ui/hooks/use-abortable';
 
 interface Test {
   /** What was tested. */

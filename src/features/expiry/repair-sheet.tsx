@@ -6,15 +6,15 @@ import type { Repair } from '@/hotspot/expiry/repair-plan';
 import { toasts } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
+import { useAction } from '@/ui/hooks/use-action';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
-import { CutOffNotice } from './cut-off-notice';
 import { useRouterTarget } from '../connection/use-router-target';
+import { CutOffNotice } from './cut-off-notice';
 
 function useSteps(repair: Repair): string[] {
   const { t } = useTranslation('expiry');

@@ -7,18 +7,18 @@ import { toasts } from '@/platform/toast';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
 import { Button } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
+import { useAction } from '@/ui/hooks/use-action';
 import { ListRow } from '@/ui/list-row';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { useRecords } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
-import { useAction } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 import { useProfiles } from '../connection/router-data';
 import { useAccess } from '../connection/use-access';
-import { CodeBlock } from '../doctor/code-block';
 import { useRouterTarget } from '../connection/use-router-target';
+import { CodeBlock } from '../doctor/code-block';
 
 function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void }): ReactNode {
   const { t } = useTranslation('expiry');

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unlock } from '@/platform/unlock';
+import { useAction } from '@/ui/hooks/use-action';
 import { EmptyState } from '@/ui/states';
 import { useColors } from '@/ui/theme';
-import { useAction } from '@/ui/use-action';
 
 export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
   const { t } = useTranslation('lock');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '@/routeros/menus/log';
 import { Button } from '@/ui/button';
+import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { LongList, type LongListRef } from '@/ui/long-list';
-import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { space } from '@/ui/theme';
 import { LogRow } from './log-row';
 

@@ -4,8 +4,8 @@ import { notifier } from '@/platform/notify';
 import { toasts } from '@/platform/toast';
 import type { LogEntry } from '@/routeros/menus/log';
 import { watches } from '@/storage/tables/watches';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useRecord, useStorage } from '@/ui/stored';
-import { useAction, type ActionState } from '@/ui/use-action';
 import { useConnection } from '../connection/connection';
 
 export function useWatchSwitch(

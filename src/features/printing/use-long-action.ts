@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAbortable } from '@/ui/use-abortable';
-import { useAction, type ActionState } from '@/ui/use-action';
+import { useAbortable } from '@/ui/hooks/use-abortable';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import type { Progress } from './progress';
 
 export interface LongAction<Args extends unknown[]> extends ActionState<Args> {

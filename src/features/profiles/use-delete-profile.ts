@@ -5,7 +5,7 @@ import { toasts } from '@/platform/toast';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction, type ActionState } from '@/ui/use-action';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useConnection } from '../connection/connection';
 import { PROFILES_KEY } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';

@@ -3,8 +3,8 @@ import { toasts } from '@/platform/toast';
 import { deleteRouter } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useConfirm } from '@/ui/confirm';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
-import { useAction, type ActionState } from '@/ui/use-action';
 import { withSalesWarning } from './sales-warning';
 
 export function useDeleteRouter(): ActionState<[SavedRouter]> {

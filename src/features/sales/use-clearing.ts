@@ -15,7 +15,7 @@ import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction, type ActionState } from '@/ui/use-action';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useConnection } from '../connection/connection';
 import { useRouterNow } from './use-sales';
 import { useShareSales } from './use-share-sales';

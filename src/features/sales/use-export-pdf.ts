@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/ui/format/use-format';
-import { useAction, type ActionState } from '@/ui/use-action';
+import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useConnection } from '../connection/connection';
 import { useMoney, useSite } from '../site/use-site';
 import { useBreakdowns, useRangeText, type Breakdown } from './use-breakdowns';

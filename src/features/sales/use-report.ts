@@ -5,7 +5,7 @@ import { handedOverUnused } from '@/hotspot/sales/handed-over';
 import type { Ledger, Total } from '@/hotspot/sales/ledger';
 import { buildReport, chartBars, type Bars, type Report } from '@/hotspot/sales/report';
 import type { Batch } from '@/storage/tables/batches';
-import { useLatest } from '@/ui/use-latest';
+import { useLatest } from '@/ui/hooks/use-latest';
 import { useRouterBatches } from '../connection/use-router-batches';
 
 export interface ShownReport extends Report {

@@ -7,7 +7,7 @@ import type { Offer } from '@/hotspot/stock/plans-on-sale';
 import { cancelSale, finishSale, sellVoucher, type SaleResult } from '@/hotspot/stock/sell';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction } from '@/ui/use-action';
+import { useAction } from '@/ui/hooks/use-action';
 import { useGo } from '../connection/connection';
 import { PROFILES_KEY } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';

@@ -7,9 +7,9 @@ import { clearAllData } from '@/storage/clear-all-data';
 import { routers } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings, useStorage } from '@/ui/stored';
-import { useAction } from '@/ui/use-action';
 import { requireOwner } from '../lock/require-owner';
 import { withSalesWarning } from '../routers/sales-warning';
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeSettings } from '@/storage/change-settings';
 import { Select } from '@/ui/forms/select';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings, useStorage } from '@/ui/stored';
 import { LANGUAGE_NAMES, type Language } from '@/ui/translations/languages';
 import { loadLanguage } from '@/ui/translations/load-language';
 import { useLocale } from '@/ui/translations/use-locale';
-import { useAction } from '@/ui/use-action';
 
 const NAMED = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 

@@ -4,9 +4,9 @@ import { unlock } from '@/platform/unlock';
 import { changeSettings } from '@/storage/change-settings';
 import { FieldFrame } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
+import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings, useStorage } from '@/ui/stored';
-import { useAction } from '@/ui/use-action';
 import { requireOwner } from '../lock/require-owner';
 
 export function LockSetting(): ReactNode {

@@ -7,10 +7,10 @@ import { Button } from '@/ui/button';
 import { errorText, ExplainedError } from '@/ui/error-text';
 import { useFormat } from '@/ui/format/use-format';
 import { FieldFrame } from '@/ui/forms/input';
+import { useAction } from '@/ui/hooks/use-action';
 import { Row } from '@/ui/layout';
 import { PRINT_COLORS } from '@/ui/print-colors';
 import { outlined, space, themedStyles } from '@/ui/theme';
-import { useAction } from '@/ui/use-action';
 
 /** The value is a data URL, or empty. */
 export function LogoField({

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BulkOptions } from '@/hotspot/users/outcome';
 import { Button } from '@/ui/button';
+import { useAbortable } from '@/ui/hooks/use-abortable';
 import { Sheet } from '@/ui/sheet';
 import { Progress } from '@/ui/states';
-import { useAbortable } from '@/ui/use-abortable';
 
 export interface Work {
   title: string;

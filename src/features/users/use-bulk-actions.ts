@@ -13,7 +13,7 @@ import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
 import type { Members } from '@/hotspot/vouchers/membership';
 import { toasts } from '@/platform/toast';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { useAction } from '@/ui/use-action';
+import { useAction } from '@/ui/hooks/use-action';
 import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from './progress-sheet';
 import { useUserCache } from './use-users';

@@ -2,10 +2,10 @@ import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'r
 import { useTranslation } from 'react-i18next';
 import { filterUsers, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { Button } from '@/ui/button';
+import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { Column, Row, useWideWindow } from '@/ui/layout';
 import { NothingMatches } from '@/ui/list-tools';
 import { LongList, type LongListRef } from '@/ui/long-list';
-import { usePullToRefresh } from '@/ui/pull-to-refresh';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, TARGET } from '@/ui/theme';

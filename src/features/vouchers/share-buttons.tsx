@@ -6,9 +6,9 @@ import { usersCsv } from '@/hotspot/users/users-csv';
 import { confirmedCodes, confirmedVouchers, vouchersText } from '@/hotspot/vouchers/batch';
 import { sharing } from '@/platform/share';
 import { Button } from '@/ui/button';
+import { useAction } from '@/ui/hooks/use-action';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
-import { useAction } from '@/ui/use-action';
 import { usePrint } from '../printing/use-print';
 import { useBatches } from './use-batch-run';
 

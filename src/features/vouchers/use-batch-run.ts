@@ -5,7 +5,7 @@ import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
 import type { BatchOptions, BatchRun } from '@/hotspot/vouchers/send-batches';
 import type { Batch } from '@/storage/tables/batches';
 import { ExplainedError } from '@/ui/error-text';
-import { useAction } from '@/ui/use-action';
+import { useAction } from '@/ui/hooks/use-action';
 import { useRouterBatches } from '../connection/use-router-batches';
 import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from '../users/progress-sheet';
