@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
@@ -39,10 +40,10 @@ export async function findUnstamped(
   const records = (await ifAvailable(listSalesRecords(run))) ?? [];
   // Nearly every record is of a stamped user, and is not worth reading in full.
   const wanted = new Set(open.map(({ name }) => name.split(FIELD_SEPARATOR, 1)[0]));
+  const theirs: string[] = [];
+  await inSlices(records, ({ name }) => wanted.has(name.split(FIELD_SEPARATOR, 3)[2]) && theirs.push(name));
   const sales = groupBy(
-    records
-      .filter(({ name }) => wanted.has(name.split(FIELD_SEPARATOR, 3)[2]))
-      .flatMap(({ name }) => readSale(name) ?? []),
+    theirs.flatMap((name) => readSale(name) ?? []),
     ({ user }) => user,
   );
 
