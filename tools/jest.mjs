@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { offlineExpo } from './offline-expo.mjs';
 import { root } from './project.mjs';
 
-/** A worker that renders screens can take over a gigabyte. */
-const workers = Math.min(availableParallelism(), 6);
+/** Three keep two cores busy, since many tests wait for a poll. One that renders screens can take over a gigabyte. */
+const workers = Math.min(Math.max(availableParallelism(), 3), 6);
 
 /** Counts the tests that passed and failed. A file that could not run, or a crash of Jest, is one failure. */
 export function runJest(args) {

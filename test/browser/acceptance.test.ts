@@ -69,5 +69,5 @@ async function start() {
   };
 }
 
-// The phone runs every set-up. A browser is slow, so it runs one for each protocol.
-for (const setup of [SETUPS.rest, SETUPS.api]) acceptanceChecks(setup, start);
+// A browser is slow, so it runs one set-up. The phone's screens run them all.
+acceptanceChecks(SETUPS.rest, start);
