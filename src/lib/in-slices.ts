@@ -25,3 +25,12 @@ export async function inSlices<Item>(items: Iterable<Item>, visit: (item: Item) 
     if (++visited % CLOCK_CHECK_EVERY === 0) await pause();
   }
 }
+
+export async function filterInSlices<Item>(
+  items: Iterable<Item>,
+  keep: (item: Item) => unknown,
+): Promise<Item[]> {
+  const kept: Item[] = [];
+  await inSlices(items, (item) => keep(item) && kept.push(item));
+  return kept;
+}

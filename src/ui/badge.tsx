@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { space, TONES, useColors, type Tone } from './theme';
 
 /** A state in a word, so that colour is never the only sign. */
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone = 'neutral',
   icon,
@@ -33,4 +33,4 @@ export function Badge({
       </Text>
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDirection } from './direction';
 import { useColors, type Colors } from './theme';
@@ -16,7 +16,7 @@ interface Props {
  * Decoration only: the control around it carries the name. The theme has loaded the font, which the
  * library's own component would look for again for every icon of every row.
  */
-export function Icon({ name, color = 'ink', size = 24 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: Props): ReactNode {
   const colors = useColors();
   const mirrored = useDirection() === 'rtl' && /-(left|right)$/.test(name);
   return (
@@ -29,7 +29,7 @@ export function Icon({ name, color = 'ink', size = 24 }: Props): ReactNode {
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },

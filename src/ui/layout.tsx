@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useFontScale } from './text-size';
 import { space } from './theme';
 
@@ -9,14 +9,18 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const GROW: ViewStyle = { flex: 1, minWidth: 0 };
+const GROW = { flex: 1, minWidth: 0 };
+const rows = StyleSheet.create({
+  wrapping: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap' },
+  single: { flexDirection: 'row', alignItems: 'center', flexWrap: 'nowrap' },
+});
 
 export function Column({ gap = 'md', grow, style, ...rest }: Props): ReactNode {
   return <View {...rest} style={[{ gap: space[gap] }, grow && GROW, style]} />;
 }
 
 export function Row({ gap = 'sm', grow, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
-  const row: ViewStyle = { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' };
+  const row = wrap ? rows.wrapping : rows.single;
   return <View {...rest} style={[row, { gap: space[gap] }, grow && GROW, style]} />;
 }
 

@@ -1,8 +1,8 @@
-import { createContext, useContext, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { createContext, memo, useContext, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useDirection } from './direction';
 import { useTextStyle } from './text-size';
-import { useColors, type Colors, type textStyles } from './theme';
+import { themedStyles, type Colors, type textStyles } from './theme';
 import { inReadingOrder, runsRightToLeft } from './translations/reading-order';
 
 /** Inside it, text is greyed out: the values are the last known ones. */
@@ -20,8 +20,16 @@ const HEADINGS: Partial<Record<keyof typeof textStyles, object>> = {
 };
 const GREYED_WHEN_STALE: (keyof Colors)[] = ['ink', 'accent', 'good', 'series'];
 
-export function Text({ kind = 'body', color = 'ink', centered, style, children, ...rest }: Props): ReactNode {
-  const colors = useColors();
+/** A list reuses a row for another item, and many of its words stay the same. */
+export const Text = memo(function Text({
+  kind = 'body',
+  color = 'ink',
+  centered,
+  style,
+  children,
+  ...rest
+}: Props): ReactNode {
+  const inks = useInks();
   const sized = useTextStyle(kind, rest.maxFontSizeMultiplier);
   const greyed = useContext(StaleContext) && GREYED_WHEN_STALE.includes(color);
   const mirrored = useDirection() === 'rtl' && typeof children === 'string';
@@ -33,7 +41,8 @@ export function Text({ kind = 'body', color = 'ink', centered, style, children, 
       {...rest}
       style={[
         sized,
-        { color: colors[greyed ? 'muted' : color], textAlign: centered ? 'center' : 'start' },
+        inks[greyed ? 'muted' : color],
+        centered ? styles.centered : styles.atStart,
         mirrored && { writingDirection: arabic ? 'rtl' : 'ltr' },
         style,
       ]}
@@ -41,4 +50,10 @@ export function Text({ kind = 'body', color = 'ink', centered, style, children, 
       {arabic ? inReadingOrder(children) : children}
     </NativeText>
   );
-}
+});
+
+// Styles made ahead cost a browser far less than those written at each drawing.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' }, atStart: { textAlign: 'start' } });

@@ -84,7 +84,7 @@ const textStyle = (fontFamily: string, fontSize: number, lineHeight: number): Si
 /** Figures that refresh must not jitter. Sentences do without, since it also widens their brackets. */
 const steady = (style: SizedStyle): SizedStyle => ({ ...style, fontVariant: ['tabular-nums'] });
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   hero: steady(textStyle(fonts.heavy, 40, 48)),
   figure: steady(textStyle(fonts.heavy, 26, 32)),
   title: textStyle(fonts.heavy, 21, 26),
@@ -94,7 +94,7 @@ export const textStyles = {
   label: textStyle(fonts.bold, 14, 18),
   small: steady(textStyle(fonts.regular, 14, 19)),
   tiny: steady(textStyle(fonts.bold, 12, 16)),
-};
+});
 
 export const TONES = {
   neutral: { text: 'muted', fill: 'wash' },

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useContext } from 'react';
+import { useCallback, useContext } from 'react';
 import type { Run } from '@/routeros/command';
 import { CoveredContext } from '@/ui/covered';
 import { useConnection, useLinkState, type Connection } from './connection';
@@ -91,5 +91,5 @@ async function readAndReport<Data>(
 /** Reads everything in view again. A read that is under way is left to finish. */
 export function useRefreshAll(): () => Promise<void> {
   const queries = useQueryClient();
-  return () => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  return useCallback(() => queries.refetchQueries({ type: 'active' }, { cancelRefetch: false }), [queries]);
 }

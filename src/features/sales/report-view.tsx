@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '@/ui/facts';
 import { FittedText } from '@/ui/fitted-text';
@@ -12,7 +12,7 @@ import { SalesChart } from './sales-chart';
 import { useBreakdowns, useRangeText } from './use-breakdowns';
 import type { ShownReport } from './use-report';
 
-export function ReportView({ report }: { report: ShownReport }): ReactNode {
+export const ReportView = memo(function ReportView({ report }: { report: ShownReport }): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
   const rangeText = useRangeText();
@@ -50,4 +50,4 @@ export function ReportView({ report }: { report: ShownReport }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { HotspotUser } from '@/routeros/menus/users';
 
 export interface Selection {
@@ -12,20 +12,19 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const [chosen, setChosen] = useState<ReadonlyMap<string, string>>();
-  const toggle = useCallback(
-    ({ id, name }: HotspotUser) =>
-      setChosen((before) => {
-        const after = new Map(before);
-        if (after.get(id) === name) after.delete(id);
-        else after.set(id, name);
-        return after;
-      }),
-    [],
+  return useMemo(
+    () => ({
+      chosen,
+      toggle: ({ id, name }) =>
+        setChosen((before) => {
+          const after = new Map(before);
+          if (after.get(id) === name) after.delete(id);
+          else after.set(id, name);
+          return after;
+        }),
+      choose: (users) => setChosen(new Map(users.map(({ id, name }) => [id, name]))),
+      stop: () => setChosen(undefined),
+    }),
+    [chosen],
   );
-  return {
-    chosen,
-    toggle,
-    choose: (users) => setChosen(new Map(users.map(({ id, name }) => [id, name]))),
-    stop: () => setChosen(undefined),
-  };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
@@ -10,13 +10,12 @@ const KINDS = ['all', 'vouchers', 'unused', 'expired'] as const;
 /** Mikhmon makes a batch for each quick print. Search finds the older ones by their comment. */
 const MOST_BATCHES_OFFERED = 100;
 
-interface Props {
+interface Props extends Omit<UserFilter, 'search'> {
   entries: readonly ListedUser[];
-  filter: UserFilter;
-  onChange: (filter: UserFilter) => void;
+  onChange: (change: Partial<UserFilter>) => void;
 }
 
-export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
+export const UserFilters = memo(function UserFilters({ entries, onChange, ...filter }: Props): ReactNode {
   const { t } = useTranslation('users');
   const batchWords = useBatchWords();
   const profileName = (name: string): string => (isDeletedProfile(name) ? t('deletedProfile') : name);
@@ -45,7 +44,7 @@ export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
       label={t('filter.kind')}
       options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
       selected={[filter.kind]}
-      onPress={(kind) => onChange({ ...filter, kind })}
+      onPress={(kind) => onChange({ kind })}
     >
       <ChoiceChip
         any={t('filter.anyProfile')}
@@ -53,7 +52,7 @@ export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
         value={filter.profile}
         nameOf={profileName}
         options={profileOptions}
-        onChange={(profile) => onChange({ ...filter, profile })}
+        onChange={(profile) => onChange({ profile })}
       />
       <ChoiceChip
         any={t('filter.anyBatch')}
@@ -61,11 +60,11 @@ export function UserFilters({ entries, filter, onChange }: Props): ReactNode {
         value={filter.batchKey}
         nameOf={String}
         options={batchOptions}
-        onChange={(batchKey) => onChange({ ...filter, batchKey })}
+        onChange={(batchKey) => onChange({ batchKey })}
       />
     </Chips>
   );
-}
+});
 
 interface ChoiceProps {
   any: string;

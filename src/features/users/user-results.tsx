@@ -30,6 +30,13 @@ interface Props extends ListProps {
 const keyOf = ({ user }: ListedUser): string => user.id;
 /** The list would otherwise hold its old first row in place, and hide a new user above it. */
 const FROM_THE_TOP = { disabled: true };
+/** One element, so that React passes over it at each search key. */
+const NOTICES = (
+  <>
+    <ReadOnlyNotice />
+    <UnfinishedBatches />
+  </>
+);
 
 /** Left alone while a key goes into the search field, and drawn once the filter has caught up. */
 export const UserResults = memo(function UserResults(props: Props): ReactNode {
@@ -71,8 +78,7 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
             onPress={() => selection.choose(chosen ? shown.map(({ user }) => user) : [])}
           />
         </Row>
-        <ReadOnlyNotice />
-        <UnfinishedBatches />
+        {NOTICES}
       </Column>
       {wide && shown.length > 0 && <UserTitles />}
     </>

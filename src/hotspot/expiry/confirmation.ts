@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/group-by';
+import { filterInSlices } from '@/lib/in-slices';
 import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { users, type HotspotUser } from '@/routeros/menus/users';
@@ -59,7 +60,7 @@ export async function confirmPlans(
         put(watchedPlans, { routerId, id }, { name, confirmed, earlierUsers: [...earlier] }),
       ]);
     }
-    const suspects = members.filter((user) => {
+    const suspects = await filterInSlices(members, (user) => {
       const { problem, stage } = voucherStatus(user, context);
       return problem === 'never-stamped' && stage === 'in-use' && !user.disabled;
     });

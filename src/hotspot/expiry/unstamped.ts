@@ -1,4 +1,4 @@
-import { inSlices } from '@/lib/in-slices';
+import { filterInSlices, inSlices } from '@/lib/in-slices';
 import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
@@ -32,7 +32,8 @@ export async function findUnstamped(
   context: StatusContext & { now: WallTime },
 ): Promise<Unstamped[]> {
   const termsOf = new Map(allProfiles.map(({ name, onLogin }) => [name, readPlanHeader(onLogin)]));
-  const open = allUsers.filter(
+  const open = await filterInSlices(
+    allUsers,
     ({ profile, comment, disabled }) =>
       termsOf.get(profile)?.validity && startsValidity(comment) && !disabled,
   );
@@ -47,7 +48,8 @@ export async function findUnstamped(
     ({ user }) => user,
   );
 
-  return open.flatMap((user) => {
+  const found: Unstamped[] = [];
+  await inSlices(open, (user) => {
     const terms = termsOf.get(user.profile);
     const { stage, problem } = voucherStatus(user, context);
     const logins = (sales.get(user.name) ?? [])
@@ -57,11 +59,11 @@ export async function findUnstamped(
     const isUnique = batchOrigin(user.comment) ?? renewalTag(user.comment);
     const firstLogin = isUnique && logins.length > 0 ? Math.min(...logins) : undefined;
     // A power cut can take the stamp and the counters, and leave the sale as the only trace.
-    if (!terms || stage === 'finished' || (problem !== 'never-stamped' && firstLogin === undefined))
-      return [];
+    if (!terms || stage === 'finished' || (problem !== 'never-stamped' && firstLogin === undefined)) return;
     const expiresAt = (firstLogin ?? context.now) + terms.validity;
-    return [{ user, terms, expiresAt, saleRecorded: logins.length > 0 }];
+    found.push({ user, terms, expiresAt, saleRecorded: logins.length > 0 });
   });
+  return found;
 }
 
 /** The sale goes first, so that a repair that was cut off finds it and does not record another. */

@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Command, Row, Run, RunOptions } from '../command';
 import { failedWith, malformedReply } from '../failure';
 
@@ -51,7 +52,9 @@ export function defineMenu<Raw, Item>(
     parse,
     async list(run, where, options) {
       const rows = await print(run, where, options);
-      return (fields.includes('.id') ? identified(rows) : rows).map(parse).filter(isListed);
+      const items: Item[] = [];
+      await inSlices<Row>(fields.includes('.id') ? identified(rows) : rows, (row) => items.push(parse(row)));
+      return items.filter(isListed);
     },
     get: async (run, id) => (await print(run, { '.id': id })).map(parse)[0],
     // A record that has none of the wanted fields arrives over REST as no row at all.
