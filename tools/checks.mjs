@@ -7,6 +7,8 @@ import { root } from './project.mjs';
 
 /** Slowest first, so that the cores finish together. */
 export const checks = {
+  // The browser tests need it, and by itself it would leave a core idle.
+  'web build': 'node tools/build.mjs',
   lint: 'eslint . --max-warnings 0',
   types: 'tsc --noEmit',
   'unused code': 'knip --no-progress',
@@ -16,7 +18,7 @@ export const checks = {
 
 async function passes(name) {
   const started = Date.now();
-  const check = spawn(`npx --no -- ${checks[name]}`, {
+  const check = spawn(`npx --no -c "${checks[name]}"`, {
     cwd: root,
     shell: true,
     env: { ...process.env, ...offlineExpo },
