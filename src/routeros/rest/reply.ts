@@ -11,7 +11,7 @@ const SLICE_BYTES = 128 * 1024;
 const ERROR_BODY_CHARS = 16 * 1024;
 
 /** How a server said that it lacks something, which may be the row, the path or all of REST. */
-export type Missing = 'json-404' | 'page-404' | 'method';
+export type Missing = 'json-404' | 'page-404' | 'method' | 'server-error';
 
 export type Reply = { rows: Row[]; empty: boolean } | { missing: Missing };
 
@@ -25,6 +25,7 @@ export async function readReply(
   const json = typeof error === 'object' && error !== null ? error : undefined;
   if (status === 404) return { missing: json ? 'json-404' : 'page-404' };
   if (status === 405 || status === 501) return { missing: 'method' };
+  if (status === 500 && !(json && 'detail' in json)) return { missing: 'server-error' };
   throw new RouterError(failureOf(status, json));
 }
 

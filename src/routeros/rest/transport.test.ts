@@ -82,6 +82,7 @@ describe('failures', () => {
     [[403, '<html>Forbidden</html>'], { kind: 'not-router', cause: 'rest-disabled' }],
     [[404, '<html>Not Found</html>'], { kind: 'not-router', cause: 'no-rest' }],
     [[200, '\n<!doctype html><form>'], { kind: 'not-router', cause: 'login-page' }],
+    [[500, ''], { kind: 'offline', cause: 'closed' }],
     [[502, '<html>Bad Gateway</html>'], { kind: 'offline', cause: 'closed' }],
     [[200, '"starting"'], { kind: 'bad-reply', cause: 'malformed' }],
     [[200, ''], { kind: 'bad-reply', cause: 'malformed' }],
@@ -127,55 +128,59 @@ describe('failures', () => {
   });
 });
 
-describe.each([[NOT_FOUND], [[404, '<pre>Cannot POST</pre>']], [[405, '']], [[501, '<html>']]])(
-  'a minimal server that ignores queries and otherwise answers %j',
-  (unknown) => {
-    const users = [{ name: 'a', disabled: 'true' }, { name: 'b' }, { name: 'c', disabled: 'false' }];
-    async function connect() {
-      const server = await restServer((line) => {
-        if (line.startsWith('GET /rest/system/resource')) return [200, { version: '7.15' }];
-        if (line.startsWith('PATCH')) return refused(GENERIC);
-        return line.startsWith(`GET /rest${menu}`) ? [200, users] : unknown;
-      });
-      return clientFor(server.endpoint).run;
+describe.each([
+  [NOT_FOUND],
+  [[404, '<pre>Cannot POST</pre>']],
+  [[405, '']],
+  [[501, '<html>']],
+  [[500, '']],
+  [[500, { error: 500 }]],
+])('a minimal server that ignores queries and otherwise answers %j', (unknown) => {
+  const users = [{ name: 'a', disabled: 'true' }, { name: 'b' }, { name: 'c', disabled: 'false' }];
+  async function connect() {
+    const server = await restServer((line) => {
+      if (line.startsWith('GET /rest/system/resource')) return [200, { version: '7.15' }];
+      if (line.startsWith('PATCH')) return refused(GENERIC);
+      return line.startsWith(`GET /rest${menu}`) ? [200, users] : unknown;
+    });
+    return clientFor(server.endpoint).run;
+  }
+
+  test('rows are filtered here, also while they stream', async () => {
+    const run = await connect();
+    const streamed = [];
+    expect(
+      await run({ ...PRINT, where: { name: 'b' } }, { onRows: (rows) => streamed.push(...rows) }),
+    ).toEqual([users[1]]);
+    expect(streamed).toEqual([users[1]]);
+    expect(await run({ ...PRINT, where: { name: ['a', 'c'] } })).toEqual([users[0], users[2]]);
+    expect(await run({ ...PRINT, narrow: ['comment'] })).toEqual(users);
+    expect(await run({ ...PRINT, where: { disabled: 'no' } })).toEqual([users[1], users[2]]);
+  });
+
+  test('what it lacks is unsupported, and a delete of many never passes for done', async () => {
+    const run = await connect();
+    for (const command of [
+      { menu: '/system/clock', verb: 'print' },
+      { ...PRINT, args: { 'count-only': '' } },
+      { menu, verb: 'remove', ids: ['*1', '*2'] },
+      { menu, verb: 'disable', ids: ['*1'] },
+      { menu: '', verb: 'execute', args: { script: '' } },
+    ]) {
+      expect(await failureOf(run(command))).toMatchObject({ kind: 'unsupported' });
     }
+  });
 
-    test('rows are filtered here, also while they stream', async () => {
-      const run = await connect();
-      const streamed = [];
-      expect(
-        await run({ ...PRINT, where: { name: 'b' } }, { onRows: (rows) => streamed.push(...rows) }),
-      ).toEqual([users[1]]);
-      expect(streamed).toEqual([users[1]]);
-      expect(await run({ ...PRINT, where: { name: ['a', 'c'] } })).toEqual([users[0], users[2]]);
-      expect(await run({ ...PRINT, narrow: ['comment'] })).toEqual(users);
-      expect(await run({ ...PRINT, where: { disabled: 'no' } })).toEqual([users[1], users[2]]);
+  test('its own refusal of an edit is kept', async () => {
+    const run = await connect();
+    expect(await failureOf(run({ menu, verb: 'set', ids: ['*1'] }))).toEqual({
+      kind: 'refused',
+      detail: GENERIC,
     });
+  });
+});
 
-    test('what it lacks is unsupported, and a delete of many never passes for done', async () => {
-      const run = await connect();
-      for (const command of [
-        { menu: '/system/clock', verb: 'print' },
-        { ...PRINT, args: { 'count-only': '' } },
-        { menu, verb: 'remove', ids: ['*1', '*2'] },
-        { menu, verb: 'disable', ids: ['*1'] },
-        { menu: '', verb: 'execute', args: { script: '' } },
-      ]) {
-        expect(await failureOf(run(command))).toMatchObject({ kind: 'unsupported' });
-      }
-    });
-
-    test('its own refusal of an edit is kept', async () => {
-      const run = await connect();
-      expect(await failureOf(run({ menu, verb: 'set', ids: ['*1'] }))).toEqual({
-        kind: 'refused',
-        detail: GENERIC,
-      });
-    });
-  },
-);
-
-describe.each([[NOT_FOUND], [[404, '']], [refused('unknown path')]])(
+describe.each([[NOT_FOUND], [[404, '']], [[500, '']], [refused('unknown path')]])(
   'a minimal server that answers every query string with %j',
   (unknown) => {
     const users = [{ name: 'a' }, { name: 'b' }];
@@ -198,6 +203,39 @@ describe.each([[NOT_FOUND], [[404, '']], [refused('unknown path')]])(
     });
   },
 );
+
+describe('a bare 500 stays a broken link, so that the caller looks before it writes again', () => {
+  const BROKEN = { kind: 'offline', cause: 'closed' };
+  const CLOCK = { menu: '/system/clock', verb: 'print' };
+  const isVersion = (line) => line.startsWith('GET /rest/system/resource');
+
+  test('on a basic path, even where unknown paths get the same', async () => {
+    const server = await restServer((line) => (isVersion(line) ? [200, { version: '7.15' }] : [500, '']));
+    const { run } = clientFor(server.endpoint);
+    expect(await failureOf(run(CLOCK))).toMatchObject({ kind: 'unsupported' });
+    for (const command of [PRINT, { menu, verb: 'add' }, { menu, verb: 'remove', ids: ['*1'] }]) {
+      expect(await failureOf(run(command))).toEqual(BROKEN);
+    }
+  });
+
+  test('on a router that has its own words for an unknown path', async () => {
+    const server = await restServer((line) => {
+      if (line.includes('clock')) return [500, ''];
+      return isVersion(line) ? [200, { version: '7.15' }] : refused('no such command');
+    });
+    expect(await failureOf(clientFor(server.endpoint).run(CLOCK))).toEqual(BROKEN);
+  });
+
+  test.each([
+    ['goes on', () => false],
+    ['begins again', (nth) => nth === 2],
+    ['ends', (nth) => nth > 2],
+  ])('in an outage that %s', async (_, answers) => {
+    let asked = 0;
+    const server = await restServer(() => (answers(++asked) ? [200, { version: '7.15' }] : [500, '']));
+    expect(await failureOf(clientFor(server.endpoint).run(CLOCK))).toEqual(BROKEN);
+  });
+});
 
 describe('a POST that is answered with 400', () => {
   const DISABLE = { menu, verb: 'disable', ids: ['*1'] };

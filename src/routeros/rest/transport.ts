@@ -7,6 +7,7 @@ import { createHttp } from './http';
 import { hasRows, withQueryFallback } from './query-fallback';
 import type { Missing, Reply } from './reply';
 import { getRequest, plainRequest, postRequest, VERSION_REQUEST, type RestRequest } from './requests';
+import { withServerErrors } from './server-errors';
 
 /** All that PATCH and DELETE say, whatever went wrong. */
 const GENERIC_REFUSAL = 'missing or invalid resource identifier';
@@ -17,7 +18,7 @@ const NO_REST: Failure = { kind: 'not-router', cause: 'no-rest' };
 const isVersionRequest = ({ url }: RestRequest): boolean => url.startsWith('/rest/system/resource');
 
 export function createRestTransport(endpoint: Endpoint, login: Login, timing: Timing): Transport {
-  const http = withQueryFallback(createHttp(endpoint, login, timing));
+  const http = withServerErrors(withQueryFallback(createHttp(endpoint, login, timing)));
   let takesCommands: boolean | undefined;
 
   async function serves(request: RestRequest): Promise<boolean> {
