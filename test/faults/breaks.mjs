@@ -54,6 +54,18 @@ export const BREAKS = [
   ),
   inHotspot('void a login that waits for its stamp', 'stock/unused', '&& !waiting.has(user.name)', ''),
   inHotspot(
+    'delete a login that waits, with its sale',
+    'users/change-users',
+    'await this.keepSales(due)',
+    'due',
+  ),
+  inHotspot(
+    'renew a login that waits, and lose its sale',
+    'diagnosis/renew',
+    'await sellWaitingLogin(run, user);',
+    '',
+  ),
+  inHotspot(
     'repeat a fix without looking',
     'diagnosis/apply-fix',
     'fix.alreadyApplied?.(fresh.user)',

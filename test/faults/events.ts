@@ -61,6 +61,7 @@ export const EVENTS = {
   'second phone deletes': ({ site: { router, model }, aim }, choice) => {
     const user = aim() ?? pick(model.users(), choice);
     if (!user) return;
+    model.waitingLoginsLost([user]);
     router.remove(USERS, user['.id']);
     model.mayBeGone.add(user.name);
     model.deletedElsewhere.add(user.name);
@@ -72,6 +73,7 @@ export const EVENTS = {
     for (const session of router.rows('/ip/hotspot/active', { user: user.name })) {
       router.customers.logout(session['.id']);
     }
+    model.waitingLoginsLost([user]);
     const note = /vc[:-](?!renewed)\S+/.exec(user.comment)?.[0] ?? '';
     const comment = `vc-renewed-other${++world.serial} ${note}`.trim();
     router.set(USERS, user['.id'], { comment, uptime: '0s', 'limit-uptime': '3h' });

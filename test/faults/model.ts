@@ -43,6 +43,8 @@ export class Model {
   mayExpire = new Set();
   /** What the operator's present action may change or delete. */
   chosen = new Set();
+  /** Their logins were waiting when the operator tapped, so the app must keep their sales. */
+  waitingAtTap = new Set();
   #everHeld = new Set();
   #comments = new Map();
   /** Made by this app, as opposed to imported or someone else's. */
@@ -94,8 +96,8 @@ export class Model {
     }
   }
 
-  waitingLoginsLost() {
-    for (const { name, comment } of this.users()) this.#waitingLoginLost(name, comment);
+  waitingLoginsLost(users = this.users()) {
+    for (const { name, comment } of users) this.#waitingLoginLost(name, comment);
   }
 
   /** Judges each change that the router has made since the last call, and returns the app's own. */
@@ -135,7 +137,7 @@ export class Model {
     if (comment.includes('vc:')) this.ours.add(name);
     if (dead && this.diskIsFull && this.firstLogins.has(name)) this.mayBeGone.add(name);
     const renewed = before !== undefined && before !== comment && !isStamped({ comment });
-    if (dead || renewed) this.#waitingLoginLost(name, before);
+    if ((dead || renewed) && !this.waitingAtTap.has(name)) this.#waitingLoginLost(name, before);
     // A customer who is online at a renewal may be taken by the monitor for its first login.
     if (renewed && this.router.rows('/ip/hotspot/active', { user: name }).length > 0) {
       this.sales.set(purchase(name, comment), false);

@@ -21,6 +21,14 @@ export const SAVED_SCHEDULES = {
     step('power cut, then room is made'),
     step('void'),
   ]),
+  'delete a login that waits, with its sale': on('api 6.49', [
+    step('customers log in', { choice: 3, meanwhile: 'wrong clock' }),
+    step('bulk delete', { choice: 1023 }),
+  ]),
+  'renew a login that waits, and lose its sale': on('api 6.49', [
+    step('customers log in', { choice: 3, meanwhile: 'wrong clock' }),
+    step('renewal', { choice: 3 }),
+  ]),
   'take any new comment for our renewal': on('api 6.49', [
     step('renewal', { faults: [fault('power fails during a login', { at: 2 })] }),
   ]),

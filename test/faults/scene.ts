@@ -33,6 +33,7 @@ export class Scene {
       this.world.count(`between screen and tap: ${meanwhile}`);
     }
     for (const name of chosen) this.model.chosen.add(name);
+    this.model.waitingAtTap = new Set(aimedAt.filter((name) => this.model.isWaiting(name)));
   }
 
   show(voucher) {
@@ -96,5 +97,6 @@ export class Scene {
       if (model.ours.has(name)) model.mustBeGone.add(name);
     }
     model.chosen.clear();
+    model.waitingAtTap.clear();
   }
 }

@@ -3,6 +3,7 @@ import { failedWith, outcomeUnknown } from '@/routeros/failure';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { users, type UserDetail } from '@/routeros/menus/users';
 import type { Storage } from '@/storage/storage';
+import { sellWaitingLogin } from '../expiry/waiting-logins';
 import { NO_TERMS, termsOf, type PlanTerms } from '../plan';
 import { readStamp, splitComment } from '../stamp';
 import { renewalComment, renewalTag } from '../voucher-origin';
@@ -76,6 +77,7 @@ export function renew(run: Run, shown: UserDetail, renewal: Renewal): Promise<Fi
       if ((await profiles.list(run, { name: profile })).length === 0) return 'plan-gone';
       // A session that ended later would add its use to the new counters.
       if (!(await endSessions(run, sessions))) return 'still-online';
+      await sellWaitingLogin(run, user);
       const counted = await resetCounters(run, shown);
       return {
         profile,

@@ -1,6 +1,7 @@
 import type { Run } from '@/routeros/command';
 import { clockSettings, readClock } from '@/routeros/menus/clock';
 import { ifAvailable } from '@/routeros/menus/menu';
+import { resource } from '@/routeros/menus/resource';
 import { readTimeSource } from '@/routeros/menus/time-source';
 import { MINUTE } from '@/routeros/values/duration';
 import { writeWallTime, type DateStyle, type WallTime } from '@/routeros/values/wall-time';
@@ -51,6 +52,13 @@ export async function examineClock(
     trusted: wasSynchronised || (clockWasSet(now) && uptime >= LIVE.clockWait),
     fault: wasSynchronised ? (apart ? 'differs' : undefined) : apart ? 'wrong' : 'unconfirmed',
   };
+}
+
+/** The router's time or, where that is wrong, the phone's in the router's zone. */
+export async function readLikelyTime(run: Run): Promise<WallTime> {
+  const clock = await examineClock(run, (await resource.only(run)).uptime, Date.now());
+  if (!clock) return Math.floor(Date.now() / 1000);
+  return clock.fault === 'wrong' ? clock.phoneNow : clock.now;
 }
 
 export async function setClock(run: Run, to: WallTime, style: DateStyle): Promise<void> {

@@ -4,7 +4,6 @@ import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { Profile } from '@/routeros/menus/profiles';
 import { listSalesRecords } from '@/routeros/menus/sales-records';
-import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
@@ -14,7 +13,7 @@ import { startsValidity, writeStamp } from '../stamp';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { batchOrigin, renewalTag } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
-import { LIVE } from './scripts/edition';
+import { recordSale } from './waiting-logins';
 
 /** A voucher that was used and can still log in, but has no end. */
 export interface Unstamped {
@@ -81,8 +80,7 @@ export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded 
       profile: user.profile,
       comment: user.comment,
     });
-    const [date = ''] = name.split(FIELD_SEPARATOR, 1);
-    await storedScripts.add(run, { name, source: date, comment: LIVE.salesComment });
+    await recordSale(run, name);
   }
   await setKeepingNote(run, user, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
 }

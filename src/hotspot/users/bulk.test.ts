@@ -77,11 +77,11 @@ describe.each(SERVERS)('over %s', (_, options) => {
   });
 });
 
-test('200 removals take four requests', async () => {
+test('200 removals take four requests, and one look for waiting logins', async () => {
   const { run, router, targets, names } = await setUp(201);
   await removeUsers(run, targets.slice(1));
   expect(names()).toEqual(['u0']);
-  expect(router.journal.requests).toHaveLength(4);
+  expect(router.journal.requests).toHaveLength(5);
 });
 
 test('each refused user gets the reason', async () => {

@@ -3,6 +3,7 @@ import { chunksOf } from '@/lib/chunks';
 import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
+import { waitingSeller } from '../expiry/waiting-logins';
 import { findUsers } from './find-users';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 
@@ -52,6 +53,7 @@ type Checked = Job & { user: HotspotUser };
 class Changer {
   private outcomes: ChangeOutcome[] = [];
   private takesLists = true;
+  private readonly sellWaiting = waitingSeller();
 
   /** Without `fields` it removes. */
   constructor(
@@ -66,10 +68,22 @@ class Changer {
     return untilStopped(this.outcomes, async () => {
       for (const group of chunksOf(jobs, USERS_PER_REQUEST)) {
         if (this.options.signal?.aborted) return;
-        await this.changeGroup(await this.check(group));
+        const due = await this.check(group);
+        await this.changeGroup(this.fields ? due : await this.keepSales(due));
         if (!this.options.signal?.aborted) this.report(group);
       }
     });
+  }
+
+  /** Leaves out a user whose waiting sale the router will not take, since it would go with the user. */
+  private async keepSales(group: Checked[]): Promise<Checked[]> {
+    for (const { index, user } of group) {
+      await this.sellWaiting(this.run, user).catch((error: unknown) => {
+        if (!isRefusal(error)) throw error;
+        this.outcomes[index] = { state: 'failed', error };
+      });
+    }
+    return group.filter(({ index }) => this.outcomes[index]?.state === 'pending');
   }
 
   private async changeGroup(group: Checked[]): Promise<void> {

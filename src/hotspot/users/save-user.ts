@@ -2,6 +2,7 @@ import type { Run } from '@/routeros/command';
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
 import { userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
+import { sellWaitingLogin } from '../expiry/waiting-logins';
 import { splitComment } from '../stamp';
 import { addUsers } from './add-users';
 import { findUsers, reservedNames } from './find-users';
@@ -56,9 +57,12 @@ export async function editUser(
   if (problem) return problem;
 
   const { note, ...fields } = edits;
+  // A login that waits for its stamp is known by the name and the comment, so it gets the stamp now.
+  const owed = renames || note !== undefined ? await sellWaitingLogin(run, await read()) : undefined;
   const current = await read();
-  const { stamp } = splitComment(current.comment);
-  const comment = note === undefined ? undefined : [stamp, note].filter(Boolean).join(' ');
+  const old = splitComment(current.comment);
+  const parts = [old.stamp || owed, note ?? old.note];
+  const comment = note === undefined && !owed ? undefined : parts.filter(Boolean).join(' ');
   await setKeepingNote(run, current, { ...fields, comment });
   return { user: await read() };
 }

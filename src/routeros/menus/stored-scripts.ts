@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { sleep } from '@/lib/sleep';
+import type { Run } from '../command';
 import { defineMenu } from './menu';
 
 /** Sales live here too, by the thousand: always list with a filter. */
@@ -8,6 +9,12 @@ export const storedScripts = defineMenu(
   type({ '.id': 'string', 'name?': 'string', 'comment?': 'string' }),
   (row) => ({ id: row['.id'], name: row.name ?? '', comment: row.comment ?? '' }),
 );
+
+/** Undefined when no script has this name. */
+export async function readScriptSource(run: Run, name: string): Promise<string | undefined> {
+  const print = { menu: storedScripts.path, verb: 'print', where: { name }, fields: ['source'] };
+  return (await run(print, { long: true }))[0]?.source;
+}
 
 const LOOK_AGAIN_MS = 500;
 

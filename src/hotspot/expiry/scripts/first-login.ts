@@ -5,7 +5,7 @@ import type { Edition } from './edition';
 // Pieces of script that the on-login hook and the monitor share. A first login that is still to be
 // stamped is an `$Order`: the plan's `orderHead`, then the sale's fields from the price to the plan.
 
-const ORDER_HEAD_LENGTH = 9;
+export const ORDER_HEAD_LENGTH = 9;
 
 /** `S` when the sale is recorded, then the validity in minutes, rounded up so that it never ends early. */
 export function orderHead(validity: number, recordsSales: boolean): string {
