@@ -53,7 +53,7 @@ test('a pasted link opens its site in the walled garden, until the rule is remov
   await see('pay.example.com');
   expect(router.rows('/ip/hotspot/walled-garden/ip')).toMatchObject([{ 'dst-host': 'pay.example.com' }]);
   await actOn(/^pay\.example\.com/, 'Remove rule');
-  await see('No free sites');
+  await see('The walled garden is empty');
 });
 
 test('a cookie is removed, and leases are searched by MAC address', async () => {

@@ -19,6 +19,7 @@ const UPKEEP = {
   devices: 'devices',
   expiry: 'timer-check-outline',
   import: 'file-import-outline',
+  'clear-sales': 'broom',
 } satisfies Record<string, IconName>;
 
 type Page = keyof typeof SELLING | keyof typeof UPKEEP;

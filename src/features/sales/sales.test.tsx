@@ -165,6 +165,15 @@ test('Export PDF shares the report, in which names stay text', async () => {
   expect(exportedText()).not.toContain('<script');
 });
 
+test("More leads straight to the old months, which leave out the router's own month", async () => {
+  await openSales('more');
+  await press('Clear old months');
+  await see('4 records to remove');
+  await press('Clear up to and including');
+  await see('February 2026');
+  await seeNo('March 2026');
+});
+
 test('old months are cleared only after a preview, an export and a confirmation, and stay in the reports', async () => {
   const { router } = await openSales();
   await press('More actions');

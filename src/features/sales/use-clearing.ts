@@ -10,12 +10,15 @@ import {
   type OldMonth,
 } from '@/hotspot/sales/clear';
 import { monthOf } from '@/hotspot/sales/days';
+import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
 import { toasts } from '@/platform/toast';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { clockOffsets } from '@/storage/tables/sales';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
+import { useStorage } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { useRouterNow } from './use-sales';
 import { useShareSales } from './use-share-sales';
@@ -35,6 +38,7 @@ interface Clearing {
 export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
   const { t } = useTranslation('sales');
   const { run, router } = useConnection();
+  const storage = useStorage();
   const confirm = useConfirm();
   const now = useRouterNow();
   const share = useShareSales();
@@ -43,7 +47,11 @@ export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
   const [removed, setRemoved] = useState(0);
   const months = useQuery({
     queryKey: ['sales', 'old-months'],
-    queryFn: () => findOldMonths(run, book, now),
+    async queryFn() {
+      // Which months are over is the router's to say, and Sales may never have been opened.
+      await noteRouterClock(run, storage, router.id);
+      return findOldMonths(run, book, routerNow(storage.get(clockOffsets, { routerId: router.id })));
+    },
     // Read once for each opening: what was previewed is what gets removed.
     staleTime: 'static',
     gcTime: 0,

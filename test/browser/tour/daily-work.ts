@@ -23,12 +23,17 @@ export async function dailyWork({ page, openSite, stop }) {
   await pressFirst(page, /^Sell 1-Day/);
   await stop('ticket', 'Sell another');
   await press(page, 'Sell another');
+  await stop('sell-recent', 'Recent sales');
   await press(page, 'Back');
 
   await press(page, 'Check a code');
   await stop('check-start', 'Why does it not work?');
   await fill(page, { Code: 'zzzzzzzz' });
   await stop('check-unknown', 'This code never existed');
+  await fill(page, { Code: 'kg' });
+  await stop('check-matches', 'Which one is it?');
+  await fill(page, { Code: router.rows(USERS, { uptime: '0s', profile: '1-Week' })[0].name });
+  await stop('check-fine', 'This code is fine.');
   await fill(page, { Code: router.rows(USERS, { 'limit-uptime': '1s' })[0].name });
   await stop('check-expired', 'This code has expired.');
   await press(page, 'Renew');
@@ -64,7 +69,7 @@ export async function lists({ page, openSite, stop }) {
   await press(page, 'Close');
   await press(page, 'Stop selecting');
   await pressFirst(page, /Until/);
-  await stop('user-edit', 'Valid until');
+  await stop('user-edit', 'Used uptime');
   await press(page, 'Back');
 
   await openTab(page, 'Active');
@@ -94,7 +99,7 @@ export async function vouchers({ page, openSite, stop }) {
   release();
   await stop('batch-partly-made', 'Retry failed');
   await press(page, 'Retry failed');
-  await page.getByText('24 ok').waitFor();
+  await stop('batch-made', '24 ok');
   await press(page, 'Print');
   await stop('print-sheet', /cards to a page/);
   await press(page, '58 mm');

@@ -51,7 +51,7 @@ export async function firstMinute({ page, simulate, stop }) {
 
   await page.goto(new URL('/nowhere', page.url()).href);
   await stop('not-found', 'There is no such page');
-  await press(page, 'Go to the router list');
+  await press(page, 'Go to routers');
   await routerCard(page).click();
   await stop('password', 'Password needed');
 }
