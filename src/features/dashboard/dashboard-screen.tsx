@@ -25,13 +25,14 @@ export function DashboardScreen(): ReactNode {
   const refresh = useRefreshAll();
   // Every other read waits for this one, so that nothing is ahead of it on a slow link.
   const online = useOnlineCount({ enabled: resource.data !== undefined });
+  const close = { label: t('common:close'), onPress: reboot.dismissError };
   return (
     <RouterScreen
       inTabs
       wide
       title={t('connection:tabs.dashboard')}
       onRefresh={refresh}
-      banner={reboot.error ? <ErrorNotice error={reboot.error} /> : undefined}
+      banner={reboot.error ? <ErrorNotice error={reboot.error} actions={[close]} /> : undefined}
       actions={
         <ActionMenu
           onSign

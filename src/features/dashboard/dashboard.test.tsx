@@ -99,6 +99,18 @@ test('Reboot asks first, and names the router', async () => {
   await waitFor(() => expect(asked(router, '/system')).toMatchObject([{ verb: 'reboot' }]));
 });
 
+test('an account that may not reboot is told which policy it lacks, until the notice is closed', async () => {
+  await openRouter('dashboard', { policies: ['read', 'write', 'api', 'rest-api'] });
+  await press('More actions');
+  await press('Reboot');
+  await see('Reboot Cafe?');
+  await press('Reboot');
+  await seeNo('Reboot Cafe?');
+  expect(await see(/the reboot policy/)).toBeOnTheScreen();
+  await press('Close');
+  await seeNo(/the reboot policy/);
+});
+
 test('traffic is not polled while another tab is in view', async () => {
   const { router } = await openRouter('dashboard', fast);
   await chart(1);

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { noteRebootOrder } from '@/hotspot/logs/watch-state';
 import { reboot } from '@/hotspot/monitor/reboot';
 import { toasts } from '@/platform/toast';
+import { failedWith } from '@/routeros/failure';
 import { useConfirm } from '@/ui/confirm';
+import { ExplainedError } from '@/ui/error-text';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
@@ -20,7 +22,9 @@ export function useReboot(): ActionState<[]> {
       danger: true,
     });
     if (!agreed) return;
-    await reboot(run);
+    await reboot(run).catch((error: unknown) => {
+      throw failedWith(error, 'forbidden') ? new ExplainedError(t('reboot.forbidden')) : error;
+    });
     toasts.show(t('reboot.started'));
     await noteRebootOrder(storage, router.id);
   });

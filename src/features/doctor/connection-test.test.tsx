@@ -165,7 +165,9 @@ test("the commands for an account carry a new password that stays the same, neve
   await testConnection({ ...PLAIN, fields: { Password: 'typed-secret' } });
   await press('Show router commands');
   await press('Copy commands');
-  expect(clipboard.text).toMatch(/policy=read,write,sensitive,api,rest-api\n.* password="[0-9a-f]{20}"$/);
+  expect(clipboard.text).toMatch(
+    /policy=read,write,sensitive,reboot,api,rest-api\n.* password="[0-9a-f]{20}"$/,
+  );
   await press('Close');
   await press('Show router commands');
   expect(await see(clipboard.text.split('\n')[1])).toBeOnTheScreen();

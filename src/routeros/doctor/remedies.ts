@@ -41,7 +41,7 @@ export function remediesFor(cause: Cause, service: Service, newPassword: string)
 
 export function createAccount({ protocol }: Service, password: string): Remedy {
   // RouterOS 6 does not know `rest-api`, and REST needs `api` as well.
-  const policy = `read,write,sensitive,api${protocol === 'rest' ? ',rest-api' : ''}`;
+  const policy = `read,write,sensitive,reboot,api${protocol === 'rest' ? ',rest-api' : ''}`;
   return {
     purpose: 'account',
     commands: [

@@ -4,8 +4,9 @@ export interface ActionState<Args extends unknown[]> {
   /** Ignored while an earlier call is still running. */
   start: (...args: Args) => void;
   busy: boolean;
-  /** Of the last call, until the next one starts. */
+  /** Of the last call, until the next one starts or it is dismissed. */
   error: unknown;
+  dismissError: () => void;
 }
 
 /** What a button needs around work that takes time and can fail. It is never repeated by itself. */
@@ -25,5 +26,6 @@ export function useAction<Args extends unknown[]>(
       )
       .finally(() => (running.current = false));
   };
-  return { start, busy: state.busy, error: state.error };
+  const dismissError = (): void => setState(({ busy }) => ({ busy }));
+  return { start, busy: state.busy, error: state.error, dismissError };
 }
