@@ -153,6 +153,16 @@ test('no spent voucher comes back usable, and a member comes back ready for rene
   }
 });
 
+test('stock is valued at the price that the takings count, not the one on the card', async () => {
+  const { router, target, backUp, wipe } = await openSite();
+  const terms = { ...DAY_PLAN, price: 20_000_000, sellingPrice: 22_000_000 };
+  await savePlan(target, { fields: { name: 'Week' }, terms });
+  addVoucher(router, 'card', { profile: 'Week' });
+  const source = await backUp();
+  wipe();
+  expect((await survey(target, source)).stock).toEqual({ count: 1, amount: 20_000_000 });
+});
+
 test('a limit on downloads alone is kept, and a part-used card without a stamp is not stock again', async () => {
   const { router, target, backUp, wipe } = await openSite();
   addVoucher(router, 'part', { profile: 'default', 'limit-bytes-out': '1000', 'bytes-out': '400' });

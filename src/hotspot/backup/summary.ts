@@ -3,7 +3,7 @@ import { batches } from '@/storage/tables/batches';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
-import { cardPrice, termsOf } from '../plan';
+import { termsOf } from '../plan';
 import { Ledger, type Total } from '../sales/ledger';
 import { totalOf } from '../sales/report';
 import { hasVoucherComment } from '../voucher-origin';
@@ -20,9 +20,9 @@ export interface RouterSummary {
   stock?: Total;
 }
 
-/** The unused vouchers among the users, at the price that their plan's cards show. */
+/** The unused vouchers among the users, at the price that the takings will count, as in Batches. */
 export async function stockOf(users: readonly SavedUser[], plans: readonly SavedPlan[]): Promise<Total> {
-  const prices = new Map(plans.map((plan) => [plan.name, cardPrice(termsOf(plan))]));
+  const prices = new Map(plans.map((plan) => [plan.name, termsOf(plan).price]));
   const stock = { count: 0, amount: 0 };
   await inSlices(users, ({ stage, disabled, comment, profile }) => {
     if (stage !== 'unused' || disabled || !hasVoucherComment(comment)) return;
