@@ -96,6 +96,9 @@ export function profileRules(
       const message = t('profiles:invalid.overBurst', { burst: typedSpeed(burst) });
       return context.error({ message, relativePath: [way] });
     }
-    return { name, speed, sharedUsers, sessionTimeout, terms };
+    // A selling price alone would count every sale as nothing. One that was already so is not touched.
+    const newSellingPrice = terms.sellingPrice === termsOf(profile).sellingPrice ? 0 : terms.sellingPrice;
+    const price = terms.price || newSellingPrice;
+    return { name, speed, sharedUsers, sessionTimeout, terms: { ...terms, price } };
   });
 }

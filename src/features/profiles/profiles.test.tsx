@@ -92,7 +92,7 @@ test('a plan that the router rejects shows its message, keeps the form and leave
 async function createPlan(options) {
   const opened = await openProfiles([], options);
   await press('Add');
-  await fill({ Name: 'Day', Price: '4000', 'Selling price': '5.000', Validity: '1d', 'Time limit': '3h' });
+  await fill({ Name: 'Day', Price: '4000', 'Selling price': '5.000', Validity: '1d', 'Uptime limit': '3h' });
   await press('Keep it as expired');
   await toggle('Lock to the first device');
   await press('Save');
@@ -112,6 +112,25 @@ test('a new plan is listed with its price, and counts as confirmed only after a 
   router.customers.login('k7m3p2');
   await press('Refresh');
   await see('Confirmed');
+});
+
+test('a plan that is given only a selling price counts its sales at that price', async () => {
+  const { router } = await openProfiles();
+  await press('Add');
+  await fill({ Name: 'Day', 'Selling price': '5000', Validity: '1d' });
+  await press('Save');
+  await see('Valid for 1d');
+  expect(router.find(PROFILES, 'Day')['on-login']).toMatch(/^:put \(",remc,5000,1d,5000,/);
+});
+
+test('a speed edit leaves the script of a Mikhmon plan that has only a selling price', async () => {
+  const onLogin = ':put (",remc,0,1d,5000,,Disable,");';
+  const { router } = await openProfiles([{ name: 'Day', 'on-login': onLogin }]);
+  await press(/^Day/);
+  await fill({ Download: '2M', Upload: '1M' });
+  await press('Save');
+  await waitFor(() => expect(router.find(PROFILES, 'Day')['rate-limit']).toBe('1M/2M'));
+  expect(router.find(PROFILES, 'Day')['on-login']).toBe(onLogin);
 });
 
 test('a login that was not stamped raises an alert', async () => {
