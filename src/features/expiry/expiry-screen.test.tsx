@@ -1,6 +1,8 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
-import { addMikhmonPlan, addVoucher } from '@test/support/plans';
+import { addMikhmonPlan, addVoucher, salesOf } from '@test/support/plans';
+import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
+import { NO_TERMS } from '@/hotspot/plan';
 
 const LONG_AGO = '2025-11-13 09:00:00';
 
@@ -76,6 +78,25 @@ test('a wrong clock is repaired from the phone, and a router with no plans says 
   await seeNo("The router's clock is wrong");
   expect(router.clock.now()).not.toMatch(/^1970/);
   await see('Nothing expires yet');
+});
+
+test('a sale that waits on a plan without a validity is shown, and recorded by Repair', async () => {
+  function prepare({ router }) {
+    const now = router.clock.now();
+    router.add(PROFILES, { name: 'Day', 'on-login': onLoginScript({ ...NO_TERMS, price: 2_000_000 }) });
+    addVoucher(router, 'k7m3p2');
+    router.clock.set('1970-01-02 00:10:00');
+    router.customers.login('k7m3p2');
+    router.clock.set(now);
+  }
+  const { router } = await openRouter('expiry', { site: 'empty', prepare });
+  await see('Sales are not being recorded');
+  await see('1 first login has not been counted');
+  await press('Repair');
+  await see('Record 1 missing sale, dated today.');
+  await press('Repair now');
+  await see("The router recorded a real login's sale.");
+  expect(salesOf(router)).toHaveLength(1);
 });
 
 test('a damaged stamp leads to its user, and is never offered for repair', async () => {

@@ -57,7 +57,7 @@ export function ExpiryScreen(): ReactNode {
             <Verdict check={check} />
             {repair && <ReadOnlyNotice />}
             <Findings check={check} />
-            <PlanList plans={check.plans} />
+            <PlanList check={check} />
           </>
         )}
       </QueryView>

@@ -34,6 +34,7 @@ export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
   const go = useGo();
   const { overdue, damaged, lowDisk } = check;
   const unstamped = check.unstamped.map(({ user }) => user);
+  const uncounted = check.uncounted.map(({ user }) => user);
   const [firstDamaged] = damaged;
   return (
     <>
@@ -45,6 +46,11 @@ export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
       {unstamped.length > 0 && (
         <Notice tone="danger" icon="infinity" title={t('unstamped', { count: unstamped.length })}>
           <UserNames users={unstamped} />
+        </Notice>
+      )}
+      {uncounted.length > 0 && (
+        <Notice tone="danger" title={t('uncounted', { count: uncounted.length })}>
+          <UserNames users={uncounted} />
         </Notice>
       )}
       {check.schedulerBlocked && (

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CheckedPlan } from '@/hotspot/expiry/check';
+import type { ExpiryCheck } from '@/hotspot/expiry/check';
+import type { Profile } from '@/routeros/menus/profiles';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import type { Tone } from '@/ui/theme';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
 
@@ -17,23 +19,60 @@ const TONES = {
   newer: 'info',
 } as const;
 
-export function PlanList({ plans }: { plans: readonly CheckedPlan[] }): ReactNode {
-  const { t } = useTranslation('expiry');
+const COUNTING = {
+  confirmed: { tone: 'good', label: 'confirmation.confirmed', text: 'counting.confirmed' },
+  unconfirmed: { tone: 'neutral', label: 'confirmation.unconfirmed', text: 'confirmationText.unconfirmed' },
+  failing: { tone: 'danger', label: 'confirmation.broken', text: 'counting.failing' },
+  outdated: { tone: 'danger', label: 'confirmation.broken', text: 'trouble.script-outdated' },
+  edited: { tone: 'danger', label: 'counting.notCounted', text: 'counting.edited' },
+  off: { tone: 'warning', label: 'counting.notCounted', text: 'counting.off' },
+} as const;
+
+interface RowProps {
+  profile: Profile;
+  tone: Tone;
+  label: string;
+  text: string;
+}
+
+function PlanRow({ profile, tone, label, text }: RowProps): ReactNode {
   const go = useGo();
-  if (plans.length === 0) return null;
+  return (
+    <ListRow title={profile.name} onPress={() => go.push(`profile/${profile.id}`)}>
+      <Row>
+        <Badge tone={tone} label={label} />
+      </Row>
+      <Text kind="small" color="muted">
+        {text}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function PlanList({ check: { plans, pricedPlans } }: { check: ExpiryCheck }): ReactNode {
+  const { t } = useTranslation('expiry');
+  // One that has lost its validity is in both lists.
+  const others = pricedPlans.filter(({ profile }) => !plans.some((plan) => plan.profile === profile));
+  if (plans.length + others.length === 0) return null;
   return (
     <Tile flush title={t('plans')} style={{ flexGrow: 0 }}>
       {plans.map(({ profile, fault, confirmation }) => {
         const state = fault === 'newer-scripts' ? 'newer' : fault ? 'broken' : (confirmation ?? 'theirs');
         return (
-          <ListRow key={profile.id} title={profile.name} onPress={() => go.push(`profile/${profile.id}`)}>
-            <Row>
-              <Badge tone={TONES[state]} label={t(`confirmation.${state}`)} />
-            </Row>
-            <Text kind="small" color="muted">
-              {t(fault ? `trouble.${fault}` : `confirmationText.${confirmation ?? 'theirs'}`)}
-            </Text>
-          </ListRow>
+          <PlanRow
+            key={profile.id}
+            profile={profile}
+            tone={TONES[state]}
+            label={t(`confirmation.${state}`)}
+            text={t(fault ? `trouble.${fault}` : `confirmationText.${confirmation ?? 'theirs'}`)}
+          />
+        );
+      })}
+      {others.map(({ profile, counting, doubtful }) => {
+        const { tone, label, text } = COUNTING[counting];
+        const doubt = doubtful > 0 ? ` ${t('counting.doubtful', { count: doubtful })}` : '';
+        return (
+          <PlanRow key={profile.id} profile={profile} tone={tone} label={t(label)} text={t(text) + doubt} />
         );
       })}
     </Tile>

@@ -19,8 +19,10 @@ import { CutOffNotice } from './cut-off-notice';
 function useSteps(repair: Repair): string[] {
   const { t } = useTranslation('expiry');
   const format = useFormat();
-  const counted = (step: 'move' | 'stamp' | 'record', { length: count }: readonly unknown[]): string[] =>
-    count > 0 ? [t(`repair.${step}`, { count })] : [];
+  const counted = (
+    step: 'move' | 'stamp' | 'mark' | 'record',
+    { length: count }: readonly unknown[],
+  ): string[] => (count > 0 ? [t(`repair.${step}`, { count })] : []);
   if (repair.kind === 'clock') {
     return [
       t('repair.clock', { time: format.wallTime(repair.clock.phoneNow) }),
@@ -32,9 +34,12 @@ function useSteps(repair: Repair): string[] {
     ...(repair.startsMonitor ? [t('repair.monitor')] : []),
     ...(names.length > 0 ? [t('repair.rewrite', { names: names.join(', ') })] : []),
     ...counted('stamp', repair.stamp),
+    ...counted('mark', repair.count),
     ...counted(
       'record',
-      repair.stamp.filter(({ terms, saleRecorded }) => terms.recordsSales && !saleRecorded),
+      [...repair.stamp, ...repair.count].filter(
+        ({ terms, saleRecorded }) => terms.recordsSales && !saleRecorded,
+      ),
     ),
   ];
 }

@@ -13,6 +13,7 @@ const LOOKS = {
   working: { name: 'check-decagram', color: 'good' },
   unproven: { name: 'progress-clock', color: 'accent' },
   broken: { name: 'alert-octagon', color: 'danger' },
+  uncounted: { name: 'alert-octagon', color: 'danger' },
   newer: { name: 'update', color: 'accent' },
   unused: { name: 'timer-off-outline', color: 'muted' },
 } as const;

@@ -14,7 +14,9 @@ import { confirmPlans, type Confirmation } from './confirmation';
 import { readSchedule, type Schedule } from './monitor-entry';
 import { expiryOf } from './past-due';
 import { planFault, type PlanFault } from './plan-trouble';
+import { recordsOnDemand } from './recorded-sales';
 import { scriptOwner, validityOf } from './script-owner';
+import { checkSales, type SalesCheck } from './uncounted';
 import { findUnstamped, type Unstamped } from './unstamped';
 
 export interface CheckedPlan {
@@ -24,7 +26,7 @@ export interface CheckedPlan {
   confirmation: Confirmation | undefined;
 }
 
-export interface ExpiryCheck {
+export interface ExpiryCheck extends SalesCheck {
   clock: ClockReading | undefined;
   schedulerBlocked: boolean;
   /** The bytes left, when the disk is nearly full. */
@@ -73,7 +75,9 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
   const confirmations = await confirmPlans(target, allProfiles, allUsers, context);
   // Our scripts hold back stamps for as long as they do not trust the clock.
   const judged = allProfiles.filter(({ id }) => clock?.trusted || !confirmations.has(id));
-  const unstamped = now === undefined ? [] : await findUnstamped(run, allUsers, judged, { ...context, now });
+  const readRecords = recordsOnDemand(run);
+  const unstamped =
+    now === undefined ? [] : await findUnstamped(readRecords, allUsers, judged, { ...context, now });
 
   const troubled = new Set(
     [...overdue, ...damaged, ...unstamped.map(({ user }) => user)].map(({ profile }) => profile),
@@ -87,6 +91,7 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
   });
 
   return {
+    ...(await checkSales(target, allProfiles, allUsers, context, readRecords)),
     clock,
     schedulerBlocked: allowed === false,
     lowDisk:
@@ -101,7 +106,17 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
 }
 
 /** `unproven` found nothing wrong, but has not seen a real login stamped on each of our plans. */
-export function expiryVerdict(check: ExpiryCheck): 'working' | 'unproven' | 'broken' | 'unused' | 'newer' {
+type Verdict = 'working' | 'unproven' | 'broken' | 'uncounted' | 'unused' | 'newer';
+
+export function expiryVerdict(check: ExpiryCheck): Verdict {
+  const verdict = verdictOnExpiry(check);
+  const losesSales = check.pricedPlans.some(
+    ({ counting }) => counting === 'failing' || counting === 'edited',
+  );
+  return losesSales && verdict !== 'broken' ? 'uncounted' : verdict;
+}
+
+function verdictOnExpiry(check: ExpiryCheck): Verdict {
   const { clock, plans } = check;
   if (check.overdue.length + check.unstamped.length + check.damaged.length > 0) return 'broken';
   if (plans.length === 0) return 'unused';

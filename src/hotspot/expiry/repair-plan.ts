@@ -7,6 +7,7 @@ import type { ClockReading } from './clock';
 import { mikhmonMonitor, monitorState } from './monitor-entry';
 import { isPastDue } from './past-due';
 import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
+import type { Uncounted } from './uncounted';
 import type { Unstamped } from './unstamped';
 
 /** Comes first and alone, since every other step depends on the time. */
@@ -26,6 +27,7 @@ export interface ScriptRepair {
   rewrite: Profile[];
   startsMonitor: boolean;
   stamp: Unstamped[];
+  count: Uncounted[];
   cutOff: HotspotUser[];
 }
 
@@ -52,7 +54,7 @@ function clockRepair({ users, plans }: ExpiryCheck, clock: ClockReading): ClockR
 
 /** Everything that a repair would touch, or undefined when it would change nothing. */
 export function planRepair(check: ExpiryCheck): Repair | undefined {
-  const { clock, schedule, unstamped, overdue } = check;
+  const { clock, schedule, unstamped, overdue, uncounted: count } = check;
   if (!clock || check.plans.some(({ fault }) => fault === 'newer-scripts')) return undefined;
   if (clock.fault === 'wrong') return clockRepair(check, clock);
 
@@ -73,8 +75,19 @@ export function planRepair(check: ExpiryCheck): Repair | undefined {
     ...unstamped.filter(({ expiresAt }) => expiresAt <= clock.now).map(({ user }) => user),
     ...check.users.filter((user) => newlyWatched.has(user.profile) && isPastDue(user, clock.now)),
   ]);
-  const idle = !startsMonitor && rewrite.length + unstamped.length + cutOff.size === 0;
+  rewrite.push(
+    ...check.pricedPlans.flatMap(({ profile, counting }) => (counting === 'outdated' ? profile : [])),
+  );
+  const idle = !startsMonitor && rewrite.length + unstamped.length + count.length + cutOff.size === 0;
   return idle
     ? undefined
-    : { kind: 'scripts', now: clock.now, rewrite, startsMonitor, stamp: unstamped, cutOff: [...cutOff] };
+    : {
+        kind: 'scripts',
+        now: clock.now,
+        rewrite,
+        startsMonitor,
+        stamp: unstamped,
+        count,
+        cutOff: [...cutOff],
+      };
 }

@@ -8,8 +8,10 @@ import { setClock } from './clock';
 import { cutOff } from './cut-off';
 import { installScript, startEnforcing } from './install';
 import { planRepair, type ClockRepair, type Repair, type ScriptRepair } from './repair-plan';
+import { validityOf } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
-import type { CannotEnforce } from './self-test';
+import { proveScripts, type CannotEnforce } from './self-test';
+import { countNow } from './uncounted';
 import { stampNow } from './unstamped';
 
 /** `changed`: the router is no longer as the preview showed it, and nothing was done. */
@@ -50,8 +52,10 @@ async function repairScripts(
   repair: ScriptRepair,
 ): Promise<RepairOutcome> {
   const { run } = target;
-  const needsMonitor = repair.startsMonitor || repair.rewrite.length > 0;
-  const failure = needsMonitor ? await startEnforcing(target, check.schedule) : undefined;
+  const needsMonitor = repair.startsMonitor || repair.rewrite.some((profile) => validityOf(profile) > 0);
+  let failure: CannotEnforce | undefined;
+  if (needsMonitor) failure = await startEnforcing(target, check.schedule);
+  else if (repair.rewrite.length > 0) failure = await proveScripts(target);
   if (failure) return failure;
   for (const profile of repair.rewrite) {
     const onLogin = onLoginScript(termsOf(profile));
@@ -59,6 +63,7 @@ async function repairScripts(
   }
   await ignoreAsProof(target, check, repair);
   for (const unstamped of repair.stamp) await stampNow(run, unstamped);
+  for (const uncounted of repair.count) await countNow(run, uncounted, repair.now);
 
   const removing = check.plans.filter(({ profile }) => {
     const terms = readPlanHeader(profile.onLogin);

@@ -1,18 +1,16 @@
 import { filterInSlices, inSlices } from '@/lib/in-slices';
-import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
-import { ifAvailable } from '@/routeros/menus/menu';
 import type { Profile } from '@/routeros/menus/profiles';
-import { listSalesRecords } from '@/routeros/menus/sales-records';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readPlanHeader, type PlanTerms } from '../plan';
-import { FIELD_SEPARATOR, readSale, writeSale } from '../sales/sale';
+import { writeSale } from '../sales/sale';
 import { startsValidity, writeStamp } from '../stamp';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { batchOrigin, renewalTag } from '../voucher-origin';
 import { voucherStatus, type StatusContext } from '../voucher-status';
+import { salesByUser, type ReadRecords } from './recorded-sales';
 import { recordSale } from './waiting-logins';
 
 /** A voucher that was used and can still log in, but has no end. */
@@ -25,7 +23,7 @@ export interface Unstamped {
 }
 
 export async function findUnstamped(
-  run: Run,
+  readRecords: ReadRecords,
   allUsers: readonly HotspotUser[],
   allProfiles: readonly Profile[],
   context: StatusContext & { now: WallTime },
@@ -36,24 +34,13 @@ export async function findUnstamped(
     ({ profile, comment, disabled }) =>
       termsOf.get(profile)?.validity && startsValidity(comment) && !disabled,
   );
-  if (open.length === 0) return [];
-  const records = (await ifAvailable(listSalesRecords(run))) ?? [];
-  // Nearly every record is of a stamped user, and is not worth reading in full.
-  const wanted = new Set(open.map(({ name }) => name.split(FIELD_SEPARATOR, 1)[0]));
-  const theirs: string[] = [];
-  await inSlices(records, ({ name }) => wanted.has(name.split(FIELD_SEPARATOR, 3)[2]) && theirs.push(name));
-  const sales = groupBy(
-    theirs.flatMap((name) => readSale(name) ?? []),
-    ({ user }) => user,
-  );
+  const salesOf = await salesByUser(readRecords, open);
 
   const found: Unstamped[] = [];
   await inSlices(open, (user) => {
     const terms = termsOf.get(user.profile);
     const { stage, problem } = voucherStatus(user, context);
-    const logins = (sales.get(user.name) ?? [])
-      .filter(({ comment }) => comment === user.comment)
-      .map(({ at }) => at);
+    const logins = salesOf(user).map(({ at }) => at);
     // Only a batch's or a renewal's comment belongs to one sale. Any other may be from before a reset.
     const isUnique = batchOrigin(user.comment) ?? renewalTag(user.comment);
     const firstLogin = isUnique && logins.length > 0 ? Math.min(...logins) : undefined;
@@ -69,18 +56,18 @@ export async function findUnstamped(
 export async function stampNow(run: Run, { user, terms, expiresAt, saleRecorded }: Unstamped): Promise<void> {
   // The router may have stamped it since it was read.
   if ((await users.get(run, user.id))?.comment !== user.comment) return;
-  if (terms.recordsSales && !saleRecorded) {
-    const name = writeSale({
-      at: expiresAt - terms.validity,
-      user: user.name,
-      price: terms.price,
-      address: '',
-      macAddress: '',
-      validity: writeDuration(terms.validity),
-      profile: user.profile,
-      comment: user.comment,
-    });
-    await recordSale(run, name);
-  }
+  if (terms.recordsSales && !saleRecorded)
+    await recordMissedSale(run, user, terms, expiresAt - terms.validity);
   await setKeepingNote(run, user, { comment: writeStamp({ expiresAt, style: 'named', note: user.comment }) });
+}
+
+/** Nothing tells the device of a login that the hook missed. */
+export function recordMissedSale(run: Run, user: HotspotUser, terms: PlanTerms, at: WallTime): Promise<void> {
+  const { name, profile, comment } = user;
+  const validity = terms.validity > 0 ? writeDuration(terms.validity) : '';
+  const device = { address: '', macAddress: '' };
+  return recordSale(
+    run,
+    writeSale({ at, user: name, price: terms.price, ...device, validity, profile, comment }),
+  );
 }

@@ -25,6 +25,10 @@ export function isUsedUp(
 
 type Move = 'imported' | 'restored';
 
+/** Whether the comment is that of a voucher which was already in use when it came to this router. */
+export const wasCarriedOver = (comment: string): boolean =>
+  /^(imported|restored)/.test(renewalTag(comment) ?? '');
+
 /** With its counters at zero, a used voucher must pass neither for stock nor for a new sale. */
 function usedComment(comment: string, how: Move, terms: PlanTerms): string {
   if (!startsValidity(comment)) return comment;

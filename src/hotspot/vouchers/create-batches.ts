@@ -2,7 +2,7 @@ import { chunksOf } from '@/lib/chunks';
 import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
-import { termsOf } from '../plan';
+import { countsSales, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { ALPHABETS, randomText } from './codes';
 import { freshCodes } from './fresh-codes';
@@ -48,6 +48,7 @@ export async function createBatches(
   const now = Date.now();
   const made = [...chunksOf(names, count)].map((group, index): Batch => ({
     ...terms,
+    countsSales: countsSales(termsOf(plan)),
     counterSale,
     id: unusedId(usedIds),
     // Keeps the batches of one run in order.

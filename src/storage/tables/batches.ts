@@ -31,7 +31,7 @@ const batch = type({
   price: 'number',
   sellingPrice: 'number',
   validity: 'number',
-  /** Kept for a counter sale. */
+  /** Absent from older batches, other than counter sales. */
   'countsSales?': 'boolean',
   /** The one hotspot server that its vouchers work on. */
   'server?': 'string',
