@@ -29,6 +29,8 @@ export interface StatusContext {
   sessionsByUser: ReadonlyMap<string, readonly Session[]>;
   /** Names of the profiles that stamp at first login. */
   expiringProfiles: ReadonlySet<string>;
+  /** Knows of logins that the user's own row does not show, as after a power cut. */
+  usedBefore?: (user: HotspotUser) => boolean;
 }
 
 /** Some routers may add a session to its user's totals as it runs. Its own time left then gives that away. */
@@ -71,7 +73,7 @@ export function voucherStatus(user: HotspotUser, context: StatusContext): Vouche
 
   // A renewed voucher has clean counters, but it is somebody's and never stock again.
   const started = wasUsed || stamp !== undefined || user.unreadable || renewalTag(user.comment) !== undefined;
-  const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
+  const stage = finishedBy ? 'finished' : started || context.usedBefore?.(user) ? 'in-use' : 'unused';
   return { stage, finishedBy, online, timeUsed, dataUsed, timeLeft, dataLeft, expiresAt, problem };
 }
 

@@ -62,7 +62,7 @@ test('an expired code tells its story as it is typed, and Renew counts one sale'
   ])
     await see(text);
 
-  await submit('Renew', { 'Time limit': '3h' });
+  await submit('Renew', { 'Uptime limit': '3h' });
   await see(FINE);
   await see('Yes, no login since');
   expect([login(router), router.find(USERS, CODE)['limit-uptime'], salesOf(router).length]).toEqual([
@@ -188,6 +188,12 @@ test('a code that was seen online is flagged, although a power cut left no trace
   await launchApp(`/router/${routerId}/check`);
   await check(CODE, 'Used, but it has no expiry');
   await see(/Counters may have been lost/);
+  await screen.unmount();
+
+  await launchApp(`/router/${routerId}/users`);
+  await see('In use');
+  await press('Unused');
+  await waitFor(() => expect(screen.queryByText(CODE)).toBeNull());
 });
 
 test('a link opens one user, and a read-only account cannot change it', async () => {

@@ -1,6 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { noteOnline } from '@/hotspot/sessions/sightings';
+import { noteOnline, seenOnline } from '@/hotspot/sessions/sightings';
 import { statusContext } from '@/hotspot/status-context';
 import type { StatusContext } from '@/hotspot/voucher-status';
 import type { Run } from '@/routeros/command';
@@ -9,6 +9,7 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource, type Resource } from '@/routeros/menus/resource';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { sightings } from '@/storage/tables/sightings';
 import { useStorage } from '@/ui/stored';
 import { useConnection } from './connection';
 import { useReadAhead, useRouterQuery } from './use-router-query';
@@ -56,11 +57,15 @@ export function useStatusContext(): StatusContext | undefined {
   const now = useRouterClock().data;
   const online = useSessions().data;
   const allProfiles = useProfiles().data;
-  return useMemo(
-    () =>
-      now !== undefined && online && allProfiles
-        ? statusContext(now ?? undefined, online, allProfiles)
-        : undefined,
-    [now, online, allProfiles],
-  );
+  const storage = useStorage();
+  const routerId = useConnection().router.id;
+  const queries = useQueryClient();
+  return useMemo(() => {
+    if (now === undefined || !online || !allProfiles) return undefined;
+    // Neither is watched: a new sighting is of someone in `online`, and each new context lists every user again.
+    const board = queries.getQueryState<Resource>(RESOURCE.key);
+    const bootedAt = board?.data && board.dataUpdatedAt - board.data.uptime * 1000;
+    const usedBefore = seenOnline(storage.get(sightings, { routerId }), bootedAt);
+    return { ...statusContext(now ?? undefined, online, allProfiles), usedBefore };
+  }, [now, online, allProfiles, storage, routerId, queries]);
 }

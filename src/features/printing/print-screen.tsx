@@ -1,6 +1,7 @@
-import { useId, useMemo, type ReactNode } from 'react';
+import { useId, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isReadable, readVouchers, type Voucher } from '@/hotspot/printing/voucher';
+import { readChosenVouchers } from '@/hotspot/printing/chosen-vouchers';
+import { isReadable, type Voucher } from '@/hotspot/printing/voucher';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { FieldFrame } from '@/ui/forms/input';
@@ -12,6 +13,7 @@ import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
 import { useRouterQuery } from '../connection/use-router-query';
+import { useRouterTarget } from '../connection/use-router-target';
 import { PrintReceipts } from './print-receipts';
 import { PrintSheets } from './print-sheets';
 import { useChoices } from './use-choices';
@@ -23,17 +25,37 @@ const NONE: Voucher[] = [];
 export function PrintScreen(): ReactNode {
   const job = usePrintJob();
   if (job && 'userIds' in job) return <PrintUsers ids={job.userIds} />;
-  return <PrintVouchers vouchers={job?.vouchers ?? NONE} gone={0} />;
+  return <PrintVouchers vouchers={job?.vouchers ?? NONE} />;
 }
 
 function PrintUsers({ ids }: { ids: readonly string[] }): ReactNode {
   const { t } = useTranslation('printing');
+  const target = useRouterTarget();
+  const [usedToo, setUsedToo] = useState(false);
   const query = useRouterQuery({
     key: ['vouchers-to-print', useId()],
-    read: (run) => readVouchers(run, ids),
+    read: (run) => readChosenVouchers({ ...target, run }, ids),
     freshSeconds: Infinity,
   });
-  if (query.data) return <PrintVouchers vouchers={query.data} gone={ids.length - query.data.length} />;
+  const found = query.data;
+  const vouchers = useMemo(() => found?.filter(({ used }) => usedToo || !used), [found, usedToo]);
+  if (found && vouchers) {
+    const [gone, used] = [ids.length - found.length, found.length - vouchers.length];
+    const notices = gone + used > 0 && (
+      <>
+        {gone > 0 && <Notice tone="warning" title={t('gone', { count: gone })} />}
+        {used > 0 && (
+          <Notice
+            tone="warning"
+            title={t('used.title', { count: used })}
+            text={t('used.text')}
+            actions={[{ label: t('used.include'), onPress: () => setUsedToo(true) }]}
+          />
+        )}
+      </>
+    );
+    return <PrintVouchers vouchers={vouchers} notices={notices} />;
+  }
   return (
     <RouterScreen title={t('title')}>
       <QueryView query={query}>{() => null}</QueryView>
@@ -41,7 +63,13 @@ function PrintUsers({ ids }: { ids: readonly string[] }): ReactNode {
   );
 }
 
-function PrintVouchers({ vouchers: all, gone }: { vouchers: readonly Voucher[]; gone: number }): ReactNode {
+function PrintVouchers({
+  vouchers: all,
+  notices,
+}: {
+  vouchers: readonly Voucher[];
+  notices?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation('printing');
   const go = useGo();
   const choosing = useChoices();
@@ -52,14 +80,16 @@ function PrintVouchers({ vouchers: all, gone }: { vouchers: readonly Voucher[]; 
       {hidden > 0 && (
         <Notice tone="warning" title={t('hidden.title', { count: hidden })} text={t('hidden.text')} />
       )}
-      {gone > 0 && <Notice tone="warning" title={t('gone', { count: gone })} />}
+      {notices}
     </>
   );
   if (vouchers.length === 0) {
     return (
       <RouterScreen neverStale title={t('title')}>
         {leftOut}
-        {hidden === 0 && <EmptyState icon="printer" title={t('empty.title')} text={t('empty.text')} />}
+        {hidden === 0 && !notices && (
+          <EmptyState icon="printer" title={t('empty.title')} text={t('empty.text')} />
+        )}
       </RouterScreen>
     );
   }

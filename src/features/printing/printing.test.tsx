@@ -72,6 +72,16 @@ test('a deleted user is left out, and a hotspot without HTTP PAP gets a warning'
   await see('The QR code will not log customers in');
 });
 
+test('a voucher that was used since the list was read is printed only on request', async () => {
+  await openPrint({ beforePrint: (router) => router.customers.login(CODES[0]) });
+  await see('1 voucher has been used, and was left out');
+  await press('Print');
+  await waitFor(() => expect(printDialog.printed).toHaveLength(1));
+  expect(CODES.map((code) => printDialog.printed[0].html.includes(code))).toEqual([false, true]);
+  await press('Include used vouchers');
+  await see('2 vouchers');
+});
+
 test('receipts go to the network printer that was typed in', async () => {
   const printer = await startPrinter();
   await openPrint();

@@ -7,8 +7,8 @@ import { sessions, type Session } from '@/routeros/menus/sessions';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
 import { readCount } from '@/routeros/values/scalars';
 import type { RouterTarget } from '../router-target';
-import { copySales } from '../sales/sync';
 import { statusContext } from '../status-context';
+import { readErasedUse } from '../stock/erased-use';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import type { SavedUser, Snapshot } from './snapshot';
 
@@ -56,14 +56,16 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
   const [routerTime, allProfiles] = await Promise.all([readClock(run), profiles.list(run)]);
   const rows = await run({ menu: userDetails.path, verb: 'print', fields: FIELDS }, { long: true });
   // After the users: a session that ends in between must not be counted in both.
-  const context = statusContext(routerTime, await sessions.list(run), allProfiles);
+  const online = await sessions.list(run);
+  const named = rows.map(({ name = '', comment = '' }) => ({ name, comment }));
+  const usedBefore = await readErasedUse(target, named);
+  const context = { ...statusContext(routerTime, online, allProfiles), usedBefore };
   const showsPasswords = rows.some(({ password = '' }) => /[^*]/.test(password));
   const users: SavedUser[] = [];
   await inSlices(identified(rows), (row) => {
     const user = savedUserOf(row, context, showsPasswords);
     if (user) users.push(user);
   });
-  await copySales(target);
   const plans = allProfiles.map(({ name, rateLimit, sharedUsers, sessionTimeout, onLogin }) => ({
     name,
     rateLimit,

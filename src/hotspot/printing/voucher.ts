@@ -1,10 +1,8 @@
-import type { Run } from '@/routeros/command';
-import { profiles, type Profile } from '@/routeros/menus/profiles';
-import { userDetails, type UserFields } from '@/routeros/menus/users';
+import type { Profile } from '@/routeros/menus/profiles';
+import type { UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
 import { cardPrice, termsOf } from '../plan';
-import { findUsers } from '../users/find-users';
 import { EXPIRED_MARK } from '../voucher-status';
 
 /** What a customer is handed. Times are seconds, and 0 is unset. */
@@ -43,15 +41,4 @@ export function userVoucher(user: UserFields & { name: string }, profile: Profil
 export function batchVoucher(batch: Batch, { name, password = name }: BatchCode): ReadableVoucher {
   const { profile: plan, validity, timeLimit, dataLimit } = batch;
   return { code: name, password, plan, validity, timeLimit, dataLimit, price: cardPrice(batch) };
-}
-
-/** Lists leave passwords out, so these users are read again. Those that are gone are left out. */
-export async function readVouchers(run: Run, ids: readonly string[]): Promise<Voucher[]> {
-  const [plans, found] = await Promise.all([profiles.list(run), findUsers(run, userDetails, 'id', ids)]);
-  const planByName = new Map(plans.map((plan) => [plan.name, plan]));
-  const userById = new Map(found.map((user) => [user.id, user]));
-  return ids.flatMap((id) => {
-    const user = userById.get(id);
-    return user ? [userVoucher(user, planByName.get(user.profile))] : [];
-  });
 }

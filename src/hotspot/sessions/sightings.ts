@@ -1,7 +1,9 @@
 import type { Session } from '@/routeros/menus/sessions';
+import type { HotspotUser } from '@/routeros/menus/users';
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
-import { sightings } from '@/storage/tables/sightings';
+import { sightings, type Sighting } from '@/storage/tables/sightings';
+import { batchOrigin } from '../voucher-origin';
 
 const SAVE_EVERY_MS = 60_000;
 /** Twice the sessions of the largest capped licence. */
@@ -20,4 +22,23 @@ export function noteOnline(storage: Storage, routerId: string, online: readonly 
     ];
     return [put(sightings, { routerId }, all.slice(0, KEPT))];
   });
+}
+
+/**
+ * Whether the phone has seen this very user online. A batch's codes are new names, but any other user may be
+ * a later namesake, so it counts only if the router has restarted since: `bootedAt`, by the phone's clock.
+ */
+export function seenOnline(
+  seen: readonly Sighting[] = [],
+  bootedAt = -Infinity,
+): (user: Pick<HotspotUser, 'name' | 'comment'>) => boolean {
+  const lastSeen = new Map(seen.map(({ user, at }) => [user, at]));
+  return ({ name, comment }) => {
+    const at = lastSeen.get(name);
+    if (at === undefined) return false;
+    const origin = batchOrigin(comment);
+    if (!origin) return bootedAt >= at;
+    // Mikhmon's short codes come round again.
+    return origin.maker === 'app' || at >= (origin.madeOn ?? 0) * 1000;
+  };
 }

@@ -4,6 +4,7 @@ import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Sighting } from '@/storage/tables/sightings';
 import type { Ledger } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
+import { seenOnline } from '../sessions/sightings';
 import { batchComment, batchOrigin, hasVoucherComment } from '../voucher-origin';
 import type { VoucherStatus } from '../voucher-status';
 import { isCounterSale } from './counter-sales';
@@ -17,8 +18,8 @@ export interface History {
   sales: ReadonlyMap<string, readonly Sale[]>;
   /** The batch of each name's latest sale. Mikhmon's short codes come round again. */
   soldFrom: ReadonlyMap<string, string>;
-  /** When the phone last saw each name online, in milliseconds. */
-  seenOnline: ReadonlyMap<string, number>;
+  /** A power cut can make a used voucher look new. */
+  wasSeenOnline: ReturnType<typeof seenOnline>;
 }
 
 /**
@@ -50,21 +51,13 @@ export async function readHistory(
     sales.get(key)?.push(sale);
     soldFrom.set(sale.user, key);
   });
-  return { ours, issued, sales, soldFrom, seenOnline: new Map(seen.map(({ user, at }) => [user, at])) };
+  return { ours, issued, sales, soldFrom, wasSeenOnline: seenOnline(seen) };
 }
 
 export interface Placed {
   /** Undefined for a user of no batch. */
   key: string | undefined;
   standing: Standing;
-}
-
-/** A power cut can make a used voucher look new. A sighting from before its batch was of an earlier namesake. */
-function wasSeenOnline({ name, comment }: HotspotUser, { seenOnline }: History): boolean {
-  const at = seenOnline.get(name);
-  if (at === undefined) return false;
-  const origin = batchOrigin(comment);
-  return origin?.maker !== 'mikhmon' || at >= (origin.madeOn ?? 0) * 1000;
 }
 
 export function placeUser(user: HotspotUser, status: VoucherStatus, history: History): Placed {
@@ -80,7 +73,7 @@ export function placeUser(user: HotspotUser, status: VoucherStatus, history: His
     named !== undefined &&
     named === comment &&
     named !== soldFrom &&
-    !wasSeenOnline(user, history) &&
+    !history.wasSeenOnline(user) &&
     !user.disabled &&
     !isCounterSale(named) &&
     issued?.code.handedOverAt === undefined;

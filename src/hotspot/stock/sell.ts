@@ -16,6 +16,7 @@ import { markDeleted } from '../vouchers/deletions';
 import { resumeBatches } from '../vouchers/resume-batches';
 import { sendBatches, type BatchOptions, type BatchRun } from '../vouchers/send-batches';
 import { cutOffSales, SALE_ID_PREFIX } from './counter-sales';
+import { readErasedUse } from './erased-use';
 import type { Offer } from './plans-on-sale';
 
 /** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
@@ -100,8 +101,9 @@ export async function cancelSale(target: RouterTarget, saleId: string): Promise<
   const context = await readStatusContext(run);
   const found = await findUsers(run, users, 'name', [code.name]);
   const own = found.filter((user) => isOwnUser(voucherOf(sale, code), user));
+  const usedBefore = own.length > 0 ? await readErasedUse(target, own) : undefined;
   // The Users tab lists it, so someone may have given it out from there.
-  if (own.some((user) => voucherStatus(user, context).stage !== 'unused')) {
+  if (own.some((user) => voucherStatus(user, { ...context, usedBefore }).stage !== 'unused')) {
     await changeCode(target, saleId, (latest) => ({
       ...latest,
       state: 'confirmed',

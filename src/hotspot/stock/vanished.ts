@@ -1,6 +1,7 @@
 import { inSlices } from '@/lib/in-slices';
 import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
+import { batchComment } from '../voucher-origin';
 import { confirmedCodes, voucherOf } from '../vouchers/batch';
 import type { History } from './history';
 
@@ -22,7 +23,8 @@ export async function findVanished(
     if (!traceable.includes(batch.profile)) return;
     for (const code of confirmedCodes(batch)) {
       const issued = !batch.counterSale || code.handedOverAt !== undefined;
-      const used = history.soldFrom.has(code.name) || history.seenOnline.has(code.name);
+      const comment = batchComment(batch.id);
+      const used = history.soldFrom.has(code.name) || history.wasSeenOnline({ name: code.name, comment });
       if (issued && !used && !onRouter.has(code.name)) vanished.push(voucherOf(batch, code));
     }
   });
