@@ -1,16 +1,22 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { createInstance } from 'i18next';
 import { MOST_FILE_BYTES, MOST_ROWS, readUserFile } from '@/hotspot/import/read-user-file';
-import english from '@/ui/translations/en/transfer.json';
+import transfer from '@/ui/translations/en/transfer.json';
 
 const USAGE = `Usage: npm run --silent read-users -- FILE
 
 Prints the users and the bad rows of a CSV file as JSON. It contacts no router.
 Exits with 1 when the file is refused.`;
 
-function fill(sentence: string, values: object): string {
-  return sentence.replace(/{{(\w+)[^}]*}}/g, (_, name: string) => String(Reflect.get(values, name)));
-}
+const translator = createInstance();
+void translator.init({
+  lng: 'en',
+  resources: { en: { transfer } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+const t = translator.getFixedT('en', 'transfer');
 
 async function main([name, ...more]: string[]): Promise<void> {
   if (name === '--help') return console.log(USAGE);
@@ -20,14 +26,14 @@ async function main([name, ...more]: string[]): Promise<void> {
   const tooLarge = (await stat(path)).size > MOST_FILE_BYTES;
   const file = tooLarge ? ({ refused: 'too-large' } as const) : await readUserFile(await readFile(path));
   if ('refused' in file) {
-    const { title, text } = english.refused[file.refused];
     const limits = { size: `${MOST_FILE_BYTES / 1024 ** 2} MB`, rows: MOST_ROWS };
+    const message = `${t(`refused.${file.refused}.title`)}. ${t(`refused.${file.refused}.text`, limits)}`;
     process.exitCode = 1;
-    return console.log(JSON.stringify({ ...file, message: fill(`${title}. ${text}`, limits) }, null, 2));
+    return console.log(JSON.stringify({ ...file, message }, null, 2));
   }
   const badRows = file.bad.map((row) => {
-    const column = 'column' in row && row.column && english.columns[row.column];
-    return { ...row, message: fill(english.causes[row.cause], { ...row, column }) };
+    const column = 'column' in row && row.column && t(`columns.${row.column}`);
+    return { ...row, message: t(`causes.${row.cause}`, { replace: { ...row, column } }) };
   });
   const { ignoredColumns, guessedWord } = file;
   const users = file.rows.map(({ user }) => user);
