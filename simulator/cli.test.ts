@@ -1,11 +1,9 @@
+import { simulate } from '@test/support/simulators';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { runConsoleLine } from './cli-console';
 import { parseCommandLine } from './cli-options';
-import { start, stopAll } from './listeners/test-clients';
-
-afterEach(stopAll);
 
 async function run(args, input = '') {
   const child = spawn(process.execPath, [
@@ -38,7 +36,7 @@ test('starts, says what to type into the app, and moves the clock', async () => 
 });
 
 test('names a busy port', async () => {
-  const { ports } = await start();
+  const { ports } = await simulate();
   expect(await run(['--port', String(ports.http)])).toMatchObject({
     code: 1,
     errors: expect.stringContaining(`Port ${ports.http} is already in use`),
@@ -66,7 +64,7 @@ test.each([
 });
 
 test('a typed command that fails says why', async () => {
-  const simulator = await start();
+  const simulator = await simulate();
   expect(runConsoleLine(simulator, 'login B771204')).toBe('Refused: your uptime limit is reached.');
   expect(runConsoleLine(simulator, 'advance soon')).toContain('not a duration');
   expect(runConsoleLine(simulator, 'dance')).toContain('Type a command');

@@ -1,10 +1,11 @@
-import { expireCookies } from './hosts';
+import { expireCookies } from './cookies';
 import type { Machine } from './machine';
 import { SCHEDULER } from './paths';
 import { nextRun, runEntry } from './scheduler';
-import { countUsage, endOf, endSession } from './sessions';
+import { endOf, endSession } from './sessions';
 import type { StoredRow } from './table';
 import { isoDate, parseDuration, timeOfDay, toSeconds, toWall, type Span } from './time';
+import { countUsage } from './usage';
 
 const RUNS_PER_JUMP = 30;
 

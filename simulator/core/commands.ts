@@ -1,5 +1,6 @@
 import type { Reply, Request } from './journal';
-import type { Caller, Machine, Menu } from './machine';
+import type { Caller, Machine } from './machine';
+import type { Menu } from './menu';
 import { compileQuery } from './query';
 import { addRow, menuAt, readRecord, removeRow, rowAt, setRow, viewer } from './rows';
 import type { Row } from './table';

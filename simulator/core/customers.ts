@@ -1,20 +1,20 @@
+import { admit, loginMethods } from './admission';
 import type { Clock } from './clock';
-import { bindingType, connectHost, giveCookie, serverProfileOf, type Device } from './hosts';
+import { giveCookie, removeCookies } from './cookies';
+import { bindingType, connectHost, serverProfileOf, type Device } from './hosts';
+import { logHotspot } from './log';
 import type { Machine, Session } from './machine';
-import { COOKIES, HOSTS, SERVERS, USERS } from './paths';
+import { COOKIES, HOSTS, SERVERS } from './paths';
 import {
   endSession,
-  logHotspot,
   profileOf,
-  removeCookies,
   runSessionHook,
-  secondsLeft,
   sessionsOf,
+  sessionsOnDevice,
   startSession,
   transfer,
-  userBytesLeft,
 } from './sessions';
-import type { Row, StoredRow } from './table';
+import type { Row } from './table';
 import type { Span } from './time';
 
 export interface LoginAttempt extends Device {
@@ -26,8 +26,6 @@ export interface LoginAttempt extends Device {
 
 export type LoginResult =
   { ok: true; id: string; address: string; mac: string } | { ok: false; reason: string };
-
-export const NO_CHALLENGE = 'web browser did not send challenge response (try again, enable JavaScript)';
 
 const admitted = ({ row }: Session): LoginResult => ({
   ok: true,
@@ -63,18 +61,17 @@ export class Customers {
     if (machine.table(SERVERS).find(server)?.disabled !== 'false')
       return { ok: false, reason: 'hotspot is not running' };
     if (bindingType(machine, mac) === 'blocked') return { ok: false, reason: 'device is blocked' };
-    const online = [...machine.sessions.values()].find(({ row }) => row['mac-address'] === mac);
+    const [online] = sessionsOnDevice(machine, mac);
     if (online?.row.user === name) return admitted(online);
     if (online) endSession(machine, online, 'user request');
 
     logHotspot(machine, name, address, `trying to log in by ${method}`);
-    const user = this.userCalled(name, server);
-    const reason = this.refusal(user, host, method, password);
-    if (reason !== undefined || !user) {
-      logHotspot(machine, name, address, `login failed: ${reason}`);
-      return { ok: false, reason: reason ?? '' };
+    const verdict = admit(machine, host, { name, password, method });
+    if ('reason' in verdict) {
+      logHotspot(machine, name, address, `login failed: ${verdict.reason}`);
+      return { ok: false, reason: verdict.reason };
     }
-    const session = startSession(machine, user, host, method);
+    const session = startSession(machine, verdict.user, host, method);
     logHotspot(machine, name, address, 'logged in', true);
     machine.recording?.customerLogins.push({ name, mac, time: this.clock.now() });
     if (method.startsWith('http')) this.giveCookies(session);
@@ -135,41 +132,9 @@ export class Customers {
     return mac;
   }
 
-  private userCalled(name: string, server: string): StoredRow | undefined {
-    const users = this.machine.table(USERS);
-    const namesakes = this.machine.quirks.userNameCase === 'ignored' ? users.like(name) : users.named(name);
-    return namesakes.find((user) => user.server === server) ?? namesakes.find((user) => !user.server);
-  }
-
-  private refusal(
-    user: Row | undefined,
-    host: Row,
-    method: string,
-    password: string | undefined,
-  ): string | undefined {
-    if (!serverProfileOf(this.machine, host.server)['login-by']?.split(',').includes(method))
-      return NO_CHALLENGE;
-    if (
-      !user ||
-      user.disabled === 'true' ||
-      user.default ||
-      (password !== undefined && password !== (user.password ?? ''))
-    )
-      return 'invalid username or password';
-    if (user['mac-address'] && user['mac-address'] !== host['mac-address'])
-      return `user ${user.name} is not allowed to log in from this MAC address`;
-    if (secondsLeft(user) <= 0) return 'your uptime limit is reached';
-    if (userBytesLeft(user).some(([, left]) => left <= 0))
-      return `user ${user.name} has reached traffic limit`;
-    const devices = Number(profileOf(this.machine, user)['shared-users']);
-    if (sessionsOf(this.machine, user.name ?? '').length >= devices)
-      return 'no more sessions are allowed for user';
-    return undefined;
-  }
-
   private giveCookies({ row, user }: Session): void {
     const server = serverProfileOf(this.machine, row.server);
-    const methods = server['login-by']?.split(',') ?? [];
+    const methods = loginMethods(this.machine, row.server);
     const profile = profileOf(this.machine, user);
     if (methods.includes('cookie')) giveCookie(this.machine, row, false, server['http-cookie-lifetime']);
     if (methods.includes('mac-cookie') && profile['add-mac-cookie'] === 'true')

@@ -1,4 +1,5 @@
-import type { Field } from './machine';
+import type { Field } from './menu';
+import { SERVERS } from './paths';
 import { formatDuration, parseDuration, parseUnits } from './time';
 import { Trap } from './trap';
 
@@ -91,6 +92,10 @@ export const reference =
     if (!found[0]) throw new Trap(`input does not match any value of ${name}`);
     return found[0].name;
   };
+
+export const server = unsetBy(['all'], reference(SERVERS));
+export const addressPool = unsetBy(['none'], reference('/ip/pool'));
+export const timeout = or('none', duration);
 
 export const texts = (names: string): Record<string, Field> =>
   Object.fromEntries(names.split(' ').map((name) => [name, optionalText]));

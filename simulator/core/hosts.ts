@@ -1,8 +1,8 @@
 import type { Machine } from './machine';
-import { BINDINGS, COOKIES, HOSTS, LEASES, SERVER_PROFILES, SERVERS } from './paths';
-import { counters } from './sessions';
+import { BINDINGS, HOSTS, LEASES, SERVER_PROFILES, SERVERS } from './paths';
 import type { Row, StoredRow } from './table';
-import { formatDuration, parseDuration } from './time';
+import { formatDuration } from './time';
+import { counters } from './usage';
 
 export interface Device {
   mac?: string;
@@ -52,8 +52,8 @@ export function connectHost(machine: Machine, device: Device, secondsAgo = 0): S
   const hosts = machine.table(HOSTS);
   const known = hosts.named(mac)[0];
   if (known) return known;
-  const address = device.address ?? leaseFor(machine, mac, device).address;
-  leaseFor(machine, mac, device);
+  const lease = leaseFor(machine, mac, device);
+  const address = device.address ?? lease.address;
   const since = machine.elapsed - secondsAgo;
   return hosts.add(
     {
@@ -73,28 +73,4 @@ export function connectHost(machine: Machine, device: Device, secondsAgo = 0): S
       bypassed: String(bindingType(machine, mac) === 'bypassed'),
     }),
   );
-}
-
-export function giveCookie(
-  machine: Machine,
-  session: Row,
-  macCookie: boolean,
-  lifetime: string | undefined,
-): void {
-  const cookies = machine.table(COOKIES);
-  const { user, 'mac-address': mac = '' } = session;
-  for (const old of cookies.named(mac)) if (old['mac-cookie'] === String(macCookie)) cookies.remove(old);
-  const expiry = machine.elapsed + (parseDuration(lifetime) ?? 0);
-  const cookie = cookies.add({ user, 'mac-address': mac, 'mac-cookie': String(macCookie) }, () => ({
-    'expires-in': formatDuration(expiry - machine.elapsed),
-  }));
-  machine.cookieExpiry.set(cookie, expiry);
-}
-
-export function expireCookies(machine: Machine): void {
-  for (const [cookie, expiry] of machine.cookieExpiry) {
-    if (expiry > machine.elapsed) continue;
-    machine.table(COOKIES).remove(cookie);
-    machine.cookieExpiry.delete(cookie);
-  }
 }

@@ -37,3 +37,17 @@ export function writeLog(machine: Machine, topics: string, message: string, wall
   if (!prefix || machine.quirks.secondLoggingRule === 'twice') append(machine, topics, message, wall);
   if (prefix) append(machine, topics, `${prefix}: ${message}`, wall);
 }
+
+export function logHotspot(
+  machine: Machine,
+  user: string,
+  address: string,
+  text: string,
+  account = false,
+): void {
+  writeLog(
+    machine,
+    account ? 'hotspot,account,info,debug' : 'hotspot,info,debug',
+    `${user} (${address}): ${text}`,
+  );
+}

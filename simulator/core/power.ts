@@ -1,8 +1,8 @@
 import { writeLog } from './log';
 import type { Machine } from './machine';
 import { ACTIVE, HOSTS, LOG, SCHEDULER } from './paths';
-import { countUsage } from './sessions';
 import { DAY, toSeconds, type Span } from './time';
+import { countUsage } from './usage';
 
 export interface BootOptions {
   /** How long the router stays off. */

@@ -1,5 +1,6 @@
 import { createRouter, QUIRKS, Trap } from '.';
-import { http, start, stopAll } from '../listeners/test-clients';
+import { http } from '@test/support/plain-clients';
+import { simulate } from '@test/support/simulators';
 import { ACTIVE, COOKIES, LOG, PROFILES, SCHEDULER, SCRIPTS, SERVER_PROFILES, SERVERS, USERS } from './paths';
 
 const ONLINE = 'B482913';
@@ -22,7 +23,7 @@ function printed(router, source, variables) {
 
 const disconnect = (router) =>
   router.execute({ menu: ACTIVE, verb: 'remove', args: { '.id': router.rows(ACTIVE)[0]['.id'] } });
-const over = async (router, line, options = {}) => http(await start({ router, ...options }), line);
+const over = async (router, line, options = {}) => http(await simulate({ router, ...options }), line);
 
 // For each quirk: what is seen under each of its values, how to look, and the router to look at.
 const PROBES = {
@@ -147,7 +148,7 @@ const PROBES = {
     [true, false],
     async (router) => {
       router.set(SERVER_PROFILES, 'hsprof1', { 'login-by': 'cookie,http-chap' });
-      const simulator = await start({ router });
+      const simulator = await simulate({ router });
       const page = await http(simulator, 'GET /login?username=B305518&password=B305518', {
         port: simulator.ports.hotspot,
       });
@@ -210,8 +211,6 @@ const PROBES = {
   ],
   refusesEscapedQuestionMark: [['?', 'error'], (router) => printed(router, ':put ("\\?")')],
 };
-
-afterEach(stopAll);
 
 test.each(Object.keys(QUIRKS))('%s changes what the router does', async (name) => {
   const [expected, look, options] = PROBES[name];

@@ -7,11 +7,7 @@ import { resetToFactory } from './factory';
 import type { Journal, Reply, Request } from './journal';
 import { writeLog } from './log';
 import { Machine, type Caller } from './machine';
-import { accountMenus } from './menus/accounts';
-import { hotspotMenus } from './menus/hotspot';
-import { networkMenus } from './menus/network';
-import { scriptMenus } from './menus/scripts';
-import { systemMenus } from './menus/system';
+import { menusOf } from './menus';
 import type { AccountOptions, MachineOptions } from './options';
 import { restart, type BootOptions } from './power';
 import type { Quirks } from './quirks';
@@ -35,13 +31,7 @@ export class Router {
 
   constructor(options: MachineOptions = {}) {
     const machine = (this.machine = new Machine(options));
-    machine.install({
-      ...hotspotMenus,
-      ...networkMenus,
-      ...accountMenus,
-      ...systemMenus(machine),
-      ...scriptMenus(machine),
-    });
+    machine.install(menusOf(machine));
     resetToFactory(machine);
     this.clock = new Clock(machine);
     this.customers = new Customers(machine, this.clock);

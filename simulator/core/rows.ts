@@ -1,5 +1,6 @@
 import { writeLog } from './log';
-import type { Caller, Machine, Menu } from './machine';
+import type { Caller, Machine } from './machine';
+import type { Menu } from './menu';
 import type { Changes, Row, StoredRow } from './table';
 import { noSuchItem, Trap } from './trap';
 
@@ -70,6 +71,17 @@ export function checkSave(
   if (menu.duplicate && namesakes.some((other) => other !== row)) throw new Trap(menu.duplicate);
 }
 
+export function journalWrite(
+  machine: Machine,
+  menu: string,
+  verb: string,
+  row: StoredRow,
+  { name: user, via }: Caller,
+): void {
+  machine.journal.rowsWritten++;
+  machine.recording?.writes.push({ menu, verb, id: row['.id'], name: row.name, user, via });
+}
+
 const PAST = { add: 'added', set: 'changed', remove: 'removed' };
 
 function noteWrite(
@@ -80,9 +92,8 @@ function noteWrite(
   caller: Caller,
   values: Readonly<Row> = {},
 ): void {
-  machine.journal.rowsWritten++;
+  journalWrite(machine, path, verb, row, caller);
   const { name: user, via } = caller;
-  machine.recording?.writes.push({ menu: path, verb, id: row['.id'], name: row.name, user, via });
   const { noun } = menuAt(machine, path);
   if (!noun) return;
   let message = [noun, row.name, PAST[verb], 'by'].filter(Boolean).join(' ');

@@ -1,19 +1,11 @@
-import { writeLog } from './log';
+import { removeCookies } from './cookies';
+import { logHotspot } from './log';
 import type { Machine, Session } from './machine';
-import { ACTIVE, COOKIES, HOSTS, PROFILES, USERS } from './paths';
+import { ACTIVE, HOSTS, PROFILES } from './paths';
 import { runHook } from './scripts';
 import { toId, type Row, type StoredRow } from './table';
 import { formatDuration, parseDuration } from './time';
-
-const BYTES_PER_PACKET = 1100;
-const packets = (bytes: number): string => String(Math.ceil(bytes / BYTES_PER_PACKET));
-
-export const counters = (upload: number, download: number): Row => ({
-  'bytes-in': String(upload),
-  'bytes-out': String(download),
-  'packets-in': packets(upload),
-  'packets-out': packets(download),
-});
+import { bytesLeft, counters, countUsage, secondsLeft, userBytesLeft } from './usage';
 
 export const profileOf = (machine: Machine, user: Row): Row =>
   machine.table(PROFILES).find(user.profile ?? '') ?? {};
@@ -25,38 +17,8 @@ export function sessionsOf(machine: Machine, name: string): Session[] {
     .flatMap((row) => machine.sessions.get(row['.id']) ?? []);
 }
 
-export function secondsLeft(user: Row): number {
-  return (parseDuration(user['limit-uptime']) || Infinity) - (parseDuration(user.uptime) ?? 0);
-}
-
-/** What remains of each data limit that is set. */
-function bytesLeft(limits: Row, upload: number, download: number): [field: string, left: number][] {
-  const used = {
-    'limit-bytes-in': upload,
-    'limit-bytes-out': download,
-    'limit-bytes-total': upload + download,
-  };
-  return Object.entries(used)
-    .filter(([field]) => Number(limits[field]) > 0)
-    .map(([field, bytes]) => [field, Number(limits[field]) - bytes]);
-}
-
-export const userBytesLeft = (user: Row): [string, number][] =>
-  bytesLeft(user, Number(user['bytes-in']), Number(user['bytes-out']));
-
-export function logHotspot(
-  machine: Machine,
-  user: string,
-  address: string,
-  text: string,
-  account = false,
-): void {
-  writeLog(
-    machine,
-    account ? 'hotspot,account,info,debug' : 'hotspot,info,debug',
-    `${user} (${address}): ${text}`,
-  );
-}
+export const sessionsOnDevice = (machine: Machine, mac: string | undefined): Session[] =>
+  [...machine.sessions.values()].filter(({ row }) => row['mac-address'] === mac);
 
 export function runSessionHook(
   machine: Machine,
@@ -128,21 +90,6 @@ export function startSession(
   return session;
 }
 
-/** Adds to the user's totals whatever the session has used since the last call. */
-export function countUsage(machine: Machine, session: Session): void {
-  const { user, counted, upload, download } = session;
-  const seconds = machine.elapsed - session.startedAt;
-  session.counted = { seconds, upload, download };
-  if (machine.table(USERS).get(user['.id']) !== user) return;
-  machine.table(USERS).update(user, {
-    uptime: formatDuration((parseDuration(user.uptime) ?? 0) + seconds - counted.seconds),
-    ...counters(
-      Number(user['bytes-in']) + upload - counted.upload,
-      Number(user['bytes-out']) + download - counted.download,
-    ),
-  });
-}
-
 export function endSession(machine: Machine, session: Session, reason: string): void {
   const { row } = session;
   if (!machine.sessions.delete(row['.id'])) return;
@@ -169,12 +116,6 @@ export function transfer(machine: Machine, session: Session, upload: number, dow
   if (machine.quirks.userTotals === 'live') countUsage(machine, session);
   if (bytesLeft(session.row, up, down).some(([, bytes]) => bytes <= 0))
     endSession(machine, session, 'traffic limit reached');
-}
-
-export function removeCookies(machine: Machine, session: Row, onlyMacCookies: boolean): void {
-  const cookies = machine.table(COOKIES);
-  for (const cookie of cookies.named(session['mac-address'] ?? ''))
-    if (!onlyMacCookies || cookie['mac-cookie'] === 'true') cookies.remove(cookie);
 }
 
 /** What removing a row of the active list does. */

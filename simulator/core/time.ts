@@ -1,5 +1,6 @@
 export const DAY = 86_400;
-const UNITS = { w: 7 * DAY, d: DAY, h: 3600, m: 60, s: 1 };
+export const WEEK = 7 * DAY;
+const UNITS = { w: WEEK, d: DAY, h: 3600, m: 60, s: 1 };
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const UNIT_FORM = /^(?:(\d+)w)?(?:(\d+)d)?(?:(\d+)h)?(?:(\d+)m)?(?:(\d+)s)?(?:\d+ms)?$/;
 const CLOCK_FORM = /^(?:(\d+)w)?(?:(\d+)d ?)?(\d+):(\d\d?):(\d\d?)$/;

@@ -1,16 +1,16 @@
+import { ApiClient } from '@test/support/plain-clients';
+import { simulate } from '@test/support/simulators';
+import { until } from '@test/support/until';
 import { execFile, spawnSync } from 'node:child_process';
 import { promisify } from 'node:util';
 import { PROFILES, USERS } from '../core/paths';
-import { ApiClient, start, stopAll, until } from './test-clients';
 import fixture from '../testing/routeros-samples.json';
-import { challengeResponse } from './api';
+import { challengeResponse } from './api-login';
 import { encodeSentences, lengthPrefix, SentenceReader } from './api-words';
 
 const exchangeOf = (id) => fixture.samples.find((sample) => sample.id === id).exchange;
 const accounts = [{ name: 'app', password: 'sample' }];
 const byTag = (sentences) => sentences.toSorted((a, b) => a.at(-1).localeCompare(b.at(-1)));
-
-afterEach(stopAll);
 
 describe('samples', () => {
   test.each(fixture.apiLengthPrefixes)('a word of $length bytes starts with $hex', ({ length, hex }) => {
@@ -29,7 +29,7 @@ describe('samples', () => {
   test.each(['api-login', 'api-login-refused', 'api-pipelined-add', 'api-empty', 'api-long-word'])(
     'replays %s',
     async (id) => {
-      const simulator = await start({ site: 'empty', accounts });
+      const simulator = await simulate({ site: 'empty', accounts });
       GIVEN[id]?.(simulator.router);
       const client = id.startsWith('api-login')
         ? new ApiClient(simulator)
@@ -53,7 +53,7 @@ describe('samples', () => {
       `=response=${challengeResponse('sample', Buffer.from(words[1].slice(5), 'hex'))}`;
     expect(responseTo(challenge)).toBe(answer[2]);
 
-    const client = new ApiClient(await start({ version: '6.42.12', accounts }));
+    const client = new ApiClient(await simulate({ version: '6.42.12', accounts }));
     const [own] = await client.ask(...first);
     expect(own).toEqual(['!done', expect.stringMatching(/^=ret=[0-9a-f]{32}$/)]);
     expect(await client.ask(...answer)).toEqual([['!trap', '=message=cannot log in'], done]);
@@ -61,7 +61,7 @@ describe('samples', () => {
   });
 
   test('replays api-listen-cancel', async () => {
-    const simulator = await start();
+    const simulator = await simulate();
     simulator.router.add('/ip/address', { '.id': '*3', address: '10.9.0.1/24' });
     const client = await ApiClient.loggedIn(simulator);
     for (const { from, words } of exchangeOf('api-listen-cancel')) {
@@ -84,25 +84,25 @@ test('reads a sentence split at any byte', () => {
 });
 
 test('an empty result has no !empty before 7.18', async () => {
-  const client = await ApiClient.loggedIn(await start({ version: '7.17.2' }));
+  const client = await ApiClient.loggedIn(await simulate({ version: '7.17.2' }));
   expect(await client.ask('/ip/hotspot/user/print', '?name=nosuch')).toEqual([['!done']]);
 });
 
 test('a command before login ends the connection with an untagged !fatal', async () => {
-  const client = new ApiClient(await start());
+  const client = new ApiClient(await simulate());
   expect(await client.ask('/log/print', '.tag=1')).toEqual([['!fatal', 'not logged in']]);
   await expect(client.next()).rejects.toThrow('closed');
 });
 
 test('an unknown command gets two traps, and a reserved length byte a closed connection', async () => {
-  const client = await ApiClient.loggedIn(await start());
+  const client = await ApiClient.loggedIn(await simulate());
   expect((await client.ask('/nosuch/print')).map(([kind]) => kind)).toEqual(['!trap', '!trap', '!done']);
   client.socket.write(Buffer.from([0xf8]));
   await expect(client.next()).rejects.toThrow('closed');
 });
 
 test('an account without the api policy is turned away', async () => {
-  const client = new ApiClient(await start({ accounts: [{ ...accounts[0], policies: ['read'] }] }));
+  const client = new ApiClient(await simulate({ accounts: [{ ...accounts[0], policies: ['read'] }] }));
   expect(await client.ask('/login', '=name=app', '=password=sample')).toEqual([
     ['!trap', '=message=std failure: not allowed (9)'],
     ['!done'],
@@ -110,7 +110,7 @@ test('an account without the api policy is turned away', async () => {
 });
 
 test('each login and logout is logged', async () => {
-  const simulator = await start({ site: 'empty' });
+  const simulator = await simulate({ site: 'empty' });
   (await ApiClient.loggedIn(simulator)).socket.end();
   await until(() => simulator.router.rows('/log').length === 2);
   expect(simulator.router.rows('/log').map(({ message }) => message)).toEqual([
@@ -157,7 +157,7 @@ print(json.dumps(dict(found=found, refusal=refusal, length=length, left=len(list
 ])(
   'librouteros adds, edits, finds and removes users on %s with the %s login',
   async (version, method, secure) => {
-    const { ports } = await start({ version, accounts, tls: secure && 'ec' });
+    const { ports } = await simulate({ version, accounts, tls: secure && 'ec' });
     const args = [String(secure ? ports.apiTls : ports.api), method, secure ? 'tls' : ''];
     const { stdout } = await promisify(execFile)(PYTHON, ['-c', INDEPENDENT_CLIENT, ...args]);
     expect(JSON.parse(stdout)).toEqual({

@@ -1,5 +1,5 @@
 import type { Request } from '../core/journal';
-import type { Network } from './wire';
+import type { Network } from './network';
 
 export type FaultKind =
   /** The request is carried out, then the connection closes (or goes silent) in place of the reply. */

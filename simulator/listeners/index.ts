@@ -7,9 +7,10 @@ import { secureContextFor, type CertificateKind } from './certificates';
 import { Faults } from './faults';
 import { COSTS, FIELD_LINK, type Link } from './link';
 import { serveLoginPage } from './login-page';
+import { Network, type Traffic } from './network';
 import { RestServer } from './rest';
 import { Service, type Connection, type Front } from './service';
-import { Network, Wire, type Traffic } from './wire';
+import { Wire } from './wire';
 
 export { certificate, type CertificateKind } from './certificates';
 
@@ -17,6 +18,8 @@ const HOST = '127.0.0.1';
 
 /** `https` and `apiTls` are 0 unless `tls` was asked for. `hotspot` serves the customers' login page. */
 export type Ports = Record<'http' | 'https' | 'api' | 'apiTls' | 'hotspot', number>;
+
+export const usesTls = (port: keyof Ports): boolean => port === 'https' || port === 'apiTls';
 
 export interface Speed {
   link?: 'field' | Link;
@@ -57,7 +60,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
   let secureContext: SecureContext | undefined;
 
   async function listen(name: keyof Ports, serve: (connection: Connection) => void): Promise<number> {
-    const secure = name === 'https' || name === 'apiTls';
+    const secure = usesTls(name);
     if (secure && !options.tls) return 0;
     const server = createServer({ noDelay: true }, (socket) => {
       const wire = new Wire(socket, network);

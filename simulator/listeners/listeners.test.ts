@@ -1,18 +1,18 @@
+import { ApiClient, http } from '@test/support/plain-clients';
+import { simulate } from '@test/support/simulators';
+import { until } from '@test/support/until';
 import { once } from 'node:events';
 import { Agent } from 'node:http';
 import { connect } from 'node:tls';
 import { certificate } from '.';
 import { ACTIVE, USERS } from '../core/paths';
-import { ApiClient, http, start, stopAll, until } from './test-clients';
 import { COSTS, FIELD_LINK, Lane, workMs } from './link';
 
 const LOG = 'GET /rest/log';
 
-afterEach(stopAll);
-
 describe('REST', () => {
   test('one connection and one login serve many requests', async () => {
-    const simulator = await start();
+    const simulator = await simulate();
     const agent = new Agent({ keepAlive: true });
     for (let count = 0; count < 3; count++) await http(simulator, LOG, { agent });
     expect([simulator.traffic.connections, simulator.router.journal.logins.length]).toEqual([1, 1]);
@@ -20,7 +20,7 @@ describe('REST', () => {
 
   test("a user's requests wait for each other, but not for another user's", async () => {
     const accounts = ['a', 'b'].map((name) => ({ name, password: 'p' }));
-    const simulator = await start({ accounts });
+    const simulator = await simulate({ accounts });
     let release;
     const held = simulator.faults.add({
       kind: 'late-reply',
@@ -51,11 +51,11 @@ describe('REST', () => {
     [{ bare: true }, 'GET /rest/system/clock', {}, 400],
     [{ bare: true }, 'POST /rest/ip/hotspot/user/print', { body: {} }, 400],
   ])('on %j, %s with %j gets %i', async (options, line, request, status) => {
-    expect((await http(await start(options), line, request)).status).toBe(status);
+    expect((await http(await simulate(options), line, request)).status).toBe(status);
   });
 
   test('a bare router ignores query strings and explains its refusals', async () => {
-    const simulator = await start({ bare: true, quirks: { profileInUse: 'refused' } });
+    const simulator = await simulate({ bare: true, quirks: { profileInUse: 'refused' } });
     expect((await http(simulator, 'GET /rest/ip/hotspot/user?name=staff')).json).toHaveLength(5);
     expect((await http(simulator, 'DELETE /rest/ip/hotspot/user/profile/*1')).json.detail).toBe(
       'failure: profile is in use',
@@ -63,18 +63,18 @@ describe('REST', () => {
   });
 
   test('an address that is not allowed gets no answer at all', async () => {
-    await expect(http(await start({ front: 'address-refused' }), LOG)).rejects.toThrow();
+    await expect(http(await simulate({ front: 'address-refused' }), LOG)).rejects.toThrow();
   });
 
   test('a reboot is answered, and then drops every connection', async () => {
-    const simulator = await start({ link: { roundTripMs: 4, bitsPerSecond: 1e8 }, cost: 'slow' });
+    const simulator = await simulate({ link: { roundTripMs: 4, bitsPerSecond: 1e8 }, cost: 'slow' });
     const client = await ApiClient.loggedIn(simulator);
     expect((await http(simulator, 'POST /rest/system/reboot')).status).toBe(200);
     await expect(client.next()).rejects.toThrow('closed');
   });
 
   test('the login page lets a customer in', async () => {
-    const simulator = await start();
+    const simulator = await simulate();
     const page = await http(simulator, 'GET /login?username=B305518&password=B305518', {
       port: simulator.ports.hotspot,
     });
@@ -110,7 +110,7 @@ describe.each(Object.keys(ADDERS))('faults over %s', (transport) => {
     [{ kind: 'refused', message: 'failure: no' }, false],
     [{ kind: 'oversized', bytes: 200_000 }, false],
   ])('%j fails the second add; applied: %s', async (fault, applied) => {
-    const simulator = await start();
+    const simulator = await simulate();
     const add = await ADDERS[transport](simulator);
     simulator.faults.add({ ...fault, match: { verb: 'add' }, nth: 2 });
     await add('first');
@@ -125,7 +125,7 @@ describe.each(Object.keys(ADDERS))('faults over %s', (transport) => {
     [{ kind: 'silent' }, false],
     [{ kind: 'lost-reply', silently: true }, true],
   ])('%j sends nothing back; applied: %s', async (fault, applied) => {
-    const simulator = await start();
+    const simulator = await simulate();
     const add = await ADDERS[transport](simulator);
     const armed = simulator.faults.add(fault);
     const sent = simulator.traffic.bytesOut;
@@ -140,7 +140,7 @@ describe.each(Object.keys(ADDERS))('faults over %s', (transport) => {
   });
 
   test('a link goes down and comes back', async () => {
-    const simulator = await start();
+    const simulator = await simulate();
     const add = await ADDERS[transport](simulator);
     simulator.faults.linkDown();
     await expect(add('a')).rejects.toThrow();
@@ -151,7 +151,7 @@ describe.each(Object.keys(ADDERS))('faults over %s', (transport) => {
   });
 
   test('a power cut in mid-request leaves it unanswered', async () => {
-    const simulator = await start();
+    const simulator = await simulate();
     const add = await ADDERS[transport](simulator);
     simulator.faults.add({ kind: 'meanwhile', run: () => simulator.router.powerCut() });
     await expect(add('a')).rejects.toThrow();
@@ -172,7 +172,7 @@ describe('TLS', () => {
   }
 
   test('each certificate has the flaw and the key that it is named for', async () => {
-    const simulator = await start({ tls: true });
+    const simulator = await simulate({ tls: true });
     const original = await certificate('self-signed');
     for (const [kind, error, sameKey] of [
       ['expired', 'CERT_HAS_EXPIRED', true],
@@ -193,11 +193,11 @@ describe('TLS', () => {
   });
 
   test('with no certificate the handshake ends in an alert', async () => {
-    await expect(handshake(await start({ tls: 'none' }))).rejects.toThrow(/handshake failure/);
+    await expect(handshake(await simulate({ tls: 'none' }))).rejects.toThrow(/handshake failure/);
   });
 
   test('TLS to a plain port and plain text to a TLS port both fail at once', async () => {
-    const simulator = await start({ tls: 'ec' });
+    const simulator = await simulate({ tls: 'ec' });
     const { ports } = simulator;
     await expect(handshake(simulator, { port: ports.http })).rejects.toThrow(
       /wrong version number|packet length too long/,
@@ -216,7 +216,7 @@ describe('speed model', () => {
   });
 
   test('scripted writes cost as much as plain ones, and printing costs by the field', async () => {
-    const { router } = await start();
+    const { router } = await simulate();
     router.execute({
       menu: '',
       verb: 'execute',

@@ -1,4 +1,4 @@
-import { NO_CHALLENGE } from '../core/customers';
+import { NO_CHALLENGE } from '../core/admission';
 import type { Router } from '../core/router';
 import { htmlReply, serveHttp } from './http';
 import type { Connection, Service } from './service';

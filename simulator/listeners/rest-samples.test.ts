@@ -1,3 +1,6 @@
+import { http } from '@test/support/plain-clients';
+import { simulate } from '@test/support/simulators';
+import { until } from '@test/support/until';
 import { writeLog } from '../core/log';
 import {
   ACTIVE,
@@ -14,7 +17,6 @@ import {
 } from '../core/paths';
 import { toWall } from '../core/time';
 import { putOnline } from '../sites/online';
-import { http, start, stopAll, until } from './test-clients';
 import fixture from '../testing/routeros-samples.json';
 
 const samples = fixture.samples.filter(({ transport }) => transport === 'rest');
@@ -215,16 +217,13 @@ function loosened(body, varies = []) {
   return body && { ...body, ...Object.fromEntries(varies.map((field) => [field, expect.any(String)])) };
 }
 
-afterEach(async () => {
-  jest.useRealTimers();
-  await stopAll();
-});
+afterEach(() => jest.useRealTimers());
 
 test.each(samples.filter(({ id }) => id !== 'traffic-without-once'))(
   'replays $id',
   async ({ id, version, request, response }) => {
     const { options = {}, setUp, varies, check } = GIVEN[id] ?? {};
-    const simulator = await start({
+    const simulator = await simulate({
       ...options,
       site: 'empty',
       tls: 'ec',
@@ -254,7 +253,7 @@ test.each(samples.filter(({ id }) => id !== 'traffic-without-once'))(
 
 test('replays traffic-without-once, which also fails the request queued behind it', async () => {
   const { request, response } = samples.find(({ id }) => id === 'traffic-without-once');
-  const simulator = await start();
+  const simulator = await simulate();
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'performance', 'queueMicrotask'] });
   const endless = http(simulator, `POST ${request.path}`, { body: request.body });
   await until(() => simulator.traffic.httpRequests.length === 1);

@@ -1,67 +1,23 @@
-import { STATUS_CODES } from 'node:http';
 import { logIn } from '../core/accounts';
 import { execute } from '../core/commands';
-import type { Caller, Machine } from '../core/machine';
+import type { Caller } from '../core/machine';
 import { menuAt } from '../core/rows';
 import type { Row } from '../core/table';
-import { fromBytes, toBytes } from '../core/text';
+import { fromBytes } from '../core/text';
 import { noSuchItem, Trap } from '../core/trap';
-import { htmlReply, httpHead, httpReply, serveHttp, type HttpRequest } from './http';
+import { httpHead, serveHttp, type HttpRequest } from './http';
 import { loginPage } from './login-page';
-import { BAD_IDENTIFIER, parseRestRequest, type RestRequest } from './rest-request';
+import { failure, json, JSON_TYPE, otherAnswer, oversized, refusal } from './rest-replies';
+import { parseRestRequest, type RestRequest } from './rest-request';
 import { CLIENT_ADDRESS, type Connection, type Service } from './service';
 
-const JSON_TYPE = 'application/json';
 const COMMAND_LIMIT_MS = 60_000;
-
-function failure(status: number, detail?: string): Buffer {
-  return httpReply(
-    status,
-    JSON_TYPE,
-    JSON.stringify({ detail, error: status, message: STATUS_CODES[status] }),
-  );
-}
-
-function json(machine: Machine, status: number, value: unknown, headers?: Record<string, string>): Buffer {
-  // JSON.stringify writes the lone surrogates that stand for stray bytes as \udcXX.
-  const text = JSON.stringify(value).replace(/\\\\|\\udc([89a-f][0-9a-f])/g, (match, byte?: string) => {
-    if (!byte) return match;
-    return machine.quirks.invalidUtf8 === 'raw'
-      ? String.fromCharCode(0xdc00 + parseInt(byte, 16))
-      : `\\u00${byte}`;
-  });
-  return httpReply(status, JSON_TYPE, toBytes(text), headers);
-}
-
-function refusal(method: string, trap: Trap): Buffer {
-  if (trap.kind === 'missing') return failure(404);
-  if (method === 'PATCH' || method === 'DELETE') return failure(400, BAD_IDENTIFIER);
-  return failure(trap.kind === 'denied' ? 500 : 400, trap.message);
-}
 
 function credentials({ headers }: HttpRequest): { name: string; password: string } {
   const [name = '', ...password] = fromBytes(
     Buffer.from(headers.authorization?.replace(/^Basic /, '') ?? '', 'base64'),
   ).split(':');
   return { name, password: password.join(':') };
-}
-
-/** The answer when something other than the REST service has the port. */
-function otherAnswer(
-  { front, router: { machine } }: Service,
-  { secure }: Connection,
-  { method, url }: HttpRequest,
-): Buffer | undefined {
-  if (front.startsWith('login-')) return loginPage(Number(front.slice(-3)));
-  if (front === 'bypassed-client' && machine.quirks.bypassedClient === 'login-page') return loginPage(302);
-  if (url === '/') return htmlReply(200, 'RouterOS router configuration page');
-  if (!url.startsWith('/rest/')) return htmlReply(404);
-  if (!machine.atLeast(7, secure ? 1 : 9))
-    return machine.quirks.missingRest === 'html-404'
-      ? htmlReply(404)
-      : httpReply(501, 'text/plain', 'Not Implemented');
-  if (front === 'rest-off') return htmlReply(403);
-  return method === 'OPTIONS' ? htmlReply(503) : undefined;
 }
 
 export class RestServer {
@@ -109,14 +65,7 @@ export class RestServer {
         this.perform(connection, http, endless || timedOut ? new Trap('Session closed') : parsed, refused),
       unauthorized: () => failure(401),
       loginPage,
-      oversized(bytes) {
-        const [start, end] = [Buffer.from('[{"name":"'), Buffer.from('"}]')];
-        const head = httpHead(200, {
-          'Content-Type': JSON_TYPE,
-          'Content-Length': start.length + bytes + end.length,
-        });
-        return [Buffer.concat([head, start]), end];
-      },
+      oversized,
     });
   }
 

@@ -3,7 +3,8 @@ import type { Request } from '../core/journal';
 import type { Router } from '../core/router';
 import type { Fault, Faults } from './faults';
 import { workMs, type Cost } from './link';
-import type { Network, Wire } from './wire';
+import type { Network } from './network';
+import type { Wire } from './wire';
 
 export const CLIENT_ADDRESS = '127.0.0.1';
 

@@ -1,6 +1,6 @@
 import type { Socket } from 'node:net';
 import { Duplex } from 'node:stream';
-import { Lane, type Link } from './link';
+import type { Network } from './network';
 
 const SEGMENT_BYTES = 8192;
 
@@ -24,33 +24,6 @@ class Timeline {
     while (this.steps[0] && this.steps[0].at <= performance.now()) this.steps.shift()?.run();
     if (this.steps[0]) this.timer ??= setTimeout(() => this.drain(), this.steps[0].at - performance.now());
   }
-}
-
-/** What crossed the network, on all ports together. */
-export class Traffic {
-  connections = 0;
-  /** Bytes on the wire, TLS included. */
-  bytesIn = 0;
-  bytesOut = 0;
-  /** What clients said, after TLS was taken off. */
-  received: Buffer[] = [];
-  /** Each HTTP request, as `GET /rest/log`. */
-  httpRequests: string[] = [];
-  /** The most requests that were ever waiting for their replies at once. */
-  mostInFlight = 0;
-
-  clear(): void {
-    Object.assign(this, new Traffic());
-  }
-}
-
-export class Network {
-  readonly traffic = new Traffic();
-  readonly inbound = new Lane();
-  readonly outbound = new Lane();
-  readonly wires = new Set<Wire>();
-  link?: Link;
-  down?: 'reset' | 'silent';
 }
 
 /** A client's connection as the router sees it: counted, slowed by the link, and able to go dead. */

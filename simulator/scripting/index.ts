@@ -1,3 +1,4 @@
 export { ScriptError } from './host';
 export type { ScriptHost, ScriptQuirks, ScriptResult } from './host';
+export { LOG_LEVELS } from './menu-syntax';
 export { runScript } from './run-script';

@@ -1,3 +1,5 @@
+import { DAY, timeOfDay, WEEK } from '../core/time';
+
 export type Value =
   | string
   | bigint
@@ -27,7 +29,7 @@ export function secondsOf(value: Value): number | undefined {
 
 const UNITS =
   /^(?:(\d+)w)?(?:(\d+)d)?(?:(\d+):(\d\d):(\d\d)|(?:(\d+)h)?(?:(\d+)m)?(?:(\d+)s)?(?:\d+ms)?(?:\d+us)?)$/;
-const UNIT_SECONDS = [604_800, 86_400, 3600, 60, 1, 3600, 60, 1];
+const UNIT_SECONDS = [WEEK, DAY, 3600, 60, 1, 3600, 60, 1];
 
 function readTime(text: string): Value {
   const match = text ? UNITS.exec(text) : null;
@@ -37,10 +39,9 @@ function readTime(text: string): Value {
 }
 
 function printTime(seconds: number): string {
-  const weeks = Math.floor(seconds / 604_800);
-  const days = Math.floor(seconds / 86_400) % 7;
-  const clock = new Date((seconds % 86_400) * 1000).toISOString().slice(11, 19);
-  return `${weeks ? `${weeks}w` : ''}${days ? `${days}d` : ''}${clock}`;
+  const weeks = Math.floor(seconds / WEEK);
+  const days = Math.floor(seconds / DAY) % 7;
+  return `${weeks ? `${weeks}w` : ''}${days ? `${days}d` : ''}${timeOfDay(seconds % DAY)}`;
 }
 
 export function toText(value: Value): string {

@@ -1,4 +1,5 @@
-import { connectHost, giveCookie, type Device } from '../core/hosts';
+import { giveCookie } from '../core/cookies';
+import { connectHost, type Device } from '../core/hosts';
 import { USERS } from '../core/paths';
 import type { Router } from '../core/router';
 import { rowAt } from '../core/rows';

@@ -1,8 +1,9 @@
+import { scratchFolder } from '@test/support/scratch-folder';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { devDependencies } from '../../package.json';
-import { expo, linkedPackages, root, scratchFolder } from './project';
+import { expo, linkedPackages, root } from './project';
 
 const { readAndroidManifestAsync, getMainApplicationOrThrow, getMainApplicationMetaDataValue } =
   AndroidConfig.Manifest;

@@ -1,3 +1,4 @@
+import { scratchFolder } from '@test/support/scratch-folder';
 import { exec, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -7,7 +8,7 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { listen } from '@test/support/loopback-servers';
 import manifest from '../../package.json';
-import { root, run, scratchFolder } from './project';
+import { root, run } from './project';
 
 const folder = scratchFolder();
 const installed = join(folder, 'node_modules', manifest.name);

@@ -1,6 +1,7 @@
+import { scratchFolder } from '@test/support/scratch-folder';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expo, scratchFolder } from './project';
+import { expo } from './project';
 
 const output = scratchFolder();
 const platforms = ['android', 'ios'];

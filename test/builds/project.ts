@@ -1,19 +1,10 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { offlineExpo } from '../../tools/offline-expo.mjs';
 
 export const root = join(__dirname, '../..');
 export const run = promisify(execFile);
-
-/** An empty folder that lasts until the test file ends. */
-export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'hotspot-monitor-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
 
 async function runTool(script, args, cwd) {
   const env = { ...process.env, ...offlineExpo, NODE_ENV: 'production', JEST_WORKER_ID: undefined };

@@ -1,3 +1,4 @@
+import { usesTls } from '@simulator/listeners';
 import { getMockContext } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -42,7 +43,7 @@ export async function saveRouterFor(
   simulator,
   { via = 'http', password = simulator.login.password, ...fields } = {},
 ) {
-  const tls = via === 'https' || via === 'apiTls';
+  const tls = usesTls(via);
   const endpoint = {
     host: simulator.host,
     port: simulator.ports[via],
@@ -74,7 +75,7 @@ export async function launchApp(path = '/') {
  * own options: `via` as above, and `prepare(simulator, routerId)` to seed either side first.
  */
 export async function openRouter(page, { via = 'http', prepare, ...options } = {}) {
-  const simulator = await simulate({ tls: via === 'https' || via === 'apiTls', ...options });
+  const simulator = await simulate({ tls: usesTls(via), ...options });
   const routerId = await saveRouterFor(simulator, { via });
   await prepare?.(simulator, routerId);
   await launchApp(`/router/${routerId}/${page}`);

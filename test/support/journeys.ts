@@ -1,7 +1,7 @@
 /** Steps that browser journeys and the benchmark share. */
 
 import type { Locator, Page } from 'playwright-core';
-import type { Ports, Simulator } from '../../simulator/listeners';
+import { usesTls, type Ports, type Simulator } from '../../simulator/listeners';
 
 type Name = string | RegExp;
 type Address = Pick<Simulator, 'host' | 'ports' | 'login'>;
@@ -39,7 +39,7 @@ export async function fillRouterForm(
 ) {
   await press(page, 'Add');
   await setSwitch(page, 'Binary API', via.startsWith('api'));
-  await setSwitch(page, 'HTTPS', via === 'https' || via === 'apiTls');
+  await setSwitch(page, 'HTTPS', usesTls(via));
   if (via === 'https') await setSwitch(page, 'Accept self-signed certificate', true);
   await fill(page, {
     Name: name,
@@ -53,7 +53,7 @@ export async function fillRouterForm(
 export async function addRouter(page: Page, simulator: Address, options: RouterOptions = {}) {
   await fillRouterForm(page, simulator, options);
   await press(page, 'Save');
-  if (options.via === 'https' || options.via === 'apiTls') await press(page, 'Trust');
+  if (options.via && usesTls(options.via)) await press(page, 'Trust');
   await routerCard(page, options.name).waitFor();
 }
 

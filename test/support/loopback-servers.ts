@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { scratchFolder } from './scratch-folder';
 
 const cleanUps: (() => unknown)[] = [];
 afterAll(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
@@ -28,8 +28,7 @@ export async function closedPort(): Promise<number> {
 
 /** A folder with an empty page and these files, in place of the web build. */
 export function smallWebRoot(files: Record<string, string> = {}): string {
-  const folder = mkdtempSync(join(tmpdir(), 'hotspot-monitor-'));
-  cleanUps.push(() => rmSync(folder, { recursive: true }));
+  const folder = scratchFolder();
   const page = '<!doctype html><html><head><link rel="icon" href="data:,"></head><body></body></html>';
   for (const [name, text] of Object.entries({ 'index.html': page, ...files })) {
     mkdirSync(dirname(join(folder, name)), { recursive: true });

@@ -1,17 +1,13 @@
 import { createServer } from 'node:net';
-
-const running = [];
-afterEach(() => running.splice(0).forEach((server) => server.close()));
+import { listen } from './loopback-servers';
 
 /** A network printer on loopback. `received` resolves with the first job's bytes. */
 export async function startPrinter() {
   const server = createServer();
-  running.push(server);
   const received = new Promise((resolve) =>
     server.once('connection', (socket) => socket.toArray().then((parts) => resolve(Buffer.concat(parts)))),
   );
-  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return { address: `127.0.0.1:${server.address().port}`, received };
+  return { address: `127.0.0.1:${await listen(server)}`, received };
 }
 
 /** ESC/POS commands with a fixed length, by their first two bytes. */

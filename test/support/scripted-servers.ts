@@ -115,12 +115,3 @@ export async function apiServer(
   const server = secure ? tls.createServer(secure, onConnection) : net.createServer(onConnection);
   return Object.assign(await serve(server, 'api'), { calls });
 }
-
-/** Lets the event loop run until the condition holds. */
-export async function until(condition: () => unknown) {
-  const giveUp = Date.now() + 20_000;
-  while (!condition()) {
-    if (Date.now() > giveUp) throw new Error(`Still not true: ${condition}`);
-    await new Promise((resume) => setTimeout(resume, 2));
-  }
-}

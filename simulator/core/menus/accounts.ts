@@ -1,6 +1,6 @@
 import { granted, POLICIES, policyList } from '../accounts';
 import * as field from '../fields';
-import type { Menu } from '../machine';
+import type { Menu } from '../menu';
 
 export const accountMenus: Record<string, Menu> = {
   '/user': {

@@ -1,10 +1,13 @@
+import { usersCalled } from '../admission';
 import * as field from '../fields';
-import type { Machine, Menu } from '../machine';
-import { PROFILES, SERVERS, USERS } from '../paths';
-import { rowAt } from '../rows';
-import { applyProfile, counters, endSession, sessionsOf } from '../sessions';
+import type { Machine } from '../machine';
+import type { Menu } from '../menu';
+import { PROFILES, USERS } from '../paths';
+import { journalWrite, rowAt } from '../rows';
+import { applyProfile, endSession, sessionsOf } from '../sessions';
 import type { Row } from '../table';
 import { Trap } from '../trap';
+import { counters } from '../usage';
 
 export const UNUSED = { uptime: '0s', ...counters(0, 0) };
 
@@ -24,13 +27,13 @@ const holders = (machine: Machine, profile: Row): Row[] =>
     .all()
     .filter((user) => user.profile === profile.name);
 
-export const users: Menu = {
+const users: Menu = {
   noun: 'hotspot user',
   fields: {
     name: field.requiredText,
     password: field.text,
     profile: field.reference(PROFILES),
-    server: field.unsetBy(['all'], field.reference(SERVERS)),
+    server: field.server,
     address: field.address,
     'mac-address': field.mac,
     'limit-uptime': field.timeLimit,
@@ -45,8 +48,7 @@ export const users: Menu = {
   beforeSave(machine, changes, row) {
     const { quirks } = machine;
     const { name = '', server } = { ...row, ...changes };
-    const table = machine.table(USERS);
-    const clash = (quirks.userNameCase === 'ignored' ? table.like(name) : table.named(name)).some(
+    const clash = usersCalled(machine, name).some(
       (other) => other !== row && (other.server === server || quirks.sameNameOnTwoServers === 'refused'),
     );
     const ending = quirks.duplicateUserText === 'with-server' ? ' for this server' : '';
@@ -61,15 +63,14 @@ export const users: Menu = {
     'reset-counters': {
       policy: 'write',
       parameters: ['.id', 'numbers'],
-      run(machine, { menu, verb, args }, { name: user, via }) {
+      run(machine, { menu, verb, args }, caller) {
         const table = machine.table(USERS);
         // With no id, a router resets every user.
         const ids = (args['.id'] ?? args.numbers)?.split(',') ?? table.all().map((row) => row['.id']);
         for (const id of ids) {
           const row = rowAt(machine, USERS, id);
           table.update(row, UNUSED);
-          machine.journal.rowsWritten++;
-          machine.recording?.writes.push({ menu, verb, id: row['.id'], name: row.name, user, via });
+          journalWrite(machine, menu, verb, row, caller);
         }
         return undefined;
       },
@@ -77,7 +78,7 @@ export const users: Menu = {
   },
 };
 
-export const profiles: Menu = {
+const profiles: Menu = {
   noun: 'hotspot user profile',
   duplicate: 'failure: user profile with such name already exists',
   fields: {
@@ -85,13 +86,13 @@ export const profiles: Menu = {
     'rate-limit': field.rateLimit,
     'shared-users': field.or('unlimited', field.matching(/^[1-9]\d{0,9}$/)),
     'session-timeout': field.timeLimit,
-    'idle-timeout': field.or('none', field.duration),
-    'keepalive-timeout': field.or('none', field.duration),
-    'status-autorefresh': field.or('none', field.duration),
+    'idle-timeout': field.timeout,
+    'keepalive-timeout': field.timeout,
+    'status-autorefresh': field.timeout,
     'add-mac-cookie': field.flag,
     'mac-cookie-timeout': field.duration,
     'transparent-proxy': field.flag,
-    'address-pool': field.unsetBy(['none'], field.reference('/ip/pool')),
+    'address-pool': field.addressPool,
     'address-list': field.text,
     ...field.texts('parent-queue on-login on-logout incoming-filter outgoing-filter open-status-page'),
   },
@@ -118,3 +119,5 @@ export const profiles: Menu = {
     for (const user of inUse) user.profile = row['.id'];
   },
 };
+
+export const hotspotUserMenus: Record<string, Menu> = { [USERS]: users, [PROFILES]: profiles };

@@ -1,5 +1,6 @@
 import * as field from '../fields';
-import type { Machine, Menu } from '../machine';
+import type { Machine } from '../machine';
+import type { Menu } from '../menu';
 import { LEASES } from '../paths';
 import type { Row } from '../table';
 

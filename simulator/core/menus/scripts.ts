@@ -1,7 +1,8 @@
 import { granted, SCRIPT_POLICIES } from '../accounts';
 import { requirePolicy } from '../commands';
 import * as field from '../fields';
-import type { Caller, Command, Field, Machine, Menu } from '../machine';
+import type { Caller, Machine } from '../machine';
+import type { Command, Field, Menu } from '../menu';
 import { SCHEDULER, SCRIPTS } from '../paths';
 import { rowAt } from '../rows';
 import { nextRun } from '../scheduler';

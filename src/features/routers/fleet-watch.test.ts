@@ -1,7 +1,8 @@
 import { secureStore } from '@test/device/expo-secure-store';
 import { phoneNetwork } from '@test/support/phone-network';
 import { sampleRouter } from '@test/support/sample-records';
-import { clientFor, rawServer, until } from '@test/support/scripted-servers';
+import { clientFor, rawServer } from '@test/support/scripted-servers';
+import { until } from '@test/support/until';
 import { simulate } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';
 import { resource } from '@/routeros/menus/resource';

@@ -1,7 +1,8 @@
 import { closedPort } from '@test/support/loopback-servers';
 import { nativeEvents } from '@test/support/native-sockets';
 import { phoneNetwork } from '@test/support/phone-network';
-import { rawServer, until } from '@test/support/scripted-servers';
+import { rawServer } from '@test/support/scripted-servers';
+import { until } from '@test/support/until';
 import { dial } from './dial';
 
 const PATIENT = { timeoutMs: 20_000 };

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { apiServer, clientFor, failureOf, LOGIN, rawServer, until } from '@test/support/scripted-servers';
+import { apiServer, clientFor, failureOf, LOGIN, rawServer } from '@test/support/scripted-servers';
+import { until } from '@test/support/until';
 import { encodeSentence } from './words';
 
 const PRINT = { menu: '/ip/hotspot/user', verb: 'print' };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { clientFor, failureOf, rawServer, restServer, until } from '@test/support/scripted-servers';
+import { clientFor, failureOf, rawServer, restServer } from '@test/support/scripted-servers';
+import { until } from '@test/support/until';
 import { RouterError } from '../failure';
 
 const PRINT = { menu: '/ip/hotspot/user', verb: 'print' };

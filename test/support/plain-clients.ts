@@ -8,24 +8,11 @@ import {
 import { request as httpsRequest } from 'node:https';
 import { connect, type Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { startSimulator, type Simulator, type SimulatorOptions } from '.';
-import { encodeSentences, SentenceReader } from './api-words';
+import type { Simulator } from '@simulator/listeners';
+import { encodeSentences, SentenceReader } from '@simulator/listeners/api-words';
+import { until } from './until';
 
-const running: Simulator[] = [];
-
-export async function start(options?: SimulatorOptions): Promise<Simulator> {
-  const simulator = await startSimulator(options);
-  running.push(simulator);
-  return simulator;
-}
-
-export async function stopAll(): Promise<void> {
-  await Promise.all(running.splice(0).map((simulator) => simulator.close()));
-}
-
-export async function until(condition: () => unknown): Promise<void> {
-  while (!condition()) await new Promise(setImmediate);
-}
+// Clients that share no code with the app's, for the simulator's own tests.
 
 interface HttpOptions {
   body?: unknown;

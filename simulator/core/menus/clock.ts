@@ -1,0 +1,51 @@
+import * as field from '../fields';
+import type { Machine } from '../machine';
+import type { Menu } from '../menu';
+import { parseWall, timeOfDay } from '../time';
+
+const clock: Menu = {
+  noun: 'system time',
+  fields: {
+    date: field.text,
+    time: field.text,
+    'time-zone-name': field.text,
+    'time-zone-autodetect': field.flag,
+  },
+  readOnly: ['gmt-offset', 'dst-active'],
+  defaults: { 'time-zone-autodetect': 'true', 'time-zone-name': 'manual', 'dst-active': 'false' },
+  record: (machine, stored) => ({
+    ...stored,
+    date: machine.date(),
+    time: timeOfDay(machine.wall),
+    'gmt-offset': (machine.gmtOffset < 0 ? '-' : '+') + timeOfDay(Math.abs(machine.gmtOffset)).slice(0, 5),
+  }),
+  beforeSave(machine, { date = machine.date(), time = timeOfDay(machine.wall) }) {
+    const wall = parseWall(`${date} ${time}`);
+    if (wall === undefined) throw field.invalid('date');
+    machine.clockError += wall - machine.wall;
+  },
+};
+
+function ntpClient(machine: Machine): Menu {
+  const hasStatus = machine.atLeast(7, 0);
+  return {
+    noun: 'ntp client settings',
+    fields: {
+      enabled: field.flag,
+      mode: field.text,
+      ...field.texts(hasStatus ? 'servers' : 'primary-ntp secondary-ntp server-dns-names'),
+    },
+    readOnly: [hasStatus ? 'status' : 'last-adjustment'],
+    defaults: { enabled: 'true', mode: 'unicast' },
+    record({ synchronised }, stored) {
+      const enabled = stored.enabled === 'true';
+      if (hasStatus)
+        return { ...stored, status: enabled ? (synchronised ? 'synchronized' : 'waiting') : 'stopped' };
+      return enabled && synchronised ? { ...stored, 'last-adjustment': '12ms' } : stored;
+    },
+  };
+}
+
+export function clockMenus(machine: Machine): Record<string, Menu> {
+  return { '/system/clock': clock, '/system/ntp/client': ntpClient(machine) };
+}

@@ -1,0 +1,26 @@
+import type { Machine } from '../machine';
+import type { Menu } from '../menu';
+import { accountMenus } from './accounts';
+import { clockMenus } from './clock';
+import { hotspotDeviceMenus } from './hotspot-devices';
+import { hotspotServerMenus } from './hotspot-servers';
+import { hotspotUserMenus } from './hotspot-users';
+import { networkMenus } from './network';
+import { scriptMenus } from './scripts';
+import { systemMenus } from './system';
+import { walledGardenMenus } from './walled-garden';
+
+/** Every menu that a router of this version and these quirks has, by path. */
+export function menusOf(machine: Machine): Record<string, Menu> {
+  return {
+    ...hotspotUserMenus,
+    ...hotspotDeviceMenus,
+    ...hotspotServerMenus,
+    ...walledGardenMenus,
+    ...networkMenus,
+    ...accountMenus,
+    ...systemMenus(machine),
+    ...clockMenus(machine),
+    ...scriptMenus(machine),
+  };
+}
