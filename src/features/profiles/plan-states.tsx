@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmPlans, type Confirmation } from '@/hotspot/expiry/confirmation';
@@ -10,19 +10,23 @@ import { space } from '@/ui/theme';
 import { useGo } from '../connection/connection';
 import { useProfiles, useSessions, useStatusContext } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';
-import { useUsers } from '../users/use-users';
+import { useUsers, useUsersOfChangedSessions } from '../users/use-users';
+import { USERS_KEY } from '../users/user-table';
 
 const TONES = { confirmed: 'good', unconfirmed: 'neutral', failing: 'danger' } as const;
 
 /** Reads every user, so the parts here are shown only for plans that this app's scripts run. */
 function useConfirmation(profile: Profile): Confirmation | undefined {
   const target = useRouterTarget();
-  const { data: users, dataUpdatedAt: usersAt } = useUsers();
+  const users = useUsers().data;
+  // An edit to the table keeps the time of its last whole read.
+  const usersVersion = useQueryClient().getQueryState(USERS_KEY)?.dataUpdateCount;
   const { data: profiles, dataUpdatedAt: profilesAt } = useProfiles();
   const sessionsAt = useSessions().dataUpdatedAt;
   const context = useStatusContext();
+  useUsersOfChangedSessions(context);
   return useQuery({
-    queryKey: ['plan-states', profilesAt, usersAt, sessionsAt],
+    queryKey: ['plan-states', profilesAt, usersVersion, sessionsAt],
     queryFn: profiles && users && context ? () => confirmPlans(target, profiles, users, context) : skipToken,
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -1,5 +1,5 @@
 import { PROFILES, USERS } from '@simulator/core/paths';
-import { fill, openRouter, press, screen, see, seeNo, toggle, waitFor } from '@test/support/app';
+import { fill, navigate, openRouter, press, screen, see, seeNo, toggle, waitFor } from '@test/support/app';
 
 const openProfiles = (rows = [], { prepare, ...options } = {}) =>
   openRouter('profiles', {
@@ -131,6 +131,22 @@ test('a speed edit leaves the script of a Mikhmon plan that has only a selling p
   await press('Save');
   await waitFor(() => expect(router.find(PROFILES, 'Day')['rate-limit']).toBe('1M/2M'));
   expect(router.find(PROFILES, 'Day')['on-login']).toBe(onLogin);
+});
+
+test('a login since the users were read confirms its plan, and is not taken for a missed one', async () => {
+  const { router, routerId } = await createPlan();
+  await see('Not confirmed yet');
+  await navigate(`/router/${routerId}/sell`);
+  await press(/^Sell Day/);
+  await see('Sell another');
+  router.customers.login(router.rows(USERS, { profile: 'Day' })[0].name);
+
+  await navigate(`/router/${routerId}/active`);
+  await see('1 online');
+  await navigate(`/router/${routerId}/profiles`);
+  await see('Confirmed');
+  await navigate(`/router/${routerId}/users`);
+  expect(await see('Online')).toBeOnTheScreen();
 });
 
 test('a login that was not stamped raises an alert', async () => {

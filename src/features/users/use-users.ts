@@ -1,6 +1,8 @@
 import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { StatusContext } from '@/hotspot/voucher-status';
 import type { HotspotUser } from '@/routeros/menus/users';
+import { useConnection } from '../connection/connection';
 import { useReadAhead, useRouterQuery, type Options } from '../connection/use-router-query';
 import { UserTable, USERS_KEY } from './user-table';
 
@@ -32,6 +34,16 @@ export function useArrivingUsers(): readonly HotspotUser[] | undefined {
   return useSyncExternalStore(table.subscribe, () => table.arriving);
 }
 
+/** For a screen that judges the table's users by this context. */
+export function useUsersOfChangedSessions(context: StatusContext | undefined): void {
+  const { run } = useConnection();
+  const table = useUserTable();
+  const online = context?.sessionsByUser;
+  useEffect(() => {
+    if (online) table.followSessions(run, online);
+  }, [online, run, table]);
+}
+
 export interface UserCache {
   /** Adds or replaces users as the router now has them. */
   keep(changed: readonly HotspotUser[]): void;
@@ -44,7 +56,7 @@ export function useUserCache(): UserCache {
   const table = useUserTable();
   return useMemo(
     () => ({
-      keep: (changed) => table.edit(new Map(changed.map((user) => [user.id, user]))),
+      keep: (changed) => table.keep(changed),
       forget: (ids) => table.edit(new Map(ids.map((id) => [id, undefined]))),
       reload: () => table.reload(),
     }),

@@ -1,13 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { findUsers, MOST_PER_QUERY } from '@/hotspot/users/find-users';
 import { readAllUsers } from '@/hotspot/users/read-users';
+import type { StatusContext } from '@/hotspot/voucher-status';
 import { Listeners } from '@/lib/listeners';
 import type { Run } from '@/routeros/command';
-import type { HotspotUser } from '@/routeros/menus/users';
+import { users, type HotspotUser } from '@/routeros/menus/users';
 
 export const USERS_KEY = ['users'];
 
 /** Users by id as they are now; undefined for one that was removed. */
 type Edits = ReadonlyMap<string, HotspotUser | undefined>;
+type Online = StatusContext['sessionsByUser'];
 
 const SHOW_EVERY_MS = 250;
 
@@ -25,6 +28,7 @@ export class UserTable {
   private readonly listeners = new Listeners();
   /** A read that began before a write must not undo it, so each running read collects the edits. */
   private readonly duringReads = new Set<Map<string, HotspotUser | undefined>>();
+  private online: Online | undefined;
 
   constructor(private readonly queries: QueryClient) {}
 
@@ -63,12 +67,38 @@ export class UserTable {
       void this.queries.invalidateQueries({ queryKey: USERS_KEY, refetchType: 'none' });
   }
 
+  /** A login stamps its user and a logout adds to its counters, so those users are read again. */
+  followSessions(run: Run, online: Online): void {
+    const before = this.online ?? this.onlineAtLastRead(online);
+    this.online = online;
+    const names = [...before.keys(), ...online.keys()].filter(
+      (name) => before.has(name) !== online.has(name),
+    );
+    if (names.length > MOST_PER_QUERY) void this.reload();
+    else if (names.length > 0) {
+      findUsers(run, users, 'name', names).then(
+        (found) => this.keep(found),
+        () => this.reload(),
+      );
+    }
+  }
+
+  keep(changed: readonly HotspotUser[]): void {
+    this.edit(new Map(changed.map((user) => [user.id, user])));
+  }
+
   /** A read that is under way is left to finish, since the router would run it to the end anyway. */
   reload(): Promise<void> {
     return this.queries.invalidateQueries({ queryKey: USERS_KEY }, { cancelRefetch: false });
   }
 
   readonly subscribe = this.listeners.subscribe;
+
+  private onlineAtLastRead(online: Online): Online {
+    const readAt = this.queries.getQueryState(USERS_KEY)?.dataUpdatedAt;
+    const age = readAt ? (Date.now() - readAt) / 1000 : 0;
+    return new Map([...online].filter(([, sessions]) => sessions.some(({ uptime }) => uptime + 1 > age)));
+  }
 
   private show(arriving: readonly HotspotUser[] | undefined): void {
     this.arriving = arriving;
