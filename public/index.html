@@ -18,6 +18,19 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
+      /* A tint that shows on every ground. A chip is drawn smaller than its target. */
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='menuitem'], [role='checkbox']):hover:not(
+            [aria-disabled='true'],
+            [aria-pressed]
+          ),
+        [aria-pressed]:hover > * {
+          background-image: linear-gradient(#8573bd2e, #8573bd2e);
+        }
+      }
       /* Mango and ink together show on every ground. Inside the box, where a list cannot clip it. */
       :focus-visible:not(input, [tabindex='-1']) {
         outline: 3px solid #ffb81f;

@@ -103,6 +103,12 @@ const useStyles = themedStyles((colors) => ({
   primary: { borderColor: colors.mangoEdge },
   washed: { backgroundColor: colors.wash },
   disabled: { backgroundColor: colors.wash, borderColor: colors.rule },
-  icon: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   faded: { opacity: 0.45 },
 }));

@@ -5,6 +5,9 @@ import { Text } from './text';
 
 export type Fact = readonly [label: string, value: string | undefined];
 
+/** A MAC address has nowhere to break, and fits a small phone up to this text size. */
+const mostZoomOf = (value: string): number | undefined => (/^\S{16,}$/.test(value) ? 1.6 : undefined);
+
 /** Labelled values, a line each. One without a value is left out. */
 export function Facts({ facts }: { facts: readonly Fact[] }): ReactNode {
   return (
@@ -13,7 +16,12 @@ export function Facts({ facts }: { facts: readonly Fact[] }): ReactNode {
         value ? (
           <Row key={label} wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
             <Text color="muted">{label}</Text>
-            <Text kind="strong" selectable style={{ maxWidth: '100%' }}>
+            <Text
+              kind="strong"
+              selectable
+              maxFontSizeMultiplier={mostZoomOf(value)}
+              style={{ maxWidth: '100%' }}
+            >
               {value}
             </Text>
           </Row>
@@ -23,14 +31,24 @@ export function Facts({ facts }: { facts: readonly Fact[] }): ReactNode {
   );
 }
 
+interface FigureProps {
+  label: string;
+  value: string;
+  note?: string;
+  /** The value of the figure beside it, so that both are drawn at one size. */
+  twin?: string;
+}
+
 /** A number that people came to read, under its label. */
-export function Figure({ label, value, note }: { label: string; value: string; note?: string }): ReactNode {
+export function Figure({ label, value, note, twin }: FigureProps): ReactNode {
   return (
     <Column style={{ gap: 0 }}>
       <Text kind="label" color="muted">
         {label}
       </Text>
-      <FittedText kind="figure">{value}</FittedText>
+      <FittedText kind="figure" twin={twin}>
+        {value}
+      </FittedText>
       {note ? (
         <Text kind="small" color="muted">
           {note}

@@ -17,6 +17,8 @@ interface Props extends Pick<PressableProps, 'onPress' | 'onLongPress' | 'disabl
   /** A control of its own beside the row, such as a menu. */
   control?: ReactNode;
   selected?: boolean;
+  /** One of several side by side, which a line keeps apart. */
+  inColumns?: boolean;
   /** Further lines under the subtitle. */
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function ListRow({
   trailing,
   control,
   selected,
+  inColumns,
   children,
   ...press
 }: Props): ReactNode {
@@ -68,7 +71,7 @@ export function ListRow({
       </DescribedControl>
     );
   return (
-    <View style={[styles.row, selected && styles.washed]}>
+    <View style={[styles.row, selected && styles.washed, inColumns && styles.cell]}>
       {press.onPress ? (
         <Pressable role="button" {...press} style={(state) => [styles.grow, style(state)]}>
           {content}
@@ -89,6 +92,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  cell: { flexGrow: 1, borderEndWidth: 1 },
   grow: { flex: 1 },
   body: {
     minHeight: 56,

@@ -11,12 +11,14 @@ interface Props {
   search: string;
   onSearch: (text: string) => void;
   placeholder?: string;
+  /** Chips that lead to other lists all stay in view. */
+  wrapChips?: boolean;
   /** Chips that filter or sort. */
   children?: ReactNode;
 }
 
 /** What narrows a list, above it. */
-export function ListTools({ search, onSearch, placeholder, children }: Props): ReactNode {
+export function ListTools({ search, onSearch, placeholder, wrapChips, children }: Props): ReactNode {
   const styles = useStyles();
   const wide = useWideWindow();
   return (
@@ -25,9 +27,7 @@ export function ListTools({ search, onSearch, placeholder, children }: Props): R
         <SearchField value={search} onChange={onSearch} placeholder={placeholder} />
       </View>
       {children && (
-        <View style={styles.chips}>
-          <ChipStrip>{children}</ChipStrip>
-        </View>
+        <View style={styles.chips}>{wrapChips ? children : <ChipStrip>{children}</ChipStrip>}</View>
       )}
     </View>
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, type Action } from './button';
 import { errorText } from './error-text';
 import { Icon, type IconName } from './icon';
 import { Column, Row, useWideWindow } from './layout';
 import { StaleContext, Text } from './text';
-import { OUTLINE, RADIUS, space, TONES, useColors, type Tone } from './theme';
+import { useFontScale } from './text-size';
+import { MOST_FRAME_ZOOM, OUTLINE, RADIUS, space, TONES, useColors, type Tone } from './theme';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -13,6 +15,13 @@ const ICONS: Record<Tone, IconName> = {
   warning: 'alert-outline',
   danger: 'alert-circle-outline',
 };
+
+/** As high as a line of the title, at the usual text size. */
+const ICON_SIZE = 22;
+
+/** Where there is room, the buttons go beside the words. */
+const BESIDE = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
+const BEFORE_BUTTONS = { flexGrow: 1, flexShrink: 1, flexBasis: 400 };
 
 interface Props {
   tone?: Tone;
@@ -34,6 +43,9 @@ export function Notice({
 }: Props): ReactNode {
   const colors = useColors();
   const wide = useWideWindow();
+  const fontScale = useFontScale();
+  const beside = wide && !children;
+  const indent = fontScale > MOST_FRAME_ZOOM ? 0 : ICON_SIZE + space.sm;
   const look = TONES[tone];
   const box = {
     backgroundColor: colors[look.fill],
@@ -44,17 +56,30 @@ export function Notice({
   };
   return (
     <StaleContext value={false}>
-      <Column gap="sm" style={box} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
-        <Row style={{ alignItems: 'flex-start' }}>
-          <Icon name={icon} color={look.text} size={22} />
-          <Column grow gap="xs">
-            <Text kind="strong">{title}</Text>
-            {text ? <Text kind="small">{text}</Text> : null}
-          </Column>
-        </Row>
+      <Column
+        gap="sm"
+        style={[box, beside && BESIDE]}
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+      >
+        <Column gap="xs" style={beside && BEFORE_BUTTONS}>
+          <Row style={{ alignItems: 'flex-start' }}>
+            <View style={{ height: ICON_SIZE * fontScale, justifyContent: 'center' }}>
+              <Icon name={icon} color={look.text} size={ICON_SIZE} />
+            </View>
+            <Text kind="strong" style={{ flex: 1 }}>
+              {title}
+            </Text>
+          </Row>
+          {text ? (
+            <Text kind="note" style={{ marginStart: indent }}>
+              {text}
+            </Text>
+          ) : null}
+        </Column>
         {children}
         {actions.length > 0 && (
-          <Row wrap>
+          <Row wrap style={{ maxWidth: '100%' }}>
             {actions.map((action) => (
               <Button key={action.label} {...action} grow={!wide} />
             ))}

@@ -96,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
   top: { minHeight: 56, paddingStart: space.lg, paddingEnd: space.xs },
   title: { flex: 1, paddingVertical: space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { padding: space.lg, paddingTop: space.sm },
+  footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.rule },
 }));
 
 /** The rows of a `flush` sheet that offers a choice. */

@@ -93,6 +93,7 @@ export const textStyles = StyleSheet.create({
   body: textStyle(fonts.regular, 16, 22),
   label: textStyle(fonts.bold, 14, 18),
   small: steady(textStyle(fonts.regular, 14, 19)),
+  note: textStyle(fonts.regular, 14, 19),
   tiny: steady(textStyle(fonts.bold, 12, 16)),
 });
 

@@ -50,7 +50,7 @@ const useStyles = themedStyles((colors) => ({
   padded: { padding: space.md, gap: space.sm },
   flush: { overflow: 'hidden' },
   mango: { backgroundColor: colors.mango, borderColor: colors.mangoEdge },
-  disabled: { opacity: 0.6 },
+  disabled: { opacity: 0.75 },
   top: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },
 }));

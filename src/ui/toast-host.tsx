@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { toasts } from '@/platform/toast';
+import { useDirection } from './direction';
 import { useTextStyle } from './text-size';
 import { RADIUS, useColors } from './theme';
 
@@ -7,6 +8,9 @@ export function ToastHost(): ReactNode {
   const { ink, ground } = useColors();
   const { fontFamily, fontSize } = useTextStyle('strong');
   return (
-    <toasts.Host look={{ background: ink, color: ground, borderRadius: RADIUS, fontFamily, fontSize }} />
+    <toasts.Host
+      direction={useDirection()}
+      look={{ background: ink, color: ground, borderRadius: RADIUS, fontFamily, fontSize }}
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { StockBatch } from '@/hotspot/stock/stock';
 import { groupBy } from '@/lib/group-by';
 import { Facts, Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
-import { Grid } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
@@ -14,20 +14,21 @@ import { StandingsBar, standingsOf } from './standings';
 import type { BatchActions } from './use-batch-actions';
 import { useBatchOrigin } from './use-batch-origin';
 
-export function BatchFacts({ batch }: { batch: StockBatch }): ReactNode {
+/** `children` are the buttons for its unused vouchers. */
+export function BatchFacts({ batch, children }: { batch: StockBatch; children: ReactNode }): ReactNode {
   const { t } = useTranslation(['batches', 'vouchers']);
   const format = useFormat();
   const money = useMoney();
   const origin = useBatchOrigin();
   const odds = batchOdds(batch);
   return (
-    <>
+    <Grid cellWidth={440}>
       <Tile title={batch.plan || t('unknownPlan')}>
         <Text kind="small" color="muted">
           {origin(batch)}
         </Text>
         <StandingsBar batch={batch} />
-        <Grid cellWidth={80}>
+        <Grid cellWidth={88}>
           {standingsOf(batch).map((standing) => (
             <Figure
               key={standing}
@@ -49,11 +50,20 @@ export function BatchFacts({ batch }: { batch: StockBatch }): ReactNode {
           </Text>
         )}
       </Tile>
-      {odds !== undefined && (
-        <Notice tone="warning" title={t('vouchers:batch.guessable', { odds })} text={t('guessableText')} />
+      {batch.counts.unused > 0 && (
+        <Column>
+          {odds !== undefined && (
+            <Notice
+              tone="warning"
+              title={t('vouchers:batch.guessable', { odds })}
+              text={t('guessableText')}
+            />
+          )}
+          <Notice title={t('mayBeSold.title')} text={t('mayBeSold.text')} />
+          {children}
+        </Column>
       )}
-      {batch.counts.unused > 0 && <Notice title={t('mayBeSold.title')} text={t('mayBeSold.text')} />}
-    </>
+    </Grid>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { batchOdds } from '@/hotspot/stock/guessable';
 import type { StockBatch } from '@/hotspot/stock/stock';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/layout';
+import { Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useGo } from '../connection/connection';
@@ -20,6 +20,7 @@ export function BatchRow({ batch }: { batch: StockBatch }): ReactNode {
   const { key, plan, counts, vouchers, unusedValue, takings } = batch;
   return (
     <ListRow
+      inColumns={useWideWindow()}
       title={t('row.title', { plan: plan || t('unknownPlan'), count: vouchers.length })}
       subtitle={origin(batch)}
       onPress={() => go.push(`batch/${batchIdOf(key)}`)}

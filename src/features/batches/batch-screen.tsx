@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StockBatch, StockVoucher } from '@/hotspot/stock/stock';
 import { Button } from '@/ui/button';
-import { Column, useWideWindow } from '@/ui/layout';
+import { Column, Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { ErrorNotice } from '@/ui/notice';
@@ -24,15 +24,30 @@ export function BatchScreen(): ReactNode {
   const { batchId } = useLocalSearchParams<{ batchId: string }>();
   const query = useStock();
   const actions = useBatchActions();
+  const { canWrite } = useAccess();
   const columns = useWideWindow() ? 3 : 1;
   const all = query.data?.batches;
   const batch = useMemo(() => all?.find(({ key }) => batchIdOf(key) === batchId), [all, batchId]);
-  const hasStock = batch !== undefined && batch.counts.unused > 0;
+  const job = (name: Parameters<BatchActions['start']>[0]): { busy: boolean; onPress: () => void } => ({
+    busy: actions.busyWith === name,
+    onPress: () => batch && actions.start(name, batch),
+  });
+  const unused = batch?.counts.unused ?? 0;
   return (
     <StockScreen
       title={t('batchTitle')}
       query={query}
-      footer={hasStock && <UnusedButtons batch={batch} actions={actions} />}
+      footer={
+        unused > 0 && (
+          <Button
+            grow
+            kind="primary"
+            icon="printer"
+            label={t('reprint', { count: unused })}
+            {...job('print')}
+          />
+        )
+      }
     >
       {() => (
         <>
@@ -54,7 +69,18 @@ export function BatchScreen(): ReactNode {
               <Column style={{ padding: space.md }}>
                 <ReadOnlyNotice />
                 {batch ? (
-                  <BatchFacts batch={batch} />
+                  <BatchFacts batch={batch}>
+                    <Row wrap>
+                      <Button
+                        grow
+                        kind="danger"
+                        label={t('void.start')}
+                        disabled={!canWrite}
+                        {...job('void')}
+                      />
+                      <Button grow icon="share-variant" label={t('shareUnused')} {...job('share')} />
+                    </Row>
+                  </BatchFacts>
                 ) : (
                   <EmptyState icon="ticket-outline" title={t('gone')} />
                 )}
@@ -68,32 +94,11 @@ export function BatchScreen(): ReactNode {
   );
 }
 
-function UnusedButtons({ batch, actions }: { batch: StockBatch; actions: BatchActions }): ReactNode {
-  const { t } = useTranslation(['batches', 'common']);
-  const { canWrite } = useAccess();
-  const job = (name: Parameters<BatchActions['start']>[0]): { busy: boolean; onPress: () => void } => ({
-    busy: actions.busyWith === name,
-    onPress: () => actions.start(name, batch),
-  });
-  return (
-    <>
-      <Button grow kind="danger" label={t('void.start')} disabled={!canWrite} {...job('void')} />
-      <Button grow icon="share-variant" label={t('shareUnused')} {...job('share')} />
-      <Button
-        grow
-        kind="primary"
-        icon="printer"
-        label={t('reprint', { count: batch.counts.unused })}
-        {...job('print')}
-      />
-    </>
-  );
-}
-
 function VoucherRow({ name, standing, user }: StockVoucher): ReactNode {
   const go = useGo();
   return (
     <ListRow
+      inColumns={useWideWindow()}
       title={name}
       trailing={<StandingBadge standing={standing} />}
       onPress={user && (() => go.push('check', { userId: user.id }))}

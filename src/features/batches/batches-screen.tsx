@@ -53,9 +53,11 @@ function BatchList({ stock, onRefresh }: { stock: Stock; onRefresh: () => Promis
   ];
   return (
     <>
-      <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
-        <Chips label={t('filter.label')} options={options} selected={[inStock]} onPress={setInStock} />
-      </ListTools>
+      {stock.batches.length > 0 && (
+        <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
+          <Chips label={t('filter.label')} options={options} selected={[inStock]} onPress={setInStock} />
+        </ListTools>
+      )}
       <LongList
         data={shown}
         numColumns={useWideWindow() ? 2 : 1}

@@ -47,8 +47,9 @@ export function PlanStockTile({ plans }: { plans: readonly PlanStock[] }): React
     <Tile flush title={t('stock.title')}>
       <Row wrap style={{ gap: 0, alignItems: 'stretch' }}>
         {plans.map(({ plan, unused, low }) => (
-          <View key={plan.id} style={{ width: wide ? '50%' : '100%', justifyContent: 'flex-end' }}>
+          <View key={plan.id} style={{ width: wide ? '50%' : '100%' }}>
             <ListRow
+              inColumns={wide}
               title={plan.name}
               subtitle={t('stock.line', { amount: unused, value: money(unused * plan.terms.price) })}
               control={<IconButton icon="plus-box-outline" {...makeMore(plan)} />}

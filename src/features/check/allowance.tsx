@@ -24,17 +24,21 @@ export function Allowance({ reading: { user, now }, status, plan }: Props): Reac
   const untilExpiry = expiresAt === undefined || now === undefined ? Infinity : Math.max(0, expiresAt - now);
   const validityToCome = plan && startsValidity(user.comment) ? validityOf(plan) : 0;
   const time = Math.min(timeLeft ?? Infinity, untilExpiry, validityToCome || Infinity);
+  const timeText = time === Infinity ? t('common:noLimit') : format.duration(time);
+  const dataText = dataLeft === undefined ? t('common:noLimit') : format.bytes(dataLeft);
   return (
     <Tile style={{ flexGrow: 0 }}>
       <Grid cellWidth={120}>
         <Figure
           label={t('story.timeLeft')}
-          value={time === Infinity ? t('common:noLimit') : format.duration(time)}
+          value={timeText}
+          twin={dataText}
           note={t('story.used', { amount: format.duration(timeUsed) })}
         />
         <Figure
           label={t('story.dataLeft')}
-          value={dataLeft === undefined ? t('common:noLimit') : format.bytes(dataLeft)}
+          value={dataText}
+          twin={timeText}
           note={t('story.used', { amount: format.bytes(dataUsed) })}
         />
       </Grid>

@@ -65,7 +65,7 @@ export function LogLines({ name }: { name: string }): ReactNode {
           <Text kind="tiny" color="muted">
             {time}
           </Text>
-          <Text kind="small" selectable style={{ direction: 'ltr' }}>
+          <Text kind="note" selectable style={{ direction: 'ltr' }}>
             {message}
           </Text>
         </Column>

@@ -10,6 +10,7 @@ import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
 import { Chips } from '@/ui/chips';
+import { useFormat } from '@/ui/format/use-format';
 import { TextField } from '@/ui/forms/fields';
 import { durationText, sizeText } from '@/ui/forms/rules';
 import { useAction } from '@/ui/hooks/use-action';
@@ -21,10 +22,8 @@ import { useCard } from './use-records';
 
 const MB = 1024 ** 2;
 
-const USUAL = {
-  addTime: [30 * MINUTE, HOUR, 3 * HOUR, DAY].map(typedDuration),
-  addData: [100 * MB, 500 * MB, 1024 * MB].map(typedSize),
-};
+const USUAL_TIMES = [30 * MINUTE, HOUR, 3 * HOUR, DAY];
+const USUAL_SIZES = [100 * MB, 500 * MB, 1024 * MB].map(typedSize);
 
 const resolverOf = (rule: typeof durationText) =>
   arktypeResolver(
@@ -36,9 +35,10 @@ const resolverOf = (rule: typeof durationText) =>
   );
 const RESOLVERS = { addTime: resolverOf(durationText), addData: resolverOf(sizeText) };
 
-export function TopUpSheet(props: FixSheetProps & { name: keyof typeof USUAL }): ReactNode {
+export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS }): ReactNode {
   const { name, shown, status, onClose } = props;
   const { t } = useTranslation('check');
+  const format = useFormat();
   const fix = useFix();
   const plan = useProfiles().data?.find((profile) => profile.name === shown.profile);
   const sold = limitsOn(plan, shown, useCard(shown.name));
@@ -55,6 +55,10 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof USUAL }):
       onClose();
     })(),
   );
+  const usual =
+    name === 'addTime'
+      ? USUAL_TIMES.map((time) => ({ value: typedDuration(time), label: format.duration(time) }))
+      : USUAL_SIZES.map((size) => ({ value: size, label: size }));
   return (
     <FixSheet {...props} action={action}>
       <TextField
@@ -65,7 +69,7 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof USUAL }):
       />
       <Chips
         label={t('topUp.usual')}
-        options={USUAL[name].map((value) => ({ value, label: value }))}
+        options={usual}
         selected={[typed]}
         onPress={(value) => setValue('amount', value, { shouldValidate: true })}
       />

@@ -20,7 +20,7 @@ export function BoardTile({ resource }: { resource: Resource }): ReactNode {
   const { celsius, volts } = useHealth() ?? {};
   const { cpuLoad, freeMemory, totalMemory } = resource;
   const version = (
-    <Text kind="small" color="muted">
+    <Text kind="note" color="muted">
       {t('version', { version: resource.version })}
     </Text>
   );

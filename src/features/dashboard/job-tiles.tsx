@@ -8,6 +8,9 @@ import { space, TARGET, themedStyles } from '@/ui/theme';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
 
+/** A longer word for Sell would not fit half a small phone in the largest type. */
+const HERO_LETTERS = 4;
+
 /** What an operator does all day: sell, check a code, see who is online. */
 export const JobTiles = memo(function JobTiles({ online }: { online: number | undefined }): ReactNode {
   const { t } = useTranslation('dashboard');
@@ -15,13 +18,14 @@ export const JobTiles = memo(function JobTiles({ online }: { online: number | un
   const styles = useStyles();
   const wide = useWideWindow();
   const go = useGo();
+  const sellKind = wide || t('sell').length <= HERO_LETTERS ? 'hero' : 'figure';
   const small = [styles.job, !wide && styles.low];
   return (
     <Grid>
       <Tile mango aria-label={t('sell')} style={styles.job} onPress={() => go.push('sell')}>
         <Row wrap style={styles.centred}>
           <Icon name="ticket-confirmation" color="onMango" size={36} />
-          <Text kind="hero" color="onMango" maxFontSizeMultiplier={1.4} style={styles.words}>
+          <Text kind={sellKind} color="onMango" maxFontSizeMultiplier={1.4} style={styles.words}>
             {t('sell')}
           </Text>
         </Row>

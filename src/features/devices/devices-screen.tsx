@@ -54,7 +54,7 @@ export function DevicesScreen(): ReactNode {
         )
       }
     >
-      <ListTools search={search} onSearch={setSearch} placeholder={t('searchHint')}>
+      <ListTools wrapChips search={search} onSearch={setSearch} placeholder={t('searchHint')}>
         <Chips
           label={t('show')}
           options={(Object.keys(SECTIONS) as Section[]).map((value) => ({

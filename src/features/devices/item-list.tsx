@@ -4,7 +4,9 @@ import { deviceSearch } from '@/hotspot/devices/search';
 import { ActionSheet } from '@/ui/action-menu';
 import { Badge } from '@/ui/badge';
 import type { Action } from '@/ui/button';
+import { Cells } from '@/ui/columns';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
+import { Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
@@ -38,6 +40,18 @@ interface Props<Data> extends SectionProps {
 
 const linesOf = ({ texts }: Item): string[] => texts.filter((text): text is string => Boolean(text));
 
+const COLUMNS = { second: 3, others: 4, badge: 2 };
+
+/** Each text keeps to its own column, whichever of the others are missing. */
+function ItemCells({ texts: [, second = '', ...others], badge }: Pick<Item, 'texts' | 'badge'>): ReactNode {
+  const cells = { second, others: others.filter(Boolean).join(' · '), badge: badge && <Badge {...badge} /> };
+  return (
+    <Row style={{ width: '70%' }}>
+      <Cells shares={COLUMNS} cells={cells} />
+    </Row>
+  );
+}
+
 export function ItemList<Data>({
   query,
   items,
@@ -47,6 +61,7 @@ export function ItemList<Data>({
   onRefresh,
 }: Props<Data>): ReactNode {
   const { canWrite } = useAccess();
+  const wide = useWideWindow();
   const [opened, setOpened] = useState<Item>();
   const refreshControl = usePullToRefresh(onRefresh);
   const row = (item: Item): ReactNode => {
@@ -54,8 +69,10 @@ export function ItemList<Data>({
     return (
       <ListRow
         title={title}
-        subtitle={details.join(' · ')}
-        trailing={item.badge && <Badge {...item.badge} />}
+        subtitle={wide ? undefined : details.join(' · ')}
+        trailing={
+          wide ? <ItemCells texts={item.texts} badge={item.badge} /> : item.badge && <Badge {...item.badge} />
+        }
         onPress={canWrite && item.actions.length > 0 ? () => setOpened(item) : undefined}
       />
     );

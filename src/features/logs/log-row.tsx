@@ -27,7 +27,7 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }): Reac
       </Row>
       {/* Routers write in English. */}
       <Direction value="ltr" style={wide && styles.messageColumn}>
-        <Text kind="small" selectable>
+        <Text kind="note" selectable>
           {entry.message}
         </Text>
       </Direction>

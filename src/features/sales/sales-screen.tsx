@@ -4,7 +4,7 @@ import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hots
 import { syncSales } from '@/hotspot/sales/sync';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button } from '@/ui/button';
-import { Chips, ChipStrip } from '@/ui/chips';
+import { Chips } from '@/ui/chips';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Loading } from '@/ui/states';
@@ -76,17 +76,15 @@ export function SalesScreen(): ReactNode {
         </>
       }
     >
-      <ChipStrip>
-        <Chips<NamedRange | 'other'>
-          label={t('period')}
-          options={[...NAMED_RANGES, 'other' as const].map((value) => ({
-            value,
-            label: t(`ranges.${value}`),
-          }))}
-          selected={[typeof choice === 'string' ? choice : 'other']}
-          onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
-        />
-      </ChipStrip>
+      <Chips<NamedRange | 'other'>
+        label={t('period')}
+        options={[...NAMED_RANGES, 'other' as const].map((value) => ({
+          value,
+          label: t(`ranges.${value}`),
+        }))}
+        selected={[typeof choice === 'string' ? choice : 'other']}
+        onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
+      />
       <SyncState sync={sync} read={read} hasReport={known === true} />
       {report ? <ReportView report={report} /> : known && <Loading />}
       {book && <OddRecords ledger={book.ledger} now={now} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namedRange } from '@/hotspot/sales/days';
 import { totalOf } from '@/hotspot/sales/report';
@@ -36,21 +36,20 @@ export function TakingsTile(): ReactNode {
       ? sync.data.onRouter
       : undefined;
   const known = hasSales || sync.data?.kind === 'current';
-  const figure = (name: 'today' | 'thisMonth'): ReactNode => {
+  const figureOf = (name: 'today' | 'thisMonth'): ComponentProps<typeof Figure> => {
     const total = book && known ? totalOf(book.ledger, namedRange(name, now)) : undefined;
-    return (
-      <Figure
-        label={t(`ranges.${name}`)}
-        value={total ? money(total.amount) : '–'}
-        note={total && t('count', { count: total.count })}
-      />
-    );
+    return {
+      label: t(`ranges.${name}`),
+      value: total ? money(total.amount) : '–',
+      note: total && t('count', { count: total.count }),
+    };
   };
+  const [today, thisMonth] = [figureOf('today'), figureOf('thisMonth')];
   return (
     <Tile title={t('takings')} accessory={<Icon name="chevron-right" />} onPress={() => go.push('sales')}>
       <Grid cellWidth={120}>
-        {figure('today')}
-        {figure('thisMonth')}
+        <Figure {...today} twin={thisMonth.value} />
+        <Figure {...thisMonth} twin={today.value} />
       </Grid>
       {waiting !== undefined && (
         <Text kind="label" color="accent">

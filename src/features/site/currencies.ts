@@ -17,7 +17,9 @@ export interface Currency {
 export function currencyName(code: string, language: string): string {
   const options = { style: 'currency', currencyDisplay: 'name', minimumFractionDigits: 0 } as const;
   const one = new Intl.NumberFormat(language, { ...options, currency: code }).format(1);
-  return one.replace(/\p{N}/gu, '').trim();
+  // Turkish puts the code before the amount, as well as the name after it.
+  const [before = '', after = ''] = one.split(/\p{N}+/u).map((part) => part.trim());
+  return after || before;
 }
 
 export function listCurrencies(language: string): Currency[] {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { readTypedInteger } from '@/hotspot/input/typed-text';
 import { guessableOdds } from '@/hotspot/vouchers/codes';
 import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
-import { Grid } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { PlanFields, type FieldsProps } from './plan-fields';
 import { CODE_LENGTH, type UserForm } from './user-form';
@@ -16,33 +16,37 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
   const { control } = form;
   const separatePassword = useWatch({ control, name: 'separatePassword' });
   return (
-    <>
-      <Grid>
-        <TextField control={control} name="count" label={t('batch.count')} inputMode="numeric" />
-        <TextField control={control} name="batchCount" label={t('batch.batchCount')} inputMode="numeric" />
-      </Grid>
-      <PlanFields form={form} allProfiles={allProfiles} />
-      <Grid>
-        <TextField control={control} name="prefix" label={t('batch.prefix')} />
-        <TextField control={control} name="length" label={t('batch.length')} inputMode="numeric" />
-      </Grid>
-      <ChipsField
-        control={control}
-        name="characters"
-        label={t('batch.characters')}
-        options={CHARACTER_SETS.map((value) => ({ value, label: t(`batch.${value}`) }))}
-      />
-      <ToggleField control={control} name="separatePassword" label={t('batch.separatePassword')} />
-      {separatePassword && (
-        <TextField
+    <Grid cellWidth={440}>
+      <Column>
+        <Grid>
+          <TextField control={control} name="count" label={t('batch.count')} inputMode="numeric" />
+          <TextField control={control} name="batchCount" label={t('batch.batchCount')} inputMode="numeric" />
+        </Grid>
+        <PlanFields form={form} allProfiles={allProfiles} />
+      </Column>
+      <Column>
+        <Grid>
+          <TextField control={control} name="prefix" label={t('batch.prefix')} />
+          <TextField control={control} name="length" label={t('batch.length')} inputMode="numeric" />
+        </Grid>
+        <ChipsField
           control={control}
-          name="password"
-          label={t('form.password')}
-          hint={t('batch.passwordHint')}
+          name="characters"
+          label={t('batch.characters')}
+          options={CHARACTER_SETS.map((value) => ({ value, label: t(`batch.${value}`) }))}
         />
-      )}
-      <TextField control={control} name="seller" label={t('batch.seller')} hint={t('batch.sellerHint')} />
-    </>
+        <ToggleField control={control} name="separatePassword" label={t('batch.separatePassword')} />
+        {separatePassword && (
+          <TextField
+            control={control}
+            name="password"
+            label={t('form.password')}
+            hint={t('batch.passwordHint')}
+          />
+        )}
+        <TextField control={control} name="seller" label={t('batch.seller')} hint={t('batch.sellerHint')} />
+      </Column>
+    </Grid>
   );
 }
 

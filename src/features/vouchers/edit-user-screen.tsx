@@ -13,7 +13,7 @@ import { useFormat } from '@/ui/format/use-format';
 import { EnterSubmits } from '@/ui/forms/enter-submits';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useAction } from '@/ui/hooks/use-action';
-import { Column, Row } from '@/ui/layout';
+import { Column, Grid, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { Tile } from '@/ui/tile';
 import { useConnection, useGo } from '../connection/connection';
@@ -48,7 +48,7 @@ export function EditUserScreen(): ReactNode {
   const profiles = useProfiles();
   if (query.data && profiles.data) return <EditUserForm user={query.data} allProfiles={profiles.data} />;
   return (
-    <RouterScreen title={t('form.editTitle')}>
+    <RouterScreen wide title={t('form.editTitle')}>
       {query.data ? (
         <QueryView query={profiles}>{() => null}</QueryView>
       ) : (
@@ -95,6 +95,7 @@ function EditUserForm({
 
   return (
     <RouterScreen
+      wide
       neverStale
       title={t('form.editTitle')}
       actions={
@@ -120,10 +121,13 @@ function EditUserForm({
       }
     >
       <ReadOnlyNotice />
-      <Usage user={user} />
-      <EnterSubmits value={canWrite ? save.start : undefined}>
-        <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
-      </EnterSubmits>
+      <Grid cellWidth={440}>
+        {' '}
+        <Usage user={user} />
+        <EnterSubmits value={canWrite ? save.start : undefined}>
+          <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
+        </EnterSubmits>
+      </Grid>
       <BulkSheets bulk={bulk} />
     </RouterScreen>
   );
@@ -136,7 +140,7 @@ function Usage({ user }: { user: UserDetail }): ReactNode {
   const context = useStatusContext();
   const status = context && voucherStatus(user, context);
   return (
-    <Tile>
+    <Tile style={{ flexGrow: 0 }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Row>{status && <StatusBadge status={status} disabled={user.disabled} />}</Row>
         <Button

@@ -36,7 +36,7 @@ export function NewUserScreen(): ReactNode {
   const query = useProfiles();
   if (query.data) return <NewUserForm allProfiles={query.data} />;
   return (
-    <RouterScreen title={t('form.newTitle')}>
+    <RouterScreen wide title={t('form.newTitle')}>
       <QueryView query={query}>{() => null}</QueryView>
     </RouterScreen>
   );
@@ -115,6 +115,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
   }
   return (
     <RouterScreen
+      wide
       neverStale
       title={t(mode === 'batch' ? 'batches:new' : 'form.newTitle')}
       footer={

@@ -6,6 +6,7 @@ import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-ri
 import type { UserDetail } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/button';
 import { TextField } from '@/ui/forms/fields';
+import { Column, Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { PlanFields, useChosenProfile, type FieldsProps } from './plan-fields';
 
@@ -24,41 +25,45 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
   const stamped = splitComment(opened?.comment ?? '').stamp !== '';
   const hidden = opened && opened.password === undefined;
   return (
-    <>
-      <TextField control={control} name="name" label={t('form.name')} onSubmitEditing={onSubmit} />
-      <TextField
-        control={control}
-        name="password"
-        label={t('form.password')}
-        hint={opened ? (hidden ? t('form.passwordHidden') : undefined) : t('form.passwordHint')}
-        secureTextEntry={!revealed}
-        onSubmitEditing={onSubmit}
-        accessory={
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={t(revealed ? 'form.hide' : 'form.show')}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
-      />
-      <PlanFields form={form} allProfiles={allProfiles} />
-      {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
-        <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
-      )}
-      <TextField control={control} name="note" label={t('form.comment')} onSubmitEditing={onSubmit} />
-      {profile && !stamped && commentStopsExpiry(note, profile) && (
-        <Notice
-          tone="warning"
-          title={t('form.neverExpires')}
-          text={t('form.commentStopsExpiry')}
-          actions={[
-            {
-              label: t('form.keepExpiry'),
-              onPress: () => form.setValue('note', `vc-${note}`, { shouldDirty: true }),
-            },
-          ]}
+    <Grid cellWidth={440}>
+      <Column>
+        <TextField control={control} name="name" label={t('form.name')} onSubmitEditing={onSubmit} />
+        <TextField
+          control={control}
+          name="password"
+          label={t('form.password')}
+          hint={opened ? (hidden ? t('form.passwordHidden') : undefined) : t('form.passwordHint')}
+          secureTextEntry={!revealed}
+          onSubmitEditing={onSubmit}
+          accessory={
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              label={t(revealed ? 'form.hide' : 'form.show')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          }
         />
-      )}
-    </>
+      </Column>
+      <Column>
+        <PlanFields form={form} allProfiles={allProfiles} />
+        {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
+          <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
+        )}
+        <TextField control={control} name="note" label={t('form.comment')} onSubmitEditing={onSubmit} />
+        {profile && !stamped && commentStopsExpiry(note, profile) && (
+          <Notice
+            tone="warning"
+            title={t('form.neverExpires')}
+            text={t('form.commentStopsExpiry')}
+            actions={[
+              {
+                label: t('form.keepExpiry'),
+                onPress: () => form.setValue('note', `vc-${note}`, { shouldDirty: true }),
+              },
+            ]}
+          />
+        )}
+      </Column>
+    </Grid>
   );
 }

@@ -105,4 +105,4 @@ export function PickerField({ chosen, children, ...frame }: PickerProps): ReactN
   );
 }
 
-const BOX = { minHeight: 52, paddingEnd: space.md };
+const BOX = { minHeight: 52, paddingEnd: space.md, paddingVertical: space.xs };

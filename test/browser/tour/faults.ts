@@ -17,7 +17,7 @@ export async function axeFindings(page) {
     .map(({ id, nodes: [{ html, failureSummary }] }) => `${id}: ${html.slice(0, 120)} ${failureSummary}`);
 }
 
-/** Text and controls that run past the window's sides, other than in a strip that scrolls sideways. */
+/** Text and controls that run past the sides of the window or of their button, other than in a strip that scrolls sideways. */
 export const overflowing = (page) =>
   page.evaluate(() => {
     const inStrip = (element) =>
@@ -25,7 +25,8 @@ export const overflowing = (page) =>
     return [...document.querySelectorAll('[dir=auto], button, input')]
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
-        return (left < -1 || right > innerWidth + 1) && !inStrip(element);
+        const room = element.parentElement.closest('button')?.getBoundingClientRect();
+        return (left < (room?.left ?? 0) - 1 || right > (room?.right ?? innerWidth) + 1) && !inStrip(element);
       })
       .map((element) => `overflow: ${element.textContent || element.ariaLabel}`);
   });

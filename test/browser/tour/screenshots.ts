@@ -39,7 +39,7 @@ async function main() {
     if (stop in PUBLISHED) await page.locator('[data-sonner-toast]').waitFor({ state: 'detached' });
     for (const view of values.view) {
       await show(page, view);
-      await page.screenshot({ path: join(root, 'screenshots', view, `${stop}.png`) });
+      await page.screenshot({ path: join(root, 'screenshots', view, `${stop}.png`), animations: 'disabled' });
     }
     await show(page, 'phone');
     await publish(page, stop);

@@ -50,4 +50,17 @@ export async function trouble({ page, simulate, stop }) {
   await openTab(page, 'Dashboard');
   faults.linkDown();
   await stop('offline', 'Reconnect');
+
+  // A browser refuses to open a database at an older version than the one that it holds.
+  await page.goto(new URL('/favicon.svg', page.url()).href);
+  await page.evaluate(
+    () => new Promise((resolve) => (indexedDB.open('hotspot-monitor', 1000).onsuccess = resolve)),
+  );
+  await page.goto(new URL('/', page.url()).href);
+  await stop('storage-error', 'Your saved data could not be read');
+}
+
+export async function demo({ page, stop }) {
+  await press(page, 'Try the demo router');
+  await stop('demo', /\d sales/);
 }

@@ -15,20 +15,21 @@ test('the checks notice planted faults', async () => {
     .evaluate((main) =>
       main.insertAdjacentHTML(
         'beforeend',
-        '<button aria-label="Add" style="width: 500px; color: #eee; background: #fff">Other words</button>',
+        '<button aria-label="Add" style="width: 500px; color: #eee; background: #fff">Other words</button>' +
+          '<button style="width: 60px; white-space: nowrap"><div dir="auto" style="width: 90px">Wide</div></button>',
       ),
     );
   expect(await axeFindings(page)).toEqual([
     expect.stringMatching(/^color-contrast/),
     expect.stringMatching(/^label-content-name-mismatch/),
   ]);
-  expect(await overflowing(page)).toEqual(['overflow: Other words']);
+  expect(await overflowing(page)).toEqual(['overflow: Other words', 'overflow: Wide']);
   expect(await repeatedNames(page)).toEqual(['repeated: button Add']);
   await page.close();
 });
 
 test.each(Object.keys(CHAPTERS))(
-  '%s: every stop is accessible on a light phone and a dark laptop, and fits at 200% text',
+  '%s: every stop is accessible on a light phone and a dark laptop, and fits at 200% text and in French',
   async (chapter) => {
     const faults = [];
     const { errors } = await walk(app, chapter, async (page, stop) => {
@@ -42,6 +43,8 @@ test.each(Object.keys(CHAPTERS))(
       note('dark laptop', [...(await axeFindings(page)), ...(await overflowing(page))]);
       await show(page, 'large-text');
       note('large text', await overflowing(page));
+      await show(page, 'french');
+      note('French', await overflowing(page));
       await show(page, 'phone');
     });
     expect(faults).toEqual([]);

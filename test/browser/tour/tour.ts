@@ -2,7 +2,7 @@ import { startSimulator } from '@simulator/listeners';
 import { addAndOpenRouter } from '@test/support/journeys';
 import { dailyWork, lists, vouchers } from './daily-work';
 import { firstMinute } from './first-minute';
-import { emptySite, readOnly, trouble } from './states';
+import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, upkeep } from './upkeep';
 
 /** Between them they show every screen, sheet and state once. Each starts from a fresh install. */
@@ -17,6 +17,7 @@ export const CHAPTERS = {
   'empty-site': emptySite,
   'read-only': readOnly,
   trouble,
+  demo,
 };
 
 /** Walks one chapter, and calls `atStop(page, name)` wherever there is something new to look at. */
@@ -37,6 +38,8 @@ export async function walk(app, chapter, atStop, options = {}) {
   /** `sign` is a text that shows the screen to be ready. */
   async function stop(name, sign) {
     await page.getByText(sign).filter({ visible: true }).first().waitFor();
+    // Nothing is pictured under the pointer.
+    await page.mouse.move(0, 0);
     await atStop(page, name);
   }
 

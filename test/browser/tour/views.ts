@@ -9,6 +9,8 @@ export const VIEWS = {
   laptop: LAPTOP,
   'laptop-dark': { ...LAPTOP, scheme: 'dark' },
   'large-text': { ...PHONE, width: 320, textSize: 32 },
+  /** The language with the longest words, on the narrowest phone. */
+  french: { ...PHONE, width: 320, language: 'fr' },
   arabic: { ...PHONE, language: 'ar' },
 };
 
