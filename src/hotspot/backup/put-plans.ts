@@ -3,7 +3,7 @@ import { drop, put } from '@/storage/table';
 import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import { savePlan } from '../expiry/save-plan';
 import { scriptOwner } from '../expiry/script-owner';
-import type { CannotEnforce } from '../expiry/self-test';
+import type { CannotEnforce } from '../expiry/cannot-enforce';
 import { readPlanHeader } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { isRefusal } from '../users/outcome';

@@ -13,6 +13,7 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
 import type { RouterTarget } from '../router-target';
+import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import {
   hasNewerScripts,
   installMonitor,
@@ -21,9 +22,9 @@ import {
   type Schedule,
 } from './monitor-entry';
 import { expiryOf } from './past-due';
+import { proveScripts } from './prove-scripts';
 import { saveCopy } from './script-copies';
 import { usesOurMonitor } from './script-owner';
-import { cannotEnforce, proveScripts, type CannotEnforce } from './self-test';
 
 export async function writeProfile(
   run: Run,

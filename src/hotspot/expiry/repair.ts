@@ -3,14 +3,15 @@ import { watchedPlans } from '@/storage/tables/expiry';
 import { readPlanHeader, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { setKeepingNote } from '../users/foreign-bytes';
+import type { CannotEnforce } from './cannot-enforce';
 import { checkExpiry, type ExpiryCheck } from './check';
 import { setClock } from './clock';
 import { cutOff } from './cut-off';
 import { installScript, startEnforcing } from './install';
+import { proveScripts } from './prove-scripts';
 import { planRepair, type ClockRepair, type Repair, type ScriptRepair } from './repair-plan';
 import { validityOf } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
-import { proveScripts, type CannotEnforce } from './self-test';
 import { countNow } from './uncounted';
 import { stampNow } from './unstamped';
 

@@ -8,6 +8,7 @@ import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { countsWithoutValidity, termsOf, writePlanHeader, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
   hasNewerScripts,
@@ -18,9 +19,9 @@ import {
   type Schedule,
 } from './monitor-entry';
 import { isPastDue } from './past-due';
+import { proveScripts } from './prove-scripts';
 import { scriptOwner, usesOurMonitor } from './script-owner';
 import { onLoginScript } from './scripts/on-login';
-import { cannotEnforce, proveScripts, type CannotEnforce } from './self-test';
 
 export interface PlanDraft {
   /** Absent for a new profile. */

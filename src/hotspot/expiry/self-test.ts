@@ -1,41 +1,23 @@
-import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { readClock } from '@/routeros/menus/clock';
 import type { Menu } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
-import { resource } from '@/routeros/menus/resource';
 import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { newUserArgs, userDetails } from '@/routeros/menus/users';
 import { quoted } from '@/routeros/script-text';
 import { DAY, HOUR } from '@/routeros/values/duration';
 import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
-import { put } from '@/storage/table';
-import { selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS, type PlanTerms } from '../plan';
-import type { RouterTarget } from '../router-target';
 import { COUNTED_MARK, readStamp } from '../stamp';
 import { EXPIRED_MARK } from '../voucher-status';
-import { clockWasSet } from './clock';
+import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import { REHEARSAL } from './scripts/edition';
 import { orderHead } from './scripts/first-login';
 import { monitorScript } from './scripts/monitor';
 import { onLoginScript } from './scripts/on-login';
 import { digest } from './scripts/seal';
-
-export interface CannotEnforce {
-  kind: 'cannot-enforce';
-  reason: 'scheduler-blocked' | 'needs-rights' | 'clock-wrong' | 'self-test-failed' | 'newer-scripts';
-  /** The router's own words, when it had any. */
-  detail: string;
-}
-
-export const cannotEnforce = (reason: CannotEnforce['reason'], detail = ''): CannotEnforce => ({
-  kind: 'cannot-enforce',
-  reason,
-  detail,
-});
 
 // Long enough to cross a month's end on any day.
 const TERMS: PlanTerms = { ...NO_TERMS, validity: 45 * DAY + HOUR, onExpiry: 'keep', lockToDevice: true };
@@ -57,6 +39,10 @@ const ROW_COMMENTS = [
   REHEARSAL.countingTag + USERS.counted,
 ];
 const LOOKS = 10;
+
+/** Changes whenever the text of a script that is tested does. */
+export const testedScripts = (): string =>
+  digest(onLoginScript(TERMS) + onLoginScript(NO_VALIDITY) + monitorScript());
 
 async function cleanUp(run: Run): Promise<void> {
   const removeAll = async (
@@ -126,7 +112,8 @@ async function resultIsRight(run: Run, startedAt: WallTime): Promise<boolean> {
   );
 }
 
-async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefined> {
+/** Runs the scripts on throwaway users, and leaves nothing behind. Undefined when they did their job. */
+export async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefined> {
   // An earlier test may have been cut off.
   await cleanUp(run);
   try {
@@ -139,26 +126,4 @@ async function selfTest(run: Run, now: WallTime): Promise<CannotEnforce | undefi
   } finally {
     await cleanUp(run);
   }
-}
-
-async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {
-  const { version } = await resource.only(run);
-  const scripts = digest(onLoginScript(TERMS) + onLoginScript(NO_VALIDITY) + monitorScript());
-  const passed = storage.get(selfTests, { routerId });
-  if (passed?.version === version && passed.scripts === scripts) return undefined;
-
-  const now = await readClock(run);
-  if (now === undefined) return cannotEnforce('self-test-failed');
-  if (!clockWasSet(now)) return cannotEnforce('clock-wrong');
-  const failure = await selfTest(run, now);
-  if (!failure) await storage.save([put(selfTests, { routerId }, { version, scripts })]);
-  return failure;
-}
-
-// Two tests at once would remove each other's users.
-const inTurn = oneAtATime();
-
-/** Runs the scripts on throwaway users, unless they have already passed on this RouterOS version. */
-export function proveScripts(target: RouterTarget): Promise<CannotEnforce | undefined> {
-  return inTurn(() => proveOnce(target));
 }

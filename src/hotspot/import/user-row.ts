@@ -1,12 +1,11 @@
 import { readDuration } from '@/routeros/values/duration';
 import { unguardCell } from '../documents/csv';
 import { wasRewritten } from '../documents/rewritten-cells';
-import { readTypedDuration } from '../input/typed-duration';
 import { readTypedMac } from '../input/typed-mac';
-import { readTypedSize } from '../input/typed-size';
-import { plainText, type InputProblem } from '../input/typed-text';
+import { type InputProblem } from '../input/typed-text';
 import { readStamp } from '../stamp';
 import { readableText } from '../users/foreign-bytes';
+import { flagOf, sizeOf, timeOf } from './cell-values';
 import type { Column } from './columns';
 import type { Layout, TableRow } from './table';
 
@@ -46,27 +45,7 @@ export interface RowProblem {
 const LONGEST_NAME = 255;
 const LONGEST_COMMENT = 4096;
 const LONGEST_SHOWN = 60;
-const NO_LIMIT = /^(-|none|unlimited|no limit|0[.,]0+)$/;
 const TOTAL = /^((grand |sub-?)?totals?|jumlah)\b/i;
-const GROUPED = /^\d{1,3}([., '’])\d{3}(\1\d{3})+$/;
-
-function timeOf(text: string): number | InputProblem {
-  return NO_LIMIT.test(plainText(text)) ? 0 : readTypedDuration(text);
-}
-
-/** Programs write plain bytes, which a spreadsheet may then group in thousands. */
-function sizeOf(text: string): number | InputProblem {
-  const plain = plainText(text);
-  if (NO_LIMIT.test(plain)) return 0;
-  return readTypedSize(
-    GROUPED.test(plain) ? plain.replace(/\D/g, '') : plain.replace(/^(\d+)[.,]00?$/, '$1'),
-  );
-}
-
-function flagOf(text: string): boolean | undefined {
-  if (/^(yes|y|true|1|x|disabled)$/i.test(text)) return true;
-  return /^(|no|n|false|0|enabled)$/i.test(text) ? false : undefined;
-}
 
 /** Puts a comment that ran on back together. Undefined when the extra cells cannot be explained so. */
 function fitted(cells: string[], { header, separator }: Layout): string[] | undefined {
