@@ -1,6 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from './button';
+import { CancelOr } from './cancel-or';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -22,7 +21,6 @@ export function useConfirm(): Confirm {
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const [open, setOpen] = useState<Question & { resolve: (agreed: boolean) => void }>();
   const confirm = useCallback<Confirm>(
     (question) =>
@@ -46,15 +44,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           title={open.title}
           onClose={() => answer(false)}
           footer={
-            <>
-              <Button grow label={t('cancel')} onPress={() => answer(false)} />
-              <Button
-                grow
-                kind={open.danger ? 'danger' : 'primary'}
-                label={open.confirm}
-                onPress={() => answer(true)}
-              />
-            </>
+            <CancelOr
+              kind={open.danger ? 'danger' : 'primary'}
+              label={open.confirm}
+              onPress={() => answer(true)}
+              onCancel={() => answer(false)}
+            />
           }
         >
           <Text>{open.text}</Text>

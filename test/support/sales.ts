@@ -27,8 +27,6 @@ let sold = 0;
 export const addRecords = (router, count, fields = {}) =>
   Array.from({ length: count }, () => addRecord(router, { user: `u${++sold}`, ...fields }));
 
-export const recordsOn = (router) => router.rows(SCRIPTS, { comment: 'mikhmon' }).map(({ name }) => name);
-
 /** A simulator with no sales, a connection to it, and an empty phone. */
 export async function openSite({ protocol = 'rest', ...options } = {}) {
   const connection = await connect(protocol, { site: 'empty', now: '2026-03-20 12:00:00', ...options });

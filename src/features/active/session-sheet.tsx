@@ -6,8 +6,8 @@ import { Button } from '@/ui/button';
 import { Facts } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Row } from '@/ui/layout';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Notice } from '@/ui/notice';
+import { WorkSheet } from '@/ui/work-sheet';
 import { useGo } from '../connection/connection';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { useRouterQuery } from '../connection/use-router-query';
@@ -37,22 +37,17 @@ export function SessionSheet({ session, deviceName, ended, onClose }: Props): Re
 
   const { timeLeft, speed } = session;
   return (
-    <Sheet
+    <WorkSheet
       title={session.user}
-      onClose={end.busy ? undefined : onClose}
-      footer={
-        <Button
-          grow
-          kind="danger"
-          icon="wifi-off"
-          label={t('disconnect.action')}
-          busy={end.busy}
-          disabled={!canWrite || ended}
-          onPress={end.start}
-        />
-      }
+      work={end}
+      button={{
+        kind: 'danger',
+        icon: 'wifi-off',
+        label: t('disconnect.action'),
+        disabled: !canWrite || ended,
+      }}
+      onClose={onClose}
     >
-      <ErrorNotice error={end.error} />
       {ended && !end.busy && <Notice title={t('gone')} />}
       <ReadOnlyNotice />
       <Facts
@@ -85,6 +80,6 @@ export function SessionSheet({ session, deviceName, ended, onClose }: Props): Re
           onPress={() => end.start(user)}
         />
       </Row>
-    </Sheet>
+    </WorkSheet>
   );
 }

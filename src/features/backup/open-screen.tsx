@@ -6,7 +6,7 @@ import { readBackup } from '@/hotspot/backup/read-backup';
 import { summarise } from '@/hotspot/backup/summary';
 import { pickFile } from '@/platform/pick-file';
 import { Button } from '@/ui/button';
-import { FieldFrame, Input } from '@/ui/forms/input';
+import { PasswordField } from '@/ui/forms/password-field';
 import { useAction } from '@/ui/hooks/use-action';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
@@ -61,16 +61,13 @@ export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
       {modes}
       {file ? (
         <Tile title={file.name}>
-          <FieldFrame label={t('passphrase')}>
-            <Input
-              secureTextEntry
-              autoFocus
-              label={t('passphrase')}
-              value={passphrase}
-              onChangeText={setPassphrase}
-              onSubmitEditing={submit}
-            />
-          </FieldFrame>
+          <PasswordField
+            autoFocus
+            label={t('passphrase')}
+            value={passphrase}
+            onChange={setPassphrase}
+            onSubmit={submit}
+          />
           <Button kind="quiet" label={t('open.another')} onPress={() => work.start(choose)} />
         </Tile>
       ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RouterSummary } from '@/hotspot/backup/summary';
 import { routers } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
+import { CancelOr } from '@/ui/cancel-or';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Loading } from '@/ui/states';
@@ -55,10 +56,7 @@ export function PutSheet({ putting: { now, work, look, put, close }, summary, ag
   const readOnly = step.kind === 'preview' && !step.canWrite;
   const hasWork = step.kind === 'preview' && step.survey.users.length + step.survey.plans.length > 0;
   const footer = hasWork && (
-    <>
-      <Button grow label={t('common:cancel')} onPress={close} />
-      <Button grow kind="primary" label={t('put.confirm')} disabled={readOnly} onPress={start} />
-    </>
+    <CancelOr label={t('put.confirm')} disabled={readOnly} onPress={start} onCancel={close} />
   );
   return (
     <Sheet title={title} onClose={close} footer={footer}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { failedWith } from '@/routeros/failure';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { Button, type Action } from '@/ui/button';
-import { FieldFrame, Input } from '@/ui/forms/input';
+import { PasswordField } from '@/ui/forms/password-field';
 import { ErrorNotice } from '@/ui/notice';
 import { PasswordNeeded } from './use-router-visit';
 
@@ -24,15 +24,13 @@ export function VisitProblem({ router, error, onRetry, actions }: Props): ReactN
   return (
     <>
       {!missing && <ErrorNotice error={error} />}
-      <FieldFrame label={t('password.label')} hint={t('password.text', { username, host })}>
-        <Input
-          secureTextEntry
-          label={t('password.label')}
-          value={password}
-          onChangeText={setPassword}
-          onSubmitEditing={() => onRetry(password)}
-        />
-      </FieldFrame>
+      <PasswordField
+        label={t('password.label')}
+        hint={t('password.text', { username, host })}
+        value={password}
+        onChange={setPassword}
+        onSubmit={() => onRetry(password)}
+      />
       <Button label={t('password.connect')} onPress={() => onRetry(password)} />
     </>
   );

@@ -1,4 +1,10 @@
-import { notifyManager, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  notifyManager,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { NameIndex } from '@/hotspot/diagnosis/name-index';
 import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
@@ -45,7 +51,7 @@ export function useSalesOf(name: string): readonly Sale[] | undefined {
     queryKey: [...CHECK_KEY, 'sales-of', name, book.data?.version()],
     queryFn: async () => (await book.data?.ledger.salesOf(name)) ?? [],
     enabled: !book.isPending,
-    placeholderData: (earlier) => earlier,
+    placeholderData: keepPreviousData,
   }).data;
 }
 

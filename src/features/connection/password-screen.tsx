@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { keepPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { Button } from '@/ui/button';
-import { FieldFrame, Input } from '@/ui/forms/input';
+import { PasswordField } from '@/ui/forms/password-field';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -36,16 +36,13 @@ export function PasswordScreen({ router, readError, onKept }: Props): ReactNode 
         title={t('password.title')}
         text={t('password.text', { username: router.username, host: router.host })}
       />
-      <FieldFrame label={t('password.label')}>
-        <Input
-          secureTextEntry
-          autoFocus
-          label={t('password.label')}
-          value={password}
-          onChangeText={setPassword}
-          onSubmitEditing={() => keep.start()}
-        />
-      </FieldFrame>
+      <PasswordField
+        autoFocus
+        label={t('password.label')}
+        value={password}
+        onChange={setPassword}
+        onSubmit={keep.start}
+      />
       <ErrorNotice error={keep.error ?? readError} />
     </Screen>
   );

@@ -10,7 +10,8 @@ import { linkFailure } from './link-state';
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
-  children: (data: Data) => ReactNode;
+  /** Left out by a screen that another takes over from once the data is in. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** The loading and error states around a read. The last data stays on show when a later read fails. */
@@ -31,7 +32,7 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
     return (
       <>
         {notice}
-        {children(query.data)}
+        {children?.(query.data)}
       </>
     );
   }

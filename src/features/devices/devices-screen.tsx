@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { ListTools } from '@/ui/list-tools';
 import { ErrorNotice } from '@/ui/notice';
+import { AddButton } from '../connection/add-button';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
 import { DEVICES_KEY } from './device-data';
@@ -24,7 +24,7 @@ const SECTIONS = {
 type Section = keyof typeof SECTIONS;
 
 export function DevicesScreen(): ReactNode {
-  const { t } = useTranslation(['devices', 'common']);
+  const { t } = useTranslation('devices');
   const queries = useQueryClient();
   const { canWrite } = useAccess();
   const actions = useDeviceActions();
@@ -41,18 +41,7 @@ export function DevicesScreen(): ReactNode {
       banner={
         !canWrite ? <ReadOnlyNotice /> : actions.error ? <ErrorNotice error={actions.error} /> : undefined
       }
-      footer={
-        Form && (
-          <Button
-            grow
-            kind="primary"
-            icon="plus"
-            label={t('common:add')}
-            disabled={!canWrite}
-            onPress={() => setAdding(true)}
-          />
-        )
-      }
+      footer={Form && <AddButton onPress={() => setAdding(true)} />}
     >
       <ListTools wrapChips search={search} onSearch={setSearch} placeholder={t('searchHint')}>
         <Chips

@@ -4,7 +4,7 @@ import { listGarden } from '@/hotspot/devices/garden';
 import { useRouterQuery } from '../connection/use-router-query';
 import { DEVICES_KEY, useBindings, useDeviceNames } from './device-data';
 import { ItemList, type SectionProps } from './item-list';
-import { STATE_TONES } from './state-tones';
+import { stateBadge } from './state-badge';
 
 export function BindingsSection(props: SectionProps): ReactNode {
   const { t } = useTranslation('devices');
@@ -23,7 +23,7 @@ export function BindingsSection(props: SectionProps): ReactNode {
             key: rule.id,
             macAddress: rule.macAddress,
             texts: [name, rule.macAddress, rule.address || (rule.macAddress ? '' : t('anywhere'))],
-            badge: { label: t(`states.${state}`), tone: STATE_TONES[state] },
+            badge: stateBadge(t, state),
             actions: props.actions.forDevice(rule, state, name),
           };
         })
@@ -47,7 +47,7 @@ export function GardenSection(props: SectionProps): ReactNode {
           return {
             key: `${rule.traffic} ${rule.id}`,
             texts: [name, t(`traffic.${rule.traffic}`), rule.conditions, rule.comment],
-            badge: { label: t(`states.${state}`), tone: STATE_TONES[state] },
+            badge: stateBadge(t, state),
             actions: [props.actions.close(rule, name)],
           };
         })

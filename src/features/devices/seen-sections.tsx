@@ -5,8 +5,31 @@ import { cookies, hosts } from '@/routeros/menus/devices';
 import { useFormat } from '@/ui/format/use-format';
 import { useRouterQuery } from '../connection/use-router-query';
 import { DEVICES_KEY, useBindings, useDeviceNames, useLeases } from './device-data';
-import { ItemList, type SectionProps } from './item-list';
-import { STATE_TONES } from './state-tones';
+import { ItemList, type Item, type SectionProps } from './item-list';
+import { stateBadge } from './state-badge';
+import type { DeviceActions } from './use-device-actions';
+
+interface SeenDevice {
+  id: string;
+  macAddress: string;
+  address: string;
+  name: string | undefined;
+}
+
+/** A device's first rule takes the device's name as its comment. */
+function deviceItem(
+  { id, macAddress, address, name }: SeenDevice,
+  inForce: ReadonlyMap<string, string>,
+  actions: DeviceActions,
+): Item {
+  const rule = inForce.get(macAddress);
+  return {
+    key: id,
+    macAddress,
+    texts: [name, macAddress, address],
+    actions: actions.forDevice({ macAddress, address: '' }, rule, name, rule ? '' : name),
+  };
+}
 
 export function HostsSection(props: SectionProps): ReactNode {
   const { t } = useTranslation('devices');
@@ -20,17 +43,10 @@ export function HostsSection(props: SectionProps): ReactNode {
       query={query}
       empty={{ icon: 'devices', ...t('empty.hosts', { returnObjects: true }) }}
       items={(all) =>
-        devicesOf(all, rules).map(({ id, macAddress, address, state }) => {
-          const name = names.get(macAddress);
-          const rule = inForce.get(macAddress);
-          return {
-            key: id,
-            macAddress,
-            texts: [name, macAddress, address],
-            badge: { label: t(`states.${state}`), tone: STATE_TONES[state] },
-            actions: props.actions.forDevice({ macAddress, address: '' }, rule, name, rule ? '' : name),
-          };
-        })
+        devicesOf(all, rules).map(({ id, macAddress, address, state }) => ({
+          ...deviceItem({ id, macAddress, address, name: names.get(macAddress) }, inForce, props.actions),
+          badge: stateBadge(t, state),
+        }))
       }
     />
   );
@@ -46,16 +62,13 @@ export function LeasesSection(props: SectionProps): ReactNode {
       query={query}
       empty={{ icon: 'ip-network-outline', ...t('empty.leases', { returnObjects: true }) }}
       items={(all) =>
-        all.map(({ id, macAddress, address, name, inUse }) => {
-          const rule = inForce.get(macAddress);
-          return {
-            key: id,
-            macAddress,
-            texts: [name, macAddress, address],
-            badge: { label: t(inUse ? 'leaseInUse' : 'leaseIdle'), tone: inUse ? 'good' : 'neutral' },
-            actions: props.actions.forDevice({ macAddress, address: '' }, rule, name, rule ? '' : name),
-          };
-        })
+        all.map((lease) => ({
+          ...deviceItem(lease, inForce, props.actions),
+          badge: {
+            label: t(lease.inUse ? 'leaseInUse' : 'leaseIdle'),
+            tone: lease.inUse ? 'good' : 'neutral',
+          },
+        }))
       }
     />
   );

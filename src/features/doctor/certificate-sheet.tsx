@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Certificate } from '@/routeros/tls/certificate';
-import { Button } from '@/ui/button';
+import { CancelOr } from '@/ui/cancel-or';
 import { Facts } from '@/ui/facts';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -19,21 +19,18 @@ interface Props {
 }
 
 export function CertificateSheet({ certificate, host, changed, onTrust, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['doctor', 'common']);
+  const { t } = useTranslation('doctor');
   return (
     <Sheet
       title={t(changed ? 'certificate.changedTitle' : 'certificate.title')}
       onClose={onClose}
       footer={
-        <>
-          <Button grow label={t('common:cancel')} onPress={onClose} />
-          <Button
-            grow
-            kind={changed ? 'danger' : 'primary'}
-            label={t('certificate.trust')}
-            onPress={() => onTrust(certificate.keyHash)}
-          />
-        </>
+        <CancelOr
+          kind={changed ? 'danger' : 'primary'}
+          label={t('certificate.trust')}
+          onPress={() => onTrust(certificate.keyHash)}
+          onCancel={onClose}
+        />
       }
     >
       {changed ? (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConsentRequest } from '@/hotspot/expiry/save-plan';
-import { Button } from '@/ui/button';
+import { CancelOr } from '@/ui/cancel-or';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useConnection } from '../connection/connection';
@@ -14,22 +14,18 @@ interface Props {
 }
 
 export function PlanConsentDialog({ request: { replaces, cutOff }, onConfirm, onDismiss }: Props): ReactNode {
-  const { t } = useTranslation(['expiry', 'common']);
+  const { t } = useTranslation('expiry');
   const router = useConnection().router.name;
   return (
     <Sheet
       title={t(replaces ? 'consent.replaceTitle' : 'consent.startTitle')}
       onClose={onDismiss}
       footer={
-        <>
-          <Button grow label={t('common:cancel')} onPress={onDismiss} />
-          <Button
-            grow
-            kind="primary"
-            label={t(replaces ? 'consent.replace' : 'consent.start')}
-            onPress={onConfirm}
-          />
-        </>
+        <CancelOr
+          label={t(replaces ? 'consent.replace' : 'consent.start')}
+          onPress={onConfirm}
+          onCancel={onDismiss}
+        />
       }
     >
       <Text>{t(`consent.${replaces?.owner ?? 'monitor'}`, { router })}</Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { repairExpiry, type RepairOutcome } from '@/hotspot/expiry/repair';
 import type { Repair } from '@/hotspot/expiry/repair-plan';
 import { toasts } from '@/platform/toast';
-import { Button } from '@/ui/button';
+import { CancelOr } from '@/ui/cancel-or';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
 import { Icon } from '@/ui/icon';
@@ -45,7 +45,7 @@ function useSteps(repair: Repair): string[] {
 }
 
 export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () => void }): ReactNode {
-  const { t } = useTranslation(['expiry', 'common']);
+  const { t } = useTranslation('expiry');
   const target = useRouterTarget();
   const queries = useQueryClient();
   const steps = useSteps(repair);
@@ -62,10 +62,7 @@ export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () =
       title={t('repair.title', { router: useConnection().router.name })}
       onClose={action.busy ? undefined : onClose}
       footer={
-        <>
-          <Button grow label={t('common:cancel')} disabled={action.busy} onPress={onClose} />
-          <Button grow kind="primary" label={t('repair.confirm')} busy={action.busy} onPress={action.start} />
-        </>
+        <CancelOr label={t('repair.confirm')} busy={action.busy} onPress={action.start} onCancel={onClose} />
       }
     >
       <ErrorNotice error={action.error} />

@@ -5,15 +5,13 @@ import { restoreCopy } from '@/hotspot/expiry/script-copies';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
 import { toasts } from '@/platform/toast';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
-import { Button } from '@/ui/button';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
 import { ListRow } from '@/ui/list-row';
-import { ErrorNotice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
 import { useRecords } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
+import { WorkSheet } from '@/ui/work-sheet';
 import { useConnection } from '../connection/connection';
 import { useProfiles } from '../connection/router-data';
 import { useAccess } from '../connection/use-access';
@@ -36,21 +34,12 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
     onClose();
   });
   return (
-    <Sheet
+    <WorkSheet
       title={copy.profileName}
-      onClose={restore.busy ? undefined : onClose}
-      footer={
-        <Button
-          grow
-          kind="danger"
-          label={t('copies.restore')}
-          disabled={!canWrite || renamed || newer}
-          busy={restore.busy}
-          onPress={restore.start}
-        />
-      }
+      work={restore}
+      button={{ kind: 'danger', label: t('copies.restore'), disabled: !canWrite || renamed || newer }}
+      onClose={onClose}
     >
-      <ErrorNotice error={restore.error} />
       <Text>{t(renamed ? 'copies.renamed' : 'copies.warning', names)}</Text>
       {copy.onLogin !== undefined && (
         <>
@@ -64,7 +53,7 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
           <CodeBlock lines={[copy.monitor.script]} />
         </>
       )}
-    </Sheet>
+    </WorkSheet>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usesOurMonitor } from '@/hotspot/expiry/script-owner';
-import { Button } from '@/ui/button';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { LongList } from '@/ui/long-list';
 import { ErrorNotice } from '@/ui/notice';
 import { EmptyState } from '@/ui/states';
+import { AddButton } from '../connection/add-button';
 import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { useProfiles } from '../connection/router-data';
@@ -17,7 +17,7 @@ import { ProfileRow } from './profile-row';
 import { useDeleteProfile } from './use-delete-profile';
 
 export function ProfilesScreen(): ReactNode {
-  const { t } = useTranslation(['profiles', 'common']);
+  const { t } = useTranslation('profiles');
   const go = useGo();
   const query = useProfiles();
   const remove = useDeleteProfile();
@@ -30,16 +30,7 @@ export function ProfilesScreen(): ReactNode {
       title={t('title')}
       onRefresh={refresh}
       banner={remove.error ? <ErrorNotice error={remove.error} /> : !canWrite && <ReadOnlyNotice />}
-      footer={
-        <Button
-          grow
-          kind="primary"
-          icon="plus"
-          label={t('common:add')}
-          disabled={!canWrite}
-          onPress={() => go.push('profile/new')}
-        />
-      }
+      footer={<AddButton onPress={() => go.push('profile/new')} />}
     >
       <QueryView query={query}>
         {(profiles) => (

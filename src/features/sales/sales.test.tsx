@@ -14,7 +14,8 @@ import {
   storedData,
   waitFor,
 } from '@test/support/app';
-import { addRecord, addRecords, recordsOn } from '@test/support/sales';
+import { salesOf } from '@test/support/plans';
+import { addRecord, addRecords } from '@test/support/sales';
 
 function seed(router) {
   addRecords(router, 4, { date: 'jan/10/2026', price: '100' });
@@ -188,10 +189,10 @@ test('old months are cleared only after a preview, an export and a confirmation,
   await press('Export CSV');
   await press('Clear from router');
   expect(exportedText().trim().split('\r\n')).toHaveLength(8);
-  expect(recordsOn(router)).toHaveLength(10);
+  expect(salesOf(router)).toHaveLength(10);
   await press('Remove');
 
   await press('Last month');
   await see('1,500');
-  expect(recordsOn(router)).toHaveLength(3);
+  expect(salesOf(router)).toHaveLength(3);
 });

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { openSalesBook, type SalesBook } from '@/hotspot/sales/book';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
@@ -23,7 +23,7 @@ export function useSalesBook(): UseQueryResult<SalesBook> {
     // Opening it again is free, unless a restore has replaced what is stored.
     queryKey: ['sales', 'book', revision],
     queryFn: () => openSalesBook(storage, routerId),
-    placeholderData: (earlier) => earlier,
+    placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
   });

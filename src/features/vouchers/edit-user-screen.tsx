@@ -3,33 +3,28 @@ import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitComment } from '@/hotspot/stamp';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
-import { voucherStatus } from '@/hotspot/voucher-status';
 import { RouterError } from '@/routeros/failure';
 import type { Profile } from '@/routeros/menus/profiles';
 import { userDetails, type UserDetail } from '@/routeros/menus/users';
-import { Button, IconButton } from '@/ui/button';
-import { Facts } from '@/ui/facts';
-import { useFormat } from '@/ui/format/use-format';
-import { EnterSubmits } from '@/ui/forms/enter-submits';
+import { IconButton } from '@/ui/button';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useAction } from '@/ui/hooks/use-action';
-import { Column, Grid, Row } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
-import { Tile } from '@/ui/tile';
-import { useConnection, useGo } from '../connection/connection';
+import { Grid } from '@/ui/layout';
+import { useConnection } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
-import { useProfiles, useStatusContext } from '../connection/router-data';
+import { useProfiles } from '../connection/router-data';
 import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { useAccess } from '../connection/use-access';
 import { useRouterQuery } from '../connection/use-router-query';
 import { BulkSheets } from '../users/bulk-sheets';
-import { StatusBadge } from '../users/status-badge';
 import { useBulkActions } from '../users/use-bulk-actions';
 import { useConfirmDelete } from '../users/use-confirm-delete';
 import { useUserCache } from '../users/use-users';
 import { SingleFields } from './single-fields';
+import { UsageTile } from './usage-tile';
 import { useSaveUser } from './use-save-user';
 import { limitsText, useUserForm } from './user-form';
+import { UserFormScreen } from './user-form-screen';
 
 export function EditUserScreen(): ReactNode {
   const { t } = useTranslation('vouchers');
@@ -49,11 +44,7 @@ export function EditUserScreen(): ReactNode {
   if (query.data && profiles.data) return <EditUserForm user={query.data} allProfiles={profiles.data} />;
   return (
     <RouterScreen wide title={t('form.editTitle')}>
-      {query.data ? (
-        <QueryView query={profiles}>{() => null}</QueryView>
-      ) : (
-        <QueryView query={query}>{() => null}</QueryView>
-      )}
+      <QueryView<unknown> query={query.data ? profiles : query} />
     </RouterScreen>
   );
 }
@@ -94,9 +85,7 @@ function EditUserForm({
     void confirmDelete([opened]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [opened]));
 
   return (
-    <RouterScreen
-      wide
-      neverStale
+    <UserFormScreen
       title={t('form.editTitle')}
       actions={
         <IconButton
@@ -107,56 +96,15 @@ function EditUserForm({
           onPress={remove}
         />
       }
-      footer={
-        <Column grow gap="sm">
-          <ErrorNotice error={save.error ?? bulk.error} />
-          <Button
-            kind="primary"
-            label={t('common:save')}
-            disabled={!canWrite}
-            busy={save.busy}
-            onPress={save.start}
-          />
-        </Column>
-      }
+      submit={save}
+      submitLabel={t('common:save')}
+      error={save.error ?? bulk.error}
     >
-      <ReadOnlyNotice />
       <Grid cellWidth={440}>
-        {' '}
-        <Usage user={user} />
-        <EnterSubmits value={canWrite ? save.start : undefined}>
-          <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
-        </EnterSubmits>
+        <UsageTile user={user} />
+        <SingleFields form={form} allProfiles={allProfiles} opened={opened} onSubmit={save.start} />
       </Grid>
       <BulkSheets bulk={bulk} />
-    </RouterScreen>
-  );
-}
-
-function Usage({ user }: { user: UserDetail }): ReactNode {
-  const { t } = useTranslation('vouchers');
-  const format = useFormat();
-  const go = useGo();
-  const context = useStatusContext();
-  const status = context && voucherStatus(user, context);
-  return (
-    <Tile style={{ flexGrow: 0 }}>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Row>{status && <StatusBadge status={status} disabled={user.disabled} />}</Row>
-        <Button
-          kind="quiet"
-          icon="magnify"
-          label={t('usage.check')}
-          onPress={() => go.push('check', { userId: user.id })}
-        />
-      </Row>
-      <Facts
-        facts={[
-          [t('usage.time'), format.duration(status?.timeUsed ?? user.uptime)],
-          [t('usage.data'), format.bytes(status?.dataUsed ?? user.bytes)],
-          [t('usage.until'), status?.expiresAt ? format.wallTime(status.expiresAt) : undefined],
-        ]}
-      />
-    </Tile>
+    </UserFormScreen>
   );
 }

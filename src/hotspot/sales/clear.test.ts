@@ -1,7 +1,8 @@
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
 import { SCRIPTS } from '@simulator/core/paths';
-import { addRecord, addRecords, openSite, recordsOn, wall } from '@test/support/sales';
+import { salesOf } from '@test/support/plans';
+import { addRecord, addRecords, openSite, wall } from '@test/support/sales';
 import { openSalesBook, SalesBook } from './book';
 import { clearOldMonths, exportOldMonths, findOldMonths } from './clear';
 import { countPhoneOnlySales } from './phone-only';
@@ -44,7 +45,7 @@ test.each(['rest', 'api'])(
   async (protocol) => {
     const { router, storage, routerId, clear, onPhone } = await exportedSite({ protocol });
     expect(await clear()).toEqual({ kind: 'cleared', removed: 450, left: 0 });
-    expect(recordsOn(router)).toHaveLength(13);
+    expect(salesOf(router)).toHaveLength(13);
     expect(await onPhone()).toBe(463);
     expect(countPhoneOnlySales(storage, routerId)).toBe(450);
   },
@@ -77,7 +78,7 @@ test.each(['earlier-rows-go', 'none-go'])(
       run: () => router.remove(SCRIPTS, oldIds[50]),
     });
     expect(await clear()).toMatchObject({ kind: 'cleared', left: 0 });
-    expect(recordsOn(router)).toHaveLength(13);
+    expect(salesOf(router)).toHaveLength(13);
   },
 );
 
@@ -89,5 +90,5 @@ test('a run that is cut off loses nothing, warns of all that may be gone, and ca
   await syncSales(run, book);
   expect(countPhoneOnlySales(storage, routerId)).toBe(400);
   expect(await clear()).toMatchObject({ kind: 'cleared', left: 0 });
-  expect([recordsOn(router).length, await onPhone()]).toEqual([13, 463]);
+  expect([salesOf(router).length, await onPhone()]).toEqual([13, 463]);
 });

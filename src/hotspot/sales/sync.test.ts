@@ -4,7 +4,8 @@ import { Storage } from '@/storage/storage';
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
 import { SCRIPTS } from '@simulator/core/paths';
-import { addRecord, addRecords, openSite, record, recordsOn, wall } from '@test/support/sales';
+import { salesOf } from '@test/support/plans';
+import { addRecord, addRecords, openSite, record, wall } from '@test/support/sales';
 import { openSalesBook, SalesBook } from './book';
 import { countPhoneOnlySales } from './phone-only';
 import { syncSales } from './sync';
@@ -39,7 +40,7 @@ describe.each(['rest', 'api'])('over %s', (protocol) => {
     expect(router.journal.requests).toHaveLength(2);
     expect(router.journal.rowsPrinted).toBeLessThan(25);
     expect(router.journal.writes).toEqual([]);
-    expect(await stored()).toEqual(recordsOn(router).sort());
+    expect(await stored()).toEqual(salesOf(router).sort());
   });
 
   test('several hundred new sales, among other scripts, are read without the old ones', async () => {
@@ -49,7 +50,7 @@ describe.each(['rest', 'api'])('over %s', (protocol) => {
     addRecords(router, 600);
     await sync();
     expect(router.journal.rowsPrinted).toBeLessThan(640);
-    expect(await stored()).toEqual(recordsOn(router).sort());
+    expect(await stored()).toEqual(salesOf(router).sort());
   });
 
   test('a reply that is cut off keeps nothing, and the next try gets everything', async () => {
@@ -200,7 +201,7 @@ test('whatever happens to the list, the phone holds each record that it could ha
       const expected = new Set();
       for (const round of rounds) {
         round.forEach(([name, size]) => steps[name](size));
-        recordsOn(router).forEach((name) => expected.add(name));
+        salesOf(router).forEach((name) => expected.add(name));
         await syncSales(run, await SalesBook.read(storage, 'cafe'));
         const pages = await storage.read(salesPages, 'cafe');
         expect(pages.flatMap(({ records }) => records).sort()).toEqual([...expected].sort());

@@ -1,4 +1,4 @@
-import { sleep } from '@/lib/sleep';
+import { breathe } from '@/lib/in-slices';
 import type { Row, RunOptions } from '../command';
 import { RouterError, type Failure } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
@@ -45,7 +45,7 @@ async function readRows(read: ReadBody, onRows: RunOptions['onRows']): Promise<R
   for (let bytes = await read(); bytes; bytes = await read()) {
     refuseOver(LIMITS.replyBytes, (received += bytes.length));
     for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
-      if (at > 0) await sleep();
+      if (at > 0) await breathe();
       const text = decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true });
       if (empty && text.trimStart().startsWith('<'))
         throw new RouterError({ kind: 'not-router', cause: 'login-page' });
