@@ -77,11 +77,11 @@ describe.each(SERVERS)('over %s', (_, options) => {
   });
 });
 
-test('200 removals take four requests, and one look for waiting logins', async () => {
+test('200 removals take three requests', async () => {
   const { run, router, targets, names } = await setUp(201);
   await removeUsers(run, targets.slice(1));
   expect(names()).toEqual(['u0']);
-  expect(router.journal.requests).toHaveLength(5);
+  expect(router.journal.requests).toHaveLength(3);
 });
 
 test('each refused user gets the reason', async () => {
@@ -93,19 +93,19 @@ test('each refused user gets the reason', async () => {
 });
 
 test('cancelling leaves the rest untouched', async () => {
-  const { run, targets, names } = await setUp(150);
+  const { run, targets, names } = await setUp(250);
   const stop = new AbortController();
   const result = await removeUsers(run, targets, { signal: stop.signal, onProgress: () => stop.abort() });
-  expect(states(result).indexOf('pending')).toBe(100);
+  expect(states(result).indexOf('pending')).toBe(200);
   expect(names()).toHaveLength(50);
 });
 
 test('when the link dies, what was sent is unknown and the rest is pending', async () => {
-  const { run, faults, targets, names } = await setUp(101);
+  const { run, faults, targets, names } = await setUp(201);
   faults.add({ kind: 'lost-reply', match: { verb: 'remove' } });
   faults.add({ kind: 'lost-request', match: () => names().length === 1, times: Infinity });
   const result = await removeUsers(run, targets);
-  expect(states(result)).toEqual([...Array(100).fill('unknown'), 'pending']);
+  expect(states(result)).toEqual([...Array(200).fill('unknown'), 'pending']);
   expect(result.stoppedBy.failure.kind).toBe('offline');
 });
 

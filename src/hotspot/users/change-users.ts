@@ -4,7 +4,7 @@ import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
 import { waitingSeller } from '../expiry/waiting-logins';
-import { findUsers } from './find-users';
+import { findUsers, MOST_PER_QUERY } from './find-users';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 
 /** A user as a list showed it. After a reboot or a restore its id may be another's, so the name must match too. */
@@ -45,8 +45,6 @@ export function leavesListStale(targets: readonly UserRef[], outcomes: readonly 
   );
 }
 
-const USERS_PER_REQUEST = 100;
-
 type Job = UserRef & { index: number };
 type Checked = Job & { user: HotspotUser };
 
@@ -66,7 +64,7 @@ class Changer {
     this.outcomes = targets.map(() => ({ state: 'pending' }));
     const jobs = targets.map(({ id, name }, index) => ({ id, name, index }));
     return untilStopped(this.outcomes, async () => {
-      for (const group of chunksOf(jobs, USERS_PER_REQUEST)) {
+      for (const group of chunksOf(jobs, MOST_PER_QUERY)) {
         if (this.options.signal?.aborted) return;
         const due = await this.check(group);
         await this.changeGroup(this.fields ? due : await this.keepSales(due));
