@@ -1,11 +1,12 @@
 import i18next from 'i18next';
 import { PNG } from 'pngjs';
 import { createFormat } from '@/ui/format/format';
+import * as ar from '@/ui/translations/ar';
 import * as en from '@/ui/translations/en';
 
 const translator = i18next.createInstance();
 translator.init({
-  resources: { en: { ...en } },
+  resources: { en: { ...en }, ar: { ...ar } },
   defaultNS: 'common',
   initAsync: false,
   interpolation: { escapeValue: false },
@@ -14,6 +15,11 @@ translator.init({
 export const english = {
   t: translator.getFixedT('en', 'printing'),
   format: createFormat('en', translator.getFixedT('en')),
+};
+
+export const arabic = {
+  t: translator.getFixedT('ar', 'printing'),
+  format: createFormat('ar-EG', translator.getFixedT('ar')),
 };
 
 export const sampleWording = (changes = {}) => ({

@@ -5,7 +5,6 @@ import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { toasts } from '@/platform/toast';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';
 import { Button } from '@/ui/button';
-import { createFormat } from '@/ui/format/format';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Tile } from '@/ui/tile';
@@ -26,17 +25,13 @@ interface Props {
 }
 
 export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props): ReactNode {
-  const { t, i18n } = useTranslation('printing');
+  const { t } = useTranslation('printing');
   const { printer } = choosing.choices;
   const [picking, setPicking] = useState(false);
   const wording = useWording();
   const { pending } = useLogin();
   const vouchers = useMemo(() => all.filter(fitsReceipt), [all]);
-  const english = useMemo(
-    () => ({ t: i18n.getFixedT('en', 'printing'), format: createFormat('en', i18n.getFixedT('en')) }),
-    [i18n],
-  );
-  const run = { vouchers, roll, wording, english };
+  const run = { vouchers, roll, wording };
   const total = vouchers.length;
 
   const send = useLongAction(async (progress, to: ReceiptPrinter, from: number) => {

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { ROLLS, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
 import { PRINT_COLORS } from '@/ui/print-colors';
 import { CODE_FONT } from '@/ui/theme';
+import { inReadingOrder, runsRightToLeft } from '@/ui/translations/reading-order';
 import { PreviewFrame } from './preview-frame';
 import { QrCode } from './qr-code';
 
@@ -29,14 +30,14 @@ export function ReceiptPreview({ lines, roll }: { lines: readonly ReceiptLine[];
         style={{
           width: width * scale,
           color: PRINT_COLORS.ink,
-          fontFamily: CODE_FONT,
+          fontFamily: runsRightToLeft(text) ? undefined : CODE_FONT,
           fontWeight: bold ? 'bold' : 'normal',
           fontSize,
           lineHeight: fontSize * 1.4,
           textAlign: 'center',
         }}
       >
-        {text}
+        {inReadingOrder(text)}
       </Text>
     );
   };

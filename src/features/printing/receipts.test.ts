@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { decodeReceipts } from '@test/support/receipt-printer';
-import { english, sampleVoucher, sampleWording } from '@test/support/sample-vouchers';
+import { arabic, sampleVoucher, sampleWording } from '@test/support/sample-vouchers';
 import { encodeReceipt } from '@/hotspot/printing/receipt';
 import { fitsReceipt, receiptLines } from './receipts';
 import { voucherMessage } from './wording';
 
 function printed(voucher, wording = {}, roll = 'roll58') {
-  const lines = receiptLines({ vouchers: [voucher], roll, wording: sampleWording(wording), english }, 0);
+  const lines = receiptLines({ vouchers: [voucher], roll, wording: sampleWording(wording) }, 0);
   const receipts = decodeReceipts(encodeReceipt(lines, roll));
   expect(receipts).toHaveLength(1);
   return receipts[0];
@@ -66,9 +66,27 @@ test('letters that printers have are kept, and the rest give way to something re
   expect(lines).toEqual(expect.arrayContaining(['Caf[0:82]', 'Dogu', 'PHP 5,000']));
 });
 
-test('a language that printers cannot write falls back to English', () => {
-  const { lines } = printed(sampleVoucher(), { t: () => 'الرمز', hotspotName: 'مقهى' });
-  expect(lines).toEqual(expect.arrayContaining(['Wi-Fi voucher', 'Code', 'Valid for 1d']));
+test('Arabic lines are pictures that fit the roll, and the code stays text', () => {
+  const wording = { ...arabic, hotspotName: 'مقهى الميناء', currency: 'EGP' };
+  const { lines, pictures, qr } = printed(sampleVoucher('k7m3p2', { plan: 'باقة '.repeat(9) }), wording);
+  const [picture, rule] = ['[picture]', '-'.repeat(32)];
+  expect(lines).toEqual([picture, rule, picture, 'k7m3p2', rule, ...Array(7).fill(picture)]);
+  expect(pictures.filter((rows) => rows[0].length > 384 || !rows.join('').includes('1'))).toEqual([]);
+  expect(qr).toBe('http://wifi.example/login?username=k7m3p2&password=k7m3p2');
+});
+
+test('an Arabic message has the code and the link on lines of their own, with no mark to copy', () => {
+  const voucher = sampleVoucher('12-ab', { password: '0042', timeLimit: 0, price: 0 });
+  expect(voucherMessage(voucher, sampleWording(arabic), true).split('\n')).toEqual([
+    'Harbour Cafe',
+    'اسم المستخدم:',
+    '12-ab',
+    'كلمة المرور:',
+    '0042',
+    '\u200f\u2066Day-1\u2069، الصلاحية ١\u00a0يوم، ١٫٠ \u2066GiB\u2069',
+    'اتصل بالواي فاي ثم المس للدخول:',
+    'http://wifi.example/login?username=12-ab&password=0042',
+  ]);
 });
 
 test('a code is never printed with a letter changed', () => {

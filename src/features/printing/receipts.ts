@@ -1,5 +1,5 @@
 import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
-import { printableText, printsExactly } from '@/hotspot/printing/receipt-letters';
+import { printableText, printsExactly, printsWhole } from '@/hotspot/printing/receipt-letters';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { breathe } from '@/lib/in-slices';
 import { openNetworkPrinter } from '@/platform/printer/network';
@@ -12,25 +12,19 @@ export interface ReceiptRun {
   vouchers: readonly ReadableVoucher[];
   roll: Roll;
   wording: Wording;
-  /** For a language whose letters receipt printers lack. */
-  english: Pick<Wording, 't' | 'format'>;
 }
 
 export function fitsReceipt({ code, password }: ReadableVoucher): boolean {
   return printsExactly(code + password);
 }
 
-export function receiptLines(
-  { vouchers, roll, wording: own, english }: ReceiptRun,
-  index: number,
-): ReceiptLine[] {
+export function receiptLines({ vouchers, roll, wording: own }: ReceiptRun, index: number): ReceiptLine[] {
   const voucher = vouchers[index];
   if (!voucher) return [];
-  const inLanguage = printableText(own.t('card.code')) === '' ? { ...own, ...english } : own;
-  const wording = { ...inLanguage, hotspotName: printableText(own.hotspotName) };
+  const wording = { ...own, hotspotName: printableText(own.hotspotName) };
   const words = voucherWords(voucher, wording);
   // A currency sign that the printer lacks gives way to the currency's code.
-  const price = printsExactly(words.price.replace(/\s/g, ''))
+  const price = printsWhole(words.price)
     ? words.price
     : `${wording.currency} ${wording.format.money(voucher.price, '')}`;
   return layOutReceipt({ ...words, price }, vouchers.length > 1 ? `#${index + 1}` : '', roll);

@@ -3,6 +3,7 @@ import { loginLink } from '@/hotspot/printing/login-link';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import type { Labelled, VoucherWords } from '@/hotspot/printing/voucher-words';
 import type { Format } from '@/ui/format/format';
+import { aroundExact, inReadingOrder } from '@/ui/translations/reading-order';
 
 export interface Wording {
   t: TFunction<'printing'>;
@@ -16,6 +17,8 @@ export interface Wording {
 const ALL_PARTS = 4;
 /** A QR code holds about twice this, by when no camera could read it. */
 const LONGEST_LINK = 1000;
+
+const typedAddress = (address: string): string => address.replace('http://', '');
 
 export function voucherWords(voucher: ReadableVoucher, wording: Wording): VoucherWords {
   const { t, format, hotspotName, currency, address } = wording;
@@ -34,19 +37,23 @@ export function voucherWords(voucher: ReadableVoucher, wording: Wording): Vouche
     plan: plan === 'default' ? '' : plan,
     terms: terms.filter((term) => term !== false),
     price: price > 0 ? format.money(price, currency) : '',
-    where: address ? t('card.where', { address: address.replace('http://', '') }) : '',
+    where: address ? t('card.where', { address: typedAddress(address) }) : '',
     link: link && link.length <= LONGEST_LINK ? link : undefined,
   };
 }
 
 export function voucherMessage(voucher: ReadableVoucher, wording: Wording, linkWorks: boolean): string {
-  const { t } = wording;
-  const { title, login, plan, terms, price, where, link } = voucherWords(voucher, wording);
+  const { t, address } = wording;
+  const { title, login, plan, terms, price, link } = voucherWords(voucher, wording);
   const lines = [
-    title,
-    ...login.map((line) => t('card.labelled', { ...line })),
-    [plan, ...terms, price].filter(Boolean).join(' · '),
-    link && linkWorks ? t('card.link', { link }) : where,
+    inReadingOrder(title),
+    ...login.map(({ label, value }) =>
+      aroundExact((exact) => t('card.labelled', { label, value: exact }), value),
+    ),
+    inReadingOrder([plan, ...terms, price].filter(Boolean).join(' · ')),
+    link && linkWorks
+      ? aroundExact((exact) => t('card.link', { link: exact }), link)
+      : address && aroundExact((exact) => t('card.where', { address: exact }), typedAddress(address)),
   ];
   return lines.filter(Boolean).join('\n');
 }

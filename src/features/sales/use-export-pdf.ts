@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
+import { inReadingOrder } from '@/ui/translations/reading-order';
 import { useConnection } from '../connection/connection';
 import { useMoney, useSite } from '../site/use-site';
 import { useBreakdowns, useRangeText, type Breakdown } from './use-breakdowns';
@@ -31,7 +32,7 @@ export function useExportPdf(unreadable: number): ActionState<[ShownReport]> {
       format.number(line.count),
       money(line.amount),
     ]);
-    return [[title, t('pdf.sales'), t('pdf.amount')], ...rows];
+    return [[title, t('pdf.sales'), t('pdf.amount')], ...rows].map((row) => row.map(inReadingOrder));
   }
 
   return useAction(async (report: ShownReport) => {
@@ -41,12 +42,12 @@ export function useExportPdf(unreadable: number): ActionState<[ShownReport]> {
     if (unreadable > 0) notes.push(t('unreadable.title', { count: unreadable }));
     const { reportPage } = await import('@/hotspot/sales/report-page');
     const html = reportPage({
-      title: t('pdf.title', { name }),
+      title: inReadingOrder(t('pdf.title', { name })),
       language: i18n.language,
       direction: i18n.dir(),
-      period: rangeText(range),
-      total: money(total.amount),
-      notes,
+      period: inReadingOrder(rangeText(range)),
+      total: inReadingOrder(money(total.amount)),
+      notes: notes.map(inReadingOrder),
       tables: breakdowns(report).map((breakdown) => table(breakdown, report)),
     });
     const { printing } = await import('@/platform/print');

@@ -1,4 +1,5 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
+import { canDraw, hasArabic } from './arabic-line';
 import { oneLine } from './voucher-words';
 
 /** Only the code pages that makers number alike. Past them, each printer would show other letters. */
@@ -35,10 +36,19 @@ export function printsExactly(text: string): boolean {
   return [...text].every(hasLetter);
 }
 
+/** A line with Arabic in it is drawn as a picture, and any other is left to the printer's own letters. */
+const lettersFor = (text: string): ((letter: string) => boolean) => (hasArabic(text) ? canDraw : hasLetter);
+
+/** Whether a line loses nothing that can be seen. */
+export function printsWhole(text: string): boolean {
+  return [...text.replace(/[\s\p{Cf}]/gu, '')].every(lettersFor(text));
+}
+
 /** Letters lose the accents that printers lack, and what is still missing is left out. */
 export function printableText(text: string): string {
+  const has = lettersFor(text);
   const letters = [...oneLine(text).normalize('NFC').replace(/\s/g, ' ')].flatMap((letter) =>
-    hasLetter(letter) ? letter : [...letter.normalize('NFKD')].filter(hasLetter),
+    has(letter) ? letter : [...letter.normalize(hasArabic(letter) ? 'NFKC' : 'NFKD')].filter(has),
   );
   return letters.join('').replace(/ +/g, ' ').trim();
 }
