@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { FixResult } from '@/hotspot/diagnosis/apply-fix';
 import type { Lookup } from '@/hotspot/diagnosis/lookup';
-import { toasts } from '@/platform/toast';
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown } from '@/routeros/failure';
 import { ExplainedError } from '@/ui/error-text';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { SESSIONS_KEY } from '../connection/router-data';
 import { useUserCache } from '../users/use-users';
@@ -39,6 +39,6 @@ export function useFix(): (name: FixName, fix: (run: Run) => Promise<FixResult>)
     );
     userCache.keep([reading.user]);
     if (outcome !== 'done') throw new ExplainedError(t(`outcome.${outcome}`));
-    toasts.show(t(`done.${name}`));
+    showToast(t(`done.${name}`));
   };
 }

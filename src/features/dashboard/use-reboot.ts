@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { noteRebootOrder } from '@/hotspot/logs/watch-state';
 import { reboot } from '@/hotspot/monitor/reboot';
-import { toasts } from '@/platform/toast';
 import { failedWith } from '@/routeros/failure';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 
 export function useReboot(): ActionState<[]> {
@@ -25,7 +25,7 @@ export function useReboot(): ActionState<[]> {
     await reboot(run).catch((error: unknown) => {
       throw failedWith(error, 'forbidden') ? new ExplainedError(t('reboot.forbidden')) : error;
     });
-    toasts.show(t('reboot.started'));
+    showToast(t('reboot.started'));
     await noteRebootOrder(storage, router.id);
   });
 }

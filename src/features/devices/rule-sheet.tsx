@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toasts } from '@/platform/toast';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { showToast } from '@/ui/toast';
 import { DEVICES_KEY } from './device-data';
 
 interface Props {
@@ -28,7 +28,7 @@ export function RuleSheet({ title, dirty, submit, onClose, children }: Props): R
   const save = useAction(() =>
     submit(() => {
       void queries.invalidateQueries({ queryKey: DEVICES_KEY });
-      toasts.show(t('saved'));
+      showToast(t('saved'));
       onClose();
     }),
   );

@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { bind, unbind, type BindingTarget } from '@/hotspot/devices/bindings';
-import { toasts } from '@/platform/toast';
 import { cookies, type Cookie } from '@/routeros/menus/devices';
 import { walledGarden, type GardenRule } from '@/routeros/menus/walled-garden';
 import type { Action } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { useAction } from '@/ui/hooks/use-action';
 import type { IconName } from '@/ui/icon';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { DEVICES_KEY } from './device-data';
 
@@ -45,7 +45,7 @@ export function useDeviceActions(): DeviceActions {
     });
     if (!agreed) return;
     await work().finally(() => void queries.invalidateQueries({ queryKey: DEVICES_KEY }));
-    toasts.show(t(`jobs.${job}.done`));
+    showToast(t(`jobs.${job}.done`));
   });
   const action = (job: Job, name: string, work: () => Promise<void>): Action => ({
     label: t(`jobs.${job}.action`),

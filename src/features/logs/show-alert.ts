@@ -1,14 +1,14 @@
 import { t } from 'i18next';
 import type { Alert } from '@/hotspot/logs/watcher';
 import { notifier } from '@/platform/notify';
-import { toasts } from '@/platform/toast';
-import { inReadingOrder } from '@/ui/translations/reading-order';
+import { showToast } from '@/ui/toast';
+import { forSystem } from '@/ui/translations/reading-order';
 
 /** As a notification or, where the device will not show one, as a toast. */
 export async function showAlert(routerName: string, alert: Alert): Promise<void> {
   const text = alertText(alert);
-  const shown = await notifier.show(inReadingOrder(routerName), inReadingOrder(text)).catch(() => false);
-  if (!shown) toasts.show(t('logs:alerts.toast', { router: routerName, text }));
+  const shown = await notifier.show(forSystem(routerName), forSystem(text)).catch(() => false);
+  if (!shown) showToast(t('logs:alerts.toast', { router: routerName, text }));
 }
 
 function alertText(alert: Alert): string {

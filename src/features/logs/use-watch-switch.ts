@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { setWatch } from '@/hotspot/logs/watch-state';
 import { notifier } from '@/platform/notify';
-import { toasts } from '@/platform/toast';
 import type { LogEntry } from '@/routeros/menus/log';
 import { watches } from '@/storage/tables/watches';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useRecord, useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 
 export function useWatchSwitch(
@@ -21,7 +21,7 @@ export function useWatchSwitch(
     void notifier
       .ask(t('watch.channel'))
       .catch(() => false)
-      .then((allowed) => allowed || toasts.show(t('watch.inAppOnly')));
+      .then((allowed) => allowed || showToast(t('watch.inAppOnly')));
   });
   return { ...turn, on: useRecord(watches, { routerId })?.enabled ?? false };
 }

@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Roll } from '@/hotspot/printing/receipt';
 import type { ReadableVoucher } from '@/hotspot/printing/voucher';
-import { toasts } from '@/platform/toast';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Tile } from '@/ui/tile';
+import { showToast } from '@/ui/toast';
 import { PrintLayout } from './print-layout';
 import { printerName, PrinterSheet } from './printer-sheet';
 import { ReceiptPreview } from './receipt-preview';
@@ -37,7 +37,7 @@ export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props
   const send = useLongAction(async (progress, to: ReceiptPrinter, from: number) => {
     progress.report(from);
     await sendReceipts(run, to, from, progress);
-    if (!progress.signal.aborted) toasts.show(t('sent'));
+    if (!progress.signal.aborted) showToast(t('sent'));
   });
   const { done, stop } = send;
   const print = (from: number): void => (printer ? send.start(printer, from) : setPicking(true));

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteProfile } from '@/hotspot/profiles/delete-profile';
-import { toasts } from '@/platform/toast';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { PROFILES_KEY } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';
@@ -29,7 +29,7 @@ export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]>
       const outcome = await deleteProfile(target, profile);
       if (outcome.kind === 'in-use')
         throw new ExplainedError(t('delete.inUse', { name, count: outcome.users }));
-      toasts.show(t('delete.done', { name }));
+      showToast(t('delete.done', { name }));
       onDeleted?.();
     } finally {
       void queries.invalidateQueries({ queryKey: PROFILES_KEY });

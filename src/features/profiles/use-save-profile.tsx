@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ConsentRequest, SaveOutcome } from '@/hotspot/expiry/save-plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { saveProfile } from '@/hotspot/profiles/save-profile';
-import { toasts } from '@/platform/toast';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice, Notice } from '@/ui/notice';
+import { showToast } from '@/ui/toast';
 import { PROFILES_KEY } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';
 import { PlanConsentDialog } from '../expiry/plan-consent-dialog';
@@ -37,7 +37,7 @@ export function useSaveProfile(opened: Profile | undefined, onSaved: () => void)
     setLast({ draft, outcome });
     if (outcome.kind !== 'saved') return;
     if (consent || (opened && opened.name !== draft.name)) void userCache.reload();
-    toasts.show(t('common:saved'));
+    showToast(t('common:saved'));
     onSaved();
   });
 

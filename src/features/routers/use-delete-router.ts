@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { toasts } from '@/platform/toast';
 import { deleteRouter } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useConfirm } from '@/ui/confirm';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { withSalesWarning } from './sales-warning';
 
 export function useDeleteRouter(): ActionState<[SavedRouter]> {
@@ -21,6 +21,6 @@ export function useDeleteRouter(): ActionState<[SavedRouter]> {
     });
     if (!agreed) return;
     await deleteRouter(storage, id);
-    toasts.show(t('delete.done', { name }));
+    showToast(t('delete.done', { name }));
   });
 }

@@ -11,7 +11,6 @@ import {
 } from '@/hotspot/sales/clear';
 import { monthOf } from '@/hotspot/sales/days';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
-import { toasts } from '@/platform/toast';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { clockOffsets } from '@/storage/tables/sales';
@@ -19,6 +18,7 @@ import { useConfirm } from '@/ui/confirm';
 import { ExplainedError } from '@/ui/error-text';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { useRouterNow } from './use-sales';
 import { useShareSales } from './use-share-sales';
@@ -76,7 +76,7 @@ export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
     const outcome = await clearOldMonths(run, book, exported, setRemoved);
     if (outcome.kind === 'copy-incomplete') throw new ExplainedError(t('clear.copyIncomplete'));
     if (outcome.left > 0) throw new ExplainedError(t('clear.left', { count: outcome.left }));
-    toasts.show(t('clear.done', { count: outcome.removed }));
+    showToast(t('clear.done', { count: outcome.removed }));
     onCleared();
   });
   const choose = (month: WallTime): void => {

@@ -1,7 +1,6 @@
 import { router as navigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toasts } from '@/platform/toast';
 import { unlock } from '@/platform/unlock';
 import { clearAllData } from '@/storage/clear-all-data';
 import { routers } from '@/storage/tables/routers';
@@ -10,6 +9,7 @@ import { useConfirm } from '@/ui/confirm';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { useSettings, useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { requireOwner } from '../lock/require-owner';
 import { withSalesWarning } from '../routers/sales-warning';
 
@@ -29,7 +29,7 @@ export function ClearData(): ReactNode {
     // Clearing also turns the lock off.
     if (appLock && unlock.supported) await requireOwner();
     await clearAllData(storage);
-    toasts.show(t('clear.done'));
+    showToast(t('clear.done'));
     navigation.dismissTo('/');
   });
   return (

@@ -1,5 +1,8 @@
 import { choose, launchApp, openRouter, screen, see, storedData } from '@test/support/app';
+import { shownToasts } from '@test/device/burnt';
 import { setDeviceLanguages } from '@test/device/expo-localization';
+import { notifications } from '@test/device/expo-notifications';
+import { showAlert } from '@/features/logs/show-alert';
 import { settings } from '@/storage/tables/settings';
 
 test('the app starts in the first language of the device that it has', async () => {
@@ -32,4 +35,19 @@ test('a chosen language applies at once, outlives a restart, and can be handed b
   await launchApp('/settings');
   await choose('Dil', 'Cihazın dili');
   expect(await see('Settings')).toBeOnTheScreen();
+});
+
+test.each([
+  ['ar-EG', '\u200f\u206610.5.50.2\u2069 مقهى'],
+  ['en-US', '10.5.50.2 مقهى'],
+])('on a device in %s, notifications and toasts keep an address in order', async (tag, shown) => {
+  setDeviceLanguages(tag);
+  await launchApp();
+  await screen.findAllByRole('button');
+  const alert = { kind: 'entry', text: '10.5.50.2 مقهى', topics: [] };
+  await showAlert('راوتر', alert);
+  notifications.granted = true;
+  await showAlert('راوتر', alert);
+  expect(notifications.shown).toMatchObject([{ body: shown }]);
+  expect(shownToasts).toEqual([expect.stringContaining(shown.replace('\u200f', ''))]);
 });

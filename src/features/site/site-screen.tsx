@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { chooseLogin, readLoginAddress } from '@/hotspot/printing/login-link';
-import { toasts } from '@/platform/toast';
 import { put } from '@/storage/table';
 import { sites, type Site } from '@/storage/tables/sites';
 import { Button } from '@/ui/button';
@@ -15,6 +14,7 @@ import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useAction } from '@/ui/hooks/use-action';
 import { ErrorNotice } from '@/ui/notice';
 import { useStorage } from '@/ui/stored';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { RouterScreen } from '../connection/router-screen';
 import { useLoginPages } from '../printing/use-login';
@@ -51,7 +51,7 @@ export function SiteScreen(): ReactNode {
   const leave = useLeaveGuard(formState.isDirty);
   const save = useAction(async ({ logo, ...rest }: Site) => {
     await storage.save([put(sites, { routerId }, logo ? { ...rest, logo } : rest)]);
-    toasts.show(t('common:saved'));
+    showToast(t('common:saved'));
     leave();
   });
   const submit = (): void => void handleSubmit((site) => save.start(site))();

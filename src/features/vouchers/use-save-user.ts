@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { readStamp } from '@/hotspot/stamp';
 import type { SaveResult } from '@/hotspot/users/save-user';
-import { toasts } from '@/platform/toast';
 import { outcomeUnknown } from '@/routeros/failure';
+import { showToast } from '@/ui/toast';
 import { useUserCache } from '../users/use-users';
 import type { UserForm } from './user-form';
 
@@ -29,7 +29,7 @@ export function useSaveUser(form: UserForm): SaveUser {
       return false;
     }
     cache.keep([result.user]);
-    toasts.show(t('form.saved'));
+    showToast(t('form.saved'));
     return true;
   };
 }

@@ -1,3 +1,5 @@
+import i18next from 'i18next';
+
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT = /[\u0600-\u06ff\u200f]/;
 
@@ -16,6 +18,11 @@ export function inReadingOrder(text: string): string {
   if (!runsRightToLeft(text)) return text;
   // The Arabic zero is a raised dot, so a dot between two parts would read as a digit.
   return RIGHT_TO_LEFT_MARK + text.replaceAll(' · ', '، ').replace(LATIN_RUN, '\u2066$&\u2069');
+}
+
+/** For a sentence that the system shows. In a left-to-right language, an Arabic name in it must not turn it round. */
+export function forSystem(sentence: string): string {
+  return i18next.dir() === 'rtl' ? inReadingOrder(sentence) : sentence;
 }
 
 const PLACE = '\ufffc';
