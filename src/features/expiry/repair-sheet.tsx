@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { repairExpiry, type RepairOutcome } from '@/hotspot/expiry/repair';
 import type { Repair } from '@/hotspot/expiry/repair-plan';
-import { toasts } from '@/platform/toast';
 import { CancelOr } from '@/ui/cancel-or';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
@@ -12,6 +11,7 @@ import { Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
 import { useConnection } from '../connection/connection';
 import { useRouterTarget } from '../connection/use-router-target';
 import { CutOffNotice } from './cut-off-notice';
@@ -54,7 +54,7 @@ export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () =
     setOutcome(undefined);
     const result = await repairExpiry(target, repair).finally(() => queries.invalidateQueries());
     if (result.kind !== 'repaired') return setOutcome(result);
-    toasts.show(t('repair.done'));
+    showToast(t('repair.done'));
     onClose();
   });
   return (

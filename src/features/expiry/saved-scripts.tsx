@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreCopy } from '@/hotspot/expiry/script-copies';
 import { scriptOwner } from '@/hotspot/expiry/script-owner';
-import { toasts } from '@/platform/toast';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
@@ -11,6 +10,7 @@ import { ListRow } from '@/ui/list-row';
 import { useRecords } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
+import { showToast } from '@/ui/toast';
 import { WorkSheet } from '@/ui/work-sheet';
 import { useConnection } from '../connection/connection';
 import { useProfiles } from '../connection/router-data';
@@ -30,7 +30,7 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
   const names = { name: copy.profileName, router: useConnection().router.name };
   const restore = useAction(async () => {
     await restoreCopy(target, copy).finally(() => void queries.invalidateQueries());
-    toasts.show(t('copies.restored'));
+    showToast(t('copies.restored'));
     onClose();
   });
   return (
