@@ -51,6 +51,8 @@ export function Screen(props: ScreenProps): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
   usePage(focused, title, subtitle);
   const measure = [styles.measure, (wide || list) && styles.wide];
+  // With a mouse, a short form's button belongs under the form rather than at the foot of the window.
+  const buttonFollows = wideWindow && !wide && !list;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -58,14 +60,20 @@ export function Screen(props: ScreenProps): ReactNode {
       style={[styles.screen, !focused && styles.behind]}
     >
       <View role="banner" style={[styles.sign, { paddingTop: insets.top }]}>
-        <Row gap="xs" style={[measure, styles.header]}>
+        <Row gap="xs" style={[measure, wideWindow && styles.wide, styles.header]}>
           {leading === undefined ? (
             <IconButton onSign icon="arrow-left" label={t('back')} onPress={goBack} />
           ) : (
             leading
           )}
           <View style={[styles.titles, leading === null && styles.firstTitles]}>
-            <Text kind="title" color="onSign" numberOfLines={2} maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
+            <Text
+              kind="title"
+              color="onSign"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MOST_FRAME_ZOOM}
+              style={styles.title}
+            >
               {title}
             </Text>
             {subtitle ? (
@@ -107,15 +115,16 @@ export function Screen(props: ScreenProps): ReactNode {
             ref={props.scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            style={buttonFollows && styles.ownHeight}
             contentContainerStyle={styles.scrolled}
           >
             <Column style={[measure, styles.content]}>{children}</Column>
           </ScrollView>
         )}
         {footer ? (
-          <View style={styles.footer}>
+          <View style={buttonFollows ? [measure, styles.ruled] : [styles.footer, styles.ruled]}>
             <View style={measure}>
-              <Row wrap style={[styles.footerRow, wideWindow && (wide || list) && styles.atTheEnd]}>
+              <Row wrap style={[styles.footerRow, wideWindow && !buttonFollows && styles.atTheEnd]}>
                 <MostLabelZoom value={MOST_FRAME_ZOOM}>{footer}</MostLabelZoom>
               </Row>
             </View>
@@ -133,14 +142,18 @@ const useStyles = themedStyles((colors) => ({
   wide: { maxWidth: 1160 },
   sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.mango },
   header: { minHeight: 56, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingVertical: space.xs },
+  titles: { flex: 1, paddingVertical: space.xs, paddingEnd: space.xs },
+  // A text with a limit on its lines is cut at its box, and Arabic has dots below that.
+  title: { paddingBottom: 6, marginBottom: -6 },
   firstTitles: { paddingStart: space.md },
   body: { flex: 1 },
   banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   banner: { padding: space.md, paddingBottom: 0, gap: space.sm },
   scrolled: { flexGrow: 1 },
   content: { padding: space.md, paddingBottom: space.xl },
-  footer: { backgroundColor: colors.surface, borderTopWidth: OUTLINE, borderColor: colors.rule },
+  ownHeight: { flexGrow: 0 },
+  footer: { backgroundColor: colors.surface },
+  ruled: { borderTopWidth: OUTLINE, borderColor: colors.rule },
   atTheEnd: { minWidth: 440, maxWidth: 720, alignSelf: 'flex-end' },
   footerRow: { paddingHorizontal: space.md, paddingVertical: space.sm },
 }));

@@ -15,13 +15,20 @@ interface EmptyProps {
   actions?: readonly Action[];
 }
 
+/** An icon on a tilted mango plate. */
+export function Plate({ icon }: { icon: IconName }): ReactNode {
+  return (
+    <View style={useStyles().plate}>
+      <Icon name={icon} size={40} color="onMango" />
+    </View>
+  );
+}
+
 export function EmptyState({ icon, title, text, actions = [] }: EmptyProps): ReactNode {
   const styles = useStyles();
   return (
     <Column style={styles.centre}>
-      <View style={styles.plate}>
-        <Icon name={icon} size={40} color="onMango" />
-      </View>
+      <Plate icon={icon} />
       <Text kind="title" centered>
         {title}
       </Text>

@@ -15,7 +15,7 @@ interface Props extends Omit<ScreenProps, 'subtitle'> {
 /** A screen of the open router: it names the router, and says when the link is down. */
 export function RouterScreen({ banner, neverStale, children, ...screen }: Props): ReactNode {
   const { t } = useTranslation('connection');
-  const { router, isDemo } = useConnection();
+  const { router } = useConnection();
   const down = useLinkState(({ failure }) => failure !== undefined);
   const focused = useIsFocused();
   const toRouters = (
@@ -25,7 +25,7 @@ export function RouterScreen({ banner, neverStale, children, ...screen }: Props)
     <Screen
       leading={screen.inTabs ? toRouters : undefined}
       {...screen}
-      subtitle={isDemo ? t('demoSubtitle', { name: router.name }) : router.name}
+      subtitle={router.name}
       banner={
         ((down && focused) || banner) && (
           <>

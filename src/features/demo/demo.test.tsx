@@ -6,7 +6,7 @@ test('the demo opens a busy site, marked as a demo, with no network and nothing 
   phoneNetwork.reset();
   await launchApp();
   await press('Try the demo router');
-  await see('Demo · Demo café');
+  await see('Demo café');
   await see(/hAP/);
   await openTab('Active');
   await see(/10\.5\.50\.\d+/);

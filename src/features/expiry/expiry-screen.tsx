@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { checkExpiry } from '@/hotspot/expiry/check';
 import { planRepair } from '@/hotspot/expiry/repair-plan';
 import { Button } from '@/ui/button';
+import { Column, Grid } from '@/ui/layout';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '../connection/use-access';
@@ -27,6 +28,7 @@ export function ExpiryScreen(): ReactNode {
   const repair = useMemo(() => query.data && planRepair(query.data), [query.data]);
   return (
     <RouterScreen
+      wide
       title={t('title')}
       footer={
         query.data && (
@@ -53,12 +55,14 @@ export function ExpiryScreen(): ReactNode {
     >
       <QueryView query={query}>
         {(check) => (
-          <>
-            <Verdict check={check} />
-            {repair && <ReadOnlyNotice />}
-            <Findings check={check} />
+          <Grid cellWidth={440}>
+            <Column>
+              <Verdict check={check} />
+              {repair && <ReadOnlyNotice />}
+              <Findings check={check} />
+            </Column>
             <PlanList check={check} />
-          </>
+          </Grid>
         )}
       </QueryView>
       <SavedScripts />

@@ -6,6 +6,7 @@ import { useFormat } from '@/ui/format/use-format';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
 
@@ -26,9 +27,9 @@ export function Verdict({ check }: { check: ExpiryCheck }): ReactNode {
   const verdict = expiryVerdict(check);
   return (
     <Tile style={{ flexGrow: 0 }}>
-      <Row gap="md" aria-live="polite">
+      <Row wrap gap="md" aria-live="polite">
         <Icon {...LOOKS[verdict]} size={48} />
-        <Column grow gap="xs">
+        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 * useFontScale() }}>
           <Text kind="title">{t(`verdict.${verdict}.title`)}</Text>
           <Text kind="small">{t(`verdict.${verdict}.text`)}</Text>
           {check.clock && (

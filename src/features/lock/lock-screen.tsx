@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, Keyboard } from 'react-native';
 import { unlock } from '@/platform/unlock';
+import { GateScreen } from '@/ui/gate-screen';
 import { useAction } from '@/ui/hooks/use-action';
-import { EmptyState } from '@/ui/states';
-import { useColors } from '@/ui/theme';
 
 export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
   const { t } = useTranslation('lock');
-  const { sign } = useColors();
-  const insets = useSafeAreaInsets();
   const [refusal, setRefusal] = useState<'refused' | 'no-screen-lock'>();
   const ask = useAction(async () => {
     const outcome = await unlock.prompt(t('prompt'));
@@ -31,16 +27,11 @@ export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNod
   }, []);
 
   return (
-    <>
-      <View style={{ height: insets.top, backgroundColor: sign }} />
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
-        <EmptyState
-          icon="lock"
-          title={t('title')}
-          text={t(refusal ?? 'text')}
-          actions={[{ kind: 'primary', icon: 'fingerprint', label: t('unlock'), onPress: ask.start }]}
-        />
-      </ScrollView>
-    </>
+    <GateScreen
+      icon="lock"
+      title={t('title')}
+      text={t(refusal ?? 'text')}
+      action={{ icon: 'fingerprint', label: t('unlock'), onPress: ask.start }}
+    />
   );
 }

@@ -70,7 +70,7 @@ function PrintVouchers({
   vouchers: readonly Voucher[];
   notices?: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation('printing');
+  const { t } = useTranslation(['printing', 'site']);
   const go = useGo();
   const choosing = useChoices();
   const vouchers = useMemo(() => all.filter(isReadable), [all]);
@@ -103,7 +103,7 @@ function PrintVouchers({
         <Button
           kind="quiet"
           icon="storefront-outline"
-          label={t('nameAndLogo')}
+          label={t('site:title')}
           onPress={() => go.push('site')}
         />
       </Row>

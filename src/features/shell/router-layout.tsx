@@ -5,12 +5,15 @@ import { SavedConnection } from '../connection/saved-connection';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
 import { FinishDeleteCheck } from '../profiles/finish-delete-check';
+import { WithSideRail } from './side-rail';
 
 export function RouterLayout(): ReactNode {
   const { routerId } = useLocalSearchParams<{ routerId: string }>();
   const screens = (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <WithSideRail>
+        <Stack screenOptions={{ headerShown: false }} />
+      </WithSideRail>
       <FinishDeleteCheck />
       <LogWatch />
     </>

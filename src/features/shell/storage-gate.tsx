@@ -5,10 +5,8 @@ import { removeLeftovers } from '@/storage/clear-all-data';
 import { Storage } from '@/storage/storage';
 import { orFail } from '@/storage/storage-error';
 import { errorText } from '@/ui/error-text';
-import { Column } from '@/ui/layout';
-import { EmptyState } from '@/ui/states';
+import { GateScreen } from '@/ui/gate-screen';
 import { StorageContext } from '@/ui/stored';
-import { useColors } from '@/ui/theme';
 import { ThemeProvider } from '@/ui/theme-provider';
 import { LanguageProvider } from '@/ui/translations/language-provider';
 
@@ -44,12 +42,10 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
 function Unreadable({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column grow style={{ backgroundColor: useColors().ground }}>
-      <EmptyState
-        icon="database-alert-outline"
-        {...errorText(error)}
-        actions={[{ kind: 'primary', label: t('retry'), onPress: onRetry }]}
-      />
-    </Column>
+    <GateScreen
+      icon="database-alert-outline"
+      {...errorText(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
   );
 }

@@ -1,17 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CSV_TYPE } from '@/hotspot/documents/csv';
 import type { BulkFields } from '@/hotspot/users/change-users';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
-import { readChosenUsers, usersCsv } from '@/hotspot/users/users-csv';
-import { sharing } from '@/platform/share';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { ActionSheet } from '@/ui/action-menu';
 import { Button, type Action } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { OptionSheet } from '@/ui/forms/select';
-import { useAction } from '@/ui/hooks/use-action';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import { useConnection } from '../connection/connection';
@@ -21,6 +17,7 @@ import { usePrint } from '../printing/use-print';
 import { useNameList } from './name-list';
 import type { BulkActions } from './use-bulk-actions';
 import { useConfirmDelete } from './use-confirm-delete';
+import { useExportUsers } from './use-export-users';
 
 /** What can be done with the selected users. */
 export function SelectionBar({
@@ -31,11 +28,12 @@ export function SelectionBar({
   bulk: BulkActions;
 }): ReactNode {
   const { t } = useTranslation(['users', 'common', 'printing']);
-  const { run, router } = useConnection();
-  const { canWrite, canReadPasswords } = useAccess();
+  const { router } = useConnection();
+  const { canWrite } = useAccess();
   const allProfiles = useProfiles().data ?? [];
   const confirm = useConfirm();
   const confirmDelete = useConfirmDelete();
+  const exporting = useExportUsers();
   const print = usePrint();
   const nameList = useNameList();
   const [open, setOpen] = useState<'actions' | 'profiles'>();
@@ -61,12 +59,6 @@ export function SelectionBar({
     const warning = losing > 0 ? t('change.move.stopsExpiry', { count: losing }) : undefined;
     void change({ profile: profile.name }, 'move', warning);
   }
-
-  const exporting = useAction(async () => {
-    if (!canReadPasswords && !(await confirm(t('export.noPasswords', { returnObjects: true })))) return;
-    const content = await usersCsv(await readChosenUsers(run, chosen));
-    await sharing.file({ name: `users-${router.name}.csv`, mimeType: CSV_TYPE, content });
-  });
 
   const writes: Action[] = [
     {
@@ -113,7 +105,11 @@ export function SelectionBar({
               icon: 'printer',
               onPress: () => print({ userIds: chosen.map(({ id }) => id) }),
             },
-            { label: t('export.csv'), icon: 'file-delimited-outline', onPress: exporting.start },
+            {
+              label: t('export.csv'),
+              icon: 'file-delimited-outline',
+              onPress: () => exporting.start(chosen),
+            },
           ]}
           onClose={() => setOpen(undefined)}
         />

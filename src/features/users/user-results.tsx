@@ -66,7 +66,7 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
 
   const header = (
     <>
-      <Column gap="xs" style={{ paddingHorizontal: space.md }}>
+      <Column gap="xs" style={{ paddingHorizontal: space.md, paddingBottom: space.xs }}>
         <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
           <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
             {settled ? t('count', { count: shown.length }) : t('stillReading', { count: entries.length })}

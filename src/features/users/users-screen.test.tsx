@@ -123,6 +123,21 @@ test('the export holds the selected users and no others', async () => {
   expect(lines.map((line) => line.split(',')[1])).toEqual(VOUCHERS.map((code) => `"${code}"`));
 });
 
+test('the menu exports every user, whatever the filter', async () => {
+  const { router } = await openUsers();
+  await press('Vouchers');
+  await press('More actions');
+  await press('Export all users');
+  await waitFor(() => expect(shareSheet.shared).toHaveLength(1));
+  const lines = shareSheet.shared[0].content.trim().split('\r\n').slice(1);
+  const names = router
+    .rows('/ip/hotspot/user')
+    .map(({ name }) => name)
+    .filter((name) => name !== 'default-trial');
+  expect(names.length).toBeGreaterThan(VOUCHERS.length);
+  expect(lines.map((line) => line.split(',')[0])).toEqual(names.map((name) => `"${name}"`));
+});
+
 test('a bulk delete names who failed and why, and can be retried', async () => {
   const { router, simulator } = await openUsers({ via: 'api' });
   await selectVouchers();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button, IconButton } from '@/ui/button';
-import { ErrorNotice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/notice';
 import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
@@ -14,6 +14,7 @@ import { FinishedSheet } from './finished-sheet';
 import { SelectionBar } from './selection-bar';
 import { useBulkActions } from './use-bulk-actions';
 import { useConfirmDelete } from './use-confirm-delete';
+import { useExportUsers } from './use-export-users';
 import { useListing } from './use-listed-users';
 import { useSelection } from './use-selection';
 import { useUsers } from './use-users';
@@ -30,6 +31,8 @@ export function UsersScreen(): ReactNode {
   const selection = useSelection();
   const bulk = useBulkActions(selection.stop);
   const confirmDelete = useConfirmDelete();
+  const exporting = useExportUsers();
+  const error = bulk.error ?? exporting.error;
   const [cleaning, setCleaning] = useState(false);
 
   const actions = useRowActions(canWrite, {
@@ -52,6 +55,12 @@ export function UsersScreen(): ReactNode {
         onSign
         label={t('common:moreActions')}
         actions={[
+          {
+            label: t('export.all'),
+            icon: 'file-delimited-outline',
+            disabled: !query.data?.length,
+            onPress: () => exporting.start(query.data ?? []),
+          },
           {
             label: t('finished.title'),
             icon: 'broom',
@@ -86,7 +95,13 @@ export function UsersScreen(): ReactNode {
       inTabs
       list
       {...(selecting ?? browsing)}
-      banner={bulk.error ? <ErrorNotice error={bulk.error} /> : undefined}
+      banner={
+        exporting.busy ? (
+          <Notice icon="sync" title={t('bulk.looking')} />
+        ) : error ? (
+          <ErrorNotice error={error} />
+        ) : undefined
+      }
     >
       <QueryView query={{ data: listing, error: query.error, refetch: query.refetch }}>
         {(loaded) => (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DescribedControl } from '../described-control';
 import { Icon } from '../icon';
 import { Text } from '../text';
+import { useFontScale } from '../text-size';
 import { MOST_FRAME_ZOOM, outlined, space, TARGET, themedStyles } from '../theme';
 
 export interface ToggleProps {
@@ -18,6 +19,13 @@ export interface ToggleProps {
 /** The whole row is the switch, so that a thumb cannot miss it. */
 export function Toggle({ label, hint, value, onChange, disabled, onSign }: ToggleProps): ReactNode {
   const styles = useStyles();
+  // Large text needs the whole width.
+  const hintBelow = useFontScale() > MOST_FRAME_ZOOM;
+  const hintText = hint ? (
+    <Text kind="small" color="muted" style={styles.hint}>
+      {hint}
+    </Text>
+  ) : null;
   return (
     <DescribedControl
       role="switch"
@@ -26,7 +34,11 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
       description={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, onSign && styles.inHeader, (pressed || disabled) && styles.faded]}
+      style={({ pressed }) => [
+        styles.row,
+        onSign ? styles.inHeader : hintBelow && styles.wrapping,
+        (pressed || disabled) && styles.faded,
+      ]}
     >
       <View style={!onSign && styles.words}>
         <Text
@@ -36,17 +48,14 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
         >
           {label}
         </Text>
-        {hint ? (
-          <Text kind="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        {!hintBelow && hintText}
       </View>
       <View style={[styles.track, value && styles.on]}>
         <View style={[styles.knob, value && styles.knobOn]}>
           {value && <Icon name="check-bold" size={14} color="mango" />}
         </View>
       </View>
+      {hintBelow && hintText}
     </DescribedControl>
   );
 }
@@ -55,6 +64,8 @@ const useStyles = themedStyles((colors) => ({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // The label goes under the switch, which leaves the title its width in any language.
   inHeader: { flexDirection: 'column-reverse', justifyContent: 'center', gap: 0, padding: space.xs },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  hint: { width: '100%' },
   faded: { opacity: 0.6 },
   words: { flex: 1 },
   track: {
