@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { text } from 'node:stream/consumers';
-import { offlineExpo } from './offline-expo.mjs';
 import { root } from './project.mjs';
+import { toolEnvironment } from './tool-environment.mjs';
 
 /** Slowest first, so that the cores finish together. */
 export const checks = {
@@ -21,7 +21,7 @@ async function passes(name) {
   const check = spawn(`npx --no -c "${checks[name]}"`, {
     cwd: root,
     shell: true,
-    env: { ...process.env, ...offlineExpo },
+    env: toolEnvironment,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const [output, errors, [status]] = await Promise.all([

@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { offlineExpo } from './offline-expo.mjs';
 import { root } from './project.mjs';
+import { toolEnvironment } from './tool-environment.mjs';
 
 /** Three keep two cores busy, since many tests wait for a poll. One that renders screens can take over a gigabyte. */
 const workers = Math.min(Math.max(availableParallelism(), 3), 6);
@@ -21,7 +21,7 @@ export function runJest(args) {
       '--json',
       `--outputFile=${reportFile}`,
     ],
-    { cwd: root, stdio: 'inherit', env: { ...process.env, ...offlineExpo, NODE_ENV: 'test' } },
+    { cwd: root, stdio: 'inherit', env: { ...toolEnvironment, NODE_ENV: 'test' } },
   );
   const report = existsSync(reportFile) ? JSON.parse(readFileSync(reportFile, 'utf8')) : undefined;
   rmSync(folder, { recursive: true });

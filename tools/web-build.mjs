@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { offlineExpo } from './offline-expo.mjs';
 import { root, runStep } from './project.mjs';
+import { toolEnvironment } from './tool-environment.mjs';
 
 const inputs = [
   'src',
@@ -40,7 +40,7 @@ export function buildWeb() {
     'Building the app',
     process.execPath,
     ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', output],
-    { env: { ...process.env, ...offlineExpo, NODE_ENV: 'production' } },
+    { env: { ...toolEnvironment, NODE_ENV: 'production' } },
   );
   writeFileSync(stamp, sources);
 }

@@ -1,13 +1,13 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { offlineExpo } from '../../tools/offline-expo.mjs';
+import { toolEnvironment } from '../../tools/tool-environment.mjs';
 
 export const root = join(__dirname, '../..');
 export const run = promisify(execFile);
 
 async function runTool(script, args, cwd) {
-  const env = { ...process.env, ...offlineExpo, NODE_ENV: 'production', JEST_WORKER_ID: undefined };
+  const env = { ...toolEnvironment, NODE_ENV: 'production', JEST_WORKER_ID: undefined };
   const path = join(root, 'node_modules/expo/bin', script);
   return (await run(process.execPath, [path, ...args], { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }

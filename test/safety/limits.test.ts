@@ -2,7 +2,13 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const CAPPED = ['--max-old-space-size=384', '--import', 'tsx', join(__dirname, '../support/past-limits.ts')];
+const CAPPED = [
+  '--max-old-space-size=384',
+  '--max-semi-space-size=16',
+  '--import',
+  'tsx',
+  join(__dirname, '../support/past-limits.ts'),
+];
 
 test.each([
   ['REST bytes', 'too-large'],

@@ -4,5 +4,4 @@ const { join } = require('node:path');
 /** Builds the app if its sources changed. Jest calls it before any worker starts, so that none race. */
 module.exports = function buildApp() {
   execFileSync(process.execPath, [join(__dirname, '../../tools/build.mjs')], { stdio: 'inherit' });
-  return join(__dirname, '../../dist/web');
 };

@@ -1,7 +1,7 @@
+import { join } from 'node:path';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { startServer } from '../../desktop/server';
 import { launchChromium } from '../../tools/chromium.mjs';
-import buildApp from './browser-build';
 
 export interface Visit {
   page: Page;
@@ -34,8 +34,8 @@ function watch(page: Page, appUrl: string): Visit {
   return visit;
 }
 
-/** Starts the server of `npm start` on a free port, and a Chromium to visit it. */
-export async function startBrowserApp(webRoot = buildApp()): Promise<BrowserApp> {
+/** Starts the server of `npm start` on a free port, and a Chromium to visit it. It builds nothing. */
+export async function startBrowserApp(webRoot = join(__dirname, '../../dist/web')): Promise<BrowserApp> {
   const browser = await launchChromium();
   const server = await startServer({ webRoot, port: 0 });
 
