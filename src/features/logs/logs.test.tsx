@@ -52,7 +52,9 @@ test("the app's own logins can be hidden", async () => {
 test('new entries wait behind a button while the list is scrolled', async () => {
   const { router } = await openRouter('logs', fast);
   const size = { width: 360, height: 900 };
-  await fireEvent.scroll(await see(ERROR), {
+  let list = await see(ERROR);
+  while (list.type !== 'RCTScrollView') list = list.parent;
+  await fireEvent.scroll(list, {
     nativeEvent: { contentOffset: { x: 0, y: 40 }, contentSize: size, layoutMeasurement: size },
   });
   router.log('script,info', 'just now');
