@@ -1,6 +1,7 @@
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, MostLabelZoom } from './button';
 import { CoveredContext } from './covered';
@@ -55,6 +56,7 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
               {children}
             </ScrollView>
+            {footer && <Divider bold />}
             {footer && (
               <Row wrap style={styles.footer}>
                 <MostLabelZoom value={MOST_FRAME_ZOOM}>{footer}</MostLabelZoom>
@@ -96,7 +98,7 @@ const useStyles = themedStyles((colors) => ({
   top: { minHeight: 56, paddingStart: space.lg, paddingEnd: space.xs },
   title: { flex: 1, paddingVertical: space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.rule },
+  footer: { padding: space.lg, paddingTop: space.md },
 }));
 
 /** The rows of a `flush` sheet that offers a choice. */

@@ -59,27 +59,6 @@ export function Loading({ label }: { label?: string }): ReactNode {
   );
 }
 
-/** A bar for work of known size. The label says it in words. */
-export function Progress({ done, total, label }: { done: number; total: number; label: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Column gap="xs">
-      <Text kind="label">{label}</Text>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${total > 0 ? Math.min(100, (100 * done) / total) : 0}%` }]} />
-      </View>
-    </Column>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   plate: {
@@ -92,6 +71,4 @@ const useStyles = themedStyles((colors) => ({
   },
   measure: { maxWidth: 340 },
   actions: { width: '100%', marginTop: space.sm },
-  track: { ...outlined(colors), height: 18, backgroundColor: colors.surface, overflow: 'hidden' },
-  fill: { height: '100%', backgroundColor: colors.accent },
 }));

@@ -41,6 +41,7 @@ function paperTheme(scheme: keyof typeof palettes): MD3Theme {
       onSurface: colors.ink,
       onSurfaceVariant: colors.muted,
       outline: colors.outline,
+      outlineVariant: colors.rule,
       error: colors.danger,
     },
   };

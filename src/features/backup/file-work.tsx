@@ -5,7 +5,7 @@ import type { OnProgress } from '@/hotspot/backup/envelope';
 import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
 import { useFormat } from '@/ui/format/use-format';
 import { ErrorNotice, Notice } from '@/ui/notice';
-import { Progress } from '@/ui/states';
+import { Progress } from '@/ui/progress';
 
 const STEPS = 50;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Column, Row, useWideWindow } from '@/ui/layout';
-import { Progress } from '@/ui/states';
+import { Progress } from '@/ui/progress';
 import { RouterScreen } from '../connection/router-screen';
 import { PrinterNotice } from './printer-notice';
 

@@ -58,7 +58,7 @@ function PrintUsers({ ids }: { ids: readonly string[] }): ReactNode {
   }
   return (
     <RouterScreen title={t('title')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} />
     </RouterScreen>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { BulkOptions } from '@/hotspot/users/outcome';
 import { Button } from '@/ui/button';
 import { useAbortable } from '@/ui/hooks/use-abortable';
+import { Progress } from '@/ui/progress';
 import { Sheet } from '@/ui/sheet';
-import { Progress } from '@/ui/states';
 
 export interface Work {
   title: string;
