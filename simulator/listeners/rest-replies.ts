@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Machine } from '../core/machine';
 import { toBytes } from '../core/text';
-import { Trap } from '../core/trap';
+import type { Trap } from '../core/trap';
 import { htmlReply, httpHead, httpReply, type HttpRequest } from './http';
 import { loginPage } from './login-page';
 import { BAD_IDENTIFIER } from './rest-request';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StockBatch, StockVoucher } from '@/hotspot/stock/stock';
+import type { StockVoucher } from '@/hotspot/stock/stock';
 import { Button } from '@/ui/button';
 import { Column, Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
