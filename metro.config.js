@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// A module runs when it is first used, not when its screen's file loads. That spreads the work of opening a screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -1,5 +1,10 @@
-const SLICE_MS = 25;
+const SLICE_MS = 16;
+/** Timers stop while a phone app is in the background, so a job this short waits for none. */
+const BRIEF_MS = 2;
 const CLOCK_CHECK_EVERY = 64;
+
+/** The work since the screen last had a turn. All loops share it, since several may run back to back. */
+let slice: { began: number; over: Promise<void> } | undefined;
 
 /** Lets the screen draw and take taps. */
 export function breathe(): Promise<void> {
@@ -7,12 +12,13 @@ export function breathe(): Promise<void> {
 }
 
 /** For loops whose every step is heavy: await the result after each, and the screen keeps drawing. */
-export function pacer(): () => Promise<void> {
-  let started = performance.now();
-  return async () => {
-    if (performance.now() - started < SLICE_MS) return;
-    await breathe();
-    started = performance.now();
+export function pacer(): () => Promise<void> | undefined {
+  const started = performance.now();
+  return () => {
+    const now = performance.now();
+    // A timer that is set as the slice begins is already due when it ends.
+    slice ??= { began: now, over: breathe().then(() => (slice = undefined)) };
+    return now - slice.began >= SLICE_MS && now - started >= BRIEF_MS ? slice.over : undefined;
   };
 }
 
@@ -24,6 +30,15 @@ export async function inSlices<Item>(items: Iterable<Item>, visit: (item: Item) 
     visit(item);
     if (++visited % CLOCK_CHECK_EVERY === 0) await pause();
   }
+}
+
+export async function mapInSlices<Item, Result>(
+  items: Iterable<Item>,
+  change: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await inSlices(items, (item) => results.push(change(item)));
+  return results;
 }
 
 export async function filterInSlices<Item>(

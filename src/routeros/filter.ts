@@ -58,6 +58,7 @@ function matcher(
   wanted: [string, readonly string[]][],
   unsentPasses = false,
 ): (rows: readonly Row[]) => Row[] {
+  if (wanted.length === 0) return (rows) => [...rows];
   const tests = wanted.map(([field, values]) => ({
     field,
     accepted: new Set([

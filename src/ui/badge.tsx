@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { space, TONES, useColors, type Tone } from './theme';
+import { space, TONES, themedStyles, type Tone } from './theme';
 
 /** A state in a word, so that colour is never the only sign. */
 export const Badge = memo(function Badge({
@@ -15,22 +16,20 @@ export const Badge = memo(function Badge({
   icon?: IconName;
 }): ReactNode {
   const { text, fill } = TONES[tone];
-  const backgroundColor = useColors()[fill];
   return (
-    <Row
-      gap="xs"
-      style={{
-        backgroundColor,
-        borderRadius: 6,
-        paddingHorizontal: space.sm,
-        paddingVertical: 3,
-        flexShrink: 1,
-      }}
-    >
+    <Row gap="xs" style={[styles.badge, useFills()[fill]]}>
       {icon && <Icon name={icon} color={text} size={14} />}
-      <Text kind="tiny" color={text} style={{ flexShrink: 1 }}>
+      <Text kind="tiny" color={text} style={styles.label}>
         {label}
       </Text>
     </Row>
   );
+});
+
+const useFills = themedStyles((colors) =>
+  Object.fromEntries(Object.values(TONES).map(({ fill }) => [fill, { backgroundColor: colors[fill] }])),
+);
+const styles = StyleSheet.create({
+  badge: { borderRadius: 6, paddingHorizontal: space.sm, paddingVertical: 3, flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

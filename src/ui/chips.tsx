@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -63,15 +63,31 @@ export function Chips<Value>({ label, options, selected, onPress, children }: Ch
   return (
     <Row wrap role="group" aria-label={label} style={{ rowGap: 0, columnGap: 6, flexShrink: 1 }}>
       {options.map(({ value, label: name }) => (
-        <Chip key={name} label={name} selected={selected.includes(value)} onPress={() => onPress(value)} />
+        <OptionChip
+          key={name}
+          label={name}
+          value={value}
+          selected={selected.includes(value)}
+          onPress={onPress}
+        />
       ))}
       {children}
     </Row>
   );
 }
 
+/** Given the same `onPress`, a tap draws again only the two chips that it changes. */
+const OptionChip = memo(function OptionChip({ value, onPress, ...chip }) {
+  return <Chip {...chip} onPress={() => onPress(value)} />;
+}) as <Value>(props: {
+  label: string;
+  value: Value;
+  selected: boolean;
+  onPress: (value: Value) => void;
+}) => ReactNode;
+
 /** Keeps chips to one line that scrolls sideways, so that they leave a small screen to what they filter. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+export const ChipStrip = memo(function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
@@ -84,7 +100,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
       <View>{children}</View>
     </ScrollView>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },

@@ -9,19 +9,23 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
-const rows = StyleSheet.create({
+// Styles made ahead cost a browser far less than those written at each drawing.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
   wrapping: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap' },
   single: { flexDirection: 'row', alignItems: 'center', flexWrap: 'nowrap' },
 });
 
 export function Column({ gap = 'md', grow, style, ...rest }: Props): ReactNode {
-  return <View {...rest} style={[{ gap: space[gap] }, grow && GROW, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', grow, wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
-  const row = wrap ? rows.wrapping : rows.single;
-  return <View {...rest} style={[row, { gap: space[gap] }, grow && GROW, style]} />;
+  const row = wrap ? styles.wrapping : styles.single;
+  return <View {...rest} style={[row, gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Equal cells side by side, as many as fit at `cellWidth` and the person's text size. */

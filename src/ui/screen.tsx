@@ -1,12 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, MostLabelZoom } from './button';
 import { usePage } from './hooks/use-page';
 import { usePullToRefresh } from './hooks/use-pull-to-refresh';
 import { Column, Row, useWideWindow } from './layout';
+import { ScreenFrame } from './screen-frame';
 import { Text } from './text';
 import { MOST_FRAME_ZOOM, OUTLINE, space, themedStyles } from './theme';
 
@@ -54,11 +55,7 @@ export function Screen(props: ScreenProps): ReactNode {
   // With a mouse, a short form's button belongs under the form rather than at the foot of the window.
   const buttonFollows = wideWindow && !wide && !list;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // A screen behind another keeps its state, but must not take the keyboard's focus.
-      style={[styles.screen, !focused && styles.behind]}
-    >
+    <ScreenFrame inView={focused}>
       <View role="banner" style={[styles.sign, { paddingTop: insets.top }]}>
         <Row gap="xs" style={[measure, wideWindow && styles.wide, styles.header]}>
           {leading === undefined ? (
@@ -131,13 +128,11 @@ export function Screen(props: ScreenProps): ReactNode {
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </ScreenFrame>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.ground },
-  behind: Platform.OS === 'web' ? { display: 'none' } : {},
   measure: { width: '100%', maxWidth: 640, alignSelf: 'center' },
   wide: { maxWidth: 1160 },
   sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.mango },

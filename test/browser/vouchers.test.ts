@@ -3,6 +3,7 @@ import { USERS } from '@simulator/core/paths';
 import { startBrowserApp } from '@test/support/browser';
 import { addAndOpenRouter, fill, openTab, press } from '@test/support/journeys';
 import { simulate } from '@test/support/simulators';
+import { until } from '@test/support/until';
 
 let app;
 beforeAll(async () => {
@@ -68,5 +69,51 @@ test('a list of 5,000 users keeps few rows behind the form, and comes back where
   await bins.first().waitFor();
   expect(await bins.count()).toBeLessThan(100);
   await page.getByLabel(topBin).waitFor({ state: 'detached' });
+  expect(errors).toEqual([]);
+});
+
+test('scrolling reaches the last of 5,000 users, and rows never overlap or go missing', async () => {
+  const simulator = await simulate({
+    site: 'mikhmon',
+    size: { users: 5000, records: 10, unreadableRecords: 0 },
+  });
+  const names = simulator.router
+    .rows(USERS)
+    .map(({ name }) => name)
+    .filter((name) => name !== 'default-trial');
+  const { page, errors } = await app.open();
+  await addAndOpenRouter(page, simulator);
+  await openTab(page, 'Users');
+  await page.getByText('5,000 users').waitFor();
+  const rowsInView = () =>
+    page.locator('[aria-label^="Delete "]').evaluateAll((bins) =>
+      bins
+        .map((bin) => ({
+          name: bin.ariaLabel.replace('Delete ', ''),
+          box: bin.parentElement.getBoundingClientRect(),
+        }))
+        .filter(({ box }) => box.bottom > 250 && box.top < 600)
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ name, box }) => ({ name, top: box.top, bottom: box.bottom })),
+    );
+  const showsRunOf = async (expected) => {
+    const rows = await rowsInView();
+    const first = expected.indexOf(rows[0]?.name);
+    const inPlace = (row, index) =>
+      row.name === expected[first + index] && Math.abs(row.top - (rows[index - 1]?.bottom ?? row.top)) <= 1;
+    return rows.length > 2 && rows.every(inPlace);
+  };
+  await until(() => showsRunOf(names));
+
+  await page.mouse.move(180, 400);
+  await until(async () => {
+    await page.mouse.wheel(0, 100_000);
+    return (await rowsInView()).at(-1)?.name === names.at(-1);
+  });
+  await until(() => showsRunOf(names));
+
+  await press(page, 'Vouchers');
+  await press(page, 'All');
+  await until(async () => (await rowsInView())[0]?.name === names[0] && showsRunOf(names));
   expect(errors).toEqual([]);
 });

@@ -78,7 +78,6 @@ export function ActiveScreen(): ReactNode {
               )}
               ListEmptyComponent={empty}
               keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               refreshControl={refreshControl}
             />
           </View>

@@ -64,7 +64,6 @@ export function BatchScreen(): ReactNode {
             numColumns={columns}
             keyExtractor={({ name, user }) => user?.id ?? name}
             renderItem={({ item }) => <VoucherRow {...item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <Column style={{ padding: space.md }}>
                 <ReadOnlyNotice />

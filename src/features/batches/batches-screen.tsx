@@ -64,7 +64,6 @@ function BatchList({ stock, onRefresh }: { stock: Stock; onRefresh: () => Promis
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <BatchRow batch={item} />}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={usePullToRefresh(onRefresh)}
         ListHeaderComponent={
           <Column style={{ padding: search === '' ? space.md : 0 }}>

@@ -33,12 +33,12 @@ export function useLinkState<Part>(select: (state: LinkState) => Part): Part {
 /** Parameters end up in a browser's history: pass ids, never codes or passwords. */
 type Go = (page: string, params?: Record<string, string>) => void;
 
-/** Opens the router's other screens by their path below it, such as `user/new`. */
+/** Opens the router's other screens by their path below it, such as `user/new`. A transition lets React pause. */
 export function useGo(): Record<'push' | 'replace' | 'navigate', Go> {
   const { id } = useConnection().router;
   const go =
     (how: 'push' | 'replace' | 'navigate'): Go =>
     (page, params) =>
-      navigation[how]({ pathname: `/router/${id}/${page}`, params });
+      navigation[how]({ pathname: `/router/${id}/${page}`, params }, { inTransition: how !== 'replace' });
   return { push: go('push'), replace: go('replace'), navigate: go('navigate') };
 }

@@ -80,7 +80,8 @@ export function TrafficChart({ samples }: { samples: readonly TrafficSample[] })
         <View style={styles.plot}>
           <View
             style={[styles.canvas, { height }]}
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            // Behind another screen a browser measures nothing, which must not take the chart apart.
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
           >
             <View style={[StyleSheet.absoluteFill, styles.rules]}>
               {SCALE_STEPS.map((step) => (

@@ -90,7 +90,6 @@ export function ItemList<Data>({
               search ? <NothingMatches onClear={onClearSearch} /> : <EmptyState {...empty} />
             }
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
           />
         )}

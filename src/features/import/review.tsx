@@ -64,7 +64,6 @@ export function Review({ reviewed, onChoose }: Props): ReactNode {
       keyExtractor={({ line }) => String(line)}
       renderItem={({ item }) => <ImportRow row={item} />}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -36,7 +36,6 @@ export function LogList({ entries, empty, onRefresh }: Props): ReactNode {
         renderItem={({ item }) => <LogRow entry={item} />}
         ListEmptyComponent={empty}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={usePullToRefresh(onRefresh)}
         onScroll={({ nativeEvent }) =>
           setHeld(nativeEvent.contentOffset.y > NEAR_TOP ? (held ?? entries) : undefined)

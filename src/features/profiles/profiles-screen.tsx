@@ -45,8 +45,6 @@ export function ProfilesScreen(): ReactNode {
                 ))}
               </>
             }
-            // An alert that comes late has to push the rows down, not hide above them.
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState icon="tag-multiple-outline" title={t('empty.title')} text={t('empty.text')} />
             }

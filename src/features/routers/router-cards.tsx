@@ -71,7 +71,6 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
         renderItem={({ item }) => <RouterCard {...item} onOpen={onOpen} onMenu={onMenu} />}
         contentContainerStyle={{ padding: space.md / 2 }}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         ListEmptyComponent={<NothingMatches onClear={clearFilter} />}
       />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VoucherStatus } from '@/hotspot/voucher-status';
 import { Badge } from '@/ui/badge';
@@ -16,12 +16,14 @@ const TONES = {
   unreadable: 'warning',
 } satisfies Record<string, Tone>;
 
+type State = keyof typeof TONES;
+
 interface Props {
   status: VoucherStatus;
   disabled: boolean;
 }
 
-function stateOf({ status, disabled }: Props): keyof typeof TONES {
+function stateOf({ status, disabled }: Props): State {
   if (status.problem === 'overdue' || status.problem === 'unreadable') return status.problem;
   // Disabling a user may leave its session running.
   if (disabled && !status.online) return 'disabled';
@@ -31,9 +33,10 @@ function stateOf({ status, disabled }: Props): keyof typeof TONES {
 
 /** The one word that matters most about a user. */
 export function StatusBadge(props: Props): ReactNode {
-  const { t } = useTranslation('users');
-  const state = stateOf(props);
-  return (
-    <Badge label={t(`status.${state}`)} tone={TONES[state]} icon={props.status.online ? 'wifi' : undefined} />
-  );
+  return <StateBadge state={stateOf(props)} online={props.status.online} />;
 }
+
+const StateBadge = memo(function StateBadge({ state, online }: { state: State; online: boolean }): ReactNode {
+  const { t } = useTranslation('users');
+  return <Badge label={t(`status.${state}`)} tone={TONES[state]} icon={online ? 'wifi' : undefined} />;
+});

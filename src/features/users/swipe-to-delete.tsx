@@ -1,67 +1,76 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { PanResponder, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDirection } from '@/ui/direction';
 import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
 
 interface Props {
-  testID: string;
   /** Asks for confirmation. Without it the row does not move. */
   onDelete: (() => void) | undefined;
-  /** A browser ends a drag with a click, which `wasSwipe` lets the row ignore. */
-  children: (wasSwipe: () => boolean) => ReactNode;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 const TRAVEL = 120;
 const SLACK = 10;
 
 /**
- * The row springs back at once, so a list that reuses it for another user never finds it open.
- * That needs one gesture and one value, where the library's Swipeable builds a dozen for every row.
+ * The row goes back at once, so a list that reuses it for another user never finds it open.
+ * Until a finger moves it is one plain view, where a gesture handler for each row would cost more than the row.
  */
-export function SwipeToDelete({ testID, onDelete, children }: Props): ReactNode {
+export function SwipeToDelete({ onDelete, style, children }: Props): ReactNode {
   const styles = useStyles();
   const toStart = useDirection() === 'rtl' ? 1 : -1;
-  const [shift] = useState(() => new Animated.Value(0));
-  const [swiping, setSwiping] = useState(false);
-  const pulled = (moved: number): number => Math.min(TRAVEL, Math.max(0, toStart * moved));
-  const pan = usePanGesture({
-    testID,
-    enabled: onDelete !== undefined,
-    disableReanimated: true,
-    activeOffsetX: toStart * SLACK,
-    onActivate: () => setSwiping(true),
-    onUpdate: ({ translationX }) => shift.setValue(toStart * pulled(translationX)),
-    onDeactivate({ canceled, translationX }) {
-      if (!canceled && pulled(translationX) > TRAVEL / 2) onDelete?.();
-      const back = { toValue: 0, duration: 150, useNativeDriver: Platform.OS !== 'web' };
-      Animated.timing(shift, back).start(() => setSwiping(false));
-    },
+  const [pulled, setPulled] = useState<number>();
+  const latest = useRef({ onDelete, toStart });
+  useEffect(() => void (latest.current = { onDelete, toStart }));
+  const [pan] = useState(() => {
+    // `dx` starts again from nothing once the row has taken the gesture.
+    let earlier = 0;
+    const along = (dx: number): number =>
+      Math.min(TRAVEL, Math.max(0, latest.current.toStart * (earlier + dx)));
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => {
+        earlier = dx;
+        return latest.current.onDelete !== undefined && along(0) > Math.max(SLACK, Math.abs(dy));
+      },
+      onPanResponderGrant: () => setPulled(along(0)),
+      onPanResponderMove: (_, { dx }) => setPulled(along(dx)),
+      onPanResponderRelease(_, { dx }) {
+        setPulled(undefined);
+        if (along(dx) > TRAVEL / 2) latest.current.onDelete?.();
+      },
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderTerminate: () => setPulled(undefined),
+    });
   });
+  const moved = pulled !== undefined && { transform: [{ translateX: toStart * pulled }] };
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={styles.frame}>
-        {swiping && (
-          <View style={styles.behind}>
+    <View {...pan.panHandlers} style={[style, styles.row, moved]}>
+      {children}
+      {moved && (
+        // It covers the row, since a browser would end the drag with a click on whatever is under it.
+        <View style={StyleSheet.absoluteFill}>
+          <View style={styles.beyondTheEnd}>
             <Icon name="trash-can-outline" color="danger" />
           </View>
-        )}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>
-          {children(() => swiping)}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { overflow: 'hidden' },
-  behind: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'flex-end',
+  // A browser would otherwise take the drag for a scroll, or for selecting text.
+  row: Platform.OS === 'web' ? ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle) : {},
+  beyondTheEnd: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: '100%',
+    width: TRAVEL,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: TRAVEL / 3,
     backgroundColor: colors.dangerWash,
   },
 }));

@@ -11,9 +11,9 @@ import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
 import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
 import type { Members } from '@/hotspot/vouchers/membership';
-import { toasts } from '@/platform/toast';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { useAction } from '@/ui/hooks/use-action';
+import { showToast } from '@/ui/toast';
 import { useRouterTarget } from '../connection/use-router-target';
 import { useTrackedWork, type Work } from './progress-sheet';
 import { useUserCache } from './use-users';
@@ -70,7 +70,7 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
     if (leavesListStale(targets, outcomes)) void cache.reload();
 
     if (outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))) {
-      toasts.show(t(`bulk.${verb}.done`, { count: targets.length }));
+      showToast(t(`bulk.${verb}.done`, { count: targets.length }));
       onFinished?.();
     } else {
       setReport({ ...result, change, targets });

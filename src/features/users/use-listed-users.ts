@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { createLister, type ListedUser } from '@/hotspot/users/user-list';
 import { batchMembers, type Members } from '@/hotspot/vouchers/membership';
 import type { HotspotUser } from '@/routeros/menus/users';
@@ -36,7 +36,9 @@ export function useListing(all: readonly HotspotUser[] | undefined): Listing | u
     void list(source, context).then((entries) => {
       if (turn < turns.current.shown) return;
       turns.current.shown = turn;
-      setListing({ entries, whole: source === all, hasStatuses: context !== undefined });
+      startTransition(() =>
+        setListing({ entries, whole: source === all, hasStatuses: context !== undefined }),
+      );
     });
   }, [list, source, all, context]);
   return source && listing;

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
@@ -15,10 +15,11 @@ interface Props extends Omit<UserFilter, 'search'> {
   onChange: (change: Partial<UserFilter>) => void;
 }
 
-export const UserFilters = memo(function UserFilters({ entries, onChange, ...filter }: Props): ReactNode {
+export function UserFilters({ entries, onChange, ...filter }: Props): ReactNode {
   const { t } = useTranslation('users');
   const batchWords = useBatchWords();
   const profileName = (name: string): string => (isDeletedProfile(name) ? t('deletedProfile') : name);
+  const chooseKind = useCallback((kind: UserFilter['kind']) => onChange({ kind }), [onChange]);
 
   const profileOptions = (): Option<string>[] =>
     [...groupBy(entries, ({ user }) => user.profile)]
@@ -44,7 +45,7 @@ export const UserFilters = memo(function UserFilters({ entries, onChange, ...fil
       label={t('filter.kind')}
       options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
       selected={[filter.kind]}
-      onPress={(kind) => onChange({ kind })}
+      onPress={chooseKind}
     >
       <ChoiceChip
         any={t('filter.anyProfile')}
@@ -64,7 +65,7 @@ export const UserFilters = memo(function UserFilters({ entries, onChange, ...fil
       />
     </Chips>
   );
-});
+}
 
 interface ChoiceProps {
   any: string;

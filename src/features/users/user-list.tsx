@@ -1,11 +1,22 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_FILTER, type UserFilter } from '@/hotspot/users/user-list';
 import { ListTools } from '@/ui/list-tools';
+import { useLinkState } from '../connection/connection';
+import { QueryView } from '../connection/query-view';
+import type { Listing } from './use-listed-users';
 import { UserFilters } from './user-filters';
 import { UserResults, type ListProps } from './user-results';
 
-export function UserList(props: ListProps): ReactNode {
+interface Props extends ListProps {
+  listing: Listing | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+const NOTHING_YET: Listing = { entries: [], whole: false, hasStatuses: false };
+
+export function UserList({ listing, error, refetch, ...list }: Props): ReactNode {
   const { t } = useTranslation('users');
   const [filter, setFilter] = useState(NO_FILTER);
   const clear = useCallback(() => setFilter(NO_FILTER), []);
@@ -13,14 +24,25 @@ export function UserList(props: ListProps): ReactNode {
     (part: Partial<UserFilter>) => setFilter((before) => ({ ...before, ...part })),
     [],
   );
-  const { search, kind, profile, batchKey } = filter;
-  const applied = useDeferredValue(filter);
+  const search = useCallback((text: string) => change({ search: text }), [change]);
+  const { kind, profile, batchKey } = filter;
+  const { entries } = listing ?? NOTHING_YET;
+  const chips = useMemo(
+    () => <UserFilters {...{ entries, kind, profile, batchKey }} onChange={change} />,
+    [entries, kind, profile, batchKey, change],
+  );
+  // The empty list is built just after the screen, while the link is still bringing the first rows.
+  const ahead = useDeferredValue(true, false);
+  const down = useLinkState(({ failure }) => failure !== undefined);
+  const data = listing ?? (ahead && !down && !error ? NOTHING_YET : undefined);
   return (
     <>
-      <ListTools search={search} placeholder={t('searchHint')} onSearch={(text) => change({ search: text })}>
-        <UserFilters entries={props.listing.entries} {...{ kind, profile, batchKey }} onChange={change} />
+      <ListTools search={filter.search} placeholder={t('searchHint')} onSearch={search}>
+        {chips}
       </ListTools>
-      <UserResults {...props} filter={applied} onClearFilter={clear} />
+      <QueryView query={{ data, error, refetch }}>
+        {(shown) => <UserResults {...list} listing={shown} filter={filter} onClearFilter={clear} />}
+      </QueryView>
     </>
   );
 }

@@ -12,24 +12,23 @@ import { space, TARGET } from '@/ui/theme';
 import { ReadOnlyNotice } from '../connection/use-access';
 import { UnfinishedBatches } from '../vouchers/unfinished-batches';
 import type { Listing } from './use-listed-users';
+import { useRowWords } from './use-row-words';
 import type { Selection } from './use-selection';
 import { UserTitles, UserRow, type RowActions } from './user-row';
 
 export interface ListProps {
-  listing: Listing;
   selection: Selection;
   actions: RowActions;
   onRefresh: () => Promise<unknown>;
 }
 
 interface Props extends ListProps {
+  listing: Listing;
   filter: UserFilter;
   onClearFilter: () => void;
 }
 
 const keyOf = ({ user }: ListedUser): string => user.id;
-/** The list would otherwise hold its old first row in place, and hide a new user above it. */
-const FROM_THE_TOP = { disabled: true };
 /** One element, so that React passes over it at each search key. */
 const NOTICES = (
   <>
@@ -38,7 +37,6 @@ const NOTICES = (
   </>
 );
 
-/** Left alone while a key goes into the search field, and drawn once the filter has caught up. */
 export const UserResults = memo(function UserResults(props: Props): ReactNode {
   const { listing, filter, selection, actions, onRefresh, onClearFilter } = props;
   const { t } = useTranslation('users');
@@ -49,6 +47,7 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
   const settled =
     listing.whole && (listing.hasStatuses || filter.kind === 'all' || filter.kind === 'vouchers');
   const { chosen } = selection;
+  const words = useRowWords();
 
   const list = useRef<LongListRef>(null);
   useEffect(() => list.current?.scrollToTop(), [filter]);
@@ -59,17 +58,19 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
         wide={wide}
         selected={chosen && chosen.get(item.user.id) === item.user.name}
         actions={actions}
+        words={words}
       />
     ),
-    [wide, chosen, actions],
+    [wide, chosen, actions, words],
   );
 
+  const soFar = entries.length > 0 && t('stillReading', { count: entries.length });
   const header = (
     <>
       <Column gap="xs" style={{ paddingHorizontal: space.md, paddingBottom: space.xs }}>
         <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
           <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
-            {settled ? t('count', { count: shown.length }) : t('stillReading', { count: entries.length })}
+            {settled ? t('count', { count: shown.length }) : soFar}
           </Text>
           <Button
             kind="quiet"
@@ -96,7 +97,6 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
       data={shown}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       ListHeaderComponent={header}

@@ -1,10 +1,9 @@
-import { act, fireEvent } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent } from '@testing-library/react-native';
 import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
 import { USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
 import { choose, fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { swipe } from '@test/support/swipe';
 
 const VOUCHERS = ['B482913', 'B771204', 'B305518'];
 
@@ -66,15 +65,11 @@ test('the bin or a swipe deletes only after confirmation, and the table is not r
   await press('Delete staff');
   await see(/removes staff from Cafe/);
   await press('Cancel');
-  const row = getByGestureTestId(router.find(USERS, 'B305518')['.id']);
-  const swipe = (translationX) =>
-    act(async () =>
-      fireGestureHandler(row, [{ translationX: 0 }, { translationX }, { state: State.END, translationX }]),
-    );
-  await swipe(-30);
-  await swipe(100);
+  const row = screen.getByText('B305518');
+  await swipe(row, -30);
+  await swipe(row, 100);
   expect(screen.queryByText('Delete 1 user?')).toBeNull();
-  await swipe(-100);
+  await swipe(row, -100);
   await press('Delete');
   await listed(['B482913', 'B771204', 'staff']);
   expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B305518' }]);

@@ -4,8 +4,8 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button, IconButton } from '@/ui/button';
 import { ErrorNotice, Notice } from '@/ui/notice';
+import { AddButton } from '../connection/add-button';
 import { useGo } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
 import { useAccess } from '../connection/use-access';
 import { useRefreshAll } from '../connection/use-router-query';
@@ -73,14 +73,7 @@ export function UsersScreen(): ReactNode {
     footer: (
       <>
         <Button grow icon="tag-multiple-outline" label={t('profiles')} onPress={() => go.push('profiles')} />
-        <Button
-          grow
-          kind="primary"
-          icon="plus"
-          label={t('common:add')}
-          disabled={!canWrite}
-          onPress={() => go.push('user/new')}
-        />
+        <AddButton onPress={() => go.push('user/new')} />
       </>
     ),
   };
@@ -103,11 +96,12 @@ export function UsersScreen(): ReactNode {
         ) : undefined
       }
     >
-      <QueryView query={{ data: listing, error: query.error, refetch: query.refetch }}>
-        {(loaded) => (
-          <UserList listing={loaded} selection={selection} actions={actions} onRefresh={refresh} />
-        )}
-      </QueryView>
+      <UserList
+        {...{ listing, selection, actions }}
+        error={query.error}
+        refetch={query.refetch}
+        onRefresh={refresh}
+      />
       {cleaning && listing && (
         <FinishedSheet entries={listing.entries} bulk={bulk} onClose={() => setCleaning(false)} />
       )}

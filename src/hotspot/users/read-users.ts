@@ -1,3 +1,4 @@
+import { inSlices } from '@/lib/in-slices';
 import type { Row, Run } from '@/routeros/command';
 import { identified } from '@/routeros/menus/menu';
 import { isCustomer, users, type HotspotUser } from '@/routeros/menus/users';
@@ -14,12 +15,12 @@ type Rest = Map<string | undefined, Partial<HotspotUser>>;
 async function readRest(run: Run): Promise<Rest> {
   const fields = ['.id', 'disabled', 'bytes-in', 'bytes-out'];
   const rows = await run({ menu: users.path, verb: 'print', fields, narrow: NEEDING_REST }, { long: true });
-  return new Map(
-    rows.map((row) => [
-      row['.id'],
-      { disabled: readFlag(row.disabled), bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']) },
-    ]),
-  );
+  const rest: Rest = new Map();
+  await inSlices(rows, (row) => {
+    const bytes = readCount(row['bytes-in']) + readCount(row['bytes-out']);
+    rest.set(row['.id'], { disabled: readFlag(row.disabled), bytes });
+  });
+  return rest;
 }
 
 /**
@@ -31,7 +32,7 @@ export async function readAllUsers(
   onArriving?: (soFar: () => HotspotUser[], last: boolean) => void,
 ): Promise<HotspotUser[]> {
   const arrived = new Map<string | undefined, HotspotUser>();
-  const soFar = (): HotspotUser[] => [...arrived.values()].filter(isCustomer);
+  const soFar = (): HotspotUser[] => [...arrived.values()];
   let rest: Promise<Rest> | undefined;
 
   function askForRest(first: Row | undefined): Promise<Rest> {
@@ -42,7 +43,10 @@ export async function readAllUsers(
   }
 
   function onRows(some: readonly Row[]): void {
-    for (const row of some) if (row['.id']) arrived.set(row['.id'], users.parse(row));
+    for (const row of some) {
+      const user = row['.id'] && users.parse(row);
+      if (user && isCustomer(user)) arrived.set(user.id, user);
+    }
     // Its failure is met below.
     if (!rest) askForRest(some[0]).catch(() => undefined);
     onArriving?.(soFar, false);
@@ -51,10 +55,10 @@ export async function readAllUsers(
   const rows = await run({ menu: users.path, verb: 'print', fields: FIELDS }, { long: true, onRows });
   if (arrived.size > 0) onArriving?.(soFar, true);
   const extra = await askForRest(rows[0]);
-  return identified(rows)
-    .map((row) => {
-      const user = arrived.get(row['.id']) ?? users.parse(row);
-      return extra.has(user.id) ? { ...user, ...extra.get(user.id) } : user;
-    })
-    .filter(isCustomer);
+  const all: HotspotUser[] = [];
+  await inSlices(identified(rows), (row) => {
+    const user = arrived.get(row['.id']) ?? users.parse(row);
+    if (isCustomer(user)) all.push(extra.has(user.id) ? { ...user, ...extra.get(user.id) } : user);
+  });
+  return all;
 }

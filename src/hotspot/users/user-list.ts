@@ -1,4 +1,4 @@
-import { inSlices } from '@/lib/in-slices';
+import { mapInSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { plainText, searchForm } from '../input/typed-text';
 import { voucherStatus, type StatusContext, type VoucherStatus } from '../voucher-status';
@@ -23,13 +23,11 @@ export interface UserFilter {
 
 export const NO_FILTER: UserFilter = { search: '', kind: 'all' };
 
-function listed(user: HotspotUser, members: Members): ListedUser {
+function factsOf(user: HotspotUser, members: Members): Omit<ListedUser, 'user' | 'status'> {
   return {
-    user,
     searchText: searchForm(`${user.name}\n${user.profile}\n${user.comment}`),
     voucher: isVoucher(user, members),
     batchKey: batchKeyOf(user, members),
-    status: undefined,
   };
 }
 
@@ -37,22 +35,18 @@ function listed(user: HotspotUser, members: Members): ListedUser {
 export function createLister(
   members: Members,
 ): (all: readonly HotspotUser[], context: StatusContext | undefined) => Promise<ListedUser[]> {
-  const known = new WeakMap<HotspotUser, { entry: ListedUser; context: StatusContext | undefined }>();
-  return async (all, context) => {
-    const entries: ListedUser[] = [];
-    await inSlices(all, (user) => {
-      let last = known.get(user);
-      if (!last || last.context !== context) {
-        const entry = {
-          ...(last?.entry ?? listed(user, members)),
-          status: context && voucherStatus(user, context),
-        };
-        known.set(user, (last = { entry, context }));
-      }
-      entries.push(last.entry);
+  // By id, since a WeakMap of this size makes every garbage collection slow.
+  const known = new Map<string, ListedUser & { context: StatusContext | undefined }>();
+  return (all, context) =>
+    mapInSlices(all, (user) => {
+      const last = known.get(user.id);
+      if (last?.user === user && last.context === context) return last;
+      const { searchText, voucher, batchKey } = last?.user === user ? last : factsOf(user, members);
+      const status = context && voucherStatus(user, context);
+      const entry = { user, searchText, voucher, batchKey, status, context };
+      known.set(user.id, entry);
+      return entry;
     });
-    return entries;
-  };
 }
 
 const KINDS: Record<UserFilter['kind'], (entry: ListedUser) => boolean> = {

@@ -3,6 +3,7 @@ import { startDeadline, type Deadline, type Timing } from '../deadline';
 import { hungUp, malformedReply, RouterError, type Failure } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 import type { Link } from '../link';
+import { paced } from '../paced';
 import { refusal } from '../refusal';
 import type { Send, SendOptions } from '../transport';
 import { commandWords, parseReply, startsLikeReply } from './sentences';
@@ -67,7 +68,8 @@ export function createSession(link: Link, timing: Timing): Session {
   });
 
   async function listen(): Promise<never> {
-    for (let bytes = await link.read(); bytes; bytes = await link.read()) {
+    const read = paced(link.read);
+    for (let bytes = await read(); bytes; bytes = await read()) {
       if (lastHeard === undefined && !startsLikeReply(bytes)) throw new RouterError(OTHER_PROTOCOL);
       lastHeard = Date.now();
       take(bytes);

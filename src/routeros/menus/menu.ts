@@ -1,4 +1,4 @@
-import { inSlices } from '@/lib/in-slices';
+import { mapInSlices } from '@/lib/in-slices';
 import type { Command, Row, Run, RunOptions } from '../command';
 import { failedWith, malformedReply } from '../failure';
 
@@ -52,8 +52,7 @@ export function defineMenu<Raw, Item>(
     parse,
     async list(run, where, options) {
       const rows = await print(run, where, options);
-      const items: Item[] = [];
-      await inSlices<Row>(fields.includes('.id') ? identified(rows) : rows, (row) => items.push(parse(row)));
+      const items = await mapInSlices<Row, Item>(fields.includes('.id') ? identified(rows) : rows, parse);
       return items.filter(isListed);
     },
     get: async (run, id) => (await print(run, { '.id': id })).map(parse)[0],

@@ -1,3 +1,4 @@
+import { mapInSlices } from '@/lib/in-slices';
 import type { Command, Run, RunOptions } from '../command';
 import { malformedReply } from '../failure';
 import { identified } from './menu';
@@ -24,7 +25,7 @@ export async function listSalesRecords(
   options?: RunOptions,
 ): Promise<SalesRecord[]> {
   const rows = await run({ ...SALES, ids, fields: ['.id', 'name'] }, { long: true, ...options });
-  return identified(rows).map(({ '.id': id, name = '' }) => ({ id, name }));
+  return mapInSlices(identified(rows), ({ '.id': id, name = '' }) => ({ id, name }));
 }
 
 export async function countSalesRecords(run: Run): Promise<number> {

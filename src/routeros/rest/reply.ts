@@ -1,13 +1,11 @@
-import { breathe } from '@/lib/in-slices';
 import type { Row, RunOptions } from '../command';
 import { RouterError, type Failure } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
+import { paced } from '../paced';
 import { refusal } from '../refusal';
 import type { ReadBody } from './channel';
 import { createRowReader, parseJson } from './json-rows';
 
-/** The most that is parsed before the screen gets a turn. */
-const SLICE_BYTES = 128 * 1024;
 const ERROR_BODY_CHARS = 16 * 1024;
 
 /** How a server said that it lacks something, which may be the row, the path or all of REST. */
@@ -20,7 +18,7 @@ export async function readReply(
   read: ReadBody,
   onRows: RunOptions['onRows'],
 ): Promise<Reply> {
-  if (status < 300) return readRows(read, onRows);
+  if (status < 300) return readRows(paced(read), onRows);
   const error = parseJson(await readErrorText(read));
   const json = typeof error === 'object' && error !== null ? error : undefined;
   if (status === 404) return { missing: json ? 'json-404' : 'page-404' };
@@ -44,14 +42,11 @@ async function readRows(read: ReadBody, onRows: RunOptions['onRows']): Promise<R
 
   for (let bytes = await read(); bytes; bytes = await read()) {
     refuseOver(LIMITS.replyBytes, (received += bytes.length));
-    for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
-      if (at > 0) await breathe();
-      const text = decoder.decode(bytes.subarray(at, at + SLICE_BYTES), { stream: true });
-      if (empty && text.trimStart().startsWith('<'))
-        throw new RouterError({ kind: 'not-router', cause: 'login-page' });
-      empty &&= text.trim() === '';
-      add(reader.push(text));
-    }
+    const text = decoder.decode(bytes, { stream: true });
+    if (empty && text.trimStart().startsWith('<'))
+      throw new RouterError({ kind: 'not-router', cause: 'login-page' });
+    empty &&= text.trim() === '';
+    add(reader.push(text));
   }
   if (!empty) add(reader.end());
   return { rows, empty };

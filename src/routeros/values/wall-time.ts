@@ -6,8 +6,20 @@ export type DateStyle = 'named' | 'iso';
 
 export const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
+/** Years of sales and stamps fall on few days. The limit is for a table of nonsense. */
+const knownDates = new Map<string, WallTime>();
+const MOST_KNOWN_DATES = 5000;
+
 /** Midnight of a date in either style; undefined for a day that no calendar has. */
 export function readDate(text: string): WallTime | undefined {
+  const known = knownDates.get(text);
+  if (known !== undefined) return known;
+  const day = parseDate(text);
+  if (day !== undefined && knownDates.size < MOST_KNOWN_DATES) knownDates.set(text, day);
+  return day;
+}
+
+function parseDate(text: string): WallTime | undefined {
   const iso = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text);
   if (iso) return calendarDay(Number(iso[1]), Number(iso[2]) - 1, Number(iso[3]));
   const named = /^([a-z]{3})\/(\d\d)\/(\d{4})$/.exec(text.toLowerCase());

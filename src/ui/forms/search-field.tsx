@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../button';
 import { Input } from './input';
@@ -9,7 +9,7 @@ interface Props {
   placeholder?: string;
 }
 
-export function SearchField({ value, onChange, placeholder }: Props): ReactNode {
+export const SearchField = memo(function SearchField({ value, onChange, placeholder }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Input
@@ -22,4 +22,4 @@ export function SearchField({ value, onChange, placeholder }: Props): ReactNode 
       accessory={value !== '' && <IconButton icon="close" label={t('clear')} onPress={() => onChange('')} />}
     />
   );
-}
+});

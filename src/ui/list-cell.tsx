@@ -1,0 +1,18 @@
+import { useFlashListContext } from '@shopify/flash-list';
+import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+const BLANK = <View style={{ height: 80 }} />;
+
+/**
+ * The list builds all of its rows without a pause. A row that can wait stays as it was, or blank,
+ * and React then brings it up to date a little at a time.
+ */
+export function ListCell({ canWait, children }: { canWait: boolean; children: ReactNode }): ReactNode {
+  const list = useFlashListContext();
+  const late = useDeferredValue(children, BLANK);
+  const caughtUp = canWait && late === children;
+  // Its height has changed without the list's knowing.
+  useLayoutEffect(() => void (caughtUp && list?.layout()), [caughtUp, list]);
+  return canWait ? late : children;
+}
