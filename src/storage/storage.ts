@@ -1,4 +1,5 @@
 import { createStore } from 'tinybase/store';
+import { pacer } from '@/lib/in-slices';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import type { Database, RecordChange, RecordKey, StoredRecord } from '@/platform/database/types';
 import { checkFormat, FORMAT_RECORD } from './format';
@@ -60,11 +61,13 @@ export class Storage {
   read<Value>(table: Table<Value>, routerId: string): Promise<Value[]> {
     const readAll = async (): Promise<Value[]> => {
       const values: Value[] = [];
+      const pause = pacer();
       let next: RecordKey | undefined = { table: table.name, routerId, id: '' };
       while (next) {
         const records: StoredRecord[] = await this.database.readSome(next, RECORDS_PER_READ + 1);
         [next] = records.splice(RECORDS_PER_READ);
         values.push(...records.map(({ json }) => table.check(JSON.parse(json))));
+        await pause();
       }
       return values;
     };
