@@ -1,6 +1,6 @@
 import type { Machine, Session } from './machine';
 import { USERS } from './paths';
-import { type Row } from './table';
+import type { Row } from './table';
 import { formatDuration, parseDuration } from './time';
 
 const BYTES_PER_PACKET = 1100;

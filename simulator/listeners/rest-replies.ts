@@ -5,7 +5,7 @@ import type { Trap } from '../core/trap';
 import { htmlReply, httpHead, httpReply, type HttpRequest } from './http';
 import { loginPage } from './login-page';
 import { BAD_IDENTIFIER } from './rest-request';
-import { type Connection, type Service } from './service';
+import type { Connection, Service } from './service';
 
 export const JSON_TYPE = 'application/json';
 

@@ -3,7 +3,7 @@ import type { Router } from '../../core/router';
 import { DAY, formatDuration, toSeconds } from '../../core/time';
 import { counters } from '../../core/usage';
 import { batchComment, stampIn, voucherFields, type DateStyle, type Plan } from '../foreign-plans';
-import { type Sale } from '../foreign-sales';
+import type { Sale } from '../foreign-sales';
 import { deviceName } from '../life';
 import { putOnline } from '../online';
 import { HOUR, MONTH, ONE_DAY, WEEK } from './plans';

@@ -9,11 +9,10 @@ import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
 import { Tile } from '@/ui/tile';
 import { useGo } from '../connection/connection';
+import { CONFIRMATION_TONES } from './confirmation-tones';
 
 const TONES = {
-  confirmed: 'good',
-  unconfirmed: 'neutral',
-  failing: 'danger',
+  ...CONFIRMATION_TONES,
   broken: 'danger',
   theirs: 'info',
   newer: 'info',

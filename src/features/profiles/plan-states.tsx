@@ -10,10 +10,9 @@ import { space } from '@/ui/theme';
 import { useGo } from '../connection/connection';
 import { useProfiles, useSessions, useStatusContext } from '../connection/router-data';
 import { useRouterTarget } from '../connection/use-router-target';
+import { CONFIRMATION_TONES } from '../expiry/confirmation-tones';
 import { useUsers, useUsersOfChangedSessions } from '../users/use-users';
 import { USERS_KEY } from '../users/user-table';
-
-const TONES = { confirmed: 'good', unconfirmed: 'neutral', failing: 'danger' } as const;
 
 /** Reads every user, so the parts here are shown only for plans that this app's scripts run. */
 function useConfirmation(profile: Profile): Confirmation | undefined {
@@ -40,7 +39,7 @@ export function PlanBadge({ profile }: { profile: Profile }): ReactNode {
   // Its line is kept free, so that rows do not move under a finger.
   return (
     <Row style={{ minHeight: space.xl }}>
-      {state && <Badge tone={TONES[state]} label={t(`confirmation.${state}`)} />}
+      {state && <Badge tone={CONFIRMATION_TONES[state]} label={t(`confirmation.${state}`)} />}
     </Row>
   );
 }

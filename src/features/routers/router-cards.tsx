@@ -9,7 +9,7 @@ import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { space } from '@/ui/theme';
 import { connectionKey } from '../connection/saved-client';
-import { type FleetWatch } from './fleet-watch';
+import type { FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
 import { RouterCard } from './router-card';
 

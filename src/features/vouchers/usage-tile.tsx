@@ -1,7 +1,7 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { voucherStatus } from '@/hotspot/voucher-status';
-import { type UserDetail } from '@/routeros/menus/users';
+import type { UserDetail } from '@/routeros/menus/users';
 import { Button } from '@/ui/button';
 import { Facts } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';

@@ -2,7 +2,7 @@ import { changedFields, isEmpty } from '@/lib/changed-fields';
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown, RouterError } from '@/routeros/failure';
 import type { Session } from '@/routeros/menus/sessions';
-import { type UserDetail, type UserFields } from '@/routeros/menus/users';
+import type { UserDetail, UserFields } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
 import { isPastDue } from '../expiry/past-due';
 import { disconnect } from '../sessions/disconnect';
