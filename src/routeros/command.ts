@@ -24,6 +24,8 @@ export interface RunOptions {
   priority?: 'action' | 'poll';
   /** For whole tables and writes of many rows, which may outlast the usual 8 s. */
   long?: boolean;
+  /** Each character of the reply is one byte, for text that is not UTF-8. */
+  asBytes?: boolean;
   /** Drops the command while it waits in the queue. Once sent it runs on, as it would on the router. */
   signal?: AbortSignal;
   /** Rows as they arrive, to show progress. Only the resolved list is known to be whole. */

@@ -33,7 +33,7 @@ export function createQueue(send: Send, parallelReads: number): { run: Run; clos
 
   function mayStart(job: Job): boolean {
     if (running.size === 0) return true;
-    return running.size < parallelReads && [job, ...running].every(({ command }) => isRead(command));
+    return running.size < parallelReads && [job, ...running].every(mayOverlap);
   }
 
   async function start(job: Job): Promise<void> {
@@ -43,6 +43,7 @@ export function createQueue(send: Send, parallelReads: number): { run: Run; clos
       const rows = await send(command, {
         priority: options.priority,
         long: options.long,
+        asBytes: options.asBytes,
         onRows: (some) => callers.forEach((caller) => some.length > 0 && caller.onRows?.(some)),
       });
       callers.forEach((caller) => caller.resolve([...rows]));
@@ -61,7 +62,7 @@ export function createQueue(send: Send, parallelReads: number): { run: Run; clos
 
   function enqueue(command: Command, options: RunOptions): Job {
     const joinable = options.priority === 'poll' && isRead(command);
-    const key = joinable ? JSON.stringify([command, options.long]) : undefined;
+    const key = joinable ? JSON.stringify([command, options.long, options.asBytes]) : undefined;
     const same = key && waiting.find((job) => job.key === key);
     if (same) return same;
     const job = { command, options, key, callers: new Set<Caller>() };
@@ -97,6 +98,9 @@ export function createQueue(send: Send, parallelReads: number): { run: Run; clos
     },
   };
 }
+
+/** Replies that share a link are decoded alike. */
+const mayOverlap = ({ command, options }: Job): boolean => isRead(command) && !options.asBytes;
 
 /** Each waiting read would spend its own 8 s, or its own failed login, to learn the same. */
 function wouldRecur(error: unknown): boolean {

@@ -1,7 +1,7 @@
-import { Buffer } from 'buffer';
+import { bytesOf } from './values/raw-text';
 
 const escapeBytes = (text: string): string =>
-  Buffer.from(text).toString('hex').toUpperCase().replace(/../g, '\\$&');
+  bytesOf(text).toString('hex').toUpperCase().replace(/../g, '\\$&');
 
 /**
  * Text as a RouterOS script string, quotes included. Everything but letters, digits and a few inert

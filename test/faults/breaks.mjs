@@ -11,7 +11,7 @@ export const BREAKS = [
     "jobs.slice(0, sent), { state: 'pending' }",
     "jobs.slice(0, sent), { state: 'added' }",
   ),
-  inHotspot('take any namesake for our user', 'users/add-users', 'isOwnUser(user, other)', 'true'),
+  inHotspot('take any namesake for our user', 'users/add-users', 'isOwnUser(asListed(user), other)', 'true'),
   inHotspot(
     'resume without looking on the router',
     'vouchers/resume-batches',
@@ -81,7 +81,12 @@ export const BREAKS = [
   ),
   inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
   inHotspot('let an old backup overwrite a batch', 'backup/merge-batch', 'if (!here) return', 'return'),
-  inHotspot('put back spent codes from a backup', 'backup/survey', 'latest.spent.has(user.name)', 'false'),
+  inHotspot(
+    'put back spent codes from a backup',
+    'backup/survey',
+    'latest.spent.has(asRead(user.name))',
+    'false',
+  ),
   inHotspot(
     'stamp by a clock that is not trusted',
     'expiry/scripts/on-login',

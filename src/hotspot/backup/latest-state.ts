@@ -5,6 +5,7 @@ import { salesPages, type SalesPage } from '@/storage/tables/sales';
 import type { RouterTarget } from '../router-target';
 import { readSale, type Sale } from '../sales/sale';
 import { startsValidity } from '../stamp';
+import { restoreBytes } from '../users/raw-bytes';
 import { batchComment } from '../voucher-origin';
 import { valuesIn } from './backup';
 import { matchRouters } from './match-routers';
@@ -62,7 +63,11 @@ export async function latestState(target: RouterTarget, source: Source): Promise
   const all = await latestBatches(target, source, idHere);
 
   const users = new Map<string, SavedUser>();
-  await inSlices(snapshot.users, (user) => users.has(user.name) || users.set(user.name, user));
+  await inSlices(snapshot.users, (user) => {
+    // Names that differ only in bytes which are not UTF-8 read alike.
+    const key = users.has(user.name) ? restoreBytes(user.name, 'name', user.rawBytes) : user.name;
+    if (!users.has(key)) users.set(key, user);
+  });
   const spent = new Set<string>();
   await inSlices(all, (batch) => {
     for (const { name, password = name, state, voidedAt, deletedAt } of batch.codes) {

@@ -21,6 +21,8 @@ export const savedUser = type({
   /** Absent without a limit, so 0 means that nothing is left. */
   'timeLeft?': 'number >= 0',
   'dataLeft?': 'number >= 0',
+  /** Of text that is not UTF-8. The fields above mean the same with or without it. */
+  'rawBytes?': 'string',
 });
 
 export type SavedPlan = typeof savedPlan.infer;

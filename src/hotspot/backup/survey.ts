@@ -4,6 +4,7 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import { HOUR } from '@/routeros/values/duration';
+import { asRead } from '@/routeros/values/raw-text';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readPlanTroubles } from '../expiry/plan-trouble';
 import { scriptOwner, validityOf } from '../expiry/script-owner';
@@ -14,6 +15,7 @@ import { copySales } from '../sales/sync';
 import { isUsedUp } from '../users/carry-over';
 import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
+import { withExactNames, withRawBytes } from '../users/raw-bytes';
 import { latestState, type LatestState } from './latest-state';
 import { restoredUser } from './restored-user';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
@@ -83,9 +85,8 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     readServerNames(run),
   ]);
   const existing = new Map<string, string>();
-  await inSlices(await userNames.list(run, undefined, { long: true }), ({ name, id }) =>
-    existing.set(name, id),
-  );
+  const listed = await userNames.list(run, undefined, { long: true });
+  await inSlices(await withExactNames(run, listed), ({ name, id }) => existing.set(name, id));
   // After the users, so that a voucher which is gone because it was used has its sale seen.
   await copySales(target);
   const latest = await latestState(target, source);
@@ -95,7 +96,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
 
   function whyNot(user: SavedUser): LeftOut | undefined {
     if (existing.has(user.name)) return 'there';
-    if (latest.spent.has(user.name)) return 'spent';
+    if (latest.spent.has(asRead(user.name))) return 'spent';
     if (user.stage === 'unreadable' || lostBytes(user.name + (user.password ?? ''))) return 'unreadable';
     // Someone with a password of their own may come back to renew. A used-up card is litter.
     if (isUsedUp(user, now) && (user.password ?? user.name) === user.name) return 'finished';
@@ -109,7 +110,8 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   const due: SavedUser[] = [];
   const users: NewUser[] = [];
   const leftOut = new Map<LeftOut, number>();
-  await inSlices(latest.users, (user) => {
+  await inSlices(latest.users, (saved) => {
+    const user = withRawBytes(saved, saved.rawBytes);
     const reason = whyNot(user);
     if (reason) return void leftOut.set(reason, (leftOut.get(reason) ?? 0) + 1);
     due.push(user);

@@ -9,6 +9,7 @@ import { readCount } from '@/routeros/values/scalars';
 import type { RouterTarget } from '../router-target';
 import { statusContext } from '../status-context';
 import { readErasedUse } from '../stock/erased-use';
+import { readRawBytes } from '../users/raw-bytes';
 import { voucherStatus, type StatusContext } from '../voucher-status';
 import type { SavedUser, Snapshot } from './snapshot';
 
@@ -57,14 +58,20 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
   const rows = await run({ menu: userDetails.path, verb: 'print', fields: FIELDS }, { long: true });
   // After the users: a session that ends in between must not be counted in both.
   const online = await sessions.list(run);
-  const named = rows.map(({ name = '', comment = '' }) => ({ name, comment }));
+  const named = identified(rows).map(({ '.id': id, name = '', password, comment = '' }) => ({
+    id,
+    name,
+    password,
+    comment,
+  }));
+  const raw = await readRawBytes(run, named);
   const usedBefore = await readErasedUse(target, named);
   const context = { ...statusContext(routerTime, online, allProfiles), usedBefore };
   const showsPasswords = rows.some(({ password = '' }) => /[^*]/.test(password));
   const users: SavedUser[] = [];
   await inSlices(identified(rows), (row) => {
     const user = savedUserOf(row, context, showsPasswords);
-    if (user) users.push(user);
+    if (user) users.push(raw.has(row['.id']) ? { ...user, rawBytes: raw.get(row['.id']) } : user);
   });
   const plans = allProfiles.map(({ name, rateLimit, sharedUsers, sessionTimeout, onLogin }) => ({
     name,

@@ -11,20 +11,24 @@ const HEADINGS = {
   server: 'server',
   timeUsed: 'timeused uptime',
   dataUsed: 'dataused',
+  rawBytes: 'rawbytes',
 };
 
-export type Column = keyof typeof HEADINGS;
+type Heading = keyof typeof HEADINGS;
+
+/** `rawBytes` holds no value of its own, only the bytes of the others. */
+export type Column = Exclude<Heading, 'rawBytes'>;
 
 const WORDS = new Map(
   Object.entries(HEADINGS).flatMap(([column, words]) =>
-    words.split(' ').map((word, rank) => [word, { column: column as Column, rank }] as const),
+    words.split(' ').map((word, rank) => [word, { column: column as Heading, rank }] as const),
   ),
 );
 
 const MIKHMON_HEADER = 'username,password,profile,timelimit,datalimit,comment';
 
 export interface Header {
-  places: Map<Column, number>;
+  places: Map<Heading, number>;
   /** Up to the last heading. */
   width: number;
   /** Headings that mean nothing to us. */
@@ -52,7 +56,7 @@ export function readHeader(cells: readonly string[]): Header | undefined {
     const meaning = WORDS.get(word);
     return meaning ? [{ ...meaning, place }] : [];
   });
-  const places = new Map<Column, number>();
+  const places = new Map<Heading, number>();
   let repeated: string | undefined;
   for (const { column, place } of known.sort((a, b) => a.rank - b.rank)) {
     const first = places.get(column);

@@ -5,11 +5,13 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
+import { asRead } from '@/routeros/values/raw-text';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { SalesBook } from '../sales/book';
 import { syncSales } from '../sales/sync';
 import { findUsers, reservedNames } from '../users/find-users';
 import type { UserFile } from './read-user-file';
+import type { FileUser } from './user-row';
 
 /** What the router and its sales say about the users of a file. */
 export interface ImportSurvey {
@@ -25,21 +27,26 @@ export interface ImportSurvey {
 
 /** Only reads. */
 export async function surveyRouter(run: Run, book: SalesBook, { rows }: UserFile): Promise<ImportSurvey> {
-  const comments = new Map<string, string>();
-  await inSlices(rows, ({ user }) => comments.set(user.name, user.comment));
+  const names: string[] = [];
+  // As a sale would show them.
+  const byListedName = new Map<string, FileUser>();
+  await inSlices(rows, ({ user }) => {
+    names.push(user.name);
+    byListedName.set(asRead(user.name), user);
+  });
   const [allProfiles, now, present, servers] = await Promise.all([
     profiles.list(run),
     readClock(run),
-    findUsers(run, userNames, 'name', [...comments.keys()]),
+    findUsers(run, userNames, 'name', names),
     rows.some(({ user }) => user.server) ? readServerNames(run) : undefined,
     ifAvailable(syncSales(run, book)),
   ]);
   const sold = new Set<string>();
   // Short codes come round again, so the batch in the comment has to match too.
-  await inSlices(
-    book.ledger.sales(),
-    ({ user, comment }) => comments.get(user) === comment && sold.add(user),
-  );
+  await inSlices(book.ledger.sales(), (sale) => {
+    const user = byListedName.get(sale.user);
+    if (user && asRead(user.comment) === sale.comment) sold.add(user.name);
+  });
   return {
     profiles: allProfiles,
     now,

@@ -5,6 +5,7 @@ import { readTypedMac } from '../input/typed-mac';
 import { type InputProblem } from '../input/typed-text';
 import { readStamp } from '../stamp';
 import { readableText } from '../users/foreign-bytes';
+import { restoreBytes } from '../users/raw-bytes';
 import { flagOf, sizeOf, timeOf } from './cell-values';
 import type { Column } from './columns';
 import type { Layout, TableRow } from './table';
@@ -68,7 +69,8 @@ export function readUserRow(
   const isGuarded = (cell: string): boolean => unguardCell(cell) !== cell;
   const text = (column: Column): string => {
     const cell = raw(column) ?? '';
-    return isGuarded(cell) ? unguardCell(cell) : cell.trim();
+    const rawBytes = row.cells[places.get('rawBytes') ?? -1];
+    return restoreBytes(isGuarded(cell) ? unguardCell(cell) : cell.trim(), column, rawBytes);
   };
 
   let problem: RowProblem | undefined;

@@ -1,13 +1,17 @@
 import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
-import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
+import { failedWith, outcomeUnknown, RouterError, type Failure } from '@/routeros/failure';
+import { ifAvailable } from '@/routeros/menus/menu';
 import { resource } from '@/routeros/menus/resource';
 import { newUserArgs, users, type HotspotUser } from '@/routeros/menus/users';
+import { asRead } from '@/routeros/values/raw-text';
 import { addScripts, scriptsAreQuicker } from './add-script';
 import { demandRoom } from './disk-room';
 import { findUsers } from './find-users';
+import { readableText, runOnce } from './foreign-bytes';
 import { asAdded, isOwnUser, type NewUser } from './new-user';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
+import { asListed, needsScript } from './raw-bytes';
 
 /** `exists` means that another user had the name. It was left as it was. */
 export type AddOutcome = { state: 'added'; user: HotspotUser } | { state: 'exists' } | Unsettled;
@@ -29,6 +33,8 @@ export function addUsers(
   const adder = new Adder(run, wanted, options);
   return untilStopped(adder.outcomes, () => adder.addAll());
 }
+
+const NO_RAW_BYTES: Failure = { kind: 'unsupported', detail: 'text that is not UTF-8' };
 
 interface Job {
   index: number;
@@ -55,6 +61,7 @@ class Adder {
     const board = await resource.only(this.run);
     demandRoom(board, free.length);
     if (scriptsAreQuicker(board.version, free.length)) await this.addByScripts(free);
+    await this.addRawBytes(this.pending().filter(({ user }) => needsScript(user)));
     const missing = this.pending();
     for (const [done, job] of missing.entries()) {
       if (this.options.signal?.aborted) return;
@@ -90,6 +97,26 @@ class Adder {
     await this.settle(jobs.slice(0, sent), { state: 'pending' });
   }
 
+  /** Where no script adds such a user, its comment gives way. Another name or password would be another user. */
+  private async addRawBytes(jobs: Job[]): Promise<void> {
+    let sent = 0;
+    for (const { script, count } of addScripts(jobs.map(({ user }) => user))) {
+      if (this.options.signal?.aborted) return;
+      const group = jobs.slice(sent, (sent += count));
+      for (const { index } of group) this.outcomes[index] = { state: 'unknown' };
+      const settled = async (): Promise<boolean> => {
+        await this.settle(group, { state: 'pending' });
+        return group.every(({ index }) => this.outcomes[index]?.state !== 'pending');
+      };
+      if ((await ifAvailable(runOnce(this.run, script, settled))) === undefined) await settled();
+    }
+    for (const job of jobs.filter(({ index }) => this.outcomes[index]?.state === 'pending')) {
+      job.user = { ...job.user, comment: readableText(asRead(job.user.comment ?? '')) };
+      if (needsScript(job.user))
+        this.outcomes[job.index] = { state: 'failed', error: new RouterError(NO_RAW_BYTES) };
+    }
+  }
+
   private async addPlainly(job: Job): Promise<void> {
     const { index, user } = job;
     try {
@@ -118,9 +145,9 @@ class Adder {
     const found = await this.look(jobs);
     for (const { index, user } of jobs) {
       const namesakes = found.get(user.name);
-      const own = namesakes?.find((other) => isOwnUser(user, other));
+      const own = namesakes?.find((other) => isOwnUser(asListed(user), other));
       this.outcomes[index] = own
-        ? { state: 'added', user: own }
+        ? { state: 'added', user: asListed(own) }
         : namesakes
           ? { state: 'exists' }
           : whenAbsent;

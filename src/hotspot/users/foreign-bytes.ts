@@ -14,7 +14,7 @@ const LOOKS = 6;
 /** Whether the text lost bytes on its way from a router. */
 export const lostBytes = (text: string): boolean => text.includes('\ufffd');
 
-/** For a copy on another router, where the lost bytes cannot follow. */
+/** For a copy whose lost bytes are not known, or cannot be written. */
 export const readableText = (text: string): string => text.replace(/\ufffd+/g, '?');
 
 /** In the ASCII start of a text, characters and bytes count alike. */
@@ -37,22 +37,27 @@ function editScript({ id, comment: old }: HotspotUser, { comment = '', ...others
   ].join(';');
 }
 
-async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
-  // An earlier edit may have been cut off.
+/** Runs a stored script, which every version can, and removes it. False when its work has not shown. */
+export async function runOnce(run: Run, source: string, hasShown: () => Promise<boolean>): Promise<boolean> {
+  // An earlier run may have been cut off.
   for (const { id } of await storedScripts.list(run, { name: RUNNER }, { long: true }))
     await storedScripts.remove(run, id);
   const id = await storedScripts.add(run, {
     name: RUNNER,
     policy: 'read,write',
-    source: editScript(user, fields),
+    source,
   });
   try {
-    await run({ menu: storedScripts.path, verb: 'run', ids: [id] });
-    const changed = async (): Promise<boolean> => (await users.get(run, user.id))?.comment !== user.comment;
-    if (!(await awaitScriptEffect(LOOKS, changed))) throw new RouterError({ kind: 'timeout' });
+    await run({ menu: storedScripts.path, verb: 'run', ids: [id] }, { long: true });
+    return await awaitScriptEffect(LOOKS, hasShown);
   } finally {
     await storedScripts.remove(run, id).catch(() => undefined);
   }
+}
+
+async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
+  const changed = async (): Promise<boolean> => (await users.get(run, user.id))?.comment !== user.comment;
+  if (!(await runOnce(run, editScript(user, fields), changed))) throw new RouterError({ kind: 'timeout' });
 }
 
 /**

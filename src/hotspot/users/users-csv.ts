@@ -8,14 +8,17 @@ import { typedSize } from '../input/typed-size';
 import type { UserRef } from './change-users';
 import { findUsers } from './find-users';
 import type { NewUser } from './new-user';
+import { readRawBytes } from './raw-bytes';
 
 /** The chosen users as the router has them now, passwords included, in the order given. Any that have gone are left out. */
-export async function readChosenUsers(run: Run, chosen: readonly UserRef[]): Promise<UserDetail[]> {
+export async function readChosenUsers(run: Run, chosen: readonly UserRef[]): Promise<Exported[]> {
   const ids = chosen.map(({ id }) => id);
-  const found = new Map((await findUsers(run, userDetails, 'id', ids)).map((user) => [user.id, user]));
+  const listed = await findUsers(run, userDetails, 'id', ids);
+  const found = new Map(listed.map((user) => [user.id, user]));
+  const raw = await readRawBytes(run, listed);
   return chosen.flatMap(({ id, name }) => {
     const user = found.get(id);
-    return user?.name === name ? [user] : [];
+    return user?.name === name ? [{ ...user, rawBytes: raw.get(id) }] : [];
   });
 }
 
@@ -36,7 +39,7 @@ const HEADER = [
 
 const HIDDEN_PASSWORD = '*****';
 
-type Exported = NewUser & Partial<Pick<UserDetail, 'uptime' | 'bytes'>>;
+type Exported = NewUser & Partial<Pick<UserDetail, 'uptime' | 'bytes'>> & { rawBytes?: string };
 
 const duration = (seconds: number | undefined): string => (seconds ? writeDuration(seconds) : '');
 
@@ -58,7 +61,11 @@ function rowOf(user: Exported): CsvRow {
 }
 
 export async function usersCsv(exported: readonly Exported[]): Promise<string> {
-  let csv = writeCsv([HEADER]);
-  await inSlices(exported, (user) => (csv += csvLines([rowOf(user)])));
+  const withRaw = exported.some(({ rawBytes }) => rawBytes);
+  let csv = writeCsv([withRaw ? [...HEADER, 'Raw Bytes'] : HEADER]);
+  await inSlices(
+    exported,
+    (user) => (csv += csvLines([withRaw ? [...rowOf(user), user.rawBytes] : rowOf(user)])),
+  );
   return csv;
 }

@@ -51,6 +51,7 @@ export function createSession(link: Link, timing: Timing): Session {
     call.reported = call.rows.length;
   }
 
+  const wantsBytes = (): boolean => [...calls.values()].some(({ asBytes }) => asBytes);
   const take = createSentenceReader((words, size) => {
     const { type, tag = '', row } = parseReply(words);
     if (type === '!fatal') throw new RouterError(CLOSED);
@@ -65,7 +66,7 @@ export function createSession(link: Link, timing: Timing): Session {
     report(call);
     if (row.ret !== undefined) call.rows = [{ ret: row.ret }];
     finish(tag);
-  });
+  }, wantsBytes);
 
   async function listen(): Promise<never> {
     const read = paced(link.read);

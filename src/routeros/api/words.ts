@@ -1,5 +1,6 @@
 import { malformedReply } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
+import { BYTE_DECODER } from '../values/raw-text';
 
 export function encodeLength(length: number): Uint8Array {
   const bytes = [length >>> 24, (length >>> 16) & 0xff, (length >>> 8) & 0xff, length & 0xff];
@@ -19,8 +20,9 @@ export function encodeSentence(words: readonly string[]): Uint8Array {
 /** Takes bytes cut anywhere, and gives each sentence once it is whole. Bytes that are not UTF-8 become U+FFFD. */
 export function createSentenceReader(
   onSentence: (words: string[], size: number) => void,
+  asBytes = (): boolean => false,
 ): (bytes: Uint8Array) => void {
-  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+  const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
   let held: Uint8Array[] = [];
   let missing = 0;
   let words: string[] = [];
@@ -31,6 +33,7 @@ export function createSentenceReader(
     missing -= chunk.length;
     if (missing > 0) return;
     const bytes = join(held);
+    const decoder = asBytes() ? BYTE_DECODER : utf8;
     // Where each byte is one character, as is usual, slicing is much cheaper than decoding every word.
     const text = decoder.decode(bytes);
     const sliceable = text.length === bytes.length;

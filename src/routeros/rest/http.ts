@@ -51,7 +51,7 @@ export function createHttp(endpoint: Endpoint, login: Login | undefined, timing:
           if (options.long) deadline.extend();
           return bytes;
         };
-        return await readReply(status, read, options.onRows);
+        return await readReply(status, read, options);
       } catch (error) {
         if (outcomeUnknown(error) || failedWith(error, 'unauthorized', 'certificate')) channel.close();
         throw deadline.expired ? new RouterError({ kind: 'timeout' }) : error;

@@ -3,6 +3,7 @@ import { RouterError, type Failure } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 import { paced } from '../paced';
 import { refusal } from '../refusal';
+import { BYTE_DECODER } from '../values/raw-text';
 import type { ReadBody } from './channel';
 import { createRowReader, parseJson } from './json-rows';
 
@@ -13,12 +14,8 @@ export type Missing = 'json-404' | 'page-404' | 'method' | 'server-error';
 
 export type Reply = { rows: Row[]; empty: boolean } | { missing: Missing };
 
-export async function readReply(
-  status: number,
-  read: ReadBody,
-  onRows: RunOptions['onRows'],
-): Promise<Reply> {
-  if (status < 300) return readRows(paced(read), onRows);
+export async function readReply(status: number, read: ReadBody, options: RunOptions): Promise<Reply> {
+  if (status < 300) return readRows(paced(read), options);
   const error = parseJson(await readErrorText(read));
   const json = typeof error === 'object' && error !== null ? error : undefined;
   if (status === 404) return { missing: json ? 'json-404' : 'page-404' };
@@ -27,8 +24,8 @@ export async function readReply(
   throw new RouterError(failureOf(status, json));
 }
 
-async function readRows(read: ReadBody, onRows: RunOptions['onRows']): Promise<Reply> {
-  const decoder = new TextDecoder();
+async function readRows(read: ReadBody, { onRows, asBytes }: RunOptions): Promise<Reply> {
+  const decoder = asBytes ? BYTE_DECODER : new TextDecoder();
   const reader = createRowReader();
   const rows: Row[] = [];
   let received = 0;
