@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SyncOutcome } from '@/hotspot/sales/sync';
 import { ErrorNotice, Notice } from '@/ui/notice';
@@ -11,7 +11,7 @@ const COUNT_STEP = 500;
 /** How far a whole read has come, in steps, so that each packet does not draw the screen again. */
 export function useReadCount(): [count: number, note: (read: number) => void] {
   const [count, setCount] = useState(0);
-  return [count, (read) => setCount(read - (read % COUNT_STEP))];
+  return [count, (read) => startTransition(() => setCount(read - (read % COUNT_STEP)))];
 }
 
 interface Props {
