@@ -57,7 +57,7 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     <ScreenFrame inView={focused}>
       <View role="banner" style={[styles.sign, { paddingTop: insets.top }]}>
-        <Row gap="xs" style={[measure, wideWindow && styles.wide, styles.header]}>
+        <Row style={[measure, wideWindow && styles.wide, styles.header]}>
           {leading === undefined ? (
             <IconButton onSign icon="arrow-left" label={t('back')} onPress={goBack} />
           ) : (
@@ -136,8 +136,8 @@ const useStyles = themedStyles((colors) => ({
   measure: { width: '100%', maxWidth: 640, alignSelf: 'center' },
   wide: { maxWidth: 1160 },
   sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.mango },
-  header: { minHeight: 56, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingVertical: space.xs, paddingEnd: space.xs },
+  header: { minHeight: 56, gap: 0, paddingHorizontal: space.xs },
+  titles: { flex: 1, padding: space.xs },
   // A text with a limit on its lines is cut at its box, and Arabic has dots below that.
   title: { paddingBottom: 6, marginBottom: -6 },
   firstTitles: { paddingStart: space.md },

@@ -40,7 +40,7 @@ interface Props<Data> extends SectionProps {
 
 const linesOf = ({ texts }: Item): string[] => texts.filter((text): text is string => Boolean(text));
 
-const COLUMNS = { second: 3, others: 4, badge: 2 };
+const COLUMNS = { second: 3, others: 3, badge: 2.5 };
 
 /** Each text keeps to its own column, whichever of the others are missing. */
 function ItemCells({ texts: [, second = '', ...others], badge }: Pick<Item, 'texts' | 'badge'>): ReactNode {

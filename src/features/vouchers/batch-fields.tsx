@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { readTypedInteger } from '@/hotspot/input/typed-text';
 import { guessableOdds } from '@/hotspot/vouchers/codes';
 import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
-import { Column, Grid } from '@/ui/layout';
+import { Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { FieldGroup } from './field-group';
 import { PlanFields, type FieldsProps } from './plan-fields';
 import { CODE_LENGTH, type UserForm } from './user-form';
 
@@ -17,14 +18,14 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
   const separatePassword = useWatch({ control, name: 'separatePassword' });
   return (
     <Grid cellWidth={440}>
-      <Column>
+      <FieldGroup>
         <Grid>
           <TextField control={control} name="count" label={t('batch.count')} inputMode="numeric" />
           <TextField control={control} name="batchCount" label={t('batch.batchCount')} inputMode="numeric" />
         </Grid>
         <PlanFields form={form} allProfiles={allProfiles} />
-      </Column>
-      <Column>
+      </FieldGroup>
+      <FieldGroup>
         <Grid>
           <TextField control={control} name="prefix" label={t('batch.prefix')} />
           <TextField control={control} name="length" label={t('batch.length')} inputMode="numeric" />
@@ -45,7 +46,7 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
           />
         )}
         <TextField control={control} name="seller" label={t('batch.seller')} hint={t('batch.sellerHint')} />
-      </Column>
+      </FieldGroup>
     </Grid>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { outlined, space, themedStyles } from '@/ui/theme';
 import { useBatches, type BatchRunner } from './use-batch-run';
 
@@ -20,6 +21,7 @@ interface Props {
 export function BatchSummary({ batchIds, runner }: Props): ReactNode {
   const { t } = useTranslation('vouchers');
   const styles = useStyles();
+  const codeWidth = 92 * useFontScale();
   const made = useBatches(batchIds);
   const vouchers = made.flatMap(confirmedVouchers);
   const open = groupBy(made.flatMap(openCodes), ({ state, taken, error }) => `${state} ${taken} ${error}`);
@@ -56,7 +58,7 @@ export function BatchSummary({ batchIds, runner }: Props): ReactNode {
       {vouchers.length > 0 && (
         <Row wrap style={styles.codes}>
           {vouchers.slice(0, MOST_CODES).map((voucher) => (
-            <Text key={voucher.name} kind="strong" selectable style={styles.code}>
+            <Text key={voucher.name} kind="strong" selectable style={[styles.code, { minWidth: codeWidth }]}>
               {vouchersText([voucher])}
             </Text>
           ))}
@@ -71,5 +73,5 @@ export function BatchSummary({ batchIds, runner }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   codes: { ...outlined(colors), padding: space.md, backgroundColor: colors.surface },
-  code: { minWidth: 92, flexShrink: 1, writingDirection: 'ltr' },
+  code: { flexShrink: 1, writingDirection: 'ltr' },
 }));

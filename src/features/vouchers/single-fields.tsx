@@ -6,8 +6,9 @@ import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-ri
 import type { UserDetail } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/button';
 import { TextField } from '@/ui/forms/fields';
-import { Column, Grid } from '@/ui/layout';
+import { Grid } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { FieldGroup } from './field-group';
 import { PlanFields, useChosenProfile, type FieldsProps } from './plan-fields';
 
 interface Props extends FieldsProps {
@@ -26,7 +27,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
   const hidden = opened && opened.password === undefined;
   return (
     <Grid cellWidth={440}>
-      <Column>
+      <FieldGroup>
         <TextField control={control} name="name" label={t('form.name')} onSubmitEditing={onSubmit} />
         <TextField
           control={control}
@@ -43,8 +44,8 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
             />
           }
         />
-      </Column>
-      <Column>
+      </FieldGroup>
+      <FieldGroup>
         <PlanFields form={form} allProfiles={allProfiles} />
         {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
           <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
@@ -63,7 +64,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
             ]}
           />
         )}
-      </Column>
+      </FieldGroup>
     </Grid>
   );
 }

@@ -22,7 +22,7 @@ export function FieldFrame({ label, hint, error, children }: FrameProps): ReactN
       <Text kind="label">{label}</Text>
       {children}
       {error || hint ? (
-        <Text kind="small" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+        <Text kind="note" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
           {error || hint}
         </Text>
       ) : null}

@@ -22,7 +22,7 @@ export function Toggle({ label, hint, value, onChange, disabled, onSign }: Toggl
   // Large text needs the whole width.
   const hintBelow = useFontScale() > MOST_FRAME_ZOOM;
   const hintText = hint ? (
-    <Text kind="small" color="muted" style={styles.hint}>
+    <Text kind="note" color="muted" style={styles.hint}>
       {hint}
     </Text>
   ) : null;

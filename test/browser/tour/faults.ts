@@ -31,6 +31,24 @@ export const overflowing = (page) =>
       .map((element) => `overflow: ${element.textContent || element.ariaLabel}`);
   });
 
+/** Words that are split over two lines. Router commands may be, and are set in a fixed-width font. */
+export const brokenWords = (page) =>
+  page.evaluate(() => {
+    const broken = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text; (text = texts.nextNode());) {
+      if (getComputedStyle(text.parentElement).fontFamily.includes('monospace')) continue;
+      for (const { 0: word, index } of text.data.matchAll(/\p{L}{4,}/gu)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+          broken.push(`broken: ${word}`);
+      }
+    }
+    return broken;
+  });
+
 export async function repeatedNames(page) {
   const sheet = page.getByRole('dialog');
   const tree = await ((await sheet.count()) > 0 ? sheet.last() : page.locator('#root')).ariaSnapshot();

@@ -1,5 +1,5 @@
 import { startBrowserApp } from '@test/support/browser';
-import { axeFindings, overflowing, repeatedNames } from './faults';
+import { axeFindings, brokenWords, overflowing, repeatedNames } from './faults';
 import { CHAPTERS, walk } from './tour';
 import { show } from './views';
 
@@ -16,7 +16,8 @@ test('the checks notice planted faults', async () => {
       main.insertAdjacentHTML(
         'beforeend',
         '<button aria-label="Add" style="width: 500px; color: #eee; background: #fff">Other words</button>' +
-          '<button style="width: 60px; white-space: nowrap"><div dir="auto" style="width: 90px">Wide</div></button>',
+          '<button style="width: 60px; white-space: nowrap"><div dir="auto" style="width: 90px">Wide</div></button>' +
+          '<p style="width: 30px; overflow-wrap: anywhere">Dashboard</p>',
       ),
     );
   expect(await axeFindings(page)).toEqual([
@@ -24,6 +25,7 @@ test('the checks notice planted faults', async () => {
     expect.stringMatching(/^label-content-name-mismatch/),
   ]);
   expect(await overflowing(page)).toEqual(['overflow: Other words', 'overflow: Wide']);
+  expect(await brokenWords(page)).toEqual(['broken: Dashboard']);
   expect(await repeatedNames(page)).toEqual(['repeated: button Add']);
   await page.close();
 });
@@ -42,9 +44,9 @@ test.each(Object.keys(CHAPTERS))(
       await show(page, 'laptop-dark');
       note('dark laptop', [...(await axeFindings(page)), ...(await overflowing(page))]);
       await show(page, 'large-text');
-      note('large text', await overflowing(page));
+      note('large text', [...(await overflowing(page)), ...(await brokenWords(page))]);
       await show(page, 'french');
-      note('French', await overflowing(page));
+      note('French', [...(await overflowing(page)), ...(await brokenWords(page))]);
       await show(page, 'phone');
     });
     expect(faults).toEqual([]);
