@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
@@ -15,11 +15,30 @@ interface Props extends Omit<UserFilter, 'search'> {
   onChange: (change: Partial<UserFilter>) => void;
 }
 
-export function UserFilters({ entries, onChange, ...filter }: Props): ReactNode {
+export function UserFilters({ kind, ...groups }: Props): ReactNode {
+  const { t } = useTranslation('users');
+  const { onChange } = groups;
+  const chooseKind = useCallback((chosen: UserFilter['kind']) => onChange({ kind: chosen }), [onChange]);
+  return (
+    <Chips
+      label={t('filter.kind')}
+      options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+      selected={[kind]}
+      onPress={chooseKind}
+    >
+      <GroupChips {...groups} />
+    </Chips>
+  );
+}
+
+const GroupChips = memo(function GroupChips({
+  entries,
+  onChange,
+  ...filter
+}: Omit<Props, 'kind'>): ReactNode {
   const { t } = useTranslation('users');
   const batchWords = useBatchWords();
   const profileName = (name: string): string => (isDeletedProfile(name) ? t('deletedProfile') : name);
-  const chooseKind = useCallback((kind: UserFilter['kind']) => onChange({ kind }), [onChange]);
 
   const profileOptions = (): Option<string>[] =>
     [...groupBy(entries, ({ user }) => user.profile)]
@@ -41,12 +60,7 @@ export function UserFilters({ entries, onChange, ...filter }: Props): ReactNode 
       }));
 
   return (
-    <Chips
-      label={t('filter.kind')}
-      options={KINDS.map((value) => ({ value, label: t(`filter.${value}`) }))}
-      selected={[filter.kind]}
-      onPress={chooseKind}
-    >
+    <>
       <ChoiceChip
         any={t('filter.anyProfile')}
         title={t('filter.profile')}
@@ -63,9 +77,9 @@ export function UserFilters({ entries, onChange, ...filter }: Props): ReactNode 
         options={batchOptions}
         onChange={(batchKey) => onChange({ batchKey })}
       />
-    </Chips>
+    </>
   );
-}
+});
 
 interface ChoiceProps {
   any: string;

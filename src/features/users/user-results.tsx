@@ -1,5 +1,6 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { filterUsers, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { Button } from '@/ui/button';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
@@ -67,16 +68,15 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
   const soFar = entries.length > 0 && t('stillReading', { count: entries.length });
   const header = (
     <>
-      <Column gap="xs" style={{ paddingHorizontal: space.md, paddingBottom: space.xs }}>
-        <Row wrap style={{ minHeight: TARGET, justifyContent: 'space-between' }}>
-          <Text kind="label" color="muted" style={{ flexShrink: 1, paddingStart: space.xs }}>
+      <Column gap="xs" style={styles.header}>
+        <Row wrap style={styles.countRow}>
+          <Text kind="label" color="muted" style={styles.count}>
             {settled ? t('count', { count: shown.length }) : soFar}
           </Text>
-          <Button
-            kind="quiet"
-            label={t(chosen ? 'selection.all' : 'selection.start')}
+          <SelectButton
+            selection={selection}
+            all={chosen && shown}
             disabled={!settled || shown.length === 0}
-            onPress={() => selection.choose(chosen ? shown.map(({ user }) => user) : [])}
           />
         </Row>
         {NOTICES}
@@ -103,4 +103,29 @@ export const UserResults = memo(function UserResults(props: Props): ReactNode {
       ListEmptyComponent={settled ? nothing : <Loading />}
     />
   );
+});
+
+interface SelectProps {
+  selection: Selection;
+  /** What "Select all" takes. Undefined until users are being selected. */
+  all: readonly ListedUser[] | undefined;
+  disabled: boolean;
+}
+
+const SelectButton = memo(function SelectButton({ selection, all, disabled }: SelectProps): ReactNode {
+  const { t } = useTranslation('users');
+  return (
+    <Button
+      kind="quiet"
+      label={t(all ? 'selection.all' : 'selection.start')}
+      disabled={disabled}
+      onPress={() => selection.choose(all?.map(({ user }) => user) ?? [])}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  countRow: { minHeight: TARGET, justifyContent: 'space-between' },
+  count: { flexShrink: 1, paddingStart: space.xs },
 });
