@@ -46,6 +46,12 @@ const rules = [
     to: { path: packages(['@shopify/flash-list']) },
   },
   {
+    name: 'toasts-keep-reading-order',
+    comment: 'Screens call `showToast`, which keeps an Arabic sentence in order.',
+    from: { path: '^src/features/' },
+    to: { path: '^src/platform/toast/' },
+  },
+  {
     name: 'simulator-stands-alone',
     comment: 'A simulator that shared code with the app would share its mistakes.',
     from: { path: '^simulator/' },

@@ -31,6 +31,14 @@ describe.each(TRANSPORTS)('following the log over %s', (protocol) => {
   });
 });
 
+test('on a minimal server, where each poll reads the whole log, a silent link gets no longer to answer', async () => {
+  const { run } = await connect('rest', { bare: true });
+  const tail = await followLog(run, await followLog(run));
+  const patience = [];
+  await followLog((command, options) => (patience.push(options?.long), run(command, options)), tail);
+  expect(patience).toEqual([false]);
+});
+
 test('a log that came back from disk under other ids is not new', () => {
   const before = [entry('script,error', 'old', '*9')];
   const after = [

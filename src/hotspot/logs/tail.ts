@@ -38,7 +38,8 @@ export async function followLog(run: Run, tail?: LogTail, now = Date.now()): Pro
 }
 
 async function readWhole(run: Run, now: number, routerQueries = true): Promise<LogTail> {
-  const entries = await log.list(run, undefined, { long: true });
+  // Where this is every poll, it must tell of a silent link as soon as any other poll does.
+  const entries = await log.list(run, undefined, { long: routerQueries });
   return { entries, wholeAt: now, entriesRead: entries.length, routerQueries };
 }
 

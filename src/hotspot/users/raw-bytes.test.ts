@@ -13,7 +13,7 @@ import { readChosenUsers, usersCsv } from './users-csv';
 
 /** Two words in Windows-1251 that an ordinary read cannot tell apart, as the simulator holds them. */
 const [HOUSE, CAT] = ['\udce4\udcee\udcec', '\udcea\udcee\udcf2'];
-const VOUCHER = { name: 'k7m3p2', password: 'x', comment: `vc:b1 ${HOUSE} "$[x]" café` };
+const VOUCHER = { name: 'k7m3p2', password: 'x', comment: `vc:b1 ${HOUSE} "$[x]" café 💡` };
 const JOSE = { name: 'jose', password: 'x', comment: 'Jos\udce9' };
 const NAMED = { name: HOUSE, password: `p${CAT}` };
 const ALL = [VOUCHER, NAMED, { ...JOSE, name: CAT }, { name: 'дом', password: 'é', comment: '😀' }];

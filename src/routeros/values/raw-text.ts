@@ -3,7 +3,7 @@ import { Buffer } from 'buffer';
 // A router stores bytes, and WinBox writes them in the Windows code page. Such text reaches us with U+FFFD in it.
 // Where it must be copied exactly, each byte past ASCII stands in a string as the lone surrogate U+DC00 + byte.
 
-const RAW_BYTE = /([\udc80-\udcff])/u;
+const RAW_BYTE = /(^|[^\ud800-\udbff])[\udc80-\udcff]/;
 const FIRST = 0xdc00;
 
 export const hasRawBytes = (text: string): boolean => RAW_BYTE.test(text);
@@ -15,10 +15,10 @@ export function rawText(bytes: Uint8Array): string {
 /** What the router stores for any text. */
 export function bytesOf(text: string): Buffer {
   if (!hasRawBytes(text)) return Buffer.from(text);
-  const parts = text.split(RAW_BYTE);
-  return Buffer.concat(
-    parts.map((part, at) => (at % 2 ? Uint8Array.of(part.charCodeAt(0) - FIRST) : Buffer.from(part))),
+  const parts = Array.from(text, (letter) =>
+    hasRawBytes(letter) ? Uint8Array.of(letter.charCodeAt(0) - FIRST) : Buffer.from(letter),
   );
+  return Buffer.concat(parts);
 }
 
 /** The text as an ordinary read gives it. */
