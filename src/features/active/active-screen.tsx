@@ -7,7 +7,6 @@ import type { LiveSession } from '@/hotspot/sessions/speeds';
 import { Chips } from '@/ui/chips';
 import { useHeld } from '@/ui/hooks/use-held';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
-import { useWideWindow } from '@/ui/layout';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
 import { EmptyState } from '@/ui/states';
@@ -18,11 +17,12 @@ import { useDeviceNames } from '../devices/device-data';
 import { SessionRow, SessionTitles } from './session-row';
 import { SessionSheet } from './session-sheet';
 import { useLiveSessions } from './use-live-sessions';
+import { useSessionTable } from './use-session-table';
 
 export function ActiveScreen(): ReactNode {
   const { t } = useTranslation(['active', 'connection']);
   const go = useGo();
-  const wide = useWideWindow();
+  const wide = useSessionTable();
   const { query, sessions, order, sortBy } = useLiveSessions();
   const names = useDeviceNames({ enabled: query.isSuccess && !query.isFetching });
   const [search, setSearch] = useState('');

@@ -7,10 +7,11 @@ import { Badge } from '@/ui/badge';
 import { Cells, ColumnTitles } from '@/ui/columns';
 import { useFormat } from '@/ui/format/use-format';
 import { Icon, type IconName } from '@/ui/icon';
-import { Row, useWideWindow } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useFontScale } from '@/ui/text-size';
 import { space, TARGET, themedStyles } from '@/ui/theme';
+import { useSessionTable } from './use-session-table';
 
 const ENDING_SOON = 10 * MINUTE;
 const COLUMNS = {
@@ -36,7 +37,7 @@ export const SessionRow = memo(function SessionRow({ session, deviceName, onOpen
   const format = useFormat();
   const styles = useStyles();
   const fontScale = useFontScale();
-  const wide = useWideWindow();
+  const wide = useSessionTable();
   const { user, address, macAddress, timeLeft, speed } = session;
   const name = (
     <Text kind="strong" style={styles.shrinks}>

@@ -5,6 +5,7 @@ import { MOST_CODES } from '@/hotspot/vouchers/create-batches';
 import { groupBy } from '@/lib/group-by';
 import type { BatchCode } from '@/storage/tables/batches';
 import { Button } from '@/ui/button';
+import { FittedText } from '@/ui/fitted-text';
 import { Column, Row } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -32,9 +33,9 @@ export function BatchSummary({ batchIds, runner }: Props): ReactNode {
   return (
     <Column>
       <Column gap="xs" aria-live="polite">
-        <Text kind="hero" color={open.size === 0 ? 'good' : 'ink'}>
+        <FittedText kind="hero" color={open.size === 0 ? 'good' : 'ink'}>
           {t('summary.ok', { amount: vouchers.length })}
-        </Text>
+        </FittedText>
         <Text color="muted">
           {[...new Set(made.flatMap(({ profile, seller }) => (seller ? [profile, seller] : [profile])))].join(
             ' · ',

@@ -41,12 +41,12 @@ test.each(Object.keys(CHAPTERS))(
         ...(await overflowing(page)),
         ...(await repeatedNames(page)),
       ]);
+      await show(page, 'french');
+      note('French', [...(await overflowing(page)), ...(await brokenWords(page))]);
       await show(page, 'laptop-dark');
       note('dark laptop', [...(await axeFindings(page)), ...(await overflowing(page))]);
       await show(page, 'large-text');
       note('large text', [...(await overflowing(page)), ...(await brokenWords(page))]);
-      await show(page, 'french');
-      note('French', [...(await overflowing(page)), ...(await brokenWords(page))]);
       await show(page, 'phone');
     });
     expect(faults).toEqual([]);
