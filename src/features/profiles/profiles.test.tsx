@@ -92,7 +92,7 @@ test('a plan that the router rejects shows its message, keeps the form and leave
 async function createPlan(options) {
   const opened = await openProfiles([], options);
   await press('Add');
-  await fill({ Name: 'Day', Price: '4000', 'Selling price': '5.000', Validity: '1d', 'Uptime limit': '3h' });
+  await fill({ Name: 'Day', Price: '4000', 'Selling price': '5.000', Validity: '1d', 'Time limit': '3h' });
   await press('Keep it as expired');
   await toggle('Lock to the first device');
   await press('Save');
