@@ -46,6 +46,6 @@ export function Grid({ cellWidth = 140, children }: { cellWidth?: number; childr
 }
 
 /** A laptop or a tablet on its side, unless large text takes up the room. */
-export function useWideWindow(): boolean {
-  return useWindowDimensions().width / Math.max(1, useFontScale()) >= 900;
+export function useWideWindow(least = 900): boolean {
+  return useWindowDimensions().width / Math.max(1, useFontScale()) >= least;
 }

@@ -1,9 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { useFontScale } from '@/ui/text-size';
+import { useWideWindow } from '@/ui/layout';
 
-/** Nine columns beside the rail need more than the least that counts as a wide window. */
-const LEAST_WIDTH = 1180;
-
-export function useSessionTable(): boolean {
-  return useWindowDimensions().width >= LEAST_WIDTH * Math.max(1, useFontScale());
-}
+/** Nine columns beside the rail need more room than other lists. */
+export const useSessionTable = (): boolean => useWideWindow(1180);

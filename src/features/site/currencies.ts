@@ -16,8 +16,8 @@ export interface Currency {
 /** Hermes has no `Intl.DisplayNames`, so the name is cut out of a written amount. */
 export function currencyName(code: string, language: string): string {
   const options = { style: 'currency', currencyDisplay: 'name', minimumFractionDigits: 0 } as const;
-  const one = new Intl.NumberFormat(language, { ...options, currency: code }).format(1);
-  // Turkish puts the code before the amount, as well as the name after it.
+  // With its region, Turkish gains the code too. Without, only a sign before some amounts.
+  const one = new Intl.NumberFormat(language.split('-')[0], { ...options, currency: code }).format(1);
   const [before = '', after = ''] = one.split(/\p{N}+/u).map((part) => part.trim());
   return after || before;
 }
