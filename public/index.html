@@ -28,7 +28,7 @@
             [aria-pressed]
           ),
         [aria-pressed]:hover > * {
-          background-image: linear-gradient(#8573bd2e, #8573bd2e);
+          background-image: linear-gradient(#c4aeff38, #c4aeff38);
         }
       }
       /* Mango and ink together show on every ground. Inside the box, where a list cannot clip it. */
