@@ -13,7 +13,7 @@ const lacksPassword = ({ name = '', password }: Row): boolean =>
 export function withEmptyPasswords(run: Run, username: string): Run {
   return async (command, options) => {
     const rows = await run(command, options);
-    const asked = command.menu === users.path && command.fields?.includes('password');
+    const asked = command.fields?.includes('password') && command.menu === users.path;
     if (!asked || !rows.some(lacksPassword)) return rows;
     const policies = await ifAvailable(readPolicies(run, username));
     return policies?.includes('sensitive') ? rows.map((row) => ({ password: '', ...row })) : rows;

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, TouchableOpacity, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { StaleContext, Text } from './text';
@@ -25,12 +25,14 @@ export function Chip({ label, selected, icon, onPress, 'aria-label': name = labe
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'ink';
   return (
-    <Pressable
+    // In a browser a Pressable would draw the chip again for each change of focus, ahead of the list that it filters.
+    <TouchableOpacity
       role="button"
       aria-label={name}
       {...pressedState(selected)}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      activeOpacity={0.6}
+      style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} color={color} size={18} />}
@@ -40,7 +42,7 @@ export function Chip({ label, selected, icon, onPress, 'aria-label': name = labe
           </Text>
         </StaleContext>
       </View>
-    </Pressable>
+    </TouchableOpacity>
   );
 }
 
@@ -106,7 +108,6 @@ const useStyles = themedStyles((colors) => ({
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
   stripContent: { paddingHorizontal: space.md },
-  pressed: { opacity: 0.6 },
   chip: {
     ...outlined(colors),
     minHeight: 38,

@@ -9,7 +9,7 @@ import { useHeld } from '@/ui/hooks/use-held';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { ListTools, NothingMatches } from '@/ui/list-tools';
 import { LongList } from '@/ui/long-list';
-import { EmptyState } from '@/ui/states';
+import { EmptyState, Loading } from '@/ui/states';
 import { useGo } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import { RouterScreen } from '../connection/router-screen';
@@ -63,7 +63,7 @@ export function ActiveScreen(): ReactNode {
           onPress={sortBy}
         />
       </ListTools>
-      <QueryView query={query}>
+      <QueryView query={query} meanwhile={[]}>
         {() => (
           <View style={{ flex: 1 }} {...touchProps}>
             {wide && shown.length > 0 && <SessionTitles />}
@@ -76,7 +76,7 @@ export function ActiveScreen(): ReactNode {
               renderItem={({ item }) => (
                 <SessionRow session={item} deviceName={names.get(item.macAddress)} onOpen={setOpened} />
               )}
-              ListEmptyComponent={empty}
+              ListEmptyComponent={query.data ? empty : <Loading />}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
             />

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
@@ -12,10 +12,12 @@ interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
   /** Left out by a screen that another takes over from once the data is in. */
   children?: (data: Data) => ReactNode;
+  /** Drawn while the link works, just after the screen itself, so that the reply has only to fill it in. */
+  meanwhile?: Data;
 }
 
 /** The loading and error states around a read. The last data stays on show when a later read fails. */
-export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({ query, children, meanwhile }: Props<Data>): ReactNode {
   const { t } = useTranslation(['connection', 'common']);
   const down = useLinkState(({ failure }) => failure !== undefined);
   // The screen's banner explains a failure of the link.
@@ -28,11 +30,13 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
       />
     </Column>
   );
-  if (query.data !== undefined) {
+  const ahead = useDeferredValue(true, meanwhile === undefined);
+  const data = query.data === undefined && ahead && !notice && !down ? meanwhile : query.data;
+  if (data !== undefined) {
     return (
       <>
         {notice}
-        {children?.(query.data)}
+        {children?.(data)}
       </>
     );
   }

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { noteOnline, seenOnline } from '@/hotspot/sessions/sightings';
 import { statusContext } from '@/hotspot/status-context';
 import type { StatusContext } from '@/hotspot/voucher-status';
+import { breathe } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import { readClock } from '@/routeros/menus/clock';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
@@ -37,7 +38,10 @@ export function useSessions(pollSeconds?: number): UseQueryResult<Session[]> {
   // An old reply from the cache must not pass for a sighting of now. The next reading makes up for a failed save.
   const online = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
   useEffect(() => {
-    if (online) noteOnline(storage, routerId, online).catch(() => undefined);
+    if (online)
+      breathe()
+        .then(() => noteOnline(storage, routerId, online))
+        .catch(() => undefined);
   }, [storage, routerId, online]);
   return query;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readAccess, type Access } from '@/routeros/access';
 import { Notice } from '@/ui/notice';
@@ -10,7 +10,7 @@ const PRESUMED: Access = { canWrite: true, canReadPasswords: true };
 /** What the account may do. Asked once the router has answered, so that it delays no first values. */
 export function useAccess(): Access {
   const { username } = useConnection().router;
-  const enabled = useLinkState(({ phase }) => phase === 'connected');
+  const enabled = useDeferredValue(useLinkState(({ phase }) => phase === 'connected'));
   const query = useRouterQuery({
     key: ['access'],
     read: (run) => readAccess(run, username),

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 import type { Run } from '@/routeros/command';
 import { CoveredContext } from '@/ui/covered';
 import { useConnection, useLinkState, type Connection } from './connection';
@@ -30,6 +30,9 @@ type Way = Pick<Connection, 'run' | 'link'>;
 
 const RETRY_SECONDS = 5;
 
+/** While it is true, nothing inside reads from the router. */
+export const HoldReads = createContext(false);
+
 /** Reads from the open router while the screen is in view, and reports how the link is doing. */
 export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Data> {
   const { key, pollSeconds, freshSeconds = 0, enabled = true, structuralSharing = true } = options;
@@ -37,11 +40,12 @@ export function useRouterQuery<Data>(options: Options<Data>): UseQueryResult<Dat
   const stopped = useLinkState(needsOperator);
   const focused = useIsFocused() || options.outOfView === true;
   const covered = useContext(CoveredContext);
+  const held = useContext(HoldReads);
 
   return useQuery({
     queryKey: key,
     queryFn: () => readAndReport(connection, options),
-    enabled: enabled && focused && !covered,
+    enabled: enabled && focused && !covered && !held,
     staleTime: freshSeconds * 1000,
     structuralSharing,
     retryOnMount: !stopped,

@@ -13,33 +13,41 @@ import { useHealth } from './readings';
 
 const BUSY_PERCENT = 70;
 
-export function BoardTile({ resource }: { resource: Resource }): ReactNode {
-  const { t } = useTranslation('dashboard');
+/** Null draws the empty dials, while the first values are on their way. */
+export function BoardTile({ resource }: { resource: Resource | null }): ReactNode {
+  const { t } = useTranslation(['dashboard', 'common']);
   const format = useFormat();
   const styles = useStyles();
   const { celsius, volts } = useHealth() ?? {};
-  const { cpuLoad, freeMemory, totalMemory } = resource;
-  const version = (
+  const version = resource && (
     <Text kind="note" color="muted">
       {t('version', { version: resource.version })}
     </Text>
   );
+  const cpu = resource && {
+    percent: resource.cpuLoad,
+    note: t(resource.cpuLoad < BUSY_PERCENT ? 'cpuCalm' : 'cpuBusy'),
+  };
+  const memory = resource && {
+    percent: usedPercent(resource.freeMemory, resource.totalMemory),
+    note: t('usedOf', {
+      used: format.bytes(Math.max(0, resource.totalMemory - resource.freeMemory)),
+      total: format.bytes(resource.totalMemory),
+    }),
+  };
   return (
-    <Tile title={resource.boardName} accessory={version}>
+    <Tile title={resource?.boardName ?? t('common:loading')} accessory={version}>
       <Grid cellWidth={128}>
-        <Gauge label={t('cpu')} percent={cpuLoad} note={t(cpuLoad < BUSY_PERCENT ? 'cpuCalm' : 'cpuBusy')} />
-        <Gauge
-          label={t('memory')}
-          percent={usedPercent(freeMemory, totalMemory)}
-          note={t('usedOf', {
-            used: format.bytes(Math.max(0, totalMemory - freeMemory)),
-            total: format.bytes(totalMemory),
-          })}
-        />
+        <Gauge label={t('cpu')} reading={cpu} />
+        <Gauge label={t('memory')} reading={memory} />
       </Grid>
       <Row wrap style={styles.readings}>
-        <Reading icon="clock-outline" label={t('uptime')} value={format.duration(resource.uptime, 3)} />
-        {resource.totalDisk > 0 && (
+        <Reading
+          icon="clock-outline"
+          label={t('uptime')}
+          value={resource ? format.duration(resource.uptime, 3) : '–'}
+        />
+        {resource && resource.totalDisk > 0 && (
           <Reading icon="harddisk" label={t('freeDisk')} value={format.bytes(resource.freeDisk)} />
         )}
         {celsius !== undefined && (

@@ -26,15 +26,17 @@ const BLOCK_SHAPES = Array.from({ length: BLOCKS }, (_, block) => {
 
 interface Props {
   label: string;
-  percent: number;
-  note: string;
+  /** Null until there is one. */
+  reading: { percent: number; note: string } | null;
 }
 
 /** A dial of painted blocks, which turns red when little is left. */
-export function Gauge({ label, percent, note }: Props): ReactNode {
+export function Gauge({ label, reading }: Props): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const figure = useFormat().percent(percent);
+  const format = useFormat();
+  const { percent = 0, note = ' ' } = reading ?? {};
+  const figure = reading ? format.percent(percent) : '–';
   const stale = useContext(StaleContext);
   const zoom = Math.min(useFontScale(), 1.8);
   const lit = Math.ceil((Math.min(percent, 100) / 100) * BLOCKS);
@@ -43,6 +45,7 @@ export function Gauge({ label, percent, note }: Props): ReactNode {
     <View
       accessible
       role="meter"
+      aria-hidden={!reading}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chartedInterface } from '@/hotspot/monitor/traffic';
 import { put } from '@/storage/table';
@@ -15,7 +15,7 @@ import { QueryView } from '../connection/query-view';
 import { useInterfaces, useTraffic } from './readings';
 import { TrafficChart } from './traffic-chart';
 
-export function TrafficTile(): ReactNode {
+export const TrafficTile = memo(function TrafficTile(): ReactNode {
   const { t } = useTranslation('dashboard');
   const storage = useStorage();
   const place = { routerId: useConnection().router.id };
@@ -52,7 +52,7 @@ export function TrafficTile(): ReactNode {
       )}
     </Tile>
   );
-}
+});
 
 function Traffic({ name }: { name: string }): ReactNode {
   return <QueryView query={useTraffic(name)}>{(samples) => <TrafficChart samples={samples} />}</QueryView>;

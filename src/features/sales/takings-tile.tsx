@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { namedRange } from '@/hotspot/sales/days';
 import { totalOf } from '@/hotspot/sales/report';
@@ -15,8 +15,7 @@ import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
 /** About half a second on a slow link, which is as long as the Dashboard's polls should wait. */
 const WHOLE_READ_LIMIT = 2000;
 
-/** Show it only once the Dashboard has its first values, since it starts reading at once. */
-export function TakingsTile(): ReactNode {
+export const TakingsTile = memo(function TakingsTile(): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
   const go = useGo();
@@ -63,4 +62,4 @@ export function TakingsTile(): ReactNode {
       )}
     </Tile>
   );
-}
+});

@@ -4,6 +4,7 @@ import type { DayRange } from '@/hotspot/sales/days';
 import { handedOverUnused } from '@/hotspot/sales/handed-over';
 import type { Ledger, Total } from '@/hotspot/sales/ledger';
 import { buildReport, chartBars, type Bars, type Report } from '@/hotspot/sales/report';
+import { breathe } from '@/lib/in-slices';
 import type { Batch } from '@/storage/tables/batches';
 import { useLatest } from '@/ui/hooks/use-latest';
 import { useRouterBatches } from '../connection/use-router-batches';
@@ -14,6 +15,8 @@ export interface ShownReport extends Report {
 }
 
 async function addUp(ledger: Ledger, range: DayRange, ownBatches: readonly Batch[]): Promise<ShownReport> {
+  // Out of the drawing that asked for it.
+  await breathe();
   const [report, handedOver] = await Promise.all([
     buildReport(ledger, range, ownBatches),
     handedOverUnused(ledger, ownBatches),

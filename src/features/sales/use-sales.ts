@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import { openSalesBook, type SalesBook } from '@/hotspot/sales/book';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
 import { copySales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
@@ -18,16 +18,22 @@ const nothingToFollow = (): (() => void) => () => undefined;
 export function useSalesBook(): UseQueryResult<SalesBook> {
   const storage = useStorage();
   const routerId = useConnection().router.id;
-  const revision = useRecord(salesMarks, { routerId })?.revision;
   const query = useQuery({
+    queryKey: ['sales', 'book'],
     // Opening it again is free, unless a restore has replaced what is stored.
-    queryKey: ['sales', 'book', revision],
     queryFn: () => openSalesBook(storage, routerId),
-    placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,
   });
-  useSyncExternalStore(query.data?.subscribe ?? nothingToFollow, () => query.data?.version());
+  const { data: book, refetch } = query;
+  useEffect(() => {
+    const reopenIfReplaced = (): void => void (book && !book.isCurrent && refetch());
+    reopenIfReplaced();
+    return storage.subscribe(salesMarks, reopenIfReplaced);
+  }, [storage, book, refetch]);
+  const subscribe = book?.subscribe ?? nothingToFollow;
+  useSyncExternalStore(subscribe, () => book?.version());
+  useSyncExternalStore(subscribe, () => book?.seen?.wholeAt);
   return query;
 }
 

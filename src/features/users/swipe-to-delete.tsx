@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PanResponder, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDirection } from '@/ui/direction';
+import { useCurrent } from '@/ui/hooks/use-current';
 import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
 
@@ -22,23 +23,21 @@ export function SwipeToDelete({ onDelete, style, children }: Props): ReactNode {
   const styles = useStyles();
   const toStart = useDirection() === 'rtl' ? 1 : -1;
   const [pulled, setPulled] = useState<number>();
-  const latest = useRef({ onDelete, toStart });
-  useEffect(() => void (latest.current = { onDelete, toStart }));
+  const current = useCurrent({ onDelete, toStart });
   const [pan] = useState(() => {
     // `dx` starts again from nothing once the row has taken the gesture.
     let earlier = 0;
-    const along = (dx: number): number =>
-      Math.min(TRAVEL, Math.max(0, latest.current.toStart * (earlier + dx)));
+    const along = (dx: number): number => Math.min(TRAVEL, Math.max(0, current().toStart * (earlier + dx)));
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => {
         earlier = dx;
-        return latest.current.onDelete !== undefined && along(0) > Math.max(SLACK, Math.abs(dy));
+        return current().onDelete !== undefined && along(0) > Math.max(SLACK, Math.abs(dy));
       },
       onPanResponderGrant: () => setPulled(along(0)),
       onPanResponderMove: (_, { dx }) => setPulled(along(dx)),
       onPanResponderRelease(_, { dx }) {
         setPulled(undefined);
-        if (along(dx) > TRAVEL / 2) latest.current.onDelete?.();
+        if (along(dx) > TRAVEL / 2) current().onDelete?.();
       },
       onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: () => setPulled(undefined),

@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { createLister, type ListedUser } from '@/hotspot/users/user-list';
 import { batchMembers, type Members } from '@/hotspot/vouchers/membership';
+import { breathe } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { useStatusContext } from '../connection/router-data';
 import { useRouterBatches } from '../connection/use-router-batches';
@@ -33,13 +34,15 @@ export function useListing(all: readonly HotspotUser[] | undefined): Listing | u
   useEffect(() => {
     if (!source) return;
     const turn = ++turns.current.begun;
-    void list(source, context).then((entries) => {
-      if (turn < turns.current.shown) return;
-      turns.current.shown = turn;
-      startTransition(() =>
-        setListing({ entries, whole: source === all, hasStatuses: context !== undefined }),
-      );
-    });
+    void breathe()
+      .then(() => list(source, context))
+      .then((entries) => {
+        if (turn < turns.current.shown) return;
+        turns.current.shown = turn;
+        startTransition(() =>
+          setListing({ entries, whole: source === all, hasStatuses: context !== undefined }),
+        );
+      });
   }, [list, source, all, context]);
   return source && listing;
 }

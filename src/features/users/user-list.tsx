@@ -1,8 +1,7 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_FILTER, type UserFilter } from '@/hotspot/users/user-list';
 import { ListTools } from '@/ui/list-tools';
-import { useLinkState } from '../connection/connection';
 import { QueryView } from '../connection/query-view';
 import type { Listing } from './use-listed-users';
 import { UserFilters } from './user-filters';
@@ -31,16 +30,12 @@ export function UserList({ listing, error, refetch, ...list }: Props): ReactNode
     () => <UserFilters {...{ entries, kind, profile, batchKey }} onChange={change} />,
     [entries, kind, profile, batchKey, change],
   );
-  // The empty list is built just after the screen, while the link is still bringing the first rows.
-  const ahead = useDeferredValue(true, false);
-  const down = useLinkState(({ failure }) => failure !== undefined);
-  const data = listing ?? (ahead && !down && !error ? NOTHING_YET : undefined);
   return (
     <>
       <ListTools search={filter.search} placeholder={t('searchHint')} onSearch={search}>
         {chips}
       </ListTools>
-      <QueryView query={{ data, error, refetch }}>
+      <QueryView query={{ data: listing, error, refetch }} meanwhile={NOTHING_YET}>
         {(shown) => <UserResults {...list} listing={shown} filter={filter} onClearFilter={clear} />}
       </QueryView>
     </>

@@ -15,7 +15,8 @@ import { UnfinishedBatches } from '../vouchers/unfinished-batches';
 import type { Listing } from './use-listed-users';
 import { useRowWords } from './use-row-words';
 import type { Selection } from './use-selection';
-import { UserTitles, UserRow, type RowActions } from './user-row';
+import { UserRow, type RowActions } from './user-row';
+import { UserTitles } from './user-row-content';
 
 export interface ListProps {
   selection: Selection;

@@ -1,16 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/button';
-import { Cells, ColumnTitles } from '@/ui/columns';
+import { useCurrent } from '@/ui/hooks/use-current';
 import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
 import { space, TARGET, themedStyles } from '@/ui/theme';
-import { StatusBadge } from './status-badge';
 import { SwipeToDelete } from './swipe-to-delete';
 import type { RowWords } from './use-row-words';
+import { ShownUser, UserCells, UserLines, useShownUser } from './user-row-content';
 
 export interface RowActions {
   open: (user: HotspotUser) => void;
@@ -28,90 +26,45 @@ interface Props {
   words: (entry: ListedUser) => RowWords;
 }
 
-export const UserRow = memo(function UserRow({ entry, wide, selected, actions, words }: Props): ReactNode {
+export const UserRow = memo(function UserRow({ entry, words, ...frame }: Props): ReactNode {
+  const { user, status } = entry;
+  return (
+    <ShownUser value={{ user, status, ...words(entry) }}>
+      <Frame {...frame} user={useCurrent(user)} />
+    </ShownUser>
+  );
+});
+
+type FrameProps = Omit<Props, 'entry' | 'words'> & { user: () => HotspotUser };
+
+const Frame = memo(function Frame({ user, wide, selected, actions }: FrameProps): ReactNode {
   const styles = useStyles();
-  const { user } = entry;
   const selecting = selected !== undefined;
   const { remove } = actions;
-  const onDelete = remove && !selecting ? () => remove(user) : undefined;
-  const said = words(entry);
+  const onDelete = remove && !selecting ? () => remove(user()) : undefined;
   return (
     <SwipeToDelete onDelete={onDelete} style={[styles.row, selected && styles.washed]}>
       <Pressable
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={selected}
-        onPress={() => (selecting ? actions.toggle : actions.open)(user)}
-        onLongPress={() => actions.toggle(user)}
+        onPress={() => (selecting ? actions.toggle : actions.open)(user())}
+        onLongPress={() => actions.toggle(user())}
         style={({ pressed }) => [styles.body, pressed && styles.washed, !onDelete && styles.withoutBin]}
       >
-        {wide ? <UserCells entry={entry} said={said} /> : <Lines entry={entry} said={said} />}
+        {wide ? <UserCells /> : <UserLines />}
         {selecting && (
           <View style={styles.tick}>
             <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} color="accent" />
           </View>
         )}
       </Pressable>
-      {onDelete && <IconButton icon="trash-can-outline" label={said.remove} onPress={onDelete} />}
+      {onDelete && <Bin onPress={onDelete} />}
     </SwipeToDelete>
   );
 });
 
-interface Content {
-  entry: ListedUser;
-  said: RowWords;
-}
-
-function Lines({ entry: { user, status }, said }: Content): ReactNode {
-  const styles = useStyles();
-  return (
-    <>
-      <View style={styles.line}>
-        <Text kind="strong" style={styles.shrinks}>
-          {user.name}
-        </Text>
-        {status && <StatusBadge status={status} disabled={user.disabled} />}
-      </View>
-      <Usage profile={said.profile} usage={said.usage} />
-      {said.comment ? (
-        <Text kind="small" color="muted" numberOfLines={2}>
-          {said.comment}
-        </Text>
-      ) : null}
-    </>
-  );
-}
-
-/** The vouchers of a batch mostly agree in this line, so a reused row can keep it. */
-const Usage = memo(function Usage({ profile, usage }: Pick<RowWords, 'profile' | 'usage'>): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.line}>
-      <Text kind="label" color="accent" style={styles.shrinks}>
-        {profile}
-      </Text>
-      <Text kind="small" style={styles.shrinks}>
-        {usage}
-      </Text>
-    </View>
-  );
-});
-
-const COLUMNS = { name: 3, profile: 3, used: 2, limit: 2.5, comment: 6, status: 3 };
-
-function UserCells({ entry, said }: Content): ReactNode {
-  const { user } = entry;
-  const name = (
-    <Text kind="strong" style={useStyles().shrinks}>
-      {user.name}
-    </Text>
-  );
-  const status = entry.status && <StatusBadge status={entry.status} disabled={user.disabled} />;
-  return <Cells<keyof typeof COLUMNS> shares={COLUMNS} cells={{ ...said, name, status }} />;
-}
-
-export function UserTitles(): ReactNode {
-  const { t } = useTranslation('users');
-  return <ColumnTitles shares={COLUMNS} titleOf={(column) => t(`columns.${column}`)} end={TARGET} />;
+function Bin({ onPress }: { onPress: () => void }): ReactNode {
+  return <IconButton icon="trash-can-outline" label={useShownUser().binLabel} onPress={onPress} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -140,13 +93,5 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  shrinks: { flexShrink: 1 },
   washed: { backgroundColor: colors.wash },
 }));

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button, IconButton } from '@/ui/button';
+import { useCurrent } from '@/ui/hooks/use-current';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { AddButton } from '../connection/add-button';
 import { useGo } from '../connection/connection';
@@ -115,14 +116,13 @@ function useRowActions(
   canWrite: boolean,
   handlers: Record<keyof RowActions, (user: HotspotUser) => void>,
 ): RowActions {
-  const latest = useRef(handlers);
-  useEffect(() => void (latest.current = handlers));
+  const current = useCurrent(handlers);
   return useMemo(
     () => ({
-      open: (user) => latest.current.open(user),
-      toggle: (user) => latest.current.toggle(user),
-      remove: canWrite ? (user) => latest.current.remove(user) : undefined,
+      open: (user) => current().open(user),
+      toggle: (user) => current().toggle(user),
+      remove: canWrite ? (user) => current().remove(user) : undefined,
     }),
-    [canWrite],
+    [canWrite, current],
   );
 }

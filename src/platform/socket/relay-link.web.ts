@@ -14,8 +14,7 @@ function dial(offered: string): Promise<WebSocket> {
   });
 }
 
-/** Opens a WebSocket to the relay that served this page. */
-export async function openRelayLink(): Promise<WebSocket> {
+async function dialAnew(): Promise<WebSocket> {
   try {
     return await dial((token ??= tokenIn(document)));
   } catch {
@@ -24,4 +23,18 @@ export async function openRelayLink(): Promise<WebSocket> {
     token = tokenIn(new DOMParser().parseFromString(page, 'text/html'));
     return dial(token);
   }
+}
+
+let spare: WebSocket | undefined;
+
+/** Opens a WebSocket to the relay that served this page. One is kept ready, so that a tap on a router waits for none. */
+export async function openRelayLink(): Promise<WebSocket> {
+  const ready = spare;
+  spare = undefined;
+  const link = ready?.readyState === WebSocket.OPEN ? ready : await dialAnew();
+  dial(token ?? '').then(
+    (next) => (spare ? next.close() : (spare = next)),
+    () => undefined,
+  );
+  return link;
 }

@@ -35,7 +35,8 @@ const ANY_DEVICE = '00:00:00:00:00:00';
 /** The router keeps a row of its own for trial users' counters, which is nobody's voucher. */
 export const isCustomer = ({ name }: Pick<HotspotUser, 'name'>): boolean => name !== 'default-trial';
 
-const listShape = type({
+// Each shape is made from plain fields, which takes a fraction of the time that combining shapes does.
+const LISTED = {
   '.id': 'string',
   'name?': 'string',
   'profile?': 'string',
@@ -46,7 +47,9 @@ const listShape = type({
   'bytes-out?': 'string',
   'limit-uptime?': 'string',
   'limit-bytes-total?': 'string',
-});
+} as const;
+
+const listShape = type(LISTED);
 
 function readUser(row: typeof listShape.infer): HotspotUser {
   const uptime = readDuration(row.uptime ?? '0');
@@ -69,14 +72,14 @@ function readUser(row: typeof listShape.infer): HotspotUser {
 export const users = defineMenu(PATH, listShape, readUser, isCustomer);
 
 /** The cheapest way to learn which names are in use. */
-export const userNames = defineMenu(PATH, listShape.pick('.id', 'name'), (row) => ({
+export const userNames = defineMenu(PATH, type({ '.id': 'string', 'name?': 'string' }), (row) => ({
   id: row['.id'],
   name: row.name ?? '',
 }));
 
 export const userDetails = defineMenu(
   PATH,
-  listShape.and({ 'password?': 'string', 'mac-address?': 'string', 'server?': 'string' }),
+  type({ ...LISTED, 'password?': 'string', 'mac-address?': 'string', 'server?': 'string' }),
   (row): UserDetail => ({
     ...readUser(row),
     password: /^\*+$/.test(row.password ?? '*') ? undefined : row.password,

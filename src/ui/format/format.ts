@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { MONEY_UNIT, type Money } from '@/hotspot/money';
+import { remembered } from '@/lib/remembered';
 import { durationParts } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 
@@ -30,19 +31,6 @@ type TimeStyle = keyof typeof TIME_STYLES;
 
 const BYTE_UNITS = ['B', 'KiB', 'MiB', 'GiB', 'TiB'];
 
-/** Building an Intl formatter costs far more than using one, and lists format on every row. */
-function remembered<Options, Formatter>(
-  build: (options: Options) => Formatter,
-): (options: Options) => Formatter {
-  const built = new Map<string, Formatter>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const formatter = built.get(key) ?? build(options);
-    built.set(key, formatter);
-    return formatter;
-  };
-}
-
 export function currencyDecimals(currency: string): number {
   if (!currency) return 2;
   return (
@@ -51,6 +39,7 @@ export function currencyDecimals(currency: string): number {
 }
 
 export function createFormat(locale: string, t: TFunction): Format {
+  // Building an Intl formatter costs far more than using one, and lists format on every row.
   const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
   const times = remembered(
     (options: Intl.DateTimeFormatOptions) =>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem 
 import { useIsFocused } from 'expo-router';
 import {
   Activity,
+  startTransition,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -29,9 +30,9 @@ const FEW_PASSES = { initialDrawBatchSize: 8 };
 /** The list would otherwise hold its old first row in place, and hide a new one above it. */
 const FROM_THE_TOP = { disabled: true };
 const NONE: never[] = [];
-const DRAWN_AHEAD = 150;
+const DRAWN_AHEAD = 200;
 /** The list goes through all of its items at every change, so it is given more only as they are scrolled to. */
-const FIRST_REACH = 250;
+const FIRST_REACH = 60;
 const REACH_GROWTH = 4;
 
 /**
@@ -45,13 +46,18 @@ export function LongList<Item>({ ref, data = NONE, renderItem, ...props }: Props
   const reached = useMemo(() => data.slice(0, reach), [data, reach]);
   /** How many rows have been seen to fit at the top. It starts at none, so that the first rows all wait. */
   const fitting = useRef(0);
+  const [filled, setFilled] = useState(false);
+  const noteFilled = useCallback(() => startTransition(() => setFilled(true)), []);
   const renderCell = useCallback<ListRenderItem<Item>>(
     (row) => (
-      <ListCell canWait={row.index >= fitting.current && !list.current?.getAbsoluteLastScrollOffset()}>
+      <ListCell
+        onFilled={noteFilled}
+        canWait={row.index >= fitting.current && !list.current?.getAbsoluteLastScrollOffset()}
+      >
         {renderItem?.(row)}
       </ListCell>
     ),
-    [renderItem],
+    [renderItem, noteFilled],
   );
   const countFitting = (): void => {
     if (!list.current || data.length === 0 || list.current.getAbsoluteLastScrollOffset() > 0) return;
@@ -81,9 +87,9 @@ export function LongList<Item>({ ref, data = NONE, renderItem, ...props }: Props
         renderItem={renderCell}
         onCommitLayoutEffect={countFitting}
         overrideProps={FEW_PASSES}
-        drawDistance={DRAWN_AHEAD}
+        drawDistance={filled ? DRAWN_AHEAD : 0}
         maintainVisibleContentPosition={FROM_THE_TOP}
-        onEndReachedThreshold={4}
+        onEndReachedThreshold={2}
         onEndReached={() => reach < data.length && setReach(reach * REACH_GROWTH)}
       />
     </Activity>

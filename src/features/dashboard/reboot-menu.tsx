@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu } from '@/ui/action-menu';
+import { useAccess } from '../connection/use-access';
+
+export function RebootMenu({ onReboot }: { onReboot: () => void }): ReactNode {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { canWrite } = useAccess();
+  return (
+    <ActionMenu
+      onSign
+      label={t('common:moreActions')}
+      actions={[
+        {
+          label: t('reboot.action'),
+          icon: 'restart',
+          kind: 'danger',
+          disabled: !canWrite,
+          onPress: onReboot,
+        },
+      ]}
+    />
+  );
+}
