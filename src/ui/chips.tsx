@@ -27,7 +27,7 @@ export function Chip({ label, selected, icon, onPress, 'aria-label': name = labe
   return (
     // In a browser a Pressable would draw the chip again for each change of focus, ahead of the list that it filters.
     <TouchableOpacity
-      role="button"
+      accessibilityRole="button"
       aria-label={name}
       {...pressedState(selected)}
       onPress={() => onPress()}

@@ -14,7 +14,7 @@ function endless(start, piece) {
   return async () => first.pop() ?? chunk;
 }
 
-const rest = (start, piece) => readReply(200, endless(start, Buffer.from(piece)), undefined);
+const rest = (start, piece) => readReply(200, endless(start, Buffer.from(piece)), {});
 
 function api(start, piece) {
   const link = { read: endless(start, piece), write() {}, close() {} };

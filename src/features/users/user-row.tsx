@@ -49,7 +49,12 @@ const Frame = memo(function Frame({ user, wide, selected, actions }: FrameProps)
         aria-checked={selected}
         onPress={() => (selecting ? actions.toggle : actions.open)(user())}
         onLongPress={() => actions.toggle(user())}
-        style={({ pressed }) => [styles.body, pressed && styles.washed, !onDelete && styles.withoutBin]}
+        style={({ pressed }) => [
+          styles.body,
+          wide && styles.inColumns,
+          pressed && styles.washed,
+          !onDelete && styles.withoutBin,
+        ]}
       >
         {wide ? <UserCells /> : <UserLines />}
         {selecting && (
@@ -83,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: space.lg,
     paddingVertical: space.sm,
   },
+  inColumns: { flexDirection: 'row', alignItems: 'center' },
   withoutBin: { paddingEnd: TARGET },
   tick: {
     position: 'absolute',
