@@ -1,18 +1,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { heavyWidth } from './heavy-width';
 import { Text } from './text';
 import { useFontScale, useTextStyle } from './text-size';
-
-/** In the heavy face, as a share of the font size. */
-const LETTER_WIDTH = { digit: 0.68, narrow: 0.3, wide: 0.95, other: 0.66 };
-
-function letterWidth(letter: string): number {
-  if (/\d/.test(letter)) return LETTER_WIDTH.digit;
-  if (/[\s.,:'il]/.test(letter)) return LETTER_WIDTH.narrow;
-  return /[mwMW@%]/.test(letter) ? LETTER_WIDTH.wide : LETTER_WIDTH.other;
-}
-
-const widthOf = (text: string): number => [...text].reduce((sum, letter) => sum + letterWidth(letter), 0);
 
 interface Props extends ComponentProps<typeof Text> {
   kind: 'hero' | 'figure';
@@ -29,8 +19,9 @@ export function FittedText({ style, twin = '', ...text }: Props): ReactNode {
   const [room, setRoom] = useState(Infinity);
   const { fontSize, lineHeight } = useTextStyle(text.kind);
   const drawn = useTextStyle(text.kind, 1).fontSize * useFontScale();
-  const needed = Math.max(widthOf(text.children), widthOf(twin)) * drawn;
-  const share = Math.max(Math.min(1, room / needed), SMALLEST / drawn);
+  const needed = Math.max(heavyWidth(text.children), heavyWidth(twin)) * drawn;
+  const spacing = (StyleSheet.flatten(style)?.letterSpacing ?? 0) * text.children.length;
+  const share = Math.max(Math.min(1, (room - spacing) / needed), SMALLEST / drawn);
   const fitted = share < 1 && { fontSize: fontSize * share, lineHeight: lineHeight * share };
   return (
     <View
