@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -10,9 +12,15 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// Ciphers call across modules in their innermost loops, where finding the module each time makes them four times slower.
+const ciphers = join(__dirname, 'node_modules/@noble');
+const blockList = Object.fromEntries(
+  readdirSync(ciphers, { recursive: true }).map((file) => [join(ciphers, file), true]),
+);
+
 // A module runs when it is first used, not when its screen's file loads. That spreads the work of opening a screen.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;

@@ -1,4 +1,4 @@
-const SLICE_MS = 16;
+const SLICE_MS = 10;
 /** Timers stop while a phone app is in the background, so a job this short waits for none. */
 const BRIEF_MS = 2;
 const CLOCK_CHECK_EVERY = 64;

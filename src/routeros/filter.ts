@@ -1,3 +1,4 @@
+import { filterInSlices } from '@/lib/in-slices';
 import type { Command, Row } from './command';
 import type { Send } from './transport';
 
@@ -31,11 +32,15 @@ export function withFilter(send: Send): Send {
     }
     if (command.verb !== 'print') return send(command, options);
 
-    const keep = matcher(wanted, command.routerFilters);
+    const matches = matcher(wanted, command.routerFilters);
     const { onRows } = options;
-    const rows = await send(command, { ...options, onRows: onRows && ((some) => onRows(keep(some))) });
-    if (!counts) return keep(rows);
-    return rows[0]?.ret === undefined ? [{ ret: String(keep(rows).length) }] : rows;
+    const rows = await send(command, {
+      ...options,
+      onRows: onRows && ((some) => onRows(some.filter(matches))),
+    });
+    if (counts && rows[0]?.ret !== undefined) return rows;
+    const kept = wanted.length > 0 ? await filterInSlices(rows, matches) : rows;
+    return counts ? [{ ret: String(kept.length) }] : kept;
   };
 }
 
@@ -54,11 +59,7 @@ function spellings(field: string, value: string): (string | undefined)[] {
   return value === 'yes' || value === 'true' ? ['true', 'yes'] : ['false', 'no', undefined];
 }
 
-function matcher(
-  wanted: [string, readonly string[]][],
-  unsentPasses = false,
-): (rows: readonly Row[]) => Row[] {
-  if (wanted.length === 0) return (rows) => [...rows];
+function matcher(wanted: [string, readonly string[]][], unsentPasses = false): (row: Row) => boolean {
   const tests = wanted.map(([field, values]) => ({
     field,
     accepted: new Set([
@@ -66,5 +67,5 @@ function matcher(
       ...(unsentPasses ? [undefined] : []),
     ]),
   }));
-  return (rows) => rows.filter((row) => tests.every(({ field, accepted }) => accepted.has(row[field])));
+  return (row) => tests.every(({ field, accepted }) => accepted.has(row[field]));
 }

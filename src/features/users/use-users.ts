@@ -1,7 +1,8 @@
 import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type { StatusContext } from '@/hotspot/voucher-status';
 import type { HotspotUser } from '@/routeros/menus/users';
+import { useUnhurried } from '@/ui/hooks/use-unhurried';
 import { useConnection } from '../connection/connection';
 import { useReadAhead, useRouterQuery, type Options } from '../connection/use-router-query';
 import { UserTable, USERS_KEY } from './user-table';
@@ -31,7 +32,10 @@ export function useReadUsersAhead(): () => void {
 /** The users so far, during the first read. They are not the whole table, and not enough for a status. */
 export function useArrivingUsers(): readonly HotspotUser[] | undefined {
   const table = useUserTable();
-  return useSyncExternalStore(table.subscribe, () => table.arriving);
+  return useUnhurried(
+    table.subscribe,
+    useCallback(() => table.arriving, [table]),
+  );
 }
 
 /** For a screen that judges the table's users by this context. */

@@ -12,7 +12,8 @@ export const USERS_KEY = ['users'];
 type Edits = ReadonlyMap<string, HotspotUser | undefined>;
 type Online = StatusContext['sessionsByUser'];
 
-const SHOW_EVERY_MS = 250;
+/** Each showing starts the list's drawing afresh, and a slow phone must have time to finish one. */
+const SHOW_EVERY_MS = 1500;
 
 /** New users go first, where the person who made them will look. */
 function withEdits(all: HotspotUser[], edits: Edits): HotspotUser[] {

@@ -1,5 +1,5 @@
 import { chunksOf } from '@/lib/chunks';
-import { breathe, inSlices } from '@/lib/in-slices';
+import { breathe, filterInSlices, inSlices } from '@/lib/in-slices';
 import { Listeners } from '@/lib/listeners';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { randomId } from '@/platform/random';
@@ -8,7 +8,7 @@ import { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { salesMarks, salesPages, type SalesMark, type SalesPage } from '@/storage/tables/sales';
 import { Ledger } from './ledger';
-import { recordKey } from './sale';
+import { RecordSet } from './record-set';
 
 const PAGE_SIZE = 500;
 /** Keeps each write, and the checking of it, short. */
@@ -64,14 +64,16 @@ export class SalesBook {
 
   /** Saves those of the records that are new, and with the last of them the state of the router's list. */
   async keep(records: Iterable<string>, onRouter: number, seen: RouterList | undefined): Promise<void> {
-    const unsaved = new Map<string, string>();
-    await inSlices(records, (record) => this.ledger.has(record) || unsaved.set(recordKey(record), record));
-    const waiting = [...unsaved.values()];
+    const unsaved = new RecordSet();
+    const waiting = await filterInSlices(
+      records,
+      (record) => !this.ledger.has(record) && unsaved.add(record),
+    );
     const phoneOnly = Math.max(0, this.ledger.size + waiting.length - onRouter);
     do {
       const some = waiting.splice(0, PAGE_SIZE * PAGES_PER_WRITE);
       await this.write(some, { phoneOnly, seen: waiting.length === 0 ? seen : undefined });
-      if (waiting.length > 0) await breathe();
+      if (some.length > PAGE_SIZE) await breathe();
     } while (waiting.length > 0);
     this.settledSize = this.ledger.size;
     this.listeners.notify();

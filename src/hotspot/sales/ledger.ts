@@ -2,7 +2,8 @@ import { inSlices } from '@/lib/in-slices';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { Money } from '../money';
 import { dayOf, EARLIEST_REAL_TIME, type DayRange } from './days';
-import { readSale, recordKey, type Sale } from './sale';
+import { RecordSet } from './record-set';
+import { readSale, type Sale } from './sale';
 
 export interface Total {
   count: number;
@@ -12,28 +13,37 @@ export interface Total {
 /** The phone's sales records in memory, each held once and filed by day. It only grows. */
 export class Ledger {
   readonly unreadable: string[] = [];
-  private readonly keys = new Set<string>();
+  private readonly records = new RecordSet();
   private readonly byDay = new Map<WallTime, { sales: Sale[]; amount: Money }>();
+  private readonly texts = new Map<string, string>();
 
   /** Counts unreadable records too. */
   get size(): number {
-    return this.keys.size;
+    return this.records.size;
   }
 
   has(record: string): boolean {
-    return this.keys.has(recordKey(record));
+    return this.records.has(record);
   }
 
   add(record: string): void {
-    const key = recordKey(record);
-    if (this.keys.has(key)) return;
-    this.keys.add(key);
+    if (!this.records.add(record)) return;
     const sale = readSale(record);
     if (!sale) return void this.unreadable.push(record);
+    sale.validity = this.shared(sale.validity);
+    sale.profile = this.shared(sale.profile);
+    sale.comment = this.shared(sale.comment);
     const day = this.byDay.get(dayOf(sale.at)) ?? { sales: [], amount: 0 };
     day.sales.push(sale);
     day.amount += sale.price;
     this.byDay.set(dayOf(sale.at), day);
+  }
+
+  /** Thousands of sales have the same plan and batch, and one copy of each text serves them all. */
+  private shared(text: string): string {
+    const known = this.texts.get(text);
+    if (known === undefined) this.texts.set(text, text);
+    return known ?? text;
   }
 
   /** The days that have sales, oldest first. */

@@ -22,12 +22,24 @@ export const FIELD_SEPARATOR = '-|-';
 const MAC_FIELD = 5;
 const MAC_ADDRESS = /^[\da-f]{2}(?::[\da-f]{2}){5}$/i;
 
+/** Chromium's `split` files every piece in one table, which freezes the screen when it grows or is collected. */
+function fieldsOf(record: string): string[] {
+  const fields: string[] = [];
+  let start = 0;
+  for (let end; (end = record.indexOf(FIELD_SEPARATOR, start)) >= 0; start = end + FIELD_SEPARATOR.length) {
+    fields.push(record.slice(start, end));
+  }
+  fields.push(record.slice(start));
+  return fields;
+}
+
 /** Undefined for a record without a readable date, time or price. */
 export function readSale(record: string): Sale | undefined {
-  const fields = record.split(FIELD_SEPARATOR);
+  const fields = fieldsOf(record);
   // A user's name may hold the separator, which moves every later field.
-  const found = fields.findIndex((field, index) => index >= MAC_FIELD && MAC_ADDRESS.test(field));
-  const mac = found < 0 ? MAC_FIELD : found;
+  let mac = MAC_FIELD;
+  while (mac < fields.length && !MAC_ADDRESS.test(fields[mac] ?? '')) mac++;
+  if (mac >= fields.length) mac = MAC_FIELD;
   const at = readWallTime(fields[0] ?? '', fields[1] ?? '');
   const priceText = fields[mac - 2];
   const price = priceText === undefined ? undefined : readMoney(priceText || '0');

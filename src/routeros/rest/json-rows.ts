@@ -2,8 +2,11 @@ import type { Row } from '../command';
 import { malformedReply } from '../failure';
 import { LIMITS, refuseOver } from '../limits';
 
-/** Stands for the rows already taken, so that the rest is still a JSON array. */
-const TAKEN = '[0';
+/**
+ * Stands for the rows already taken, so that the rest is still a JSON array. Given only Latin text, Chromium's parser
+ * would file every short value in one table, which freezes the screen when it grows or is collected.
+ */
+const TAKEN = '["…"';
 
 /**
  * Reads a JSON reply as it arrives. Text cut after a closing brace parses only if that brace really ends
