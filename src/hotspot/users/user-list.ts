@@ -64,7 +64,7 @@ export function filterUsers(
   const ofKind = KINDS[kind];
   return entries.filter(
     (entry) =>
-      entry.searchText.includes(text) &&
+      (text === '' || entry.searchText.includes(text)) &&
       (profile === undefined || entry.user.profile === profile) &&
       (batchKey === undefined || entry.batchKey === batchKey) &&
       ofKind(entry),

@@ -30,7 +30,7 @@ const FEW_PASSES = { initialDrawBatchSize: 8 };
 /** The list would otherwise hold its old first row in place, and hide a new one above it. */
 const FROM_THE_TOP = { disabled: true };
 const NONE: never[] = [];
-const DRAWN_AHEAD = 200;
+const DRAWN_AHEAD = 150;
 /** The list goes through all of its items at every change, so it is given more only as they are scrolled to. */
 const FIRST_REACH = 60;
 const REACH_GROWTH = 4;
