@@ -1,12 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { openSalesBook, type SalesBook } from '@/hotspot/sales/book';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
 import { copySales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { Run } from '@/routeros/command';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { clockOffsets, salesMarks } from '@/storage/tables/sales';
-import { useUnhurried } from '@/ui/hooks/use-unhurried';
 import { useRecord, useStorage } from '@/ui/stored';
 import { useConnection } from '../connection/connection';
 import { useRouterQuery } from '../connection/use-router-query';
@@ -32,8 +31,8 @@ export function useSalesBook(): UseQueryResult<SalesBook> {
     reopenIfReplaced();
     return storage.subscribe(salesMarks, reopenIfReplaced);
   }, [storage, book, refetch]);
-  const progress = useCallback(() => `${book?.version()} ${book?.seen?.wholeAt}`, [book]);
-  useUnhurried(book?.subscribe ?? nothingToFollow, progress);
+  // Screens read the book itself as they draw, so React must learn of a change at once, or it may skip their effects.
+  useSyncExternalStore(book?.subscribe ?? nothingToFollow, () => `${book?.version()} ${book?.seen?.wholeAt}`);
   return query;
 }
 

@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 /**
  * Follows a value outside React, as `useSyncExternalStore` does, but lets React pause while it draws a change.
- * Both functions must keep their identity.
+ * Both functions must keep their identity. Draw only from the result, never from the source itself.
  */
 export function useUnhurried<Value>(
   subscribe: (onChange: () => void) => () => void,
