@@ -1,7 +1,6 @@
 /** Each layer of src/ may import only those after it. */
-const layers = ['app', 'features', 'ui', 'hotspot', 'routeros', 'storage', 'platform', 'lib'];
+const layers = ['app', 'features', 'connection', 'ui', 'hotspot', 'routeros', 'storage', 'platform', 'lib'];
 
-const tests = '\\.test\\.tsx?$';
 const nodeSide = '^simulator/(cli|listeners/)';
 const packages = (names) => `(^|/)node_modules/(${names.join('|')})/`;
 
@@ -36,19 +35,19 @@ const rules = [
   },
   {
     name: 'screens-use-no-transport',
-    from: { path: '^src/(app|features|ui)/' },
+    from: { path: '^src/(app|features|connection|ui)/' },
     to: { path: ['^src/routeros/(rest|api)/', '^src/platform/(socket|http)/', packages(['axios'])] },
   },
   {
     name: 'lists-are-long-lists',
     comment: 'Hidden in a browser, a bare FlashList mounts every row.',
-    from: { path: '^src/', pathNot: '^src/ui/long-list' },
+    from: { path: '^src/', pathNot: '^src/ui/lists/long-list' },
     to: { path: packages(['@shopify/flash-list']) },
   },
   {
     name: 'toasts-keep-reading-order',
     comment: 'Screens call `showToast`, which keeps an Arabic sentence in order.',
-    from: { path: '^src/features/' },
+    from: { path: '^src/(features|connection)/' },
     to: { path: '^src/platform/toast/' },
   },
   {
@@ -81,14 +80,28 @@ const rules = [
     to: { path: ['^test/', testTools] },
   },
   { name: 'no-cycles', from: {}, to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } } },
+  {
+    name: 'no-folder-cycles',
+    comment: 'Folders import each other in one direction.',
+    scope: 'folder',
+    from: { path: '^src/(hotspot|features|routeros)/' },
+    to: { circular: true },
+  },
+  {
+    name: 'shared-files-come-first',
+    comment: 'The files at the top of a layer are what its folders share.',
+    from: { path: '^src/(hotspot|routeros)/[^/]+$' },
+    to: { path: '^src/$1/[^/]+/', pathNot: '^src/routeros/values/' },
+  },
   { name: 'no-undeclared', from: {}, to: { dependencyTypes: ['npm-no-pkg', 'npm-unknown'] } },
   { name: 'no-unresolved', from: {}, to: { couldNotResolve: true } },
 ];
 
 module.exports = {
-  forbidden: rules.map((rule) => ({ ...rule, severity: 'error', from: withoutTests(rule.from) })),
+  forbidden: rules.map((rule) => ({ ...rule, severity: 'error' })),
   options: {
     doNotFollow: { path: ['node_modules', '^test/'] },
+    exclude: { path: '\\.test\\.tsx?$' },
     tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
@@ -98,7 +111,3 @@ module.exports = {
     },
   },
 };
-
-function withoutTests({ pathNot = [], ...from }) {
-  return { ...from, pathNot: [tests, pathNot].flat() };
-}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { batchOrigin, hasVoucherComment } from './comment/origin';
+import { readStamp, writeStamp } from './comment/stamp';
 import { NO_TERMS, readPlanHeader, writePlanHeader } from './plan';
-import { readStamp, writeStamp } from './stamp';
-import { batchOrigin, hasVoucherComment } from './voucher-origin';
 
 describe('stamps', () => {
   test.each(['mar/15/2026 14:05:09', '2026-03-15 14:05:09', 'mar/15/2026 14:05:09 X paid\ncash'])(

@@ -7,7 +7,7 @@ const CLOCK_CHECK_EVERY = 64;
 let slice: { began: number; over: Promise<void> } | undefined;
 
 /** Lets the screen draw and take taps. */
-export function breathe(): Promise<void> {
+export function yieldToScreen(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
@@ -17,7 +17,7 @@ export function pacer(): () => Promise<void> | undefined {
   return () => {
     const now = performance.now();
     // A timer that is set as the slice begins is already due when it ends.
-    slice ??= { began: now, over: breathe().then(() => (slice = undefined)) };
+    slice ??= { began: now, over: yieldToScreen().then(() => (slice = undefined)) };
     return now - slice.began >= SLICE_MS && now - started >= BRIEF_MS ? slice.over : undefined;
   };
 }

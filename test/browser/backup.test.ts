@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { PROFILES } from '@simulator/core/paths';
 import { PASSPHRASE } from '@test/support/backups';
 import { startBrowserApp } from '@test/support/browser';
@@ -7,6 +6,7 @@ import { addAndOpenRouter, button, choose, fill, openTab, press, routerCard } fr
 import { DAY_PLAN, salesOf } from '@test/support/plans';
 import { printedPdf, scanQrCodes } from '@test/support/printed-pages';
 import { simulate } from '@test/support/simulators';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 
 let app;
 beforeAll(async () => void (app = await startBrowserApp()));

@@ -1,5 +1,5 @@
-import { heavyWidth } from '@/ui/heavy-width';
 import { startBrowserApp } from '@test/support/browser';
+import { heavyWidth } from '@/ui/text/heavy-width';
 
 test('no letter of a code or an amount is wider than the room that is made for it', async () => {
   const app = await startBrowserApp();

@@ -1,12 +1,11 @@
-import { readUser } from '@/hotspot/diagnosis/lookup';
-import { cardOf } from '@/hotspot/diagnosis/past';
-import { keepOutOfStock, renew } from '@/hotspot/diagnosis/renew';
-import { addTime } from '@/hotspot/diagnosis/top-up';
+import { deleteOnPurpose } from '@/hotspot/batches/deletions';
+import { readUser } from '@/hotspot/check/lookup';
+import { keepOutOfStock, renew } from '@/hotspot/check/renew';
+import { addTime } from '@/hotspot/check/top-up';
 import { unusedOf, voidUnused } from '@/hotspot/stock/unused';
 import { removeUsers } from '@/hotspot/users/change-users';
 import { isSpent, removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
-import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
-import { batchMembers } from '@/hotspot/vouchers/membership';
+import { issuedCodes } from '@/hotspot/voucher/issued';
 import { pick } from './events';
 import { demand, isRehearsal, isStamped, purchase, USERS } from './model';
 import { judgeUsers, listStock, listUsers, names, ourBatches } from './screens';
@@ -51,7 +50,7 @@ export async function bulkDelete(scene, choice) {
 
 export async function deleteFinished(scene) {
   const targets = (await judgeUsers(scene)).flatMap(({ user, status }) => (isSpent(status) ? [user] : []));
-  const remove = () => removeFinishedVouchers(scene.app.run, targets, batchMembers(ourBatches(scene)));
+  const remove = () => removeFinishedVouchers(scene.app, targets);
   await deleteChosen(
     scene,
     targets,
@@ -85,7 +84,7 @@ async function fixOne(scene, choice, fix) {
 
 export const renewOne = (scene, choice) =>
   fixOne(scene, choice, async (shown) => {
-    await keepOutOfStock(scene.app.storage, cardOf(shown.name, ourBatches(scene)));
+    await keepOutOfStock(scene.app.storage, issuedCodes(ourBatches(scene)).get(shown.name));
     return renew(scene.app.run, shown, { profile: shown.profile, timeLimit: TIME_LIMIT, dataLimit: 0 });
   });
 

@@ -1,11 +1,11 @@
-import { cutOffSales } from '@/hotspot/stock/counter-sales';
-import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
-import { cancelSale, finishSale, sellVoucher } from '@/hotspot/stock/sell';
+import { openCodes } from '@/hotspot/batches/batch';
+import { cutOffCounterSales } from '@/hotspot/batches/counter-sales';
+import { createBatches } from '@/hotspot/batches/create-batches';
+import { closeBatches, resumeBatches } from '@/hotspot/batches/resume-batches';
+import { cancelCounterSale, finishCounterSale, sellVoucher } from '@/hotspot/counter/sell';
+import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { putBackVanished, writeOffVanished } from '@/hotspot/stock/settle-vanished';
-import { readUnusedVouchers } from '@/hotspot/stock/unused';
-import { openCodes } from '@/hotspot/vouchers/batch';
-import { createBatches } from '@/hotspot/vouchers/create-batches';
-import { closeBatches, resumeBatches } from '@/hotspot/vouchers/resume-batches';
+import { readUnusedCards } from '@/hotspot/stock/unused';
 import { profiles } from '@/routeros/menus/profiles';
 import { pick } from './events';
 import { listStock, names, ourBatches, showBatches, showTicket } from './screens';
@@ -38,7 +38,7 @@ export async function reprint(scene, choice) {
   const batch = pick((await listStock(scene)).batches, choice);
   if (!batch) return;
   await scene.confirm([], names(batch.vouchers));
-  for (const { code, password } of await readUnusedVouchers(scene.app, batch)) {
+  for (const { code, password } of await readUnusedCards(scene.app, batch)) {
     scene.show({ name: code, password, profile: scene.router.find('/ip/hotspot/user', code)?.profile });
   }
 }
@@ -67,9 +67,9 @@ export async function finishIssuing(scene, choice) {
     await (giveUp ? closeBatches : resumeBatches)(scene.app, ids);
     showBatches(scene, ids);
   }
-  for (const { id, codes } of cutOffSales(ourBatches(scene))) {
+  for (const { id, codes } of cutOffCounterSales(ourBatches(scene))) {
     await scene.confirm(giveUp ? names(codes) : []);
-    if (giveUp) await cancelSale(scene.app, id);
-    else showTicket(scene, await finishSale(scene.app, id));
+    if (giveUp) await cancelCounterSale(scene.app, id);
+    else showTicket(scene, await finishCounterSale(scene.app, id));
   }
 }

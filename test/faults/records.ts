@@ -6,8 +6,8 @@ import { writeBackup } from '@/hotspot/backup/write-backup';
 import { previewImport } from '@/hotspot/import/preview';
 import { readUserFile } from '@/hotspot/import/read-user-file';
 import { surveyRouter } from '@/hotspot/import/survey';
-import { openSalesBook } from '@/hotspot/sales/book';
 import { clearOldMonths, exportOldMonths, findOldMonths } from '@/hotspot/sales/clear';
+import { openSalesCopy } from '@/hotspot/sales/copy';
 import { addUsers } from '@/hotspot/users/add-users';
 import { memoryDatabase } from '@/platform/database/memory';
 import { readClock } from '@/routeros/menus/clock';
@@ -38,7 +38,7 @@ export function importFile(first, choice) {
   return untilFinished(first, async (scene) => {
     const { run, storage, routerId } = scene.app;
     const file = await readUserFile(bytes);
-    const survey = await surveyRouter(run, await openSalesBook(storage, routerId), file);
+    const survey = await surveyRouter(run, await openSalesCopy(storage, routerId), file);
     const { ready, missingProfiles } = await previewImport(file, survey, new Map());
     const wanted = ready
       .map(({ user }) => user)
@@ -57,15 +57,15 @@ export function importFile(first, choice) {
 
 export async function clearSales(scene, choice) {
   const { run, storage, routerId } = scene.app;
-  const book = await openSalesBook(storage, routerId);
-  const months = (await findOldMonths(run, book, await readClock(run))).slice(0, 1 + (choice % 3));
+  const salesCopy = await openSalesCopy(storage, routerId);
+  const months = (await findOldMonths(run, salesCopy, await readClock(run))).slice(0, 1 + (choice % 3));
   let inFile = [];
   const exported = await exportOldMonths(
     months,
     async (sales) => (inFile = sales.map(({ record }) => record)),
   );
   await scene.confirm(inFile);
-  await clearOldMonths(run, book, exported);
+  await clearOldMonths(run, salesCopy, exported);
 }
 
 export async function backUp(scene) {

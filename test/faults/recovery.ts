@@ -1,4 +1,4 @@
-import { cutOffSales } from '@/hotspot/stock/counter-sales';
+import { cutOffCounterSales } from '@/hotspot/batches/counter-sales';
 import { passTime } from './events';
 import { finishIssuing, settleVanished, unfinishedBatches } from './issuing';
 import { demand, isStamped, purchase, purchaseIn } from './model';
@@ -12,7 +12,8 @@ async function takeUpOffers(scene) {
   for (let round = 0; round < 2; round++) for (const attempt of [...unfinished]) await attempt(scene);
   await finishIssuing(scene, scene.world.serial);
   await settleVanished(scene);
-  const open = unfinished.size + unfinishedBatches(scene).length + cutOffSales(ourBatches(scene)).length;
+  const open =
+    unfinished.size + unfinishedBatches(scene).length + cutOffCounterSales(ourBatches(scene)).length;
   demand('recovers', open === 0, `${open} jobs are still unfinished`);
 }
 

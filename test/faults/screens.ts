@@ -1,12 +1,11 @@
-import { openSalesBook } from '@/hotspot/sales/book';
+import { confirmedUsers } from '@/hotspot/batches/batch';
+import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
+import { openSalesCopy } from '@/hotspot/sales/copy';
 import { syncSales } from '@/hotspot/sales/sync';
-import { readStatusContext } from '@/hotspot/status-context';
-import { readHistory } from '@/hotspot/stock/history';
-import { plansOnSale } from '@/hotspot/stock/plans-on-sale';
 import { takeStock } from '@/hotspot/stock/stock';
 import { readAllUsers } from '@/hotspot/users/read-users';
-import { voucherStatus } from '@/hotspot/voucher-status';
-import { confirmedVouchers } from '@/hotspot/vouchers/batch';
+import { readListEvidence, deviceRecords } from '@/hotspot/voucher/evidence';
+import { voucherStatus } from '@/hotspot/voucher/status';
 import { profiles } from '@/routeros/menus/profiles';
 import { batches } from '@/storage/tables/batches';
 import { demand } from './model';
@@ -23,7 +22,7 @@ export async function wholeList(onRouter, read, namesIn) {
 
 export const names = (rows) => rows.map(({ name }) => name);
 export const ourBatches = ({ app }) => app.storage.list(batches, app.routerId);
-export const salesIn = ({ ledger }) => [...ledger.sales()].map(({ record }) => record);
+export const salesIn = ({ index }) => [...index.sales()].map(({ record }) => record);
 
 export const listUsers = ({ app, model }) =>
   wholeList(
@@ -33,31 +32,36 @@ export const listUsers = ({ app, model }) =>
   );
 
 export async function listSales({ app, model }) {
-  const book = await openSalesBook(app.storage, app.routerId);
+  const salesCopy = await openSalesCopy(app.storage, app.routerId);
   await wholeList(
     () => model.records(),
-    () => syncSales(app.run, book),
-    () => salesIn(book),
+    () => syncSales(app.run, salesCopy),
+    () => salesIn(salesCopy),
   );
-  return book;
+  return salesCopy;
 }
 
 export async function judgeUsers(scene) {
-  const [users, context] = [await listUsers(scene), await readStatusContext(scene.app.run)];
-  return users.map((user) => ({ user, status: voucherStatus(user, context) }));
+  const [users, evidence] = [await listUsers(scene), await readListEvidence(scene.app)];
+  return users.map((user) => ({ user, status: voucherStatus(user, evidence) }));
 }
 
 export async function listStock(scene) {
+  const { index } = await listSales(scene);
   const judged = await judgeUsers(scene);
-  const { ledger } = await listSales(scene);
   const plans = plansOnSale(await profiles.list(scene.app.run));
-  return takeStock(judged, plans, await readHistory(ourBatches(scene), ledger));
+  return takeStock(
+    judged,
+    plans,
+    ourBatches(scene),
+    deviceRecords(scene.app.storage, scene.app.routerId, index),
+  );
 }
 
 /** A batch's summary, and its Share and Print buttons. */
 export function showBatches(scene, batchIds) {
   const made = ourBatches(scene).filter(({ id }) => batchIds.includes(id));
-  for (const voucher of made.flatMap(confirmedVouchers)) scene.show(voucher);
+  for (const voucher of made.flatMap(confirmedUsers)) scene.show(voucher);
 }
 
 export function showTicket(scene, { kind, saleId }) {

@@ -1,7 +1,7 @@
 import { startSimulator } from '@simulator/listeners';
-import { monitorScript } from '@/hotspot/expiry/scripts/monitor';
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { NO_TERMS } from '@/hotspot/plan';
+import { monitorScript } from '@/hotspot/scripts/monitor';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 import { Model, SCRIPTS, USERS, VALIDITY } from './model';
 
 export const START = '2027-01-31 09:00:00';

@@ -8,13 +8,13 @@ import { connect, TRANSPORTS } from '@test/support/simulators';
 import { sheetHtml } from '@/features/printing/sheet-html';
 import { voucherMessage } from '@/features/printing/wording';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
+import { readUser } from '@/hotspot/check/lookup';
+import { renew } from '@/hotspot/check/renew';
 import { unguardCell } from '@/hotspot/documents/csv';
-import { readUser } from '@/hotspot/diagnosis/lookup';
-import { renew } from '@/hotspot/diagnosis/renew';
 import { savePlan } from '@/hotspot/expiry/save-plan';
 import { redact } from '@/hotspot/logs/redact';
 import { loginLink } from '@/hotspot/printing/login-link';
-import { openSalesBook } from '@/hotspot/sales/book';
+import { openSalesCopy } from '@/hotspot/sales/copy';
 import { buildReport } from '@/hotspot/sales/report';
 import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';
 import { sourceFinder } from '@/hotspot/sales/sources';
@@ -44,10 +44,10 @@ test.each(TRANSPORTS)(
 
     const backup = await backupOf(storage, { r: await takeSnapshot(target) });
     expect(backup.snapshots.get('r').users.map(({ password }) => password)).toEqual(HOSTILE_TEXTS);
-    const { ledger } = await openSalesBook(storage, 'r');
-    const { byPlan } = await buildReport(ledger, { first: 0, last: Infinity }, []);
+    const { index: salesIndex } = await openSalesCopy(storage, 'r');
+    const { byPlan } = await buildReport(salesIndex, { first: 0, last: Infinity }, []);
     expect(byPlan.map(({ subject }) => subject).sort()).toEqual(HOSTILE_TEXTS.map(planOf).sort());
-    const [, ...rows] = Papa.parse(await salesCsv(ledger.sales(), SALES_COLUMNS, sourceFinder([])), {
+    const [, ...rows] = Papa.parse(await salesCsv(salesIndex.sales(), SALES_COLUMNS, sourceFinder([])), {
       skipEmptyLines: true,
     }).data;
     expect(rows.flat().filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);

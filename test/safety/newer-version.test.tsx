@@ -2,8 +2,8 @@ import { PROFILES } from '@simulator/core/paths';
 import { sqlite } from '@test/device/expo-sqlite';
 import { launchApp, openRouter, saveSettings, screen, see } from '@test/support/app';
 import { DAY_PLAN } from '@test/support/plans';
-import { SCRIPTS_VERSION, seal } from '@/hotspot/expiry/scripts/seal';
 import { writePlanHeader } from '@/hotspot/plan';
+import { SCRIPTS_VERSION, seal } from '@/hotspot/scripts/seal';
 import { FORMAT_VERSION } from '@/storage/format';
 
 test('a phone store from a newer version is named as such, and no screen opens on it', async () => {

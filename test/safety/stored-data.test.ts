@@ -11,14 +11,14 @@ import { checkExpiry, expiryVerdict } from '@/hotspot/expiry/check';
 import { planTrouble } from '@/hotspot/expiry/plan-trouble';
 import { planRepair } from '@/hotspot/expiry/repair-plan';
 import { savePlan } from '@/hotspot/expiry/save-plan';
-import { scriptOwner } from '@/hotspot/expiry/script-owner';
-import { monitorScript } from '@/hotspot/expiry/scripts/monitor';
-import { SCRIPTS_VERSION, seal } from '@/hotspot/expiry/scripts/seal';
 import { readPlanHeader } from '@/hotspot/plan';
 import { savedLogo } from '@/hotspot/printing/logo';
 import { deleteProfile } from '@/hotspot/profiles/delete-profile';
-import { openSalesBook } from '@/hotspot/sales/book';
+import { openSalesCopy } from '@/hotspot/sales/copy';
 import { syncSales } from '@/hotspot/sales/sync';
+import { monitorScript } from '@/hotspot/scripts/monitor';
+import { scriptOwner } from '@/hotspot/scripts/script-owner';
+import { SCRIPTS_VERSION, seal } from '@/hotspot/scripts/seal';
 import { openDatabase } from '@/platform/database';
 import { profiles } from '@/routeros/menus/profiles';
 import { idNumber } from '@/routeros/values/scalars';
@@ -71,7 +71,7 @@ async function expectShop(storage) {
     }),
   );
   expect(sale).toMatchObject({ profile: 'Hour', price: 250, codes: [{ handedOverAt: expect.any(Number) }] });
-  expect([...(await openSalesBook(storage, routerId)).ledger.sales()]).toMatchObject([
+  expect([...(await openSalesCopy(storage, routerId)).index.sales()]).toMatchObject([
     { user: batch.codes[0].name, price: 5_000_000, at: Date.UTC(2027, 0, 7, 14, 5, 9) / 1000 },
   ]);
 }
@@ -141,9 +141,9 @@ describe('format 1', () => {
     ]);
     for (const plan of plans) expect(['ours', 'outdated']).toContain(scriptOwner(plan));
 
-    const book = await openSalesBook(target.storage, routerId);
-    await syncSales(target.run, book, { whole: true });
-    expect([...book.ledger.sales()].map(({ record }) => record)).toEqual(salesOf(router));
+    const salesCopy = await openSalesCopy(target.storage, routerId);
+    await syncSales(target.run, salesCopy, { whole: true });
+    expect([...salesCopy.index.sales()].map(({ record }) => record)).toEqual(salesOf(router));
   });
 
   test('a script whose text has changed since has a higher version', async () => {

@@ -1,7 +1,7 @@
-import { lookUp } from '@/hotspot/diagnosis/lookup';
-import { readTypedCode } from '@/hotspot/diagnosis/typed-code';
-import { verdictOf } from '@/hotspot/diagnosis/verdict';
-import { profiles } from '@/routeros/menus/profiles';
+import { lookUp } from '@/hotspot/check/lookup';
+import { readTypedCode } from '@/hotspot/check/typed-code';
+import { verdictOf } from '@/hotspot/check/verdict';
+import { evidenceOn } from './evidence';
 import { routerWithPlan } from './plans';
 import { batchOf } from './sample-records';
 import { connect } from './simulators';
@@ -24,7 +24,7 @@ export async function counter(protocol, options = {}) {
     shown: async () => (await find()).readings[0].user,
     async verdict(text = CODE) {
       const { readings, device } = await find(text);
-      return verdictOf(readings[0], await profiles.list(run), { device: device?.macAddress });
+      return verdictOf(readings[0], await evidenceOn(run), device?.macAddress);
     },
   };
 }

@@ -4,8 +4,8 @@ import { MOST_FILE_BYTES, readUserFile } from '@/hotspot/import/read-user-file';
 import { MAX_LOGO_BYTES, readLogo } from '@/hotspot/printing/logo';
 import { createSession } from '@/routeros/api/session';
 import { encodeLength, encodeSentence } from '@/routeros/api/words';
-import { TIMING } from '@/routeros/deadline';
 import { readReply } from '@/routeros/rest/reply';
+import { TIMING } from '@/routeros/wire/deadline';
 
 /** A peer that never stops. */
 function endless(start, piece) {

@@ -1,10 +1,10 @@
 import { createRouter, OTHER_QUIRKS } from '@simulator/core';
-import { monitorScript } from '@/hotspot/expiry/scripts/monitor';
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
+import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { NO_TERMS } from '@/hotspot/plan';
+import { monitorScript } from '@/hotspot/scripts/monitor';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 import { memoryDatabase } from '@/platform/database/memory';
 import { Storage } from '@/storage/storage';
-import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { connect } from './simulators';
 
 export const ROUTER_KINDS = [

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { CARDS } from '@/hotspot/printing/cards';
+import { CARDS } from '@/hotspot/printing/card-designs';
 import { layOutPage, sheetGrid } from '@/hotspot/printing/sheet';
 import { press } from './journeys';
 

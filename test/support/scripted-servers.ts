@@ -4,8 +4,8 @@ import net from 'node:net';
 import tls from 'node:tls';
 import { createSentenceReader, encodeSentence } from '@/routeros/api/words';
 import { createClient } from '@/routeros/client';
-import type { Timing } from '@/routeros/deadline';
 import type { Endpoint } from '@/routeros/endpoint';
+import type { Timing } from '@/routeros/wire/deadline';
 import { listen } from './loopback-servers';
 import { phoneNetwork } from './phone-network';
 

@@ -1,5 +1,5 @@
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { PROFILES, USERS } from '@simulator/core/paths';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 import { DAY_PLAN } from './plans';
 
 export const SHOP_PLAN = { ...DAY_PLAN, timeLimit: 10_800, dataLimit: 1024 ** 3 };

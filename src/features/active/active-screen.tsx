@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useGo } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
+import { RouterScreen } from '@/connection/router-screen';
 import { deviceSearch } from '@/hotspot/devices/search';
 import { SESSION_ORDERS } from '@/hotspot/sessions/order';
 import type { LiveSession } from '@/hotspot/sessions/speeds';
-import { Chips } from '@/ui/chips';
+import { Chips } from '@/ui/controls/chips';
+import { EmptyState, Loading } from '@/ui/feedback/states';
 import { useHeld } from '@/ui/hooks/use-held';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
-import { ListTools, NothingMatches } from '@/ui/list-tools';
-import { LongList } from '@/ui/long-list';
-import { EmptyState, Loading } from '@/ui/states';
-import { useGo } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
-import { RouterScreen } from '../connection/router-screen';
+import { ListTools, NothingMatches } from '@/ui/lists/list-tools';
+import { LongList } from '@/ui/lists/long-list';
 import { useDeviceNames } from '../devices/device-data';
 import { SessionRow, SessionTitles } from './session-row';
 import { SessionSheet } from './session-sheet';
@@ -63,7 +63,7 @@ export function ActiveScreen(): ReactNode {
           onPress={sortBy}
         />
       </ListTools>
-      <QueryView query={query} meanwhile={[]}>
+      <QueryView query={query} placeholder={[]}>
         {() => (
           <View style={{ flex: 1 }} {...touchProps}>
             {wide && shown.length > 0 && <SessionTitles />}

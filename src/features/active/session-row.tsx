@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { LiveSession } from '@/hotspot/sessions/speeds';
 import { MINUTE } from '@/routeros/values/duration';
-import { Badge } from '@/ui/badge';
-import { Cells, ColumnTitles } from '@/ui/columns';
+import { Badge } from '@/ui/controls/badge';
+import { Icon, type IconName } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
-import { Icon, type IconName } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { Cells, ColumnTitles } from '@/ui/layout/columns';
 import { Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
 import { space, TARGET, themedStyles } from '@/ui/theme';
+import { useFontScale } from '@/ui/theme/text-size';
 import { useSessionTable } from './use-session-table';
 
 const ENDING_SOON = 10 * MINUTE;

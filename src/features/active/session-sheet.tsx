@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { userOfSession } from '@/hotspot/sessions/session-user';
 import type { LiveSession } from '@/hotspot/sessions/speeds';
-import { Button } from '@/ui/button';
-import { Facts } from '@/ui/facts';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { WorkSheet } from '@/ui/work-sheet';
-import { useGo } from '../connection/connection';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
-import { useRouterQuery } from '../connection/use-router-query';
+import { Facts } from '@/ui/layout/facts';
+import { WorkSheet } from '@/ui/overlays/work-sheet';
 import { useEndSession } from './use-end-session';
 
 interface Props {

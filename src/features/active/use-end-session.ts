@@ -1,15 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { SESSIONS_KEY } from '@/connection/router-data';
+import { useUserCache } from '@/connection/use-users';
 import { disconnect, type SessionRef } from '@/hotspot/sessions/disconnect';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
-import { SESSIONS_KEY } from '../connection/router-data';
-import { useUserCache } from '../users/use-users';
+import { useConfirm } from '@/ui/overlays/confirm';
 
 interface SessionEnder extends ActionState<[userToDisable?: HotspotUser]> {
   /** The question is on screen, and a phone shows only one sheet at a time. */

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useSessions } from '@/connection/router-data';
 import { arrange, type SessionOrder } from '@/hotspot/sessions/order';
 import { withSpeeds, type LiveSession, type SessionReading } from '@/hotspot/sessions/speeds';
 import type { Session } from '@/routeros/menus/sessions';
-import { useSettings } from '@/ui/stored';
-import { useSessions } from '../connection/router-data';
+import { useSettings } from '@/ui/hooks/stored';
 
 interface LiveSessions {
   query: UseQueryResult<Session[]>;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routers } from '@/storage/tables/routers';
-import { Chips } from '@/ui/chips';
-import { useRecords } from '@/ui/stored';
-import { useNoScreenshots } from '../lock/use-no-screenshots';
+import { Chips } from '@/ui/controls/chips';
+import { useRecords } from '@/ui/hooks/stored';
+import { useNoScreenshots } from '@/ui/hooks/use-no-screenshots';
 import { MakeScreen } from './make-screen';
 import { OpenScreen } from './open-screen';
 

@@ -1,11 +1,3 @@
-import { seal } from '@/hotspot/backup/envelope';
-import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
-import { readBackup } from '@/hotspot/backup/read-backup';
-import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
-import { savePlan } from '@/hotspot/expiry/save-plan';
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
-import { readPassword } from '@/storage/passwords';
-import { routers } from '@/storage/tables/routers';
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { filePicker } from '@test/device/expo-document-picker';
 import { fileSystem } from '@test/device/expo-file-system';
@@ -20,6 +12,14 @@ import {
   savedRouter,
 } from '@test/support/backups';
 import { addVoucher, connectedSite, DAY_PLAN } from '@test/support/plans';
+import { seal } from '@/hotspot/backup/envelope';
+import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
+import { readBackup } from '@/hotspot/backup/read-backup';
+import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
+import { savePlan } from '@/hotspot/expiry/save-plan';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
+import { readPassword } from '@/storage/passwords';
+import { routers } from '@/storage/tables/routers';
 
 // The real key takes seconds under Babel. The browser journey derives it in full.
 jest.mock('@/hotspot/backup/envelope', () => {

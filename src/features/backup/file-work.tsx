@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BackupError } from '@/hotspot/backup/backup-error';
 import type { OnProgress } from '@/hotspot/backup/envelope';
 import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { Progress } from '@/ui/feedback/progress';
 import { useFormat } from '@/ui/format/use-format';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { Progress } from '@/ui/progress';
 
 const STEPS = 50;
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { lateScreen } from '@/ui/late-screen';
 import { Screen } from '@/ui/screen';
+import { lateScreen } from '@/ui/screen/late-screen';
 
 /** Keeps the ciphers and the restore logic out of the app's start. */
 export const LateBackupScreen = lateScreen(

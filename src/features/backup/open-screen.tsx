@@ -5,12 +5,12 @@ import { MAX_BACKUP_BYTES, readHeader } from '@/hotspot/backup/header';
 import { readBackup } from '@/hotspot/backup/read-backup';
 import { summarise } from '@/hotspot/backup/summary';
 import { pickFile } from '@/platform/pick-file';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/feedback/states';
 import { PasswordField } from '@/ui/forms/password-field';
 import { useAction } from '@/ui/hooks/use-action';
+import { Tile } from '@/ui/layout/tile';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
-import { Tile } from '@/ui/tile';
 import { FileProblem, useFileProgress } from './file-work';
 import { RestoreScreen, type OpenedBackup } from './restore-screen';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Survey } from '@/hotspot/backup/survey';
-import { Facts } from '@/ui/facts';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { Notice } from '@/ui/notice';
+import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
 import { useTotalText } from './snapshot-facts';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PutBackResult } from '@/hotspot/backup/put-back';
 import type { PlanFailure } from '@/hotspot/backup/put-plans';
-import { errorReason } from '@/ui/error-text';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { errorReason } from '@/ui/feedback/error-text';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 
 interface Props {
   result: PutBackResult;

@@ -3,25 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouterSummary } from '@/hotspot/backup/summary';
 import { routers } from '@/storage/tables/routers';
-import { Button } from '@/ui/button';
-import { CancelOr } from '@/ui/cancel-or';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
-import { Loading } from '@/ui/states';
-import { useRecord } from '@/ui/stored';
-import { ProgressSheet } from '../users/progress-sheet';
+import { Button } from '@/ui/controls/button';
+import { CancelOr } from '@/ui/controls/cancel-or';
+import { Notice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
+import { useRecord } from '@/ui/hooks/stored';
+import { ProgressSheet } from '@/ui/overlays/progress-sheet';
+import { Sheet } from '@/ui/overlays/sheet';
 import { PutPreview } from './put-preview';
 import { PutResult } from './put-result';
-import type { Putting } from './use-put-back';
+import type { PutBackJob } from './use-put-back';
 import { VisitProblem } from './visit-problem';
 
 interface Props {
-  putting: Putting;
+  job: PutBackJob;
   summary: RouterSummary;
   age: string;
 }
 
-export function PutSheet({ putting: { now, work, look, put, close }, summary, age }: Props): ReactNode {
+export function PutSheet({ job: { now, work, look, put, close }, summary, age }: Props): ReactNode {
   const { t } = useTranslation(['backup', 'common', 'connection']);
   const target = useRecord(routers, { routerId: now?.job.targetId });
   if (work) return <ProgressSheet {...work} />;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Tile } from '@/ui/tile';
+import { Badge } from '@/ui/controls/badge';
+import { Button } from '@/ui/controls/button';
+import { Tile } from '@/ui/layout/tile';
 import { SnapshotFacts } from './snapshot-facts';
 import type { Reading } from './use-readings';
 import { PasswordNeeded } from './use-router-visit';

@@ -6,13 +6,13 @@ import { matchRouters } from '@/hotspot/backup/match-routers';
 import { restoreBackup } from '@/hotspot/backup/restore';
 import type { RouterSummary } from '@/hotspot/backup/summary';
 import { routers } from '@/storage/tables/routers';
-import { Button, IconButton } from '@/ui/button';
-import { Figure } from '@/ui/facts';
+import { Button, IconButton } from '@/ui/controls/button';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
+import { useRecords, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { Figure } from '@/ui/layout/facts';
 import { Screen } from '@/ui/screen';
-import { useRecords, useStorage } from '@/ui/stored';
 import { Text } from '@/ui/text';
 import { SummaryTile } from './summary-tile';
 

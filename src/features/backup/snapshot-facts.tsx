@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countMasked, type Snapshot } from '@/hotspot/backup/snapshot';
-import type { Total } from '@/hotspot/sales/ledger';
-import { Facts, type Fact } from '@/ui/facts';
+import type { Total } from '@/hotspot/sales/sales-index';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { Notice } from '@/ui/notice';
+import { Facts, type Fact } from '@/ui/layout/facts';
 
 export function useTotalText(currency: string): (total: Total) => string {
   const { t } = useTranslation('backup');

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '@/hotspot/backup/backup';
 import type { RouterSummary } from '@/hotspot/backup/summary';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Facts } from '@/ui/facts';
+import { Badge } from '@/ui/controls/badge';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { OptionSheet } from '@/ui/forms/select';
-import { Notice } from '@/ui/notice';
+import { Facts } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import { PutSheet } from './put-sheet';
 import { SnapshotFacts, useTotalText } from './snapshot-facts';
 import { usePutBack } from './use-put-back';
@@ -30,7 +30,7 @@ export function SummaryTile({ backup, summary, known, targets, age }: Props): Re
   const totalText = useTotalText(currency);
   const { number } = useFormat();
   const [choosing, setChoosing] = useState(false);
-  const putting = usePutBack();
+  const job = usePutBack();
 
   const badge = <Badge tone={known ? 'good' : 'info'} label={t(known ? 'restore.known' : 'restore.new')} />;
   return (
@@ -67,13 +67,11 @@ export function SummaryTile({ backup, summary, known, targets, age }: Props): Re
           label={t('put.choose')}
           options={targets.map((target) => ({ value: target.id, label: target.name, detail: target.host }))}
           value={undefined}
-          onChange={(targetId) =>
-            putting.look({ targetId, source: { backup, snapshot, routerId: router.id } })
-          }
+          onChange={(targetId) => job.look({ targetId, source: { backup, snapshot, routerId: router.id } })}
           onClose={() => setChoosing(false)}
         />
       )}
-      <PutSheet putting={putting} summary={summary} age={age} />
+      <PutSheet job={job} summary={summary} age={age} />
     </Tile>
   );
 }

@@ -3,9 +3,9 @@ import { putBack, type PutBackResult } from '@/hotspot/backup/put-back';
 import type { Source } from '@/hotspot/backup/source';
 import { survey, type Survey } from '@/hotspot/backup/survey';
 import type { RouterTarget } from '@/hotspot/router-target';
-import { readAccess } from '@/routeros/access';
+import { readAccess } from '@/routeros/menus/access';
 import { routers } from '@/storage/tables/routers';
-import { useTrackedWork, type Work } from '../users/progress-sheet';
+import { useTrackedWork, type Work } from '@/ui/overlays/progress-sheet';
 import { useRouterVisit } from './use-router-visit';
 
 interface Job {
@@ -19,7 +19,7 @@ type Step =
   | { kind: 'preview'; survey: Survey; canWrite: boolean }
   | { kind: 'ended'; result: PutBackResult };
 
-export interface Putting {
+export interface PutBackJob {
   now: { job: Job; step: Step } | undefined;
   work: Work | undefined;
   look(job: Job, typedPassword?: string): void;
@@ -34,10 +34,10 @@ async function preview(target: RouterTarget, source: Source): Promise<Step> {
   return { kind: 'preview', survey: found, canWrite };
 }
 
-export function usePutBack(): Putting {
+export function usePutBack(): PutBackJob {
   const visit = useRouterVisit();
   const [work, track] = useTrackedWork();
-  const [now, setNow] = useState<Putting['now']>();
+  const [now, setNow] = useState<PutBackJob['now']>();
   const awaited = useRef<Promise<Step>>(undefined);
 
   /** A step that ends after its sheet was closed must not open it again. */

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
+import { clientFor } from '@/connection/saved-client';
 import type { RouterTarget } from '@/hotspot/router-target';
 import type { RouterClient } from '@/routeros/client';
 import { RouterError } from '@/routeros/failure';
 import { resource } from '@/routeros/menus/resource';
 import { keepPassword, readPassword } from '@/storage/passwords';
 import { routers } from '@/storage/tables/routers';
-import { useStorage } from '@/ui/stored';
-import { clientFor } from '../connection/saved-client';
+import { useStorage } from '@/ui/hooks/stored';
 
 export class PasswordNeeded extends Error {}
 

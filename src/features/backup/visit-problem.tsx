@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '@/routeros/failure';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { Button, type Action } from '@/ui/button';
+import { Button, type Action } from '@/ui/controls/button';
+import { ErrorNotice } from '@/ui/feedback/notice';
 import { PasswordField } from '@/ui/forms/password-field';
-import { ErrorNotice } from '@/ui/notice';
 import { PasswordNeeded } from './use-router-visit';
 
 interface Props {

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMoney } from '@/connection/use-site';
 import { batchOdds } from '@/hotspot/stock/guessable';
-import type { StockBatch } from '@/hotspot/stock/stock';
+import type { BatchStock } from '@/hotspot/stock/stock';
 import { groupBy } from '@/lib/group-by';
-import { Facts, Figure } from '@/ui/facts';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { Column, Grid } from '@/ui/layout';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { Facts, Figure } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { useMoney } from '../site/use-site';
 import { StandingsBar, standingsOf } from './standings';
 import type { BatchActions } from './use-batch-actions';
 import { useBatchOrigin } from './use-batch-origin';
 
 /** `children` are the buttons for its unused vouchers. */
-export function BatchFacts({ batch, children }: { batch: StockBatch; children: ReactNode }): ReactNode {
+export function BatchFacts({ batch, children }: { batch: BatchStock; children: ReactNode }): ReactNode {
   const { t } = useTranslation(['batches', 'vouchers']);
   const format = useFormat();
   const money = useMoney();

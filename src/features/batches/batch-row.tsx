@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { useMoney } from '@/connection/use-site';
 import { batchOdds } from '@/hotspot/stock/guessable';
-import type { StockBatch } from '@/hotspot/stock/stock';
-import { Badge } from '@/ui/badge';
+import type { BatchStock } from '@/hotspot/stock/stock';
+import { Badge } from '@/ui/controls/badge';
 import { Row, useWideWindow } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
-import { useGo } from '../connection/connection';
-import { useMoney } from '../site/use-site';
 import { batchIdOf } from './batch-id';
 import { StandingsBar, standingsOf } from './standings';
 import { useBatchOrigin } from './use-batch-origin';
 
-export function BatchRow({ batch }: { batch: StockBatch }): ReactNode {
+export function BatchRow({ batch }: { batch: BatchStock }): ReactNode {
   const { t } = useTranslation('batches');
   const go = useGo();
   const money = useMoney();

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useGo } from '@/connection/connection';
+import { useAccess } from '@/connection/use-access';
+import { useMoney } from '@/connection/use-site';
 import type { Plan } from '@/hotspot/plan';
 import type { PlanStock } from '@/hotspot/stock/stock';
-import { Badge } from '@/ui/badge';
-import { IconButton } from '@/ui/button';
+import { Badge } from '@/ui/controls/badge';
+import { IconButton } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
 import { Row, useWideWindow } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
-import { useAccess } from '../connection/use-access';
-import { useMoney } from '../site/use-site';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 
 function useMakeMore(): (plan: Plan) => { label: string; disabled: boolean; onPress: () => void } {
   const { t } = useTranslation('batches');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Standing } from '@/hotspot/stock/history';
-import type { StockBatch } from '@/hotspot/stock/stock';
-import { Badge } from '@/ui/badge';
+import type { BatchStock } from '@/hotspot/stock/stock';
+import type { Standing } from '@/hotspot/voucher/standing';
+import { Badge } from '@/ui/controls/badge';
 import { useColors, type Colors, type Tone } from '@/ui/theme';
 
 const LOOKS: Record<Standing, { tone: Tone; bar: keyof Colors }> = {
@@ -15,7 +15,7 @@ const LOOKS: Record<Standing, { tone: Tone; bar: keyof Colors }> = {
 };
 
 /** The rarer two are named only where they occur. */
-export function standingsOf({ counts }: StockBatch): Standing[] {
+export function standingsOf({ counts }: BatchStock): Standing[] {
   return (Object.keys(LOOKS) as Standing[]).filter(
     (standing) => counts[standing] > 0 || (standing !== 'held' && standing !== 'removed'),
   );
@@ -27,7 +27,7 @@ export function StandingBadge({ standing }: { standing: Standing }): ReactNode {
 }
 
 /** How far a batch has sold. The counts beside it say the same in words. */
-export function StandingsBar({ batch }: { batch: StockBatch }): ReactNode {
+export function StandingsBar({ batch }: { batch: BatchStock }): ReactNode {
   const colors = useColors();
   const shown = standingsOf(batch).filter((standing) => batch.counts[standing] > 0);
   return (

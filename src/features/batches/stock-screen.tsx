@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
+import { RouterScreen } from '@/connection/router-screen';
+import { useSalesSync } from '@/connection/use-sales';
 import type { Stock } from '@/hotspot/stock/stock';
-import { Notice } from '@/ui/notice';
-import { QueryView } from '../connection/query-view';
-import { RouterScreen } from '../connection/router-screen';
-import { useSalesSync } from '../sales/use-sales';
+import { Notice } from '@/ui/feedback/notice';
 import type { StockQuery } from './use-stock';
 
 interface Props {

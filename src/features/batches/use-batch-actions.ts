@@ -1,28 +1,28 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isReadable, type Voucher } from '@/hotspot/printing/voucher';
-import type { StockBatch } from '@/hotspot/stock/stock';
-import { readUnusedVouchers, unusedOf, voidUnused } from '@/hotspot/stock/unused';
+import { useConnection } from '@/connection/connection';
+import { SESSIONS_KEY } from '@/connection/router-data';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useUserCache } from '@/connection/use-users';
+import { vouchersText } from '@/hotspot/batches/batch';
+import { isReadable, type Card } from '@/hotspot/printing/card';
+import type { BatchStock } from '@/hotspot/stock/stock';
+import { readUnusedCards, unusedOf, voidUnused } from '@/hotspot/stock/unused';
 import { leavesListStale, type ChangeOutcome } from '@/hotspot/users/change-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
-import { vouchersText } from '@/hotspot/vouchers/batch';
 import { sharing } from '@/platform/share';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
 import { useAction } from '@/ui/hooks/use-action';
-import { useConnection } from '../connection/connection';
-import { SESSIONS_KEY } from '../connection/router-data';
-import { useRouterTarget } from '../connection/use-router-target';
+import { useConfirm } from '@/ui/overlays/confirm';
+import { useTrackedWork, type Work } from '@/ui/overlays/progress-sheet';
 import { usePrint } from '../printing/use-print';
-import { LOW_STOCK_KEY } from '../sell/use-low-stock';
-import { useTrackedWork, type Work } from '../users/progress-sheet';
-import { useUserCache } from '../users/use-users';
+import { LOW_STOCK_KEY } from './use-low-stock';
 
 type Job = 'print' | 'share' | 'void';
 
 export interface BatchActions {
-  start: (job: Job, batch: StockBatch) => void;
+  start: (job: Job, batch: BatchStock) => void;
   busyWith: Job | undefined;
   work: Work | undefined;
   /** Of the last voiding. */
@@ -42,8 +42,8 @@ export function useBatchActions(): BatchActions {
   const [job, setJob] = useState<Job>();
   const [result, setResult] = useState<BatchActions['result']>();
 
-  async function unusedNow(batch: StockBatch): Promise<Voucher[]> {
-    const vouchers = await readUnusedVouchers(target, batch);
+  async function unusedNow(batch: BatchStock): Promise<Card[]> {
+    const vouchers = await readUnusedCards(target, batch);
     if (vouchers.length < batch.counts.unused) {
       void queries.invalidateQueries({ queryKey: SESSIONS_KEY });
       void cache.reload();
@@ -52,7 +52,7 @@ export function useBatchActions(): BatchActions {
     return vouchers;
   }
 
-  async function share(vouchers: Voucher[]): Promise<void> {
+  async function share(vouchers: Card[]): Promise<void> {
     if (!vouchers.every(isReadable)) throw new ExplainedError(t('printing:hidden.text'));
     await sharing.text(
       vouchersText(vouchers.map(({ code, password }) => ({ name: code, password }))),
@@ -60,7 +60,7 @@ export function useBatchActions(): BatchActions {
     );
   }
 
-  async function voidStock(batch: StockBatch): Promise<void> {
+  async function voidStock(batch: BatchStock): Promise<void> {
     const targets = unusedOf(batch);
     const agreed = await confirm({
       title: t('void.title', { count: targets.length }),
@@ -86,7 +86,7 @@ export function useBatchActions(): BatchActions {
     setResult(voided);
   }
 
-  const { start, busy, error } = useAction(async (wanted: Job, batch: StockBatch) => {
+  const { start, busy, error } = useAction(async (wanted: Job, batch: BatchStock) => {
     setJob(wanted);
     setResult(undefined);
     if (wanted === 'void') await voidStock(batch);

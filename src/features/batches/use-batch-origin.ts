@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { StockBatch } from '@/hotspot/stock/stock';
-import { useBatchWords } from '../vouchers/use-batch-words';
+import type { BatchStock } from '@/hotspot/stock/stock';
+import { useBatchWords } from '../batch-runs/use-batch-words';
 
 /** Writes when a batch was made, for which seller, and where if not here. */
-export function useBatchOrigin(): (batch: StockBatch) => string {
+export function useBatchOrigin(): (batch: BatchStock) => string {
   const { t } = useTranslation('batches');
   const words = useBatchWords();
   return ({ key, ours }) => {

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { useAccess } from '@/connection/use-access';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useSalesSync } from '@/connection/use-sales';
+import { useUserCache } from '@/connection/use-users';
 import { putBackVanished, writeOffVanished } from '@/hotspot/stock/settle-vanished';
 import type { Stock } from '@/hotspot/stock/stock';
-import { useConfirm } from '@/ui/confirm';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { useConnection } from '../connection/connection';
-import { useAccess } from '../connection/use-access';
-import { useRouterTarget } from '../connection/use-router-target';
-import { useSalesSync } from '../sales/use-sales';
-import { ProgressSheet, useTrackedWork } from '../users/progress-sheet';
-import { useUserCache } from '../users/use-users';
+import { useConfirm } from '@/ui/overlays/confirm';
+import { ProgressSheet, useTrackedWork } from '@/ui/overlays/progress-sheet';
 
 const CODES_SHOWN = 12;
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Reading } from '@/hotspot/diagnosis/lookup';
-import { validityOf } from '@/hotspot/expiry/script-owner';
-import { startsValidity } from '@/hotspot/stamp';
-import type { VoucherStatus } from '@/hotspot/voucher-status';
+import type { Reading } from '@/hotspot/check/lookup';
+import { startsValidity } from '@/hotspot/comment/stamp';
+import { validityOf } from '@/hotspot/scripts/script-owner';
+import type { VoucherStatus } from '@/hotspot/voucher/status';
 import type { Profile } from '@/routeros/menus/profiles';
-import { Facts, Figure } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Grid } from '@/ui/layout';
-import { Tile } from '@/ui/tile';
+import { Facts, Figure } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 
 interface Props {
   reading: Reading;

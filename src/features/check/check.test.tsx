@@ -191,7 +191,7 @@ test('a code that was seen online is flagged, although a power cut left no trace
   await screen.unmount();
 
   await launchApp(`/router/${routerId}/users`);
-  await see('In use');
+  await see('Used, no expiry');
   await press('Unused');
   await waitFor(() => expect(screen.queryByText(CODE)).toBeNull());
 });

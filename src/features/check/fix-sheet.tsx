@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { VoucherStatus } from '@/hotspot/voucher-status';
+import { useConnection } from '@/connection/connection';
+import type { VoucherStatus } from '@/hotspot/voucher/status';
 import type { UserDetail } from '@/routeros/menus/users';
 import { EnterSubmits } from '@/ui/forms/enter-submits';
 import type { ActionState } from '@/ui/hooks/use-action';
+import { WorkSheet } from '@/ui/overlays/work-sheet';
 import { Text } from '@/ui/text';
-import { WorkSheet } from '@/ui/work-sheet';
-import { useConnection } from '../connection/connection';
 import type { FixName } from './use-fix';
 
 export interface FixSheetProps {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goneVerdictOf } from '@/hotspot/diagnosis/verdict';
-import { Notice } from '@/ui/notice';
-import { Loading } from '@/ui/states';
-import { useGo } from '../connection/connection';
-import { useRouterClock } from '../connection/router-data';
-import { useAccess } from '../connection/use-access';
-import { useRouterNow } from '../sales/use-sales';
+import { useGo } from '@/connection/connection';
+import { useRouterClock } from '@/connection/router-data';
+import { useAccess } from '@/connection/use-access';
+import { useDeviceRecords, useNewSales } from '@/connection/use-evidence';
+import { useRouterNow } from '@/connection/use-sales';
+import { departureOf } from '@/hotspot/voucher/departed';
+import { Notice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
 import { History, LogLines } from './story';
-import { useCard, useNewSales, useSalesOf } from './use-records';
 import { VerdictSign } from './verdict-sign';
 
 /** A code that the router no longer has. `wasListed` says that it was there when the users were last read. */
@@ -18,12 +18,13 @@ export function GoneCode({ name, wasListed }: { name: string; wasListed?: boolea
   const { canWrite } = useAccess();
   const lastKnownTime = useRouterNow();
   const now = useRouterClock().data ?? lastKnownTime;
-  const card = useCard(name);
-  const sales = useSalesOf(name);
+  const records = useDeviceRecords();
   useNewSales();
-  if (!sales) return <Loading />;
+  if (!records.whole) return <Loading />;
 
-  const traced = goneVerdictOf({ sales, card }, now);
+  const card = records.issued.get(name);
+  const sales = records.sales.salesOf(name);
+  const traced = departureOf(name, records, now);
   const verdict = traced === 'never-existed' && wasListed ? 'removed' : traced;
   return (
     <>

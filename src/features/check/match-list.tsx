@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MOST_MATCHES } from '@/hotspot/diagnosis/name-index';
+import { MOST_MATCHES } from '@/hotspot/check/name-index';
 import { isDeletedProfile } from '@/hotspot/users/user-list';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { ListRow } from '@/ui/list-row';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 
 /** A user, with the MAC address that led to it, or a name that only the phone's records have. */
 export type Choice = (HotspotUser & { server?: string; device?: string }) | { name: string };

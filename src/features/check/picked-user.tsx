@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/ui/notice';
-import { QueryView } from '../connection/query-view';
+import { QueryView } from '@/connection/query-view';
+import { Notice } from '@/ui/feedback/notice';
 import { GoneCode } from './gone-code';
 import { useLookup } from './use-lookup';
 import { VoucherView } from './voucher-view';

@@ -3,31 +3,32 @@ import { type } from 'arktype';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changePlan } from '@/hotspot/diagnosis/fixes';
-import { keepOutOfStock, limitsOn, renew } from '@/hotspot/diagnosis/renew';
+import { useProfiles } from '@/connection/router-data';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useMoney } from '@/connection/use-site';
+import { changePlan } from '@/hotspot/check/fixes';
+import { keepOutOfStock, limitsOn, renew } from '@/hotspot/check/renew';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { cardPrice, countsSales, termsOf } from '@/hotspot/plan';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
-import { ExplainedError } from '@/ui/error-text';
-import { Facts } from '@/ui/facts';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { TextField } from '@/ui/forms/fields';
 import { durationText, sizeText } from '@/ui/forms/rules';
 import { Select } from '@/ui/forms/select';
+import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Grid } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { useStorage } from '@/ui/stored';
+import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
-import { useProfiles } from '../connection/router-data';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
-import { useMoney } from '../site/use-site';
 import { FixSheet, type FixSheetProps } from './fix-sheet';
 import { useFix } from './use-fix';
-import { useCard } from './use-records';
+import { useIssuedCode } from './use-records';
 
 interface PlanChoice {
   plan: Profile | undefined;
@@ -69,7 +70,7 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
   const money = useMoney();
   const storage = useStorage();
   const fix = useFix();
-  const card = useCard(shown.name);
+  const card = useIssuedCode(shown.name);
   function typedLimits(profile: Profile | undefined): { timeLimit: string; dataLimit: string } {
     const { timeLimit, dataLimit } = limitsOn(profile, shown, card);
     return { timeLimit: typedDuration(timeLimit), dataLimit: typedSize(dataLimit) };
@@ -113,10 +114,11 @@ export function ChangePlanSheet(props: FixSheetProps): ReactNode {
   const { shown, status, onClose } = props;
   const { t } = useTranslation('check');
   const fix = useFix();
+  const target = useRouterTarget();
   const { plan, allProfiles, chosenName, field } = usePlanChoice(shown);
   const action = useAction(async () => {
     const profile = chosenName();
-    await fix('changePlan', (run) => changePlan(run, shown, profile));
+    await fix('changePlan', () => changePlan(target, shown, profile));
     onClose();
   });
   return (

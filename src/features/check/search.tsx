@@ -1,19 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AskingDevice } from '@/hotspot/diagnosis/device';
-import { guessCode } from '@/hotspot/diagnosis/guess';
-import type { Lookup } from '@/hotspot/diagnosis/lookup';
-import type { TypedCode } from '@/hotspot/diagnosis/typed-code';
-import { Notice } from '@/ui/notice';
-import { Loading } from '@/ui/states';
-import { useGo } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
-import { useUsers } from '../users/use-users';
+import { useGo } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
+import { useNewSales } from '@/connection/use-evidence';
+import { useUsers } from '@/connection/use-users';
+import type { AskingDevice } from '@/hotspot/check/device';
+import { guessCode } from '@/hotspot/check/guess';
+import type { Lookup } from '@/hotspot/check/lookup';
+import type { TypedCode } from '@/hotspot/check/typed-code';
+import { Notice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
 import { GoneCode, UnknownCode } from './gone-code';
 import { MatchList, type Choice } from './match-list';
 import { PickedUser } from './picked-user';
-import { useNewSales, usePast, useUserIndex } from './use-records';
+import { usePast, useUserIndex } from './use-records';
 import { VoucherView } from './voucher-view';
 
 interface Props {

@@ -1,23 +1,23 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { logLinesOf } from '@/hotspot/diagnosis/log-lines';
-import type { Card } from '@/hotspot/diagnosis/past';
-import { originOf } from '@/hotspot/diagnosis/story';
+import { logLinesOf } from '@/hotspot/check/log-lines';
+import { originOf } from '@/hotspot/check/story';
+import { renewalTag } from '@/hotspot/comment/origin';
 import type { Sale } from '@/hotspot/sales/sale';
-import { renewalTag } from '@/hotspot/voucher-origin';
+import type { IssuedCode } from '@/hotspot/voucher/issued';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { Facts, type Fact } from '@/ui/facts';
 import { useFormat } from '@/ui/format/use-format';
 import { Column } from '@/ui/layout';
+import { Facts, type Fact } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import { useLogEntries } from './use-records';
 
 const MOST_LOG_LINES = 12;
 
 interface Props {
   comment: string;
-  card: Card | undefined;
+  card: IssuedCode | undefined;
   sales: readonly Sale[];
   firstLogin: { at: WallTime; estimated?: boolean } | undefined;
   /** For a code that the router still has. */

@@ -4,21 +4,21 @@ import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { limitsOn } from '@/hotspot/diagnosis/renew';
-import { addData, addTime } from '@/hotspot/diagnosis/top-up';
+import { useProfiles } from '@/connection/router-data';
+import { limitsOn } from '@/hotspot/check/renew';
+import { addData, addTime } from '@/hotspot/check/top-up';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
-import { Chips } from '@/ui/chips';
+import { Chips } from '@/ui/controls/chips';
 import { useFormat } from '@/ui/format/use-format';
 import { TextField } from '@/ui/forms/fields';
 import { durationText, sizeText } from '@/ui/forms/rules';
 import { useAction } from '@/ui/hooks/use-action';
 import { Text } from '@/ui/text';
-import { useProfiles } from '../connection/router-data';
 import { FixSheet, type FixSheetProps } from './fix-sheet';
 import { useFix } from './use-fix';
-import { useCard } from './use-records';
+import { useIssuedCode } from './use-records';
 
 const MB = 1024 ** 2;
 
@@ -41,7 +41,7 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS
   const format = useFormat();
   const fix = useFix();
   const plan = useProfiles().data?.find((profile) => profile.name === shown.profile);
-  const sold = limitsOn(plan, shown, useCard(shown.name));
+  const sold = limitsOn(plan, shown, useIssuedCode(shown.name));
   const { control, handleSubmit, setValue } = useForm({
     resolver: RESOLVERS[name],
     defaultValues: { amount: '' },

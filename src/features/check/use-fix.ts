@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { FixResult } from '@/hotspot/diagnosis/apply-fix';
-import type { Lookup } from '@/hotspot/diagnosis/lookup';
+import { useConnection } from '@/connection/connection';
+import { SESSIONS_KEY } from '@/connection/router-data';
+import { useUserCache } from '@/connection/use-users';
+import type { FixResult } from '@/hotspot/check/apply-fix';
+import type { Lookup } from '@/hotspot/check/lookup';
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown } from '@/routeros/failure';
-import { ExplainedError } from '@/ui/error-text';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
-import { SESSIONS_KEY } from '../connection/router-data';
-import { useUserCache } from '../users/use-users';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { showToast } from '@/ui/feedback/toast';
 import { LOOKUP_KEY } from './use-lookup';
 
 export type FixName =

@@ -1,10 +1,10 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { lookUp, readUser, type Lookup } from '@/hotspot/diagnosis/lookup';
-import type { TypedCode } from '@/hotspot/diagnosis/typed-code';
+import { useRouterClock, useSessions, useProfiles } from '@/connection/router-data';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { lookUp, readUser, type Lookup } from '@/hotspot/check/lookup';
+import type { TypedCode } from '@/hotspot/check/typed-code';
 import type { Run } from '@/routeros/command';
 import type { UserDetail } from '@/routeros/menus/users';
-import { useRouterClock, useSessions } from '../connection/router-data';
-import { useRouterQuery } from '../connection/use-router-query';
 
 /** Every read of the Check screen starts with this. */
 export const CHECK_KEY = ['check'];
@@ -19,6 +19,8 @@ export function useLookup(subject: Subject | undefined): UseQueryResult<Lookup> 
   const queries = useQueryClient();
   const clock = useRouterClock();
   const online = useSessions();
+  // The verdict needs the plans too, so they are asked for while the code is still being typed.
+  useProfiles();
   const key = [...LOOKUP_KEY, subject];
 
   /** Recent sessions give a verdict at once. The rest of the read confirms it. */

@@ -1,58 +1,23 @@
-import {
-  keepPreviousData,
-  notifyManager,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { NameIndex } from '@/hotspot/diagnosis/name-index';
-import { cardOf, indexPast, type Card, type Past } from '@/hotspot/diagnosis/past';
+import { useRouterBatches } from '@/connection/use-router-batches';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useSalesCopy } from '@/connection/use-sales';
+import { USERS_KEY } from '@/connection/user-table';
+import { NameIndex } from '@/hotspot/check/name-index';
+import { indexPast, type Past } from '@/hotspot/check/past';
 import { followLog, type LogTail } from '@/hotspot/logs/tail';
-import type { Sale } from '@/hotspot/sales/sale';
-import { copySales, type SyncOutcome } from '@/hotspot/sales/sync';
+import { issuedCodes, type IssuedCode } from '@/hotspot/voucher/issued';
 import type { LogEntry } from '@/routeros/menus/log';
 import { ifAvailable } from '@/routeros/menus/menu';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { useLatest } from '@/ui/hooks/use-latest';
-import { useConnection } from '../connection/connection';
-import { useRouterBatches } from '../connection/use-router-batches';
-import { useRouterQuery } from '../connection/use-router-query';
-import { useRouterTarget } from '../connection/use-router-target';
-import { useSalesBook } from '../sales/use-sales';
-import { USERS_KEY } from '../users/user-table';
 import { CHECK_KEY } from './use-lookup';
 
-/** A longer read of sales would keep the next customer waiting. */
-const WHOLE_READ_LIMIT = 2000;
 const LOG_KEY = [...CHECK_KEY, 'log'];
 
-export function useCard(name: string): Card | undefined {
-  const all = useRouterBatches();
-  return useMemo(() => cardOf(name, all), [name, all]);
-}
-
-/** Brings in the router's newest sales. Null on a router that has none to give. */
-export function useNewSales(enabled = true): UseQueryResult<SyncOutcome | null> {
-  const target = useRouterTarget();
-  const { isDemo } = useConnection();
-  const wholeReadLimit = isDemo ? undefined : WHOLE_READ_LIMIT;
-  return useRouterQuery({
-    key: [...CHECK_KEY, 'sales'],
-    read: async (run) => (await copySales({ ...target, run }, { wholeReadLimit })).outcome ?? null,
-    enabled,
-  });
-}
-
-/** Undefined until the phone's copy has been searched. */
-export function useSalesOf(name: string): readonly Sale[] | undefined {
-  const book = useSalesBook();
-  return useQuery({
-    queryKey: [...CHECK_KEY, 'sales-of', name, book.data?.version()],
-    queryFn: async () => (await book.data?.ledger.salesOf(name)) ?? [],
-    enabled: !book.isPending,
-    placeholderData: keepPreviousData,
-  }).data;
+export function useIssuedCode(name: string): IssuedCode | undefined {
+  return issuedCodes(useRouterBatches()).get(name);
 }
 
 export function useLogEntries(): readonly LogEntry[] | undefined {
@@ -78,11 +43,11 @@ export function useUserIndex(): NameIndex<HotspotUser> | undefined {
 /** `behind` is true while it lacks sales that the phone has. */
 export function usePast(): { past: Past | undefined; behind: boolean } {
   const all = useRouterBatches();
-  const { data: book, isPending } = useSalesBook();
-  const version = book?.version();
+  const { data: salesCopy, isPending } = useSalesCopy();
+  const version = salesCopy?.version();
   const building = useMemo(
-    () => (isPending ? undefined : indexPast(book?.ledger, all).then((past) => ({ past, version }))),
-    [isPending, book, version, all],
+    () => (isPending ? undefined : indexPast(salesCopy?.index, all).then((past) => ({ past, version }))),
+    [isPending, salesCopy, version, all],
   );
   const built = useLatest(building);
   return { past: built?.past, behind: built?.version !== version };

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button, type Action } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { Button, type Action } from '@/ui/controls/button';
+import { Icon } from '@/ui/controls/icon';
 import { Column, Row } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
 import { TONES, useColors } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
 
 const ICONS = { good: 'check-circle', warning: 'alert', danger: 'close-circle' } as const;
 

@@ -1,56 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Reading } from '@/hotspot/diagnosis/lookup';
-import type { Card } from '@/hotspot/diagnosis/past';
-import { cautionsOf, firstLoginOf } from '@/hotspot/diagnosis/story';
+import { useGo } from '@/connection/connection';
+import { useRouterQuery } from '@/connection/use-router-query';
+import type { Reading } from '@/hotspot/check/lookup';
+import { cautionsOf, firstLoginOf } from '@/hotspot/check/story';
 import { isDeletedProfile } from '@/hotspot/users/user-list';
+import type { Evidence } from '@/hotspot/voucher/evidence';
 import { cookies } from '@/routeros/menus/devices';
 import { ifAvailable } from '@/routeros/menus/menu';
-import type { Profile } from '@/routeros/menus/profiles';
-import { resource } from '@/routeros/menus/resource';
-import { sightings } from '@/storage/tables/sightings';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { useRecord } from '@/ui/stored';
-import { Tile } from '@/ui/tile';
-import { useConnection, useGo } from '../connection/connection';
-import { useRouterQuery } from '../connection/use-router-query';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import { History, LogLines } from './story';
 import { CHECK_KEY } from './use-lookup';
-import { useNewSales, useSalesOf } from './use-records';
 
 interface Props {
   reading: Reading;
-  allProfiles: readonly Profile[];
-  card: Card | undefined;
+  evidence: Evidence;
   deviceNames: ReadonlyMap<string, string>;
 }
 
-export function VoucherStory({ reading, allProfiles, card, deviceNames }: Props): ReactNode {
+export function VoucherStory({ reading, evidence, deviceNames }: Props): ReactNode {
   const { user, sessions } = reading;
   const { t } = useTranslation('check');
   const format = useFormat();
   const go = useGo();
-  const { uptime: routerUptime, held = [] } =
+  const held =
     useRouterQuery({
-      key: [...CHECK_KEY, 'evidence', user.name, user.macAddress, sessions.length],
-      read: async (run) => ({
-        uptime: (await resource.only(run)).uptime,
-        held: await ifAvailable(cookies.list(run, { user: user.name })),
-      }),
-    }).data ?? {};
-  useNewSales();
-  const sales = useSalesOf(user.name) ?? [];
-  const seen = useRecord(sightings, { routerId: useConnection().router.id });
-  const sighting = seen?.find((each) => each.user === user.name);
-  const cautions = cautionsOf(reading, allProfiles, {
-    sales,
-    routerUptime,
-    hasCookie: held.length > 0,
-    sighting,
-  });
-  const firstLogin = firstLoginOf(reading, allProfiles, sales);
+      key: [...CHECK_KEY, 'cookies', user.name, user.macAddress, sessions.length],
+      read: async (run) => (await ifAvailable(cookies.list(run, { user: user.name }))) ?? [],
+    }).data ?? [];
+  const sales = evidence.sales.salesOf(user.name);
+  const cautions = cautionsOf(reading, evidence, held.length > 0);
+  const firstLogin = firstLoginOf(reading, evidence);
 
   const devices = new Set([...sessions, user, ...held, ...sales].map(({ macAddress }) => macAddress));
   devices.delete('');
@@ -77,7 +60,7 @@ export function VoucherStory({ reading, allProfiles, card, deviceNames }: Props)
       ))}
       <History
         comment={user.comment}
-        card={card}
+        card={evidence.issued.get(user.name)}
         sales={sales}
         firstLogin={firstLogin}
         present={[

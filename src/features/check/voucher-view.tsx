@@ -1,19 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { statusOf, type Reading } from '@/hotspot/diagnosis/lookup';
-import { verdictOf, type Verdict } from '@/hotspot/diagnosis/verdict';
-import { Button } from '@/ui/button';
+import { useProfiles } from '@/connection/router-data';
+import { ReadOnlyNotice } from '@/connection/use-access';
+import { useEvidence } from '@/connection/use-evidence';
+import { statusOf, type Reading } from '@/hotspot/check/lookup';
+import { verdictOf, type Verdict } from '@/hotspot/check/verdict';
+import type { Evidence } from '@/hotspot/voucher/evidence';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
 import { useFormat } from '@/ui/format/use-format';
 import { Column, Grid, Row } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
-import { Loading } from '@/ui/states';
-import { useProfiles } from '../connection/router-data';
-import { ReadOnlyNotice } from '../connection/use-access';
 import { useDeviceNames } from '../devices/device-data';
 import { Allowance } from './allowance';
 import type { FixName } from './use-fix';
 import { useFixes } from './use-fixes';
-import { useCard } from './use-records';
 import { VerdictSign } from './verdict-sign';
 import { VoucherStory } from './voucher-story';
 
@@ -30,16 +31,25 @@ const LOOKS: Record<Verdict, { tone: 'good' | 'warning' | 'danger'; remedies: Fi
   fine: { tone: 'good', remedies: [] },
 };
 
-/** `device` is the customer's MAC address, when that is what was typed. */
-export function VoucherView({ reading, device }: { reading: Reading; device?: string }): ReactNode {
+interface Props {
+  reading: Reading;
+  /** The customer's MAC address, when that is what was typed. */
+  device?: string;
+}
+
+export function VoucherView(props: Props): ReactNode {
+  const evidence = useEvidence();
+  return evidence ? <JudgedVoucher {...props} evidence={evidence} /> : <Loading />;
+}
+
+function JudgedVoucher({ reading, device, evidence }: Props & { evidence: Evidence }): ReactNode {
   const { user, sessions } = reading;
   const { t } = useTranslation('check');
   const format = useFormat();
-  const { data: allProfiles = [], isFetching, refetch } = useProfiles();
-  const card = useCard(user.name);
+  const { isFetching, refetch } = useProfiles();
   const names = useDeviceNames({ enabled: user.macAddress !== '' || sessions.length > 0 });
-  const status = statusOf(reading, allProfiles);
-  const verdict = verdictOf(reading, allProfiles, { card, device });
+  const status = statusOf(reading, evidence);
+  const verdict = verdictOf(reading, evidence, device);
   const { offered, error, sheet } = useFixes(reading, status);
 
   // The plan may be newer than the list of plans.
@@ -77,7 +87,7 @@ export function VoucherView({ reading, device }: { reading: Reading; device?: st
           <Allowance
             reading={reading}
             status={status}
-            plan={allProfiles.find(({ name }) => name === user.profile)}
+            plan={evidence.allProfiles.find(({ name }) => name === user.profile)}
           />
           <Row wrap>
             {offered
@@ -88,7 +98,7 @@ export function VoucherView({ reading, device }: { reading: Reading; device?: st
           </Row>
         </Column>
         <Column>
-          <VoucherStory reading={reading} allProfiles={allProfiles} card={card} deviceNames={names} />
+          <VoucherStory reading={reading} evidence={evidence} deviceNames={names} />
         </Column>
       </Grid>
       {sheet}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usedPercent } from '@/hotspot/monitor/usage';
 import type { Resource } from '@/routeros/menus/resource';
+import { Icon, type IconName } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
-import { Icon, type IconName } from '@/ui/icon';
 import { Column, Grid, Row } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
 import { Gauge } from './gauge';
 import { useHealth } from './readings';
 

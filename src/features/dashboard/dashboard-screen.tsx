@@ -1,14 +1,14 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
+import { useResource } from '@/connection/router-data';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice } from '@/connection/use-access';
+import { HoldReads, useRefreshAll } from '@/connection/use-router-query';
 import type { Resource } from '@/routeros/menus/resource';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { useSettings } from '@/ui/hooks/stored';
 import { Column, Grid } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
-import { useSettings } from '@/ui/stored';
-import { QueryView } from '../connection/query-view';
-import { useResource } from '../connection/router-data';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice } from '../connection/use-access';
-import { HoldReads, useRefreshAll } from '../connection/use-router-query';
 import { TakingsTile } from '../sales/takings-tile';
 import { BoardTile } from './board-tile';
 import { JobTiles } from './job-tiles';
@@ -38,7 +38,7 @@ export function DashboardScreen(): ReactNode {
     >
       <LinkNote />
       <JobTiles online={online} />
-      <QueryView<Resource | null> query={resource} meanwhile={null}>
+      <QueryView<Resource | null> query={resource} placeholder={null}>
         {(values) => (
           <HoldReads value={!drawn}>
             <Grid cellWidth={320}>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFormat } from '@/ui/format/use-format';
 import { StaleContext, Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
 import { themedStyles, useColors } from '@/ui/theme';
+import { useFontScale } from '@/ui/theme/text-size';
 
 const WIDTH = 128;
 const HEIGHT = 90;

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { Icon } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
-import { Icon } from '@/ui/icon';
 import { Grid, Row, useWideWindow } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { StaleContext, Text } from '@/ui/text';
 import { space, TARGET, themedStyles } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
 
 /** A longer word for Sell would not fit half a small phone in the largest type. */
 const HERO_LETTERS = 4;

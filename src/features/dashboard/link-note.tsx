@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/ui/icon';
+import { useConnection } from '@/connection/connection';
+import { Icon } from '@/ui/controls/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, space, TONES, useColors } from '@/ui/theme';
-import { useConnection } from '../connection/connection';
 
 /** Always in view, so it takes one strip and no more: this is the demo, or the link is not encrypted. */
 export function LinkNote(): ReactNode {

@@ -1,10 +1,10 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { sampleTraffic, type TrafficSample } from '@/hotspot/monitor/traffic';
 import { countSessions, type SessionCount } from '@/hotspot/sessions/count';
 import { readHealth, type Health } from '@/routeros/menus/health';
 import { interfaces, type NetworkInterface } from '@/routeros/menus/interfaces';
-import { useSettings } from '@/ui/stored';
-import { useRouterQuery } from '../connection/use-router-query';
+import { useSettings } from '@/ui/hooks/stored';
 
 const HEALTH_SECONDS = 30;
 const INTERFACES_SECONDS = 300;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu } from '@/ui/action-menu';
-import { useAccess } from '../connection/use-access';
+import { useAccess } from '@/connection/use-access';
+import { ActionMenu } from '@/ui/overlays/action-menu';
 
 export function RebootMenu({ onReboot }: { onReboot: () => void }): ReactNode {
   const { t } = useTranslation(['dashboard', 'common']);

@@ -1,17 +1,17 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
 import { chartedInterface } from '@/hotspot/monitor/traffic';
 import { put } from '@/storage/table';
 import { charts } from '@/storage/tables/charts';
-import { Chip } from '@/ui/chips';
+import { Chip } from '@/ui/controls/chips';
+import { ErrorNotice } from '@/ui/feedback/notice';
 import { OptionSheet } from '@/ui/forms/select';
+import { useRecord, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { useRecord, useStorage } from '@/ui/stored';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { useConnection } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
 import { useInterfaces, useTraffic } from './readings';
 import { TrafficChart } from './traffic-chart';
 

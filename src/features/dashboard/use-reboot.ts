@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { noteRebootOrder } from '@/hotspot/logs/watch-state';
 import { reboot } from '@/hotspot/monitor/reboot';
 import { failedWith } from '@/routeros/failure';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { showToast } from '@/ui/feedback/toast';
+import { useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { useStorage } from '@/ui/stored';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
+import { useConfirm } from '@/ui/overlays/confirm';
 
 export function useReboot(): ActionState<[]> {
   const { t } = useTranslation('dashboard');

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { deviceNames } from '@/hotspot/devices/hosts';
 import { bindings, leases, type Binding, type Lease } from '@/routeros/menus/devices';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { useRouterQuery } from '../connection/use-router-query';
 
 /** Every read of the Devices screen starts with this. */
 export const DEVICES_KEY = ['devices'];

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '@/ui/chips';
-import { ListTools } from '@/ui/list-tools';
-import { ErrorNotice } from '@/ui/notice';
-import { AddButton } from '../connection/add-button';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
+import { AddButton } from '@/connection/add-button';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { Chips } from '@/ui/controls/chips';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { ListTools } from '@/ui/lists/list-tools';
 import { DEVICES_KEY } from './device-data';
 import { BindingForm, GardenForm } from './rule-forms';
 import { BindingsSection, GardenSection } from './rule-sections';

@@ -1,18 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { QueryView } from '@/connection/query-view';
+import { useAccess } from '@/connection/use-access';
 import { deviceSearch } from '@/hotspot/devices/search';
-import { ActionSheet } from '@/ui/action-menu';
-import { Badge } from '@/ui/badge';
-import type { Action } from '@/ui/button';
-import { Cells } from '@/ui/columns';
+import { Badge } from '@/ui/controls/badge';
+import type { Action } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/feedback/states';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { Row, useWideWindow } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { NothingMatches } from '@/ui/list-tools';
-import { LongList } from '@/ui/long-list';
-import { EmptyState } from '@/ui/states';
-import { QueryView } from '../connection/query-view';
-import { useAccess } from '../connection/use-access';
+import { Cells } from '@/ui/layout/columns';
+import { ListRow } from '@/ui/lists/list-row';
+import { NothingMatches } from '@/ui/lists/list-tools';
+import { LongList } from '@/ui/lists/long-list';
+import { ActionSheet } from '@/ui/overlays/action-menu';
 import type { DeviceActions } from './use-device-actions';
 
 /** A host, a lease, a cookie or a rule, as its row shows it. */

@@ -4,11 +4,11 @@ import { t as translate } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { bind, readBindingTarget } from '@/hotspot/devices/bindings';
 import { openInGarden, readDestination } from '@/hotspot/devices/garden';
 import { ChipsField, TextField } from '@/ui/forms/fields';
 import { Invalid, textRule } from '@/ui/forms/rules';
-import { useConnection } from '../connection/connection';
 import { RuleSheet } from './rule-sheet';
 
 const bindingFields = type({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { listGarden } from '@/hotspot/devices/garden';
-import { useRouterQuery } from '../connection/use-router-query';
 import { DEVICES_KEY, useBindings, useDeviceNames } from './device-data';
 import { ItemList, type SectionProps } from './item-list';
 import { stateBadge } from './state-badge';

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
-import { showToast } from '@/ui/toast';
+import { useConfirm } from '@/ui/overlays/confirm';
+import { Sheet } from '@/ui/overlays/sheet';
 import { DEVICES_KEY } from './device-data';
 
 interface Props {

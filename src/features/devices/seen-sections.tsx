@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { devicesOf, rulesInForce } from '@/hotspot/devices/hosts';
 import { cookies, hosts } from '@/routeros/menus/devices';
 import { useFormat } from '@/ui/format/use-format';
-import { useRouterQuery } from '../connection/use-router-query';
 import { DEVICES_KEY, useBindings, useDeviceNames, useLeases } from './device-data';
 import { ItemList, type Item, type SectionProps } from './item-list';
 import { stateBadge } from './state-badge';

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { bind, unbind, type BindingTarget } from '@/hotspot/devices/bindings';
 import { cookies, type Cookie } from '@/routeros/menus/devices';
 import { walledGarden, type GardenRule } from '@/routeros/menus/walled-garden';
-import type { Action } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
+import type { Action } from '@/ui/controls/button';
+import type { IconName } from '@/ui/controls/icon';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction } from '@/ui/hooks/use-action';
-import type { IconName } from '@/ui/icon';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
+import { useConfirm } from '@/ui/overlays/confirm';
 import { DEVICES_KEY } from './device-data';
 
 const ICONS = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/feedback/notice';
 import { UserNames } from './user-names';
 
 export function CutOffNotice({ users }: { users: readonly HotspotUser[] }): ReactNode {

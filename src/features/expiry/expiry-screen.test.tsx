@@ -1,8 +1,8 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
 import { addMikhmonPlan, addVoucher, salesOf } from '@test/support/plans';
-import { onLoginScript } from '@/hotspot/expiry/scripts/on-login';
 import { NO_TERMS } from '@/hotspot/plan';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 
 const LONG_AGO = '2025-11-13 09:00:00';
 

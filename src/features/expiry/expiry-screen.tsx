@@ -1,18 +1,18 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { checkExpiry } from '@/hotspot/expiry/check';
 import { planRepair } from '@/hotspot/expiry/repair-plan';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 import { Column, Grid } from '@/ui/layout';
-import { QueryView } from '../connection/query-view';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
-import { useRouterQuery } from '../connection/use-router-query';
 import { Findings } from './findings';
 import { PlanList } from './plan-list';
 import { RepairSheet } from './repair-sheet';
 import { SavedScripts } from './saved-scripts';
-import { useRouterTarget } from '../connection/use-router-target';
 import { Verdict } from './verdict';
 
 export function ExpiryScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import type { ClockReading } from '@/hotspot/clock/reading';
 import type { ExpiryCheck } from '@/hotspot/expiry/check';
-import type { ClockReading } from '@/hotspot/expiry/clock';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { Notice } from '@/ui/notice';
-import { useGo } from '../connection/connection';
-import { CodeBlock } from '../doctor/code-block';
+import { CodeBlock } from '@/ui/text/code-block';
 import { UserNames } from './user-names';
 
 const ALLOW_SCHEDULER = '/system device-mode update scheduler=yes';

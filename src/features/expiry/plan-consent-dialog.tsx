@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import type { ConsentRequest } from '@/hotspot/expiry/save-plan';
-import { CancelOr } from '@/ui/cancel-or';
-import { Sheet } from '@/ui/sheet';
+import { CancelOr } from '@/ui/controls/cancel-or';
+import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { useConnection } from '../connection/connection';
 import { CutOffNotice } from './cut-off-notice';
 
 interface Props {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
 import type { ExpiryCheck } from '@/hotspot/expiry/check';
 import type { Profile } from '@/routeros/menus/profiles';
-import { Badge } from '@/ui/badge';
+import { Badge } from '@/ui/controls/badge';
 import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
 import { CONFIRMATION_TONES } from './confirmation-tones';
 
 const TONES = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { planTrouble } from '@/hotspot/expiry/plan-trouble';
 import type { Profile } from '@/routeros/menus/profiles';
-import { Notice } from '@/ui/notice';
-import { useGo } from '../connection/connection';
-import { useRouterQuery } from '../connection/use-router-query';
-import { useRouterTarget } from '../connection/use-router-target';
+import { Notice } from '@/ui/feedback/notice';
 
 /** Warns, where vouchers are issued, when they might never expire. Shows nothing for a sound plan. */
 export function PlanTroubleNotice({ profile }: { profile: Profile | undefined }): ReactNode {

@@ -1,19 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { repairExpiry, type RepairOutcome } from '@/hotspot/expiry/repair';
 import type { Repair } from '@/hotspot/expiry/repair-plan';
-import { CancelOr } from '@/ui/cancel-or';
+import { CancelOr } from '@/ui/controls/cancel-or';
+import { Icon } from '@/ui/controls/icon';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { showToast } from '@/ui/feedback/toast';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
-import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
-import { useRouterTarget } from '../connection/use-router-target';
 import { CutOffNotice } from './cut-off-notice';
 
 function useSteps(repair: Repair): string[] {

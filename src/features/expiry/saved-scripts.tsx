@@ -1,22 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { useProfiles } from '@/connection/router-data';
+import { useAccess } from '@/connection/use-access';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { restoreCopy } from '@/hotspot/expiry/script-copies';
-import { scriptOwner } from '@/hotspot/expiry/script-owner';
+import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
+import { showToast } from '@/ui/feedback/toast';
 import { useFormat } from '@/ui/format/use-format';
+import { useRecords } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ListRow } from '@/ui/list-row';
-import { useRecords } from '@/ui/stored';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
+import { WorkSheet } from '@/ui/overlays/work-sheet';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { showToast } from '@/ui/toast';
-import { WorkSheet } from '@/ui/work-sheet';
-import { useConnection } from '../connection/connection';
-import { useProfiles } from '../connection/router-data';
-import { useAccess } from '../connection/use-access';
-import { useRouterTarget } from '../connection/use-router-target';
-import { CodeBlock } from '../doctor/code-block';
+import { CodeBlock } from '@/ui/text/code-block';
 
 function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void }): ReactNode {
   const { t } = useTranslation('expiry');

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
 import { expiryVerdict, type ExpiryCheck } from '@/hotspot/expiry/check';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { Icon } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
-import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
+import { useFontScale } from '@/ui/theme/text-size';
 
 const LOOKS = {
   working: { name: 'check-decagram', color: 'good' },

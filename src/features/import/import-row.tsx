@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EXPIRED_MARK } from '@/hotspot/voucher-status';
-import { Badge } from '@/ui/badge';
-import { errorReason } from '@/ui/error-text';
+import { EXPIRED_MARK } from '@/hotspot/voucher/ending';
+import { Badge } from '@/ui/controls/badge';
+import { errorReason } from '@/ui/feedback/error-text';
 import { useFormat } from '@/ui/format/use-format';
-import { ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
 import type { ShownRow } from './row-groups';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useResource } from '@/connection/router-data';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { MOST_FILE_BYTES, MOST_ROWS } from '@/hotspot/import/read-user-file';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { EmptyState, Loading } from '@/ui/feedback/states';
 import { useFormat } from '@/ui/format/use-format';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { ProgressSheet } from '@/ui/overlays/progress-sheet';
 import { goBack } from '@/ui/screen';
-import { EmptyState, Loading } from '@/ui/states';
-import { useResource } from '../connection/router-data';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
-import { ProgressSheet } from '../users/progress-sheet';
 import { Review } from './review';
 import { isSettled, useImport, type Import, type Reviewed } from './use-import';
 

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { useUserCache } from '@/connection/use-users';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
 import { MOST_FILE_BYTES, readUserFile, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
-import { openSalesBook } from '@/hotspot/sales/book';
+import { openSalesCopy } from '@/hotspot/sales/copy';
 import { addUsers, type AddOutcome } from '@/hotspot/users/add-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
 import { pickFile } from '@/platform/pick-file';
+import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { useStorage } from '@/ui/stored';
-import { useConnection } from '../connection/connection';
-import { useTrackedWork, type Work } from '../users/progress-sheet';
-import { useUserCache } from '../users/use-users';
+import { useTrackedWork, type Work } from '@/ui/overlays/progress-sheet';
 
 export interface Reviewed {
   fileName: string;
@@ -60,7 +60,7 @@ export function useImport(): Import {
 
   async function check(fileName: string, file: UserFile): Promise<void> {
     setStage({ at: 'checking', fileName, file });
-    const survey = await surveyRouter(run, await openSalesBook(storage, router.id), file);
+    const survey = await surveyRouter(run, await openSalesCopy(storage, router.id), file);
     await review({ fileName, file, survey, choices: new Map() });
   }
 

@@ -1,12 +1,12 @@
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
+import { Lock } from '@/connection/lock/lock';
+import { LockContext } from '@/connection/lock/lock-context';
 import { privacy } from '@/platform/privacy';
 import { unlock } from '@/platform/unlock';
-import { CoveredContext } from '@/ui/covered';
-import { useSettings } from '@/ui/stored';
+import { useSettings } from '@/ui/hooks/stored';
+import { CoveredContext } from '@/ui/overlays/covered';
 import { useColors } from '@/ui/theme';
-import { Lock } from './lock';
-import { LockContext } from './lock-context';
 import { LockScreen } from './lock-screen';
 
 /** Mounts nothing before the first unlock. Later it only covers the app, so that nothing typed is lost. */

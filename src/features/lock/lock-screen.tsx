@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { unlock } from '@/platform/unlock';
-import { GateScreen } from '@/ui/gate-screen';
 import { useAction } from '@/ui/hooks/use-action';
+import { GateScreen } from '@/ui/screen/gate-screen';
 
 export function LockScreen({ onUnlocked }: { onUnlocked: () => void }): ReactNode {
   const { t } = useTranslation('lock');

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { unlock } from '@/platform/unlock';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
 
 /** Rejects unless the phone's owner confirms with biometrics or the PIN. */
 export async function requireOwner(): Promise<void> {

@@ -2,9 +2,9 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LogEntry } from '@/routeros/menus/log';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
-import { LongList, type LongListRef } from '@/ui/long-list';
+import { LongList, type LongListRef } from '@/ui/lists/long-list';
 import { space } from '@/ui/theme';
 import { LogRow } from './log-row';
 

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isFailedHotspotLogin } from '@/hotspot/logs/filter';
 import type { LogEntry } from '@/routeros/menus/log';
-import { Badge } from '@/ui/badge';
-import { Direction } from '@/ui/direction';
+import { Badge } from '@/ui/controls/badge';
 import { Row, useWideWindow } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles, type Tone } from '@/ui/theme';
+import { Direction } from '@/ui/theme/direction';
 
 function toneOf(entry: LogEntry): Tone {
   if (entry.topics.includes('error') || entry.topics.includes('critical')) return 'danger';

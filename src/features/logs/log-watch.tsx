@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useConnection } from '@/connection/connection';
+import { useRouterQuery } from '@/connection/use-router-query';
 import { Watcher } from '@/hotspot/logs/watcher';
 import { watches } from '@/storage/tables/watches';
-import { useRecord, useSettings, useStorage } from '@/ui/stored';
-import { useConnection } from '../connection/connection';
-import { useRouterQuery } from '../connection/use-router-query';
+import { useRecord, useSettings, useStorage } from '@/ui/hooks/stored';
 import { showAlert } from './show-alert';
 
 /** The first look reads the whole log, which must not hold up the screen that opens with the router. */

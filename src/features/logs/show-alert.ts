@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { Alert } from '@/hotspot/logs/watcher';
 import { notifier } from '@/platform/notify';
-import { showToast } from '@/ui/toast';
+import { showToast } from '@/ui/feedback/toast';
 import { forSystem } from '@/ui/translations/reading-order';
 
 /** As a notification or, where the device will not show one, as a toast. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { setWatch } from '@/hotspot/logs/watch-state';
 import { notifier } from '@/platform/notify';
 import type { LogEntry } from '@/routeros/menus/log';
 import { watches } from '@/storage/tables/watches';
+import { showToast } from '@/ui/feedback/toast';
+import { useRecord, useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { useRecord, useStorage } from '@/ui/stored';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
 
 export function useWatchSwitch(
   shown: readonly LogEntry[] | undefined,

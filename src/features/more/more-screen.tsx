@@ -1,12 +1,12 @@
 import { router as navigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '@/ui/icon';
+import { useConnection, useGo } from '@/connection/connection';
+import { RouterScreen } from '@/connection/router-screen';
+import type { IconName } from '@/ui/controls/icon';
 import { Grid } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Tile } from '@/ui/tile';
-import { useConnection, useGo } from '../connection/connection';
-import { RouterScreen } from '../connection/router-screen';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 
 const SELLING = {
   sales: 'cash-multiple',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Image, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { FRAME, type Box, type Shape, type TextLook } from '@/hotspot/printing/shapes';
-import { PRINT_COLORS } from '@/ui/print-colors';
-import { inReadingOrder } from '@/ui/translations/reading-order';
 import { CODE_FONT } from '@/ui/theme';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
+import { inReadingOrder } from '@/ui/translations/reading-order';
 import { QrCode } from './qr-code';
 
 /** The device's own fonts, as on the printed page. */

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { lateScreen } from '@/ui/late-screen';
-import { RouterScreen } from '../connection/router-screen';
+import { RouterScreen } from '@/connection/router-screen';
+import { lateScreen } from '@/ui/screen/late-screen';
 
 /** Keeps the layouts and the receipt encoder out of the app's start. */
 export const LatePrintScreen = lateScreen(

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
+import { RouterScreen } from '@/connection/router-screen';
+import { Button } from '@/ui/controls/button';
+import { Progress } from '@/ui/feedback/progress';
 import { Column, Row, useWideWindow } from '@/ui/layout';
-import { Progress } from '@/ui/progress';
-import { RouterScreen } from '../connection/router-screen';
 import { PrinterNotice } from './printer-notice';
 
 interface Props {

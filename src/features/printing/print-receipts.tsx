@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import type { Roll } from '@/hotspot/printing/receipt';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';
-import { Button } from '@/ui/button';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Tile } from '@/ui/tile';
-import { showToast } from '@/ui/toast';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
+import { showToast } from '@/ui/feedback/toast';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import { PrintLayout } from './print-layout';
 import { printerName, PrinterSheet } from './printer-sheet';
 import { ReceiptPreview } from './receipt-preview';
@@ -18,7 +18,7 @@ import { useLongAction } from './use-long-action';
 import { useWording } from './use-wording';
 
 interface Props {
-  vouchers: readonly ReadableVoucher[];
+  vouchers: readonly ReadableCard[];
   roll: Roll;
   choosing: Choosing;
   children: ReactNode;

@@ -1,26 +1,26 @@
 import { useId, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readChosenVouchers } from '@/hotspot/printing/chosen-vouchers';
-import { isReadable, type Voucher } from '@/hotspot/printing/voucher';
-import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
+import { useGo } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
+import { RouterScreen } from '@/connection/router-screen';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { isReadable, type Card } from '@/hotspot/printing/card';
+import { readChosenCards } from '@/hotspot/printing/chosen-cards';
+import { Button } from '@/ui/controls/button';
+import { Chips } from '@/ui/controls/chips';
+import { Notice } from '@/ui/feedback/notice';
+import { EmptyState } from '@/ui/feedback/states';
 import { FieldFrame } from '@/ui/forms/input';
 import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { useGo } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
-import { RouterScreen } from '../connection/router-screen';
-import { useRouterQuery } from '../connection/use-router-query';
-import { useRouterTarget } from '../connection/use-router-target';
 import { PrintReceipts } from './print-receipts';
 import { PrintSheets } from './print-sheets';
 import { useChoices } from './use-choices';
 import { usePrintJob } from './use-print';
 
 const MEDIA = ['a4', 'letter', 'roll58', 'roll80'] as const;
-const NONE: Voucher[] = [];
+const NONE: Card[] = [];
 
 export function PrintScreen(): ReactNode {
   const job = usePrintJob();
@@ -34,7 +34,7 @@ function PrintUsers({ ids }: { ids: readonly string[] }): ReactNode {
   const [usedToo, setUsedToo] = useState(false);
   const query = useRouterQuery({
     key: ['vouchers-to-print', useId()],
-    read: (run) => readChosenVouchers({ ...target, run }, ids),
+    read: (run) => readChosenCards({ ...target, run }, ids),
     freshSeconds: Infinity,
   });
   const found = query.data;
@@ -67,7 +67,7 @@ function PrintVouchers({
   vouchers: all,
   notices,
 }: {
-  vouchers: readonly Voucher[];
+  vouchers: readonly Card[];
   notices?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation(['printing', 'site']);

@@ -1,14 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSite } from '@/connection/use-site';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { savedLogo } from '@/hotspot/printing/logo';
 import { sheetGrid } from '@/hotspot/printing/sheet';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { printing } from '@/platform/print';
 import type { Paper } from '@/platform/print/types';
-import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
+import { Button } from '@/ui/controls/button';
+import { Chips } from '@/ui/controls/chips';
 import { FieldFrame } from '@/ui/forms/input';
-import { useSite } from '../site/use-site';
 import { PrintLayout } from './print-layout';
 import { sheetHtml } from './sheet-html';
 import { SheetPreview } from './sheet-preview';
@@ -20,7 +20,7 @@ import { useWording } from './use-wording';
 const DESIGNS = ['small', 'standard', 'qr'] as const;
 
 interface Props {
-  vouchers: readonly ReadableVoucher[];
+  vouchers: readonly ReadableCard[];
   paper: Paper;
   choosing: Choosing;
   children: ReactNode;

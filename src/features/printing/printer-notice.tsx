@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrinterError } from '@/platform/printer/types';
-import { ErrorNotice, Notice } from '@/ui/notice';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 
 export function PrinterNotice({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation('printing');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { drawQr } from '@/hotspot/printing/qr';
-import { PRINT_COLORS } from '@/ui/print-colors';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 
 /** Black on white in both themes, since not every scanner reads the reverse. */
 export function QrCode({ text, size }: { text: string; size: number }): ReactNode {

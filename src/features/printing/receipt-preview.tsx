@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { ROLLS, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
-import { PRINT_COLORS } from '@/ui/print-colors';
 import { CODE_FONT } from '@/ui/theme';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 import { inReadingOrder, runsRightToLeft } from '@/ui/translations/reading-order';
 import { PreviewFrame } from './preview-frame';
 import { QrCode } from './qr-code';

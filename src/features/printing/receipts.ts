@@ -1,7 +1,7 @@
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
 import { printableText, printsExactly, printsWhole } from '@/hotspot/printing/receipt-letters';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
-import { breathe } from '@/lib/in-slices';
+import { yieldToScreen } from '@/lib/in-slices';
 import { openNetworkPrinter } from '@/platform/printer/network';
 import type { PrinterLink } from '@/platform/printer/types';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';
@@ -9,12 +9,12 @@ import type { Progress } from './progress';
 import { voucherWords, type Wording } from './wording';
 
 export interface ReceiptRun {
-  vouchers: readonly ReadableVoucher[];
+  vouchers: readonly ReadableCard[];
   roll: Roll;
   wording: Wording;
 }
 
-export function fitsReceipt({ code, password }: ReadableVoucher): boolean {
+export function fitsReceipt({ code, password }: ReadableCard): boolean {
   return printsExactly(code + password);
 }
 
@@ -46,7 +46,7 @@ export async function sendReceipts(
     for (let index = from; index < run.vouchers.length && !signal.aborted; index++) {
       await link.send(encodeReceipt(receiptLines(run, index), run.roll));
       report(index + 1);
-      await breathe();
+      await yieldToScreen();
     }
   } finally {
     await link.close();

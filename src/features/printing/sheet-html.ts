@@ -1,12 +1,12 @@
 import { html } from '@/hotspot/documents/html';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { drawQr } from '@/hotspot/printing/qr';
 import { FRAME, type Box, type Shape } from '@/hotspot/printing/shapes';
 import { layOutPage, sheetGrid, type PlacedCard, type SheetStyle } from '@/hotspot/printing/sheet';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { chunksOf } from '@/lib/chunks';
-import { breathe } from '@/lib/in-slices';
+import { yieldToScreen } from '@/lib/in-slices';
 import { PAPERS } from '@/platform/print/types';
-import { PRINT_COLORS } from '@/ui/print-colors';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 import { inReadingOrder } from '@/ui/translations/reading-order';
 import type { Progress } from './progress';
 import { voucherWords, type Wording } from './wording';
@@ -76,7 +76,7 @@ path{fill:none;stroke:${ink};stroke-width:1.02}`;
 
 /** Resolves with undefined when it was stopped. */
 export async function sheetHtml(
-  vouchers: readonly ReadableVoucher[],
+  vouchers: readonly ReadableCard[],
   wording: Wording,
   style: SheetStyle,
   { report, signal }: Progress,
@@ -88,7 +88,7 @@ export async function sheetHtml(
     const words = onPage.map((voucher) => voucherWords(voucher, wording));
     pages.push(pageHtml(layOutPage(words, pages.length * perPage + 1, style), classes));
     report(pages.length);
-    await breathe();
+    await yieldToScreen();
     if (signal.aborted) return undefined;
   }
   const title = asText(wording.hotspotName || wording.t('card.untitled'));

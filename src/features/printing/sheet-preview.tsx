@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { layOutPage, sheetGrid, type SheetStyle } from '@/hotspot/printing/sheet';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import { PAPERS } from '@/platform/print/types';
-import { PRINT_COLORS } from '@/ui/print-colors';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 import { CardView, placedAt } from './card-view';
 import { PreviewFrame } from './preview-frame';
 import { voucherWords, type Wording } from './wording';
@@ -15,7 +15,7 @@ const PAPER = { backgroundColor: PRINT_COLORS.paper };
 const CUT_LINE = { borderWidth: 0.5, borderStyle: 'dashed', borderColor: PRINT_COLORS.cutLine } as const;
 
 interface Props {
-  vouchers: readonly ReadableVoucher[];
+  vouchers: readonly ReadableCard[];
   wording: Wording;
   style: SheetStyle;
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useConnection } from '@/connection/connection';
 import { put } from '@/storage/table';
 import { DEFAULT_PRINT_CHOICES, printChoices, type PrintChoices } from '@/storage/tables/print-choices';
-import { useStorage } from '@/ui/stored';
-import { useConnection } from '../connection/connection';
+import { useStorage } from '@/ui/hooks/stored';
 
 export interface Choosing {
   choices: PrintChoices;

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useSite } from '@/connection/use-site';
 import { chooseLogin, readLoginPages, type Login, type LoginPage } from '@/hotspot/printing/login-link';
-import { Notice } from '@/ui/notice';
-import { useGo } from '../connection/connection';
-import { useRouterQuery } from '../connection/use-router-query';
-import { useSite } from '../site/use-site';
+import { Notice } from '@/ui/feedback/notice';
 
 /** Undefined until the router has answered or failed. */
 export function useLoginPages(): readonly LoginPage[] | undefined {

@@ -1,10 +1,10 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Voucher } from '@/hotspot/printing/voucher';
-import { useGo } from '../connection/connection';
+import { useGo } from '@/connection/connection';
+import type { Card } from '@/hotspot/printing/card';
 
 /** Vouchers that the router has confirmed, or users for the Print screen to read. */
-export type PrintJob = { vouchers: readonly Voucher[] } | { userIds: readonly string[] };
+export type PrintJob = { vouchers: readonly Card[] } | { userIds: readonly string[] };
 
 // Codes must stay out of addresses. Each open router has its own cache, so a job goes with its router.
 const jobs = new WeakMap<QueryClient, PrintJob>();

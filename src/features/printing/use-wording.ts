@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
+import { useSite } from '@/connection/use-site';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { useFormat } from '@/ui/format/use-format';
-import { useSite } from '../site/use-site';
 import { useLogin } from './use-login';
 import { voucherMessage, type Wording } from './wording';
 
@@ -18,7 +18,7 @@ export function useWording(): Wording {
 }
 
 /** Writes a voucher as a message to its customer. */
-export function useVoucherMessage(): (voucher: ReadableVoucher) => string {
+export function useVoucherMessage(): (voucher: ReadableCard) => string {
   const wording = useWording();
   const { problem } = useLogin();
   return (voucher) => voucherMessage(voucher, wording, problem === undefined);

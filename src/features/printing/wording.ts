@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import type { ReadableCard } from '@/hotspot/printing/card';
 import { loginLink } from '@/hotspot/printing/login-link';
-import type { ReadableVoucher } from '@/hotspot/printing/voucher';
 import type { Labelled, VoucherWords } from '@/hotspot/printing/voucher-words';
 import type { Format } from '@/ui/format/format';
 import { aroundExact, inReadingOrder } from '@/ui/translations/reading-order';
@@ -20,7 +20,7 @@ const LONGEST_LINK = 1000;
 
 const typedAddress = (address: string): string => address.replace('http://', '');
 
-export function voucherWords(voucher: ReadableVoucher, wording: Wording): VoucherWords {
+export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
   const { t, format, hotspotName, currency, address } = wording;
   const { code, password, plan, validity, timeLimit, dataLimit, price } = voucher;
   const login: Labelled[] = [{ label: t(code === password ? 'card.code' : 'card.username'), value: code }];
@@ -42,7 +42,7 @@ export function voucherWords(voucher: ReadableVoucher, wording: Wording): Vouche
   };
 }
 
-export function voucherMessage(voucher: ReadableVoucher, wording: Wording, linkWorks: boolean): string {
+export function voucherMessage(voucher: ReadableCard, wording: Wording, linkWorks: boolean): string {
   const { t, address } = wording;
   const { title, login, plan, terms, price, link } = voucherWords(voucher, wording);
   const lines = [

@@ -1,18 +1,19 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { useProfiles, useSessions } from '@/connection/router-data';
+import { useEvidence } from '@/connection/use-evidence';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useUsers, useUsersChangedByLogins } from '@/connection/use-users';
+import { USERS_KEY } from '@/connection/user-table';
 import { confirmPlans, type Confirmation } from '@/hotspot/expiry/confirmation';
 import type { Profile } from '@/routeros/menus/profiles';
-import { Badge } from '@/ui/badge';
+import { Badge } from '@/ui/controls/badge';
+import { Notice } from '@/ui/feedback/notice';
 import { Column, Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { space } from '@/ui/theme';
-import { useGo } from '../connection/connection';
-import { useProfiles, useSessions, useStatusContext } from '../connection/router-data';
-import { useRouterTarget } from '../connection/use-router-target';
 import { CONFIRMATION_TONES } from '../expiry/confirmation-tones';
-import { useUsers, useUsersOfChangedSessions } from '../users/use-users';
-import { USERS_KEY } from '../users/user-table';
 
 /** Reads every user, so the parts here are shown only for plans that this app's scripts run. */
 function useConfirmation(profile: Profile): Confirmation | undefined {
@@ -20,13 +21,13 @@ function useConfirmation(profile: Profile): Confirmation | undefined {
   const users = useUsers().data;
   // An edit to the table keeps the time of its last whole read.
   const usersVersion = useQueryClient().getQueryState(USERS_KEY)?.dataUpdateCount;
-  const { data: profiles, dataUpdatedAt: profilesAt } = useProfiles();
+  const profilesAt = useProfiles().dataUpdatedAt;
   const sessionsAt = useSessions().dataUpdatedAt;
-  const context = useStatusContext();
-  useUsersOfChangedSessions(context);
+  const evidence = useEvidence();
+  useUsersChangedByLogins(evidence);
   return useQuery({
     queryKey: ['plan-states', profilesAt, usersVersion, sessionsAt],
-    queryFn: profiles && users && context ? () => confirmPlans(target, profiles, users, context) : skipToken,
+    queryFn: users && evidence ? () => confirmPlans(target, users, evidence) : skipToken,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,

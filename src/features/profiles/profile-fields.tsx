@@ -5,8 +5,8 @@ import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
 import type { InputProps } from '@/ui/forms/input';
 import { Grid } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import type { ProfileValues, TextName } from './profile-form-rules';
 
 interface Props {

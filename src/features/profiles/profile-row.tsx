@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMoney } from '@/connection/use-site';
 import { cardPrice, termsOf } from '@/hotspot/plan';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
-import { IconButton } from '@/ui/button';
-import { Cells } from '@/ui/columns';
+import { IconButton } from '@/ui/controls/button';
 import { useFormat } from '@/ui/format/use-format';
 import { Row, useWideWindow } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { Cells } from '@/ui/layout/columns';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
 import { MOST_FRAME_ZOOM } from '@/ui/theme';
-import { useMoney } from '../site/use-site';
 
 const COLUMNS = { price: 5, speed: 4, logins: 4 };
 

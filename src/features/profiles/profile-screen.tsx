@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
+import { useProfiles } from '@/connection/router-data';
+import { RouterScreen } from '@/connection/router-screen';
 import type { Profile } from '@/routeros/menus/profiles';
-import { failureText } from '@/ui/error-text';
-import { EmptyState } from '@/ui/states';
-import { QueryView } from '../connection/query-view';
-import { useProfiles } from '../connection/router-data';
-import { RouterScreen } from '../connection/router-screen';
+import { failureText } from '@/ui/feedback/error-text';
+import { EmptyState } from '@/ui/feedback/states';
 import { ProfileForm } from './profile-form';
 
 export function NewProfileScreen(): ReactNode {

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { PROFILES_KEY } from '@/connection/router-data';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { deleteProfile } from '@/hotspot/profiles/delete-profile';
 import type { Profile } from '@/routeros/menus/profiles';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
-import { PROFILES_KEY } from '../connection/router-data';
-import { useRouterTarget } from '../connection/use-router-target';
+import { useConfirm } from '@/ui/overlays/confirm';
 
 export function useDeleteProfile(onDeleted?: () => void): ActionState<[Profile]> {
   const { t } = useTranslation(['profiles', 'common']);

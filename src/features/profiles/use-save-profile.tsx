@@ -1,17 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PROFILES_KEY } from '@/connection/router-data';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useUserCache } from '@/connection/use-users';
 import type { ConsentRequest, SaveOutcome } from '@/hotspot/expiry/save-plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { saveProfile } from '@/hotspot/profiles/save-profile';
 import type { Profile } from '@/routeros/menus/profiles';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { showToast } from '@/ui/toast';
-import { PROFILES_KEY } from '../connection/router-data';
-import { useRouterTarget } from '../connection/use-router-target';
 import { PlanConsentDialog } from '../expiry/plan-consent-dialog';
-import { useUserCache } from '../users/use-users';
 
 interface Saving {
   start: (draft: ProfileDraft) => void;

@@ -3,12 +3,12 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readTypedHost } from '@/hotspot/input/typed-host';
+import { Notice } from '@/ui/feedback/notice';
 import { ToggleField } from '@/ui/forms/fields';
 import { FieldFrame, Input } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
 import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { useFontScale } from '@/ui/text-size';
+import { useFontScale } from '@/ui/theme/text-size';
 import { usualPort, type RouterForm, type TypedFields } from './router-fields';
 
 type Service = Partial<Pick<TypedFields, 'useHttps' | 'binaryApi'>>;

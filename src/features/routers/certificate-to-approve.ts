@@ -1,4 +1,4 @@
-import { greet } from '@/routeros/doctor/greet';
+import { greet } from '@/routeros/connection-test/greet';
 import type { Endpoint } from '@/routeros/endpoint';
 import type { Certificate } from '@/routeros/tls/certificate';
 import { readCertificate } from '@/routeros/tls/read-certificate';

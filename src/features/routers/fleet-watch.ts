@@ -1,8 +1,8 @@
+import { connectionKey } from '@/connection/saved-client';
 import { Listeners } from '@/lib/listeners';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { Storage } from '@/storage/storage';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
-import { connectionKey } from '../connection/saved-client';
 import { troubleOf, type Reading } from './reading';
 import { createProbe, type ProbeResult } from './router-probe';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/fields';
 import { Grid, Row } from '@/ui/layout';
 import type { RouterForm } from './router-fields';

@@ -1,18 +1,18 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { endpointOf } from '@/connection/endpoint-of';
 import { writeHost } from '@/hotspot/input/typed-host';
 import { defaultPort } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { Badge } from '@/ui/badge';
-import { IconButton } from '@/ui/button';
+import { Badge } from '@/ui/controls/badge';
+import { IconButton } from '@/ui/controls/button';
+import { Icon, type IconName } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
-import { Icon, type IconName } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
 import { space, TARGET, themedStyles, type Tone } from '@/ui/theme';
-import { Tile } from '@/ui/tile';
-import { endpointOf } from '../connection/endpoint-of';
 import { needsAttention, troubleOf, type Reading } from './reading';
 
 const STATUS: Record<SavedRouter['lastStatus'], { tone: Tone; icon: IconName }> = {

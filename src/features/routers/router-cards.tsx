@@ -1,14 +1,14 @@
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { connectionKey } from '@/connection/saved-client';
 import { plainText } from '@/hotspot/input/typed-text';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { Chip } from '@/ui/chips';
+import { Chip } from '@/ui/controls/chips';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { useWideWindow } from '@/ui/layout';
-import { ListTools, NothingMatches } from '@/ui/list-tools';
-import { LongList } from '@/ui/long-list';
+import { ListTools, NothingMatches } from '@/ui/lists/list-tools';
+import { LongList } from '@/ui/lists/long-list';
 import { space } from '@/ui/theme';
-import { connectionKey } from '../connection/saved-client';
 import type { FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
 import { RouterCard } from './router-card';

@@ -1,7 +1,7 @@
+import { endpointOf } from '@/connection/endpoint-of';
 import { randomId } from '@/platform/random';
 import type { Endpoint } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { endpointOf } from '../connection/endpoint-of';
 import { protocolOf, type ConnectionFields, type Fields } from './router-fields';
 
 /** An approved key, which counts only for the host and port that it was approved on. */

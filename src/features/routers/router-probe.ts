@@ -1,14 +1,14 @@
+import { endpointOf } from '@/connection/endpoint-of';
+import { clientFor } from '@/connection/saved-client';
 import { countSessions } from '@/hotspot/sessions/count';
 import type { RouterClient } from '@/routeros/client';
 import type { Run } from '@/routeros/command';
+import { probeReachable } from '@/routeros/connection-test/probe';
 import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { resource } from '@/routeros/menus/resource';
-import { probeReachable } from '@/routeros/probe';
 import { readPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { endpointOf } from '../connection/endpoint-of';
-import { clientFor } from '../connection/saved-client';
 import type { Reading, Trouble } from './reading';
 
 export interface ProbeResult {

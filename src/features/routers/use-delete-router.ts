@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { deleteRouter } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { useConfirm } from '@/ui/confirm';
+import { showToast } from '@/ui/feedback/toast';
+import { useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { useStorage } from '@/ui/stored';
-import { showToast } from '@/ui/toast';
+import { useConfirm } from '@/ui/overlays/confirm';
 import { withSalesWarning } from './sales-warning';
 
 export function useDeleteRouter(): ActionState<[SavedRouter]> {

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { CoveredContext } from '@/ui/covered';
-import { useStorage } from '@/ui/stored';
+import { useStorage } from '@/ui/hooks/stored';
+import { CoveredContext } from '@/ui/overlays/covered';
 import { FleetWatch } from './fleet-watch';
 
 /** Probes while the list is in view. A change in `routerCount` starts afresh, which lets go of a deleted router. */

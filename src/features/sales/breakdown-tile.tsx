@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
-import { ListRow } from '@/ui/list-row';
+import { useMoney } from '@/connection/use-site';
+import { Button } from '@/ui/controls/button';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { useMoney } from '../site/use-site';
 import type { Breakdown } from './use-breakdowns';
 
 const FIRST_LINES = 5;

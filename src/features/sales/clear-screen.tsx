@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SalesBook } from '@/hotspot/sales/book';
-import { Button } from '@/ui/button';
-import { Facts } from '@/ui/facts';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { useSalesCopy } from '@/connection/use-sales';
+import { useMoney } from '@/connection/use-site';
+import type { SalesCopy } from '@/hotspot/sales/copy';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { Progress } from '@/ui/feedback/progress';
+import { EmptyState, Loading } from '@/ui/feedback/states';
 import { useFormat } from '@/ui/format/use-format';
 import { Select } from '@/ui/forms/select';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { Progress } from '@/ui/progress';
+import { Facts } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { goBack } from '@/ui/screen';
-import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
-import { useMoney } from '../site/use-site';
 import { useClearing } from './use-clearing';
-import { useSalesBook } from './use-sales';
 
 export function ClearSalesScreen(): ReactNode {
   const { t } = useTranslation('sales');
-  const { data: book, error } = useSalesBook();
-  if (book) return <Clearing book={book} />;
+  const { data: salesCopy, error } = useSalesCopy();
+  if (salesCopy) return <Clearing salesCopy={salesCopy} />;
   return (
     <RouterScreen title={t('clear.title')}>
       {error ? <ErrorNotice error={error} /> : <Loading />}
@@ -28,13 +28,13 @@ export function ClearSalesScreen(): ReactNode {
   );
 }
 
-function Clearing({ book }: { book: SalesBook }): ReactNode {
+function Clearing({ salesCopy }: { salesCopy: SalesCopy }): ReactNode {
   const { t } = useTranslation(['sales', 'common']);
   const format = useFormat();
   const money = useMoney();
   const { canWrite } = useAccess();
   const { months, chosen, count, choose, isExported, exportChosen, clear, removed } = useClearing(
-    book,
+    salesCopy,
     goBack,
   );
   const error = clear.error ?? exportChosen.error;

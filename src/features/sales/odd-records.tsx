@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ledger } from '@/hotspot/sales/ledger';
+import type { SalesIndex } from '@/hotspot/sales/sales-index';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Notice } from '@/ui/feedback/notice';
+import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { useShowMore } from './breakdown-tile';
 
@@ -42,11 +42,11 @@ function RecordsNotice({
 }
 
 /** Records that the usual reports leave out, so that none goes missing in silence. */
-export function OddRecords({ ledger, now }: { ledger: Ledger; now: WallTime }): ReactNode {
+export function OddRecords({ salesIndex, now }: { salesIndex: SalesIndex; now: WallTime }): ReactNode {
   return (
     <>
-      <RecordsNotice kind="unreadable" records={ledger.unreadable} />
-      <RecordsNotice kind="misdated" records={ledger.misdated(now).map(({ record }) => record)} />
+      <RecordsNotice kind="unreadable" records={salesIndex.unreadable} />
+      <RecordsNotice kind="misdated" records={salesIndex.misdated(now).map(({ record }) => record)} />
     </>
   );
 }

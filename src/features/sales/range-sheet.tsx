@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isoDay, type DayRange } from '@/hotspot/sales/days';
 import { readTypedDate } from '@/hotspot/sales/typed-date';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/fields';
 import { Invalid, textRule } from '@/ui/forms/rules';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/overlays/sheet';
 
 function monthNames(): string[] {
   const names = new Intl.DateTimeFormat(i18next.language, { month: 'long', timeZone: 'UTC' });

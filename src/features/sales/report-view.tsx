@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '@/ui/facts';
-import { FittedText } from '@/ui/fitted-text';
+import { useMoney } from '@/connection/use-site';
+import { EmptyState } from '@/ui/feedback/states';
 import { Column, Grid } from '@/ui/layout';
-import { EmptyState } from '@/ui/states';
+import { Figure } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { useMoney } from '../site/use-site';
+import { FittedText } from '@/ui/text/fitted-text';
 import { BreakdownTile } from './breakdown-tile';
 import { SalesChart } from './sales-chart';
 import { useBreakdowns, useRangeText } from './use-breakdowns';

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useMoney } from '@/connection/use-site';
 import type { DayRange } from '@/hotspot/sales/days';
 import type { Bars } from '@/hotspot/sales/report';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { Direction } from '@/ui/direction';
 import { useFormat } from '@/ui/format/use-format';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { OUTLINE, space, themedStyles } from '@/ui/theme';
-import { useMoney } from '../site/use-site';
+import { Direction } from '@/ui/theme/direction';
 
 /** Days before the range, drawn for comparison, are hollow. */
 export function SalesChart({ unit, bars, range }: Bars & { range: DayRange }): ReactNode {

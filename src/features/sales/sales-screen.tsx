@@ -1,22 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection, useGo } from '@/connection/connection';
+import { RouterScreen } from '@/connection/router-screen';
+import { useRouterNow, useSalesCopy, useSalesSync } from '@/connection/use-sales';
 import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/sales/days';
 import { syncSales } from '@/hotspot/sales/sync';
-import { ActionMenu } from '@/ui/action-menu';
-import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
+import { Button } from '@/ui/controls/button';
+import { Chips } from '@/ui/controls/chips';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { Loading } from '@/ui/states';
-import { useConnection, useGo } from '../connection/connection';
-import { RouterScreen } from '../connection/router-screen';
+import { ActionMenu } from '@/ui/overlays/action-menu';
 import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
 import { ReportView } from './report-view';
 import { SyncState, useReadCount } from './sync-state';
 import { useExportPdf } from './use-export-pdf';
 import { useReport } from './use-report';
-import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
 import { useShareSales } from './use-share-sales';
 
 export function SalesScreen(): ReactNode {
@@ -25,19 +25,21 @@ export function SalesScreen(): ReactNode {
   const go = useGo();
   const [read, noteRead] = useReadCount();
   const sync = useSalesSync('report', { onProgress: noteRead });
-  const { data: book, error: bookError } = useSalesBook();
+  const { data: salesCopy, error: bookError } = useSalesCopy();
   const now = useRouterNow();
   const [choice, setChoice] = useState<NamedRange | DayRange>('thisMonth');
   const [typing, setTyping] = useState(false);
   const range = typeof choice === 'string' ? namedRange(choice, now) : choice;
   // Until the router's list has been read once, "no sales" could be wrong.
-  const known = book && (book.version() > 0 || book.seen !== undefined || sync.data === null);
-  const report = useReport(known ? book : undefined, range);
+  const known = salesCopy && (salesCopy.version() > 0 || salesCopy.seen !== undefined || sync.data === null);
+  const report = useReport(known ? salesCopy : undefined, range);
 
   const share = useShareSales();
-  const exportCsv = useAction(async () => book && share(book.ledger.sales(range), range));
-  const exportPdf = useExportPdf(book?.ledger.unreadable.length ?? 0);
-  const readAll = useAction(async () => book && syncSales(run, book, { whole: true, onProgress: noteRead }));
+  const exportCsv = useAction(async () => salesCopy && share(salesCopy.index.sales(range), range));
+  const exportPdf = useExportPdf(salesCopy?.index.unreadable.length ?? 0);
+  const readAll = useAction(
+    async () => salesCopy && syncSales(run, salesCopy, { whole: true, onProgress: noteRead }),
+  );
   const error = bookError ?? exportCsv.error ?? exportPdf.error ?? readAll.error;
   const refresh = (): Promise<unknown> => sync.refetch({ cancelRefetch: false });
   return (
@@ -87,7 +89,7 @@ export function SalesScreen(): ReactNode {
       />
       <SyncState sync={sync} read={read} hasReport={known === true} />
       {report ? <ReportView report={report} /> : known && <Loading />}
-      {book && <OddRecords ledger={book.ledger} now={now} />}
+      {salesCopy && <OddRecords salesIndex={salesCopy.index} now={now} />}
       {typing && <RangeSheet range={range} onChoose={setChoice} onClose={() => setTyping(false)} />}
     </RouterScreen>
   );

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { connectionFailure } from '@/connection/health';
 import type { SyncOutcome } from '@/hotspot/sales/sync';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { EmptyState, Loading } from '@/ui/states';
-import { linkFailure } from '../connection/link-state';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { EmptyState, Loading } from '@/ui/feedback/states';
 
 const COUNT_STEP = 500;
 
@@ -24,7 +24,7 @@ interface Props {
 export function SyncState({ sync, read, hasReport }: Props): ReactNode {
   const { t } = useTranslation(['sales', 'common', 'connection']);
   // The screen's banner explains a failure of the link.
-  const linkDown = linkFailure(sync.error) !== undefined;
+  const linkDown = connectionFailure(sync.error) !== undefined;
   if (sync.error && !linkDown) {
     return (
       <ErrorNotice

@@ -1,16 +1,16 @@
 import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection, useGo } from '@/connection/connection';
+import { connectionFailure } from '@/connection/health';
+import { useRouterNow, useSalesCopy, useSalesSync } from '@/connection/use-sales';
+import { useMoney } from '@/connection/use-site';
 import { namedRange } from '@/hotspot/sales/days';
 import { totalOf } from '@/hotspot/sales/report';
-import { Figure } from '@/ui/facts';
-import { Icon } from '@/ui/icon';
+import { Icon } from '@/ui/controls/icon';
 import { Grid } from '@/ui/layout';
+import { Figure } from '@/ui/layout/facts';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
-import { useConnection, useGo } from '../connection/connection';
-import { linkFailure } from '../connection/link-state';
-import { useMoney } from '../site/use-site';
-import { useRouterNow, useSalesBook, useSalesSync } from './use-sales';
 
 /** About half a second on a slow link, which is as long as the Dashboard's polls should wait. */
 const WHOLE_READ_LIMIT = 2000;
@@ -19,24 +19,24 @@ export const TakingsTile = memo(function TakingsTile(): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
   const go = useGo();
-  const book = useSalesBook().data;
+  const salesCopy = useSalesCopy().data;
   const sync = useSalesSync('tile', {
     wholeReadLimit: useConnection().isDemo ? undefined : WHOLE_READ_LIMIT,
   });
   const now = useRouterNow();
 
-  const hasSales = book !== undefined && book.version() > 0;
+  const hasSales = salesCopy !== undefined && salesCopy.version() > 0;
   // The Dashboard's banner explains a failure of the link.
-  const failed = sync.isError && !linkFailure(sync.error);
+  const failed = sync.isError && !connectionFailure(sync.error);
   if (!hasSales && (sync.data === null || failed)) return null;
   // The Sales screen may have read them since this tile last asked.
   const waiting =
-    sync.data?.kind === 'put-off' && (book?.seen?.wholeAt ?? 0) < sync.dataUpdatedAt
+    sync.data?.kind === 'put-off' && (salesCopy?.seen?.wholeAt ?? 0) < sync.dataUpdatedAt
       ? sync.data.onRouter
       : undefined;
   const known = hasSales || sync.data?.kind === 'current';
   const figureOf = (name: 'today' | 'thisMonth'): ComponentProps<typeof Figure> => {
-    const total = book && known ? totalOf(book.ledger, namedRange(name, now)) : undefined;
+    const total = salesCopy && known ? totalOf(salesCopy.index, namedRange(name, now)) : undefined;
     return {
       label: t(`ranges.${name}`),
       value: total ? money(total.amount) : '–',

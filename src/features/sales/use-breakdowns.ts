@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { DayRange } from '@/hotspot/sales/days';
-import type { Total } from '@/hotspot/sales/ledger';
 import type { Line, Report } from '@/hotspot/sales/report';
+import type { Total } from '@/hotspot/sales/sales-index';
 import type { SaleSource } from '@/hotspot/sales/sources';
 import { useFormat } from '@/ui/format/use-format';
 

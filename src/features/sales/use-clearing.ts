@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SalesBook } from '@/hotspot/sales/book';
+import { useConnection } from '@/connection/connection';
+import { useRouterNow } from '@/connection/use-sales';
 import {
   clearOldMonths,
   exportOldMonths,
@@ -9,18 +10,17 @@ import {
   type ExportedMonths,
   type OldMonth,
 } from '@/hotspot/sales/clear';
+import type { SalesCopy } from '@/hotspot/sales/copy';
 import { monthOf } from '@/hotspot/sales/days';
 import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { clockOffsets } from '@/storage/tables/sales';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
+import { showToast } from '@/ui/feedback/toast';
+import { useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
-import { useStorage } from '@/ui/stored';
-import { showToast } from '@/ui/toast';
-import { useConnection } from '../connection/connection';
-import { useRouterNow } from './use-sales';
+import { useConfirm } from '@/ui/overlays/confirm';
 import { useShareSales } from './use-share-sales';
 
 interface Clearing {
@@ -35,7 +35,7 @@ interface Clearing {
   removed: number;
 }
 
-export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
+export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Clearing {
   const { t } = useTranslation('sales');
   const { run, router } = useConnection();
   const storage = useStorage();
@@ -50,7 +50,7 @@ export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
     async queryFn() {
       // Which months are over is the router's to say, and Sales may never have been opened.
       await noteRouterClock(run, storage, router.id);
-      return findOldMonths(run, book, routerNow(storage.get(clockOffsets, { routerId: router.id })));
+      return findOldMonths(run, salesCopy, routerNow(storage.get(clockOffsets, { routerId: router.id })));
     },
     // Read once for each opening: what was previewed is what gets removed.
     staleTime: 'static',
@@ -73,7 +73,7 @@ export function useClearing(book: SalesBook, onCleared: () => void): Clearing {
       danger: true,
     };
     if (!exported || !(await confirm(question))) return;
-    const outcome = await clearOldMonths(run, book, exported, setRemoved);
+    const outcome = await clearOldMonths(run, salesCopy, exported, setRemoved);
     if (outcome.kind === 'copy-incomplete') throw new ExplainedError(t('clear.copyIncomplete'));
     if (outcome.left > 0) throw new ExplainedError(t('clear.left', { count: outcome.left }));
     showToast(t('clear.done', { count: outcome.removed }));

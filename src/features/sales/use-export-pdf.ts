@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { useMoney, useSite } from '@/connection/use-site';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { inReadingOrder } from '@/ui/translations/reading-order';
-import { useConnection } from '../connection/connection';
-import { useMoney, useSite } from '../site/use-site';
 import { useBreakdowns, useRangeText, type Breakdown } from './use-breakdowns';
 import type { ShownReport } from './use-report';
 import { salesFileName } from './use-share-sales';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { CSV_TYPE } from '@/hotspot/documents/csv';
 import { isoDay, type DayRange } from '@/hotspot/sales/days';
 import type { Sale } from '@/hotspot/sales/sale';
@@ -6,8 +7,7 @@ import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';
 import { sourceFinder } from '@/hotspot/sales/sources';
 import { sharing } from '@/platform/share';
 import { batches } from '@/storage/tables/batches';
-import { useStorage } from '@/ui/stored';
-import { useConnection } from '../connection/connection';
+import { useStorage } from '@/ui/hooks/stored';
 
 export function salesFileName(routerName: string, { first, last }: DayRange): string {
   return `sales-${routerName}-${isoDay(first)}-${isoDay(last)}`;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { userVoucher } from '@/hotspot/printing/voucher';
-import type { Offer } from '@/hotspot/stock/plans-on-sale';
-import { Badge } from '@/ui/badge';
-import { FittedText } from '@/ui/fitted-text';
+import type { Offer } from '@/hotspot/counter/offers';
+import { userCard } from '@/hotspot/printing/card';
+import { Badge } from '@/ui/controls/badge';
+import { Spinner } from '@/ui/controls/spinner';
 import { Column, Row } from '@/ui/layout';
-import { Spinner } from '@/ui/spinner';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
+import { FittedText } from '@/ui/text/fitted-text';
 import { useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
 
@@ -21,7 +21,7 @@ interface Props {
 
 export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props): ReactNode {
   const { t } = useTranslation('sell');
-  const voucher = userVoucher({ ...plan.terms, name: '' }, plan);
+  const voucher = userCard({ ...plan.terms, name: '' }, plan);
   const { price, terms } = voucherWords({ ...voucher, password: '' }, useWording());
   const warning = mayNotExpire ? t('mayNotExpire') : undefined;
   return (

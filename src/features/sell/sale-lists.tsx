@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { useAccess } from '@/connection/use-access';
+import { useMoney } from '@/connection/use-site';
 import { cardPrice } from '@/hotspot/plan';
 import type { Batch } from '@/storage/tables/batches';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Tile } from '@/ui/tile';
-import { useGo } from '../connection/connection';
-import { useAccess } from '../connection/use-access';
-import { useMoney } from '../site/use-site';
+import { Tile } from '@/ui/layout/tile';
+import { ListRow } from '@/ui/lists/list-row';
 import type { Selling } from './use-selling';
 
 const MOST_RECENT = 20;

@@ -1,24 +1,25 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scriptOwner } from '@/hotspot/expiry/script-owner';
+import { useGo } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
+import { useProfiles } from '@/connection/router-data';
+import { RouterScreen } from '@/connection/router-screen';
+import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { useRouterBatches } from '@/connection/use-router-batches';
+import { cutOffCounterSales, finishedCounterSales } from '@/hotspot/batches/counter-sales';
+import { hasLimits, type Offer } from '@/hotspot/counter/offers';
 import type { Plan } from '@/hotspot/plan';
-import { cutOffSales, finishedSales } from '@/hotspot/stock/counter-sales';
-import { hasLimits, plansOnSale, type Offer } from '@/hotspot/stock/plans-on-sale';
+import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
+import { scriptOwner } from '@/hotspot/scripts/script-owner';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { EmptyState } from '@/ui/feedback/states';
 import { Grid } from '@/ui/layout';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { LowStockNotice } from '../batches/plan-stock';
-import { useGo } from '../connection/connection';
-import { QueryView } from '../connection/query-view';
-import { useProfiles } from '../connection/router-data';
-import { RouterScreen } from '../connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '../connection/use-access';
-import { useRouterBatches } from '../connection/use-router-batches';
+import { useLowStock } from '../batches/use-low-stock';
 import { LoginNotice } from '../printing/use-login';
 import { PlanTile } from './plan-tile';
 import { CutOffSale, RecentSales } from './sale-lists';
-import { useLowStock } from './use-low-stock';
 import { useOffers } from './use-offers';
 import { usePlanTroubles, type TroublesQuery } from './use-plan-troubles';
 import { useSelling, type Selling } from './use-selling';
@@ -31,7 +32,7 @@ export function SellScreen(): ReactNode {
   const troubles = usePlanTroubles(plans);
   const selling = useSelling(troubles);
   const all = useRouterBatches();
-  const [cutOff, finished] = useMemo(() => [cutOffSales(all), finishedSales(all)], [all]);
+  const [cutOff, finished] = useMemo(() => [cutOffCounterSales(all), finishedCounterSales(all)], [all]);
   // A sale that is under way is saved as unfinished too.
   const sellingPlan = offers.data?.find(({ key }) => key === selling.busyWith)?.name;
   return (

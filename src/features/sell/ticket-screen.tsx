@@ -1,24 +1,24 @@
 import { router as navigation, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { batchVoucher } from '@/hotspot/printing/voucher';
+import { useConnection } from '@/connection/connection';
+import { RouterScreen } from '@/connection/router-screen';
+import { useSite } from '@/connection/use-site';
+import { batchCard } from '@/hotspot/printing/card';
 import { sharing } from '@/platform/share';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { EmptyState } from '@/ui/feedback/states';
 import { useFormat } from '@/ui/format/use-format';
+import { useRecord } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Row } from '@/ui/layout';
-import { ErrorNotice } from '@/ui/notice';
-import { EmptyState } from '@/ui/states';
-import { useRecord } from '@/ui/stored';
 import { Text } from '@/ui/text';
-import { useConnection } from '../connection/connection';
-import { RouterScreen } from '../connection/router-screen';
 import { LoginNotice, useLogin } from '../printing/use-login';
 import { usePrint } from '../printing/use-print';
 import { useVoucherMessage, useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
-import { useSite } from '../site/use-site';
 import { Ticket } from './ticket';
 
 export function TicketScreen(): ReactNode {
@@ -49,7 +49,7 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
   const print = usePrint();
   const message = useVoucherMessage();
   const { problem } = useLogin();
-  const voucher = batchVoucher(sale, code);
+  const voucher = batchCard(sale, code);
   const words = voucherWords(voucher, useWording());
   const linkFails = problem === 'no-pap' || problem === 'no-https';
   const send = useAction(() => sharing.text(message(voucher), 'voucher.txt'));

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { VoucherWords } from '@/hotspot/printing/voucher-words';
-import { FittedText } from '@/ui/fitted-text';
 import { Column, Row } from '@/ui/layout';
-import { PRINT_COLORS } from '@/ui/print-colors';
 import { Text } from '@/ui/text';
+import { FittedText } from '@/ui/text/fitted-text';
 import { OUTLINE, outlined, RADIUS, space, themedStyles, useColors } from '@/ui/theme';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 import { QrCode } from '../printing/qr-code';
 
 const NOTCH = 24;

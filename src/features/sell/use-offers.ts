@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { hasLimits, offersOf, plansOnSale, type Offer } from '@/hotspot/stock/plans-on-sale';
-import { readQuickPrints } from '@/hotspot/stock/quick-print';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { hasLimits, offersOf, type Offer } from '@/hotspot/counter/offers';
+import { readQuickPrints } from '@/hotspot/counter/quick-print';
+import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import type { Profile } from '@/routeros/menus/profiles';
-import { useRouterQuery } from '../connection/use-router-query';
 
 interface OffersQuery {
   data: Offer[] | undefined;

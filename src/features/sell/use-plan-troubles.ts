@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useAccess } from '@/connection/use-access';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { planTroubles, type PlanTrouble } from '@/hotspot/expiry/plan-trouble';
 import type { Plan } from '@/hotspot/plan';
-import { useAccess } from '../connection/use-access';
-import { useRouterQuery } from '../connection/use-router-query';
-import { useRouterTarget } from '../connection/use-router-target';
 
 export type TroublesQuery = UseQueryResult<ReadonlyMap<string, PlanTrouble>>;
 

@@ -2,16 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { PROFILES_KEY } from '@/connection/router-data';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useUserCache } from '@/connection/use-users';
+import type { Offer } from '@/hotspot/counter/offers';
+import {
+  cancelCounterSale,
+  finishCounterSale,
+  sellVoucher,
+  type CounterSaleResult,
+} from '@/hotspot/counter/sell';
 import type { Plan } from '@/hotspot/plan';
-import type { Offer } from '@/hotspot/stock/plans-on-sale';
-import { cancelSale, finishSale, sellVoucher, type SaleResult } from '@/hotspot/stock/sell';
-import { useConfirm } from '@/ui/confirm';
-import { ExplainedError } from '@/ui/error-text';
+import { ExplainedError } from '@/ui/feedback/error-text';
 import { useAction } from '@/ui/hooks/use-action';
-import { useGo } from '../connection/connection';
-import { PROFILES_KEY } from '../connection/router-data';
-import { useRouterTarget } from '../connection/use-router-target';
-import { useUserCache } from '../users/use-users';
+import { useConfirm } from '@/ui/overlays/confirm';
 import type { TroublesQuery } from './use-plan-troubles';
 
 export interface Selling {
@@ -50,7 +55,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
     return confirm({ title, text: t(`expiry:trouble.${trouble}`), confirm: t('sellAnyway') });
   }
 
-  async function show(result: SaleResult): Promise<void> {
+  async function show(result: CounterSaleResult): Promise<void> {
     if (result.kind === 'plan-changed') {
       await queries.invalidateQueries({ queryKey: PROFILES_KEY });
       throw new ExplainedError(t('planChanged'));
@@ -75,8 +80,8 @@ export function useSelling(troubles: TroublesQuery): Selling {
         offer.key,
         async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer, options)),
       ),
-    finish: (saleId) => start(saleId, async () => show(await finishSale(target, saleId, options))),
-    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelSale(target, saleId))),
+    finish: (saleId) => start(saleId, async () => show(await finishCounterSale(target, saleId, options))),
+    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelCounterSale(target, saleId))),
     busyWith: busy ? subject : undefined,
     error,
   };

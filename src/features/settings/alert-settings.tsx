@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ALERT_TOPICS } from '@/hotspot/logs/alert-topics';
-import { Chips } from '@/ui/chips';
+import { Chips } from '@/ui/controls/chips';
 import { FieldFrame } from '@/ui/forms/input';
-import { useSettings } from '@/ui/stored';
+import { useSettings } from '@/ui/hooks/stored';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import type { ChangeSettings } from './use-change-settings';
 
 export function AlertSettings({ change }: { change: ChangeSettings }): ReactNode {

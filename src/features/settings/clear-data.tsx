@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { unlock } from '@/platform/unlock';
 import { clearAllData } from '@/storage/clear-all-data';
 import { routers } from '@/storage/tables/routers';
-import { Button } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
+import { Button } from '@/ui/controls/button';
+import { ErrorNotice } from '@/ui/feedback/notice';
+import { showToast } from '@/ui/feedback/toast';
+import { useSettings, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { useSettings, useStorage } from '@/ui/stored';
-import { showToast } from '@/ui/toast';
+import { useConfirm } from '@/ui/overlays/confirm';
 import { requireOwner } from '../lock/require-owner';
 import { withSalesWarning } from '../routers/sales-warning';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeSettings } from '@/storage/change-settings';
+import { ErrorNotice } from '@/ui/feedback/notice';
 import { Select } from '@/ui/forms/select';
+import { useSettings, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { useSettings, useStorage } from '@/ui/stored';
 import { LANGUAGE_NAMES, type Language } from '@/ui/translations/languages';
 import { loadLanguage } from '@/ui/translations/load-language';
 import { useLocale } from '@/ui/translations/use-locale';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unlock } from '@/platform/unlock';
 import { changeSettings } from '@/storage/change-settings';
+import { ErrorNotice } from '@/ui/feedback/notice';
 import { FieldFrame } from '@/ui/forms/input';
 import { Toggle } from '@/ui/forms/toggle';
+import { useSettings, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { ErrorNotice } from '@/ui/notice';
-import { useSettings, useStorage } from '@/ui/stored';
 import { requireOwner } from '../lock/require-owner';
 
 export function LockSetting(): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { POLL_SECONDS } from '@/storage/tables/settings';
 import { Select } from '@/ui/forms/select';
-import { useSettings } from '@/ui/stored';
+import { useSettings } from '@/ui/hooks/stored';
+import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import type { ChangeSettings } from './use-change-settings';
 
 function choices(name: keyof typeof POLL_SECONDS): number[] {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { changeSettings } from '@/storage/change-settings';
-import { useStorage } from '@/ui/stored';
+import { useStorage } from '@/ui/hooks/stored';
 
 export type ChangeSettings = (change: Parameters<typeof changeSettings>[1]) => void;
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/ui/feedback/states';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

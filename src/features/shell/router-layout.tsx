@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DEMO_ROUTER_ID } from '../connection/connection';
-import { SavedConnection } from '../connection/saved-connection';
+import { DEMO_ROUTER_ID } from '@/connection/connection';
+import { SavedConnection } from '@/connection/saved-connection';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
 import { FinishDeleteCheck } from '../profiles/finish-delete-check';

@@ -1,8 +1,8 @@
 import { router as navigation, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useConnection, useGo } from '@/connection/connection';
 import { useWideWindow } from '@/ui/layout';
-import { useConnection, useGo } from '../connection/connection';
 import { TabBar } from './tab-bar';
 
 /** In a wide window the tabs stay beside every screen of the router. */

@@ -4,10 +4,10 @@ import { openDatabase } from '@/platform/database';
 import { removeLeftovers } from '@/storage/clear-all-data';
 import { Storage } from '@/storage/storage';
 import { orFail } from '@/storage/storage-error';
-import { errorText } from '@/ui/error-text';
-import { GateScreen } from '@/ui/gate-screen';
-import { StorageContext } from '@/ui/stored';
-import { ThemeProvider } from '@/ui/theme-provider';
+import { errorText } from '@/ui/feedback/error-text';
+import { StorageContext } from '@/ui/hooks/stored';
+import { GateScreen } from '@/ui/screen/gate-screen';
+import { ThemeProvider } from '@/ui/theme/theme-provider';
 import { LanguageProvider } from '@/ui/translations/language-provider';
 
 async function launch(): Promise<Storage> {

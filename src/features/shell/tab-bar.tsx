@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '@/ui/icon';
+import { useReadSessionsAhead } from '@/connection/router-data';
+import { useReadUsersAhead } from '@/connection/use-users';
+import { Icon, type IconName } from '@/ui/controls/icon';
 import { Text } from '@/ui/text';
 import { RADIUS, space, TARGET, themedStyles } from '@/ui/theme';
-import { useReadSessionsAhead } from '../connection/router-data';
-import { useReadUsersAhead } from '../users/use-users';
 
 const ICONS = {
   dashboard: 'gauge',

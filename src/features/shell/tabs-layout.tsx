@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useGo } from '@/connection/connection';
 import { useWideWindow } from '@/ui/layout';
-import { useGo } from '../connection/connection';
 import { TabBar, TABS } from './tab-bar';
 
 /** A wide window has the side rail in place of the bar. */

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { MAX_LOGO_BYTES, MAX_LOGO_SIDE, readLogo } from '@/hotspot/printing/logo';
 import { pickFile } from '@/platform/pick-file';
-import { Button } from '@/ui/button';
-import { errorText, ExplainedError } from '@/ui/error-text';
+import { Button } from '@/ui/controls/button';
+import { errorText, ExplainedError } from '@/ui/feedback/error-text';
 import { useFormat } from '@/ui/format/use-format';
 import { FieldFrame } from '@/ui/forms/input';
 import { useAction } from '@/ui/hooks/use-action';
 import { Row } from '@/ui/layout';
-import { PRINT_COLORS } from '@/ui/print-colors';
 import { outlined, space, themedStyles } from '@/ui/theme';
+import { PRINT_COLORS } from '@/ui/theme/print-colors';
 
 /** The value is a data URL, or empty. */
 export function LogoField({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupBy } from '@/lib/group-by';
-import { Button } from '@/ui/button';
-import { errorReason } from '@/ui/error-text';
-import { ErrorNotice, Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Button } from '@/ui/controls/button';
+import { errorReason } from '@/ui/feedback/error-text';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { ProgressSheet } from '@/ui/overlays/progress-sheet';
+import { Sheet } from '@/ui/overlays/sheet';
 import type { Tone } from '@/ui/theme';
 import { UserNames } from '../expiry/user-names';
-import { ProgressSheet } from './progress-sheet';
 import type { BulkActions, BulkReport } from './use-bulk-actions';
 
 const TONES = {

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import { isSpent } from '@/hotspot/users/finished-vouchers';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
+import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { useConnection } from '../connection/connection';
 import { UserNames } from '../expiry/user-names';
 import type { BulkActions } from './use-bulk-actions';
-import { useBatchMembers } from './use-listed-users';
 
 interface Props {
   entries: readonly ListedUser[];
@@ -22,13 +21,13 @@ interface Props {
 export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const router = useConnection().router.name;
-  const members = useBatchMembers();
+
   const finished = entries.filter(({ voucher, status }) => voucher && status && isSpent(status));
   const count = finished.length;
   const remove = (): void => {
     onClose();
     bulk.start(
-      { kind: 'delete-finished', members },
+      { kind: 'delete-finished' },
       finished.map(({ user }) => user),
     );
   };

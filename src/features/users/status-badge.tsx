@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { VoucherStatus } from '@/hotspot/voucher-status';
-import { Badge } from '@/ui/badge';
+import type { VoucherStatus } from '@/hotspot/voucher/status';
+import { Badge } from '@/ui/controls/badge';
 import type { Tone } from '@/ui/theme';
 
 const TONES = {

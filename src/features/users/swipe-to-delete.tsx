@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { PanResponder, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useDirection } from '@/ui/direction';
+import { Icon } from '@/ui/controls/icon';
 import { useCurrent } from '@/ui/hooks/use-current';
-import { Icon } from '@/ui/icon';
 import { themedStyles } from '@/ui/theme';
+import { useDirection } from '@/ui/theme/direction';
 
 interface Props {
   /** Asks for confirmation. Without it the row does not move. */

@@ -1,25 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useUserCache } from '@/connection/use-users';
+import { deleteOnPurpose } from '@/hotspot/batches/deletions';
 import {
   removeUsers,
   setUsers,
-  type BulkFields,
   leavesListStale,
+  type BulkFields,
   type ChangeOutcome,
 } from '@/hotspot/users/change-users';
 import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
-import { deleteOnPurpose } from '@/hotspot/vouchers/deletions';
-import type { Members } from '@/hotspot/vouchers/membership';
 import type { HotspotUser } from '@/routeros/menus/users';
+import { showToast } from '@/ui/feedback/toast';
 import { useAction } from '@/ui/hooks/use-action';
-import { showToast } from '@/ui/toast';
-import { useRouterTarget } from '../connection/use-router-target';
-import { useTrackedWork, type Work } from './progress-sheet';
-import { useUserCache } from './use-users';
+import { useTrackedWork, type Work } from '@/ui/overlays/progress-sheet';
 
 export type BulkChange =
-  { kind: 'delete' } | { kind: 'delete-finished'; members: Members } | { kind: 'change'; fields: BulkFields };
+  { kind: 'delete' } | { kind: 'delete-finished' } | { kind: 'change'; fields: BulkFields };
 
 export interface BulkReport extends BulkResult<ChangeOutcome> {
   change: BulkChange;
@@ -52,7 +51,7 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
     return deleteOnPurpose(target, targets, () =>
       change.kind === 'delete'
         ? removeUsers(run, targets, options)
-        : removeFinishedVouchers(run, targets, change.members, options),
+        : removeFinishedVouchers(target, targets, options),
     );
   }
 

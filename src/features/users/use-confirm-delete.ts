@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { useConfirm } from '@/ui/confirm';
-import { useConnection } from '../connection/connection';
+import { useConfirm } from '@/ui/overlays/confirm';
 import { useNameList } from './name-list';
 
 export function useConfirmDelete(): (targets: readonly HotspotUser[]) => Promise<boolean> {

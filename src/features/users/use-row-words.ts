@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { splitComment } from '@/hotspot/stamp';
+import { splitComment } from '@/hotspot/comment/stamp';
 import { isDeletedProfile, type ListedUser } from '@/hotspot/users/user-list';
-import { EXPIRED_MARK } from '@/hotspot/voucher-status';
+import { EXPIRED_MARK } from '@/hotspot/voucher/ending';
 import { remembered } from '@/lib/remembered';
 import { useFormat } from '@/ui/format/use-format';
 

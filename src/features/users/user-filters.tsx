@@ -2,9 +2,9 @@ import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDeletedProfile, type ListedUser, type UserFilter } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
-import { Chip, Chips, type Option } from '@/ui/chips';
+import { Chip, Chips, type Option } from '@/ui/controls/chips';
 import { OptionSheet } from '@/ui/forms/select';
-import { useBatchWords } from '../vouchers/use-batch-words';
+import { useBatchWords } from '../batch-runs/use-batch-words';
 
 const KINDS = ['all', 'vouchers', 'unused', 'expired'] as const;
 /** Mikhmon makes a batch for each quick print. Search finds the older ones by their comment. */

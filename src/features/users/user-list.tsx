@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
+import type { Listing } from '@/connection/use-listed-users';
 import { NO_FILTER, type UserFilter } from '@/hotspot/users/user-list';
-import { ListTools } from '@/ui/list-tools';
-import { QueryView } from '../connection/query-view';
-import type { Listing } from './use-listed-users';
+import { ListTools } from '@/ui/lists/list-tools';
 import { UserFilters } from './user-filters';
 import { UserResults, type ListProps } from './user-results';
 
@@ -35,7 +35,7 @@ export function UserList({ listing, error, refetch, ...list }: Props): ReactNode
       <ListTools search={filter.search} placeholder={t('searchHint')} onSearch={search}>
         {chips}
       </ListTools>
-      <QueryView query={{ data: listing, error, refetch }} meanwhile={NOTHING_YET}>
+      <QueryView query={{ data: listing, error, refetch }} placeholder={NOTHING_YET}>
         {(shown) => <UserResults {...list} listing={shown} filter={filter} onClearFilter={clear} />}
       </QueryView>
     </>

@@ -2,7 +2,7 @@ import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListedUser } from '@/hotspot/users/user-list';
-import { Cells, ColumnTitles } from '@/ui/columns';
+import { Cells, ColumnTitles } from '@/ui/layout/columns';
 import { Text } from '@/ui/text';
 import { space, TARGET } from '@/ui/theme';
 import { StatusBadge } from './status-badge';

@@ -1,12 +1,12 @@
-import { inSlices, pacer } from '@/lib/in-slices';
+import { inSlices } from '@/lib/in-slices';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
+import { batchComment } from '../comment/origin';
 import type { RouterTarget } from '../router-target';
-import { readSale, type Sale } from '../sales/sale';
-import { startsValidity } from '../stamp';
+import { indexPages } from '../sales/sales-index';
 import { restoreBytes } from '../users/raw-bytes';
-import { batchComment } from '../voucher-origin';
+import { wasSoldSince } from '../voucher/sale-of';
 import { valuesIn } from './backup';
 import { matchRouters } from './match-routers';
 import { mergeBatch } from './merge-batch';
@@ -51,11 +51,6 @@ function unusedVoucher(batch: Batch, name: string, password: string): SavedUser 
   };
 }
 
-/** The comment names the batch or the renewal, so it holds on any router and whatever the clock said. */
-function spends(sale: Sale, { comment }: SavedUser, since: number): boolean {
-  return startsValidity(comment) && (sale.at >= since || (comment !== '' && sale.comment === comment));
-}
-
 export async function latestState(target: RouterTarget, source: Source): Promise<LatestState> {
   const { storage } = target;
   const { backup, snapshot } = source;
@@ -79,16 +74,9 @@ export async function latestState(target: RouterTarget, source: Source): Promise
     }
   });
 
-  const pause = pacer();
-  async function noteSales(pages: readonly SalesPage[], since: number): Promise<void> {
-    for (const { records } of pages) {
-      await inSlices(records, (record) => {
-        const sale = readSale(record);
-        const user = sale && users.get(sale.user);
-        if (user && spends(sale, user, since)) spent.add(user.name);
-      });
-      await pause();
-    }
+  async function noteSales(pages: readonly SalesPage[], copiedAt: number): Promise<void> {
+    const sales = await indexPages(pages);
+    await inSlices(users.values(), (user) => wasSoldSince(user, sales, copiedAt) && spent.add(user.name));
   }
   const since = snapshot.routerTime ?? 0;
   await noteSales(valuesIn(backup, salesPages, source.routerId), since);

@@ -1,21 +1,21 @@
-import { RouterError } from '@/routeros/failure';
-import { profiles } from '@/routeros/menus/profiles';
-import { scheduler } from '@/routeros/menus/scheduler';
-import { users } from '@/routeros/menus/users';
-import { createClient } from '@/routeros/client';
-import { batches } from '@/storage/tables/batches';
-import { scriptCopies } from '@/storage/tables/expiry';
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { backupOf, putBatch, putRouter, savedRouter } from '@test/support/backups';
 import { addMikhmonPlan, addVoucher, commentOf, connectedSite, DAY_PLAN, salesOf } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 import { batchOf } from '@test/support/sample-records';
+import { createClient } from '@/routeros/client';
+import { RouterError } from '@/routeros/failure';
+import { profiles } from '@/routeros/menus/profiles';
+import { scheduler } from '@/routeros/menus/scheduler';
+import { users } from '@/routeros/menus/users';
+import { batches } from '@/storage/tables/batches';
+import { scriptCopies } from '@/storage/tables/expiry';
 import { confirmPlans } from '../expiry/confirmation';
 import { savePlan } from '../expiry/save-plan';
-import { scriptOwner } from '../expiry/script-owner';
 import { copySales } from '../sales/sync';
-import { readStatusContext } from '../status-context';
-import { voucherStatus } from '../voucher-status';
+import { scriptOwner } from '../scripts/script-owner';
+import { readEvidence } from '../voucher/evidence';
+import { voucherStatus } from '../voucher/status';
 import { putBack } from './put-back';
 import { countMasked } from './snapshot';
 import { survey } from './survey';
@@ -78,12 +78,7 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
     });
 
     const { run } = target;
-    const proof = await confirmPlans(
-      target,
-      await profiles.list(run),
-      await users.list(run),
-      await readStatusContext(run),
-    );
+    const proof = await confirmPlans(target, await users.list(run), await readEvidence(target));
     expect([...proof.values()]).toEqual(['unconfirmed']);
 
     expect(router.customers.login({ name: 'busy', mac: '02:00:5E:00:00:01' }).ok).toBe(true);
@@ -170,7 +165,7 @@ test('a limit on downloads alone is kept, and a part-used card without a stamp i
   wipe();
   await putBack(target, source);
   const [user] = await users.list(target.run);
-  expect(voucherStatus(user, await readStatusContext(target.run))).toMatchObject({
+  expect(voucherStatus(user, await readEvidence(target))).toMatchObject({
     stage: 'in-use',
     dataLeft: 600,
   });

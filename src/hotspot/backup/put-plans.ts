@@ -1,11 +1,11 @@
 import type { RouterError } from '@/routeros/failure';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, selfTests } from '@/storage/tables/expiry';
-import { savePlan } from '../expiry/save-plan';
-import { scriptOwner } from '../expiry/script-owner';
 import type { CannotEnforce } from '../expiry/cannot-enforce';
+import { savePlan } from '../expiry/save-plan';
 import { readPlanHeader } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { scriptOwner } from '../scripts/script-owner';
 import { isRefusal } from '../users/outcome';
 import type { Survey } from './survey';
 

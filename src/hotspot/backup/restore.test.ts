@@ -1,3 +1,6 @@
+import { backupOf, everythingIn, phoneWith, putBatch, putRouter, savedRouter } from '@test/support/backups';
+import { record } from '@test/support/sales';
+import { batchOf } from '@test/support/sample-records';
 import { memoryDatabase } from '@/platform/database/memory';
 import { readPassword } from '@/storage/passwords';
 import { saveRouter } from '@/storage/saved-routers';
@@ -8,18 +11,15 @@ import { salesMarks } from '@/storage/tables/sales';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { DEFAULT_SITE, sites } from '@/storage/tables/sites';
 import { watches } from '@/storage/tables/watches';
-import { backupOf, everythingIn, phoneWith, putBatch, putRouter, savedRouter } from '@test/support/backups';
-import { record } from '@test/support/sales';
-import { batchOf } from '@test/support/sample-records';
-import { openSalesBook } from '../sales/book';
+import { openSalesCopy } from '../sales/copy';
 import { restoreBackup } from './restore';
 import { summarise } from './summary';
 
 const R = { routerId: 'r' };
 
 async function sell(storage, users, routerId = 'r') {
-  const book = await openSalesBook(storage, routerId);
-  await book.keep(
+  const salesCopy = await openSalesCopy(storage, routerId);
+  await salesCopy.keep(
     users.map((user) => record({ user })),
     0,
     undefined,
@@ -27,8 +27,8 @@ async function sell(storage, users, routerId = 'r') {
 }
 
 async function buyers(storage, routerId = 'r') {
-  const { ledger } = await openSalesBook(storage, routerId);
-  return [...ledger.sales()].map(({ user }) => user).sort();
+  const { index: salesIndex } = await openSalesCopy(storage, routerId);
+  return [...salesIndex.sales()].map(({ user }) => user).sort();
 }
 
 async function oldPhone(batch = batchOf(['aaa', 'bbb'])) {

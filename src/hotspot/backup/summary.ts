@@ -1,12 +1,12 @@
-import { inSlices, pacer } from '@/lib/in-slices';
+import { inSlices } from '@/lib/in-slices';
 import { batches } from '@/storage/tables/batches';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
+import { hasVoucherComment } from '../comment/origin';
 import { termsOf } from '../plan';
-import { Ledger, type Total } from '../sales/ledger';
 import { totalOf } from '../sales/report';
-import { hasVoucherComment } from '../voucher-origin';
+import { indexPages, type Total } from '../sales/sales-index';
 import { valuesIn, type Backup } from './backup';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 
@@ -33,13 +33,8 @@ export async function stockOf(users: readonly SavedUser[], plans: readonly Saved
 }
 
 async function salesOf(backup: Backup, routerId: string): Promise<Total> {
-  const pause = pacer();
-  const ledger = new Ledger();
-  for (const { records } of valuesIn(backup, salesPages, routerId)) {
-    await inSlices(records, (record) => ledger.add(record));
-    await pause();
-  }
-  return { count: ledger.size, amount: totalOf(ledger).amount };
+  const salesIndex = await indexPages(valuesIn(backup, salesPages, routerId));
+  return { count: salesIndex.size, amount: totalOf(salesIndex).amount };
 }
 
 export async function summarise(backup: Backup): Promise<RouterSummary[]> {

@@ -1,21 +1,19 @@
 import { inSlices } from '@/lib/in-slices';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { profiles, type Profile } from '@/routeros/menus/profiles';
+import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { schedulerAllowed } from '@/routeros/menus/scheduler';
-import { sessions } from '@/routeros/menus/sessions';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
+import { examineClock, type ClockReading } from '../clock/reading';
 import type { RouterTarget } from '../router-target';
-import { statusContext } from '../status-context';
-import { voucherStatus } from '../voucher-status';
-import { examineClock, type ClockReading } from './clock';
+import { scriptOwner, validityOf } from '../scripts/script-owner';
+import { expiryOf } from '../voucher/ending';
+import { readEvidence } from '../voucher/evidence';
+import { voucherStatus } from '../voucher/status';
 import { confirmPlans, type Confirmation } from './confirmation';
 import { readSchedule, type Schedule } from './monitor-entry';
-import { expiryOf } from './past-due';
 import { planFault, type PlanFault } from './plan-trouble';
-import { recordsOnDemand } from './recorded-sales';
-import { scriptOwner, validityOf } from './script-owner';
 import { checkSales, type SalesCheck } from './uncounted';
 import { findUnstamped, type Unstamped } from './unstamped';
 
@@ -52,10 +50,9 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
   const { run } = target;
   const { uptime, freeDisk, totalDisk } = await resource.only(run);
   const clock = await examineClock(run, uptime, phoneTime);
-  // Sessions are read before users, so that a login in between is not taken for a missed stamp.
-  const [allProfiles, online, schedule, allowed] = await Promise.all([
-    profiles.list(run),
-    sessions.list(run),
+  // Sessions and sales are read before users, so that a login in between is not taken for a missed stamp.
+  const [asRead, schedule, allowed] = await Promise.all([
+    readEvidence(target),
     readSchedule(run),
     ifAvailable(schedulerAllowed.only(run)),
   ]);
@@ -63,21 +60,21 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
 
   // No stamp can be judged by a wrong clock.
   const now = clock?.fault === 'wrong' ? undefined : clock?.now;
-  const context = statusContext(now, online, allProfiles);
+  const evidence = { ...asRead, now };
+  const { allProfiles } = evidence;
   const overdue: HotspotUser[] = [];
   const damaged: HotspotUser[] = [];
   await inSlices(allUsers, (user) => {
-    const { problem } = voucherStatus(user, context);
+    const { problem } = voucherStatus(user, evidence);
     if (problem === 'overdue' && (expiryOf(user) ?? 0) + MONITOR_DELAY < (now ?? 0)) overdue.push(user);
     if (problem === 'damaged-stamp') damaged.push(user);
   });
 
-  const confirmations = await confirmPlans(target, allProfiles, allUsers, context);
+  const confirmations = await confirmPlans(target, allUsers, evidence);
   // Our scripts hold back stamps for as long as they do not trust the clock.
   const judged = allProfiles.filter(({ id }) => clock?.trusted || !confirmations.has(id));
-  const readRecords = recordsOnDemand(run);
-  const unstamped =
-    now === undefined ? [] : await findUnstamped(readRecords, allUsers, judged, { ...context, now });
+
+  const unstamped = now === undefined ? [] : await findUnstamped(allUsers, judged, { ...evidence, now });
 
   const troubled = new Set(
     [...overdue, ...damaged, ...unstamped.map(({ user }) => user)].map(({ profile }) => profile),
@@ -91,7 +88,7 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
   });
 
   return {
-    ...(await checkSales(target, allProfiles, allUsers, context, readRecords)),
+    ...(await checkSales(target, allUsers, evidence)),
     clock,
     schedulerBlocked: allowed === false,
     lowDisk:

@@ -1,15 +1,15 @@
 import { groupBy } from '@/lib/group-by';
 import { filterInSlices } from '@/lib/in-slices';
-import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
+import { examineClock } from '../clock/reading';
+import { readStamp } from '../comment/stamp';
 import type { RouterTarget } from '../router-target';
-import { readStamp } from '../stamp';
-import { voucherStatus, type StatusContext } from '../voucher-status';
-import { examineClock } from './clock';
-import { usesOurMonitor } from './script-owner';
+import { usesOurMonitor } from '../scripts/script-owner';
+import type { Evidence } from '../voucher/evidence';
+import { voucherStatus } from '../voucher/status';
 
 /** The self-test cannot fire the real hook, so only a customer's login confirms a plan. */
 export type Confirmation = 'confirmed' | 'unconfirmed' | 'failing';
@@ -24,18 +24,26 @@ function hasOurStamp({ comment }: HotspotUser): boolean {
   );
 }
 
+/** One whose counters are clean lost its stamp to a power cut, which says nothing about the script. */
+function ranUnstamped(user: HotspotUser, evidence: Evidence): boolean {
+  const { problem, stage, online, timeUsed, dataUsed } = voucherStatus(user, evidence);
+  return (
+    problem === 'never-stamped' && stage === 'in-use' && !user.disabled && (online || timeUsed + dataUsed > 0)
+  );
+}
+
 /** The lists may have been read at different moments, so each suspect is read again. */
 async function wasMissed(
   { run }: RouterTarget,
   suspects: HotspotUser[],
-  context: StatusContext,
+  evidence: Evidence,
 ): Promise<boolean> {
   if (suspects.length === 0) return false;
   const { uptime } = await resource.only(run);
   if (!(await examineClock(run, uptime, Date.now()))?.trusted) return false;
   for (const { id } of suspects) {
     const user = await users.get(run, id);
-    if (user && voucherStatus(user, context).problem === 'never-stamped') return true;
+    if (user && ranUnstamped(user, evidence)) return true;
   }
   return false;
 }
@@ -43,14 +51,14 @@ async function wasMissed(
 /** The state of each of our plans with a validity, by profile id. A confirmation outlives its voucher. */
 export async function confirmPlans(
   target: RouterTarget,
-  allProfiles: readonly Profile[],
+
   allUsers: readonly HotspotUser[],
-  context: StatusContext,
+  evidence: Evidence,
 ): Promise<Map<string, Confirmation>> {
   const { storage, routerId } = target;
   const byProfile = groupBy(allUsers, ({ profile }) => profile);
   const states = new Map<string, Confirmation>();
-  for (const { id, name } of allProfiles.filter(usesOurMonitor)) {
+  for (const { id, name } of evidence.allProfiles.filter(usesOurMonitor)) {
     const known = storage.get(watchedPlans, { routerId, id });
     const earlier = new Set(known?.earlierUsers);
     const members = (byProfile.get(name) ?? []).filter((user) => !earlier.has(user.id));
@@ -60,11 +68,8 @@ export async function confirmPlans(
         put(watchedPlans, { routerId, id }, { name, confirmed, earlierUsers: [...earlier] }),
       ]);
     }
-    const suspects = await filterInSlices(members, (user) => {
-      const { problem, stage } = voucherStatus(user, context);
-      return problem === 'never-stamped' && stage === 'in-use' && !user.disabled;
-    });
-    const failing = await wasMissed(target, suspects, context);
+    const suspects = await filterInSlices(members, (user) => ranUnstamped(user, evidence));
+    const failing = await wasMissed(target, suspects, evidence);
     states.set(id, failing ? 'failing' : confirmed ? 'confirmed' : 'unconfirmed');
   }
   return states;

@@ -4,8 +4,7 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { removeUsers, setUsers, type ChangeOutcome } from '../users/change-users';
 import type { BulkResult } from '../users/outcome';
-import { EXPIRED_MARK } from '../voucher-status';
-import { isPastDue } from './past-due';
+import { isPastDue, EXPIRED_MARK } from '../voucher/ending';
 
 /** Does what a monitor does at expiry. Users of the profiles in `removing` are deleted, and others marked. */
 export async function cutOff(

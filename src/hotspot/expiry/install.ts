@@ -13,6 +13,8 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
 import type { RouterTarget } from '../router-target';
+import { usesOurMonitor } from '../scripts/script-owner';
+import { expiryOf } from '../voucher/ending';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import {
   hasNewerScripts,
@@ -21,10 +23,8 @@ import {
   removeIdleMonitor,
   type Schedule,
 } from './monitor-entry';
-import { expiryOf } from './past-due';
 import { proveScripts } from './prove-scripts';
 import { saveCopy } from './script-copies';
-import { usesOurMonitor } from './script-owner';
 
 export async function writeProfile(
   run: Run,

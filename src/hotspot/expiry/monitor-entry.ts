@@ -4,9 +4,9 @@ import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
 import { MINUTE, readDuration, writeDuration } from '@/routeros/values/duration';
-import { usesOurMonitor } from './script-owner';
-import { monitorScript } from './scripts/monitor';
-import { isNewer } from './scripts/seal';
+import { monitorScript } from '../scripts/monitor';
+import { usesOurMonitor } from '../scripts/script-owner';
+import { isNewer } from '../scripts/seal';
 
 // Mikhmon names its entries after profiles, whose names it keeps free of spaces.
 const NAME = 'Hotspot Monitor expiry';

@@ -5,10 +5,10 @@ import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
 import type { RouterTarget } from '../router-target';
+import { scriptOwner, usesOurMonitor, validityOf } from '../scripts/script-owner';
 import type { CannotEnforce } from './cannot-enforce';
 import { hasNewerScripts, mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
 import { proveScripts } from './prove-scripts';
-import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
 
 export type PlanFault =
   | 'monitor-missing'

@@ -3,9 +3,9 @@ import { readClock } from '@/routeros/menus/clock';
 import { resource } from '@/routeros/menus/resource';
 import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
+import { clockWasSet } from '../clock/reading';
 import type { RouterTarget } from '../router-target';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
-import { clockWasSet } from './clock';
 import { selfTest, testedScripts } from './self-test';
 
 async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<CannotEnforce | undefined> {

@@ -1,12 +1,12 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { readStamp, writeStamp } from '../stamp';
+import type { ClockReading } from '../clock/reading';
+import { readStamp, writeStamp } from '../comment/stamp';
+import { scriptOwner, usesOurMonitor, validityOf } from '../scripts/script-owner';
+import { isPastDue } from '../voucher/ending';
 import type { ExpiryCheck } from './check';
-import type { ClockReading } from './clock';
 import { mikhmonMonitor, monitorState } from './monitor-entry';
-import { isPastDue } from './past-due';
-import { scriptOwner, usesOurMonitor, validityOf } from './script-owner';
 import type { Uncounted } from './uncounted';
 import type { Unstamped } from './unstamped';
 

@@ -1,17 +1,17 @@
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
+import { setClock } from '../clock/reading';
 import { readPlanHeader, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { onLoginScript } from '../scripts/on-login';
+import { validityOf } from '../scripts/script-owner';
 import { setKeepingNote } from '../users/foreign-bytes';
 import type { CannotEnforce } from './cannot-enforce';
 import { checkExpiry, type ExpiryCheck } from './check';
-import { setClock } from './clock';
 import { cutOff } from './cut-off';
 import { installScript, startEnforcing } from './install';
 import { proveScripts } from './prove-scripts';
 import { planRepair, type ClockRepair, type Repair, type ScriptRepair } from './repair-plan';
-import { validityOf } from './script-owner';
-import { onLoginScript } from './scripts/on-login';
 import { countNow } from './uncounted';
 import { stampNow } from './unstamped';
 

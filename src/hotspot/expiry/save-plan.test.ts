@@ -3,16 +3,16 @@ import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { addMikhmonPlan, addVoucher, commentOf, connectedSite, DAY_PLAN, salesOf } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
-import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import { put } from '@/storage/table';
+import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import { NO_TERMS } from '../plan';
-import { readStatusContext } from '../status-context';
+import { scriptOwner } from '../scripts/script-owner';
+import { seal } from '../scripts/seal';
+import { readEvidence } from '../voucher/evidence';
 import { confirmPlans } from './confirmation';
 import { planTrouble } from './plan-trouble';
 import { forgetPlan, savePlan } from './save-plan';
 import { restoreCopy } from './script-copies';
-import { scriptOwner } from './script-owner';
-import { seal } from './scripts/seal';
 
 const NEW_DAY = { fields: { name: 'Day' }, terms: DAY_PLAN };
 const names = (router, menu) => router.rows(menu).map(({ name }) => name);
@@ -180,14 +180,7 @@ test('a plan is confirmed by a real login, and fails loudly when one was not sta
   await savePlan(target, { id, fields: {}, terms: { ...DAY_PLAN, onExpiry: 'remove' } });
   const { run } = target;
   const state = async () =>
-    (
-      await confirmPlans(
-        target,
-        await profiles.list(run),
-        await users.list(run),
-        await readStatusContext(run),
-      )
-    ).get(id);
+    (await confirmPlans(target, await users.list(run), await readEvidence(target))).get(id);
   expect(await state()).toBe('unconfirmed');
 
   addVoucher(router, 'first');

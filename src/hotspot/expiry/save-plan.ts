@@ -8,6 +8,9 @@ import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { countsWithoutValidity, termsOf, writePlanHeader, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { onLoginScript } from '../scripts/on-login';
+import { scriptOwner, usesOurMonitor } from '../scripts/script-owner';
+import { isPastDue } from '../voucher/ending';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import { installScript, startEnforcing, writeProfile } from './install';
 import {
@@ -18,10 +21,7 @@ import {
   removeIdleMonitor,
   type Schedule,
 } from './monitor-entry';
-import { isPastDue } from './past-due';
 import { proveScripts } from './prove-scripts';
-import { scriptOwner, usesOurMonitor } from './script-owner';
-import { onLoginScript } from './scripts/on-login';
 
 export interface PlanDraft {
   /** Absent for a new profile. */

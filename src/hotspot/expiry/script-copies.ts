@@ -5,9 +5,9 @@ import { writeFlag } from '@/routeros/values/scalars';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans, type ScriptCopy } from '@/storage/tables/expiry';
 import type { RouterTarget } from '../router-target';
+import { scriptOwner } from '../scripts/script-owner';
+import { digest } from '../scripts/seal';
 import { mikhmonMonitor, readSchedule, removeIdleMonitor } from './monitor-entry';
-import { scriptOwner } from './script-owner';
-import { digest } from './scripts/seal';
 
 /** Saves whatever of these we did not write. Resolves with the copy's id, if one was needed and is new. */
 export async function saveCopy(

@@ -6,18 +6,18 @@ import type { Menu } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { newUserArgs, userDetails } from '@/routeros/menus/users';
-import { quoted } from '@/routeros/script-text';
 import { DAY, HOUR } from '@/routeros/values/duration';
+import { quoted } from '@/routeros/values/script-text';
 import { writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { COUNTED_MARK, readStamp } from '../comment/stamp';
 import { NO_TERMS, type PlanTerms } from '../plan';
-import { COUNTED_MARK, readStamp } from '../stamp';
-import { EXPIRED_MARK } from '../voucher-status';
+import { REHEARSAL } from '../scripts/edition';
+import { orderHead } from '../scripts/first-login';
+import { monitorScript } from '../scripts/monitor';
+import { onLoginScript } from '../scripts/on-login';
+import { digest } from '../scripts/seal';
+import { EXPIRED_MARK } from '../voucher/ending';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
-import { REHEARSAL } from './scripts/edition';
-import { orderHead } from './scripts/first-login';
-import { monitorScript } from './scripts/monitor';
-import { onLoginScript } from './scripts/on-login';
-import { digest } from './scripts/seal';
 
 // Long enough to cross a month's end on any day.
 const TERMS: PlanTerms = { ...NO_TERMS, validity: 45 * DAY + HOUR, onExpiry: 'keep', lockToDevice: true };

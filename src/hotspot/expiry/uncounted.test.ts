@@ -1,13 +1,13 @@
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { addVoucher, commentOf, connectedSite, phoneTimeOf, salesOf } from '@test/support/plans';
+import { createBatches } from '../batches/create-batches';
 import { NO_TERMS, writePlanHeader } from '../plan';
-import { createBatches } from '../vouchers/create-batches';
+import { onLoginScript } from '../scripts/on-login';
+import { seal } from '../scripts/seal';
 import { checkExpiry, expiryVerdict } from './check';
 import { repairExpiry } from './repair';
 import { planRepair } from './repair-plan';
 import { savePlan } from './save-plan';
-import { onLoginScript } from './scripts/on-login';
-import { seal } from './scripts/seal';
 
 const HOURS = { ...NO_TERMS, price: 2_000_000, timeLimit: 10_800 };
 const MAC = '02:00:5E:00:00:01';

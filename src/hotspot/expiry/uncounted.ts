@@ -5,19 +5,20 @@ import type { Profile } from '@/routeros/menus/profiles';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { batches } from '@/storage/tables/batches';
+import { batchOrigin, beforeRenewals } from '../comment/origin';
+import { COUNTED_MARK, hasCountedMark, startsValidity } from '../comment/stamp';
 import { cardPrice, countsWithoutValidity, termsOf, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
-import { FIELD_SEPARATOR, readSale } from '../sales/sale';
-import { COUNTED_MARK, hasCountedMark, startsValidity } from '../stamp';
+import type { SalesIndex } from '../sales/sales-index';
+import { LIVE } from '../scripts/edition';
+import { scriptOwner } from '../scripts/script-owner';
+import { recordWaitingSale, waitingTag } from '../scripts/waiting-logins';
 import { wasCarriedOver } from '../users/carry-over';
 import { setKeepingNote } from '../users/foreign-bytes';
-import { batchOrigin, beforeRenewals, renewalTag } from '../voucher-origin';
-import { voucherStatus, type StatusContext } from '../voucher-status';
-import { salesByUser, type ReadRecords } from './recorded-sales';
-import { scriptOwner } from './script-owner';
-import { LIVE } from './scripts/edition';
+import type { Evidence } from '../voucher/evidence';
+import { possibleSaleOf } from '../voucher/sale-of';
+import { voucherStatus } from '../voucher/status';
 import { recordMissedSale } from './unstamped';
-import { readWaitingRows, sellWaitingLogin, waitingTag } from './waiting-logins';
 
 /** A first login on a plan without a validity that the router has not finished counting. */
 export interface Uncounted {
@@ -45,11 +46,10 @@ const isCounting = ({ onLogin }: Profile): boolean =>
   countsWithoutValidity(termsOf({ onLogin })) && onLogin.includes(LIVE.countingTag);
 
 /** Only a real login gives a sale its device. */
-async function wasConfirmed(readRecords: ReadRecords, { name: plan }: Profile): Promise<boolean> {
-  const noValidity = ['', '', plan, ''].join(FIELD_SEPARATOR);
+async function wasConfirmed(sales: SalesIndex, { name }: Profile): Promise<boolean> {
   let confirmed = false;
-  await inSlices(await readRecords(), ({ name }) => {
-    confirmed ||= name.includes(noValidity) && Boolean(readSale(name)?.macAddress);
+  await inSlices(sales.sales(), ({ profile, validity, macAddress }) => {
+    confirmed ||= profile === name && validity === '' && macAddress !== '';
   });
   return confirmed;
 }
@@ -63,15 +63,14 @@ function wasMadeToCount({ storage, routerId }: RouterTarget, { comment, profile 
 
 export async function checkSales(
   target: RouterTarget,
-  allProfiles: readonly Profile[],
   allUsers: readonly HotspotUser[],
-  context: StatusContext,
-  readRecords: ReadRecords,
+  evidence: Evidence,
 ): Promise<SalesCheck> {
   const check: SalesCheck = { pricedPlans: [], uncounted: [] };
-  const plans = allProfiles.filter((plan) => termsOf(plan).validity === 0 && scriptOwner(plan) !== 'newer');
+  const plans = evidence.allProfiles.filter(
+    (plan) => termsOf(plan).validity === 0 && scriptOwner(plan) !== 'newer',
+  );
   const byProfile = groupBy(allUsers, ({ profile }) => profile);
-  const rows = plans.some(isCounting) ? await readWaitingRows(target.run) : new Map();
 
   for (const profile of plans) {
     const terms = termsOf(profile);
@@ -86,24 +85,21 @@ export async function checkSales(
       members,
       ({ comment }) => startsValidity(comment) && !wasCarriedOver(comment),
     );
-    const salesOf = await salesByUser(readRecords, open);
+
     let [doubtful, missing] = [0, 0];
     await inSlices(open, (user) => {
-      // Only a batch's or a renewal's comment belongs to one sale. Any other may be from before a reset.
-      const sold = salesOf(user).length > 0;
-      const soldOnce = sold && (batchOrigin(user.comment) ?? renewalTag(user.comment)) !== undefined;
-      const { online, timeUsed, dataUsed } = voucherStatus(user, context);
+      const { online, timeUsed, dataUsed, sale } = voucherStatus(user, evidence);
       const used = online || timeUsed + dataUsed > 0;
-      if (soldOnce || waitingTag(user, rows) || (used && wasMadeToCount(target, user))) {
-        check.uncounted.push({ user, terms, saleRecorded: soldOnce });
+      if (sale || waitingTag(user, evidence.waiting) || (used && wasMadeToCount(target, user))) {
+        check.uncounted.push({ user, terms, saleRecorded: sale !== undefined });
         missing++;
-      } else if (used && !sold) doubtful++;
+      } else if (used && !possibleSaleOf(user, evidence.sales)) doubtful++;
     });
     let counting: PricedPlan['counting'] = 'edited';
     if (scriptOwner(profile) === 'outdated') counting = 'outdated';
     else if (isCounting(profile) && missing > 0) counting = 'failing';
     else if (isCounting(profile)) {
-      counting = (await wasConfirmed(readRecords, profile)) ? 'confirmed' : 'unconfirmed';
+      counting = (await wasConfirmed(evidence.sales, profile)) ? 'confirmed' : 'unconfirmed';
     }
     check.pricedPlans.push({ profile, counting, doubtful });
   }
@@ -116,7 +112,7 @@ export async function countNow(
   { user, terms, saleRecorded }: Uncounted,
   now: WallTime,
 ): Promise<void> {
-  const sold = saleRecorded || (await sellWaitingLogin(run, user)) !== undefined;
+  const sold = saleRecorded || (await recordWaitingSale(run, user)) !== undefined;
   // The router may have counted it since it was read.
   if ((await users.get(run, user.id))?.comment !== user.comment) return;
   if (!sold) await recordMissedSale(run, user, terms, now);

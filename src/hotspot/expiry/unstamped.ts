@@ -1,17 +1,17 @@
-import { filterInSlices, inSlices } from '@/lib/in-slices';
+import { inSlices } from '@/lib/in-slices';
 import type { Run } from '@/routeros/command';
 import type { Profile } from '@/routeros/menus/profiles';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { readPlanHeader, type PlanTerms } from '../plan';
+import { writeStamp } from '../comment/stamp';
+import { termsOf, type PlanTerms } from '../plan';
 import { writeSale } from '../sales/sale';
-import { startsValidity, writeStamp } from '../stamp';
+import { recordSale } from '../scripts/waiting-logins';
 import { setKeepingNote } from '../users/foreign-bytes';
-import { batchOrigin, renewalTag } from '../voucher-origin';
-import { voucherStatus, type StatusContext } from '../voucher-status';
-import { salesByUser, type ReadRecords } from './recorded-sales';
-import { recordSale } from './waiting-logins';
+import type { Evidence } from '../voucher/evidence';
+import { possibleSaleOf } from '../voucher/sale-of';
+import { voucherStatus } from '../voucher/status';
 
 /** A voucher that was used and can still log in, but has no end. */
 export interface Unstamped {
@@ -23,31 +23,19 @@ export interface Unstamped {
 }
 
 export async function findUnstamped(
-  readRecords: ReadRecords,
   allUsers: readonly HotspotUser[],
   allProfiles: readonly Profile[],
-  context: StatusContext & { now: WallTime },
+  evidence: Evidence & { now: WallTime },
 ): Promise<Unstamped[]> {
-  const termsOf = new Map(allProfiles.map(({ name, onLogin }) => [name, readPlanHeader(onLogin)]));
-  const open = await filterInSlices(
-    allUsers,
-    ({ profile, comment, disabled }) =>
-      termsOf.get(profile)?.validity && startsValidity(comment) && !disabled,
-  );
-  const salesOf = await salesByUser(readRecords, open);
-
+  const termsByName = new Map(allProfiles.map((profile) => [profile.name, termsOf(profile)]));
   const found: Unstamped[] = [];
-  await inSlices(open, (user) => {
-    const terms = termsOf.get(user.profile);
-    const { stage, problem } = voucherStatus(user, context);
-    const logins = salesOf(user).map(({ at }) => at);
-    // Only a batch's or a renewal's comment belongs to one sale. Any other may be from before a reset.
-    const isUnique = batchOrigin(user.comment) ?? renewalTag(user.comment);
-    const firstLogin = isUnique && logins.length > 0 ? Math.min(...logins) : undefined;
-    // A power cut can take the stamp and the counters, and leave the sale as the only trace.
-    if (!terms || stage === 'finished' || (problem !== 'never-stamped' && firstLogin === undefined)) return;
-    const expiresAt = (firstLogin ?? context.now) + terms.validity;
-    found.push({ user, terms, expiresAt, saleRecorded: logins.length > 0 });
+  await inSlices(allUsers, (user) => {
+    const terms = termsByName.get(user.profile);
+    if (!terms?.validity || user.disabled) return;
+    const { stage, problem, sale } = voucherStatus(user, evidence);
+    if (stage === 'finished' || problem !== 'never-stamped') return;
+    const expiresAt = (sale?.at ?? evidence.now) + terms.validity;
+    found.push({ user, terms, expiresAt, saleRecorded: possibleSaleOf(user, evidence.sales) !== undefined });
   });
   return found;
 }

@@ -1,16 +1,16 @@
 import { OTHER_QUIRKS } from '@simulator/core';
+import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
+import { evidenceOn } from '@test/support/evidence';
+import { DAY_PLAN } from '@test/support/plans';
+import { connect } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';
 import { userDetails, users } from '@/routeros/menus/users';
 import { Storage } from '@/storage/storage';
-import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
-import { DAY_PLAN } from '@test/support/plans';
-import { connect } from '@test/support/simulators';
-import { onLoginScript } from '../expiry/scripts/on-login';
-import { openSalesBook } from '../sales/book';
-import { readStatusContext } from '../status-context';
+import { openSalesCopy } from '../sales/copy';
+import { onLoginScript } from '../scripts/on-login';
 import { addUsers } from '../users/add-users';
 import { usersCsv } from '../users/users-csv';
-import { voucherStatus } from '../voucher-status';
+import { voucherStatus } from '../voucher/status';
 import { previewImport } from './preview';
 import { readUserFile } from './read-user-file';
 import { surveyRouter } from './survey';
@@ -22,10 +22,10 @@ const causes = ({ leftOut }) => leftOut.map(({ name, cause }) => [name, cause]);
 async function setUp({ via = 'rest', ...options } = {}) {
   const { router, run } = await connect(via, { site: 'empty', now: '2027-01-07 12:00:00', ...options });
   router.add(PROFILES, { name: 'Day', 'on-login': onLoginScript({ ...DAY_PLAN, timeLimit: 7200 }) });
-  const book = await openSalesBook(await Storage.open(memoryDatabase()), 'r1');
+  const salesCopy = await openSalesCopy(await Storage.open(memoryDatabase()), 'r1');
   async function preview(content, choices = {}) {
     const file = await readUserFile(Buffer.from(content));
-    return previewImport(file, await surveyRouter(run, book, file), new Map(Object.entries(choices)));
+    return previewImport(file, await surveyRouter(run, salesCopy, file), new Map(Object.entries(choices)));
   }
   async function importFile(content, choices = {}) {
     const previewed = await preview(content, choices);
@@ -36,9 +36,9 @@ async function setUp({ via = 'rest', ...options } = {}) {
     return previewed;
   }
   async function statuses() {
-    const context = await readStatusContext(run);
+    const evidence = await evidenceOn(run);
     return Object.fromEntries(
-      (await users.list(run)).map((user) => [user.name, voucherStatus(user, context)]),
+      (await users.list(run)).map((user) => [user.name, voucherStatus(user, evidence)]),
     );
   }
   return { router, run, preview, importFile, statuses };

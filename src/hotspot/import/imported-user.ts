@@ -2,7 +2,8 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Plan } from '../plan';
 import { carryOver } from '../users/carry-over';
 import type { NewUser } from '../users/new-user';
-import { amountLeft, EXPIRED_MARK } from '../voucher-status';
+import { EXPIRED_MARK } from '../voucher/ending';
+import { amountLeft } from '../voucher/usage';
 import type { FileUser } from './user-row';
 
 /** A limit that the file has no column for is the plan's. */

@@ -1,9 +1,9 @@
 import { groupBy } from '@/lib/group-by';
 import { inSlices } from '@/lib/in-slices';
+import { readStamp, startsValidity } from '../comment/stamp';
 import { termsOf, type Plan } from '../plan';
-import { readStamp, startsValidity } from '../stamp';
 import type { NewUser } from '../users/new-user';
-import { EXPIRED_MARK } from '../voucher-status';
+import { EXPIRED_MARK } from '../voucher/ending';
 import { importedUser } from './imported-user';
 import type { BadRow, GoodRow, UserFile } from './read-user-file';
 import type { ImportSurvey } from './survey';

@@ -190,13 +190,15 @@ test('our own export gives the same users', async () => {
     disabled: fc.boolean(),
     macAddress: fc.constantFrom('', '02:00:5E:00:00:01'),
     server: hostile,
-    uptime: fc.nat(1e8),
-    bytes: fc.oneof(fc.nat(9), fc.integer({ min: 0, max: 1e14 })),
+    status: fc.record({
+      timeUsed: fc.nat(1e8),
+      dataUsed: fc.oneof(fc.nat(9), fc.integer({ min: 0, max: 1e14 })),
+    }),
   });
   await fc.assert(
     fc.asyncProperty(fc.uniqueArray(user, { selector: ({ name }) => name, minLength: 1 }), async (users) => {
       expect(await usersIn(await usersCsv(users))).toEqual(
-        users.map(({ uptime, bytes, ...fields }) => ({ ...fields, timeUsed: uptime, dataUsed: bytes })),
+        users.map(({ status, ...fields }) => ({ ...fields, ...status })),
       );
     }),
     { seed: 1, numRuns: 300 },

@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { breathe, inSlices } from '@/lib/in-slices';
+import { yieldToScreen, inSlices } from '@/lib/in-slices';
 import { findLayout, rowsBelow, type Layout, type TableRow } from './table';
 import { readUserRow, type FileUser, type RowProblem } from './user-row';
 
@@ -46,7 +46,7 @@ export async function readUserFile(bytes: Uint8Array): Promise<UserFile | { refu
   // A byte order mark wins over either name. Excel's plain "CSV" has none, and no letter that is valid UTF-8.
   const unicode = legacyHookDecode(bytes, 'utf-8');
   const text = /[\u0080-\ufffc]/.test(unicode) ? unicode : legacyHookDecode(bytes, 'windows-1252');
-  await breathe();
+  await yieldToScreen();
 
   const layout = findLayout(text);
   if (!layout) return { refused: text.includes('\0') ? 'not-text' : text.trim() ? 'no-header' : 'no-users' };

@@ -1,9 +1,9 @@
 import { readDuration } from '@/routeros/values/duration';
+import { readStamp } from '../comment/stamp';
 import { unguardCell } from '../documents/csv';
 import { wasRewritten } from '../documents/rewritten-cells';
 import { readTypedMac } from '../input/typed-mac';
-import { type InputProblem } from '../input/typed-text';
-import { readStamp } from '../stamp';
+import type { InputProblem } from '../input/typed-text';
 import { readableText } from '../users/foreign-bytes';
 import { restoreBytes } from '../users/raw-bytes';
 import { flagOf, sizeOf, timeOf } from './cell-values';

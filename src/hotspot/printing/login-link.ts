@@ -2,7 +2,7 @@ import type { Run } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { serverProfiles, servers } from '@/routeros/menus/servers';
 import { readTypedHost, writeHost } from '../input/typed-host';
-import type { ReadableVoucher } from './voucher';
+import type { ReadableCard } from './card';
 
 export interface LoginPage {
   host: string;
@@ -55,6 +55,6 @@ export function chooseLogin(savedAddress: string, pages: readonly LoginPage[]): 
   return !savedAddress && addresses.length > 1 ? { address, problem: 'several-addresses' } : { address };
 }
 
-export function loginLink(address: string, { code, password }: ReadableVoucher): string {
+export function loginLink(address: string, { code, password }: ReadableCard): string {
   return `${address}/login?username=${encodeURIComponent(code)}&password=${encodeURIComponent(password)}`;
 }

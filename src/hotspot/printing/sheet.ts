@@ -1,6 +1,6 @@
 import { PAPERS, type Paper } from '@/platform/print/types';
 import type { Design } from '@/storage/tables/print-choices';
-import { CARDS, layOutCard, type CardStyle } from './cards';
+import { CARDS, layOutCard, type CardStyle } from './card-designs';
 import type { Box, Shape } from './shapes';
 import type { VoucherWords } from './voucher-words';
 

@@ -1,10 +1,10 @@
-import { drop } from '@/storage/table';
-import { salesPages } from '@/storage/tables/sales';
 import { SCRIPTS } from '@simulator/core/paths';
 import { salesOf } from '@test/support/plans';
 import { addRecord, addRecords, openSite, wall } from '@test/support/sales';
-import { openSalesBook, SalesBook } from './book';
+import { drop } from '@/storage/table';
+import { salesPages } from '@/storage/tables/sales';
 import { clearOldMonths, exportOldMonths, findOldMonths } from './clear';
+import { openSalesCopy, SalesCopy } from './copy';
 import { countPhoneOnlySales } from './phone-only';
 import { syncSales } from './sync';
 
@@ -19,11 +19,18 @@ async function exportedSite(options) {
   addRecords(router, 11, { date: '2026-03-01' });
   addRecord(router, { date: 'jan/02/1970' });
   addRecord(router, { date: 'jan/02/mar/ ' });
-  const book = await openSalesBook(storage, routerId);
-  const months = await findOldMonths(run, book, wall('2026-03-20'));
+  const salesCopy = await openSalesCopy(storage, routerId);
+  const months = await findOldMonths(run, salesCopy, wall('2026-03-20'));
   const exported = await exportOldMonths(months, async () => true);
-  const onPhone = async () => (await SalesBook.read(storage, routerId)).ledger.size;
-  return { ...site, oldIds, book, months, onPhone, clear: () => clearOldMonths(run, book, exported) };
+  const onPhone = async () => (await SalesCopy.read(storage, routerId)).index.size;
+  return {
+    ...site,
+    oldIds,
+    salesCopy,
+    months,
+    onPhone,
+    clear: () => clearOldMonths(run, salesCopy, exported),
+  };
 }
 
 test('the preview has the finished months only, and changes nothing', async () => {
@@ -83,11 +90,11 @@ test.each(['earlier-rows-go', 'none-go'])(
 );
 
 test('a run that is cut off loses nothing, warns of all that may be gone, and can be repeated', async () => {
-  const { simulator, router, run, storage, routerId, book, clear, onPhone } = await exportedSite();
+  const { simulator, router, run, storage, routerId, salesCopy, clear, onPhone } = await exportedSite();
   simulator.faults.add({ kind: 'lost-reply', match: { verb: 'remove' }, nth: 2 });
   await expect(clear()).rejects.toMatchObject({ name: 'RouterError' });
   expect(countPhoneOnlySales(storage, routerId)).toBe(450);
-  await syncSales(run, book);
+  await syncSales(run, salesCopy);
   expect(countPhoneOnlySales(storage, routerId)).toBe(400);
   expect(await clear()).toMatchObject({ kind: 'cleared', left: 0 });
   expect([salesOf(router).length, await onPhone()]).toEqual([13, 463]);

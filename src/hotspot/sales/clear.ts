@@ -4,7 +4,7 @@ import { failedWith } from '@/routeros/failure';
 import { listSalesRecords, removeSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { Money } from '../money';
-import { SalesBook } from './book';
+import { SalesCopy } from './copy';
 import { EARLIEST_REAL_TIME, monthOf } from './days';
 import { readSale, type Sale } from './sale';
 import { readWholeList } from './sync';
@@ -20,11 +20,11 @@ export interface OldMonth {
 }
 
 /** The finished months that the router still holds, oldest first. Unreadable and misdated records are in none. */
-export function findOldMonths(run: Run, book: SalesBook, now: WallTime): Promise<OldMonth[]> {
-  return book.inTurn(async () => {
+export function findOldMonths(run: Run, salesCopy: SalesCopy, now: WallTime): Promise<OldMonth[]> {
+  return salesCopy.inTurn(async () => {
     const thisMonth = monthOf(now);
     const months = new Map<WallTime, OldMonth>();
-    await inSlices(await readWholeList(run, book), ({ id, name }) => {
+    await inSlices(await readWholeList(run, salesCopy), ({ id, name }) => {
       const sale = readSale(name);
       if (!sale || sale.at < EARLIEST_REAL_TIME || sale.at >= thisMonth) return;
       const month = monthOf(sale.at);
@@ -76,24 +76,24 @@ export type ClearOutcome = { kind: 'cleared'; removed: number; left: number } | 
 /** Removes exported months from the router, once every record of them has been read back from the phone's database. */
 export function clearOldMonths(
   run: Run,
-  book: SalesBook,
+  salesCopy: SalesCopy,
   exported: ExportedMonths,
   onProgress?: (done: number) => void,
 ): Promise<ClearOutcome> {
-  return book.inTurn(async () => {
+  return salesCopy.inTurn(async () => {
     const records = exported.records();
-    const { ledger: stored } = await SalesBook.read(book.storage, book.routerId);
+    const { index: stored } = await SalesCopy.read(salesCopy.storage, salesCopy.routerId);
     const chosen = new Set<string>();
     await inSlices(records, ({ name }) => stored.has(name) && chosen.add(name));
     if (chosen.size < records.length) return { kind: 'copy-incomplete' };
 
     // Saved first, so that a run that is cut off still counts them as existing only here.
-    await book.keep([], Math.max(0, (book.seen?.count ?? 0) - records.length), undefined);
+    await salesCopy.keep([], Math.max(0, (salesCopy.seen?.count ?? 0) - records.length), undefined);
     for (let done = 0; done < records.length; done += RECORDS_PER_REMOVE) {
       onProgress?.(done);
       await removeSome(run, records.slice(done, done + RECORDS_PER_REMOVE));
     }
-    const left = (await readWholeList(run, book)).filter(({ name }) => chosen.has(name)).length;
+    const left = (await readWholeList(run, salesCopy)).filter(({ name }) => chosen.has(name)).length;
     return { kind: 'cleared', removed: records.length - left, left };
   });
 }

@@ -1,9 +1,9 @@
 import { inSlices } from '@/lib/in-slices';
 import type { Batch } from '@/storage/tables/batches';
-import type { Ledger, Total } from './ledger';
+import type { SalesIndex, Total } from './sales-index';
 
 /** Vouchers given out at the counter whose first login is still to come. */
-export async function handedOverUnused(ledger: Ledger, batches: readonly Batch[]): Promise<Total> {
+export async function handedOverUnused(salesIndex: SalesIndex, batches: readonly Batch[]): Promise<Total> {
   const waiting = new Map<string, Batch>();
   await inSlices(batches, (batch) => {
     // On a plan that counts no sales, nothing would ever take it off this figure.
@@ -12,6 +12,6 @@ export async function handedOverUnused(ledger: Ledger, batches: readonly Batch[]
       if (handedOverAt !== undefined && voidedAt === undefined) waiting.set(name, batch);
     }
   });
-  if (waiting.size > 0) await inSlices(ledger.sales(), ({ user }) => waiting.delete(user));
+  for (const name of waiting.keys()) if (salesIndex.salesOf(name).length > 0) waiting.delete(name);
   return { count: waiting.size, amount: [...waiting.values()].reduce((sum, { price }) => sum + price, 0) };
 }

@@ -1,7 +1,7 @@
 import type { Run } from '@/routeros/command';
 import { countSalesRecords, listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import { idNumber, idsFrom } from '@/routeros/values/scalars';
-import type { RouterList } from './book';
+import type { RouterList } from './copy';
 
 /** Spare ids in each request, for those that other scripts have taken. */
 const SPARE_IDS = 40;

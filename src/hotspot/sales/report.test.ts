@@ -1,23 +1,23 @@
 import Papa from 'papaparse';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
-import { clockOffsets } from '@/storage/tables/sales';
 import { addRecord, openSite, record, wall } from '@test/support/sales';
-import { openSalesBook, SalesBook } from './book';
+import { clockOffsets } from '@/storage/tables/sales';
+import { openSalesCopy, SalesCopy } from './copy';
 import { isoDay, namedRange } from './days';
 import { handedOverUnused } from './handed-over';
-import { Ledger } from './ledger';
 import { buildReport, chartBars, totalOf } from './report';
 import { noteRouterClock, routerNow } from './router-now';
 import { SALES_COLUMNS, salesCsv } from './sales-csv';
+import { SalesIndex } from './sales-index';
 import { sourceFinder } from './sources';
 import { syncSales } from './sync';
 
 const MARCH = { first: wall('2026-03-01'), last: wall('2026-03-31') };
 
 function ledgerOf(...sales) {
-  const ledger = new Ledger();
-  sales.forEach((fields, index) => ledger.add(record({ user: `u${index}`, ...fields })));
-  return ledger;
+  const salesIndex = new SalesIndex();
+  sales.forEach((fields, index) => salesIndex.add(record({ user: `u${index}`, ...fields })));
+  return salesIndex;
 }
 
 const inUnits = (lines, name = (subject) => subject) =>
@@ -30,19 +30,19 @@ test.each(['rest', 'api'])(
   async (protocol) => {
     const { router, run, storage, routerId } = await openSite({ protocol, version: '7.16' });
     const { sales } = seedMikhmonSite(router, { users: 5000, records: 13_000 });
-    const book = await openSalesBook(storage, routerId);
-    await syncSales(run, book);
+    const salesCopy = await openSalesCopy(storage, routerId);
+    await syncSales(run, salesCopy);
 
     // As the next launch reads it.
-    const { ledger } = await SalesBook.read(storage, routerId);
-    const report = await buildReport(ledger, { first: wall('2025-01-01'), last: MARCH.last }, []);
+    const { index: salesIndex } = await SalesCopy.read(storage, routerId);
+    const report = await buildReport(salesIndex, { first: wall('2025-01-01'), last: MARCH.last }, []);
     expect(report.total).toEqual({ count: sales.count, amount: sales.total * 1000 });
     expect(inUnits(report.byDay, isoDay)).toEqual(sales.byDay);
     expect(inUnits(report.byPlan)).toEqual(sales.byProfile);
-    expect(inUnits(chartBars(ledger, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
+    expect(inUnits(chartBars(salesIndex, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
       sales.byMonth,
     );
-    expect(ledger.unreadable).toHaveLength(sales.unreadable);
+    expect(salesIndex.unreadable).toHaveLength(sales.unreadable);
     expect(router.journal.writes).toEqual([]);
     expect(new Set(router.journal.requests.at(-1).proplist)).toEqual(new Set(['.id', 'name']));
   },
@@ -56,23 +56,23 @@ test.each(['202-13', '112025', 'nov2025', '*sys'])(
       now: '2025-11-14 12:00:00',
     });
     addRecord(router, { date: '2025-11-13', price: '0.25' }, { owner, source: '2025-11-13' });
-    const book = await openSalesBook(storage, routerId);
-    await syncSales(run, book);
+    const salesCopy = await openSalesCopy(storage, routerId);
+    await syncSales(run, salesCopy);
     await noteRouterClock(run, storage, routerId);
     const now = routerNow(storage.get(clockOffsets, { routerId }));
-    expect(totalOf(book.ledger, namedRange('thisMonth', now))).toEqual({ count: 1, amount: 250 });
-    expect(totalOf(book.ledger, namedRange('today', now))).toEqual({ count: 0, amount: 0 });
+    expect(totalOf(salesCopy.index, namedRange('thisMonth', now))).toEqual({ count: 1, amount: 250 });
+    expect(totalOf(salesCopy.index, namedRange('today', now))).toEqual({ count: 0, amount: 0 });
   },
 );
 
 test('a range holds the whole of its first and last day, and small prices add up exactly', async () => {
-  const ledger = ledgerOf(
+  const salesIndex = ledgerOf(
     { date: '2026-02-28', time: '23:59:59' },
     { date: '2026-03-01', time: '00:00:00', price: '0.1' },
     { date: '2026-03-31', time: '23:59:59', price: '0.2' },
     { date: '2026-04-01', time: '00:00:00' },
   );
-  expect((await buildReport(ledger, MARCH, [])).total).toEqual({ count: 2, amount: 300 });
+  expect((await buildReport(salesIndex, MARCH, [])).total).toEqual({ count: 2, amount: 300 });
 });
 
 test("sellers come from Mikhmon's note or our own batch, and counter sales share one line", async () => {
@@ -98,8 +98,8 @@ test("sellers come from Mikhmon's note or our own batch, and counter sales share
 });
 
 test("one day's chart shows the week that leads up to it", () => {
-  const ledger = ledgerOf({ date: '2026-03-08' }, { date: '2026-03-14' });
-  const { bars } = chartBars(ledger, namedRange('today', wall('2026-03-14')));
+  const salesIndex = ledgerOf({ date: '2026-03-08' }, { date: '2026-03-14' });
+  const { bars } = chartBars(salesIndex, namedRange('today', wall('2026-03-14')));
   expect(bars.map(({ count }) => count)).toEqual([1, 0, 0, 0, 0, 0, 1]);
 });
 
@@ -118,20 +118,20 @@ test('a voucher is handed over but unused until its sale is recorded or it is vo
 });
 
 test("a user's sales are found oldest first, by the exact name", async () => {
-  const ledger = ledgerOf(
+  const salesIndex = ledgerOf(
     { user: 'ab', time: '15:00:00' },
     { user: 'abc' },
     { user: 'ab', time: '09:00:00' },
   );
-  expect((await ledger.salesOf('ab')).map(({ at }) => at)).toEqual([
+  expect(salesIndex.salesOf('ab').map(({ at }) => at)).toEqual([
     wall('2026-03-14 09:00:00'),
     wall('2026-03-14 15:00:00'),
   ]);
 });
 
 test('the CSV has every field of every sale, and none opens as a formula', async () => {
-  const ledger = ledgerOf({ user: '=cmd()', price: '0.25', profile: 'a,"b"' }, ...Array(300).fill({}));
-  const csv = await salesCsv(ledger.sales(), SALES_COLUMNS, sourceFinder([]));
+  const salesIndex = ledgerOf({ user: '=cmd()', price: '0.25', profile: 'a,"b"' }, ...Array(300).fill({}));
+  const csv = await salesCsv(salesIndex.sales(), SALES_COLUMNS, sourceFinder([]));
   const { data } = Papa.parse(csv, { header: true, skipEmptyLines: true });
   expect(data).toHaveLength(301);
   expect(data[0]).toEqual({

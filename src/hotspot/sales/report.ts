@@ -4,7 +4,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Batch } from '@/storage/tables/batches';
 import type { Money } from '../money';
 import { monthOf, type DayRange } from './days';
-import type { Ledger, Total } from './ledger';
+import type { SalesIndex, Total } from './sales-index';
 import { sourceFinder, type SaleSource } from './sources';
 
 export interface Line<Subject> extends Total {
@@ -40,14 +40,14 @@ class Tally<Subject> {
   }
 }
 
-function dayLine(ledger: Ledger, day: WallTime): Line<WallTime> {
-  return { subject: day, ...ledger.totalOn(day) };
+function dayLine(salesIndex: SalesIndex, day: WallTime): Line<WallTime> {
+  return { subject: day, ...salesIndex.totalOn(day) };
 }
 
-export function totalOf(ledger: Ledger, range?: DayRange): Total {
+export function totalOf(salesIndex: SalesIndex, range?: DayRange): Total {
   const total = { count: 0, amount: 0 };
-  for (const day of ledger.days(range)) {
-    const { count, amount } = ledger.totalOn(day);
+  for (const day of salesIndex.days(range)) {
+    const { count, amount } = salesIndex.totalOn(day);
     total.count += count;
     total.amount += amount;
   }
@@ -55,15 +55,15 @@ export function totalOf(ledger: Ledger, range?: DayRange): Total {
 }
 
 export async function buildReport(
-  ledger: Ledger,
+  salesIndex: SalesIndex,
   range: DayRange,
   batches: readonly Batch[],
 ): Promise<Report> {
   const sourceOf = sourceFinder(batches);
   const [plans, sellers, sources] = [new Tally<string>(), new Tally<string>(), new Tally<SaleSource>()];
-  const total = totalOf(ledger, range);
-  const byDay = ledger.days(range).map((day) => dayLine(ledger, day));
-  await inSlices(ledger.sales(range), ({ price, profile, comment }) => {
+  const total = totalOf(salesIndex, range);
+  const byDay = salesIndex.days(range).map((day) => dayLine(salesIndex, day));
+  await inSlices(salesIndex.sales(range), ({ price, profile, comment }) => {
     const source = sourceOf(comment);
     plans.add(profile, profile, price);
     sources.add(source.key, source, price);
@@ -89,17 +89,17 @@ export interface Bars {
 }
 
 /** A bar for each day, going back to a week for comparison. A long range gets one for each month with sales. */
-export function chartBars(ledger: Ledger, range: DayRange): Bars {
+export function chartBars(salesIndex: SalesIndex, range: DayRange): Bars {
   const length = Math.max(FEWEST_BARS, (range.last - range.first) / DAY + 1);
   if (length <= MOST_BARS) {
     const bars = Array.from({ length }, (_, index) =>
-      dayLine(ledger, range.last - (length - 1 - index) * DAY),
+      dayLine(salesIndex, range.last - (length - 1 - index) * DAY),
     );
     return { unit: 'day', bars };
   }
   const months = new Tally<WallTime>();
-  for (const day of ledger.days(range)) {
-    const { amount, count } = ledger.totalOn(day);
+  for (const day of salesIndex.days(range)) {
+    const { amount, count } = salesIndex.totalOn(day);
     months.add(monthOf(day), monthOf(day), amount, count);
   }
   return { unit: 'month', bars: months.inOrder() };

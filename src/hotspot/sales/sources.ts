@@ -1,5 +1,5 @@
 import type { Batch } from '@/storage/tables/batches';
-import { batchOrigin } from '../voucher-origin';
+import { batchOrigin } from '../comment/origin';
 
 /** The batch that a sale came from. Sales with the same `key` are totalled together. */
 export type SaleSource = { key: string; seller: string } & (

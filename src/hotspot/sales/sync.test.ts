@@ -1,31 +1,31 @@
 import fc from 'fast-check';
+import { SCRIPTS } from '@simulator/core/paths';
+import { salesOf } from '@test/support/plans';
+import { addRecord, addRecords, openSite, record, wall } from '@test/support/sales';
 import { memoryDatabase } from '@/platform/database/memory';
 import { Storage } from '@/storage/storage';
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
-import { SCRIPTS } from '@simulator/core/paths';
-import { salesOf } from '@test/support/plans';
-import { addRecord, addRecords, openSite, record, wall } from '@test/support/sales';
-import { openSalesBook, SalesBook } from './book';
+import { openSalesCopy, SalesCopy } from './copy';
 import { countPhoneOnlySales } from './phone-only';
 import { syncSales } from './sync';
 
 async function syncedSite(count, options) {
   const site = await openSite(options);
   const ids = addRecords(site.router, count);
-  const book = await openSalesBook(site.storage, site.routerId);
-  const sync = (syncOptions) => syncSales(site.run, book, syncOptions);
+  const salesCopy = await openSalesCopy(site.storage, site.routerId);
+  const sync = (syncOptions) => syncSales(site.run, salesCopy, syncOptions);
   await sync();
   site.router.journal.clear();
   /** As the next launch would find them. */
   const stored = async () => {
-    const { ledger } = await SalesBook.read(await Storage.open(site.database), site.routerId);
-    return [...ledger.sales()].map((sale) => sale.record).sort();
+    const { index: salesIndex } = await SalesCopy.read(await Storage.open(site.database), site.routerId);
+    return [...salesIndex.sales()].map((sale) => sale.record).sort();
   };
   return {
     ...site,
     ids,
-    book,
+    salesCopy,
     sync,
     stored,
     phoneOnly: () => countPhoneOnlySales(site.storage, site.routerId),
@@ -54,12 +54,12 @@ describe.each(['rest', 'api'])('over %s', (protocol) => {
   });
 
   test('a reply that is cut off keeps nothing, and the next try gets everything', async () => {
-    const { simulator, router, sync, book, stored } = await syncedSite(0, { protocol });
+    const { simulator, router, sync, salesCopy, stored } = await syncedSite(0, { protocol });
     addRecords(router, 100);
     const match = ({ menu, args }) => menu === SCRIPTS && !(args && 'count-only' in args);
     simulator.faults.add({ kind: 'cut-reply', atByte: 5000, match, times: Infinity });
     await expect(sync()).rejects.toMatchObject({ name: 'RouterError' });
-    expect(book.ledger.size).toBe(0);
+    expect(salesCopy.index.size).toBe(0);
     simulator.faults.clear();
     await sync();
     expect(await stored()).toHaveLength(100);
@@ -90,13 +90,13 @@ test('records cleared on the router stay on the phone, and are counted as existi
 });
 
 test('removed records never hide as many new ones, however many come in', async () => {
-  const { router, ids, sync, book } = await syncedSite(20);
+  const { router, ids, sync, salesCopy } = await syncedSite(20);
   for (let sold = 35; sold < 50; sold++) {
-    const before = book.ledger.size;
+    const before = salesCopy.index.size;
     router.remove(SCRIPTS, ids.splice(1, 1)[0]);
     addRecords(router, sold);
     await sync();
-    expect(book.ledger.size).toBe(before + sold);
+    expect(salesCopy.index.size).toBe(before + sold);
   }
 });
 
@@ -119,38 +119,38 @@ test('a swap in the middle of the list, which no count shows, is caught by the w
 });
 
 test('sales made while the clock was wrong are fetched, and pointed out', async () => {
-  const { router, sync, book } = await syncedSite(5);
+  const { router, sync, salesCopy } = await syncedSite(5);
   addRecord(router, { date: 'jan/02/1970', user: 'early' });
   addRecord(router, { date: '2031-01-01', user: 'late' });
   await sync();
-  expect(book.ledger.misdated(wall('2026-03-20')).map(({ user }) => user)).toEqual(['early', 'late']);
-  expect(book.ledger.misdated(wall('1970-01-02')).map(({ user }) => user)).toEqual(['early']);
+  expect(salesCopy.index.misdated(wall('2026-03-20')).map(({ user }) => user)).toEqual(['early', 'late']);
+  expect(salesCopy.index.misdated(wall('1970-01-02')).map(({ user }) => user)).toEqual(['early']);
 });
 
 test('a comment in an old code page is one sale over both protocols', async () => {
-  const { router, book, sync } = await syncedSite(0, { quirks: { invalidUtf8: 'escaped' } });
+  const { router, salesCopy, sync } = await syncedSite(0, { quirks: { invalidUtf8: 'escaped' } });
   addRecord(router, { comment: 'vc-417-03.14.26-\udce4\udcee\udcec' });
   await sync();
-  await syncSales((await openSite({ protocol: 'api', router })).run, book, { whole: true });
-  expect(book.ledger.size).toBe(1);
+  await syncSales((await openSite({ protocol: 'api', router })).run, salesCopy, { whole: true });
+  expect(salesCopy.index.size).toBe(1);
 });
 
 test('a long first read can be put off, at the cost of one count', async () => {
   const { router, run, storage, routerId } = await openSite();
   addRecords(router, 30);
-  const book = await openSalesBook(storage, routerId);
-  expect(await syncSales(run, book, { wholeReadLimit: 29 })).toEqual({ kind: 'put-off', onRouter: 30 });
+  const salesCopy = await openSalesCopy(storage, routerId);
+  expect(await syncSales(run, salesCopy, { wholeReadLimit: 29 })).toEqual({ kind: 'put-off', onRouter: 30 });
   expect(router.journal.requests).toHaveLength(1);
-  expect(await syncSales(run, book, { wholeReadLimit: 30 })).toEqual({ kind: 'current' });
-  expect(book.ledger.size).toBe(30);
+  expect(await syncSales(run, salesCopy, { wholeReadLimit: 30 })).toEqual({ kind: 'current' });
+  expect(salesCopy.index.size).toBe(30);
 });
 
 test('sales that the phone failed to save are not shown, and are fetched again', async () => {
-  const { router, database, book, sync, stored } = await syncedSite(5);
+  const { router, database, salesCopy, sync, stored } = await syncedSite(5);
   addRecords(router, 3);
   jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('full'));
   await expect(sync()).rejects.toMatchObject({ problem: 'write-failed' });
-  expect(book.ledger.size).toBe(5);
+  expect(salesCopy.index.size).toBe(5);
   await sync();
   expect(await stored()).toHaveLength(8);
 });
@@ -159,7 +159,7 @@ test('a stored copy that has lost a page is filled again from the router', async
   const { run, storage, routerId, stored } = await syncedSite(700);
   const [page] = await storage.read(salesPages, routerId);
   await storage.save([drop(salesPages, { routerId, id: page.id })]);
-  await syncSales(run, await SalesBook.read(storage, routerId));
+  await syncSales(run, await SalesCopy.read(storage, routerId));
   expect(await stored()).toHaveLength(700);
 });
 
@@ -169,7 +169,7 @@ test('a deleted router gets none of its sales back from a reading that was under
   await storage.removeRouter(routerId);
   await expect(sync()).rejects.toMatchObject({ problem: 'write-failed' });
   expect(await stored()).toEqual([]);
-  expect((await openSalesBook(storage, routerId)).ledger.size).toBe(0);
+  expect((await openSalesCopy(storage, routerId)).index.size).toBe(0);
 });
 
 test('whatever happens to the list, the phone holds each record that it could have seen exactly once', async () => {
@@ -202,7 +202,7 @@ test('whatever happens to the list, the phone holds each record that it could ha
       for (const round of rounds) {
         round.forEach(([name, size]) => steps[name](size));
         salesOf(router).forEach((name) => expected.add(name));
-        await syncSales(run, await SalesBook.read(storage, 'cafe'));
+        await syncSales(run, await SalesCopy.read(storage, 'cafe'));
         const pages = await storage.read(salesPages, 'cafe');
         expect(pages.flatMap(({ records }) => records).sort()).toEqual([...expected].sort());
         expect(countPhoneOnlySales(storage, 'cafe')).toBe(expected.size - rows().length);

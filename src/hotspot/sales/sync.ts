@@ -5,7 +5,7 @@ import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-recor
 import { WEEK } from '@/routeros/values/duration';
 import { idNumber } from '@/routeros/values/scalars';
 import type { RouterTarget } from '../router-target';
-import { openSalesBook, type RouterList, type SalesBook } from './book';
+import { openSalesCopy, type RouterList, type SalesCopy } from './copy';
 import { readNewRecords } from './new-records';
 
 /** A removal and an addition in the middle of the list can cancel out in the count. This bounds how long. */
@@ -23,7 +23,7 @@ export interface SyncOptions {
 export type SyncOutcome = { kind: 'current' } | { kind: 'put-off'; onRouter: number };
 
 async function keepList(
-  book: SalesBook,
+  salesCopy: SalesCopy,
   records: readonly SalesRecord[],
   { anchors, ...list }: RouterList,
 ): Promise<void> {
@@ -34,36 +34,37 @@ async function keepList(
     if (!last || idNumber(record.id) > idNumber(last.id)) last = record;
     names.push(record.name);
   });
-  await book.keep(names, list.count, { ...list, anchors: first && last ? [first, last] : [] });
+  await salesCopy.keep(names, list.count, { ...list, anchors: first && last ? [first, last] : [] });
 }
 
-/** Copies the router's whole list to the phone, and returns it. Call it in the book's turn. */
+/** Copies the router's whole list to the phone, and returns it. Call it in the copy's turn. */
 export async function readWholeList(
   run: Run,
-  book: SalesBook,
+  salesCopy: SalesCopy,
   onRead?: (read: number) => void,
 ): Promise<SalesRecord[]> {
   let read = 0;
   const records = await listSalesRecords(run, undefined, {
     onRows: (rows) => onRead?.((read += rows.length)),
   });
-  await keepList(book, records, { count: records.length, anchors: [], wholeAt: Date.now() });
+  await keepList(salesCopy, records, { count: records.length, anchors: [], wholeAt: Date.now() });
   return records;
 }
 
 /** Brings the phone's copy up to date, with as little reading as is safe. It writes nothing to the router. */
-export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}): Promise<SyncOutcome> {
+export function syncSales(run: Run, salesCopy: SalesCopy, options: SyncOptions = {}): Promise<SyncOutcome> {
   const { wholeReadLimit = Infinity, whole, onProgress } = options;
-  return book.inTurn(async () => {
-    const seen = whole ? undefined : book.seen;
+  return salesCopy.inTurn(async () => {
+    const seen = whole ? undefined : salesCopy.seen;
     const mayPutOff = wholeReadLimit < Infinity;
     const { total, records } = seen || mayPutOff ? await readNewRecords(run, seen) : {};
     if (seen && records) {
-      if (records.length > 0) await keepList(book, records, { ...seen, count: seen.count + records.length });
+      if (records.length > 0)
+        await keepList(salesCopy, records, { ...seen, count: seen.count + records.length });
       if (mayPutOff || Math.abs(Date.now() - seen.wholeAt) < WHOLE_READ_EVERY_MS) return { kind: 'current' };
     }
     if (total !== undefined && total > wholeReadLimit) return { kind: 'put-off', onRouter: total };
-    await readWholeList(run, book, onProgress).finally(() => onProgress?.(0));
+    await readWholeList(run, salesCopy, onProgress).finally(() => onProgress?.(0));
     return { kind: 'current' };
   });
 }
@@ -72,7 +73,7 @@ export function syncSales(run: Run, book: SalesBook, options: SyncOptions = {}):
 export async function copySales(
   { run, storage, routerId }: RouterTarget,
   options?: SyncOptions,
-): Promise<{ book: SalesBook; outcome: SyncOutcome | undefined }> {
-  const book = await openSalesBook(storage, routerId);
-  return { book, outcome: await ifAvailable(syncSales(run, book, options)) };
+): Promise<{ salesCopy: SalesCopy; outcome: SyncOutcome | undefined }> {
+  const salesCopy = await openSalesCopy(storage, routerId);
+  return { salesCopy, outcome: await ifAvailable(syncSales(run, salesCopy, options)) };
 }

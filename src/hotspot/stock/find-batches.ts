@@ -1,10 +1,10 @@
 import { plainText } from '../input/typed-text';
-import type { StockBatch } from './stock';
+import type { BatchStock } from './stock';
 
-const searchTexts = new WeakMap<StockBatch, string>();
+const searchTexts = new WeakMap<BatchStock, string>();
 
 /** A code must match whole, or any short word would find every batch. */
-function searchText(batch: StockBatch): string {
+function searchText(batch: BatchStock): string {
   let text = searchTexts.get(batch);
   if (text === undefined) {
     const codes = batch.vouchers.map(({ name }) => name).join('\n');
@@ -15,7 +15,7 @@ function searchText(batch: StockBatch): string {
 }
 
 /** By words of the plan, the seller or the comment, or by one of the codes. */
-export function findBatches(all: readonly StockBatch[], search: string, onlyInStock: boolean): StockBatch[] {
+export function findBatches(all: readonly BatchStock[], search: string, onlyInStock: boolean): BatchStock[] {
   const wanted = plainText(search);
   const words = wanted.split(/\s+/);
   return all.filter((batch) => {

@@ -1,5 +1,5 @@
-import { guessableOdds, type CodeShape } from '../vouchers/codes';
-import type { StockBatch } from './stock';
+import { guessableOdds, type CodeShape } from '../batches/codes';
+import type { BatchStock } from './stock';
 
 /** Worked out from the codes themselves, since only the phone that made a batch knows its shape. */
 function shapeOf(names: readonly string[]): Omit<CodeShape, 'prefix'> {
@@ -19,7 +19,7 @@ function shapeOf(names: readonly string[]): Omit<CodeShape, 'prefix'> {
 const FEWEST_TO_JUDGE = 5;
 
 /** "One guess in so many would find one of its unused codes", when that is few enough to warn about. */
-export function batchOdds({ key, ours, vouchers, counts }: StockBatch): number | undefined {
+export function batchOdds({ key, ours, vouchers, counts }: BatchStock): number | undefined {
   if (counts.unused === 0) return undefined;
   if (ours) {
     const ownPasswords = new Set(ours.codes.map(({ password }) => password)).size > 1;

@@ -1,22 +1,26 @@
-import { profiles } from '@/routeros/menus/profiles';
 import { userNames } from '@/routeros/menus/users';
+import { batches } from '@/storage/tables/batches';
+import { markDeleted } from '../batches/deletions';
+import { plansOnSale } from '../profiles/plans-on-sale';
 import type { RouterTarget } from '../router-target';
 import { addUsers, type AddOutcome } from '../users/add-users';
 import { findUsers } from '../users/find-users';
 import type { NewUser } from '../users/new-user';
 import type { BulkOptions, BulkResult } from '../users/outcome';
-import { markDeleted } from '../vouchers/deletions';
-import { plansOnSale } from './plans-on-sale';
-import { freshHistory } from './unused';
+import { readEvidence } from '../voucher/evidence';
 import { findVanished } from './vanished';
 
 async function stillVanished(target: RouterTarget, names: readonly string[]): Promise<NewUser[]> {
-  const plans = plansOnSale(await profiles.list(target.run));
   const found = await findUsers(target.run, userNames, 'name', names);
   // After the users, so that a voucher which is gone because it was used has its sale seen.
-  const history = await freshHistory(target);
+  const evidence = await readEvidence(target);
   const chosen = new Set(names);
-  const vanished = await findVanished(new Set(found.map(({ name }) => name)), plans, history);
+  const vanished = await findVanished(
+    new Set(found.map(({ name }) => name)),
+    plansOnSale(evidence.allProfiles),
+    target.storage.list(batches, target.routerId),
+    evidence,
+  );
   return vanished.filter(({ name }) => chosen.has(name));
 }
 

@@ -7,40 +7,30 @@ import { memoryDatabase } from '@/platform/database/memory';
 import { profiles } from '@/routeros/menus/profiles';
 import { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
-import { sightings } from '@/storage/tables/sightings';
+import { updateBatch } from '../batches/batch';
+import { createBatches } from '../batches/create-batches';
+import { sellVoucher } from '../counter/sell';
 import { MONEY_UNIT } from '../money';
-import { openSalesBook } from '../sales/book';
-import { syncSales } from '../sales/sync';
-import { noteOnline } from '../sessions/sightings';
-import { readStatusContext } from '../status-context';
+import { plansOnSale } from '../profiles/plans-on-sale';
 import { readAllUsers } from '../users/read-users';
-import { voucherStatus } from '../voucher-status';
-import { updateBatch } from '../vouchers/batch';
-import { createBatches } from '../vouchers/create-batches';
+import { readEvidence } from '../voucher/evidence';
+import { noteOnline } from '../voucher/sightings';
+import { voucherStatus } from '../voucher/status';
 import { findBatches } from './find-batches';
 import { batchOdds } from './guessable';
-import { readHistory } from './history';
 import { readLowStock } from './low-stock';
-import { plansOnSale } from './plans-on-sale';
-import { sellVoucher } from './sell';
 import { takeStock } from './stock';
-import { readUnusedVouchers, voidUnused } from './unused';
+import { readUnusedCards, voidUnused } from './unused';
 
 const plansOf = async ({ run }) => plansOnSale(await profiles.list(run));
 
-async function historyOf({ run, storage, routerId }) {
-  const book = await openSalesBook(storage, routerId);
-  await syncSales(run, book);
-  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
-}
-
 async function stockOf(site) {
-  const context = await readStatusContext(site.run);
+  const evidence = await readEvidence(site);
   const judged = (await readAllUsers(site.run)).map((user) => ({
     user,
-    status: voucherStatus(user, context),
+    status: voucherStatus(user, evidence),
   }));
-  return takeStock(judged, await plansOf(site), await historyOf(site));
+  return takeStock(judged, await plansOf(site), site.storage.list(batches, site.routerId), evidence);
 }
 
 async function makeBatch(site, count, changes = {}) {
@@ -75,7 +65,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(sum(stock.batches, ({ takings }) => takings) / MONEY_UNIT).toBe(
       truth.sales.total - truth.sales.byProfile[''].total,
     );
-    expect(await readLowStock(site.run, await plansOf(site), () => historyOf(site))).toEqual([]);
+    expect(await readLowStock(site, await plansOf(site))).toEqual([]);
     expect(site.router.journal.writes).toEqual([]);
   });
 
@@ -162,7 +152,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       codes: latest.codes.map((code) => (code.name === handedOver ? { ...code, handedOverAt: 1 } : code)),
     }));
 
-    const reprint = await readUnusedVouchers(site, shown);
+    const reprint = await readUnusedCards(site, shown);
     expect(reprint.map(({ code, password }) => [code, password])).toEqual(stock.map((name) => [name, name]));
     const { outcomes } = await voidUnused(site, shown);
     expect(outcomes.map(({ state }) => state).join()).toBe('skipped,skipped,skipped,skipped,gone,done,done');
@@ -174,7 +164,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
   test('stock is low under ten, and the quick check agrees with the whole count', async () => {
     const site = await openShop();
     const { names } = await makeBatch(site, 10);
-    const low = async () => readLowStock(site.run, await plansOf(site), () => historyOf(site));
+    const low = async () => readLowStock(site, await plansOf(site));
     expect(await low()).toEqual([]);
     site.router.customers.login(names[0]);
     expect(await low()).toMatchObject([{ unused: 9, low: true }]);

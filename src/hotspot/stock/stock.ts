@@ -1,12 +1,14 @@
 import { inSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { Batch } from '@/storage/tables/batches';
+import { batchComment, batchOrigin, isCounterSale } from '../comment/origin';
 import type { Money } from '../money';
 import type { Plan } from '../plan';
-import { batchComment, batchOrigin } from '../voucher-origin';
-import type { VoucherStatus } from '../voucher-status';
-import { isCounterSale } from './counter-sales';
-import { placeUser, type History, type Standing } from './history';
+import type { Sale } from '../sales/sale';
+import type { DeviceRecords } from '../voucher/evidence';
+import { batchKeyNamed, batchKeyOf } from '../voucher/membership';
+import { standingOf, type Standing } from '../voucher/standing';
+import type { VoucherStatus } from '../voucher/status';
 import { findVanished } from './vanished';
 
 export interface StockVoucher {
@@ -16,7 +18,7 @@ export interface StockVoucher {
   user?: HotspotUser;
 }
 
-export interface StockBatch {
+export interface BatchStock {
   key: string;
   /** Present when it was made on this phone. */
   ours: Batch | undefined;
@@ -40,7 +42,7 @@ export interface PlanStock {
 
 export interface Stock {
   /** Those with unused vouchers first, then the newest. Counter sales are left out. */
-  batches: StockBatch[];
+  batches: BatchStock[];
   plans: PlanStock[];
   /** Names of our codes that the router seems to have lost, counter sales included. */
   vanished: string[];
@@ -53,7 +55,7 @@ export interface JudgedUser {
 
 const LOW_STOCK_BELOW = 10;
 
-function emptyBatch(key: string, ours: Batch | undefined): StockBatch {
+function emptyBatch(key: string, ours: Batch | undefined): BatchStock {
   const origin = batchOrigin(key);
   const mikhmon = origin?.maker === 'mikhmon' ? origin : undefined;
   return {
@@ -69,15 +71,15 @@ function emptyBatch(key: string, ours: Batch | undefined): StockBatch {
   };
 }
 
-function add(batch: StockBatch, voucher: StockVoucher): void {
+function add(batch: BatchStock, voucher: StockVoucher): void {
   batch.vouchers.push(voucher);
   batch.counts[voucher.standing]++;
 }
 
 /** Adds the vouchers that have left the router, known from their sales or from our own record. */
-function addDeparted(batch: StockBatch, history: History): void {
+function addDeparted(batch: BatchStock, sales: readonly Sale[] = []): void {
   const listed = new Set(batch.vouchers.map(({ name }) => name));
-  for (const { user: name, price, profile } of history.sales.get(batch.key) ?? []) {
+  for (const { user: name, price, profile } of sales) {
     batch.takings += price;
     batch.plan ||= profile;
     if (!listed.has(name)) add(batch, { name, standing: 'finished' });
@@ -89,47 +91,65 @@ function addDeparted(batch: StockBatch, history: History): void {
 }
 
 /** Mikhmon's quick print makes a batch for each customer. */
-function isSingleSale({ ours, vouchers, counts }: StockBatch): boolean {
+function isSingleSale({ ours, vouchers, counts }: BatchStock): boolean {
   return !ours && vouchers.length === 1 && counts.unused === 0;
+}
+
+/** Each batch's sales, oldest day first. */
+async function salesByBatch(records: DeviceRecords): Promise<Map<string, Sale[]>> {
+  const byKey = new Map<string, Sale[]>();
+  // Thousands of sales share a comment.
+  const named = new Map<string, string | undefined>();
+  await inSlices(records.sales.sales(), (sale) => {
+    if (!named.has(sale.comment)) named.set(sale.comment, batchOrigin(sale.comment)?.key);
+    const key = named.get(sale.comment) ?? batchKeyNamed(sale.user, '', records);
+    if (key === undefined) return;
+    if (!byKey.has(key)) byKey.set(key, []);
+    byKey.get(key)?.push(sale);
+  });
+  return byKey;
 }
 
 export async function takeStock(
   judged: readonly JudgedUser[],
   plans: readonly Plan[],
-  history: History,
+  made: readonly Batch[],
+  records: DeviceRecords,
 ): Promise<Stock> {
-  const byKey = new Map<string, StockBatch>();
-  function batchFor(key: string, ours?: Batch): StockBatch {
+  const sales = await salesByBatch(records);
+  const byKey = new Map<string, BatchStock>();
+  function batchFor(key: string, ours?: Batch): BatchStock {
     const batch = byKey.get(key) ?? emptyBatch(key, ours);
     byKey.set(key, batch);
     return batch;
   }
-  await inSlices(history.ours, (batch) => batch.counterSale || batchFor(batchComment(batch.id), batch));
-  await inSlices(history.sales.keys(), (key) => isCounterSale(key) || batchFor(key));
+  await inSlices(made, (batch) => batch.counterSale || batchFor(batchComment(batch.id), batch));
+  await inSlices(sales.keys(), (key) => isCounterSale(key) || batchFor(key));
 
   const prices = new Map(plans.map(({ name, terms }) => [name, terms.price]));
   const unusedByPlan = new Map<string, number>();
   const onRouter = new Set<string>();
   await inSlices(judged, ({ user, status }) => {
     onRouter.add(user.name);
-    const placed = status && placeUser(user, status, history);
-    if (placed?.key === undefined || isCounterSale(placed.key)) return;
-    const batch = batchFor(placed.key);
+    const key = batchKeyOf(user, records);
+    if (!status || key === undefined || isCounterSale(key)) return;
+    const batch = batchFor(key);
+    const standing = standingOf(user, status, records);
     batch.plan ||= user.profile;
-    add(batch, { name: user.name, standing: placed.standing, user });
-    if (placed.standing !== 'unused') return;
+    add(batch, { name: user.name, standing, user });
+    if (standing !== 'unused') return;
     batch.unusedValue += prices.get(user.profile) ?? 0;
     unusedByPlan.set(user.profile, (unusedByPlan.get(user.profile) ?? 0) + 1);
   });
 
-  const batches: StockBatch[] = [];
+  const batches: BatchStock[] = [];
   await inSlices(byKey.values(), (batch) => {
-    addDeparted(batch, history);
+    addDeparted(batch, sales.get(batch.key));
     if (batch.vouchers.length > 0 && !isSingleSale(batch)) batches.push(batch);
   });
   const printed = new Set(batches.map(({ plan }) => plan));
   return {
-    vanished: (await findVanished(onRouter, plans, history)).map(({ name }) => name),
+    vanished: (await findVanished(onRouter, plans, made, records)).map(({ name }) => name),
     batches: batches.sort(
       (a, b) => Math.sign(b.counts.unused) - Math.sign(a.counts.unused) || b.madeAt - a.madeAt,
     ),

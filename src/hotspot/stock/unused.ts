@@ -1,70 +1,49 @@
-import { profiles } from '@/routeros/menus/profiles';
 import { userDetails, type HotspotUser } from '@/routeros/menus/users';
-import { batches } from '@/storage/tables/batches';
-import { sightings } from '@/storage/tables/sightings';
-import { readWaitingLogins } from '../expiry/waiting-logins';
-import { userVoucher, type Voucher } from '../printing/voucher';
+import { updateCodes } from '../batches/batch';
+import { deleteOnPurpose } from '../batches/deletions';
+import { userCard, type Card } from '../printing/card';
 import type { RouterTarget } from '../router-target';
-import { copySales } from '../sales/sync';
-import { readStatusContext } from '../status-context';
-import { removeUsers, type ChangeOutcome } from '../users/change-users';
+import { removeUsers, type ChangeOutcome, type ChangeOptions } from '../users/change-users';
 import { findUsers } from '../users/find-users';
 import type { BulkOptions, BulkResult } from '../users/outcome';
-import { voucherStatus } from '../voucher-status';
-import { updateCodes } from '../vouchers/batch';
-import { deleteOnPurpose } from '../vouchers/deletions';
-import { placeUser, readHistory, type History } from './history';
-import type { StockBatch } from './stock';
+import { readEvidence, type Evidence } from '../voucher/evidence';
+import { confirmedCode } from '../voucher/issued';
+import { batchKeyOf } from '../voucher/membership';
+import { standingOf } from '../voucher/standing';
+import { voucherStatus } from '../voucher/status';
+import type { BatchStock } from './stock';
 
-export function unusedOf({ vouchers }: StockBatch): HotspotUser[] {
+export function unusedOf({ vouchers }: BatchStock): HotspotUser[] {
   return vouchers.flatMap(({ standing, user }) => (standing === 'unused' && user) || []);
 }
 
-/** The latest sales come first, since they are what tells a renewed voucher from a new one. */
-export async function freshHistory(target: RouterTarget): Promise<History> {
-  const { book } = await copySales(target);
-  const { storage, routerId } = target;
-  return readHistory(storage.list(batches, routerId), book.ledger, storage.get(sightings, { routerId }));
-}
-
-async function stillUnused(
-  { run }: RouterTarget,
-  batch: StockBatch,
-  history: History,
-): Promise<(user: HotspotUser) => boolean> {
-  const [context, waiting] = await Promise.all([readStatusContext(run), readWaitingLogins(run)]);
-  return (user) => {
-    const { key, standing } = placeUser(user, voucherStatus(user, context), history);
-    return key === batch.key && standing === 'unused' && !waiting.has(user.name);
-  };
+function isStockOf({ key }: BatchStock, evidence: Evidence): (user: HotspotUser) => boolean {
+  return (user) =>
+    batchKeyOf(user, evidence) === key &&
+    standingOf(user, voucherStatus(user, evidence), evidence) === 'unused';
 }
 
 /** The batch's stock as the router has it now, with passwords, to print or share. */
-export async function readUnusedVouchers(target: RouterTarget, batch: StockBatch): Promise<Voucher[]> {
-  const history = await freshHistory(target);
-  const isUnused = await stillUnused(target, batch, history);
+export async function readUnusedCards(target: RouterTarget, batch: BatchStock): Promise<Card[]> {
   const names = unusedOf(batch).map(({ name }) => name);
-  const [found, allProfiles] = await Promise.all([
-    findUsers(target.run, userDetails, 'name', names),
-    profiles.list(target.run),
-  ]);
-  const planByName = new Map(allProfiles.map((profile) => [profile.name, profile]));
-  return found.filter(isUnused).map((user) => {
-    const code = history.issued.get(user.name)?.code;
+  const evidence = await readEvidence(target);
+  const found = await findUsers(target.run, userDetails, 'name', names);
+  const planByName = new Map(evidence.allProfiles.map((profile) => [profile.name, profile]));
+  return found.filter(isStockOf(batch, evidence)).map((user) => {
+    const code = confirmedCode(user.name, evidence.issued)?.code;
     const password = user.password ?? (code && (code.password ?? code.name));
-    return userVoucher({ ...user, password }, planByName.get(user.profile));
+    return userCard({ ...user, password }, planByName.get(user.profile));
   });
 }
 
 /** Removes the batch's stock. Outcomes follow `unusedOf`; a voucher that is stock no longer is `skipped`. */
 export async function voidUnused(
   target: RouterTarget,
-  batch: StockBatch,
+  batch: BatchStock,
   options: BulkOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {
-  const history = await freshHistory(target);
   const targets = unusedOf(batch);
-  const onlyIf = (): ReturnType<typeof stillUnused> => stillUnused(target, batch, history);
+  const onlyIf: ChangeOptions['onlyIf'] = async () => isStockOf(batch, await readEvidence(target));
   const result = await deleteOnPurpose(target, targets, () =>
     removeUsers(target.run, targets, { ...options, onlyIf }),
   );

@@ -4,12 +4,12 @@ import { addDayPlan, codesOn, vouchersOn } from '@test/support/selling';
 import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
+import { createBatches } from '../batches/create-batches';
+import { deleteOnPurpose } from '../batches/deletions';
+import { resumeBatches } from '../batches/resume-batches';
+import { sellVoucher } from '../counter/sell';
+import { plansOnSale } from '../profiles/plans-on-sale';
 import { removeUsers } from '../users/change-users';
-import { createBatches } from '../vouchers/create-batches';
-import { deleteOnPurpose } from '../vouchers/deletions';
-import { resumeBatches } from '../vouchers/resume-batches';
-import { plansOnSale } from './plans-on-sale';
-import { sellVoucher } from './sell';
 import { putBackVanished, writeOffVanished } from './settle-vanished';
 
 const ORDER = {

@@ -1,9 +1,10 @@
 import { inSlices } from '@/lib/in-slices';
+import type { Batch } from '@/storage/tables/batches';
+import { confirmedCodes, newUserOf } from '../batches/batch';
 import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
-import { batchComment } from '../voucher-origin';
-import { confirmedCodes, voucherOf } from '../vouchers/batch';
-import type { History } from './history';
+import { issuedCodeWasUsed } from '../voucher/departed';
+import type { DeviceRecords } from '../voucher/evidence';
 
 /**
  * Our codes that have left the router, with no sign of use and no deletion from this phone. A full disk
@@ -12,20 +13,20 @@ import type { History } from './history';
 export async function findVanished(
   onRouter: ReadonlySet<string>,
   plans: readonly Plan[],
-  history: History,
+  ours: readonly Batch[],
+  records: DeviceRecords,
 ): Promise<NewUser[]> {
   // A plan that ends vouchers and records no sale leaves no trace of a used one.
   const traceable = plans
     .filter(({ terms }) => terms.recordsSales || terms.validity === 0)
     .map(({ name }) => name);
   const vanished: NewUser[] = [];
-  await inSlices(history.ours, (batch) => {
+  await inSlices(ours, (batch) => {
     if (!traceable.includes(batch.profile)) return;
     for (const code of confirmedCodes(batch)) {
       const issued = !batch.counterSale || code.handedOverAt !== undefined;
-      const comment = batchComment(batch.id);
-      const used = history.soldFrom.has(code.name) || history.wasSeenOnline({ name: code.name, comment });
-      if (issued && !used && !onRouter.has(code.name)) vanished.push(voucherOf(batch, code));
+      const used = issuedCodeWasUsed(code.name, records);
+      if (issued && !used && !onRouter.has(code.name)) vanished.push(newUserOf(batch, code));
     }
   });
   return vanished;

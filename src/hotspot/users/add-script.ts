@@ -1,6 +1,6 @@
 import { newUserArgs } from '@/routeros/menus/users';
-import { quoted } from '@/routeros/script-text';
 import { versionAtLeast } from '@/routeros/values/scalars';
+import { quoted } from '@/routeros/values/script-text';
 import type { NewUser } from './new-user';
 
 /** Scripts cost two requests at the least: the script and the read-back. */

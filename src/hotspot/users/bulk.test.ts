@@ -1,7 +1,8 @@
 import { OTHER_QUIRKS } from '@simulator/core';
-import { users } from '@/routeros/menus/users';
 import { USERS } from '@simulator/core/paths';
+import { targetOn } from '@test/support/evidence';
 import { connect } from '@test/support/simulators';
+import { users } from '@/routeros/menus/users';
 import { addUsers } from './add-users';
 import { removeUsers, setUsers } from './change-users';
 import { removeFinishedVouchers } from './finished-vouchers';
@@ -116,7 +117,7 @@ test('a finished voucher stays if it was renewed, came online or is no voucher',
   router.set(USERS, 'u2', { comment: 'jan/01/2020 10:00:00 vc:b1', 'limit-uptime': '2h' });
   expect(router.customers.login('u2').ok).toBe(true);
   router.set(USERS, 'u3', { comment: 'Front desk' });
-  expect(states(await removeFinishedVouchers(run, targets, new Map()))).toEqual([
+  expect(states(await removeFinishedVouchers(await targetOn(run), targets))).toEqual([
     'done',
     'skipped',
     'skipped',
@@ -133,7 +134,9 @@ test.each([
   async (policies, password) => {
     const fields = { password: '=pw', 'limit-uptime': '3h', comment: 'a,b' };
     const { run, targets } = await setUp(3, { policies, fields });
-    const [, ...lines] = (await usersCsv(await readChosenUsers(run, [targets[1]]))).trim().split('\r\n');
+    const [, ...lines] = (await usersCsv(await readChosenUsers(await targetOn(run), [targets[1]])))
+      .trim()
+      .split('\r\n');
     expect(lines).toEqual([`"u1","${password}","default","3h","","a,b","no","","","",""`]);
   },
 );

@@ -1,9 +1,10 @@
 import type { UserFields } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { hasVoucherComment, renewalComment, renewalTag } from '../comment/origin';
+import { COUNTED_MARK, readStamp, startsValidity } from '../comment/stamp';
 import { countsWithoutValidity, type PlanTerms } from '../plan';
-import { COUNTED_MARK, readStamp, startsValidity } from '../stamp';
-import { hasVoucherComment, renewalComment, renewalTag } from '../voucher-origin';
-import { EXPIRED_MARK, type VoucherStatus } from '../voucher-status';
+import { EXPIRED_MARK } from '../voucher/ending';
+import type { VoucherStatus } from '../voucher/status';
 
 /** What a user had left where it came from. */
 interface Remainder {

@@ -3,7 +3,7 @@ import { chunksOf } from '@/lib/chunks';
 import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
-import { waitingSeller } from '../expiry/waiting-logins';
+import { waitingSaleRecorder } from '../scripts/waiting-logins';
 import { findUsers, MOST_PER_QUERY } from './find-users';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 
@@ -51,7 +51,7 @@ type Checked = Job & { user: HotspotUser };
 class Changer {
   private outcomes: ChangeOutcome[] = [];
   private takesLists = true;
-  private readonly sellWaiting = waitingSeller();
+  private readonly sellWaiting = waitingSaleRecorder();
 
   /** Without `fields` it removes. */
   constructor(

@@ -1,7 +1,7 @@
 import type { Profile } from '@/routeros/menus/profiles';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { validityOf } from '../expiry/script-owner';
-import { readStamp, startsValidity } from '../stamp';
+import { readStamp, startsValidity } from '../comment/stamp';
+import { validityOf } from '../scripts/script-owner';
 
 /** A login stamps only an empty comment or a voucher's, so with any other the user never expires. */
 export function commentStopsExpiry(comment: string, profile: Profile): boolean {

@@ -1,8 +1,8 @@
-import type { Run } from '@/routeros/command';
 import type { HotspotUser } from '@/routeros/menus/users';
-import { readStatusContext } from '../status-context';
-import { voucherStatus, type VoucherStatus } from '../voucher-status';
-import { isVoucher, type Members } from '../vouchers/membership';
+import type { RouterTarget } from '../router-target';
+import { readEvidence } from '../voucher/evidence';
+import { isVoucher } from '../voucher/membership';
+import { voucherStatus, type VoucherStatus } from '../voucher/status';
 import { removeUsers, type ChangeOutcome, type UserRef } from './change-users';
 import type { BulkOptions, BulkResult } from './outcome';
 
@@ -13,14 +13,13 @@ export function isSpent({ stage, online, problem }: VoucherStatus): boolean {
 
 /** Judges each voucher again just before it goes, so one that was renewed or logged in meanwhile is `skipped`. */
 export function removeFinishedVouchers(
-  run: Run,
+  target: RouterTarget,
   targets: readonly UserRef[],
-  members: Members,
   options: BulkOptions = {},
 ): Promise<BulkResult<ChangeOutcome>> {
   async function onlyIf(): Promise<(user: HotspotUser) => boolean> {
-    const context = await readStatusContext(run);
-    return (user) => isVoucher(user, members) && isSpent(voucherStatus(user, context));
+    const evidence = await readEvidence(target);
+    return (user) => isVoucher(user, evidence) && isSpent(voucherStatus(user, evidence));
   }
-  return removeUsers(run, targets, { ...options, onlyIf });
+  return removeUsers(target.run, targets, { ...options, onlyIf });
 }

@@ -2,7 +2,7 @@ import type { Run } from '@/routeros/command';
 import { failedWith, malformedReply, RouterError } from '@/routeros/failure';
 import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
-import { quoted } from '@/routeros/script-text';
+import { quoted } from '@/routeros/values/script-text';
 
 // A router stores bytes. Those typed in an old code page reach us as U+FFFD or, over REST, perhaps as Latin-1.
 const MAY_BE_MISREAD = /[\u0080-\u00ff\ufffd]/;

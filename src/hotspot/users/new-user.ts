@@ -1,6 +1,6 @@
 import type { HotspotUser, UserFields } from '@/routeros/menus/users';
-import { splitComment, startsValidity } from '../stamp';
-import { beforeRenewals } from '../voucher-origin';
+import { beforeRenewals } from '../comment/origin';
+import { splitComment, startsValidity } from '../comment/stamp';
 
 export type NewUser = UserFields & { name: string };
 
@@ -25,8 +25,11 @@ export function asAdded(id: string, user: NewUser): HotspotUser {
     disabled,
     timeLimit,
     dataLimit,
+    uploadLimit: user.uploadLimit ?? 0,
+    downloadLimit: user.downloadLimit ?? 0,
     uptime: 0,
-    bytes: 0,
+    uploaded: 0,
+    downloaded: 0,
     unreadable: false,
   };
 }

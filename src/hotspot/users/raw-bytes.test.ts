@@ -7,7 +7,7 @@ import { takeSnapshot } from '../backup/take-snapshot';
 import { previewImport } from '../import/preview';
 import { readUserFile } from '../import/read-user-file';
 import { surveyRouter } from '../import/survey';
-import { openSalesBook } from '../sales/book';
+import { openSalesCopy } from '../sales/copy';
 import { addUsers } from './add-users';
 import { readChosenUsers, usersCsv } from './users-csv';
 
@@ -36,11 +36,11 @@ async function sourceOf(old, change = (user) => user) {
   return { backup, routerId: 'r', snapshot: backup.snapshots.get('r') };
 }
 
-const exportOf = async ({ target: { run } }) => usersCsv(await readChosenUsers(run, await users.list(run)));
+const exportOf = async ({ target }) => usersCsv(await readChosenUsers(target, await users.list(target.run)));
 
 async function importTo({ target: { run, storage } }, csv) {
   const file = await readUserFile(Buffer.from(csv));
-  const survey = await surveyRouter(run, await openSalesBook(storage, 'r'), file);
+  const survey = await surveyRouter(run, await openSalesCopy(storage, 'r'), file);
   const wanted = (await previewImport(file, survey, new Map())).ready.map(({ user }) => user);
   return (await addUsers(run, wanted)).outcomes.map(({ state }) => state);
 }

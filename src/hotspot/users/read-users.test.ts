@@ -1,9 +1,10 @@
 import { OTHER_QUIRKS } from '@simulator/core';
-import { users } from '@/routeros/menus/users';
 import { USERS } from '@simulator/core/paths';
+import { evidenceOn } from '@test/support/evidence';
+import { batchOf } from '@test/support/sample-records';
 import { connect } from '@test/support/simulators';
-import { readStatusContext } from '../status-context';
-import { voucherStatus } from '../voucher-status';
+import { users } from '@/routeros/menus/users';
+import { voucherStatus } from '../voucher/status';
 import { readAllUsers } from './read-users';
 import { createLister, filterUsers, NO_FILTER } from './user-list';
 
@@ -34,8 +35,14 @@ test.each([
   expect(router.journal.requests.filter(({ menu }) => menu === USERS)).toHaveLength(requests);
   expect(soFar.map(({ name }) => name)).toEqual(lean.map(({ name }) => name));
 
-  const context = await readStatusContext(run);
-  const facts = (user) => ({ ...user, ...voucherStatus(user, context), bytes: 0, dataUsed: 0 });
+  const evidence = await evidenceOn(run);
+  const facts = (user) => ({
+    ...user,
+    ...voucherStatus(user, evidence),
+    uploaded: 0,
+    downloaded: 0,
+    dataUsed: 0,
+  });
   expect(lean.map(facts)).toEqual((await users.list(run)).map(facts));
 });
 
@@ -56,7 +63,7 @@ test.each([
   [{ search: 'кафе 42' }, ['off']],
 ])('the filter %j finds %j', async (filter, names) => {
   const { run } = await setUp();
-  const list = createLister(new Map([['stamped', { id: 'b2' }]]));
-  const entries = await list(await readAllUsers(run), await readStatusContext(run));
+  const evidence = await evidenceOn(run, [batchOf([{ name: 'stamped' }], { id: 'b2' })]);
+  const entries = await createLister()(await readAllUsers(run), evidence, evidence);
   expect(filterUsers(entries, { ...NO_FILTER, ...filter }).map(({ user }) => user.name)).toEqual(names);
 });

@@ -2,12 +2,15 @@ import { inSlices } from '@/lib/in-slices';
 import type { Row, Run } from '@/routeros/command';
 import { identified } from '@/routeros/menus/menu';
 import { isCustomer, users, type HotspotUser } from '@/routeros/menus/users';
-import { readCount, readFlag } from '@/routeros/values/scalars';
 
 /** An unset limit costs nothing, since the router leaves it out. */
-const FIELDS = ['.id', 'name', 'profile', 'comment', 'uptime', 'limit-uptime', 'limit-bytes-total'];
-/** Those with a data limit that have been used, and those that are disabled. */
-const NEEDING_REST = ['limit-bytes-total', 'uptime=0s', '#!', '#&', 'disabled=true', '#|'];
+const LIMITS = ['limit-uptime', 'limit-bytes-total', 'limit-bytes-in', 'limit-bytes-out'];
+const FIELDS = ['.id', 'name', 'profile', 'comment', 'uptime', ...LIMITS];
+
+const HAS_DATA_LIMIT = ['limit-bytes-total', 'limit-bytes-in', '#|', 'limit-bytes-out', '#|'];
+const MOVED_DATA = ['bytes-in=0', 'bytes-out=0', '#&', '#!'];
+/** Those whose status the data counters can change, and those that are disabled. */
+const NEEDING_REST = [...HAS_DATA_LIMIT, 'uptime=0s', '#|', ...MOVED_DATA, '#&', 'disabled=true', '#|'];
 
 type Rest = Map<string | undefined, Partial<HotspotUser>>;
 
@@ -16,16 +19,16 @@ async function readRest(run: Run): Promise<Rest> {
   const fields = ['.id', 'disabled', 'bytes-in', 'bytes-out'];
   const rows = await run({ menu: users.path, verb: 'print', fields, narrow: NEEDING_REST }, { long: true });
   const rest: Rest = new Map();
-  await inSlices(rows, (row) => {
-    const bytes = readCount(row['bytes-in']) + readCount(row['bytes-out']);
-    rest.set(row['.id'], { disabled: readFlag(row.disabled), bytes });
+  await inSlices(identified(rows), (row) => {
+    const { id, disabled, uploaded, downloaded } = users.parse(row);
+    rest.set(id, { disabled, uploaded, downloaded });
   });
   return rest;
 }
 
 /**
- * Every user, with all that a status needs: `bytes` may be 0 for one without a data limit.
- * `onArriving` gets the users so far, whose `disabled` and `bytes` are not known yet.
+ * Every user, with all that a status needs: the data counters may be 0 for one without a data limit.
+ * `onArriving` gets the users so far, whose `disabled` and data counters are not known yet.
  */
 export async function readAllUsers(
   run: Run,
@@ -47,7 +50,7 @@ export async function readAllUsers(
       const user = row['.id'] && users.parse(row);
       if (user && isCustomer(user)) arrived.set(user.id, user);
     }
-    // Its failure is met below.
+    // A failure is reported where the same promise is awaited, after the rows.
     if (!rest) askForRest(some[0]).catch(() => undefined);
     onArriving?.(soFar, false);
   }

@@ -2,8 +2,8 @@ import type { Run } from '@/routeros/command';
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
 import { userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
-import { sellWaitingLogin } from '../expiry/waiting-logins';
-import { splitComment } from '../stamp';
+import { splitComment } from '../comment/stamp';
+import { recordWaitingSale } from '../scripts/waiting-logins';
 import { addUsers } from './add-users';
 import { findUsers, reservedNames } from './find-users';
 import { setKeepingNote } from './foreign-bytes';
@@ -58,7 +58,7 @@ export async function editUser(
 
   const { note, ...fields } = edits;
   // A login that waits for its stamp is known by the name and the comment, so it gets the stamp now.
-  const owed = renames || note !== undefined ? await sellWaitingLogin(run, await read()) : undefined;
+  const owed = renames || note !== undefined ? await recordWaitingSale(run, await read()) : undefined;
   const current = await read();
   const old = splitComment(current.comment);
   const parts = [old.stamp || owed, note ?? old.note];

@@ -1,8 +1,9 @@
 import { mapInSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { plainText, searchForm } from '../input/typed-text';
-import { voucherStatus, type StatusContext, type VoucherStatus } from '../voucher-status';
-import { batchKeyOf, isVoucher, type Members } from '../vouchers/membership';
+import type { DeviceRecords, Evidence } from '../voucher/evidence';
+import { batchKeyOf, isVoucher } from '../voucher/membership';
+import { voucherStatus, type VoucherStatus } from '../voucher/status';
 
 /** A user with everything that a filter asks about, so that a keystroke computes nothing. */
 export interface ListedUser {
@@ -23,27 +24,32 @@ export interface UserFilter {
 
 export const NO_FILTER: UserFilter = { search: '', kind: 'all' };
 
-function factsOf(user: HotspotUser, members: Members): Omit<ListedUser, 'user' | 'status'> {
+function factsOf(user: HotspotUser, records: DeviceRecords): Omit<ListedUser, 'user' | 'status'> {
   return {
     searchText: searchForm(`${user.name}\n${user.profile}\n${user.comment}`),
-    voucher: isVoucher(user, members),
-    batchKey: batchKeyOf(user, members),
+    voucher: isVoucher(user, records),
+    batchKey: batchKeyOf(user, records),
   };
 }
 
+type Lister = (
+  all: readonly HotspotUser[],
+  records: DeviceRecords,
+  evidence: Evidence | undefined,
+) => Promise<ListedUser[]>;
+
 /** Makes a function that lists users a slice at a time, and redoes only the work whose inputs changed. */
-export function createLister(
-  members: Members,
-): (all: readonly HotspotUser[], context: StatusContext | undefined) => Promise<ListedUser[]> {
+export function createLister(): Lister {
   // By id, since a WeakMap of this size makes every garbage collection slow.
-  const known = new Map<string, ListedUser & { context: StatusContext | undefined }>();
-  return (all, context) =>
+  const known = new Map<string, ListedUser & { records: DeviceRecords; evidence: Evidence | undefined }>();
+  return (all, records, evidence) =>
     mapInSlices(all, (user) => {
       const last = known.get(user.id);
-      if (last?.user === user && last.context === context) return last;
-      const { searchText, voucher, batchKey } = last?.user === user ? last : factsOf(user, members);
-      const status = context && voucherStatus(user, context);
-      const entry = { user, searchText, voucher, batchKey, status, context };
+      const same = last?.user === user && last.records === records;
+      if (same && last.evidence === evidence) return last;
+      const { searchText, voucher, batchKey } = same ? last : factsOf(user, records);
+      const status = evidence && voucherStatus(user, evidence);
+      const entry = { user, searchText, voucher, batchKey, status, records, evidence };
       known.set(user.id, entry);
       return entry;
     });

@@ -1,24 +1,30 @@
 import { inSlices } from '@/lib/in-slices';
-import type { Run } from '@/routeros/command';
-import { userDetails, type UserDetail } from '@/routeros/menus/users';
+import { userDetails } from '@/routeros/menus/users';
 import { writeDuration } from '@/routeros/values/duration';
 import { writeFlag } from '@/routeros/values/scalars';
 import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
 import { typedSize } from '../input/typed-size';
+import type { RouterTarget } from '../router-target';
+import { readEvidence } from '../voucher/evidence';
+import { voucherStatus, type VoucherStatus } from '../voucher/status';
 import type { UserRef } from './change-users';
 import { findUsers } from './find-users';
 import type { NewUser } from './new-user';
 import { readRawBytes } from './raw-bytes';
 
 /** The chosen users as the router has them now, passwords included, in the order given. Any that have gone are left out. */
-export async function readChosenUsers(run: Run, chosen: readonly UserRef[]): Promise<Exported[]> {
+export async function readChosenUsers(target: RouterTarget, chosen: readonly UserRef[]): Promise<Exported[]> {
+  const { run } = target;
   const ids = chosen.map(({ id }) => id);
   const listed = await findUsers(run, userDetails, 'id', ids);
   const found = new Map(listed.map((user) => [user.id, user]));
   const raw = await readRawBytes(run, listed);
+  const evidence = await readEvidence(target);
   return chosen.flatMap(({ id, name }) => {
     const user = found.get(id);
-    return user?.name === name ? [{ ...user, rawBytes: raw.get(id) }] : [];
+    return user?.name === name
+      ? [{ ...user, status: voucherStatus(user, evidence), rawBytes: raw.get(id) }]
+      : [];
   });
 }
 
@@ -39,7 +45,7 @@ const HEADER = [
 
 const HIDDEN_PASSWORD = '*****';
 
-type Exported = NewUser & Partial<Pick<UserDetail, 'uptime' | 'bytes'>> & { rawBytes?: string };
+type Exported = NewUser & { status?: VoucherStatus; rawBytes?: string };
 
 const duration = (seconds: number | undefined): string => (seconds ? writeDuration(seconds) : '');
 
@@ -55,8 +61,8 @@ function rowOf(user: Exported): CsvRow {
     writeFlag(user.disabled ?? false),
     user.macAddress,
     { exact: user.server },
-    duration(user.uptime),
-    String(user.bytes || ''),
+    duration(user.status?.timeUsed),
+    String(user.status?.dataUsed || ''),
   ];
 }
 

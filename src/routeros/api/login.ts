@@ -2,7 +2,7 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Login } from '../endpoint';
 import { failedWith, malformedReply, RouterError } from '../failure';
-import type { Send } from '../transport';
+import type { Send } from '../wire/transport';
 
 export async function logIn(send: Send, { username: name, password }: Login): Promise<void> {
   const ask = async (args: Record<string, string>): Promise<string | undefined> => {

@@ -1,5 +1,5 @@
 import type { Command, Row } from '../command';
-import { attributes, queryStack } from '../filter';
+import { attributes, queryStack } from '../wire/filter';
 import { encodeSentence } from './words';
 
 /** Gets an answer from the binary API without a login. */

@@ -1,11 +1,11 @@
 import type { Row } from '../command';
-import { startDeadline, type Deadline, type Timing } from '../deadline';
 import { hungUp, malformedReply, RouterError, type Failure } from '../failure';
-import { LIMITS, refuseOver } from '../limits';
-import type { Link } from '../link';
-import { paced } from '../paced';
-import { refusal } from '../refusal';
-import type { Send, SendOptions } from '../transport';
+import { startDeadline, type Deadline, type Timing } from '../wire/deadline';
+import { LIMITS, refuseOver } from '../wire/limits';
+import { paced } from '../wire/paced';
+import { refusal } from '../wire/refusal';
+import type { RouterSocket } from '../wire/socket';
+import type { Send, SendOptions } from '../wire/transport';
 import { commandWords, parseReply, startsLikeReply } from './sentences';
 import { createSentenceReader, encodeSentence } from './words';
 
@@ -31,7 +31,7 @@ const CLOSED: Failure = { kind: 'offline', cause: 'closed' };
 const OTHER_PROTOCOL: Failure = { kind: 'not-router', cause: 'other-protocol' };
 
 /** Tagged commands on one link, whose replies may interleave. */
-export function createSession(link: Link, timing: Timing): Session {
+export function createSession(socket: RouterSocket, timing: Timing): Session {
   const calls = new Map<string, Call>();
   let lastTag = 0;
   let lastHeard: number | undefined;
@@ -43,7 +43,7 @@ export function createSession(link: Link, timing: Timing): Session {
     call?.deadline.stop();
     if (error) call?.reject(error);
     else call?.resolve(call.rows);
-    if (retired && calls.size === 0) link.close();
+    if (retired && calls.size === 0) socket.close();
   }
 
   function report(call: Call): void {
@@ -69,7 +69,7 @@ export function createSession(link: Link, timing: Timing): Session {
   }, wantsBytes);
 
   async function listen(): Promise<never> {
-    const read = paced(link.read);
+    const read = paced(socket.read);
     for (let bytes = await read(); bytes; bytes = await read()) {
       if (lastHeard === undefined && !startsLikeReply(bytes)) throw new RouterError(OTHER_PROTOCOL);
       lastHeard = Date.now();
@@ -87,7 +87,7 @@ export function createSession(link: Link, timing: Timing): Session {
 
   listen().catch((error: unknown) => {
     retired = true;
-    link.close();
+    socket.close();
     const cutOff = new RouterError({ kind: 'bad-reply', cause: 'cut-off' });
     for (const [tag, { rows }] of calls) finish(tag, hungUp(error) && rows.length > 0 ? cutOff : error);
   });
@@ -104,14 +104,14 @@ export function createSession(link: Link, timing: Timing): Session {
           finish(tag, new RouterError({ kind: 'timeout' }));
         });
         calls.set(tag, { ...options, rows: [], reported: 0, size: 0, deadline, resolve, reject });
-        link.write(sentence);
+        socket.write(sentence);
       }),
     get usable() {
       return !retired && Date.now() - (lastHeard ?? Date.now()) < timing.idleMs;
     },
     retire() {
       retired = true;
-      if (calls.size === 0) link.close();
+      if (calls.size === 0) socket.close();
     },
   };
 }

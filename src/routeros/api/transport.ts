@@ -1,7 +1,7 @@
-import type { Timing } from '../deadline';
 import type { Endpoint, Login } from '../endpoint';
-import { openTrustedLink } from '../tls/trusted-link';
-import type { SendOptions, Transport } from '../transport';
+import { openTrustedSocket } from '../tls/trusted-socket';
+import type { Timing } from '../wire/deadline';
+import type { SendOptions, Transport } from '../wire/transport';
 import { logIn } from './login';
 import { createSession, type Session } from './session';
 
@@ -13,14 +13,14 @@ export function createApiTransport(endpoint: Endpoint, login: Login, timing: Tim
 
   async function open({ priority }: SendOptions): Promise<Session> {
     session?.retire();
-    const link = await openTrustedLink(endpoint, {
+    const socket = await openTrustedSocket(endpoint, {
       timeoutMs: timing.replyMs,
       priority,
       signal: lifetime.signal,
     });
-    const fresh = createSession(link, timing);
+    const fresh = createSession(socket, timing);
     await logIn(fresh.send, login).catch((error: unknown) => {
-      link.close();
+      socket.close();
       throw error;
     });
     return (session = fresh);

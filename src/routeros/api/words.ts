@@ -1,6 +1,6 @@
 import { malformedReply } from '../failure';
-import { LIMITS, refuseOver } from '../limits';
 import { BYTE_DECODER } from '../values/raw-text';
+import { LIMITS, refuseOver } from '../wire/limits';
 
 export function encodeLength(length: number): Uint8Array {
   const bytes = [length >>> 24, (length >>> 16) & 0xff, (length >>> 8) & 0xff, length & 0xff];

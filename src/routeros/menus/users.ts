@@ -11,11 +11,15 @@ export interface HotspotUser {
   profile: string;
   comment: string;
   disabled: boolean;
-  /** The router adds a running session to `uptime` and `bytes` only at logout. */
+  /** The router adds a running session to these three only at logout. */
   uptime: number;
-  bytes: number;
+  uploaded: number;
+  downloaded: number;
   timeLimit: number;
+  /** On both directions together. */
   dataLimit: number;
+  uploadLimit: number;
+  downloadLimit: number;
   /** A time came in a form that we do not know, so the figures cannot be trusted. */
   unreadable: boolean;
 }
@@ -47,6 +51,8 @@ const LISTED = {
   'bytes-out?': 'string',
   'limit-uptime?': 'string',
   'limit-bytes-total?': 'string',
+  'limit-bytes-in?': 'string',
+  'limit-bytes-out?': 'string',
 } as const;
 
 const listShape = type(LISTED);
@@ -61,9 +67,13 @@ function readUser(row: typeof listShape.infer): HotspotUser {
     comment: row.comment ?? '',
     disabled: readFlag(row.disabled),
     uptime: uptime ?? 0,
-    bytes: readCount(row['bytes-in']) + readCount(row['bytes-out']),
+    // The router counts from its own side.
+    uploaded: readCount(row['bytes-in']),
+    downloaded: readCount(row['bytes-out']),
     timeLimit: timeLimit ?? 0,
     dataLimit: readCount(row['limit-bytes-total']),
+    uploadLimit: readCount(row['limit-bytes-in']),
+    downloadLimit: readCount(row['limit-bytes-out']),
     unreadable: uptime === undefined || timeLimit === undefined,
   };
 }
@@ -89,7 +99,9 @@ export const userDetails = defineMenu(
   isCustomer,
 );
 
-export type UserFields = Partial<Omit<UserDetail, 'id' | 'uptime' | 'bytes' | 'unreadable'>>;
+export type UserFields = Partial<
+  Omit<UserDetail, 'id' | 'uptime' | 'uploaded' | 'downloaded' | 'unreadable'>
+>;
 
 /** Arguments for `set`: only the fields given, with an empty one clearing its value. */
 export function userChanges(fields: UserFields): Record<string, string> {
@@ -101,6 +113,8 @@ export function userChanges(fields: UserFields): Record<string, string> {
   if (fields.disabled !== undefined) args.disabled = writeFlag(fields.disabled);
   if (fields.timeLimit !== undefined) args['limit-uptime'] = writeDuration(fields.timeLimit);
   if (fields.dataLimit !== undefined) args['limit-bytes-total'] = String(fields.dataLimit);
+  if (fields.uploadLimit !== undefined) args['limit-bytes-in'] = String(fields.uploadLimit);
+  if (fields.downloadLimit !== undefined) args['limit-bytes-out'] = String(fields.downloadLimit);
   if (fields.macAddress !== undefined) args['mac-address'] = fields.macAddress || ANY_DEVICE;
   if (fields.server !== undefined) args.server = fields.server || 'all';
   return args;

@@ -1,16 +1,16 @@
 import axios from 'axios';
 import { Buffer } from 'buffer';
 import { systemFetch } from '@/platform/http';
-import { startDeadline, type Timing } from '../deadline';
 import type { Endpoint, Login } from '../endpoint';
 import { failedWith, outcomeUnknown, RouterError } from '../failure';
-import { openTrustedLink } from '../tls/trusted-link';
-import type { SendOptions } from '../transport';
-import type { Channel, ReadBody } from './channel';
+import { openTrustedSocket } from '../tls/trusted-socket';
+import { startDeadline, type Timing } from '../wire/deadline';
+import type { SendOptions } from '../wire/transport';
+import type { HttpCarrier, ReadBody } from './carrier';
 import { readReply, type Reply } from './reply';
 import type { RestRequest } from './requests';
-import { socketChannel } from './socket-channel';
-import { systemChannel } from './system-channel';
+import { socketCarrier } from './socket-carrier';
+import { systemCarrier } from './system-carrier';
 
 export interface Http {
   /** One at a time. */
@@ -25,26 +25,26 @@ export function createHttp(endpoint: Endpoint, login: Login | undefined, timing:
     transformResponse: [],
   });
   const lifetime = new AbortController();
-  let kept: Channel | undefined;
+  let kept: HttpCarrier | undefined;
   let lastUsed = 0;
 
-  async function open({ priority }: SendOptions): Promise<Channel> {
+  async function open({ priority }: SendOptions): Promise<HttpCarrier> {
     const options = { timeoutMs: timing.replyMs, priority, signal: lifetime.signal };
     if (options.signal.aborted) throw new RouterError({ kind: 'cancelled' });
     if (kept?.reusable && Date.now() - lastUsed < timing.idleMs) return kept;
     kept?.close();
     // The system may repeat a request whose connection broke, so it carries only what our socket cannot.
     if (systemFetch && endpoint.tls && !endpoint.pinnedKey)
-      return systemChannel(endpoint, systemFetch, options);
-    return socketChannel(endpoint, await openTrustedLink(endpoint, options));
+      return systemCarrier(endpoint, systemFetch, options);
+    return socketCarrier(endpoint, await openTrustedSocket(endpoint, options));
   }
 
   return {
     async request(request, options) {
-      const channel = (kept = await open(options));
-      const deadline = startDeadline(timing, options.long, channel.close);
+      const carrier = (kept = await open(options));
+      const deadline = startDeadline(timing, options.long, carrier.close);
       try {
-        const { status, data } = await client.request<ReadBody>({ ...request, adapter: channel.adapter });
+        const { status, data } = await client.request<ReadBody>({ ...request, adapter: carrier.adapter });
         const read: ReadBody = async () => {
           const bytes = await data();
           if (deadline.expired) throw new RouterError({ kind: 'timeout' });
@@ -53,7 +53,7 @@ export function createHttp(endpoint: Endpoint, login: Login | undefined, timing:
         };
         return await readReply(status, read, options);
       } catch (error) {
-        if (outcomeUnknown(error) || failedWith(error, 'unauthorized', 'certificate')) channel.close();
+        if (outcomeUnknown(error) || failedWith(error, 'unauthorized', 'certificate')) carrier.close();
         throw deadline.expired ? new RouterError({ kind: 'timeout' }) : error;
       } finally {
         deadline.stop();

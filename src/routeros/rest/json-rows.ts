@@ -1,6 +1,6 @@
 import type { Row } from '../command';
 import { malformedReply } from '../failure';
-import { LIMITS, refuseOver } from '../limits';
+import { LIMITS, refuseOver } from '../wire/limits';
 
 /**
  * Stands for the rows already taken, so that the rest is still a JSON array. Given only Latin text, Chromium's parser

@@ -1,10 +1,10 @@
 import type { Row, RunOptions } from '../command';
 import { RouterError, type Failure } from '../failure';
-import { LIMITS, refuseOver } from '../limits';
-import { paced } from '../paced';
-import { refusal } from '../refusal';
 import { BYTE_DECODER } from '../values/raw-text';
-import type { ReadBody } from './channel';
+import { LIMITS, refuseOver } from '../wire/limits';
+import { paced } from '../wire/paced';
+import { refusal } from '../wire/refusal';
+import type { ReadBody } from './carrier';
 import { createRowReader, parseJson } from './json-rows';
 
 const ERROR_BODY_CHARS = 16 * 1024;

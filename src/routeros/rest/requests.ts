@@ -1,5 +1,5 @@
 import type { Command } from '../command';
-import { attributes, conditions, queryStack } from '../filter';
+import { attributes, conditions, queryStack } from '../wire/filter';
 
 export interface RestRequest {
   method: 'GET' | 'PUT' | 'PATCH' | 'DELETE' | 'POST';

@@ -1,8 +1,8 @@
 import type { Command, Row } from '../command';
-import type { Timing } from '../deadline';
 import type { Endpoint, Login } from '../endpoint';
 import { failedWith, malformedReply, RouterError, type Failure } from '../failure';
-import type { SendOptions, Transport } from '../transport';
+import type { Timing } from '../wire/deadline';
+import type { SendOptions, Transport } from '../wire/transport';
 import { createHttp } from './http';
 import { hasRows, withQueryFallback } from './query-fallback';
 import type { Missing, Reply } from './reply';

@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import ipaddr from 'ipaddr.js';
 import { RouterError } from '../failure';
-import { refuseOver } from '../limits';
+import { refuseOver } from '../wire/limits';
 import { bigEndian } from './der';
 
 const RECORD = { alert: 21, handshake: 22 };

@@ -1,7 +1,7 @@
 import type { ConnectOptions } from '@/platform/socket/types';
-import { TIMING } from '../deadline';
 import type { Endpoint } from '../endpoint';
-import { converse, openLink } from '../link';
+import { TIMING } from '../wire/deadline';
+import { converse, openSocket } from '../wire/socket';
 import { parseCertificate, type Certificate } from './certificate';
 import { clientHello, readLeaf } from './hello';
 
@@ -13,6 +13,6 @@ export async function readCertificate(
   { host, port }: Pick<Endpoint, 'host' | 'port'>,
   options: ConnectOptions = { timeoutMs: TIMING.replyMs },
 ): Promise<Certificate> {
-  const link = await openLink({ host, port }, options);
-  return parseCertificate(await converse(link, clientHello(host), options.timeoutMs, readLeaf));
+  const socket = await openSocket({ host, port }, options);
+  return parseCertificate(await converse(socket, clientHello(host), options.timeoutMs, readLeaf));
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Chips, type Option } from '../chips';
+import { Chips, type Option } from '../controls/chips';
 import { FieldFrame, Input, type InputProps } from './input';
 import { Select } from './select';
 import { Toggle } from './toggle';

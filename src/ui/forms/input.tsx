@@ -1,11 +1,11 @@
 import { useContext, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
-import { useDirection } from '../direction';
-import { Icon, type IconName } from '../icon';
+import { Icon, type IconName } from '../controls/icon';
 import { Column } from '../layout';
 import { Text } from '../text';
-import { useTextStyle } from '../text-size';
 import { outlined, space, TARGET, themedStyles, useColors } from '../theme';
+import { useDirection } from '../theme/direction';
+import { useTextStyle } from '../theme/text-size';
 import { EnterSubmits } from './enter-submits';
 
 interface FrameProps {

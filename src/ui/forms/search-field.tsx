@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../button';
+import { IconButton } from '../controls/button';
 import { Input } from './input';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Option } from '../chips';
-import { DescribedControl } from '../described-control';
-import { Icon } from '../icon';
-import { Sheet, useChoiceStyles } from '../sheet';
+import type { Option } from '../controls/chips';
+import { DescribedControl } from '../controls/described-control';
+import { Icon } from '../controls/icon';
+import { Sheet, useChoiceStyles } from '../overlays/sheet';
 import { Text } from '../text';
 import { space } from '../theme';
 import { FieldFrame, useInputStyles } from './input';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { DescribedControl } from '../described-control';
-import { Icon } from '../icon';
+import { DescribedControl } from '../controls/described-control';
+import { Icon } from '../controls/icon';
 import { Text } from '../text';
-import { useFontScale } from '../text-size';
 import { MOST_FRAME_ZOOM, outlined, space, TARGET, themedStyles } from '../theme';
+import { useFontScale } from '../theme/text-size';
 
 export interface ToggleProps {
   label: string;

@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../confirm';
+import { useConfirm } from '../overlays/confirm';
 import { goBack } from '../screen';
 
 /** Asks before typed text is lost. Returns the way to leave without the question, for after a save. */

@@ -2,7 +2,7 @@ import { LocaleProvider } from 'expo-router';
 import i18next from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Direction } from '../direction';
+import { Direction } from '../theme/direction';
 import { loadLanguage } from './load-language';
 import { useLocale } from './use-locale';
 

@@ -8,7 +8,7 @@ export { default as common } from './common.json';
 export { default as connection } from './connection.json';
 export { default as dashboard } from './dashboard.json';
 export { default as devices } from './devices.json';
-export { default as doctor } from './doctor.json';
+export { default as connectionTest } from './connection-test.json';
 export { default as expiry } from './expiry.json';
 export { default as lock } from './lock.json';
 export { default as logs } from './logs.json';

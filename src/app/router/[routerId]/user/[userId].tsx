@@ -1,1 +1,1 @@
-export { EditUserScreen as default } from '@/features/vouchers/edit-user-screen';
+export { EditUserScreen as default } from '@/features/user-forms/edit-user-screen';

@@ -1,1 +1,1 @@
-export { NewUserScreen as default } from '@/features/vouchers/new-user-screen';
+export { NewUserScreen as default } from '@/features/user-forms/new-user-screen';

@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { noteRouterStatus } from '@/storage/saved-routers';
+import type { SavedRouter } from '@/storage/tables/routers';
+import { useStorage } from '@/ui/hooks/stored';
+import { ConnectionContext, DEMO_ROUTER_ID } from './connection';
+import type { RouterHandle } from './router-handle';
+
+interface Props {
+  router: SavedRouter;
+  /** Closed when the provider goes. */
+  handle: RouterHandle;
+  children: ReactNode;
+}
+
+export function ConnectionProvider({ router, handle, children }: Props): ReactNode {
+  const storage = useStorage();
+  useEffect(() => {
+    handle.reopen();
+    return handle.close;
+  }, [handle]);
+
+  useEffect(() => {
+    let noted: string | undefined;
+    const note = (): void => {
+      const kind = handle.health.current().failure?.kind;
+      const status = kind === 'offline' || kind === 'timeout' ? 'offline' : 'online';
+      // Only a hint for the router list, which probes again anyway.
+      if (status !== noted) noteRouterStatus(storage, router.id, status).catch(() => undefined);
+      noted = status;
+    };
+    if (handle.health.current().phase !== 'connecting') note();
+    return handle.health.subscribe(note);
+  }, [handle, storage, router.id]);
+
+  const connection = useMemo(
+    () => ({
+      router,
+      isDemo: router.id === DEMO_ROUTER_ID,
+      run: handle.run,
+      health: handle.health,
+      reconnect: handle.reconnect,
+    }),
+    [router, handle],
+  );
+  return (
+    <QueryClientProvider client={handle.queries}>
+      <ConnectionContext value={connection}>{children}</ConnectionContext>
+    </QueryClientProvider>
+  );
+}

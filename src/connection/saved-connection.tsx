@@ -1,0 +1,64 @@
+import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readPassword } from '@/storage/passwords';
+import { routers, type SavedRouter } from '@/storage/tables/routers';
+import { EmptyState } from '@/ui/feedback/states';
+import { useRecord } from '@/ui/hooks/stored';
+import { goBack, Screen } from '@/ui/screen';
+import { ConnectionProvider } from './connection-provider';
+import { LockContext } from './lock/lock-context';
+import { PasswordScreen } from './password-screen';
+import { connectionKey } from './saved-client';
+import { claimOpenedAhead, handleOpenedAhead, openSavedRouter } from './saved-handle';
+
+export function SavedConnection({
+  routerId,
+  children,
+}: {
+  routerId: string;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation('connection');
+  const router = useRecord(routers, { routerId });
+  if (!router) {
+    return (
+      <Screen title={t('routers')}>
+        <EmptyState
+          icon="router-wireless-off"
+          title={t('missing.title')}
+          actions={[{ label: t('routers'), onPress: goBack }]}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <WithPassword key={connectionKey(router)} router={router}>
+      {children}
+    </WithPassword>
+  );
+}
+
+function WithPassword({ router, children }: { router: SavedRouter; children: ReactNode }): ReactNode {
+  const lock = useContext(LockContext);
+  const [handle, setHandle] = useState(() => handleOpenedAhead(router));
+  const [missing, setMissing] = useState<{ error?: unknown }>();
+  const connect = (password: string): void => setHandle(openSavedRouter(router, password, lock));
+  const onRead = useEffectEvent((password: string | null) =>
+    password === null ? setMissing({}) : connect(password),
+  );
+  useEffect(() => {
+    if (handle) return claimOpenedAhead(handle);
+    readPassword(router.passwordRef).then(
+      (password) => onRead(password),
+      (error: unknown) => setMissing({ error }),
+    );
+  }, [handle, router.passwordRef]);
+
+  if (!handle)
+    return missing && <PasswordScreen router={router} readError={missing.error} onKept={connect} />;
+  return (
+    <ConnectionProvider router={router} handle={handle}>
+      {children}
+    </ConnectionProvider>
+  );
+}

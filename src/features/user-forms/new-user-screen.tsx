@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useConnection } from '@/connection/connection';
+import { QueryView } from '@/connection/query-view';
+import { useProfiles } from '@/connection/router-data';
+import { RouterScreen } from '@/connection/router-screen';
+import { createUser } from '@/hotspot/users/save-user';
+import type { Profile } from '@/routeros/menus/profiles';
+import { Button } from '@/ui/controls/button';
+import { ChipsField } from '@/ui/forms/fields';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { useAction } from '@/ui/hooks/use-action';
+import { ProgressSheet } from '@/ui/overlays/progress-sheet';
+import { BatchSummary } from '../batch-runs/batch-summary';
+import { ShareButtons } from '../batch-runs/share-buttons';
+import { useBatchRun } from '../batch-runs/use-batch-run';
+import { BatchFields, GuessWarning } from './batch-fields';
+import { usePlanLimits, useStartingText } from './plan-defaults';
+import { useChosenProfile } from './plan-fields';
+import { SingleFields } from './single-fields';
+import { useSaveUser } from './use-save-user';
+import { orderOf, useUserForm } from './user-form';
+import { UserFormScreen } from './user-form-screen';
+
+const MODES = ['single', 'batch'] as const;
+
+export function NewUserScreen(): ReactNode {
+  const { t } = useTranslation('vouchers');
+  const query = useProfiles();
+  if (query.data) return <NewUserForm allProfiles={query.data} />;
+  return (
+    <RouterScreen wide title={t('form.newTitle')}>
+      <QueryView query={query} />
+    </RouterScreen>
+  );
+}
+
+function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): ReactNode {
+  const { t } = useTranslation(['vouchers', 'batches', 'common']);
+  const { run } = useConnection();
+  const form = useUserForm(useStartingText(allProfiles));
+  const mode = useWatch({ control: form.control, name: 'mode' });
+  usePlanLimits(form, useChosenProfile({ form, allProfiles }));
+  const runner = useBatchRun();
+  const saveUser = useSaveUser(form);
+  const typed = Object.keys(form.formState.dirtyFields).some((field) => field !== 'mode');
+  const leave = useLeaveGuard(typed && !runner.batchIds);
+
+  const create = useAction(
+    form.handleSubmit(async (values) => {
+      if (values.mode === 'batch') return runner.create(orderOf(values));
+      const { name, password, profile, timeLimit, dataLimit, note } = values;
+      const user = { name, password: password || name, profile, timeLimit, dataLimit, comment: note };
+      if (await saveUser(note, () => createUser(run, user))) leave();
+    }),
+  );
+  const progress = runner.work && <ProgressSheet {...runner.work} />;
+
+  if (runner.batchIds) {
+    return (
+      <RouterScreen
+        neverStale
+        title={t('summary.title')}
+        footer={<ShareButtons batchIds={runner.batchIds} />}
+      >
+        <BatchSummary batchIds={runner.batchIds} runner={runner} />
+        <Button label={t('common:done')} onPress={() => leave()} />
+        {progress}
+      </RouterScreen>
+    );
+  }
+  return (
+    <UserFormScreen
+      title={t(mode === 'batch' ? 'batches:new' : 'form.newTitle')}
+      submit={create}
+      submitLabel={t('form.create')}
+      error={mode === 'batch' ? runner.error : create.error}
+      warning={mode === 'batch' && <GuessWarning form={form} />}
+    >
+      <ChipsField
+        control={form.control}
+        name="mode"
+        label={t('form.mode')}
+        options={MODES.map((value) => ({ value, label: t(`form.${value}`) }))}
+      />
+      {mode === 'batch' ? (
+        <BatchFields form={form} allProfiles={allProfiles} />
+      ) : (
+        <SingleFields form={form} allProfiles={allProfiles} onSubmit={create.start} />
+      )}
+      {progress}
+    </UserFormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { splitComment } from '@/hotspot/comment/stamp';
+import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-risks';
+import type { UserDetail } from '@/routeros/menus/users';
+import { IconButton } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
+import { TextField } from '@/ui/forms/fields';
+import { Grid } from '@/ui/layout';
+import { FieldGroup } from './field-group';
+import { PlanFields, useChosenProfile, type FieldsProps } from './plan-fields';
+
+interface Props extends FieldsProps {
+  /** The user being edited. */
+  opened?: UserDetail;
+  onSubmit: () => void;
+}
+
+export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): ReactNode {
+  const { t } = useTranslation('vouchers');
+  const { control } = form;
+  const [revealed, setRevealed] = useState(false);
+  const profile = useChosenProfile({ form, allProfiles });
+  const note = useWatch({ control, name: 'note' }).trim();
+  const stamped = splitComment(opened?.comment ?? '').stamp !== '';
+  const hidden = opened && opened.password === undefined;
+  return (
+    <Grid cellWidth={440}>
+      <FieldGroup>
+        <TextField control={control} name="name" label={t('form.name')} onSubmitEditing={onSubmit} />
+        <TextField
+          control={control}
+          name="password"
+          label={t('form.password')}
+          hint={opened ? (hidden ? t('form.passwordHidden') : undefined) : t('form.passwordHint')}
+          secureTextEntry={!revealed}
+          onSubmitEditing={onSubmit}
+          accessory={
+            <IconButton
+              icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+              label={t(revealed ? 'form.hide' : 'form.show')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          }
+        />
+      </FieldGroup>
+      <FieldGroup>
+        <PlanFields form={form} allProfiles={allProfiles} />
+        {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
+          <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
+        )}
+        <TextField control={control} name="note" label={t('form.comment')} onSubmitEditing={onSubmit} />
+        {profile && !stamped && commentStopsExpiry(note, profile) && (
+          <Notice
+            tone="warning"
+            title={t('form.neverExpires')}
+            text={t('form.commentStopsExpiry')}
+            actions={[
+              {
+                label: t('form.keepExpiry'),
+                onPress: () => form.setValue('note', `vc-${note}`, { shouldDirty: true }),
+              },
+            ]}
+          />
+        )}
+      </FieldGroup>
+    </Grid>
+  );
+}

@@ -1,0 +1,105 @@
+import { arktypeResolver } from '@hookform/resolvers/arktype';
+import { type } from 'arktype';
+import { t } from 'i18next';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { MOST_BATCHES, MOST_CODES, type BatchOrder } from '@/hotspot/batches/create-batches';
+import { typedDuration } from '@/hotspot/input/typed-duration';
+import { typedSize } from '@/hotspot/input/typed-size';
+import {
+  durationText,
+  Invalid,
+  requiredText,
+  sizeText,
+  textRule,
+  wholeNumber,
+  type TextRule,
+} from '@/ui/forms/rules';
+
+export const CODE_LENGTH = { least: 4, most: 12 };
+const LONGEST_TEXT = 255;
+
+function optionalText(longest: number, tidy = (text: string) => text.trim()): TextRule<string> {
+  return textRule((text) =>
+    text.length > longest ? new Invalid(t('invalid.tooLong', { longest })) : tidy(text),
+  );
+}
+
+const shared = type({
+  profile: requiredText(LONGEST_TEXT),
+  timeLimit: durationText,
+  dataLimit: sizeText,
+  password: optionalText(LONGEST_TEXT, (text) => text),
+});
+
+const single = shared.merge({ mode: "'single'", name: requiredText(LONGEST_TEXT), note: optionalText(4096) });
+
+const batch = shared.merge({
+  mode: "'batch'",
+  count: wholeNumber(1, MOST_CODES),
+  batchCount: wholeNumber(1, MOST_BATCHES),
+  // A customer has to type it on any keyboard.
+  prefix: textRule((text) =>
+    /^[\w.@-]{0,12}$/.test(text.trim()) ? text.trim() : new Invalid(t('vouchers:batch.badPrefix')),
+  ),
+  length: wholeNumber(CODE_LENGTH.least, CODE_LENGTH.most),
+  characters: "'digits' | 'letters' | 'mixed'",
+  separatePassword: 'boolean',
+  seller: optionalText(40),
+});
+
+export type SingleValues = typeof single.infer;
+type BatchValues = typeof batch.infer;
+
+/** One set of typed text serves both modes, so that switching loses nothing. */
+export type FormText = Omit<typeof single.inferIn, 'mode'> &
+  Omit<typeof batch.inferIn, 'mode'> & { mode: 'single' | 'batch' };
+export type UserForm = UseFormReturn<FormText, unknown, SingleValues | BatchValues>;
+const resolver = arktypeResolver(
+  type('object')
+    .as<FormText>()
+    .pipe((text) => (text.mode === 'batch' ? batch(text) : single(text))),
+);
+
+const EMPTY: FormText = {
+  mode: 'single',
+  name: '',
+  password: '',
+  profile: '',
+  timeLimit: '',
+  dataLimit: '',
+  note: '',
+  count: '10',
+  batchCount: '1',
+  prefix: '',
+  length: '6',
+  characters: 'mixed',
+  separatePassword: false,
+  seller: '',
+};
+
+export function useUserForm(initial: Partial<FormText>): UserForm {
+  return useForm({ resolver, defaultValues: { ...EMPTY, ...initial } });
+}
+
+export function limitsText(limits: {
+  timeLimit: number;
+  dataLimit: number;
+}): Pick<FormText, 'timeLimit' | 'dataLimit'> {
+  return { timeLimit: typedDuration(limits.timeLimit), dataLimit: typedSize(limits.dataLimit) };
+}
+
+export function orderOf(values: BatchValues): BatchOrder {
+  const { profile, timeLimit, dataLimit, seller, count, batchCount, prefix, length, characters } = values;
+  const separate = values.password === '' ? 'random' : { forAll: values.password };
+  const password = values.separatePassword ? separate : 'code';
+  return {
+    profile,
+    timeLimit,
+    dataLimit,
+    seller,
+    count,
+    batchCount,
+    password,
+    shape: { prefix, length, characters },
+  };
+}

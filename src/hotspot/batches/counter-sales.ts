@@ -1,0 +1,19 @@
+import type { Batch } from '@/storage/tables/batches';
+
+function salesIn(all: readonly Batch[], handedOver: boolean): Batch[] {
+  return all
+    .filter(
+      ({ counterSale, codes: [code] }) =>
+        counterSale &&
+        code &&
+        code.voidedAt === undefined &&
+        (code.handedOverAt !== undefined) === handedOver,
+    )
+    .sort((a, b) => b.createdAt - a.createdAt);
+}
+
+/** Newest first. */
+export const finishedCounterSales = (all: readonly Batch[]): Batch[] => salesIn(all, true);
+
+/** Begun, and never shown to a customer. Newest first. */
+export const cutOffCounterSales = (all: readonly Batch[]): Batch[] => salesIn(all, false);

@@ -1,0 +1,53 @@
+import type { Run } from '@/routeros/command';
+import { cookies } from '@/routeros/menus/devices';
+import { ifAvailable } from '@/routeros/menus/menu';
+import type { UserDetail } from '@/routeros/menus/users';
+import { termsOf } from '../plan';
+import type { RouterTarget } from '../router-target';
+import { readEvidence } from '../voucher/evidence';
+import { applyFix, endSessions, readAfresh, type FixResult } from './apply-fix';
+import { statusOf } from './lookup';
+
+/** The old device is sent away first, or it would keep the only place, or take the voucher back by its cookie. */
+export function freeFromDevice(run: Run, shown: UserDetail): Promise<FixResult> {
+  const { name, macAddress } = shown;
+  return applyFix(run, shown, {
+    // The customer's new device may hold it by now.
+    alreadyApplied: (user) => user.macAddress !== macAddress,
+    async prepare({ sessions }) {
+      const held = await ifAvailable(cookies.list(run, { user: name, 'mac-address': macAddress }));
+      for (const { id } of held ?? []) await cookies.remove(run, id);
+      const ofOldDevice = sessions.filter((session) => session.macAddress === macAddress);
+      return (await endSessions(run, ofOldDevice)) ? { macAddress: '' } : 'still-online';
+    },
+  });
+}
+
+/** Keeps the expiry and what is left. Only an unused voucher also takes the limits that the new plan names. */
+export function changePlan(target: RouterTarget, shown: UserDetail, profile: string): Promise<FixResult> {
+  return applyFix(target.run, shown, {
+    async prepare(fresh) {
+      const evidence = await readEvidence(target);
+      const plan = evidence.allProfiles.find(({ name }) => name === profile);
+      if (!plan) return 'plan-gone';
+      if (statusOf(fresh, evidence).stage !== 'unused') return { profile };
+      const { timeLimit, dataLimit } = termsOf(plan);
+      return timeLimit || dataLimit ? { profile, timeLimit, dataLimit } : { profile };
+    },
+  });
+}
+
+export function enable(run: Run, shown: UserDetail): Promise<FixResult> {
+  return applyFix(run, shown, { prepare: () => ({ disabled: false }) });
+}
+
+/** A router may leave a disabled user online, so its sessions are ended too. */
+export async function disable(run: Run, shown: UserDetail): Promise<FixResult> {
+  const result = await applyFix(run, shown, { prepare: () => ({ disabled: true }) });
+  return result.reading.sessions.length > 0 ? disconnectAll(run, shown) : result;
+}
+
+export async function disconnectAll(run: Run, shown: UserDetail): Promise<FixResult> {
+  const ended = await endSessions(run, (await readAfresh(run, shown)).sessions);
+  return { outcome: ended ? 'done' : 'still-online', reading: await readAfresh(run, shown) };
+}

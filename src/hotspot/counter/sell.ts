@@ -1,0 +1,140 @@
+import { RouterError } from '@/routeros/failure';
+import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
+import type { StorageError } from '@/storage/storage-error';
+import { put } from '@/storage/table';
+import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { updateBatch, newUserOf } from '../batches/batch';
+import { ALPHABETS, randomText, type CodeShape } from '../batches/codes';
+import { cutOffCounterSales } from '../batches/counter-sales';
+import { markDeleted } from '../batches/deletions';
+import { resumeBatches } from '../batches/resume-batches';
+import { sendBatches, type BatchOptions, type BatchRun } from '../batches/send-batches';
+import { COUNTER_SALE_PREFIX } from '../comment/origin';
+import { countsSales, type Plan } from '../plan';
+import type { RouterTarget } from '../router-target';
+import { findUsers } from '../users/find-users';
+import { isOwnUser } from '../users/new-user';
+import { readEvidence } from '../voucher/evidence';
+import { voucherStatus } from '../voucher/status';
+import type { Offer } from './offers';
+
+/** One of 656 billion, so that asking the router whether it is free would only cost a round trip. */
+const SHAPE: CodeShape = { prefix: '', length: 8, characters: 'mixed' };
+
+const YOUNG_MS = 10 * 60_000;
+
+export type CounterSaleResult =
+  | { kind: 'sold'; saleId: string }
+  /** Nothing was made, since the router's plan is not the one that was shown. */
+  | { kind: 'plan-changed' }
+  /** It is saved, and among the `cutOffSales` until it is finished or cancelled. */
+  | { kind: 'cut-off'; problem?: BatchRun['problem']; stoppedBy?: RouterError | StorageError };
+
+type Options = Pick<BatchOptions, 'onUsers'>;
+
+/** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
+export async function sellVoucher(
+  target: RouterTarget,
+  plan: Plan & Pick<Offer, 'server'>,
+  options: Options = {},
+): Promise<CounterSaleResult> {
+  const { run, storage, routerId } = target;
+  const current = await profiles.get(run, plan.id);
+  if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
+
+  const { price, sellingPrice, validity, timeLimit, dataLimit } = plan.terms;
+  const terms = {
+    profile: plan.name,
+    server: plan.server,
+    price,
+    sellingPrice,
+    validity,
+    timeLimit,
+    dataLimit,
+  };
+  // Tapping the plan again is the natural retry.
+  const begun = cutOffCounterSales(storage.list(batches, routerId)).find((sale) =>
+    Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
+  );
+  if (begun) return finishCounterSale(target, begun.id, options);
+
+  const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
+  const sale: Batch = {
+    ...terms,
+    id: COUNTER_SALE_PREFIX + draw(),
+    routerId,
+    createdAt: Date.now(),
+    seller: '',
+    counterSale: true,
+    countsSales: countsSales(plan.terms),
+    shape: SHAPE,
+    codes: [{ name: draw(), state: 'pending' }],
+    retired: [],
+  };
+  await storage.save([put(batches, sale, sale)]);
+  return handOver(target, sale.id, await sendBatches(target, [sale.id], options));
+}
+
+/** Looks on the router first, and sends the voucher again only when it is missing. */
+export async function finishCounterSale(
+  target: RouterTarget,
+  saleId: string,
+  options: Options = {},
+): Promise<CounterSaleResult> {
+  // A young sale is sent again as it is: under a new name, a first request that arrived late would make a
+  // second voucher. An old one that is missing may have been given out from the Users tab, and used up.
+  const sale = target.storage.get(batches, { routerId: target.routerId, id: saleId });
+  const state = Date.now() - (sale?.createdAt ?? 0) < YOUNG_MS ? 'pending' : 'unknown';
+  await changeCode(target, saleId, (code) =>
+    code.handedOverAt === undefined && !code.taken && code.state !== 'pending' ? { ...code, state } : code,
+  );
+  return handOver(target, saleId, await resumeBatches(target, [saleId], options));
+}
+
+/** Gives up a sale that was cut off, and takes its voucher off the router. Resolves with the removed ids. */
+export async function cancelCounterSale(target: RouterTarget, saleId: string): Promise<string[]> {
+  const { run, storage, routerId } = target;
+  const sale = cutOffCounterSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
+  const code = sale?.codes[0];
+  if (!sale || !code) return [];
+
+  const found = await findUsers(run, users, 'name', [code.name]);
+  const own = found.filter((user) => isOwnUser(newUserOf(sale, code), user));
+  const evidence = own.length > 0 ? await readEvidence(target) : undefined;
+  // The Users tab lists it, so someone may have given it out from there.
+  if (evidence && own.some((user) => voucherStatus(user, evidence).stage !== 'unused')) {
+    await changeCode(target, saleId, (latest) => ({
+      ...latest,
+      state: 'confirmed',
+      handedOverAt: Date.now(),
+    }));
+    return [];
+  }
+  if (own.length > 0) await markDeleted(target, [code.name]);
+  for (const { id } of own) await users.remove(run, id);
+  await changeCode(target, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
+  return own.map(({ id }) => id);
+}
+
+async function handOver(
+  target: RouterTarget,
+  saleId: string,
+  { problem, stoppedBy }: BatchRun,
+): Promise<CounterSaleResult> {
+  const code = target.storage.get(batches, { routerId: target.routerId, id: saleId })?.codes[0];
+  if (code?.state !== 'confirmed' || code.voidedAt !== undefined) {
+    const refusal = code?.error ? new RouterError({ kind: 'refused', detail: code.error }) : undefined;
+    return { kind: 'cut-off', problem, stoppedBy: stoppedBy ?? refusal };
+  }
+  await changeCode(target, saleId, (latest) => ({ handedOverAt: Date.now(), ...latest }));
+  return { kind: 'sold', saleId };
+}
+
+function changeCode(
+  { storage, routerId }: RouterTarget,
+  id: string,
+  change: (code: BatchCode) => BatchCode,
+): Promise<void> {
+  return updateBatch(storage, { routerId, id }, (sale) => ({ ...sale, codes: sale.codes.map(change) }));
+}

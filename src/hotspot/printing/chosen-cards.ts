@@ -1,0 +1,28 @@
+import { inSlices } from '@/lib/in-slices';
+import { userDetails } from '@/routeros/menus/users';
+import type { RouterTarget } from '../router-target';
+import { findUsers } from '../users/find-users';
+import { readEvidence } from '../voucher/evidence';
+import { voucherStatus } from '../voucher/status';
+import { userCard, type Card } from './card';
+
+export interface ChosenCard extends Card {
+  /** Its card would promise what the router no longer gives, or what somebody has already bought. */
+  used: boolean;
+}
+
+/** Lists leave passwords out, so these users are read again. Those that are gone are left out. */
+export async function readChosenCards(target: RouterTarget, ids: readonly string[]): Promise<ChosenCard[]> {
+  const found = await findUsers(target.run, userDetails, 'id', ids);
+  const evidence = await readEvidence(target);
+  const planByName = new Map(evidence.allProfiles.map((plan) => [plan.name, plan]));
+  const userById = new Map(found.map((user) => [user.id, user]));
+  const vouchers: ChosenCard[] = [];
+  await inSlices(ids, (id) => {
+    const user = userById.get(id);
+    if (!user) return;
+    const used = voucherStatus(user, evidence).stage !== 'unused';
+    vouchers.push({ ...userCard(user, planByName.get(user.profile)), used });
+  });
+  return vouchers;
+}

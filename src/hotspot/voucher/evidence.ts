@@ -1,0 +1,86 @@
+import { groupBy } from '@/lib/group-by';
+import type { Run } from '@/routeros/command';
+import { readClock } from '@/routeros/menus/clock';
+import { profiles, type Profile } from '@/routeros/menus/profiles';
+import { resource } from '@/routeros/menus/resource';
+import { sessions, type Session } from '@/routeros/menus/sessions';
+import type { WallTime } from '@/routeros/values/wall-time';
+import type { Storage } from '@/storage/storage';
+import { batches } from '@/storage/tables/batches';
+import { sightings, type Sighting } from '@/storage/tables/sightings';
+import { termsOf, type PlanTerms } from '../plan';
+import type { RouterTarget } from '../router-target';
+import { openSalesCopy } from '../sales/copy';
+import type { SalesIndex } from '../sales/sales-index';
+import { copySales } from '../sales/sync';
+import { readWaitingRows, type WaitingRows } from '../scripts/waiting-logins';
+import { issuedCodes, type IssuedCodes } from './issued';
+
+/** What this device knows of a router's vouchers without asking it. */
+export interface DeviceRecords {
+  /** With those that have been cleared from the router. */
+  sales: SalesIndex;
+  issued: IssuedCodes;
+  sightings: ReadonlyMap<string, Sighting>;
+}
+
+/** What the router says, beside a user's own row. */
+export interface RouterFacts {
+  /** The router's clock. Without it no stamp counts as past. */
+  now: WallTime | undefined;
+  /** By the phone's clock, in milliseconds. */
+  bootedAt: number;
+  online: readonly Session[];
+  allProfiles: readonly Profile[];
+  waiting: WaitingRows;
+}
+
+/** Everything that bears on where a voucher stands. A row alone proves nothing: a power cut can wipe its use. */
+export interface Evidence extends DeviceRecords, RouterFacts {
+  sessionsByUser: ReadonlyMap<string, readonly Session[]>;
+  /** By the profile's name. */
+  terms: ReadonlyMap<string, PlanTerms>;
+}
+
+export function deviceRecords(storage: Storage, routerId: string, sales: SalesIndex): DeviceRecords {
+  const seen = storage.get(sightings, { routerId }) ?? [];
+  return {
+    sales,
+    issued: issuedCodes(storage.list(batches, routerId)),
+    sightings: new Map(seen.map((sighting) => [sighting.user, sighting])),
+  };
+}
+
+export function evidenceOf(records: DeviceRecords, facts: RouterFacts): Evidence {
+  return {
+    ...records,
+    ...facts,
+    sessionsByUser: groupBy(facts.online, ({ user }) => user),
+    terms: new Map(facts.allProfiles.map((profile) => [profile.name, termsOf(profile)])),
+  };
+}
+
+async function readRouterFacts(run: Run): Promise<RouterFacts> {
+  const [online, now, allProfiles, { uptime }, waiting] = await Promise.all([
+    sessions.list(run),
+    readClock(run),
+    profiles.list(run),
+    resource.only(run),
+    readWaitingRows(run),
+  ]);
+  return { now, bootedAt: Date.now() - uptime * 1000, online, allProfiles, waiting };
+}
+
+/** For a write, a print or an export: the router as it is now, and the sales brought up to date. */
+export async function readEvidence(target: RouterTarget): Promise<Evidence> {
+  const facts = await readRouterFacts(target.run);
+  // After the waiting logins, so that one which the router finishes meanwhile is seen as a sale.
+  const { salesCopy } = await copySales(target);
+  return evidenceOf(deviceRecords(target.storage, target.routerId, salesCopy.index), facts);
+}
+
+/** For a list: the router as it is now, and the sales that the device already holds. */
+export async function readListEvidence({ run, storage, routerId }: RouterTarget): Promise<Evidence> {
+  const [facts, { index }] = await Promise.all([readRouterFacts(run), openSalesCopy(storage, routerId)]);
+  return evidenceOf(deviceRecords(storage, routerId, index), facts);
+}

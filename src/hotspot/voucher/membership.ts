@@ -1,0 +1,27 @@
+import type { HotspotUser } from '@/routeros/menus/users';
+import { hasVoucherComment, batchOrigin, batchComment } from '../comment/origin';
+import type { DeviceRecords } from './evidence';
+import { confirmedCode } from './issued';
+
+type Named = Pick<HotspotUser, 'name' | 'comment'>;
+type Records = Pick<DeviceRecords, 'issued' | 'sales'>;
+
+export function isVoucher({ name, comment }: Named, { issued }: Records): boolean {
+  return confirmedCode(name, issued) !== undefined || hasVoucherComment(comment);
+}
+
+/** The batch that a comment names, or else the one in which this device made that name. */
+export function batchKeyNamed(name: string, comment: string, { issued }: Records): string | undefined {
+  const named = batchOrigin(comment)?.key;
+  const ours = named === undefined ? confirmedCode(name, issued) : undefined;
+  return ours ? batchComment(ours.batch.id) : named;
+}
+
+/** The comment that the user's batch was made with, whether by this app or by Mikhmon. */
+export function batchKeyOf({ name, comment }: Named, records: Records): string | undefined {
+  const key = batchKeyNamed(name, comment, records);
+  if (key !== undefined || !(comment === '' || hasVoucherComment(comment))) return key;
+  // Mikhmon's stamp replaces the comment, and then only the sales still name the batch.
+  const sold = records.sales.salesOf(name).findLast((sale) => batchOrigin(sale.comment));
+  return sold && batchOrigin(sold.comment)?.key;
+}

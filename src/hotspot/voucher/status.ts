@@ -1,0 +1,64 @@
+import type { Session } from '@/routeros/menus/sessions';
+import type { HotspotUser } from '@/routeros/menus/users';
+import type { WallTime } from '@/routeros/values/wall-time';
+import { renewalTag } from '../comment/origin';
+import { readStamp, startsValidity, hasCountedMark } from '../comment/stamp';
+import type { Sale } from '../sales/sale';
+import { waitingTag } from '../scripts/waiting-logins';
+import { isEnded } from './ending';
+import type { Evidence } from './evidence';
+import { saleOf } from './sale-of';
+import { wasSeenOnline } from './sightings';
+import { usageOf, isOutOfData, type Usage } from './usage';
+
+export interface VoucherStatus extends Usage {
+  /** Whether it is disabled is a separate matter: see the user. */
+  stage: 'unused' | 'in-use' | 'finished';
+  finishedBy: 'validity' | 'time' | 'data' | undefined;
+  online: boolean;
+  expiresAt: WallTime | undefined;
+  /** The sale that began its present validity. */
+  sale: Sale | undefined;
+  /** `overdue` is past its stamp and can still log in. */
+  problem: 'overdue' | 'never-stamped' | 'damaged-stamp' | 'unreadable' | undefined;
+}
+
+const OFFLINE: readonly Session[] = [];
+
+/** Where a voucher stands. Every list, verdict, ticket, print, export, backup and repair asks this. */
+export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherStatus {
+  const { name, comment } = user;
+  const sessions = evidence.sessionsByUser.get(name) ?? OFFLINE;
+  const usage = usageOf(user, sessions);
+  const online = sessions.length > 0;
+  const sale = saleOf(user, evidence.sales);
+  const stamp = readStamp(comment);
+  const expiresAt = typeof stamp === 'object' ? stamp.expiresAt : undefined;
+  const pastStamp = expiresAt !== undefined && evidence.now !== undefined && expiresAt <= evidence.now;
+
+  let finishedBy: VoucherStatus['finishedBy'];
+  if (isEnded(user) || pastStamp) finishedBy = 'validity';
+  else if (usage.timeLeft === 0) finishedBy = 'time';
+  else if (isOutOfData(usage)) finishedBy = 'data';
+
+  // A power cut can take the counters and the stamp, and leave a sale or a sighting as the only trace.
+  const loggedIn =
+    online || usage.timeUsed + usage.dataUsed > 0 || sale !== undefined || wasSeenOnline(user, evidence);
+  const expires = (evidence.terms.get(user.profile)?.validity ?? 0) > 0;
+  let problem: VoucherStatus['problem'];
+  if (user.unreadable) problem = 'unreadable';
+  else if (stamp === 'damaged') problem = 'damaged-stamp';
+  else if (pastStamp && usage.timeLeft !== 0 && !isOutOfData(usage) && !user.disabled) problem = 'overdue';
+  else if (loggedIn && expires && !isEnded(user) && startsValidity(comment)) problem = 'never-stamped';
+
+  const started =
+    loggedIn ||
+    stamp !== undefined ||
+    hasCountedMark(comment) ||
+    user.unreadable ||
+    // A renewed voucher has clean counters, but it is somebody's and never stock again.
+    renewalTag(comment) !== undefined ||
+    (evidence.waiting.size > 0 && waitingTag(user, evidence.waiting) !== undefined);
+  const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
+  return Object.assign(usage, { stage, finishedBy, online, expiresAt, sale, problem } as const);
+}

@@ -1,0 +1,26 @@
+import { QUIT } from '../api/sentences';
+import type { Endpoint } from '../endpoint';
+import { authority } from '../rest/carrier';
+import { clientHello } from '../tls/hello';
+import { converse, openSocket } from '../wire/socket';
+
+const PROBE_MS = 2000;
+
+/** Whether anything answers there. It attempts no login, so it leaks none and leaves no failure in the log. */
+export async function probeReachable(endpoint: Endpoint, signal?: AbortSignal): Promise<boolean> {
+  const { host, port } = endpoint;
+  try {
+    const socket = await openSocket({ host, port }, { timeoutMs: PROBE_MS, priority: 'poll', signal });
+    await converse(socket, knock(endpoint), PROBE_MS, (read) => read());
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+// A tunnel accepts connections even when the router behind it is down, so an open port is not enough.
+function knock(endpoint: Endpoint): Uint8Array {
+  if (endpoint.tls) return clientHello(endpoint.host);
+  if (endpoint.protocol === 'api') return QUIT;
+  return new TextEncoder().encode(`OPTIONS / HTTP/1.1\r\nHost: ${authority(endpoint)}\r\n\r\n`);
+}
