@@ -11,7 +11,7 @@ import { sightings } from './tables/sightings';
 import { sites } from './tables/sites';
 import { watches } from './tables/watches';
 
-/** Every table. One that is missing here is neither loaded nor backed up. */
+/** Every table, the routers first. One that is missing here is neither loaded nor backed up. */
 export const tables: readonly Table<unknown>[] = [
   routers,
   settings,
@@ -29,3 +29,7 @@ export const tables: readonly Table<unknown>[] = [
   scriptCopies,
   batches,
 ];
+
+export function tableNamed(name: string): Table<unknown> | undefined {
+  return tables.find((table) => table.name === name);
+}

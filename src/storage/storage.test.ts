@@ -30,6 +30,13 @@ test('every table is in the schema, under a name of its own', () => {
   expect(defined.map(({ name }) => name).sort()).toEqual(names.sort());
 });
 
+test('a table that is not loaded at launch says how it is restored', () => {
+  const unrestorable = tables.filter(
+    ({ onDemand, inBackups, mergeAll }) => onDemand && inBackups && !mergeAll,
+  );
+  expect(unrestorable).toEqual([]);
+});
+
 describe('a save', () => {
   test('is there at the next launch, with the format version', async () => {
     const storage = await launch();

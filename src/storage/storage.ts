@@ -2,7 +2,7 @@ import { createStore } from 'tinybase/store';
 import { pacer } from '@/lib/in-slices';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import type { Database, RecordChange, RecordKey, StoredRecord } from '@/platform/database/types';
-import { checkFormat, FORMAT_RECORD } from './format';
+import { FORMAT_RECORD, upgradeOf } from './format';
 import { tables } from './schema';
 import { orFail, StorageError } from './storage-error';
 import type { Place, Table } from './table';
@@ -30,11 +30,13 @@ export class Storage {
   /** There is no Storage to write through unless every record was read and understood. */
   static open(database: Database): Promise<Storage> {
     return orFail('read-failed', async () => {
-      await checkFormat(database);
+      const upgrade = await upgradeOf(database);
       const storage = new Storage(database);
       const atLaunch = tables.filter(({ onDemand }) => !onDemand);
       storage.show((await Promise.all(atLaunch.map(({ name }) => database.read(name)))).flat());
+      storage.show(upgrade);
       for (const table of atLaunch) storage.list(table).forEach((value) => table.check(value));
+      if (upgrade.length > 0) await orFail('write-failed', () => database.write(upgrade));
       return storage;
     });
   }

@@ -24,6 +24,7 @@ export const batchOf = (codes, fields = {}) => ({
   price: 5_000_000,
   sellingPrice: 0,
   validity: 86_400,
+  countsSales: fields.validity !== 0,
   seller: '',
   shape: { prefix: '', length: 6, characters: 'mixed' },
   codes: codes.map((code) => ({ state: 'confirmed', ...(code.name ? code : { name: code }) })),

@@ -78,6 +78,7 @@ test('each range has its totals, by plan, seller and batch, with what is handed 
       price: 6_500_000,
       sellingPrice: 0,
       validity: 60,
+      countsSales: true,
     };
     const shape = { prefix: '', length: 6, characters: 'mixed' };
     const batch = { id: 'b1', routerId, createdAt: 0, seller: 'Roof', ...terms, shape, codes, retired: [] };

@@ -2,13 +2,12 @@ import { groupBy } from '@/lib/group-by';
 import { inSlices } from '@/lib/in-slices';
 import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
-import { batches } from '@/storage/tables/batches';
+import { batches, mergeBatch } from '@/storage/tables/batches';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { sites } from '@/storage/tables/sites';
 import type { RouterTarget } from '../router-target';
 import { valuesIn } from './backup';
 import type { LatestState } from './latest-state';
-import { mergeBatch } from './merge-batch';
 import type { SavedUser } from './snapshot';
 import type { Source } from './source';
 

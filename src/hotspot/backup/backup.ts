@@ -18,7 +18,7 @@ export interface Backup {
   snapshots: Map<string, Snapshot>;
 }
 
-export function isOf<Value>(record: BackupRecord, table: Table<Value>): record is BackupRecord<Value> {
+function isOf<Value>(record: BackupRecord, table: Table<Value>): record is BackupRecord<Value> {
   return record.table === table;
 }
 

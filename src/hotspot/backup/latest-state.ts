@@ -1,5 +1,5 @@
 import { inSlices } from '@/lib/in-slices';
-import { batches, type Batch } from '@/storage/tables/batches';
+import { batches, mergeBatch, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
 import { batchComment } from '../comment/origin';
@@ -9,7 +9,6 @@ import { restoreBytes } from '../users/raw-bytes';
 import { wasSoldSince } from '../voucher/sale-of';
 import { valuesIn } from './backup';
 import { matchRouters } from './match-routers';
-import { mergeBatch } from './merge-batch';
 import type { SavedUser } from './snapshot';
 import type { Source } from './source';
 

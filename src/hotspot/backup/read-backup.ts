@@ -1,11 +1,9 @@
 import { type } from 'arktype';
-import { FORMAT_VERSION } from '@/storage/format';
-import { tables } from '@/storage/schema';
-import { batches } from '@/storage/tables/batches';
+import { FORMAT_VERSION, migrate } from '@/storage/format';
+import type { LooseRecord } from '@/storage/migrations/rewrite';
+import { tableNamed } from '@/storage/schema';
 import { routers } from '@/storage/tables/routers';
-import { sites } from '@/storage/tables/sites';
-import { readTypedHost } from '../input/typed-host';
-import { isOf, type Backup, type BackupRecord } from './backup';
+import type { Backup } from './backup';
 import { BackupError, orDamaged } from './backup-error';
 import { unseal, type OnProgress } from './envelope';
 import { savedPlan, savedUser } from './snapshot';
@@ -14,76 +12,75 @@ import { savedPlan, savedUser } from './snapshot';
 const phoneTime = type('0 <= number <= 8640000000000000');
 
 const recordLine = type({ table: 'string', routerId: 'string', id: 'string', value: 'unknown' });
-const usersLine = type({ routerId: 'string', users: savedUser.array() });
-const snapshotLine = type({
-  routerId: 'string',
-  takenAt: phoneTime,
-  'routerTime?': 'number',
-  plans: savedPlan.array(),
-});
+const usersPart = type({ users: savedUser.array() });
+const plansPart = type({ takenAt: phoneTime, 'routerTime?': 'number', plans: savedPlan.array() });
+const snapshotLine = type({ routerId: 'string' });
+
+/** Lines with no table are parts of a snapshot. Migrations know them by this name. */
+const SNAPSHOT = 'snapshot';
 
 function check(holds: boolean): asserts holds {
   if (!holds) throw new BackupError('damaged');
 }
 
-/** What the forms and the code that saves a record see to, beyond its shape. */
-function isSound(record: BackupRecord): boolean {
-  if (isOf(record, routers)) {
-    const { id, host } = record.value;
-    const typed = readTypedHost(host);
-    const plainHost = typeof typed === 'object' && typed.host === host;
-    return plainHost && id === record.routerId && record.id === '' && /^[\w-]+$/.test(id);
-  }
-  if (isOf(record, batches)) {
-    return record.value.id === record.id && record.value.routerId === record.routerId;
-  }
-  if (isOf(record, sites)) {
-    const { currency, logo } = record.value;
-    return /^([A-Z]{3})?$/i.test(currency) && (!logo || logo.startsWith('data:image/'));
-  }
-  return true;
+interface Reading {
+  format: number;
+  backup: Backup;
+  /** The routers met so far. A router's own record comes before all else of that router. */
+  owners: Set<string>;
 }
 
-function readFirstLine(line: unknown): Backup {
-  const { format } = type({ format: 'number' }).assert(line);
+function readFirstLine(line: unknown): Reading {
+  const { format } = type({ format: 'number.integer >= 1' }).assert(line);
   if (format > FORMAT_VERSION) throw new BackupError('newer');
-  return { madeAt: type({ madeAt: phoneTime }).assert(line).madeAt, records: [], snapshots: new Map() };
+  const { madeAt } = type({ madeAt: phoneTime }).assert(line);
+  return { format, backup: { madeAt, records: [], snapshots: new Map() }, owners: new Set() };
 }
 
-/** A router's own record comes before all else of that router. */
-function addLine(backup: Backup, owners: Set<string>, line: unknown): void {
-  if (recordLine.allows(line)) {
-    const table = tables.find(({ name }) => name === line.table);
-    if (!table) throw new BackupError('newer');
-    const record = { table, routerId: line.routerId, id: line.id, value: table.check(line.value) };
-    if (table === routers) owners.add(record.routerId);
-    check(isSound(record) && (record.routerId === '' || owners.has(record.routerId)));
-    backup.records.push(record);
-  } else if (usersLine.allows(line)) {
-    const snapshot = backup.snapshots.get(line.routerId);
+function addSnapshotPart({ backup, owners }: Reading, { routerId, value }: LooseRecord): void {
+  if (usersPart.allows(value)) {
+    const snapshot = backup.snapshots.get(routerId);
     check(snapshot !== undefined);
-    for (const user of line.users) snapshot.users.push(user);
+    for (const user of value.users) snapshot.users.push(user);
   } else {
-    const { routerId, takenAt, routerTime, plans } = snapshotLine.assert(line);
+    const { takenAt, routerTime, plans } = plansPart.assert(value);
     check(owners.has(routerId));
     backup.snapshots.set(routerId, { takenAt, routerTime, plans, users: [] });
   }
 }
 
-/** Resolves only for a file that is whole and understood. Any other gives a `BackupError`. */
+function addRecord({ backup, owners }: Reading, { table: name, value: loose, ...place }: LooseRecord): void {
+  const table = tableNamed(name);
+  if (!table) throw new BackupError('newer');
+  const value = table.check(loose);
+  if (table === routers) owners.add(place.routerId);
+  check(table.isSound(value, place) && (place.routerId === '' || owners.has(place.routerId)));
+  if (table.inBackups) backup.records.push({ ...place, table, value });
+}
+
+function addLine(reading: Reading, line: unknown): void {
+  const old = recordLine.allows(line)
+    ? line
+    : { table: SNAPSHOT, routerId: snapshotLine.assert(line).routerId, id: '', value: line };
+  for (const record of migrate(old, reading.format)) {
+    if (record.table === SNAPSHOT) addSnapshotPart(reading, record);
+    else addRecord(reading, record);
+  }
+}
+
+/** Resolves only for a file that is whole and understood, in today's format. Any other gives a `BackupError`. */
 export async function readBackup(
   file: Uint8Array,
   passphrase: string,
   onProgress?: OnProgress,
 ): Promise<Backup> {
-  let backup: Backup | undefined;
-  const owners = new Set<string>();
+  let reading: Reading | undefined;
   const onLine = (text: string): void =>
     orDamaged(() => {
-      if (backup) addLine(backup, owners, JSON.parse(text));
-      else backup = readFirstLine(JSON.parse(text));
+      if (reading) addLine(reading, JSON.parse(text));
+      else reading = readFirstLine(JSON.parse(text));
     });
   await unseal(file, passphrase, onLine, onProgress);
-  check(backup !== undefined);
-  return backup;
+  check(reading !== undefined);
+  return reading.backup;
 }

@@ -7,7 +7,7 @@ export async function handedOverUnused(salesIndex: SalesIndex, batches: readonly
   const waiting = new Map<string, Batch>();
   await inSlices(batches, (batch) => {
     // On a plan that counts no sales, nothing would ever take it off this figure.
-    if (!(batch.countsSales ?? batch.validity > 0)) return;
+    if (!batch.countsSales) return;
     for (const { name, handedOverAt, voidedAt } of batch.codes) {
       if (handedOverAt !== undefined && voidedAt === undefined) waiting.set(name, batch);
     }

@@ -1,4 +1,4 @@
-import { recordKey } from './sale';
+import { recordKey } from '@/storage/tables/sales';
 
 /** A record starts with its date, in either style, and its time lies within the second range. */
 const DATE_END = 11;

@@ -65,8 +65,3 @@ export function writeSale(sale: Omit<Sale, 'record'>): string {
     FIELD_SEPARATOR,
   );
 }
-
-/** Text in an old code page reads differently on each protocol, and must not make one sale two. */
-export function recordKey(record: string): string {
-  return record.includes(FIELD_SEPARATOR) ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
-}

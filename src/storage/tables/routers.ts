@@ -1,4 +1,6 @@
 import { type } from 'arktype';
+import ipaddr from 'ipaddr.js';
+import { randomId } from '@/platform/random';
 import { defineTable } from '../table';
 
 const router = type({
@@ -21,5 +23,14 @@ const router = type({
 
 export type SavedRouter = typeof router.infer;
 
+const isPlainHost = (host: string): boolean => /^[a-z\d.-]+$/.test(host) || ipaddr.IPv6.isValid(host);
+
 /** Each is kept under its own id as `routerId`. */
-export const routers = defineTable<SavedRouter>('routers', router);
+export const routers = defineTable<SavedRouter>('routers', router, {
+  forBackup: (saved) => ({ ...saved, passwordRef: '' }),
+  isSound: ({ id, host }, place) =>
+    isPlainHost(host) && /^[\w-]+$/.test(id) && id === place.routerId && place.id === '',
+  // A new reference, so that no file can point a saved password at another host.
+  merge: (here, backedUp) =>
+    here ?? { ...backedUp, passwordRef: `password.${randomId()}`, lastStatus: 'unknown' },
+});

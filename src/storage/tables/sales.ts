@@ -1,12 +1,47 @@
 import { type } from 'arktype';
-import { defineTable } from '../table';
+import { pacer } from '@/lib/in-slices';
+import type { RecordChange } from '@/platform/database/types';
+import { randomId } from '@/platform/random';
+import { defineTable, put, type Merging } from '../table';
 
 const page = type({ id: 'string', records: 'string[]' });
 
 /** Sales records by their names on the router. A record on two pages is still one sale. */
 export type SalesPage = typeof page.infer;
 
-export const salesPages = defineTable<SalesPage>('salesPages', page, { onDemand: true });
+/** Text in an old code page reads differently on each protocol, and must not make one sale two. */
+export function recordKey(record: string): string {
+  return record.includes('-|-') ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
+}
+
+/** Adds, on pages of their own, the sales that the device lacks. */
+async function mergeAll({ routerId, stored, backedUp }: Merging): Promise<RecordChange[]> {
+  const pause = pacer();
+  const keys = new Set<string>();
+  for (const { records } of await stored(salesPages)) {
+    for (const record of records) keys.add(recordKey(record));
+    await pause();
+  }
+
+  const keptBefore = keys.size;
+  const isNew = (record: string): boolean => keys.size < keys.add(recordKey(record)).size;
+  const changes: RecordChange[] = [];
+  for (const incoming of backedUp(salesPages)) {
+    const [id, records] = [randomId(), incoming.records.filter(isNew)];
+    if (records.length > 0) changes.push(put(salesPages, { routerId, id }, { id, records }));
+    await pause();
+  }
+  if (changes.length === 0) return [];
+
+  const [here] = await stored(salesMarks);
+  const phoneOnly = here
+    ? here.phoneOnly + keys.size - keptBefore
+    : (backedUp(salesMarks)[0]?.phoneOnly ?? 0);
+  // With no `seen`, the router's list is read whole at the next look.
+  return [...changes, put(salesMarks, { routerId }, { revision: randomId(), kept: keys.size, phoneOnly })];
+}
+
+export const salesPages = defineTable<SalesPage>('salesPages', page, { onDemand: true, mergeAll });
 
 const anchor = type({ id: 'string', name: 'string' });
 
@@ -28,7 +63,8 @@ const mark = type({
 
 export type SalesMark = typeof mark.infer;
 
-export const salesMarks = defineTable<SalesMark>('salesMarks', mark);
+/** A restore renews it along with the pages. */
+export const salesMarks = defineTable<SalesMark>('salesMarks', mark, { merge: (here) => here });
 
 /** The router's wall time minus the phone's Unix time, in seconds, for knowing its "today" while offline. */
 export const clockOffsets = defineTable<{ seconds: number }>('clockOffsets', type({ seconds: 'number' }));

@@ -30,4 +30,13 @@ export const DEFAULT_SETTINGS: Settings = {
   alertTopics: ['error'],
 };
 
-export const settings = defineTable<Settings>('settings', shape);
+/** A choice made on this phone stays. So does its lock, since it may have no PIN to open one with. */
+function merge(stored: Settings | undefined, backedUp: Settings): Settings {
+  const here = stored ?? DEFAULT_SETTINGS;
+  const chosen = Object.entries(here).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(DEFAULT_SETTINGS[name as keyof Settings]),
+  );
+  return { ...here, ...backedUp, ...Object.fromEntries(chosen), appLock: here.appLock };
+}
+
+export const settings = defineTable<Settings>('settings', shape, { merge });

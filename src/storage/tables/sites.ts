@@ -16,4 +16,7 @@ export type Site = typeof site.infer;
 
 export const DEFAULT_SITE: Site = { currency: '', hotspotName: '', loginAddress: '' };
 
-export const sites = defineTable<Site>('sites', site);
+export const sites = defineTable<Site>('sites', site, {
+  isSound: ({ currency, logo }) =>
+    /^([A-Z]{3})?$/i.test(currency) && (!logo || logo.startsWith('data:image/')),
+});

@@ -13,4 +13,5 @@ const watch = type({
 
 export type WatchState = typeof watch.infer;
 
-export const watches = defineTable<WatchState>('watches', watch);
+/** Watch needs each phone's own permission, and an old place in the log would raise old alerts. */
+export const watches = defineTable<WatchState>('watches', watch, { inBackups: false });
