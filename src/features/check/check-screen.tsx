@@ -22,13 +22,13 @@ const LONG_PAUSE_MS = 1200;
 
 export function CheckScreen(): ReactNode {
   const { t } = useTranslation(['check', 'common']);
-  const { userId } = useLocalSearchParams<{ userId?: string }>();
+  const { userId, fix } = useLocalSearchParams<{ userId?: string; fix?: string }>();
   const queries = useQueryClient();
   const allProfiles = useProfiles();
   const [text, setText] = useState('');
   const [entered, setEntered] = useState(false);
-  const [choice, setChoice] = useState<Choice | { id: string } | undefined>(
-    userId ? { id: userId } : undefined,
+  const [choice, setChoice] = useState<Choice | { id: string; fix?: string } | undefined>(
+    userId ? { id: userId, fix } : undefined,
   );
   const typed = useMemo(() => readTypedCode(text), [text]);
   const paused = useSettled(text, TYPING_PAUSE_MS) || entered;

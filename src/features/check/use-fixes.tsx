@@ -8,7 +8,6 @@ import type { Reading } from '@/hotspot/check/lookup';
 import { canAddTime } from '@/hotspot/check/top-up';
 import { startsValidity } from '@/hotspot/comment/stamp';
 import type { VoucherStatus } from '@/hotspot/voucher/status';
-import type { UserDetail } from '@/routeros/menus/users';
 import type { Action } from '@/ui/controls/button';
 import type { IconName } from '@/ui/controls/icon';
 import { useAction } from '@/ui/hooks/use-action';
@@ -18,6 +17,7 @@ import { TopUpSheet } from './top-up-sheet';
 import { useFix, type FixName } from './use-fix';
 
 const AT_ONCE = { free: freeFromDevice, enable, disable, disconnect: disconnectAll };
+const IN_SHEETS = ['addTime', 'addData', 'renew', 'changePlan'] as const;
 
 const ICONS: Record<FixName, IconName> = {
   addTime: 'clock-plus-outline',
@@ -37,15 +37,13 @@ interface Fixes {
   sheet: ReactNode;
 }
 
-export function useFixes({ user, sessions }: Reading, status: VoucherStatus): Fixes {
+export function useFixes({ user, sessions }: Reading, status: VoucherStatus, asked?: string): Fixes {
   const { t } = useTranslation('check');
   const { router } = useConnection();
   const { canWrite } = useAccess();
   const confirm = useConfirm();
   const fix = useFix();
   const focused = useIsFocused();
-  // A sheet keeps the user as it was when it opened, by which a second try knows that the first arrived.
-  const [open, setOpen] = useState<{ name: Exclude<FixName, keyof typeof AT_ONCE>; shown: UserDetail }>();
 
   const action = useAction(async (name: keyof typeof AT_ONCE) => {
     if (name === 'disable' || name === 'disconnect') {
@@ -67,6 +65,11 @@ export function useFixes({ user, sessions }: Reading, status: VoucherStatus): Fi
     enable: user.disabled,
     disable: !user.disabled,
   };
+  // A sheet keeps the user as it was when it opened, by which a second try knows that the first arrived.
+  const [open, setOpen] = useState(() => {
+    const name = IN_SHEETS.find((each) => each === asked && applies[each] && canWrite);
+    return name && { name, shown: user };
+  });
   const isAtOnce = (name: FixName): name is keyof typeof AT_ONCE => name in AT_ONCE;
   const offered = (Object.keys(applies) as FixName[])
     .filter((name) => applies[name])

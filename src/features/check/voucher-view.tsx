@@ -35,6 +35,8 @@ interface Props {
   reading: Reading;
   /** The customer's MAC address, when that is what was typed. */
   device?: string;
+  /** A fix whose sheet opens at once, where it applies. */
+  fix?: string;
 }
 
 export function VoucherView(props: Props): ReactNode {
@@ -42,7 +44,7 @@ export function VoucherView(props: Props): ReactNode {
   return evidence ? <JudgedVoucher {...props} evidence={evidence} /> : <Loading />;
 }
 
-function JudgedVoucher({ reading, device, evidence }: Props & { evidence: Evidence }): ReactNode {
+function JudgedVoucher({ reading, device, fix, evidence }: Props & { evidence: Evidence }): ReactNode {
   const { user, sessions } = reading;
   const { t } = useTranslation('check');
   const format = useFormat();
@@ -50,7 +52,7 @@ function JudgedVoucher({ reading, device, evidence }: Props & { evidence: Eviden
   const names = useDeviceNames({ enabled: user.macAddress !== '' || sessions.length > 0 });
   const status = statusOf(reading, evidence);
   const verdict = verdictOf(reading, evidence, device);
-  const { offered, error, sheet } = useFixes(reading, status);
+  const { offered, error, sheet } = useFixes(reading, status, fix);
 
   // The plan may be newer than the list of plans.
   const planMissing = verdict === 'profile-missing';
