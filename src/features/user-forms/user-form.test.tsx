@@ -127,7 +127,7 @@ test('short codes are called guessable, unless each has a password of its own', 
   const { router } = await openRouter('user/new?mode=batch');
   await fill({ Count: '200', 'Number of batches': '5', 'Code length': '4', Prefix: 'A' });
   await press('Digits');
-  await see('One guess in 10 would be a working code');
+  await see('One guess in 9 would be a working code');
   await toggle('Separate password');
   await seeNo(/One guess/);
   await fill({ Count: '3', Seller: 'kiosk' });

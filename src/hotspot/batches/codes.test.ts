@@ -35,7 +35,13 @@ test('a code that is taken is drawn again, five times at most', async () => {
   expect(await drawCodes(shape, 3, new Set(), takenAtFirst(5))).toBeUndefined();
 });
 
-test('1,000 codes of four digits fall to one guess in ten', () => {
-  expect(guessableOdds({ length: 4, characters: 'digits' }, 1000)).toBe(10);
+test('no code of digits starts with a zero, and every other digit can start one', async () => {
+  const codes = await drawCodes({ prefix: '', length: 6, characters: 'digits' }, 1000, new Set(), noneTaken);
+  expect([...new Set(codes.map((code) => code[0]))].sort().join('')).toBe('123456789');
+  expect(codes.filter((code) => !/^\d{6}$/.test(code))).toEqual([]);
+});
+
+test('1,000 codes of four digits fall to one guess in nine', () => {
+  expect(guessableOdds({ length: 4, characters: 'digits' }, 1000)).toBe(9);
   expect(guessableOdds({ length: 6, characters: 'mixed' }, 5000)).toBeUndefined();
 });

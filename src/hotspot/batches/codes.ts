@@ -28,6 +28,12 @@ export function randomText(alphabet: string, length: number): string {
   return text;
 }
 
+/** A router's script may read a name of digits as a number, and lose a zero at its start. */
+function randomCode(alphabet: string, length: number): string {
+  const code = randomText(alphabet, length);
+  return code.startsWith('0') ? randomCode(alphabet, length) : code;
+}
+
 /**
  * Codes that differ from each other, from `avoid`, and from the names that `findTaken` reports for each
  * round of candidates. Undefined when some code still clashes after its last try.
@@ -42,7 +48,7 @@ export async function drawCodes(
   for (let tries = 0; tries < TRIES_PER_CODE && codes.size < count; tries++) {
     const candidates = new Set<string>();
     await inSlices(Array.from({ length: count - codes.size }), () => {
-      const code = prefix + randomText(ALPHABETS[characters], length);
+      const code = prefix + randomCode(ALPHABETS[characters], length);
       if (!avoid.has(code) && !codes.has(code)) candidates.add(code);
     });
     for (const name of await findTaken([...candidates])) candidates.delete(name);
@@ -59,6 +65,7 @@ export function guessableOdds(
   { length, characters }: Omit<CodeShape, 'prefix'>,
   count: number,
 ): number | undefined {
-  const guesses = ALPHABETS[characters].length ** length / count;
+  const alphabet = ALPHABETS[characters];
+  const guesses = (alphabet.replace('0', '').length * alphabet.length ** (length - 1)) / count;
   return guesses < GUESSABLE_BELOW ? Math.max(1, Math.round(guesses)) : undefined;
 }

@@ -180,7 +180,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     addCards(site.router, 20);
     const odds = (await stockOf(site)).batches.map((batch) => [batch.seller, batchOdds(batch)]);
     expect(Object.fromEntries(odds)).toEqual({
-      short: 500,
+      short: 450,
       guarded: undefined,
       long: undefined,
       'kiosk 2/b%': 5,
