@@ -7,6 +7,7 @@ import { useRouterQuery } from '@/connection/use-router-query';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { isReadable, type Card } from '@/hotspot/printing/card';
 import { readChosenCards } from '@/hotspot/printing/chosen-cards';
+import type { UserRef } from '@/hotspot/users/change-users';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { Notice } from '@/ui/feedback/notice';
@@ -24,23 +25,23 @@ const NONE: Card[] = [];
 
 export function PrintScreen(): ReactNode {
   const job = usePrintJob();
-  if (job && 'userIds' in job) return <PrintUsers ids={job.userIds} />;
+  if (job && 'users' in job) return <PrintUsers chosen={job.users} />;
   return <PrintVouchers vouchers={job?.vouchers ?? NONE} />;
 }
 
-function PrintUsers({ ids }: { ids: readonly string[] }): ReactNode {
+function PrintUsers({ chosen }: { chosen: readonly UserRef[] }): ReactNode {
   const { t } = useTranslation('printing');
   const target = useRouterTarget();
   const [usedToo, setUsedToo] = useState(false);
   const query = useRouterQuery({
     key: ['vouchers-to-print', useId()],
-    read: (run) => readChosenCards({ ...target, run }, ids),
+    read: (run) => readChosenCards({ ...target, run }, chosen),
     freshSeconds: Infinity,
   });
   const found = query.data;
   const vouchers = useMemo(() => found?.filter(({ used }) => usedToo || !used), [found, usedToo]);
   if (found && vouchers) {
-    const [gone, used] = [ids.length - found.length, found.length - vouchers.length];
+    const [gone, used] = [chosen.length - found.length, found.length - vouchers.length];
     const notices = gone + used > 0 && (
       <>
         {gone > 0 && <Notice tone="warning" title={t('gone', { count: gone })} />}

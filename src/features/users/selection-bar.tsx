@@ -103,7 +103,7 @@ export function SelectionBar({
             {
               label: t('printing:print'),
               icon: 'printer',
-              onPress: () => print({ userIds: chosen.map(({ id }) => id) }),
+              onPress: () => print({ users: chosen }),
             },
             {
               label: t('export.csv'),

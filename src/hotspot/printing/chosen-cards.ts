@@ -1,6 +1,7 @@
 import { inSlices } from '@/lib/in-slices';
 import { userDetails } from '@/routeros/menus/users';
 import type { RouterTarget } from '../router-target';
+import type { UserRef } from '../users/change-users';
 import { findUsers } from '../users/find-users';
 import { readEvidence } from '../voucher/evidence';
 import { voucherStatus } from '../voucher/status';
@@ -11,16 +12,20 @@ export interface ChosenCard extends Card {
   used: boolean;
 }
 
-/** Lists leave passwords out, so these users are read again. Those that are gone are left out. */
-export async function readChosenCards(target: RouterTarget, ids: readonly string[]): Promise<ChosenCard[]> {
+/** Lists leave passwords out, so these users are read again. Those that are gone, or whose id is now another's, are left out. */
+export async function readChosenCards(
+  target: RouterTarget,
+  chosen: readonly UserRef[],
+): Promise<ChosenCard[]> {
+  const ids = chosen.map(({ id }) => id);
   const found = await findUsers(target.run, userDetails, 'id', ids);
   const evidence = await readEvidence(target);
   const planByName = new Map(evidence.allProfiles.map((plan) => [plan.name, plan]));
   const userById = new Map(found.map((user) => [user.id, user]));
   const vouchers: ChosenCard[] = [];
-  await inSlices(ids, (id) => {
+  await inSlices(chosen, ({ id, name }) => {
     const user = userById.get(id);
-    if (!user) return;
+    if (user?.name !== name) return;
     const used = voucherStatus(user, evidence).stage !== 'unused';
     vouchers.push({ ...userCard(user, planByName.get(user.profile)), used });
   });

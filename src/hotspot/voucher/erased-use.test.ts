@@ -11,8 +11,8 @@ const CODE = 'k7m3p2';
 async function site(terms, comment) {
   const { router, target } = await connectedSite();
   await savePlan(target, { fields: { name: 'Day' }, terms: { ...DAY_PLAN, ...terms } });
-  const ids = [addVoucher(router, CODE, { comment }), addVoucher(router, 'stock', { comment })];
-  const used = async () => (await readChosenCards(target, ids)).map((voucher) => voucher.used);
+  const chosen = [CODE, 'stock'].map((name) => ({ name, id: addVoucher(router, name, { comment }) }));
+  const used = async () => (await readChosenCards(target, chosen)).map((voucher) => voucher.used);
   const watch = async () => noteOnline(target.storage, 'r', await sessions.list(target.run));
   return { router, target, used, watch };
 }
@@ -44,5 +44,10 @@ test('a new user with the name of one that was seen online, and sold, is new', a
   router.customers.logout(CODE);
   router.remove(USERS, CODE);
   const id = addVoucher(router, CODE, { comment: '' });
-  expect(await readChosenCards(target, [id])).toMatchObject([{ used: false }]);
+  expect(await readChosenCards(target, [{ id, name: CODE }])).toMatchObject([{ used: false }]);
+});
+
+test("a chosen user whose id has passed to another is not printed with the other's code", async () => {
+  const { router, target } = await site({}, 'vc:b1');
+  expect(await readChosenCards(target, [{ id: router.find(USERS, 'stock')['.id'], name: CODE }])).toEqual([]);
 });

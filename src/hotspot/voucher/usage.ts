@@ -1,6 +1,7 @@
 import type { Session } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { isEnded } from './ending';
+import { DATA_LIMITS, type Limits } from './limits';
 
 /** What a user has used, its running sessions included, and what each limit leaves. Undefined is no limit. */
 export interface Usage {
@@ -20,11 +21,27 @@ export function amountLeft(limit: number, used: number): number | undefined {
   return limit > 0 ? Math.max(0, limit - used) : undefined;
 }
 
-/** Some routers may add a session to its user's totals as it runs. Its own time left then gives that away. */
-function isCounted({ uptime, timeLeft }: Session, user: HotspotUser): boolean {
+/** What counts against each data limit. */
+export function dataAgainst({
+  uploaded,
+  downloaded,
+}: Pick<Usage, 'uploaded' | 'downloaded'>): Omit<Limits, 'timeLimit'> {
+  return { dataLimit: uploaded + downloaded, uploadLimit: uploaded, downloadLimit: downloaded };
+}
+
+/** Some routers may add a session to its user's totals as it runs. What the session has left then gives that away. */
+function isCounted(session: Session, user: HotspotUser): boolean {
+  const { uptime, timeLeft } = session;
+  if (uptime === 0 || user.uptime < uptime / 2) return false;
   const leftByTotals = user.timeLimit - user.uptime;
-  if (timeLeft === undefined || leftByTotals <= 0 || uptime === 0 || user.uptime < uptime / 2) return false;
-  return Math.abs(leftByTotals - timeLeft) < uptime / 2;
+  if (timeLeft !== undefined && leftByTotals > 0 && Math.abs(leftByTotals - timeLeft) < uptime / 2)
+    return true;
+  const [inTotals, inSession] = [dataAgainst(user), dataAgainst(session)];
+  return DATA_LIMITS.some((limit) => {
+    const addedSinceLogin = inTotals[limit] - (user[limit] - session[limit]);
+    // Narrow, since a session that ended on another device adds to the totals too.
+    return session[limit] > 0 && Math.abs(addedSinceLogin - inSession[limit]) < inSession[limit] / 10;
+  });
 }
 
 export function usageOf(user: HotspotUser, sessions: readonly Session[]): Usage {

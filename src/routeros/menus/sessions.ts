@@ -14,6 +14,10 @@ export interface Session {
   timeLeft: number | undefined;
   uploaded: number;
   downloaded: number;
+  /** What each of its user's data limits had left at the login; 0 without that limit. */
+  dataLimit: number;
+  uploadLimit: number;
+  downloadLimit: number;
 }
 
 export const sessions = defineMenu(
@@ -27,6 +31,9 @@ export const sessions = defineMenu(
     'session-time-left?': 'string',
     'bytes-in?': 'string',
     'bytes-out?': 'string',
+    'limit-bytes-total?': 'string',
+    'limit-bytes-in?': 'string',
+    'limit-bytes-out?': 'string',
   }),
   (row): Session => ({
     id: row['.id'],
@@ -38,5 +45,8 @@ export const sessions = defineMenu(
     // The router counts from its own side.
     uploaded: readCount(row['bytes-in']),
     downloaded: readCount(row['bytes-out']),
+    dataLimit: readCount(row['limit-bytes-total']),
+    uploadLimit: readCount(row['limit-bytes-in']),
+    downloadLimit: readCount(row['limit-bytes-out']),
   }),
 );
