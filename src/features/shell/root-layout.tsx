@@ -3,9 +3,11 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { ToastHost } from '@/ui/feedback/toast-host';
 import { SettingsContext, useRecord } from '@/ui/hooks/stored';
+import { ClearOfSides } from '@/ui/layout/side-inset';
 import { ConfirmProvider } from '@/ui/overlays/confirm';
 import { ThemeProvider } from '@/ui/theme/theme-provider';
 import { LanguageProvider } from '@/ui/translations/language-provider';
@@ -22,9 +24,8 @@ export function RootLayout(): ReactNode {
   }, []);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <StorageGate>
-        <App />
-      </StorageGate>
+      {/* In a browser, the provider that expo-router brings always reports no insets. */}
+<SafeAreaProvider><StorageGate><App /></StorageGate></SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
@@ -35,11 +36,11 @@ function App(): ReactNode {
     <SettingsContext value={current}>
       <LanguageProvider choice={current.language}>
         <ThemeProvider choice={current.theme}>
-          <AppLock>
+          <ClearOfSides><AppLock>
             <ConfirmProvider>
               <Stack screenOptions={{ headerShown: false }} />
             </ConfirmProvider>
-          </AppLock>
+          </AppLock></ClearOfSides>
           <ToastHost />
         </ThemeProvider>
       </LanguageProvider>
