@@ -25,7 +25,11 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       {/* In a browser, the provider that expo-router brings always reports no insets. */}
-<SafeAreaProvider><StorageGate><App /></StorageGate></SafeAreaProvider>
+      <SafeAreaProvider>
+        <StorageGate>
+          <App />
+        </StorageGate>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
@@ -36,11 +40,13 @@ function App(): ReactNode {
     <SettingsContext value={current}>
       <LanguageProvider choice={current.language}>
         <ThemeProvider choice={current.theme}>
-          <ClearOfSides><AppLock>
-            <ConfirmProvider>
-              <Stack screenOptions={{ headerShown: false }} />
-            </ConfirmProvider>
-          </AppLock></ClearOfSides>
+          <ClearOfSides>
+            <AppLock>
+              <ConfirmProvider>
+                <Stack screenOptions={{ headerShown: false }} />
+              </ConfirmProvider>
+            </AppLock>
+          </ClearOfSides>
           <ToastHost />
         </ThemeProvider>
       </LanguageProvider>

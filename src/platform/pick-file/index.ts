@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { systemDialog } from '../system-dialog';
 import type { PickFile } from './types';
 
 export const pickFile: PickFile = async ({ maxBytes, mimeTypes = '*/*' }) => {
-  const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
+  const asset = (await systemDialog.show(() => getDocumentAsync({ type: mimeTypes }))).assets?.[0];
   if (!asset) return { kind: 'cancelled' };
   const { name } = asset;
   const file = new File(asset.uri);

@@ -1,14 +1,15 @@
-import { useContext, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, MostLabelZoom } from '../controls/button';
 import { Row, useWideWindow } from '../layout';
+import { useSideInset } from '../layout/side-inset';
 import { StaleContext, Text } from '../text';
 import { MOST_FRAME_ZOOM, outlined, space, themedStyles } from '../theme';
 import { useDirection } from '../theme/direction';
-import { CoveredContext } from './covered';
+import { Overlay } from './overlay';
 
 interface Props {
   title: string;
@@ -28,22 +29,15 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
   const styles = useStyles();
   const wide = useWideWindow();
   const insets = useSafeAreaInsets();
-  const covered = useContext(CoveredContext);
+  const paddingHorizontal = useSideInset();
   const place = wide
-    ? { marginVertical: space.xl }
+    ? { marginTop: insets.top + space.xl, marginBottom: insets.bottom + space.xl }
     : [styles.docked, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }];
   return (
-    <Modal
-      transparent
-      visible={!covered}
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose?.()}
-    >
+    <Overlay label={title} onEscape={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, wide && styles.centred, { direction }]}
+        style={[styles.backdrop, wide && styles.centred, { direction, paddingHorizontal }]}
       >
         <StaleContext value={false}>
           <View accessibilityViewIsModal style={[styles.sheet, place]}>
@@ -73,7 +67,7 @@ export function Sheet({ title, onClose, footer, flush, children }: Props): React
           onPress={onClose}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
