@@ -26,6 +26,8 @@ Router
   --password TEXT     (${SAMPLE_LOGIN.password})
   --policies LIST     such as read,api,rest-api (all)
   --device-mode M     advanced, home or basic
+  --flagged           it has found signs of a break-in
+  --no-hotspot-package
   --bare              a minimal server: plain REST on the basic menus
   --quirk NAME=VALUE  an unconfirmed behaviour; may be repeated
   --other-quirks      every unconfirmed behaviour the other way
@@ -67,6 +69,7 @@ const SWITCH = { type: 'boolean' } as const;
 const FLAGS = {
   ...{ port: TEXT, 'https-port': TEXT, 'api-port': TEXT, 'api-tls-port': TEXT, 'hotspot-port': TEXT },
   ...{ version: TEXT, username: TEXT, password: TEXT, policies: TEXT, 'device-mode': TEXT, bare: SWITCH },
+  ...{ flagged: SWITCH, 'no-hotspot-package': SWITCH },
   ...{ quirk: REPEATED, 'other-quirks': SWITCH, 'list-quirks': SWITCH },
   ...{ site: TEXT, users: TEXT, sessions: TEXT, records: TEXT, seed: TEXT, now: TEXT, still: SWITCH },
   ...{ certificate: TEXT, front: TEXT, link: TEXT, cost: TEXT, help: { ...SWITCH, short: 'h' } },
@@ -109,6 +112,8 @@ export function parseCommandLine(args: string[]): SimulatorOptions | string {
       { name: username, password, policies: values.policies?.split(',').map((policy) => policy.trim()) },
     ],
     deviceMode: choice('device-mode', values['device-mode'], ['advanced', 'home', 'basic'] as const),
+    flagged: values.flagged,
+    hotspotPackage: !values['no-hotspot-package'],
     bare: values.bare,
     quirks: {
       ...(values['other-quirks'] && OTHER_QUIRKS),

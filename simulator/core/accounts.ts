@@ -3,6 +3,7 @@ import { writeLog } from './log';
 import type { Caller, Machine } from './machine';
 import type { AccountOptions } from './options';
 import type { Row } from './table';
+import { notEnoughPermissions } from './trap';
 
 export const SCRIPT_POLICIES = 'ftp,reboot,read,write,policy,test,password,sniff,sensitive,romon'.split(',');
 export const POLICIES = [...SCRIPT_POLICIES, 'local', 'telnet', 'ssh', 'winbox', 'web', 'api', 'rest-api'];
@@ -10,6 +11,10 @@ const REST_LOGIN_SECONDS = 600;
 
 export const granted = (list = ''): Set<string> =>
   new Set(list.split(',').filter((policy) => policy && !policy.startsWith('!')));
+
+export function requirePolicy(caller: Caller, policy: string | undefined): void {
+  if (policy && !caller.policies.has(policy)) throw notEnoughPermissions();
+}
 
 /** A group as routers print it: what is granted, then what is not. */
 export function policyList(policies: Iterable<string>): string {

@@ -1,12 +1,15 @@
+import { requirePolicy } from './accounts';
 import type { Reply, Request } from './journal';
 import type { Caller, Machine } from './machine';
 import type { Menu } from './menu';
+import { printToFile } from './menus/files';
+import { checkPackage } from './menus/packages';
 import { compileQuery } from './query';
 import { addRow, menuAt, readRecord, removeRow, rowAt, setRow, viewer } from './rows';
 import type { Row } from './table';
-import { noSuchCommand, notEnoughPermissions, Trap } from './trap';
+import { noSuchCommand, Trap } from './trap';
 
-const PRINT_PARAMETERS = ['count-only', 'detail', 'without-paging', 'stats', 'follow', 'follow-only'];
+const PRINT_PARAMETERS = ['count-only', 'detail', 'without-paging', 'stats', 'follow', 'follow-only', 'file'];
 
 function verbsOf(menu: Menu): readonly string[] {
   if (menu.verbs || !menu.fields) return menu.verbs ?? [];
@@ -18,10 +21,6 @@ export function hasVerb(menu: Menu, verb: string): boolean {
   return verb === 'print' || verbsOf(menu).includes(verb) || Object.hasOwn(menu.commands ?? {}, verb);
 }
 
-export function requirePolicy(caller: Caller, policy: string | undefined): void {
-  if (policy && !caller.policies.has(policy)) throw notEnoughPermissions();
-}
-
 function allowOnly(args: Readonly<Row>, parameters: readonly string[]): void {
   const unknown = Object.keys(args).find((name) => !parameters.includes(name));
   if (unknown !== undefined) throw new Trap(`unknown parameter ${unknown}`);
@@ -30,6 +29,10 @@ function allowOnly(args: Readonly<Row>, parameters: readonly string[]): void {
 function print(machine: Machine, { menu, args = {}, query = [] }: Request, caller: Caller): Reply {
   requirePolicy(caller, 'read');
   allowOnly(args, PRINT_PARAMETERS);
+  if (args.file !== undefined) {
+    printToFile(machine, args.file, caller);
+    return { rows: [] };
+  }
   const record = readRecord(machine, menu);
   if (record) return { rows: [record] };
   const { candidates, matches } = compileQuery(query, machine.quirks.logIdComparison === 'numbers');
@@ -39,10 +42,18 @@ function print(machine: Machine, { menu, args = {}, query = [] }: Request, calle
   return 'count-only' in args ? { rows: [], ret: String(rows.length) } : { rows };
 }
 
+function add(machine: Machine, menu: string, args: Readonly<Row>, caller: Caller): Reply {
+  const { 'place-before': place, ...values } = args;
+  const next = place !== undefined && menuAt(machine, menu).ordered ? rowAt(machine, menu, place) : undefined;
+  const row = addRow(machine, menu, next ? values : args, caller);
+  if (next) machine.table(menu).moveBefore(row, next);
+  return { rows: [], ret: row['.id'] };
+}
+
 function edit(machine: Machine, { menu, verb, args = {} }: Request, caller: Caller): Reply | undefined {
   requirePolicy(caller, 'write');
   requirePolicy(caller, menuAt(machine, menu).policy);
-  if (verb === 'add') return { rows: [], ret: addRow(machine, menu, args, caller)['.id'] };
+  if (verb === 'add') return add(machine, menu, args, caller);
   if (menuAt(machine, menu).record) return void setRow(machine, menu, machine.settings(menu), args, caller);
 
   const { '.id': id, numbers, ...values } = args;
@@ -69,6 +80,7 @@ export function project(row: Row, proplist: readonly string[] | undefined): Row 
 function dispatch(machine: Machine, request: Request, caller: Caller): Reply | undefined {
   const { verb, args = {} } = request;
   const menu = menuAt(machine, request.menu);
+  checkPackage(machine, request.menu);
   if (!hasVerb(menu, verb)) throw noSuchCommand();
   const command = menu.commands?.[verb];
   if (!command) return (verb === 'print' ? print : edit)(machine, request, caller);

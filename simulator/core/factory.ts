@@ -1,8 +1,10 @@
 import { POLICIES, policyList, saveAccount } from './accounts';
 import type { Machine } from './machine';
+import { staysDisabled } from './menus/hotspot-servers';
 import { UNUSED } from './menus/hotspot-users';
+import { listHotspotPackage } from './menus/packages';
 import { SAMPLE_LOGIN } from './options';
-import { LOG, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import { LOG, PACKAGES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
 import type { Changes } from './table';
 
 /** Empties every menu, then sets up what a router has after the hotspot wizard: no plans and no users. */
@@ -21,11 +23,14 @@ export function resetToFactory(machine: Machine): void {
   add('/user/group', { name: 'read', policy: without('ftp', 'write', 'policy') });
   add('/user/group', { name: 'write', policy: without('ftp', 'policy') });
   add('/user/group', { name: 'full', policy: without() });
-  const { accounts, policies, deviceMode = 'advanced' } = machine.options;
+  const { accounts, policies } = machine.options;
   for (const account of accounts ?? [
     { name: SAMPLE_LOGIN.username, password: SAMPLE_LOGIN.password, policies },
   ])
     saveAccount(machine, account);
+
+  add(PACKAGES, { name: 'routeros', version: machine.version, disabled: 'false' });
+  if (!machine.atLeast(7, 0)) listHotspotPackage(machine);
 
   const interfaces = { ether1: 'ether', ether2: 'ether', wlan1: 'wlan', bridge: 'bridge' };
   for (const [name, type] of Object.entries(interfaces))
@@ -51,7 +56,7 @@ export function resetToFactory(machine: Machine): void {
     interface: 'bridge',
     'address-pool': 'hs-pool',
     profile: 'hsprof1',
-    disabled: String(deviceMode !== 'advanced'),
+    disabled: String(staysDisabled(machine)),
   });
   add(PROFILES, { '.id': '*0', name: 'default', default: 'true' });
   add(USERS, {

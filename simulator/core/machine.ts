@@ -1,3 +1,4 @@
+import type { ModeChoices } from './device-mode';
 import { Journal, type Via } from './journal';
 import type { Menu } from './menu';
 import { CURRENT_VERSION, type MachineOptions } from './options';
@@ -36,6 +37,7 @@ export class Machine {
   readonly sessions = new Map<string, Session>();
   readonly cookieExpiry = new Map<StoredRow, number>();
   readonly restLogins = new Map<string, { caller: Caller; account: string; until: number }>();
+  readonly modeChoices: ModeChoices = { chosen: {} };
   readonly rebootWatchers = new Set<() => void>();
   readonly gmtOffset: number;
 

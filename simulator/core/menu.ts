@@ -15,6 +15,8 @@ export interface Menu {
   defaults?: Row;
   /** Beside `print`. When left out: every editing verb if the menu has fields, otherwise none. */
   verbs?: readonly string[];
+  /** Its rows have an order, and `add` takes `place-before`. */
+  ordered?: true;
   /** The policy needed to change rows, beside `write`. */
   policy?: string;
   /** The refusal for a repeated name. */

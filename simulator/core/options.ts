@@ -24,6 +24,10 @@ export interface MachineOptions {
   /** A minimal server: it has only plain REST on the basic menus, and ignores query strings. */
   bare?: boolean;
   deviceMode?: 'advanced' | 'home' | 'basic';
+  /** It has found signs of a break-in, and takes no new scheduler entry. */
+  flagged?: boolean;
+  /** False for a board whose hotspot package is missing or switched off. */
+  hotspotPackage?: boolean;
   quirks?: Partial<Quirks>;
   seed?: number;
   /** The router's wall time at the start, such as `2027-01-07 14:05:09`. The computer's when left out. */

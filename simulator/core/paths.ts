@@ -9,4 +9,6 @@ export const SERVER_PROFILES = '/ip/hotspot/profile';
 export const LEASES = '/ip/dhcp-server/lease';
 export const SCRIPTS = '/system/script';
 export const SCHEDULER = '/system/scheduler';
+export const PACKAGES = '/system/package';
+export const FILES = '/file';
 export const LOG = '/log';

@@ -161,6 +161,43 @@ const PROBES = {
     (router) => outcome(router, '/system/device-mode', 'print'),
     { version: '7.9' },
   ],
+  blockedServer: [
+    ['true false', 'false true'],
+    (router) => router.rows(SERVERS).map(({ disabled, invalid }) => `${disabled} ${invalid}`)[0],
+    { deviceMode: 'basic' },
+  ],
+  missingPackage: [
+    ['no such command or directory (hotspot)', 'failure: package is not installed'],
+    (router) => outcome(router, USERS, 'print'),
+    { hotspotPackage: false },
+  ],
+  oldIpv6: [
+    ['no such command or directory (ipv6)', 'done'],
+    (router) => outcome(router, '/ipv6/address', 'print'),
+    { version: '6.49' },
+  ],
+  largeOldFile: [
+    [undefined, '4095', '5000'],
+    (router) =>
+      outcome(router, '/file', 'add', { name: 'a.txt', contents: 'x'.repeat(5000) }) &&
+      router.find('/file', 'a.txt')?.size,
+    { version: '7.12' },
+  ],
+  fileWithoutFtp: [
+    ['not enough permissions (9)', 'done'],
+    (router) => outcome(router, '/file', 'add', { name: 'a.txt' }, 'admin'),
+    { policies: NO_POLICY_RIGHT },
+  ],
+  fileOnTakenName: [
+    ['old', 'new'],
+    (router) => {
+      for (const contents of ['old', 'new']) outcome(router, '/file', 'add', { name: 'a.txt', contents });
+      return router
+        .rows('/file')
+        .map(({ contents }) => contents)
+        .join();
+    },
+  ],
   hookRights: [
     ['*sys', 'jan2027'],
     (router) => {

@@ -3,6 +3,7 @@ import { callerOf, POLICIES, saveAccount } from './accounts';
 import { Clock } from './clock';
 import { execute } from './commands';
 import { Customers } from './customers';
+import { confirmModeUpdate } from './device-mode';
 import { resetToFactory } from './factory';
 import type { Journal, Reply, Request } from './journal';
 import { writeLog } from './log';
@@ -110,7 +111,9 @@ export class Router {
     restart(this.machine, true, options);
   }
 
+  /** It also confirms an update of the device mode, as the reset button would. */
   powerCut(options?: BootOptions): void {
+    confirmModeUpdate(this.machine);
     restart(this.machine, false, options);
   }
 

@@ -1,6 +1,6 @@
 import { runScript, ScriptError, type ScriptHost, type ScriptResult } from '../scripting';
-import { SCRIPT_POLICIES } from './accounts';
-import { execute, requirePolicy } from './commands';
+import { requirePolicy, SCRIPT_POLICIES } from './accounts';
+import { execute } from './commands';
 import { writeLog } from './log';
 import type { Caller, Machine } from './machine';
 import { readRecord, rowAt, viewer } from './rows';
@@ -31,7 +31,13 @@ function hostFor(machine: Machine, caller: Caller): ScriptHost {
   return {
     properties(path) {
       const menu = machine.menus.get(path);
-      return menu && [...Object.keys(menu.fields ?? {}), ...(menu.readOnly ?? [])];
+      return (
+        menu && [
+          ...Object.keys(menu.fields ?? {}),
+          ...(menu.readOnly ?? []),
+          ...(menu.ordered ? ['place-before'] : []),
+        ]
+      );
     },
     rows: (menu) =>
       read(() => {

@@ -64,6 +64,13 @@ export class Table {
     this.watchers.forEach((watcher) => watcher(row, true));
   }
 
+  moveBefore(row: StoredRow, next: StoredRow): void {
+    const others = this.all().filter((other) => other !== row);
+    others.splice(others.indexOf(next), 0, row);
+    this.byId.clear();
+    for (const each of others) this.byId.set(each['.id'], each);
+  }
+
   clear(): void {
     this.byId.clear();
     this.byKey.clear();

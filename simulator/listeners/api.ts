@@ -1,5 +1,5 @@
-import { logOut } from '../core/accounts';
-import { project, requirePolicy } from '../core/commands';
+import { logOut, requirePolicy } from '../core/accounts';
+import { project } from '../core/commands';
 import type { Request } from '../core/journal';
 import type { Caller } from '../core/machine';
 import { viewer } from '../core/rows';

@@ -1,3 +1,4 @@
+import { deviceModeOf } from '../core/device-mode';
 import { PROFILES, SCHEDULER } from '../core/paths';
 import type { Router } from '../core/router';
 import { isoDate, namedDate, timeOfDay, toSeconds } from '../core/time';
@@ -27,14 +28,15 @@ export const stampIn = (style: DateStyle, wall: number): string =>
 
 export function addPlan(router: Router, plan: Plan, monitorReads: DateStyle): void {
   const { name, rateLimit, devices = 1 } = plan;
-  const { random, options } = router.machine;
+  const { random } = router.machine;
+  const { scheduler, flagged } = deviceModeOf(router.machine);
   router.add(PROFILES, {
     name,
     'rate-limit': rateLimit,
     'shared-users': String(devices),
     'on-login': onLogin(plan),
   });
-  if (options.deviceMode === 'home') return;
+  if (scheduler === 'false' || flagged === 'true') return;
   router.add(SCHEDULER, {
     name,
     comment: `Monitor Profile ${name}`,

@@ -1,3 +1,4 @@
+import { logHotspot } from '../core/log';
 import { PROFILES, USERS } from '../core/paths';
 import type { Router } from '../core/router';
 import { putOnline } from './online';
@@ -20,7 +21,13 @@ export function seedSmallSite(router: Router): void {
   putOnline(router, 'B482913', { ...device, seconds: 750, upload: 1_048_576, download: 20_971_520 });
 
   router.log('system,info', 'router rebooted');
-  router.log('hotspot,info,debug', 'B771204 (10.5.50.3): logged out: session timeout');
+  logHotspot(
+    router.machine,
+    'B771204',
+    '10.5.50.3',
+    'logged out: session timeout',
+    router.quirks.logoutAccountTopic,
+  );
   router.log('system,error,critical', 'login failure for user root from 203.0.113.7 via ssh');
   router.log('dhcp,warning', 'dhcp1 offering lease 10.5.50.4 for 02:00:00:00:00:31 without success');
   router.log('hotspot,info,debug', 'B000000 (10.5.50.4): login failed: invalid username or password');

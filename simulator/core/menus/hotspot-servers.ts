@@ -1,6 +1,12 @@
+import { modeAllows } from '../device-mode';
 import * as field from '../fields';
+import type { Machine } from '../machine';
 import type { Menu } from '../menu';
 import { SERVER_PROFILES, SERVERS } from '../paths';
+
+/** Otherwise a server that the device mode blocks is shown as invalid, and starts once it is allowed. */
+export const staysDisabled = (machine: Machine): boolean =>
+  !modeAllows(machine, 'hotspot') && machine.quirks.blockedServer === 'disabled';
 
 export const hotspotServerMenus: Record<string, Menu> = {
   [SERVERS]: {
@@ -29,9 +35,11 @@ export const hotspotServerMenus: Record<string, Menu> = {
       invalid: 'false',
       disabled: 'false',
     },
-    beforeSave({ options: { deviceMode = 'advanced' } }, changes) {
-      if (deviceMode !== 'advanced') changes.disabled = 'true';
+    beforeSave(machine, changes) {
+      if (staysDisabled(machine)) changes.disabled = 'true';
     },
+    view: (machine, row) =>
+      modeAllows(machine, 'hotspot') || row.disabled === 'true' ? row : { ...row, invalid: 'true' },
   },
   [SERVER_PROFILES]: {
     noun: 'hotspot server profile',

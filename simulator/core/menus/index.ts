@@ -2,10 +2,14 @@ import type { Machine } from '../machine';
 import type { Menu } from '../menu';
 import { accountMenus } from './accounts';
 import { clockMenus } from './clock';
+import { deviceModeMenus } from './device-mode';
+import { fileMenus } from './files';
+import { firewallMenus } from './firewall';
 import { hotspotDeviceMenus } from './hotspot-devices';
 import { hotspotServerMenus } from './hotspot-servers';
 import { hotspotUserMenus } from './hotspot-users';
 import { networkMenus } from './network';
+import { packageMenus } from './packages';
 import { scriptMenus } from './scripts';
 import { systemMenus } from './system';
 import { walledGardenMenus } from './walled-garden';
@@ -18,7 +22,11 @@ export function menusOf(machine: Machine): Record<string, Menu> {
     ...hotspotServerMenus,
     ...walledGardenMenus,
     ...networkMenus,
+    ...firewallMenus(machine),
     ...accountMenus,
+    ...deviceModeMenus(machine),
+    ...packageMenus(machine),
+    ...fileMenus(machine),
     ...systemMenus(machine),
     ...clockMenus(machine),
     ...scriptMenus(machine),

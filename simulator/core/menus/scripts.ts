@@ -1,5 +1,5 @@
-import { granted, SCRIPT_POLICIES } from '../accounts';
-import { requirePolicy } from '../commands';
+import { granted, requirePolicy, SCRIPT_POLICIES } from '../accounts';
+import { checkSchedulerSave } from '../device-mode';
 import * as field from '../fields';
 import type { Caller, Machine } from '../machine';
 import type { Command, Field, Menu } from '../menu';
@@ -106,7 +106,7 @@ const scheduler: Menu = {
     return wait < Infinity ? { ...row, 'next-run': machine.dateTime(machine.wall + wait) } : row;
   },
   beforeSave(machine, changes, row, caller) {
-    if (machine.options.deviceMode === 'home') throw new Trap('failure: not allowed by device-mode');
+    checkSchedulerSave(machine, !row || changes.disabled === 'false');
     if (machine.quirks.schedulerWithoutPolicyRight === 'refused') requirePolicy(caller, 'policy');
     checkPolicies(changes, row, caller);
     if (row) return;

@@ -5,23 +5,8 @@ import type { Machine } from '../machine';
 import type { Command, Menu } from '../menu';
 import { LOG } from '../paths';
 import { restart } from '../power';
-import type { Row } from '../table';
+import { installScheduledPackages } from './packages';
 import { resourceMenu } from './resource';
-
-function deviceMode(machine: Machine): Record<string, Menu> {
-  const { deviceMode: mode = 'advanced' } = machine.options;
-  const full = machine.atLeast(7, 17);
-  if (!full && machine.quirks.oldDeviceMode === 'no-menu') return {};
-  const features = {
-    scheduler: String(mode !== 'home'),
-    hotspot: String(mode === 'advanced'),
-    fetch: 'true',
-  };
-  const shown: Row = full
-    ? { mode, ...features }
-    : { mode: mode === 'advanced' ? 'enterprise' : mode, container: 'false' };
-  return { '/system/device-mode': { readOnly: Object.keys(shown), record: () => shown } };
-}
 
 const logCommand = (level: string): Command => ({
   policy: 'write',
@@ -29,12 +14,22 @@ const logCommand = (level: string): Command => ({
   run: (machine, { args }) => void writeLog(machine, `script,${level}`, args.message ?? ''),
 });
 
+const reboot: Command = {
+  policy: 'reboot',
+  parameters: [],
+  run(machine) {
+    // Later versions install only through `apply-changes`.
+    if (!machine.atLeast(7, 18)) installScheduledPackages(machine);
+    return void restart(machine, true);
+  },
+};
+
 export function systemMenus(machine: Machine): Record<string, Menu> {
   const flatHealth =
     machine.quirks.health === 'flat' || (machine.quirks.health === 'rows' && !machine.atLeast(7, 0));
   return {
     '/system': {
-      commands: { reboot: { policy: 'reboot', parameters: [], run: () => void restart(machine, true) } },
+      commands: { reboot },
     },
     '/system/resource': resourceMenu(machine),
     '/system/identity': {
@@ -60,7 +55,6 @@ export function systemMenus(machine: Machine): Record<string, Menu> {
       },
       defaults: { action: 'memory', prefix: '', invalid: 'false', disabled: 'false' },
     },
-    ...deviceMode(machine),
     [LOG]: {
       readOnly: ['time', 'topics', 'message', 'buffer', 'extra-info'],
       commands: Object.fromEntries(LOG_LEVELS.map((level) => [level, logCommand(level)])),
