@@ -14,7 +14,7 @@ export interface AppServer {
 }
 
 function explainListenError(error: NodeJS.ErrnoException, port: number): Error {
-  const advice = 'choose another with --port N.';
+  const advice = 'choose another with --port N. The browser keeps the data of each port apart.';
   if (error.code === 'EACCES') return new Error(`This account may not listen on port ${port}; ${advice}`);
   if (error.code !== 'EADDRINUSE') return error;
   return new Error(

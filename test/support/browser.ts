@@ -42,12 +42,14 @@ export async function startBrowserApp(webRoot = join(__dirname, '../../dist/web'
   return {
     url: server.url,
     async open({ path = '/', ...options } = {}) {
-      const page = await browser.newPage({
+      const context = await browser.newContext({
         viewport: { width: 360, height: 740 },
         colorScheme: 'light',
         locale: 'en-US',
         ...options,
       });
+      const page = await context.newPage();
+      page.on('close', () => void context.close().catch(() => undefined));
       const visit = watch(page, server.url);
       await page.goto(new URL(path, server.url).href);
       return visit;

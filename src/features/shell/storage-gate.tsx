@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDatabase } from '@/platform/database';
 import { removeLeftovers } from '@/storage/clear-all-data';
@@ -10,8 +10,10 @@ import { GateScreen } from '@/ui/screen/gate-screen';
 import { ThemeProvider } from '@/ui/theme/theme-provider';
 import { LanguageProvider } from '@/ui/translations/language-provider';
 
-async function launch(): Promise<Storage> {
-  const storage = await Storage.open(await orFail('read-failed', openDatabase));
+type Outcome = { storage: Storage } | { error: unknown } | { takenOver: true };
+
+async function launch(onTakenOver: () => void): Promise<Storage> {
+  const storage = await Storage.open(await orFail('read-failed', () => openDatabase(onTakenOver)));
   // If this fails, the next launch tries again.
   removeLeftovers(storage).catch(() => undefined);
   return storage;
@@ -19,33 +21,46 @@ async function launch(): Promise<Storage> {
 
 /** The app starts only on a clean read, so that a failed one can overwrite nothing. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
-  const [outcome, setOutcome] = useState<{ storage: Storage } | { error: unknown }>();
-  const open = useCallback(() => {
-    launch().then(
-      (storage) => setOutcome({ storage }),
-      (error: unknown) => setOutcome({ error }),
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    let over = false;
+    const show = (next: Outcome): void => {
+      if (!over) setOutcome(next);
+      over ||= 'takenOver' in next;
+    };
+    launch(() => show({ takenOver: true })).then(
+      (storage) => show({ storage }),
+      (error: unknown) => show({ error }),
     );
-  }, []);
-  useEffect(open, [open]);
+    return () => void (over = true);
+  }, [attempt]);
 
   if (!outcome) return null;
   if ('storage' in outcome) return <StorageContext value={outcome.storage}>{children}</StorageContext>;
   return (
     <LanguageProvider choice="system">
       <ThemeProvider choice="system">
-        <Unreadable error={outcome.error} onRetry={open} />
+        <Closed outcome={outcome} onOpen={() => setAttempt(attempt + 1)} />
       </ThemeProvider>
     </LanguageProvider>
   );
 }
 
-function Unreadable({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+function Closed({ outcome, onOpen }: { outcome: Outcome; onOpen: () => void }): ReactNode {
   const { t } = useTranslation();
-  return (
+  return 'error' in outcome ? (
     <GateScreen
       icon="database-alert-outline"
-      {...errorText(error)}
-      action={{ label: t('retry'), onPress: onRetry }}
+      {...errorText(outcome.error)}
+      action={{ label: t('retry'), onPress: onOpen }}
+    />
+  ) : (
+    <GateScreen
+      icon="tab"
+      title={t('otherTab.title')}
+      text={t('otherTab.text')}
+      action={{ label: t('otherTab.use'), onPress: onOpen }}
     />
   );
 }

@@ -81,3 +81,27 @@ describe.each(LASTING)('%s across launches', (_, open) => {
     expect(await (await open()).read('t')).toEqual([record('t', 'r', 'a', 'old')]);
   });
 });
+
+describe('two tabs on one IndexedDB', () => {
+  test('the older one is told, and can change nothing', async () => {
+    let told;
+    const takenOver = new Promise((resolve) => (told = resolve));
+    const older = await openIndexed(told);
+    await older.write([record('t', 'r', 'a', 'older')]);
+    const newer = await openIndexed();
+
+    await expect(older.write([record('t', 'r', 'a', 'stale')])).rejects.toThrow();
+    await expect(older.removeRouter('r')).rejects.toThrow();
+    await expect(older.clear()).rejects.toThrow();
+    await takenOver;
+    expect(await newer.read('t')).toEqual([record('t', 'r', 'a', 'older')]);
+  });
+
+  test('clearing everything leaves the database with the tab that has it', async () => {
+    const [older, newer] = [await openIndexed(), await openIndexed()];
+    await newer.clear();
+    await newer.write([record('t', 'r', 'a')]);
+    await expect(older.write([record('t', 'r', 'b')])).rejects.toThrow();
+    expect(await newer.read('t')).toEqual([record('t', 'r', 'a')]);
+  });
+});

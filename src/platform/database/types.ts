@@ -22,4 +22,5 @@ export interface Database {
   clear(): Promise<void>;
 }
 
-export type OpenDatabase = () => Promise<Database>;
+/** A browser's tabs share one database. Only the one that opened it last can write, and the others are told. */
+export type OpenDatabase = (onTakenOver?: () => void) => Promise<Database>;
