@@ -4,21 +4,18 @@ import { noteRouterStatus } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useStorage } from '@/ui/hooks/stored';
 import { ConnectionContext, DEMO_ROUTER_ID } from './connection';
-import type { RouterHandle } from './router-handle';
+import type { RouterHandle } from './handles/router-handle';
 
 interface Props {
   router: SavedRouter;
-  /** Closed when the provider goes. */
+  /** Held until the provider goes. */
   handle: RouterHandle;
   children: ReactNode;
 }
 
 export function ConnectionProvider({ router, handle, children }: Props): ReactNode {
   const storage = useStorage();
-  useEffect(() => {
-    handle.reopen();
-    return handle.close;
-  }, [handle]);
+  useEffect(() => handle.hold(), [handle]);
 
   useEffect(() => {
     let noted: string | undefined;
@@ -39,6 +36,7 @@ export function ConnectionProvider({ router, handle, children }: Props): ReactNo
       isDemo: router.id === DEMO_ROUTER_ID,
       run: handle.run,
       health: handle.health,
+      userTable: handle.userTable,
       reconnect: handle.reconnect,
     }),
     [router, handle],

@@ -3,6 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Run } from '@/routeros/command';
 import type { SavedRouter } from '@/storage/tables/routers';
 import type { HealthTracker, Health } from './health';
+import type { UserTable } from './user-table';
 
 export const DEMO_ROUTER_ID = 'demo';
 
@@ -12,6 +13,7 @@ export interface Connection {
   isDemo: boolean;
   run: Run;
   health: HealthTracker;
+  userTable: UserTable;
   /** Drops the socket and reads everything in view again. */
   reconnect: () => Promise<void>;
 }

@@ -6,10 +6,11 @@ import { EmptyState } from '@/ui/feedback/states';
 import { useRecord } from '@/ui/hooks/stored';
 import { goBack, Screen } from '@/ui/screen';
 import { ConnectionProvider } from './connection-provider';
+import { connectionKey } from './handles/connection-key';
+import { handleOpenedAhead, releaseOpenedAhead } from './handles/opened-ahead';
+import { savedHandle } from './handles/saved-handle';
 import { LockContext } from './lock/lock-context';
 import { PasswordScreen } from './password-screen';
-import { connectionKey } from './saved-client';
-import { claimOpenedAhead, handleOpenedAhead, openSavedRouter } from './saved-handle';
 
 export function SavedConnection({
   routerId,
@@ -42,12 +43,12 @@ function WithPassword({ router, children }: { router: SavedRouter; children: Rea
   const lock = useContext(LockContext);
   const [handle, setHandle] = useState(() => handleOpenedAhead(router));
   const [missing, setMissing] = useState<{ error?: unknown }>();
-  const connect = (password: string): void => setHandle(openSavedRouter(router, password, lock));
+  const connect = (password: string): void => setHandle(savedHandle(router, password, lock));
   const onRead = useEffectEvent((password: string | null) =>
     password === null ? setMissing({}) : connect(password),
   );
   useEffect(() => {
-    if (handle) return claimOpenedAhead(handle);
+    if (handle) return releaseOpenedAhead();
     readPassword(router.passwordRef).then(
       (password) => onRead(password),
       (error: unknown) => setMissing({ error }),

@@ -2,8 +2,10 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import { createLister, type ListedUser } from '@/hotspot/users/user-list';
 import { yieldToScreen } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
+import { useDeferredStore } from '@/ui/hooks/use-deferred-store';
+import { useConnection } from './connection';
 import { useDeviceRecords, useEvidence } from './use-evidence';
-import { useArrivingUsers, useUsersChangedByLogins } from './use-users';
+import { useUsersChangedByLogins } from './use-users';
 
 export interface Listing {
   entries: readonly ListedUser[];
@@ -14,7 +16,9 @@ export interface Listing {
 
 /** Undefined until there is something to show. `all` is the whole table, once it is in. */
 export function useListing(all: readonly HotspotUser[] | undefined): Listing | undefined {
-  const arriving = useArrivingUsers();
+  const { userTable } = useConnection();
+  const arriving = useDeferredStore(userTable.arrivals.subscribe, userTable.arrivals.current);
+  const catchingUp = useDeferredStore(userTable.subscribe, userTable.catchingUp);
   const records = useDeviceRecords();
   const [list] = useState(createLister);
   const anyEvidence = useEvidence({ catchUp: all !== undefined });
@@ -22,13 +26,13 @@ export function useListing(all: readonly HotspotUser[] | undefined): Listing | u
   const source = all ?? arriving;
   const [listing, setListing] = useState<Listing>();
   const turns = useRef({ begun: 0, shown: 0 });
-  useUsersChangedByLogins(anyEvidence);
+  useUsersChangedByLogins(all, evidence);
 
   useEffect(() => {
     if (!source) return;
     const turn = ++turns.current.begun;
     void yieldToScreen()
-      .then(() => list(source, records, evidence))
+      .then(() => list(source, records, evidence, userTable.catchingUp()))
       .then((entries) => {
         if (turn < turns.current.shown) return;
         turns.current.shown = turn;
@@ -36,6 +40,6 @@ export function useListing(all: readonly HotspotUser[] | undefined): Listing | u
           setListing({ entries, whole: source === all, hasStatuses: evidence !== undefined }),
         );
       });
-  }, [list, source, all, records, evidence]);
+  }, [list, source, all, records, evidence, userTable, catchingUp]);
   return source && listing;
 }

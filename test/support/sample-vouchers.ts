@@ -44,7 +44,7 @@ export const sampleVoucher = (code = 'k7m3p2', changes = {}) => ({
 export const sampleVouchers = (count) =>
   Array.from({ length: count }, (_, index) => sampleVoucher(`vx${(46_656 + index * 331).toString(36)}`));
 
-export const unwatched = () => ({ report() {}, signal: new AbortController().signal });
+export const unwatched = () => ({ onProgress() {}, signal: new AbortController().signal });
 
 /** Violet rings on white. */
 export function sampleLogo(width = 96, height = 96) {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { SESSIONS_KEY } from '@/connection/router-data';
-import { useUserCache } from '@/connection/use-users';
 import { disconnect, type SessionRef } from '@/hotspot/sessions/disconnect';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
 import { ExplainedError } from '@/ui/feedback/error-text';
@@ -21,7 +20,6 @@ export function useEndSession(session: SessionRef, onEnded: () => void): Session
   const { t } = useTranslation('active');
   const { run, router } = useConnection();
   const queries = useQueryClient();
-  const userCache = useUserCache();
   const confirm = useConfirm();
   const [asking, setAsking] = useState(false);
   const action = useAction(async (userToDisable?: HotspotUser) => {
@@ -37,10 +35,7 @@ export function useEndSession(session: SessionRef, onEnded: () => void): Session
     setAsking(false);
     if (!agreed) return;
 
-    if (userToDisable) {
-      await users.set(run, userToDisable.id, userChanges({ disabled: true }));
-      userCache.keep([{ ...userToDisable, disabled: true }]);
-    }
+    if (userToDisable) await users.set(run, userToDisable.id, userChanges({ disabled: true }));
     const { outcome, othersEnded, sessions } = await disconnect(run, session);
     // A poll that was sent before the disconnect would bring the row back.
     await queries.cancelQueries({ queryKey: SESSIONS_KEY });

@@ -1,24 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupError } from '@/hotspot/backup/backup-error';
 import type { OnProgress } from '@/hotspot/backup/envelope';
 import { MAX_BACKUP_BYTES } from '@/hotspot/backup/header';
+import type { BulkOptions } from '@/hotspot/users/outcome';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { Progress } from '@/ui/feedback/progress';
 import { useFormat } from '@/ui/format/use-format';
+import type { Work } from '@/ui/overlays/progress-sheet';
 
 const STEPS = 50;
 
-type Track = <Result>(work: (onProgress: OnProgress) => Promise<Result>) => Promise<Result>;
+/** A file's progress moves in steps, since each one draws the screen. */
+export function inSteps({ onProgress }: Required<BulkOptions>): OnProgress {
+  return (share) => onProgress(Math.floor(share * STEPS), STEPS);
+}
 
-/** A bar that shows while a file is locked or opened. It moves in steps, since each one draws the screen. */
-export function useFileProgress(label: string): [ReactNode, Track] {
-  const [step, setStep] = useState<number>();
-  const track: Track = (work) => {
-    setStep(0);
-    return work((share) => setStep(Math.floor(share * STEPS))).finally(() => setStep(undefined));
-  };
-  return [step === undefined ? undefined : <Progress done={step} total={STEPS} label={label} />, track];
+export function FileProgress({ title, done, total }: Work): ReactNode {
+  return <Progress done={done} total={total} label={title} />;
 }
 
 export function FileProblem({ error }: { error: unknown }): ReactNode {

@@ -13,9 +13,10 @@ import { useRecords, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Tile } from '@/ui/layout/tile';
 import { useConfirm } from '@/ui/overlays/confirm';
+import { useTrackedWork } from '@/ui/overlays/progress-sheet';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { FileProblem, useFileProgress } from './file-work';
+import { FileProblem, inSteps, FileProgress } from './file-work';
 import { SHORTEST_PASSPHRASE, usePassphraseForm } from './passphrase-form';
 import { ReadingTile } from './reading-tile';
 import { useReadings } from './use-readings';
@@ -32,7 +33,7 @@ export function MakeScreen({ modes }: { modes: ReactNode }): ReactNode {
   const saved = [...useRecords(routers)].sort((a, b) => a.createdAt - b.createdAt);
   const { byRouter, read } = useReadings();
   const { control, handleSubmit, setError, setFocus } = usePassphraseForm();
-  const [progress, track] = useFileProgress(t('make.locking'));
+  const [progress, track] = useTrackedWork();
   const [made, setMade] = useState<{ name: string; shared: boolean }>();
 
   /** Undefined when the operator would rather fill the gaps first. */
@@ -60,8 +61,8 @@ export function MakeScreen({ modes }: { modes: ReactNode }): ReactNode {
       setMade(undefined);
       const snapshots = await gather();
       if (!snapshots) return;
-      const content = await track((onProgress) =>
-        writeBackup(storage, snapshots, passphrase, { onProgress }),
+      const content = await track(t('make.locking'), 0, (options) =>
+        writeBackup(storage, snapshots, passphrase, { onProgress: inSteps(options) }),
       );
       const file = { name: fileName(), mimeType: 'application/octet-stream', content };
       setMade({ name: file.name, shared: await orFail('write-failed', () => sharing.file(file)) });
@@ -85,7 +86,9 @@ export function MakeScreen({ modes }: { modes: ReactNode }): ReactNode {
   return (
     <Screen
       title={t('title')}
-      banner={progress ?? (save.error ? <FileProblem error={save.error} /> : outcome)}
+      banner={
+        progress ? <FileProgress {...progress} /> : save.error ? <FileProblem error={save.error} /> : outcome
+      }
       footer={
         <Button
           grow

@@ -10,8 +10,9 @@ import { EmptyState } from '@/ui/feedback/states';
 import { PasswordField } from '@/ui/forms/password-field';
 import { useAction } from '@/ui/hooks/use-action';
 import { Tile } from '@/ui/layout/tile';
+import { useTrackedWork } from '@/ui/overlays/progress-sheet';
 import { Screen } from '@/ui/screen';
-import { FileProblem, useFileProgress } from './file-work';
+import { FileProblem, inSteps, FileProgress } from './file-work';
 import { RestoreScreen, type OpenedBackup } from './restore-screen';
 
 export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
@@ -19,7 +20,7 @@ export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
   const [file, setFile] = useState<{ name: string; bytes: Uint8Array }>();
   const [passphrase, setPassphrase] = useState('');
   const [opened, setOpened] = useState<OpenedBackup>();
-  const [progress, track] = useFileProgress(t('open.opening'));
+  const [progress, track] = useTrackedWork();
 
   async function choose(): Promise<void> {
     const picked = await pickFile({ maxBytes: MAX_BACKUP_BYTES });
@@ -31,8 +32,8 @@ export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
   }
 
   async function open(bytes: Uint8Array): Promise<void> {
-    await track(async (onProgress) => {
-      const backup = await readBackup(bytes, passphrase, onProgress);
+    await track(t('open.opening'), 0, async (options) => {
+      const backup = await readBackup(bytes, passphrase, inSteps(options));
       setOpened({ backup, summaries: await summarise(backup), openedAt: Date.now() });
     });
     setFile(undefined);
@@ -46,7 +47,13 @@ export function OpenScreen({ modes }: { modes: ReactNode }): ReactNode {
   return (
     <Screen
       title={t('title')}
-      banner={progress ?? (work.error ? <FileProblem error={work.error} /> : undefined)}
+      banner={
+        progress ? (
+          <FileProgress {...progress} />
+        ) : work.error ? (
+          <FileProblem error={work.error} />
+        ) : undefined
+      }
       footer={
         <Button
           grow

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { clientFor } from '@/connection/saved-client';
+import { useContext, useEffect, useState } from 'react';
+import { visitRouter } from '@/connection/handles/saved-handle';
+import { LockContext } from '@/connection/lock/lock-context';
 import type { RouterTarget } from '@/hotspot/router-target';
 import type { RouterClient } from '@/routeros/client';
 import { RouterError } from '@/routeros/failure';
@@ -16,9 +17,10 @@ type Visit = <Result>(
   typedPassword?: string,
 ) => Promise<Result>;
 
-/** Connects for one piece of work, and hangs up when that ends or the screen is left. */
+/** Holds a router for one piece of work, and lets go when that ends or the screen is left. */
 export function useRouterVisit(): Visit {
   const storage = useStorage();
+  const lock = useContext(LockContext);
   const [clients] = useState(() => new Set<RouterClient>());
   useEffect(() => () => clients.forEach((client) => client.close()), [clients]);
 
@@ -27,7 +29,7 @@ export function useRouterVisit(): Visit {
     if (!router) throw new RouterError({ kind: 'cancelled' });
     const password = typedPassword ?? (await readPassword(router.passwordRef));
     if (password === null) throw new PasswordNeeded();
-    const client = clientFor(router, password);
+    const client = visitRouter(router, password, lock);
     clients.add(client);
     try {
       // One request first, since each refused login leaves an error in the router's log.

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouterBatches } from '@/connection/use-router-batches';
 import { useRouterTarget } from '@/connection/use-router-target';
-import { useUserCache } from '@/connection/use-users';
 import { createBatches, type BatchOrder } from '@/hotspot/batches/create-batches';
 import { closeBatches, resumeBatches } from '@/hotspot/batches/resume-batches';
-import type { BatchOptions, BatchRun } from '@/hotspot/batches/send-batches';
+import type { BatchRun } from '@/hotspot/batches/send-batches';
+import type { BulkOptions } from '@/hotspot/users/outcome';
 import type { Batch } from '@/storage/tables/batches';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { useAction } from '@/ui/hooks/use-action';
@@ -27,13 +27,12 @@ export interface BatchRunner {
 export function useBatchRun(): BatchRunner {
   const { t } = useTranslation('vouchers');
   const target = useRouterTarget();
-  const onUsers = useUserCache().keep;
   const [work, track] = useTrackedWork();
   const [batchIds, setBatchIds] = useState<string[]>();
 
   const { start, error } = useAction(
-    async (title: string, total: number, job: (options: BatchOptions) => Promise<BatchRun | void>) => {
-      const result = await track(title, total, (options) => job({ ...options, onUsers }));
+    async (title: string, total: number, job: (options: BulkOptions) => Promise<BatchRun | void>) => {
+      const result = await track(title, total, job);
       if (!result) return;
       if (result.batchIds.length > 0) setBatchIds(result.batchIds);
       if (result.problem) throw new ExplainedError(t(`problems.${result.problem}`));
@@ -46,7 +45,7 @@ export function useBatchRun(): BatchRunner {
         createBatches(target, order, options),
       ),
     resume: (ids) => start(t('batch.working'), 0, (options) => resumeBatches(target, ids, options)),
-    close: (ids) => start(t('unfinished.checking'), 0, (options) => closeBatches(target, ids, options)),
+    close: (ids) => start(t('unfinished.checking'), 0, () => closeBatches(target, ids)),
     work,
     batchIds,
     forget: () => setBatchIds(undefined),

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { SESSIONS_KEY } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
-import { useUserCache } from '@/connection/use-users';
 import { vouchersText } from '@/hotspot/batches/batch';
 import { isReadable, type Card } from '@/hotspot/printing/card';
 import type { BatchStock } from '@/hotspot/stock/stock';
 import { readUnusedCards, unusedOf, voidUnused } from '@/hotspot/stock/unused';
-import { leavesListStale, type ChangeOutcome } from '@/hotspot/users/change-users';
+import type { ChangeOutcome } from '@/hotspot/users/change-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
 import { sharing } from '@/platform/share';
 import { ExplainedError } from '@/ui/feedback/error-text';
@@ -35,7 +34,6 @@ export function useBatchActions(): BatchActions {
   const { router } = useConnection();
   const target = useRouterTarget();
   const queries = useQueryClient();
-  const cache = useUserCache();
   const confirm = useConfirm();
   const print = usePrint();
   const [work, track] = useTrackedWork();
@@ -44,10 +42,7 @@ export function useBatchActions(): BatchActions {
 
   async function unusedNow(batch: BatchStock): Promise<Card[]> {
     const vouchers = await readUnusedCards(target, batch);
-    if (vouchers.length < batch.counts.unused) {
-      void queries.invalidateQueries({ queryKey: SESSIONS_KEY });
-      void cache.reload();
-    }
+    if (vouchers.length < batch.counts.unused) void queries.invalidateQueries({ queryKey: SESSIONS_KEY });
     if (vouchers.length === 0) throw new ExplainedError(t('noneLeft'));
     return vouchers;
   }
@@ -69,19 +64,7 @@ export function useBatchActions(): BatchActions {
       danger: true,
     });
     if (!agreed) return;
-    const voided = await track(t('void.working'), 0, (options) => voidUnused(target, batch, options)).catch(
-      (error: unknown) => {
-        // Saving may have failed after the router had removed them.
-        void cache.reload();
-        throw error;
-      },
-    );
-    const states = voided.outcomes.map(({ state }) => state);
-    cache.forget(
-      targets.filter((_, index) => ['done', 'gone'].includes(states[index] ?? '')).map(({ id }) => id),
-    );
-    cache.keep(voided.outcomes.flatMap((outcome) => (outcome.state === 'skipped' && outcome.user) || []));
-    if (leavesListStale(targets, voided.outcomes)) void cache.reload();
+    const voided = await track(t('void.working'), 0, (options) => voidUnused(target, batch, options));
     for (const queryKey of [SESSIONS_KEY, LOW_STOCK_KEY]) void queries.invalidateQueries({ queryKey });
     setResult(voided);
   }

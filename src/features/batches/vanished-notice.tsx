@@ -4,7 +4,6 @@ import { useConnection } from '@/connection/connection';
 import { useAccess } from '@/connection/use-access';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { useSalesSync } from '@/connection/use-sales';
-import { useUserCache } from '@/connection/use-users';
 import { putBackVanished, writeOffVanished } from '@/hotspot/stock/settle-vanished';
 import type { Stock } from '@/hotspot/stock/stock';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
@@ -19,7 +18,6 @@ export function VanishedNotice({ vanished }: Pick<Stock, 'vanished'>): ReactNode
   const { t } = useTranslation('batches');
   const { router } = useConnection();
   const target = useRouterTarget();
-  const cache = useUserCache();
   const confirm = useConfirm();
   const { canWrite } = useAccess();
   const sync = useSalesSync('report', {});
@@ -41,7 +39,7 @@ export function VanishedNotice({ vanished }: Pick<Stock, 'vanished'>): ReactNode
       confirm: t(`vanished.${choice}.confirm`),
     });
     if (!agreed) return;
-    await (choice === 'putBack' ? putBack() : writeOffVanished(target, vanished)).finally(cache.reload);
+    await (choice === 'putBack' ? putBack() : writeOffVanished(target, vanished));
   });
 
   if (work) return <ProgressSheet {...work} />;

@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { SESSIONS_KEY } from '@/connection/router-data';
-import { useUserCache } from '@/connection/use-users';
 import type { FixResult } from '@/hotspot/check/apply-fix';
 import type { Lookup } from '@/hotspot/check/lookup';
 import type { Run } from '@/routeros/command';
@@ -19,7 +18,6 @@ export function useFix(): (name: FixName, fix: (run: Run) => Promise<FixResult>)
   const { t } = useTranslation('check');
   const { run } = useConnection();
   const queries = useQueryClient();
-  const userCache = useUserCache();
 
   return async (name, fix) => {
     void queries.invalidateQueries({ queryKey: SESSIONS_KEY, refetchType: 'none' });
@@ -37,7 +35,6 @@ export function useFix(): (name: FixName, fix: (run: Run) => Promise<FixResult>)
           readings: lookup.readings.map((each) => (each.user.id === reading.user.id ? reading : each)),
         },
     );
-    userCache.keep([reading.user]);
     if (outcome !== 'done') throw new ExplainedError(t(`outcome.${outcome}`));
     showToast(t(`done.${name}`));
   };

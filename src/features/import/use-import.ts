@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
-import { useUserCache } from '@/connection/use-users';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
 import { MOST_FILE_BYTES, readUserFile, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
@@ -48,7 +47,6 @@ export function useImport(): Import {
   const { t } = useTranslation('transfer');
   const { run, router } = useConnection();
   const storage = useStorage();
-  const cache = useUserCache();
   const [work, track] = useTrackedWork();
   const [stage, setStage] = useState<Stage>({ at: 'start' });
   const action = useAction((step: () => Promise<void>) => step());
@@ -81,8 +79,6 @@ export function useImport(): Import {
     const { outcomes, stoppedBy } = await track(t('importing'), open.length, (options) =>
       addUsers(run, open, options),
     );
-    cache.keep(outcomes.flatMap((outcome) => (outcome.state === 'added' ? outcome.user : [])));
-    if (outcomes.some(({ state }) => state === 'unknown')) void cache.reload();
     const fresh = outcomes.values();
     const merged = ready.map(
       (_, index) => (isSettled(earlier[index]) ? earlier[index] : fresh.next().value) as AddOutcome,

@@ -6,15 +6,16 @@ import type { ReceiptPrinter } from '@/storage/tables/print-choices';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
+import { useAction } from '@/ui/hooks/use-action';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
+import { useTrackedWork } from '@/ui/overlays/progress-sheet';
 import { PrintLayout } from './print-layout';
 import { printerName, PrinterSheet } from './printer-sheet';
 import { ReceiptPreview } from './receipt-preview';
 import { fitsReceipt, receiptLines, sendReceipts } from './receipts';
 import type { Choosing } from './use-choices';
 import { LoginNotice, useLogin } from './use-login';
-import { useLongAction } from './use-long-action';
 import { useWording } from './use-wording';
 
 interface Props {
@@ -34,12 +35,16 @@ export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props
   const run = { vouchers, roll, wording };
   const total = vouchers.length;
 
-  const send = useLongAction(async (progress, to: ReceiptPrinter, from: number) => {
-    progress.report(from);
-    await sendReceipts(run, to, from, progress);
-    if (!progress.signal.aborted) showToast(t('sent'));
-  });
-  const { done, stop } = send;
+  const [work, track] = useTrackedWork();
+  // It outlasts the work, so that printing can go on from there.
+  const [done, setDone] = useState(0);
+  const send = useAction((to: ReceiptPrinter, from: number) =>
+    track(t('title'), total, async ({ signal }) => {
+      setDone(from);
+      await sendReceipts(run, to, from, { signal, onProgress: setDone });
+      if (!signal.aborted) showToast(t('sent'));
+    }),
+  );
   const print = (from: number): void => (printer ? send.start(printer, from) : setPicking(true));
   const unfinished = done > 0 && done < total;
   const unprintable = all.length - total;
@@ -48,7 +53,7 @@ export function PrintReceipts({ vouchers: all, roll, choosing, children }: Props
     <PrintLayout
       preview={total > 0 && <ReceiptPreview lines={receiptLines(run, 0)} roll={roll} />}
       error={send.error ?? choosing.error}
-      progress={send.busy ? { done, total, stop, label: t('sending', { done, total }) } : undefined}
+      progress={work && { ...work, done, label: t('sending', { done, total }) }}
       buttons={
         <>
           {unfinished && <Button grow label={t('restart')} onPress={() => print(0)} />}

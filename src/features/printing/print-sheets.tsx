@@ -9,12 +9,13 @@ import type { Paper } from '@/platform/print/types';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { FieldFrame } from '@/ui/forms/input';
+import { useAction } from '@/ui/hooks/use-action';
+import { useTrackedWork } from '@/ui/overlays/progress-sheet';
 import { PrintLayout } from './print-layout';
 import { sheetHtml } from './sheet-html';
 import { SheetPreview } from './sheet-preview';
 import type { Choosing } from './use-choices';
 import { LoginNotice, useLogin } from './use-login';
-import { useLongAction } from './use-long-action';
 import { useWording } from './use-wording';
 
 const DESIGNS = ['small', 'standard', 'qr'] as const;
@@ -38,13 +39,15 @@ export function PrintSheets({ vouchers, paper, choosing, children }: Props): Rea
   const { perPage } = sheetGrid(paper, design);
   const total = Math.ceil(vouchers.length / perPage);
 
-  const print = useLongAction(async (progress, target: 'printer' | 'pdf') => {
-    const html = await sheetHtml(vouchers, wording, style, progress);
-    if (html === undefined) return;
-    if (target === 'pdf') await printing.toPdf({ html, paper }, 'vouchers.pdf');
-    else await printing.toPrinter({ html, paper });
-  });
-  const { done, stop } = print;
+  const [work, track] = useTrackedWork();
+  const print = useAction((target: 'printer' | 'pdf') =>
+    track(t('title'), total, async (options) => {
+      const html = await sheetHtml(vouchers, wording, style, options);
+      if (html === undefined) return;
+      if (target === 'pdf') await printing.toPdf({ html, paper }, 'vouchers.pdf');
+      else await printing.toPrinter({ html, paper });
+    }),
+  );
   // Progress redraws the screen for every page, and a page of cards is slow to draw.
   const preview = useMemo(
     () => <SheetPreview vouchers={vouchers} wording={wording} style={style} />,
@@ -55,7 +58,7 @@ export function PrintSheets({ vouchers, paper, choosing, children }: Props): Rea
     <PrintLayout
       preview={preview}
       error={print.error ?? choosing.error}
-      progress={print.busy ? { done, total, stop, label: t('preparing', { done, total }) } : undefined}
+      progress={work && { ...work, label: t('preparing', { done: work.done, total }) }}
       buttons={
         <>
           <Button label={t('pdf')} disabled={pending} onPress={() => print.start('pdf')} />

@@ -6,11 +6,12 @@ import type { ReceiptPrinter } from '@/storage/tables/print-choices';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { FieldFrame, Input } from '@/ui/forms/input';
+import { useAbortable } from '@/ui/hooks/use-abortable';
+import { useAction } from '@/ui/hooks/use-action';
 import { ListRow } from '@/ui/lists/list-row';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { PrinterNotice } from './printer-notice';
-import { useLongAction } from './use-long-action';
 
 const USUAL_PORT = 9100;
 const KINDS = ['network', 'bluetooth'] as const;
@@ -58,7 +59,9 @@ function NetworkPrinter({ printer, onChoose }: Props): ReactNode {
 function BluetoothPrinter({ onChoose }: Props): ReactNode {
   const { t } = useTranslation('printing');
   const [found, setFound] = useState<NearbyDevice[]>();
-  const scan = useLongAction(async ({ signal }) => {
+  const scanning = useAbortable();
+  const scan = useAction(async () => {
+    const signal = scanning.begin();
     setFound([]);
     const { bluetooth } = await import('@/platform/bluetooth');
     await bluetooth.scan((device) => setFound((earlier = []) => [...earlier, device]), signal);

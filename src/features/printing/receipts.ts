@@ -1,11 +1,11 @@
 import type { ReadableCard } from '@/hotspot/printing/card';
 import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
 import { printableText, printsExactly, printsWhole } from '@/hotspot/printing/receipt-letters';
+import type { BulkOptions } from '@/hotspot/users/outcome';
 import { yieldToScreen } from '@/lib/in-slices';
 import { openNetworkPrinter } from '@/platform/printer/network';
 import type { PrinterLink } from '@/platform/printer/types';
 import type { ReceiptPrinter } from '@/storage/tables/print-choices';
-import type { Progress } from './progress';
 import { voucherWords, type Wording } from './wording';
 
 export interface ReceiptRun {
@@ -39,13 +39,13 @@ export async function sendReceipts(
   run: ReceiptRun,
   printer: ReceiptPrinter,
   from: number,
-  { report, signal }: Progress,
+  { onProgress, signal }: Required<BulkOptions>,
 ): Promise<void> {
   const link = await openPrinter(printer);
   try {
     for (let index = from; index < run.vouchers.length && !signal.aborted; index++) {
       await link.send(encodeReceipt(receiptLines(run, index), run.roll));
-      report(index + 1);
+      onProgress(index + 1, run.vouchers.length);
       await yieldToScreen();
     }
   } finally {

@@ -3,12 +3,12 @@ import type { ReadableCard } from '@/hotspot/printing/card';
 import { drawQr } from '@/hotspot/printing/qr';
 import { FRAME, type Box, type Shape } from '@/hotspot/printing/shapes';
 import { layOutPage, sheetGrid, type PlacedCard, type SheetStyle } from '@/hotspot/printing/sheet';
+import type { BulkOptions } from '@/hotspot/users/outcome';
 import { chunksOf } from '@/lib/chunks';
 import { yieldToScreen } from '@/lib/in-slices';
 import { PAPERS } from '@/platform/print/types';
 import { PRINT_COLORS } from '@/ui/theme/print-colors';
 import { inReadingOrder } from '@/ui/translations/reading-order';
-import type { Progress } from './progress';
 import { voucherWords, type Wording } from './wording';
 
 const asText = (text: string): string => html`${text}`.markup;
@@ -79,7 +79,7 @@ export async function sheetHtml(
   vouchers: readonly ReadableCard[],
   wording: Wording,
   style: SheetStyle,
-  { report, signal }: Progress,
+  { onProgress, signal }: Required<BulkOptions>,
 ): Promise<string | undefined> {
   const { perPage } = sheetGrid(style.paper, style.design);
   const classes = new Classes();
@@ -87,7 +87,7 @@ export async function sheetHtml(
   for (const onPage of chunksOf(vouchers, perPage)) {
     const words = onPage.map((voucher) => voucherWords(voucher, wording));
     pages.push(pageHtml(layOutPage(words, pages.length * perPage + 1, style), classes));
-    report(pages.length);
+    onProgress(pages.length, Math.ceil(vouchers.length / perPage));
     await yieldToScreen();
     if (signal.aborted) return undefined;
   }

@@ -24,7 +24,7 @@ function useConfirmation(profile: Profile): Confirmation | undefined {
   const profilesAt = useProfiles().dataUpdatedAt;
   const sessionsAt = useSessions().dataUpdatedAt;
   const evidence = useEvidence();
-  useUsersChangedByLogins(evidence);
+  useUsersChangedByLogins(users, evidence);
   return useQuery({
     queryKey: ['plan-states', profilesAt, usersVersion, sessionsAt],
     queryFn: users && evidence ? () => confirmPlans(target, users, evidence) : skipToken,

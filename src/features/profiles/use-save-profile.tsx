@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILES_KEY } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
-import { useUserCache } from '@/connection/use-users';
 import type { ConsentRequest, SaveOutcome } from '@/hotspot/expiry/save-plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { saveProfile } from '@/hotspot/profiles/save-profile';
@@ -25,7 +24,6 @@ export function useSaveProfile(opened: Profile | undefined, onSaved: () => void)
   const { t } = useTranslation(['profiles', 'expiry', 'common']);
   const target = useRouterTarget();
   const queries = useQueryClient();
-  const userCache = useUserCache();
   const [last, setLast] = useState<{ draft: ProfileDraft; outcome?: SaveOutcome }>();
 
   const save = useAction(async (draft: ProfileDraft, consent?: ConsentRequest) => {
@@ -36,7 +34,6 @@ export function useSaveProfile(opened: Profile | undefined, onSaved: () => void)
     );
     setLast({ draft, outcome });
     if (outcome.kind !== 'saved') return;
-    if (consent || (opened && opened.name !== draft.name)) void userCache.reload();
     showToast(t('common:saved'));
     onSaved();
   });

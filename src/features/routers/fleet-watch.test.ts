@@ -4,8 +4,9 @@ import { sampleRouter } from '@test/support/sample-records';
 import { clientFor, rawServer } from '@test/support/scripted-servers';
 import { simulate } from '@test/support/simulators';
 import { until } from '@test/support/until';
-import { endpointOf } from '@/connection/endpoint-of';
-import { connectionKey } from '@/connection/saved-client';
+import { connectionKey } from '@/connection/handles/connection-key';
+import { endpointOf } from '@/connection/handles/endpoint-of';
+import { Lock } from '@/connection/lock/lock';
 import { memoryDatabase } from '@/platform/database/memory';
 import { resource } from '@/routeros/menus/resource';
 import { readCertificate } from '@/routeros/tls/read-certificate';
@@ -19,7 +20,7 @@ let storage;
 let watch;
 beforeEach(async () => {
   storage = await Storage.open(memoryDatabase());
-  watch = new FleetWatch(storage, 10);
+  watch = new FleetWatch(storage, new Lock('open'), 10);
 });
 afterEach(() => watch.stop());
 

@@ -1,4 +1,5 @@
-import { connectionKey } from '@/connection/saved-client';
+import { connectionKey } from '@/connection/handles/connection-key';
+import type { Lock } from '@/connection/lock/lock';
 import { Listeners } from '@/lib/listeners';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { Storage } from '@/storage/storage';
@@ -19,6 +20,7 @@ export class FleetWatch {
 
   constructor(
     private readonly storage: Storage,
+    private readonly lock: Lock,
     private readonly betweenRoundsMs = BETWEEN_ROUNDS_MS,
   ) {}
 
@@ -31,7 +33,7 @@ export class FleetWatch {
   start(): Promise<void> {
     this.stop();
     const { signal } = (this.running = new AbortController());
-    const probe = createProbe(signal);
+    const probe = createProbe(signal, this.lock);
     let timer: ReturnType<typeof setTimeout> | undefined;
     signal.addEventListener('abort', () => clearTimeout(timer));
 

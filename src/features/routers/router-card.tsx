@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { endpointOf } from '@/connection/endpoint-of';
+import { endpointOf } from '@/connection/handles/endpoint-of';
 import { writeHost } from '@/hotspot/input/typed-host';
 import { defaultPort } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';

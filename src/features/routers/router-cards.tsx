@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { connectionKey } from '@/connection/saved-client';
+import { connectionKey } from '@/connection/handles/connection-key';
 import { plainText } from '@/hotspot/input/typed-text';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { Chip } from '@/ui/controls/chips';

@@ -1,4 +1,4 @@
-import { endpointOf } from '@/connection/endpoint-of';
+import { endpointOf } from '@/connection/handles/endpoint-of';
 import { randomId } from '@/platform/random';
 import type { Endpoint } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';

@@ -1,5 +1,6 @@
-import { endpointOf } from '@/connection/endpoint-of';
-import { clientFor } from '@/connection/saved-client';
+import { endpointOf } from '@/connection/handles/endpoint-of';
+import { visitRouter } from '@/connection/handles/saved-handle';
+import type { Lock } from '@/connection/lock/lock';
 import { countSessions } from '@/hotspot/sessions/count';
 import type { RouterClient } from '@/routeros/client';
 import type { Run } from '@/routeros/command';
@@ -16,11 +17,13 @@ export interface ProbeResult {
   reading?: Reading;
 }
 
-const TIMING = { replyMs: 4000 };
+/** Half of the usual wait, since other routers are waiting their turn. */
+const PATIENCE_MS = 4000;
 
 /** Probes routers until the signal aborts. Logins are kept until then, since each one writes to a router's log. */
 export function createProbe(
   signal: AbortSignal,
+  lock: Lock,
 ): (router: SavedRouter, mayLogIn: boolean) => Promise<ProbeResult> {
   const clients = new Map<string, RouterClient>();
   signal.addEventListener('abort', () => clients.forEach((client) => client.close()));
@@ -28,13 +31,16 @@ export function createProbe(
   async function logIn(router: SavedRouter): Promise<RouterClient | undefined> {
     const password = await readPassword(router.passwordRef).catch(() => null);
     if (password === null || signal.aborted) return undefined;
-    const client = clientFor(router, password, TIMING);
+    const client = visitRouter(router, password, lock);
     clients.set(router.id, client);
     return client;
   }
 
   async function read(router: SavedRouter, client: RouterClient): Promise<Reading | undefined> {
-    const run: Run = (command) => client.run(command, { priority: 'poll' });
+    const run: Run = (command) => {
+      const timer = setTimeout(() => client.close(), PATIENCE_MS);
+      return client.run(command, { priority: 'poll' }).finally(() => clearTimeout(timer));
+    };
     try {
       const { cpuLoad } = await resource.only(run);
       return { cpuLoad, users: (await ifAvailable(countSessions(run)))?.online };

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
 import { PROFILES_KEY } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
-import { useUserCache } from '@/connection/use-users';
 import type { Offer } from '@/hotspot/counter/offers';
 import {
   cancelCounterSale,
@@ -32,7 +31,6 @@ export function useSelling(troubles: TroublesQuery): Selling {
   const { t } = useTranslation(['sell', 'expiry', 'vouchers']);
   const target = useRouterTarget();
   const queries = useQueryClient();
-  const cache = useUserCache();
   const confirm = useConfirm();
   const go = useGo();
   const [subject, setSubject] = useState<string>();
@@ -73,15 +71,11 @@ export function useSelling(troubles: TroublesQuery): Selling {
     setSubject(id);
     await work();
   });
-  const options = { onUsers: cache.keep };
   return {
     sell: (offer) =>
-      start(
-        offer.key,
-        async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer, options)),
-      ),
-    finish: (saleId) => start(saleId, async () => show(await finishCounterSale(target, saleId, options))),
-    cancel: (saleId) => start(saleId, async () => cache.forget(await cancelCounterSale(target, saleId))),
+      start(offer.key, async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer))),
+    finish: (saleId) => start(saleId, async () => show(await finishCounterSale(target, saleId))),
+    cancel: (saleId) => start(saleId, () => cancelCounterSale(target, saleId)),
     busyWith: busy ? subject : undefined,
     error,
   };

@@ -7,7 +7,6 @@ import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
-import { useUserCache } from '@/connection/use-users';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
 import { RouterError } from '@/routeros/failure';
@@ -29,14 +28,12 @@ import { UserFormScreen } from './user-form-screen';
 export function EditUserScreen(): ReactNode {
   const { t } = useTranslation('vouchers');
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const cache = useUserCache();
   const query = useRouterQuery({
     // A key for each visit, so that the form never starts from an earlier reading.
     key: ['user', userId, useId()],
     async read(run) {
       const user = await userDetails.get(run, userId);
       if (user) return user;
-      cache.forget([userId]);
       throw new RouterError({ kind: 'not-found' });
     },
   });

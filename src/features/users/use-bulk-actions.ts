@@ -1,15 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouterTarget } from '@/connection/use-router-target';
-import { useUserCache } from '@/connection/use-users';
 import { deleteOnPurpose } from '@/hotspot/batches/deletions';
-import {
-  removeUsers,
-  setUsers,
-  leavesListStale,
-  type BulkFields,
-  type ChangeOutcome,
-} from '@/hotspot/users/change-users';
+import { removeUsers, setUsers, type BulkFields, type ChangeOutcome } from '@/hotspot/users/change-users';
 import { removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import type { BulkOptions, BulkResult } from '@/hotspot/users/outcome';
 import type { HotspotUser } from '@/routeros/menus/users';
@@ -38,7 +31,6 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
   const { t } = useTranslation('users');
   const target = useRouterTarget();
   const { run } = target;
-  const cache = useUserCache();
   const [work, track] = useTrackedWork();
   const [report, setReport] = useState<BulkReport>();
 
@@ -62,12 +54,6 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
       apply(change, targets, options),
     );
     const { outcomes } = result;
-    const vanished = (outcome: ChangeOutcome | undefined): boolean =>
-      outcome?.state === 'gone' || (outcome?.state === 'done' && !outcome.user);
-    cache.forget(targets.filter((_, index) => vanished(outcomes[index])).map(({ id }) => id));
-    cache.keep(outcomes.flatMap((outcome) => ('user' in outcome && outcome.user) || []));
-    if (leavesListStale(targets, outcomes)) void cache.reload();
-
     if (outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))) {
       showToast(t(`bulk.${verb}.done`, { count: targets.length }));
       onFinished?.();

@@ -4,9 +4,10 @@ import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { countsSales, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
+import type { BulkOptions } from '../users/outcome';
 import { ALPHABETS, randomText } from './codes';
 import { freshCodes } from './fresh-codes';
-import { sendBatches, type BatchOptions, type BatchRun } from './send-batches';
+import { sendBatches, type BatchRun } from './send-batches';
 
 export const MOST_CODES = 200;
 export const MOST_BATCHES = 25;
@@ -30,7 +31,7 @@ const ID_LENGTH = 6;
 export async function createBatches(
   target: RouterTarget,
   order: BatchOrder,
-  options: BatchOptions = {},
+  options: BulkOptions = {},
 ): Promise<BatchRun> {
   const { run, storage, routerId } = target;
   const { profile, timeLimit, dataLimit, seller, shape, counterSale, count, batchCount } = order;

@@ -5,9 +5,10 @@ import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
+import type { BulkOptions } from '../users/outcome';
 import { openCodes, updateBatch, updateCodes, newUserOf } from './batch';
 import { freshCodes } from './fresh-codes';
-import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-batches';
+import { batchRun, sendBatches, type BatchRun } from './send-batches';
 
 /**
  * Finishes batches after a failure, a crash or a cancel. It looks on the router first and sends only
@@ -16,10 +17,10 @@ import { batchRun, sendBatches, type BatchOptions, type BatchRun } from './send-
 export async function resumeBatches(
   target: RouterTarget,
   batchIds: string[],
-  options: BatchOptions = {},
+  options: BulkOptions = {},
 ): Promise<BatchRun> {
   const prepared = await batchRun(batchIds, async () => {
-    const unusable = await lookForOpenCodes(target, batchIds, options);
+    const unusable = await lookForOpenCodes(target, batchIds);
     const allProfiles = await profiles.list(target.run);
     for (const batch of unfinished(target, batchIds)) {
       if (!allProfiles.some(({ name }) => name === batch.profile)) return 'profile-missing';
@@ -35,12 +36,8 @@ export async function resumeBatches(
 }
 
 /** Ends batches at the codes that the router has, and gives up the rest. */
-export async function closeBatches(
-  target: RouterTarget,
-  batchIds: string[],
-  options: BatchOptions = {},
-): Promise<void> {
-  await lookForOpenCodes(target, batchIds, options);
+export async function closeBatches(target: RouterTarget, batchIds: string[]): Promise<void> {
+  await lookForOpenCodes(target, batchIds);
   for (const place of unfinished(target, batchIds)) {
     await updateBatch(target.storage, place, (batch) => {
       const open = new Set(openCodes(batch));
@@ -57,11 +54,7 @@ function unfinished({ storage, routerId }: RouterTarget, batchIds: string[]): Ba
 }
 
 /** Confirms the open codes that the router has after all, and returns the names that must not be sent. */
-async function lookForOpenCodes(
-  target: RouterTarget,
-  batchIds: string[],
-  options: BatchOptions,
-): Promise<Set<string>> {
+async function lookForOpenCodes(target: RouterTarget, batchIds: string[]): Promise<Set<string>> {
   const open = unfinished(target, batchIds);
   const names = open.flatMap(openCodes).map(({ name }) => name);
   const found = groupBy(await findUsers(target.run, users, 'name', names), ({ name }) => name);
@@ -77,7 +70,6 @@ async function lookForOpenCodes(
     if (own.length === 0) continue;
     const made = own.map(({ name }) => name);
     await updateCodes(target.storage, batch, made, (code) => inState(code, 'confirmed'));
-    options.onUsers?.(own);
   }
   return unusable;
 }

@@ -1,16 +1,10 @@
 import { RouterError } from '@/routeros/failure';
-import type { HotspotUser } from '@/routeros/menus/users';
 import { StorageError } from '@/storage/storage-error';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import type { RouterTarget } from '../router-target';
 import { addUsers, type AddOutcome } from '../users/add-users';
 import type { BulkOptions } from '../users/outcome';
 import { openCodes, updateBatch, newUserOf } from './batch';
-
-export interface BatchOptions extends BulkOptions {
-  /** Users as the router confirms them, for a list to show without reading the table. */
-  onUsers?: (added: HotspotUser[]) => void;
-}
 
 /** Each code's result is in its stored batch. */
 export interface BatchRun {
@@ -38,7 +32,7 @@ export async function batchRun(
 export function sendBatches(
   target: RouterTarget,
   batchIds: string[],
-  options: BatchOptions,
+  options: BulkOptions = {},
 ): Promise<BatchRun> {
   const { storage, routerId } = target;
   const sizeOf = (id: string): number => pendingCodes(storage.get(batches, { routerId, id })).length;
@@ -66,7 +60,7 @@ function pendingCodes(batch: Batch | undefined): BatchCode[] {
 async function sendBatch(
   { run, storage, routerId }: RouterTarget,
   id: string,
-  options: BatchOptions,
+  options: BulkOptions,
 ): Promise<void> {
   const place = { routerId, id };
   let due: BatchCode[] = [];
@@ -81,7 +75,6 @@ async function sendBatch(
   const wanted = due.map((code) => newUserOf(batch, code));
   const { outcomes, stoppedBy } = await addUsers(run, wanted, { ...options, namesAreFree: true });
   await updateBatch(storage, place, (latest) => withOutcomes(latest, due, outcomes));
-  options.onUsers?.(outcomes.flatMap((outcome) => (outcome.state === 'added' ? [outcome.user] : [])));
   if (stoppedBy) throw stoppedBy;
 }
 

@@ -9,7 +9,7 @@ import { ALPHABETS, randomText, type CodeShape } from '../batches/codes';
 import { cutOffCounterSales } from '../batches/counter-sales';
 import { markDeleted } from '../batches/deletions';
 import { resumeBatches } from '../batches/resume-batches';
-import { sendBatches, type BatchOptions, type BatchRun } from '../batches/send-batches';
+import { sendBatches, type BatchRun } from '../batches/send-batches';
 import { COUNTER_SALE_PREFIX } from '../comment/origin';
 import { countsSales, type Plan } from '../plan';
 import type { RouterTarget } from '../router-target';
@@ -31,13 +31,10 @@ export type CounterSaleResult =
   /** It is saved, and among the `cutOffSales` until it is finished or cancelled. */
   | { kind: 'cut-off'; problem?: BatchRun['problem']; stoppedBy?: RouterError | StorageError };
 
-type Options = Pick<BatchOptions, 'onUsers'>;
-
 /** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
 export async function sellVoucher(
   target: RouterTarget,
   plan: Plan & Pick<Offer, 'server'>,
-  options: Options = {},
 ): Promise<CounterSaleResult> {
   const { run, storage, routerId } = target;
   const current = await profiles.get(run, plan.id);
@@ -57,7 +54,7 @@ export async function sellVoucher(
   const begun = cutOffCounterSales(storage.list(batches, routerId)).find((sale) =>
     Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
   );
-  if (begun) return finishCounterSale(target, begun.id, options);
+  if (begun) return finishCounterSale(target, begun.id);
 
   const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
   const sale: Batch = {
@@ -73,15 +70,11 @@ export async function sellVoucher(
     retired: [],
   };
   await storage.save([put(batches, sale, sale)]);
-  return handOver(target, sale.id, await sendBatches(target, [sale.id], options));
+  return handOver(target, sale.id, await sendBatches(target, [sale.id]));
 }
 
 /** Looks on the router first, and sends the voucher again only when it is missing. */
-export async function finishCounterSale(
-  target: RouterTarget,
-  saleId: string,
-  options: Options = {},
-): Promise<CounterSaleResult> {
+export async function finishCounterSale(target: RouterTarget, saleId: string): Promise<CounterSaleResult> {
   // A young sale is sent again as it is: under a new name, a first request that arrived late would make a
   // second voucher. An old one that is missing may have been given out from the Users tab, and used up.
   const sale = target.storage.get(batches, { routerId: target.routerId, id: saleId });
@@ -89,15 +82,15 @@ export async function finishCounterSale(
   await changeCode(target, saleId, (code) =>
     code.handedOverAt === undefined && !code.taken && code.state !== 'pending' ? { ...code, state } : code,
   );
-  return handOver(target, saleId, await resumeBatches(target, [saleId], options));
+  return handOver(target, saleId, await resumeBatches(target, [saleId]));
 }
 
-/** Gives up a sale that was cut off, and takes its voucher off the router. Resolves with the removed ids. */
-export async function cancelCounterSale(target: RouterTarget, saleId: string): Promise<string[]> {
+/** Gives up a sale that was cut off, and takes its voucher off the router. */
+export async function cancelCounterSale(target: RouterTarget, saleId: string): Promise<void> {
   const { run, storage, routerId } = target;
   const sale = cutOffCounterSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
   const code = sale?.codes[0];
-  if (!sale || !code) return [];
+  if (!sale || !code) return;
 
   const found = await findUsers(run, users, 'name', [code.name]);
   const own = found.filter((user) => isOwnUser(newUserOf(sale, code), user));
@@ -109,12 +102,11 @@ export async function cancelCounterSale(target: RouterTarget, saleId: string): P
       state: 'confirmed',
       handedOverAt: Date.now(),
     }));
-    return [];
+    return;
   }
   if (own.length > 0) await markDeleted(target, [code.name]);
   for (const { id } of own) await users.remove(run, id);
   await changeCode(target, saleId, (latest) => ({ ...latest, voidedAt: Date.now() }));
-  return own.map(({ id }) => id);
 }
 
 async function handOver(

@@ -37,14 +37,6 @@ export function setUsers(
   return new Changer(run, fields, options).changeAll(targets);
 }
 
-/** True when the outcomes do not say what the router now has, or show that its ids have changed. */
-export function leavesListStale(targets: readonly UserRef[], outcomes: readonly ChangeOutcome[]): boolean {
-  return outcomes.some(
-    (outcome, index) =>
-      outcome.state === 'unknown' || (outcome.state === 'skipped' && outcome.user?.id !== targets[index]?.id),
-  );
-}
-
 type Job = UserRef & { index: number };
 type Checked = Job & { user: HotspotUser };
 

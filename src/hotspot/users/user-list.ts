@@ -24,33 +24,35 @@ export interface UserFilter {
 
 export const NO_FILTER: UserFilter = { search: '', kind: 'all' };
 
-function factsOf(user: HotspotUser, records: DeviceRecords): Omit<ListedUser, 'user' | 'status'> {
-  return {
-    searchText: searchForm(`${user.name}\n${user.profile}\n${user.comment}`),
-    voucher: isVoucher(user, records),
-    batchKey: batchKeyOf(user, records),
-  };
-}
+const searchTextOf = ({ name, profile, comment }: HotspotUser): string =>
+  searchForm(`${name}\n${profile}\n${comment}`);
 
 type Lister = (
   all: readonly HotspotUser[],
   records: DeviceRecords,
   evidence: Evidence | undefined,
+  /** Users whose rows are older than their logins, and are being read again. */
+  outdated?: ReadonlySet<string>,
 ) => Promise<ListedUser[]>;
 
 /** Makes a function that lists users a slice at a time, and redoes only the work whose inputs changed. */
 export function createLister(): Lister {
   // By id, since a WeakMap of this size makes every garbage collection slow.
   const known = new Map<string, ListedUser & { records: DeviceRecords; evidence: Evidence | undefined }>();
-  return (all, records, evidence) =>
+  return (all, records, evidence, outdated) =>
     mapInSlices(all, (user) => {
       const last = known.get(user.id);
       const same = last?.user === user && last.records === records;
-      if (same && last.evidence === evidence) return last;
-      const { searchText, voucher, batchKey } = same ? last : factsOf(user, records);
+      const isOutdated = outdated?.has(user.name) === true;
+      if (same && last.evidence === evidence && !isOutdated) return last;
+      const searchText = last?.user === user ? last.searchText : searchTextOf(user);
+      const voucher = same ? last.voucher : isVoucher(user, records);
+      const batchKey = same ? last.batchKey : batchKeyOf(user, records);
       const status = evidence && voucherStatus(user, evidence);
       const entry = { user, searchText, voucher, batchKey, status, records, evidence };
-      known.set(user.id, entry);
+      if (!isOutdated) known.set(user.id, entry);
+      // Its stamp may be on the way.
+      else if (status?.problem === 'never-stamped') status.problem = undefined;
       return entry;
     });
 }

@@ -11,6 +11,8 @@ interface RowShape<Raw> {
 
 export interface Menu<Item> {
   path: string;
+  /** What a read asks for. */
+  fields: readonly string[];
   list(run: Run, where?: Command['where'], options?: RunOptions): Promise<Item[]>;
   /** Undefined once the row is gone. */
   get(run: Run, id: string): Promise<Item | undefined>;
@@ -49,6 +51,7 @@ export function defineMenu<Raw, Item>(
 
   return {
     path,
+    fields,
     parse,
     async list(run, where, options) {
       const rows = await print(run, where, options);

@@ -11,9 +11,17 @@ export interface Profile {
   sharedUsers: number | 'unlimited';
   /** Seconds; 0 for none. */
   sessionTimeout: number;
+  /** Where its customers' addresses come from; empty for the server's own. */
+  addressPool: string;
+  /** The simple queue that its customers' queues go under; empty for none. */
+  parentQueue: string;
   onLogin: string;
   isDefault: boolean;
 }
+
+const NONE = 'none';
+
+const readChoice = (text = NONE): string => (text === NONE ? '' : text);
 
 export const profiles = defineMenu(
   '/ip/hotspot/user/profile',
@@ -23,6 +31,8 @@ export const profiles = defineMenu(
     'rate-limit?': 'string',
     'shared-users?': 'string',
     'session-timeout?': 'string',
+    'address-pool?': 'string',
+    'parent-queue?': 'string',
     'on-login?': 'string',
     'default?': 'string',
   }),
@@ -32,6 +42,8 @@ export const profiles = defineMenu(
     rateLimit: row['rate-limit'] ?? '',
     sharedUsers: row['shared-users'] === 'unlimited' ? 'unlimited' : readCount(row['shared-users'] ?? '1'),
     sessionTimeout: readDuration(row['session-timeout'] ?? '0') ?? 0,
+    addressPool: readChoice(row['address-pool']),
+    parentQueue: readChoice(row['parent-queue']),
     onLogin: row['on-login'] ?? '',
     isDefault: readFlag(row.default),
   }),
@@ -46,6 +58,8 @@ export function profileChanges(fields: ProfileFields): Record<string, string> {
   if (fields.rateLimit !== undefined) args['rate-limit'] = fields.rateLimit;
   if (fields.sharedUsers !== undefined) args['shared-users'] = String(fields.sharedUsers);
   if (fields.sessionTimeout !== undefined) args['session-timeout'] = writeDuration(fields.sessionTimeout);
+  if (fields.addressPool !== undefined) args['address-pool'] = fields.addressPool || NONE;
+  if (fields.parentQueue !== undefined) args['parent-queue'] = fields.parentQueue || NONE;
   if (fields.onLogin !== undefined) args['on-login'] = fields.onLogin;
   return args;
 }

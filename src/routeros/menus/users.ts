@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import type { Row } from '../command';
 import { readDuration, writeDuration } from '../values/duration';
 import { readCount, readFlag, writeFlag } from '../values/scalars';
 import { defineMenu } from './menu';
@@ -31,10 +32,13 @@ export interface UserDetail extends HotspotUser {
   macAddress: string;
   /** Empty for all servers. */
   server: string;
+  /** The address that it always gets; empty for none. */
+  address: string;
 }
 
 const PATH = '/ip/hotspot/user';
 const ANY_DEVICE = '00:00:00:00:00:00';
+const ANY_ADDRESS = '0.0.0.0';
 
 /** The router keeps a row of its own for trial users' counters, which is nobody's voucher. */
 export const isCustomer = ({ name }: Pick<HotspotUser, 'name'>): boolean => name !== 'default-trial';
@@ -89,12 +93,19 @@ export const userNames = defineMenu(PATH, type({ '.id': 'string', 'name?': 'stri
 
 export const userDetails = defineMenu(
   PATH,
-  type({ ...LISTED, 'password?': 'string', 'mac-address?': 'string', 'server?': 'string' }),
+  type({
+    ...LISTED,
+    'password?': 'string',
+    'mac-address?': 'string',
+    'server?': 'string',
+    'address?': 'string',
+  }),
   (row): UserDetail => ({
     ...readUser(row),
     password: /^\*+$/.test(row.password ?? '*') ? undefined : row.password,
     macAddress: row['mac-address'] === ANY_DEVICE ? '' : (row['mac-address'] ?? ''),
     server: row.server === 'all' ? '' : (row.server ?? ''),
+    address: row.address === ANY_ADDRESS ? '' : (row.address ?? ''),
   }),
   isCustomer,
 );
@@ -117,7 +128,15 @@ export function userChanges(fields: UserFields): Record<string, string> {
   if (fields.downloadLimit !== undefined) args['limit-bytes-out'] = String(fields.downloadLimit);
   if (fields.macAddress !== undefined) args['mac-address'] = fields.macAddress || ANY_DEVICE;
   if (fields.server !== undefined) args.server = fields.server || 'all';
+  if (fields.address !== undefined) args.address = fields.address || ANY_ADDRESS;
   return args;
+}
+
+/** The user once the router has taken these values. */
+export function userAfter(user: HotspotUser, values: Row): HotspotUser {
+  const { id, uptime, uploaded, downloaded, unreadable } = user;
+  const counters = { uptime: `${uptime}`, 'bytes-in': `${uploaded}`, 'bytes-out': `${downloaded}` };
+  return { ...readUser({ ...userChanges(user), ...counters, ...values, '.id': id }), unreadable };
 }
 
 /** Arguments for `add`, which leave out whatever is empty. */

@@ -16,10 +16,10 @@ export interface Work {
 type Track = <Result>(
   title: string,
   total: number,
-  job: (options: BulkOptions) => Promise<Result>,
+  job: (options: Required<BulkOptions>) => Promise<Result>,
 ) => Promise<Result>;
 
-/** Runs long jobs for a `ProgressSheet`. Leaving the screen cancels the one under way. */
+/** Runs long jobs, for a `ProgressSheet` or a bar of the screen's own. Leaving the screen cancels the one under way. */
 export function useTrackedWork(): [Work | undefined, Track] {
   const [work, setWork] = useState<Work>();
   const running = useAbortable();
@@ -28,7 +28,10 @@ export function useTrackedWork(): [Work | undefined, Track] {
     setWork({ title, done: 0, total, stop });
     return job({
       signal: running.begin(),
-      onProgress: (done, all) => setWork({ title, done, total: all, stop }),
+      onProgress: (done, all) =>
+        setWork(
+          (last) => last && (last.done === done && last.total === all ? last : { ...last, done, total: all }),
+        ),
     }).finally(() => setWork(undefined));
   };
   return [work, track];
