@@ -2,6 +2,6 @@ import { buildCommand } from './command-build.mjs';
 import { installDependencies } from './dependencies.mjs';
 import { buildWeb } from './web-build.mjs';
 
-installDependencies();
+await installDependencies();
 await buildCommand();
 buildWeb();

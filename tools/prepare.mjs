@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join, relative } from 'node:path';
+import { applyPatches } from './patches.mjs';
 import { root } from './project.mjs';
 
 const { env } = process;
@@ -25,5 +26,7 @@ const makesCommand =
   ['pack', 'publish', 'link'].includes(env.npm_command);
 
 if (makesCommand) await import('./build.mjs');
+// `npm ci --omit=dev` installs nothing to patch.
+else if (existsSync(join(root, 'node_modules/expo'))) await applyPatches();
 // The link is still in use while the install that made it runs; that one carries this variable.
 if (isGlobal && !env._PACOTE_NO_PREPARE_) replaceLinkToClone();

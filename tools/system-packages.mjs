@@ -16,6 +16,12 @@ const needs = [
     advice: 'Install Poppler (on macOS: brew install poppler), so that pdftotext is on PATH.',
   },
   {
+    debian: 'default-jdk-headless',
+    // macOS has a program of this name even without a JDK.
+    isPresent: () => succeeds('javac', '--release', '17', '--version'),
+    advice: 'Install a JDK, version 17 or later, so that javac is on PATH.',
+  },
+  {
     debian: 'python3-librouteros',
     isPresent: () =>
       ['/usr/bin/python3', 'python3'].some((python) => succeeds(python, '-c', 'import librouteros')),

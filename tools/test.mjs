@@ -6,7 +6,7 @@ import { installSystemPackages } from './system-packages.mjs';
 const quick = process.argv.includes('--quick');
 const jestArgs = process.argv.slice(2).filter((arg) => arg !== '--quick');
 
-installDependencies();
+await installDependencies();
 if (!quick) installSystemPackages();
 
 const failedChecks = await runChecks(quick ? ['types', 'imports'] : Object.keys(checks));

@@ -1,5 +1,7 @@
+import { afterScreen } from './foreground';
+
 const SLICE_MS = 10;
-/** Timers stop while a phone app is in the background, so a job this short waits for none. */
+/** A job this short would spend longer waiting than working. */
 const BRIEF_MS = 2;
 const CLOCK_CHECK_EVERY = 64;
 
@@ -8,7 +10,7 @@ let slice: { began: number; over: Promise<void> } | undefined;
 
 /** Lets the screen draw and take taps. */
 export function yieldToScreen(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+  return new Promise(afterScreen);
 }
 
 /** For loops whose every step is heavy: await the result after each, and the screen keeps drawing. */

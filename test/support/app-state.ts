@@ -1,6 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { setInFront } from '@/lib/foreground';
+import { stopTimers } from './phone-timers';
 
 const listeners = new Set();
 
@@ -10,7 +12,14 @@ beforeEach(() => {
     return { remove: () => listeners.delete(listener) };
   });
 });
-afterEach(() => focusManager.setFocused(undefined));
+afterEach(() => {
+  focusManager.setFocused(undefined);
+  setInFront(true);
+});
 
-/** Moves the app to the `background`, or back to `active`. */
-export const setAppState = (state) => act(() => listeners.forEach((listener) => listener(state)));
+/** Moves the app to the `background`, where its timers stop, or back to `active`. */
+export const setAppState = (state) =>
+  act(() => {
+    stopTimers(state === 'background');
+    listeners.forEach((listener) => listener(state));
+  });

@@ -30,7 +30,7 @@ function fail(id: number, fault: keyof typeof ERROR_TEXTS.ios) {
 }
 nativeEvents.on('error', () => {});
 
-/** The native half of react-native-tcp-socket, as its Java and Objective-C sources behave, on Node's sockets. */
+/** The native half of react-native-tcp-socket, as its patched Java and Objective-C sources behave, on Node's sockets. */
 export const TcpSockets = {
   startTLS: (id: number) => void wantsTls.add(id),
 
@@ -48,11 +48,9 @@ export const TcpSockets = {
     });
     socket.on('data', (bytes) => nativeEvents.emit('data', { id, data: bytes.toString('base64') }));
     socket.on('end', () => open && nativeEvents.emit('end', { id }));
-    socket.on('error', (error: NodeJS.ErrnoException) => {
-      // Android says nothing when an open link breaks.
-      if (open && onAndroid()) socket.removeAllListeners('close');
-      else fail(id, error.code === 'ECONNREFUSED' ? 'port-closed' : 'other');
-    });
+    socket.on('error', (error: NodeJS.ErrnoException) =>
+      fail(id, error.code === 'ECONNREFUSED' ? 'port-closed' : 'other'),
+    );
     socket.on('close', () => {
       sockets.delete(id);
       nativeEvents.emit('close', { id });
@@ -74,12 +72,9 @@ export const TcpSockets = {
 
   async getPeerCertificate(id: number) {
     const key = (sockets.get(id) as tls.TLSSocket).getPeerX509Certificate()!.publicKey;
-    const rsa = key.asymmetricKeyType === 'rsa';
-    if (onAndroid()) {
-      if (!rsa) throw new Error('Error processing certificate');
-      return { pubkey: key.export({ type: 'spki', format: 'der' }).toString('base64') };
-    }
-    if (rsa) return { pubkey: key.export({ type: 'pkcs1', format: 'der' }).toString('base64') };
+    if (onAndroid()) return { pubkey: key.export({ type: 'spki', format: 'der' }).toString('base64') };
+    if (key.asymmetricKeyType === 'rsa')
+      return { pubkey: key.export({ type: 'pkcs1', format: 'der' }).toString('base64') };
     const { x, y } = key.export({ format: 'jwk' });
     const point = Buffer.concat([Buffer.of(4), Buffer.from(x!, 'base64url'), Buffer.from(y!, 'base64url')]);
     return { pubkey: point.toString('base64') };

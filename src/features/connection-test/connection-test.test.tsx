@@ -79,13 +79,6 @@ test('says that a silent router did not answer', async () => {
   expect(await see('The router did not answer in time')).toBeOnTheScreen();
 });
 
-test('says that Android cannot check an EC key', async () => {
-  phoneNetwork.platform = 'android';
-  const simulator = await testConnection({ ...SELF_SIGNED, tls: 'ec' });
-  expect(await see("This phone cannot check the router's key")).toBeOnTheScreen();
-  expect(loginWasSent(simulator)).toBe(false);
-});
-
 test('shows the board and version, until the form is edited', async () => {
   const { router } = await testConnection(PLAIN);
   const [resource] = router.execute({ menu: '/system/resource', verb: 'print' }).rows;

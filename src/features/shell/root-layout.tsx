@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { setInFront } from '@/lib/foreground';
 import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import { ToastHost } from '@/ui/feedback/toast-host';
 import { SettingsContext, useRecord } from '@/ui/hooks/stored';
@@ -17,9 +18,10 @@ import { StorageGate } from './storage-gate';
 export function RootLayout(): ReactNode {
   // Polling follows the focus manager, so it stops in the background.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      setInFront(state !== 'background');
+    });
     return () => subscription.remove();
   }, []);
   return (

@@ -1,5 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import BleManager from 'react-native-ble-manager';
+import { timeLimit } from '@/lib/foreground';
 import { PrinterError, type PrinterFault } from '../printer/types';
 
 const STEP_MS = 12_000;
@@ -9,8 +10,7 @@ const ANDROID_12 = 31;
 export function step<Result>(work: Promise<Result>, fault: PrinterFault): Promise<Result> {
   return new Promise((resolve, reject) => {
     const fail = (): void => reject(new PrinterError(fault));
-    const deadline = setTimeout(fail, STEP_MS);
-    void work.then(resolve, fail).finally(() => clearTimeout(deadline));
+    void work.then(resolve, fail).finally(timeLimit(STEP_MS, fail));
   });
 }
 

@@ -9,8 +9,6 @@ export interface SocketTarget {
 export interface ConnectOptions {
   /** For the name lookup, the connection and the handshake together. */
   timeoutMs: number;
-  /** A person's action (the default) goes ahead of polls, where connections must take turns. */
-  priority?: 'action' | 'poll';
   signal?: AbortSignal;
 }
 

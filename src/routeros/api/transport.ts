@@ -1,7 +1,7 @@
 import type { Endpoint, Login } from '../endpoint';
 import { openTrustedSocket } from '../tls/trusted-socket';
 import type { Timing } from '../wire/deadline';
-import type { SendOptions, Transport } from '../wire/transport';
+import type { Transport } from '../wire/transport';
 import { logIn } from './login';
 import { createSession, type Session } from './session';
 
@@ -11,11 +11,10 @@ export function createApiTransport(endpoint: Endpoint, login: Login, timing: Tim
   let session: Session | undefined;
   let opening: Promise<Session> | undefined;
 
-  async function open({ priority }: SendOptions): Promise<Session> {
+  async function open(): Promise<Session> {
     session?.retire();
     const socket = await openTrustedSocket(endpoint, {
       timeoutMs: timing.replyMs,
-      priority,
       signal: lifetime.signal,
     });
     const fresh = createSession(socket, timing);
@@ -30,7 +29,7 @@ export function createApiTransport(endpoint: Endpoint, login: Login, timing: Tim
     parallelReads: 8,
     async send(command, options) {
       if (session?.usable) return session.send(command, options);
-      opening ??= open(options).finally(() => (opening = undefined));
+      opening ??= open().finally(() => (opening = undefined));
       return (await opening).send(command, options);
     },
     close: () => lifetime.abort(),

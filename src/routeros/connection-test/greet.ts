@@ -21,12 +21,12 @@ async function greetApi(endpoint: Endpoint, options: ConnectOptions): Promise<vo
   if (!startsLikeReply(answer)) throw new RouterError({ kind: 'not-router', cause: 'other-protocol' });
 }
 
-async function greetRest(endpoint: Endpoint, { timeoutMs, priority, signal }: ConnectOptions): Promise<void> {
+async function greetRest(endpoint: Endpoint, { timeoutMs, signal }: ConnectOptions): Promise<void> {
   if (signal?.aborted) throw new RouterError({ kind: 'cancelled' });
   const http = createHttp(endpoint, undefined, { ...TIMING, replyMs: timeoutMs });
   signal?.addEventListener('abort', http.close);
   try {
-    const reply = await http.request(VERSION_REQUEST, { priority });
+    const reply = await http.request(VERSION_REQUEST, {});
     if ('missing' in reply) throw new RouterError({ kind: 'not-router', cause: 'no-rest' });
   } catch (error) {
     if (!failedWith(error, 'unauthorized')) throw error;

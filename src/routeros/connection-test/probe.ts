@@ -10,7 +10,7 @@ const PROBE_MS = 2000;
 export async function probeReachable(endpoint: Endpoint, signal?: AbortSignal): Promise<boolean> {
   const { host, port } = endpoint;
   try {
-    const socket = await openSocket({ host, port }, { timeoutMs: PROBE_MS, priority: 'poll', signal });
+    const socket = await openSocket({ host, port }, { timeoutMs: PROBE_MS, signal });
     await converse(socket, knock(endpoint), PROBE_MS, (read) => read());
     return true;
   } catch {

@@ -28,8 +28,8 @@ export function createHttp(endpoint: Endpoint, login: Login | undefined, timing:
   let kept: HttpCarrier | undefined;
   let lastUsed = 0;
 
-  async function open({ priority }: SendOptions): Promise<HttpCarrier> {
-    const options = { timeoutMs: timing.replyMs, priority, signal: lifetime.signal };
+  async function open(): Promise<HttpCarrier> {
+    const options = { timeoutMs: timing.replyMs, signal: lifetime.signal };
     if (options.signal.aborted) throw new RouterError({ kind: 'cancelled' });
     if (kept?.reusable && Date.now() - lastUsed < timing.idleMs) return kept;
     kept?.close();
@@ -41,7 +41,7 @@ export function createHttp(endpoint: Endpoint, login: Login | undefined, timing:
 
   return {
     async request(request, options) {
-      const carrier = (kept = await open(options));
+      const carrier = (kept = await open());
       const deadline = startDeadline(timing, options.long, carrier.close);
       try {
         const { status, data } = await client.request<ReadBody>({ ...request, adapter: carrier.adapter });

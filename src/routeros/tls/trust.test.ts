@@ -144,11 +144,13 @@ describe.each([
     await expectNothingReceived(second);
   });
 
-  test('an EC key works on iOS, and Android, which cannot read it, sends nothing', async () => {
-    const server = await start(certificates.ec);
-    const outcome = await failureOf(clientFor(await pinned(server)).run(PRINT));
-    expect(outcome).toEqual(platform === 'ios' ? { succeededWith: ROWS } : refusal('untrusted'));
-    expect(server.received !== '').toBe(platform === 'ios');
+  test('an EC key is pinned like any other', async () => {
+    const approved = await pinned(await start(certificates.ec));
+    expect(await clientFor(approved).run(PRINT)).toEqual(ROWS);
+    const { endpoint } = await start(certificates['self-signed']);
+    expect(
+      await failureOf(clientFor({ ...approved, ...endpoint, pinnedKey: approved.pinnedKey }).run(PRINT)),
+    ).toEqual(refusal('changed'));
   });
 
   test.each([undefined, 'ab'.repeat(32)])(

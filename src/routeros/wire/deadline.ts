@@ -1,3 +1,5 @@
+import { timeLimit } from '@/lib/foreground';
+
 export interface Timing {
   /** To open a connection, and again from sending a command to the end of its reply. */
   replyMs: number;
@@ -32,17 +34,17 @@ export function startDeadline(timing: Timing, long: boolean | undefined, onExpir
     deadline.stop();
     onExpiry();
   };
-  let next = setTimeout(expire, long ? timing.longStartMs : timing.replyMs);
-  const last = setTimeout(expire, timing.longTotalMs);
+  let liftNext = timeLimit(long ? timing.longStartMs : timing.replyMs, expire);
+  const liftLast = timeLimit(timing.longTotalMs, expire);
   const deadline = {
     expired: false,
     extend(ms = timing.longGapMs) {
-      clearTimeout(next);
-      next = setTimeout(expire, ms);
+      liftNext();
+      liftNext = timeLimit(ms, expire);
     },
     stop() {
-      clearTimeout(next);
-      clearTimeout(last);
+      liftNext();
+      liftLast();
     },
   };
   return deadline;

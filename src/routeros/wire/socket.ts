@@ -1,3 +1,4 @@
+import { timeLimit } from '@/lib/foreground';
 import { connect } from '@/platform/socket';
 import {
   SocketError,
@@ -93,15 +94,15 @@ export async function converse<T>(
   listen: (read: () => Promise<Uint8Array>) => Promise<T>,
 ): Promise<T> {
   let silence: Failure = { kind: 'offline', cause: 'closed' };
-  const timer = setTimeout(() => {
+  const liftLimit = timeLimit(timeoutMs, () => {
     silence = { kind: 'timeout' };
     link.close();
-  }, timeoutMs);
+  });
   try {
     link.write(message);
     return await listen(async () => (await link.read()) ?? Promise.reject(new RouterError(silence)));
   } finally {
-    clearTimeout(timer);
+    liftLimit();
     link.close();
   }
 }

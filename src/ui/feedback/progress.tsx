@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nManager, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { stayAwake } from '@/platform/awake';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { outlined, themedStyles } from '../theme';
@@ -9,9 +10,10 @@ import { useDirection } from '../theme/direction';
 /** The bar moves in steps, which leaves the processor to the work that it reports. */
 const IN_STEPS = { animation: { scale: 0 } };
 
-/** A bar for work of known size. The label says it in words. */
+/** A bar for work of known size. The label says it in words. The screen stays on meanwhile, since a sleeping phone halts the work. */
 export function Progress({ done, total, label }: { done: number; total: number; label: string }): ReactNode {
   const styles = useStyles();
+  useEffect(stayAwake, []);
   // Paper fills the way that the phone runs, which need not be the way of the app's language.
   const mirrored = (useDirection() === 'rtl') !== I18nManager.getConstants().isRTL;
   return (

@@ -3,10 +3,10 @@ import { nativeEvents } from '@test/support/native-sockets';
 import { phoneNetwork } from '@test/support/phone-network';
 import { rawServer } from '@test/support/scripted-servers';
 import { until } from '@test/support/until';
-import { dial } from './dial';
+import { connect } from '.';
 
 const PATIENT = { timeoutMs: 20_000 };
-const faultOf = (target, options = PATIENT) => dial(target, options).catch((error) => error.fault);
+const faultOf = (target, options = PATIENT) => connect(target, options).catch((error) => error.fault);
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   beforeEach(() => void (phoneNetwork.platform = platform));
@@ -27,9 +27,34 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await until(() => server.sockets.every((socket) => socket.destroyed));
   });
 
+  test('hosts that stay silent keep no other waiting', async () => {
+    const [silent, lively] = [await rawServer(() => {}), await rawServer(() => {})];
+    const stop = new AbortController();
+    const waiting = [1, 2, 3].map(() =>
+      faultOf({ ...silent.endpoint, tls: true }, { ...PATIENT, signal: stop.signal }),
+    );
+    (await connect(lively.endpoint, PATIENT)).close();
+    await until(() => silent.sockets.length === 3);
+    stop.abort();
+    expect(await Promise.all(waiting)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+  });
+
+  test('every byte arrives as it was sent, and the slow decoder sees none', async () => {
+    const sent = Buffer.from(Array.from({ length: 100_001 }, (_, at) => at % 256));
+    const server = await rawServer((socket) => socket.end(sent));
+    const decode = jest.spyOn(Buffer, 'from');
+    const socket = await connect(server.endpoint, PATIENT);
+    socket.write(Uint8Array.of(1));
+    const chunks = [];
+    await new Promise((onClose) => socket.listen({ onData: (bytes) => chunks.push(bytes), onClose }));
+    expect(decode.mock.calls.filter(([text, form]) => form === 'base64' && text.length > 4)).toEqual([]);
+    decode.mockRestore();
+    expect(Buffer.concat(chunks).equals(sent)).toBe(true);
+  });
+
   test('a print job is sent whole before the socket ends', async () => {
     const printer = await rawServer(() => {});
-    const socket = await dial(printer.endpoint, PATIENT);
+    const socket = await connect(printer.endpoint, PATIENT);
     socket.write(new Uint8Array(8_000_000).fill(65));
     socket.end();
     await new Promise((onClose) => socket.listen({ onData() {}, onClose }));
@@ -39,7 +64,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('what came before listening is delivered, and writing after the close is harmless', async () => {
     const server = await rawServer((socket) => socket.end('bye'));
-    const socket = await dial(server.endpoint, PATIENT);
+    const socket = await connect(server.endpoint, PATIENT);
     socket.write(Uint8Array.of(1));
     await until(() => nativeEvents.listenerCount('data') === 0);
     const events = [];
