@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { launchChromium } from './chromium.mjs';
 import { root } from './project.mjs';
 
-// Draws Rubik's Arabic and ASCII as printer dots, since a phone's JavaScript has nothing to draw text with.
+// Draws letters as printer dots, since a phone's JavaScript has nothing to draw text with.
+// They are Rubik's. The currency signs and letters that it lacks come from DejaVu Sans, which must be installed.
 
 const RUBIK = join(root, 'node_modules/@expo-google-fonts/rubik');
 const SIZE = { letters: 27, height: 40, baseline: 28 };
@@ -14,7 +15,11 @@ const joinsBefore = [...'آأؤإاةدذرزوٱژ', 'لا', 'لآ', 'لأ', '�
 const joinsBoth = [...range(0x622, 0x63a), ...range(0x640, 0x64a), ...'پچڤکگی'].filter(
   (letter) => !joinsBefore.includes(letter),
 );
-const alone = [...range(0x20, 0x7e), ...'€£¥ء،؛؟', ...range(0x660, 0x66c), ...range(0x6f0, 0x6f9)];
+const latin = [...range(0x20, 0x7e), ...range(0xa1, 0xac), ...range(0xae, 0x17e), ...'ȘșȚțẸẹỌọṢṣƁɓƊɗƘƙƐɛƆɔ'];
+const cyrillic = [...range(0x400, 0x45f), ...'Ґґ'];
+const signs = [...'–—‘’“”•…№−', ...'฿₡₦₨₩₪₫€₭₮₱₲₴₵₸₹₺₽'];
+const arabic = [...'ء،؛؟', ...range(0x660, 0x66c), ...range(0x6f0, 0x6f9)];
+const alone = [...latin, ...cyrillic, ...signs, ...arabic];
 
 /** Alone, joined to the letter before, to the one after, and to both. */
 const forms = (letter) => [letter, JOINER + letter, letter + JOINER, JOINER + letter + JOINER];
@@ -28,9 +33,10 @@ const wanted = [
 async function draw({ font, wanted, size: { letters, height, baseline } }) {
   const { document, FontFace, OffscreenCanvas } = globalThis;
   document.fonts.add(await new FontFace('Rubik', `url(data:font/ttf;base64,${font})`).load());
+  document.fonts.add(await new FontFace('Spare', 'local("DejaVu Sans")').load());
   const [width, origin] = [80, 20];
   const pen = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  Object.assign(pen, { font: `${letters}px Rubik`, textAlign: 'left' });
+  Object.assign(pen, { font: `${letters}px Rubik, Spare`, textAlign: 'left' });
   function glyph(text) {
     // A joiner at the end of a left-to-right line would not reach its letter, and brackets must not be mirrored.
     pen.direction = text.length > 1 ? 'rtl' : 'ltr';
@@ -61,6 +67,8 @@ const licence = readFileSync(join(RUBIK, 'LICENSE_FONT'), 'utf8').split('\n').sl
 const file = {
   madeBy: 'npm run receipt-font',
   licence: licence.replace(/\s+/g, ' ').trim(),
+  alsoFrom:
+    'DejaVu Sans. Copyright 2003 Bitstream, Inc., under the Bitstream Vera licence; the changes by DejaVu are in the public domain.',
   height: SIZE.height,
   glyphs,
 };

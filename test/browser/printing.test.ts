@@ -1,6 +1,8 @@
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
 import { startBrowserApp } from '@test/support/browser';
 import { addAndOpenRouter, button, fill, openTab, press } from '@test/support/journeys';
-import { pageTexts, printedPdf, scanQrCodes } from '@test/support/printed-pages';
+import { firstPagePicture, pageTexts, printedPdf, scanQrCodes } from '@test/support/printed-pages';
 import { decodeReceipts, startPrinter } from '@test/support/receipt-printer';
 import { sampleLogo } from '@test/support/sample-vouchers';
 import { simulate } from '@test/support/simulators';
@@ -45,7 +47,15 @@ test('a printed QR code logs a customer in, and the same voucher reaches a recei
   await press(page, 'Use this printer');
   await press(page, 'Print');
   expect(decodeReceipts(await printer.received)).toEqual([
-    { qr: link, lines: expect.arrayContaining(['k7m3p2', 'a&b=c #1']) },
+    { qr: link, lines: expect.arrayContaining(['k7m3p2', 'a&b=c #1']), pictures: expect.any(Array) },
   ]);
+  const [logo] = printer.receipts[0].pictures;
+  expect(logo[48]).toMatch(/^(0*1+){5}0*$/);
+
+  const roll = await printedPdf(page, 'Save as PDF');
+  expect(pageTexts(roll)).toEqual([expect.stringContaining('<b>Harbour</b>')]);
+  const { data, width, height } = PNG.sync.read(firstPagePicture(roll, 203));
+  expect(Math.round(width / 8)).toBe(58);
+  expect(jsQR(data, width, height)?.data).toBe(link);
   expect({ errors, foreignRequests }).toEqual({ errors: [], foreignRequests: [] });
 });

@@ -17,6 +17,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { PrintReceipts } from './print-receipts';
 import { PrintSheets } from './print-sheets';
+import { PrintSlip } from './print-slip';
 import { useChoices } from './use-choices';
 import { usePrintJob } from './use-print';
 
@@ -25,6 +26,7 @@ const NONE: Card[] = [];
 
 export function PrintScreen(): ReactNode {
   const job = usePrintJob();
+  if (job && 'slip' in job) return <PrintSlip slip={job.slip} />;
   if (job && 'users' in job) return <PrintUsers chosen={job.users} />;
   return <PrintVouchers vouchers={job?.vouchers ?? NONE} />;
 }

@@ -6,7 +6,6 @@ import { savedLogo } from '@/hotspot/printing/logo';
 import { sheetGrid } from '@/hotspot/printing/sheet';
 import { printing } from '@/platform/print';
 import type { Paper } from '@/platform/print/types';
-import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { FieldFrame } from '@/ui/forms/input';
 import { useAction } from '@/ui/hooks/use-action';
@@ -59,19 +58,8 @@ export function PrintSheets({ vouchers, paper, choosing, children }: Props): Rea
       preview={preview}
       error={print.error ?? choosing.error}
       progress={work && { ...work, label: t('preparing', { done: work.done, total }) }}
-      buttons={
-        <>
-          <Button label={t('pdf')} disabled={pending} onPress={() => print.start('pdf')} />
-          <Button
-            grow
-            kind="primary"
-            icon="printer"
-            label={t('print')}
-            busy={pending}
-            onPress={() => print.start('printer')}
-          />
-        </>
-      }
+      other={{ label: t('pdf'), disabled: pending, onPress: () => print.start('pdf') }}
+      main={{ label: t('print'), busy: pending, onPress: () => print.start('printer') }}
     >
       {children}
       <FieldFrame label={t('design.label')} hint={t('pages', { count: total, perPage })}>

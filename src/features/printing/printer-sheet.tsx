@@ -2,21 +2,22 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readTypedHost, writeHost } from '@/hotspot/input/typed-host';
 import type { NearbyDevice } from '@/platform/bluetooth/types';
-import type { ReceiptPrinter } from '@/storage/tables/print-choices';
+import type { DirectPrinter, ReceiptPrinter } from '@/storage/tables/print-choices';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { FieldFrame, Input } from '@/ui/forms/input';
 import { useAbortable } from '@/ui/hooks/use-abortable';
 import { useAction } from '@/ui/hooks/use-action';
+import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { PrinterNotice } from './printer-notice';
 
 const USUAL_PORT = 9100;
-const KINDS = ['network', 'bluetooth'] as const;
+const KINDS = ['network', 'bluetooth', 'system'] as const;
 
-export function printerName(printer: ReceiptPrinter): string {
+function printerName(printer: DirectPrinter): string {
   return printer.kind === 'network' ? writeHost(printer.host, printer.port, USUAL_PORT) : printer.name;
 }
 
@@ -95,14 +96,48 @@ function BluetoothPrinter({ onChoose }: Props): ReactNode {
   );
 }
 
+function SystemPrinter({ onChoose }: Props): ReactNode {
+  const { t } = useTranslation('printing');
+  return (
+    <>
+      <Text kind="small" color="muted">
+        {t('printer.systemHint')}
+      </Text>
+      <Button kind="primary" label={t('printer.useSystem')} onPress={() => onChoose({ kind: 'system' })} />
+    </>
+  );
+}
+
+const FORMS = { network: NetworkPrinter, bluetooth: BluetoothPrinter, system: SystemPrinter };
+
 export function PrinterSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactNode {
   const { t } = useTranslation('printing');
   const [kind, setKind] = useState(props.printer?.kind ?? 'network');
+  const Form = FORMS[kind];
   const options = KINDS.map((value) => ({ value, label: t(`printer.${value}`) }));
   return (
     <Sheet title={t('printer.label')} onClose={onClose}>
       <Chips label={t('printer.connection')} options={options} selected={[kind]} onPress={setKind} />
-      {kind === 'network' ? <NetworkPrinter {...props} /> : <BluetoothPrinter {...props} />}
+      <Form {...props} />
     </Sheet>
+  );
+}
+
+/** Names the saved printer, and opens the sheet when pressed. */
+export function PrinterRow({
+  printer,
+  onPress,
+}: Pick<Props, 'printer'> & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation('printing');
+  const chosen = printer?.kind === 'system' ? t('printer.system') : printer && printerName(printer);
+  return (
+    <Tile flush>
+      <ListRow
+        icon="printer-pos-outline"
+        title={t('printer.label')}
+        subtitle={chosen ?? t('printer.none')}
+        onPress={onPress}
+      />
+    </Tile>
   );
 }

@@ -1,61 +1,84 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { ROLLS, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
+import Svg, { Path } from 'react-native-svg';
+import { picturePath } from '@/hotspot/printing/picture';
+import { DOTS_PER_MILLIMETRE, ROLLS, type Roll } from '@/hotspot/printing/receipt';
+import { dotsAcross, type Strip } from '@/hotspot/printing/receipt-layout';
 import { CODE_FONT } from '@/ui/theme';
 import { PRINT_COLORS } from '@/ui/theme/print-colors';
-import { inReadingOrder, runsRightToLeft } from '@/ui/translations/reading-order';
 import { PreviewFrame } from './preview-frame';
-import { QrCode } from './qr-code';
+import { letterSize, ROLL_MARGIN, shownText } from './receipt-page';
 
-/** In millimetres. */
-const LETTER_SIZE = 2.4;
-const QR_SIZE = 31;
 const MOST_POINTS_PER_MILLIMETRE = 5;
 
-export function ReceiptPreview({ lines, roll }: { lines: readonly ReceiptLine[]; roll: Roll }): ReactNode {
-  const { columns, width, paperWidth } = ROLLS[roll];
-  const draw = (line: ReceiptLine, index: number, scale: number): ReactNode => {
-    if (line.kind === 'qr') return <QrCode key={index} text={line.text} size={QR_SIZE * scale} />;
-    const {
-      text,
-      bold,
-      scale: times,
-    } = line.kind === 'text' ? line : { text: '-'.repeat(columns), bold: false, scale: 1 };
-    const fontSize = LETTER_SIZE * times * scale;
+/** `scale` is points on the screen to a dot. */
+function StripView({ strip, roll, scale }: { strip: Strip; roll: Roll; scale: number }): ReactNode {
+  const height = strip.height * scale;
+  if (strip.kind === 'picture') {
+    const { picture } = strip;
     return (
-      <Text
-        key={index}
-        aria-hidden={line.kind === 'rule'}
-        allowFontScaling={false}
-        style={{
-          width: width * scale,
-          color: PRINT_COLORS.ink,
-          fontFamily: runsRightToLeft(text) ? undefined : CODE_FONT,
-          fontWeight: bold ? 'bold' : 'normal',
-          fontSize,
-          lineHeight: fontSize * 1.4,
-          textAlign: 'center',
-        }}
+      <Svg
+        aria-hidden
+        width={picture.width * scale}
+        height={height}
+        viewBox={`0 0 ${picture.width} ${picture.height}`}
       >
-        {inReadingOrder(text)}
-      </Text>
+        <Path d={picturePath(picture)} fill="none" stroke={PRINT_COLORS.ink} strokeWidth={1.1} />
+      </Svg>
     );
-  };
+  }
+  const width = dotsAcross(roll) * scale;
+  return (
+    <View style={{ width, height }}>
+      {strip.words.map((words) => (
+        <Text
+          key={words.align}
+          aria-hidden={/^-+$/.test(words.text)}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={{
+            position: 'absolute',
+            width,
+            color: PRINT_COLORS.ink,
+            fontFamily: strip.drawn ? undefined : CODE_FONT,
+            fontWeight: strip.bold ? 'bold' : 'normal',
+            fontSize: letterSize(strip) * scale,
+            lineHeight: height,
+            textAlign: words.align,
+          }}
+        >
+          {shownText(words)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export const ReceiptPreview = memo(function ReceiptPreview({
+  strips,
+  roll,
+}: {
+  strips: readonly Strip[];
+  roll: Roll;
+}): ReactNode {
+  const { paperWidth } = ROLLS[roll];
   return (
     <PreviewFrame>
       {(room) => {
         const scale = Math.min(room / paperWidth, MOST_POINTS_PER_MILLIMETRE);
         const paper = {
           width: paperWidth * scale,
-          paddingVertical: 4 * scale,
+          paddingVertical: ROLL_MARGIN * scale,
           backgroundColor: PRINT_COLORS.paper,
         };
         return (
           <View style={[paper, { alignItems: 'center' }]}>
-            {lines.map((line, index) => draw(line, index, scale))}
+            {strips.map((strip, index) => (
+              <StripView key={index} strip={strip} roll={roll} scale={scale / DOTS_PER_MILLIMETRE} />
+            ))}
           </View>
         );
       }}
     </PreviewFrame>
   );
-}
+});

@@ -1,54 +1,49 @@
 import type { ReadableCard } from '@/hotspot/printing/card';
-import { encodeReceipt, layOutReceipt, type ReceiptLine, type Roll } from '@/hotspot/printing/receipt';
-import { printableText, printsExactly, printsWhole } from '@/hotspot/printing/receipt-letters';
-import type { BulkOptions } from '@/hotspot/users/outcome';
-import { yieldToScreen } from '@/lib/in-slices';
-import { openNetworkPrinter } from '@/platform/printer/network';
-import type { PrinterLink } from '@/platform/printer/types';
-import type { ReceiptPrinter } from '@/storage/tables/print-choices';
+import type { ReceiptLine } from '@/hotspot/printing/receipt';
+import { printsExactly, visibleText } from '@/hotspot/printing/receipt-letters';
 import { voucherWords, type Wording } from './wording';
 
-export interface ReceiptRun {
-  vouchers: readonly ReadableCard[];
-  roll: Roll;
-  wording: Wording;
+/** What one press of Print sends. Each is made when its turn comes, since there may be thousands. */
+export interface Receipts {
+  count: number;
+  linesOf: (index: number) => readonly ReceiptLine[];
 }
 
 export function fitsReceipt({ code, password }: ReadableCard): boolean {
   return printsExactly(code + password);
 }
 
-export function receiptLines({ vouchers, roll, wording: own }: ReceiptRun, index: number): ReceiptLine[] {
-  const voucher = vouchers[index];
-  if (!voucher) return [];
-  const wording = { ...own, hotspotName: printableText(own.hotspotName) };
-  const words = voucherWords(voucher, wording);
-  // A currency sign that the printer lacks gives way to the currency's code.
-  const price = printsWhole(words.price)
-    ? words.price
+function voucherLines(voucher: ReadableCard, wording: Wording): ReceiptLine[] {
+  const { title, login, plan, terms, price, link, where } = voucherWords(voucher, wording);
+  // A currency sign that the font lacks gives way to the currency's code.
+  const amount = printsExactly(visibleText(price))
+    ? price
     : `${wording.currency} ${wording.format.money(voucher.price, '')}`;
-  return layOutReceipt({ ...words, price }, vouchers.length > 1 ? `#${index + 1}` : '', roll);
+  return [
+    { kind: 'title', text: title },
+    { kind: 'rule' },
+    ...login.flatMap(({ label, value }): ReceiptLine[] => [
+      { kind: 'text', text: label },
+      { kind: 'code', text: value },
+    ]),
+    { kind: 'rule' },
+    { kind: 'text', text: plan, bold: true },
+    ...terms.map((text): ReceiptLine => ({ kind: 'text', text })),
+    { kind: 'title', text: amount },
+    ...(link ? [{ kind: 'qr', text: link } as const] : []),
+    { kind: 'text', text: where },
+  ];
 }
 
-async function openPrinter(printer: ReceiptPrinter): Promise<PrinterLink> {
-  if (printer.kind === 'network') return openNetworkPrinter(printer.host, printer.port);
-  return (await import('@/platform/bluetooth')).bluetooth.open(printer.id);
-}
-
-export async function sendReceipts(
-  run: ReceiptRun,
-  printer: ReceiptPrinter,
-  from: number,
-  { onProgress, signal }: Required<BulkOptions>,
-): Promise<void> {
-  const link = await openPrinter(printer);
-  try {
-    for (let index = from; index < run.vouchers.length && !signal.aborted; index++) {
-      await link.send(encodeReceipt(receiptLines(run, index), run.roll));
-      onProgress(index + 1, run.vouchers.length);
-      await yieldToScreen();
-    }
-  } finally {
-    await link.close();
-  }
+/** Several are numbered, so that a run can go on after the last one that came out. */
+export function voucherReceipts(vouchers: readonly ReadableCard[], wording: Wording): Receipts {
+  const count = vouchers.length;
+  return {
+    count,
+    linesOf(index) {
+      const voucher = vouchers[index];
+      const serial = count > 1 ? `#${index + 1}` : '';
+      return voucher ? [...voucherLines(voucher, wording), { kind: 'text', text: serial }] : [];
+    },
+  };
 }

@@ -10,10 +10,11 @@ export function useWording(): Wording {
   const { t } = useTranslation('printing');
   const { hotspotName, currency } = useSite();
   const format = useFormat();
-  const { address } = useLogin();
+  const { address, problem } = useLogin();
+  const linkFails = problem === 'no-pap' || problem === 'no-https';
   return useMemo(
-    () => ({ t, format, hotspotName, currency, address }),
-    [t, format, hotspotName, currency, address],
+    () => ({ t, format, hotspotName, currency, address, linkFails }),
+    [t, format, hotspotName, currency, address, linkFails],
   );
 }
 

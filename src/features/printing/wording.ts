@@ -11,6 +11,8 @@ export interface Wording {
   hotspotName: string;
   currency: string;
   address: string | undefined;
+  /** The hotspot refuses a login by link, so none is offered. */
+  linkFails: boolean;
 }
 
 /** Every part of a duration: a customer is owed the minutes too. */
@@ -21,7 +23,7 @@ const LONGEST_LINK = 1000;
 const typedAddress = (address: string): string => address.replace('http://', '');
 
 export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
-  const { t, format, hotspotName, currency, address } = wording;
+  const { t, format, hotspotName, currency, address, linkFails } = wording;
   const { code, password, plan, validity, timeLimit, dataLimit, price } = voucher;
   const login: Labelled[] = [{ label: t(code === password ? 'card.code' : 'card.username'), value: code }];
   if (password !== code && password !== '') login.push({ label: t('card.password'), value: password });
@@ -30,7 +32,7 @@ export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWo
     timeLimit > 0 && t('card.timeLimit', { time: format.duration(timeLimit, ALL_PARTS) }),
     dataLimit > 0 && format.bytes(dataLimit),
   ];
-  const link = address && loginLink(address, voucher);
+  const link = address && !linkFails && loginLink(address, voucher);
   return {
     title: hotspotName || t('card.untitled'),
     login,

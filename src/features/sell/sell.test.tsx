@@ -80,7 +80,7 @@ test('Cancel the sale takes its voucher off the router', async () => {
 test('a hotspot that would refuse the QR code gets a warning and a ticket without one', async () => {
   const prepare = ({ router }) => router.set('/ip/hotspot/profile', 'hsprof1', { 'login-by': 'http-chap' });
   await openSell({ prepare });
-  await see('The QR code will not log customers in');
+  await see('No QR code, since it would not log customers in');
   await press(TILE);
   await see('Join the Wi-Fi, then type the code');
   expect(screen.queryByRole('img', { name: QR })).toBeNull();

@@ -15,7 +15,7 @@ import { useRecord } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { LoginNotice, useLogin } from '../printing/use-login';
+import { LoginNotice } from '../printing/use-login';
 import { usePrint } from '../printing/use-print';
 import { useVoucherMessage, useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
@@ -48,14 +48,12 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
   const format = useFormat();
   const print = usePrint();
   const message = useVoucherMessage();
-  const { problem } = useLogin();
   const voucher = batchCard(sale, code);
   const words = voucherWords(voucher, useWording());
-  const linkFails = problem === 'no-pap' || problem === 'no-https';
   const send = useAction(() => sharing.text(message(voucher), 'voucher.txt'));
   return (
     <>
-      <Ticket words={linkFails ? { ...words, link: undefined } : words} logo={useSite().logo} />
+      <Ticket words={words} logo={useSite().logo} />
       <Row wrap style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
         <Button
           grow

@@ -1,4 +1,5 @@
 import { encode } from 'uqr';
+import { drawPicture, picturePath, type Picture } from './picture';
 
 export interface Qr {
   /** Modules along one side, with the blank margin that scanners need. */
@@ -10,18 +11,13 @@ export interface Qr {
 /** Any mask is valid, and scoring all eight is most of the work of a sheet. */
 const MASK = 2;
 
-export function drawQr(text: string): Qr {
+/** One dot for each module. */
+export function qrPicture(text: string): Picture {
   const { data, size } = encode(text, { ecc: 'M', border: 4, maskPattern: MASK });
-  return { size, path: data.map(rowPath).join('') };
+  return drawPicture(size, size, (x, y) => data[y]?.[x]);
 }
 
-function rowPath(modules: boolean[], row: number): string {
-  let path = '';
-  let pen = 0;
-  for (let start = modules.indexOf(true); start >= 0; start = modules.indexOf(true, pen)) {
-    const end = modules.indexOf(false, start);
-    path += `${path ? `m${start - pen} 0` : `M${start} ${row}.5`}h${end - start}`;
-    pen = end;
-  }
-  return path;
+export function drawQr(text: string): Qr {
+  const picture = qrPicture(text);
+  return { size: picture.width, path: picturePath(picture) };
 }

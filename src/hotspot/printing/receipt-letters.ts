@@ -1,54 +1,48 @@
-import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
-import { canDraw, hasArabic } from './arabic-line';
+import font from './receipt-font.json';
 import { oneLine } from './voucher-words';
 
-/** Only the code pages that makers number alike. Past them, each printer would show other letters. */
-export function createEncoder(columns: number): ReceiptPrinterEncoder {
-  return new ReceiptPrinterEncoder({
-    language: 'esc-pos',
-    columns,
-    newline: '\n',
-    feedBeforeCut: 4,
-    codepageMapping: 'epson/legacy',
-    codepageCandidates: ['cp437', 'cp850', 'cp858', 'cp852', 'cp866', 'windows1252'],
-  });
+// Makers number their code pages differently, cheap printers have few, and none joins Arabic alike.
+// So only ASCII is left to the printer. Any other line is drawn in this font and sent as a picture.
+
+/** Each letter's forms: alone, joined to the letter before, to the one after, and to both. */
+const FORMS = new Map<string, readonly string[]>(Object.entries(font.glyphs));
+
+export const GLYPH_HEIGHT = font.height;
+
+export interface Glyph {
+  advance: number;
+  /** Where its ink starts, from the pen. */
+  offset: number;
+  /** Columns of `GLYPH_HEIGHT` dots from the top, in Base64. */
+  dots: string;
 }
 
-const known = new Map<string, boolean>();
+export const formCount = (letter: string): number => FORMS.get(letter)?.length ?? 0;
 
-/** The encoder writes `?` for a letter that it lacks, and a few signs as control bytes. */
-function encodesWell(letter: string): boolean {
-  const parts = createEncoder(32).codepage('auto').text(letter).encode('lines').flat();
-  const bytes = (parts as { type: string; payload: number[] }[]).find(({ type }) => type === 'text')?.payload;
-  return bytes?.length === 1 && (bytes[0] ?? 0) >= 0x80;
+/** A letter that the font lacks is blank, and wide enough for a page to show it in another font. */
+export function glyphOf(letter: string, form: number): Glyph {
+  const [advance = '27', offset = '0', dots = ''] = FORMS.get(letter)?.[form]?.split(' ') ?? [];
+  return { advance: Number(advance), offset: Number(offset), dots };
 }
 
-function hasLetter(letter: string): boolean {
-  if (letter <= '~') return letter >= ' ';
-  if (/\p{C}/u.test(letter)) return false;
-  const found = known.get(letter) ?? encodesWell(letter);
-  known.set(letter, found);
-  return found;
-}
+export const isAscii = (text: string): boolean => /^[ -~]*$/.test(text);
 
 /** Whether a receipt can show the text letter for letter, as a code needs. */
-export function printsExactly(text: string): boolean {
-  return [...text].every(hasLetter);
+export const printsExactly = (text: string): boolean => [...text].every((letter) => FORMS.has(letter));
+
+/** Without what cannot be seen: control bytes, direction marks and odd spaces. */
+export function visibleText(text: string): string {
+  return oneLine(text)
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
-/** A line with Arabic in it is drawn as a picture, and any other is left to the printer's own letters. */
-const lettersFor = (text: string): ((letter: string) => boolean) => (hasArabic(text) ? canDraw : hasLetter);
-
-/** Whether a line loses nothing that can be seen. */
-export function printsWhole(text: string): boolean {
-  return [...text.replace(/[\s\p{Cf}]/gu, '')].every(lettersFor(text));
-}
-
-/** Letters lose the accents that printers lack, and what is still missing is left out. */
+/** Letters lose the marks that the font lacks, and what is still missing is left out. */
 export function printableText(text: string): string {
-  const has = lettersFor(text);
-  const letters = [...oneLine(text).normalize('NFC').replace(/\s/g, ' ')].flatMap((letter) =>
-    has(letter) ? letter : [...letter.normalize(hasArabic(letter) ? 'NFKC' : 'NFKD')].filter(has),
-  );
-  return letters.join('').replace(/ +/g, ' ').trim();
+  const letters = [
+    ...visibleText(text).replace(/[\ufb50-\ufefc]/g, (form) => form.normalize('NFKC')),
+  ].flatMap((letter) => (FORMS.has(letter) ? letter : [...letter.normalize('NFKD')].filter(printsExactly)));
+  return visibleText(letters.join(''));
 }

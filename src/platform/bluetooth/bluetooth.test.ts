@@ -5,7 +5,8 @@ import { bluetooth } from '.';
 jest.mock('react-native', () => ({ Platform: {}, PermissionsAndroid: {} }));
 
 const PRINTER = '02:00:5E:00:00:10';
-const bytes = Uint8Array.from({ length: 50 }, (_, index) => index);
+const bytes = Uint8Array.from({ length: 50 }, (_, index) => 0x30 + index);
+const unheard = { onData() {}, onClose() {} };
 const answer = (word) =>
   (PermissionsAndroid.requestMultiple = jest.fn(async (asked) =>
     Object.fromEntries(asked.map((name) => [name, word])),
@@ -29,7 +30,7 @@ test.each(['Write', 'WriteWithoutResponse'])(
   '%s carries the bytes in order, in small packets',
   async (property) => {
     radio.characteristics[2].properties = { [property]: property };
-    const link = await bluetooth.open(PRINTER);
+    const link = await bluetooth.open(PRINTER, unheard);
     await link.send(bytes);
     await link.close();
     expect(radio.packets.map(({ characteristic, data }) => `${characteristic} ${data.length}`)).toEqual([
@@ -44,7 +45,7 @@ test.each(['Write', 'WriteWithoutResponse'])(
 
 test('a link that drops part-way is reported, and nothing is sent again', async () => {
   radio.dropsAfter = 1;
-  const link = await bluetooth.open(PRINTER);
+  const link = await bluetooth.open(PRINTER, unheard);
   await expect(link.send(bytes)).rejects.toMatchObject({ fault: 'interrupted' });
   expect(radio.packets).toHaveLength(1);
 });
@@ -69,19 +70,19 @@ test.each([
 ])('a radio that is %s gives %s', async (state, fault) => {
   Object.assign(Platform, { OS: 'ios' });
   radio.state = state;
-  await expect(bluetooth.open(PRINTER)).rejects.toMatchObject({ fault });
+  await expect(bluetooth.open(PRINTER, unheard)).rejects.toMatchObject({ fault });
 });
 
 test('a device with only standard services is refused and let go', async () => {
   radio.characteristics.length = 1;
-  await expect(bluetooth.open(PRINTER)).rejects.toMatchObject({ fault: 'not-a-printer' });
+  await expect(bluetooth.open(PRINTER, unheard)).rejects.toMatchObject({ fault: 'not-a-printer' });
   expect(radio.connected).toBe(false);
 });
 
 test('a printer that never answers is given up', async () => {
   jest.useFakeTimers();
   jest.spyOn(BleManager, 'connect').mockReturnValueOnce(new Promise(() => {}));
-  const outcome = bluetooth.open(PRINTER).catch((error) => error);
+  const outcome = bluetooth.open(PRINTER, unheard).catch((error) => error);
   await jest.runAllTimersAsync();
   expect(await outcome).toMatchObject({ fault: 'unreachable' });
 });

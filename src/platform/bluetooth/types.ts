@@ -1,4 +1,4 @@
-import type { PrinterLink } from '../printer/types';
+import type { PrinterLink, PrinterListener } from '../printer/types';
 
 export interface NearbyDevice {
   id: string;
@@ -9,5 +9,5 @@ export interface NearbyDevice {
 export interface Bluetooth {
   /** Reports each named device once, and resolves when the search is over or stopped. */
   scan(onFound: (device: NearbyDevice) => void, signal: AbortSignal): Promise<void>;
-  open(id: string): Promise<PrinterLink>;
+  open(id: string, listener: PrinterListener): Promise<PrinterLink>;
 }

@@ -6,7 +6,7 @@ import { PAPERS, type PrintedDocument, type Printing } from './types';
 const points = (millimetres: number): number => Math.round((millimetres * 72) / 25.4);
 
 function optionsFor({ html, paper }: PrintedDocument): FilePrintOptions {
-  const { width, height } = PAPERS[paper];
+  const { width, height } = typeof paper === 'string' ? PAPERS[paper] : paper;
   // Android would otherwise apply the phone's text size to the paper.
   return { html, width: points(width), height: points(height), textZoom: 100 };
 }

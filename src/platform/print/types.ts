@@ -6,7 +6,8 @@ export type Paper = keyof typeof PAPERS;
 export interface PrintedDocument {
   /** A whole page that loads nothing. Its `<title>` names the file on a computer. */
   html: string;
-  paper: Paper;
+  /** A roll's page is as long as what is on it, in millimetres. */
+  paper: Paper | { width: number; height: number };
 }
 
 /** Closing a dialog without printing is no failure. */

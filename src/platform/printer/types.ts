@@ -1,5 +1,13 @@
 export type PrinterFault =
-  'unreachable' | 'interrupted' | 'denied' | 'bluetooth-off' | 'no-bluetooth' | 'not-a-printer';
+  | 'unreachable'
+  | 'interrupted'
+  | 'no-paper'
+  /** It has answered nothing, so it may be stuck or may just never answer. */
+  | 'silent'
+  | 'denied'
+  | 'bluetooth-off'
+  | 'no-bluetooth'
+  | 'not-a-printer';
 
 export class PrinterError extends Error {
   constructor(readonly fault: PrinterFault) {
@@ -8,9 +16,17 @@ export class PrinterError extends Error {
   }
 }
 
-/** An open way to a receipt printer. Printers do not say whether paper came out. */
+export interface PrinterListener {
+  onData(bytes: Uint8Array): void;
+  /** The printer hung up or the link broke. */
+  onClose(): void;
+}
+
+/** An open way to a receipt printer. That bytes were sent does not mean that it read them. */
 export interface PrinterLink {
   send(bytes: Uint8Array): Promise<void>;
-  /** Lets what was sent arrive, and never rejects. */
+  /** Never rejects. */
   close(): Promise<void>;
 }
+
+export type OpenPrinter = (listener: PrinterListener) => Promise<PrinterLink>;

@@ -4,7 +4,7 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT = /[\u0600-\u06ff\u200f]/;
 
 /** Latin words and numbers, with the signs and spaces inside them but not those around them. */
-const LATIN_RUN = /[\w*$\u00c0-\u024f]+(?:(?:[.,:/@+=?&#%-]{1,4}| > | )[\w*$\u00c0-\u024f]+)*/g;
+const LATIN_RUN = /[\w*$£\u00c0-\u024f]+(?:(?:[.,:/@+=?&#%-]{1,4}| > | )[\w*$£\u00c0-\u024f]+)*/g;
 
 export function runsRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT.test(text);

@@ -106,6 +106,8 @@ export async function vouchers({ page, openSite, stop }) {
   await stop('print-receipt', 'Receipt printer');
   await pressFirst(page, /Receipt printer/);
   await stop('printer', 'Bluetooth');
+  await press(page, 'Print dialog');
+  await stop('printer-dialog', 'Use the print dialog');
   await press(page, 'Close');
   await press(page, 'Back');
   await press(page, 'Done');
