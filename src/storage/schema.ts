@@ -4,6 +4,7 @@ import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { printChoices } from './tables/print-choices';
+import { routerChanges } from './tables/router-changes';
 import { routers } from './tables/routers';
 import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
@@ -27,6 +28,7 @@ export const tables: readonly Table<unknown>[] = [
   watchedPlans,
   selfTests,
   scriptCopies,
+  routerChanges,
   batches,
 ];
 

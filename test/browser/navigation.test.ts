@@ -30,6 +30,7 @@ const WAYS = {
   site: ['More', 'Shop details'],
   devices: ['More', 'Devices'],
   expiry: ['More', 'Is expiry working?'],
+  setup: ['More', 'Router set-up'],
   import: ['More', 'Import users'],
   'clear-sales': ['More', 'Clear old months'],
 };

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { copyText } from '@/platform/clipboard';
 import type { Remedy } from '@/routeros/connection-test/remedies';
 import { Button } from '@/ui/controls/button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { CodeBlock } from '@/ui/text/code-block';
+import { CopyCommands } from '../setup/copy-commands';
 
 /** Opens the commands that fix a problem on the router. Shows nothing when there are none. */
 export function CommandsButton({ remedies }: { remedies: readonly Remedy[] }): ReactNode {
@@ -23,27 +23,11 @@ export function CommandsButton({ remedies }: { remedies: readonly Remedy[] }): R
 
 function CommandsSheet({ remedies, onClose }: { remedies: readonly Remedy[]; onClose(): void }): ReactNode {
   const { t } = useTranslation('connectionTest');
-  const [copied, setCopied] = useState<boolean>();
-  const script = remedies.flatMap(({ commands }) => commands).join('\n');
   return (
     <Sheet
       title={t('commands.title')}
       onClose={onClose}
-      footer={
-        <Column grow gap="sm" aria-live="polite">
-          {copied === false && (
-            <Text kind="small" color="danger">
-              {t('commands.copyFailed')}
-            </Text>
-          )}
-          <Button
-            kind="primary"
-            icon={copied ? 'check' : 'content-copy'}
-            label={t(copied ? 'commands.copied' : 'commands.copy')}
-            onPress={() => void copyText(script).then(setCopied)}
-          />
-        </Column>
-      }
+      footer={<CopyCommands kind="primary" commands={remedies.flatMap(({ commands }) => commands)} />}
     >
       <Text>{t('commands.where')}</Text>
       {remedies.map(({ purpose, commands }) => (

@@ -159,7 +159,7 @@ test("the commands for an account carry a new password that stays the same, neve
   await press('Show router commands');
   await press('Copy commands');
   expect(clipboard.text).toMatch(
-    /policy=read,write,sensitive,reboot,api,rest-api\n.* password="[0-9a-f]{20}"$/,
+    /policy=read,write,sensitive,reboot,api,rest-api\n.* password="?[0-9a-f]{20}"?$/,
   );
   await press('Close');
   await press('Show router commands');

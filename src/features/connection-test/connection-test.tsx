@@ -33,7 +33,7 @@ interface Props {
 /** The "Test connection" button, its verdict and the ways out of each failure. */
 export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactNode {
   const { t } = useTranslation('connectionTest');
-  const { busy, diagnosis, start } = useDiagnosis(endpoint, login);
+  const { busy, diagnosis, findings, start } = useDiagnosis(endpoint, login);
   const [review, setReview] = useState<'asked' | 'dismissed'>();
   // Kept while the form is open, since the operator may already have pasted it into the router.
   const [newPassword] = useState(() => bytesToHex(randomBytes(10)));
@@ -59,6 +59,7 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
     test(endpoint && { ...endpoint, pinnedKey });
   }
 
+  const advice = endpoint && { service: endpoint, newPassword, loggedInAs: login?.username };
   const problem = diagnosis?.ok === false ? diagnosis : undefined;
   // A changed key never opens the dialog by itself: its warning must be read first.
   const firstUse =
@@ -68,15 +69,15 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
   return (
     <Column>
       <Button icon="lan-connect" label={t('test')} busy={busy} onPress={test} />
-      {endpoint && diagnosis?.ok && (
-        <ConnectedNotice connected={diagnosis} service={endpoint} newPassword={newPassword} />
+      {advice && diagnosis?.ok && (
+        <ConnectedNotice connected={diagnosis} advice={advice} findings={findings} />
       )}
-      {endpoint && problem && (
+      {endpoint && advice && problem && (
         <ProblemNotice
           problem={problem}
           endpoint={endpoint}
           pinning={firstUse}
-          newPassword={newPassword}
+          advice={advice}
           onReview={() => setReview('asked')}
           onTrust={trust}
           onSwitch={(other) => {

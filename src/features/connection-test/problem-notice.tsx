@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Problem } from '@/routeros/connection-test/diagnose';
-import { remediesFor, serviceName } from '@/routeros/connection-test/remedies';
+import { remediesFor, serviceName, type AccountAdvice } from '@/routeros/connection-test/remedies';
 import type { Endpoint } from '@/routeros/endpoint';
 import { Button } from '@/ui/controls/button';
 import { Notice } from '@/ui/feedback/notice';
@@ -14,7 +14,7 @@ interface Props {
   endpoint: Endpoint;
   /** The form already accepts a self-signed certificate, so only the approval is missing. */
   pinning: boolean;
-  newPassword: string;
+  advice: AccountAdvice;
   onReview(): void;
   onTrust(pinnedKey: string): void;
   onSwitch(endpoint: Endpoint): void;
@@ -24,7 +24,7 @@ export function ProblemNotice({
   problem,
   endpoint,
   pinning,
-  newPassword,
+  advice,
   onReview,
   onTrust,
   onSwitch,
@@ -61,7 +61,7 @@ export function ProblemNotice({
           />
         </>
       )}
-      <CommandsButton remedies={remediesFor(cause, endpoint, newPassword)} />
+      <CommandsButton remedies={remediesFor(problem, advice)} />
     </Notice>
   );
 }

@@ -1,4 +1,7 @@
 import { useState } from 'react';
+import { checkHotspot } from '@/hotspot/setup/check-hotspot';
+import type { Finding } from '@/hotspot/setup/finding';
+import type { Run } from '@/routeros/command';
 import { diagnose, type Diagnosis } from '@/routeros/connection-test/diagnose';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { useAbortable } from '@/ui/hooks/use-abortable';
@@ -7,11 +10,14 @@ interface Test {
   /** What was tested. */
   key: string;
   diagnosis?: Diagnosis;
+  findings?: Finding[];
 }
 
 export interface DiagnosisState {
   busy: boolean;
   diagnosis?: Diagnosis;
+  /** What is wrong with the hotspot of a router that answered. */
+  findings: Finding[];
   start(endpoint: Endpoint, login: Login): void;
 }
 
@@ -24,12 +30,15 @@ export function useDiagnosis(endpoint: Endpoint | undefined, login: Login | unde
   return {
     busy: current !== undefined && !current.diagnosis,
     diagnosis: current?.diagnosis,
+    findings: current?.findings ?? [],
     start(target, credentials) {
       const signal = running.begin();
       const key = keyOf(target, credentials);
       setTest({ key });
-      void diagnose(target, credentials, { signal }).then((diagnosis) => {
-        if (!signal.aborted) setTest({ key, diagnosis });
+      let findings: Finding[] | undefined;
+      const inspect = async (run: Run): Promise<unknown> => (findings = await checkHotspot(run));
+      void diagnose(target, credentials, { signal, inspect }).then((diagnosis) => {
+        if (!signal.aborted) setTest({ key, diagnosis, findings });
       });
     },
   };

@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/ui/feedback/notice';
 import { useSettings } from '@/ui/hooks/stored';
 import { Column, Grid } from '@/ui/layout';
 import { TakingsTile } from '../sales/takings-tile';
+import { WorstFinding } from '../setup/worst-finding';
 import { BoardTile } from './board-tile';
 import { JobTiles } from './job-tiles';
 import { LinkNote } from './link-note';
@@ -25,7 +26,7 @@ export function DashboardScreen(): ReactNode {
   const refresh = useRefreshAll();
   // Every other read waits until this one is drawn, so that nothing is ahead of it on a slow link or phone.
   const drawn = useDeferredValue(resource.data !== undefined);
-  const online = useOnlineCount({ enabled: drawn });
+  const count = useOnlineCount({ enabled: drawn });
   const close = { label: t('common:close'), onPress: reboot.dismissError };
   return (
     <RouterScreen
@@ -37,7 +38,10 @@ export function DashboardScreen(): ReactNode {
       actions={<RebootMenu onReboot={reboot.start} />}
     >
       <LinkNote />
-      <JobTiles online={online} />
+      <JobTiles online={count.data?.online} />
+      <HoldReads value={!count.isFetched}>
+        <WorstFinding />
+      </HoldReads>
       <QueryView<Resource | null> query={resource} placeholder={null}>
         {(values) => (
           <HoldReads value={!drawn}>

@@ -9,7 +9,7 @@ import { useSettings } from '@/ui/hooks/stored';
 const HEALTH_SECONDS = 30;
 const INTERFACES_SECONDS = 300;
 
-export function useOnlineCount({ enabled }: { enabled: boolean }): number | undefined {
+export function useOnlineCount({ enabled }: { enabled: boolean }): UseQueryResult<SessionCount> {
   const queries = useQueryClient();
   const key = ['session-count'];
   return useRouterQuery({
@@ -17,7 +17,7 @@ export function useOnlineCount({ enabled }: { enabled: boolean }): number | unde
     read: (run) => countSessions(run, queries.getQueryData<SessionCount>(key)),
     pollSeconds: useSettings().dashboardPollSec,
     enabled,
-  }).data?.online;
+  });
 }
 
 /** Null once the router has said that it will not tell, after which it is not asked again. */

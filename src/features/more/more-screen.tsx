@@ -18,6 +18,7 @@ const SELLING = {
 const UPKEEP = {
   devices: 'devices',
   expiry: 'timer-check-outline',
+  setup: 'clipboard-check-outline',
   import: 'file-import-outline',
   'clear-sales': 'broom',
 } satisfies Record<string, IconName>;

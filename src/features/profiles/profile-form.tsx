@@ -14,6 +14,7 @@ import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { currencyDecimals } from '@/ui/format/format';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Grid } from '@/ui/layout';
+import { useTimeOffer } from '../setup/use-time-offer';
 import { BasicFields, PlanFields } from './profile-fields';
 import { profileRules, profileValues, type ProfileValues } from './profile-form-rules';
 import { useDeleteProfile } from './use-delete-profile';
@@ -32,14 +33,15 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
     resolver,
     defaultValues,
   });
+  const [validity, price] = useWatch({ control, name: ['validity', 'price'] });
   // Mikhmon cannot count sales without a validity, so there the switch being off was nobody's choice.
-  const gainsValidity =
-    useWatch({ control, name: 'validity' }).trim() !== '' && defaultValues.validity === '';
+  const gainsValidity = validity.trim() !== '' && defaultValues.validity === '';
   useEffect(() => {
     if (gainsValidity) setValue('recordsSales', true);
   }, [gainsValidity, setValue]);
   const leave = useLeaveGuard(formState.isDirty);
-  const save = useSaveProfile(profile, leave);
+  const timeOffer = useTimeOffer(`${validity}${price}`.trim() !== '', leave);
+  const save = useSaveProfile(profile, timeOffer.afterSave);
   const remove = useDeleteProfile(leave);
   const form = { control, onSubmit: () => void handleSubmit(save.start)() };
   const owner = profile && scriptOwner(profile);
@@ -88,6 +90,7 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
         </PlanFields>
       </Grid>
       {save.dialog}
+      {timeOffer.sheet}
     </RouterScreen>
   );
 }

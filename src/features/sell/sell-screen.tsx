@@ -18,6 +18,7 @@ import { Text } from '@/ui/text';
 import { LowStockNotice } from '../batches/plan-stock';
 import { useLowStock } from '../batches/use-low-stock';
 import { LoginNotice } from '../printing/use-login';
+import { StoppageNotice, useMaySell } from '../setup/use-stoppage';
 import { PlanTile } from './plan-tile';
 import { CutOffSale, RecentSales } from './sale-lists';
 import { useOffers } from './use-offers';
@@ -59,6 +60,7 @@ export function SellScreen(): ReactNode {
           </QueryView>
         )}
       </QueryView>
+      <StoppageNotice />
       <RecentSales sales={finished} />
     </RouterScreen>
   );
@@ -89,6 +91,7 @@ function Plans({ plans, offers, troubles, selling }: PlansProps): ReactNode {
   const { t } = useTranslation(['sell', 'expiry']);
   const go = useGo();
   const { canWrite } = useAccess();
+  const maySell = useMaySell();
   const lowStock = useLowStock(plans, troubles.isFetched);
   const [trouble] = troubles.data?.values() ?? [];
   return (
@@ -102,7 +105,7 @@ function Plans({ plans, offers, troubles, selling }: PlansProps): ReactNode {
             mayNotExpire={troubles.data?.has(plan.id) ?? false}
             busy={selling.busyWith === plan.key}
             disabled={!canWrite || selling.busyWith !== undefined}
-            onSell={() => selling.sell(plan)}
+            onSell={() => void maySell().then((agreed) => agreed && selling.sell(plan))}
           />
         ))}
       </Grid>

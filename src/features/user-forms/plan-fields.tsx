@@ -12,6 +12,7 @@ import { SelectField, TextField } from '@/ui/forms/fields';
 import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
+import { StoppageNotice } from '../setup/use-stoppage';
 import type { UserForm } from './user-form';
 
 export interface FieldsProps {
@@ -60,6 +61,7 @@ export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
           {t('form.mikhmonScript')}
         </Text>
       )}
+      <StoppageNotice />
       {profile && <PlanTroubleNotice profile={profile} />}
       <Grid>
         <TextField

@@ -2,6 +2,7 @@ import { phoneNetwork } from '@test/support/phone-network';
 import { rawServer } from '@test/support/scripted-servers';
 import { simulate } from '@test/support/simulators';
 import { diagnose } from './diagnose';
+import { remediesFor } from './remedies';
 
 const host = 'router.test';
 const SERVICES = {
@@ -21,6 +22,10 @@ async function routerWith(open, options = {}) {
     host,
     Object.fromEntries(open.map((name) => [SERVICES[name].port, simulator.ports[name]])),
   );
+}
+
+async function verdictOn(typed) {
+  return { ...(await diagnose(typed, simulator.login, { timeoutMs: 1000 })), hasRest: undefined };
 }
 
 function loginsSeen() {
@@ -55,11 +60,7 @@ test.each([
   '%s: the safest working service is offered, and none gets the login',
   async (_, open, options, typed, cause, alternative) => {
     await routerWith(open, options);
-    expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({
-      ok: false,
-      cause,
-      alternative,
-    });
+    expect(await verdictOn(typed)).toEqual({ ok: false, cause, alternative });
     expect(loginsSeen()).toBe(0);
     expect(phoneNetwork.dialled.filter((address) => !address.startsWith(`${host}:`))).toEqual([]);
   },
@@ -95,11 +96,19 @@ test.each([
   ['the API on the web port', ['http'], {}, { ...api, port: 80 }, 'other-service', http],
 ])('%s', async (_, open, options, typed, cause, alternative) => {
   await routerWith(open, options);
-  expect(await diagnose(typed, simulator.login, { timeoutMs: 1000 })).toEqual({
-    ok: false,
-    cause,
-    alternative,
+  expect(await verdictOn(typed)).toEqual({ ok: false, cause, alternative });
+});
+
+test.each([
+  ['6.49', 'html-404', 'api-ssl'],
+  ['6.49', 'plain-text', 'api-ssl'],
+  ['7.24', 'html-404', 'www-ssl'],
+])('with port 443 closed, RouterOS %s (%s) is told to enable %s', async (version, missingRest, service) => {
+  await routerWith(['http', 'api'], { version, quirks: { missingRest } });
+  const remedies = remediesFor(await diagnose(https, simulator.login, { timeoutMs: 1000 }), {
+    service: https,
   });
+  expect(JSON.stringify(remedies).match(/\w+-ssl/g)).toEqual([service]);
 });
 
 test('a wrong password is not tried on other services', async () => {

@@ -1,5 +1,6 @@
 import type { ConnectOptions } from '@/platform/socket/types';
 import { createClient } from '../client';
+import type { Run } from '../command';
 import type { Endpoint, Login } from '../endpoint';
 import { failedWith, RouterError } from '../failure';
 import { readAccess, type Access } from '../menus/access';
@@ -21,6 +22,8 @@ export interface Problem {
   cause: Cause;
   /** Another service on the same host that answered. It has not been sent the login. */
   alternative?: Endpoint;
+  /** Another of its services has shown that the router has REST. */
+  hasRest?: boolean;
   /** The certificate that the operator may choose to trust. */
   certificate?: Certificate;
 }
@@ -31,11 +34,14 @@ export interface DiagnoseOptions {
   signal?: AbortSignal;
   ports?: PortsToTry;
   timeoutMs?: number;
+  /** Reads more from a router that has let the login in, before the test hangs up. */
+  inspect?: (run: Run) => Promise<unknown>;
 }
 
 const SURVEY_MS = 2500;
 /** Another service would meet the same fault. */
 const FINAL: Cause[] = ['name-not-found', 'wrong-password', 'missing-policy'];
+const SERVICE_OFF: Cause[] = ['port-closed', 'no-certificate'];
 /** These also arise from speaking the wrong protocol to a healthy port. */
 const VAGUE: Cause[] = ['unreachable', 'no-answer', 'address-not-allowed', 'other-service', 'bad-reply'];
 
@@ -45,8 +51,8 @@ export async function diagnose(
   login: Login,
   options: DiagnoseOptions = {},
 ): Promise<Diagnosis> {
-  const { signal, ports = standardPorts, timeoutMs = TIMING.replyMs } = options;
-  let problem = await tryLogin(endpoint, login, { timeoutMs, signal }).catch(asProblem);
+  const { signal, ports = standardPorts, timeoutMs = TIMING.replyMs, inspect } = options;
+  let problem = await tryLogin(endpoint, login, { timeoutMs, signal }, inspect).catch(asProblem);
   if (problem.ok || FINAL.includes(problem.cause)) return problem;
 
   if (problem.cause === 'untrusted-certificate' || problem.cause === 'changed-certificate') {
@@ -55,9 +61,12 @@ export async function diagnose(
   }
 
   const brief = { timeoutMs: Math.min(timeoutMs, SURVEY_MS), priority: 'poll', signal } as const;
-  const others = await survey(endpoint, ports, brief);
+  const { others, hasRest } = await survey(endpoint, ports, brief);
   const mismatch = VAGUE.includes(problem.cause) ? await findMismatch(endpoint, others, brief) : undefined;
-  return { ok: false, cause: mismatch ?? problem.cause, alternative: others[0] };
+  // Switching a web service on would be of no use to RouterOS 6.
+  const futile = endpoint.protocol === 'rest' && hasRest === false && SERVICE_OFF.includes(problem.cause);
+  const cause = mismatch ?? (futile ? 'no-rest' : problem.cause);
+  return { ok: false, cause, alternative: others[0], hasRest };
 }
 
 function asProblem(error: unknown): Problem {
@@ -68,6 +77,7 @@ async function tryLogin(
   endpoint: Endpoint,
   login: Login,
   { timeoutMs, signal }: ConnectOptions,
+  inspect: DiagnoseOptions['inspect'],
 ): Promise<Diagnosis> {
   const { run, close } = createClient(endpoint, login, { replyMs: timeoutMs });
   signal?.addEventListener('abort', close);
@@ -78,6 +88,8 @@ async function tryLogin(
     );
     if (!resource?.version) return { ok: false, cause: 'bad-reply' };
     const access = await readAccess(run, login.username);
+    // The connection works, whatever becomes of this.
+    await inspect?.(run).catch(() => undefined);
     return { ok: true, board: resource['board-name'], version: resource.version, ...access };
   } finally {
     signal?.removeEventListener('abort', close);

@@ -1,9 +1,11 @@
-import type { Cause } from './cause';
+import { terminalLine, type RowChange } from '../terminal';
+import { versionAtLeast } from '../values/scalars';
+import type { Problem } from './diagnose';
 import type { Service } from './survey';
 
 /** Commands for the operator to paste into the router's terminal. The app never runs them. */
 export interface Remedy {
-  purpose: 'certificate' | 'enable' | 'enable-rest' | 'addresses' | 'account';
+  purpose: 'certificate' | 'enable' | 'version-6' | 'enable-rest' | 'addresses' | 'account' | 'rights';
   commands: string[];
 }
 
@@ -15,13 +17,24 @@ export function serviceName({ protocol, tls }: Service): 'www' | 'www-ssl' | 'ap
   return `${protocol === 'rest' ? 'www' : 'api'}${tls ? '-ssl' : ''}`;
 }
 
-/** `newPassword` is for the account that the commands create, in letters and digits only. */
-export function remediesFor(cause: Cause, service: Service, newPassword: string): Remedy[] {
+/** What a new or mended account needs to know. */
+export interface AccountAdvice {
+  service: Service;
+  /** Of the router, once it is known. */
+  version?: string;
+  /** In letters and digits only. */
+  newPassword: string;
+  /** The account whose password the router has just accepted. */
+  loggedInAs?: string;
+}
+
+export function remediesFor({ cause, hasRest }: Problem, advice: AccountAdvice): Remedy[] {
+  const { service } = advice;
   switch (cause) {
     case 'port-closed':
     case 'no-certificate':
     case 'unreadable-key':
-      return enable(service);
+      return [...enable(service), ...(service.protocol === 'rest' && !hasRest ? [onVersion6(service)] : [])];
     case 'no-rest':
     case 'login-page':
       return enable(ENCRYPTED_API);
@@ -32,36 +45,54 @@ export function remediesFor(cause: Cause, service: Service, newPassword: string)
     case 'address-not-allowed':
       return [{ purpose: 'addresses', commands: [`/ip service print where name=${serviceName(service)}`] }];
     case 'wrong-password':
+      return [setUpAccount({ ...advice, loggedInAs: undefined })];
     case 'missing-policy':
-      return [createAccount(service, newPassword)];
+      return [setUpAccount(advice)];
     default:
       return [];
   }
 }
 
-export function createAccount({ protocol }: Service, password: string): Remedy {
+/** Works whether or not the group and the account exist. A password that has just worked stays. */
+export function setUpAccount({ service, version = '', newPassword, loggedInAs }: AccountAdvice): Remedy {
   // RouterOS 6 does not know `rest-api`, and REST needs `api` as well.
-  const policy = `read,write,sensitive,reboot,api${protocol === 'rest' ? ',rest-api' : ''}`;
+  const hasRest = service.protocol === 'rest' || versionAtLeast(version, 7, 1);
+  const key = { name: APP_ACCOUNT };
+  const policy = `read,write,sensitive,reboot,api${hasRest ? ',rest-api' : ''}`;
+  const keepsPassword = loggedInAs === APP_ACCOUNT;
+  const login = { group: APP_ACCOUNT, disabled: 'no', ...(!keepsPassword && { password: newPassword }) };
+  const rows: RowChange[] = [
+    { menu: '/user/group', key, after: { policy } },
+    { menu: '/user', key, after: login },
+  ];
+  const added = keepsPassword ? rows.slice(0, 1) : rows;
   return {
-    purpose: 'account',
-    commands: [
-      `/user group add name=${APP_ACCOUNT} policy=${policy}`,
-      `/user add name=${APP_ACCOUNT} group=${APP_ACCOUNT} password="${password}"`,
-    ],
+    purpose: keepsPassword ? 'rights' : 'account',
+    commands: [...added, ...rows.map((row) => ({ ...row, before: {} }))].map(terminalLine),
   };
 }
 
-function enable(service: Service): Remedy[] {
+const CERTIFY: Remedy = {
+  purpose: 'certificate',
+  commands: [
+    `/certificate add name=${CERTIFICATE} common-name=${CERTIFICATE} key-size=2048 days-valid=3650`,
+    `/certificate sign ${CERTIFICATE}`,
+  ],
+};
+
+function switchOn(service: Service): string {
   const name = serviceName(service);
-  if (!service.tls) return [{ purpose: 'enable', commands: [`/ip service enable ${name}`] }];
-  return [
-    {
-      purpose: 'certificate',
-      commands: [
-        `/certificate add name=${CERTIFICATE} common-name=${CERTIFICATE} key-size=2048 days-valid=3650`,
-        `/certificate sign ${CERTIFICATE}`,
-      ],
-    },
-    { purpose: 'enable', commands: [`/ip service set ${name} certificate=${CERTIFICATE} disabled=no`] },
-  ];
+  return service.tls
+    ? `/ip service set ${name} certificate=${CERTIFICATE} disabled=no`
+    : `/ip service enable ${name}`;
+}
+
+function enable(service: Service): Remedy[] {
+  return [...(service.tls ? [CERTIFY] : []), { purpose: 'enable', commands: [switchOn(service)] }];
+}
+
+/** For a router that has not shown its version. The line does nothing on RouterOS 7. */
+function onVersion6({ tls }: Service): Remedy {
+  const line = `:if ([/system resource get version] ~ "^6") do={${switchOn({ protocol: 'api', tls })}}`;
+  return { purpose: 'version-6', commands: [line] };
 }

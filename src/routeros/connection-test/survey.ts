@@ -1,6 +1,8 @@
 import ipaddr from 'ipaddr.js';
 import type { ConnectOptions } from '@/platform/socket/types';
 import { defaultPort, type Endpoint } from '../endpoint';
+import { failedWith } from '../failure';
+import { likelyCause } from './cause';
 import { greet } from './greet';
 
 export type Service = Pick<Endpoint, 'protocol' | 'tls'>;
@@ -23,12 +25,20 @@ export const standardPorts: PortsToTry = (service, host) => {
   return loopback ? [] : [defaultPort(service)];
 };
 
-/** The other services that answer on the same host, the safest first. None of them is sent a login. */
-export async function survey(
-  typed: Endpoint,
-  ports: PortsToTry,
-  options: ConnectOptions,
-): Promise<Endpoint[]> {
+export interface Survey {
+  /** The other services that answer on the same host, the safest first. */
+  others: Endpoint[];
+  /** Undefined where no web service of the router answered. */
+  hasRest: boolean | undefined;
+}
+
+const saidNoRest = (greeting: PromiseSettledResult<void>): boolean =>
+  greeting.status === 'rejected' &&
+  failedWith(greeting.reason, 'not-router') &&
+  likelyCause(greeting.reason.failure) === 'no-rest';
+
+/** None of the services is sent a login. */
+export async function survey(typed: Endpoint, ports: PortsToTry, options: ConnectOptions): Promise<Survey> {
   const { host } = typed;
   const candidates = SERVICES.flatMap((service) =>
     [...new Set([typed.port, ...ports(service, host)])].map((port) => ({ host, port, ...service })),
@@ -36,5 +46,7 @@ export async function survey(
     ({ port, protocol, tls }) => port !== typed.port || protocol !== typed.protocol || tls !== typed.tls,
   );
   const greetings = await Promise.allSettled(candidates.map((candidate) => greet(candidate, options)));
-  return candidates.filter((_, index) => greetings[index]?.status === 'fulfilled');
+  const others = candidates.filter((_, index) => greetings[index]?.status === 'fulfilled');
+  if (others.some(({ protocol }) => protocol === 'rest')) return { others, hasRest: true };
+  return { others, hasRest: greetings.some(saidNoRest) ? false : undefined };
 }

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { checkHotspot } from '@/hotspot/setup/check-hotspot';
+import { checkLimits } from '@/hotspot/setup/check-limits';
+import { checkTime } from '@/hotspot/setup/check-time';
+import type { Finding } from '@/hotspot/setup/finding';
+
+export const SETUP_KEY = ['setup'];
+
+const CHECKS = { hotspot: checkHotspot, limits: checkLimits, time: checkTime };
+/** A router's set-up seldom changes, so it is never polled. */
+const FRESH_SECONDS = 600;
+
+/** Read behind whatever the operator is waiting for. Every screen shares the answer. */
+export function useFindings(
+  check: keyof typeof CHECKS,
+  { freshSeconds = FRESH_SECONDS, enabled = true } = {},
+): UseQueryResult<Finding[]> {
+  return useRouterQuery({
+    key: [...SETUP_KEY, check],
+    read: (run) => CHECKS[check]((command, options) => run(command, { ...options, priority: 'poll' })),
+    freshSeconds,
+    enabled,
+  });
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGo } from '@/connection/connection';
+import { FindingNotice } from './finding-notice';
+import { useFindings } from './use-findings';
+
+/** The worst that is wrong with the router's set-up, and the way to the rest. Nothing when all is well. */
+export function WorstFinding(): ReactNode {
+  const { t } = useTranslation('setup');
+  const go = useGo();
+  const [worst, ...others] = [...(useFindings('hotspot').data ?? []), ...(useFindings('limits').data ?? [])];
+  const seeAll = { label: t('seeAll'), onPress: () => go.push('setup') };
+  return worst && <FindingNotice finding={worst} actions={others.length > 0 ? [seeAll] : []} />;
+}

@@ -1,0 +1,94 @@
+import type { Run } from '@/routeros/command';
+import { ipv6Prefixes, routesIpv6 } from '@/routeros/menus/addresses';
+import { FILTER, IPV6_FILTER, readRules, type Rule } from '@/routeros/menus/firewall';
+import { ifAvailable } from '@/routeros/menus/menu';
+import { profiles } from '@/routeros/menus/profiles';
+import { serverStates } from '@/routeros/menus/server-states';
+import type { Values } from '@/routeros/terminal';
+import { checkTime } from './check-time';
+import { unlessHolds, type Finding } from './finding';
+import { marked } from './step';
+
+/** An owner who ties fasttrack to addresses, marks or one interface has chosen whom it serves. */
+const CHOOSES_CLIENTS = /address|mark|^hotspot$|^in-interface$/;
+
+/** A rule has no name. Its id is used only where nothing else tells it apart, since a restore changes ids. */
+function keyOf({ id, chain, action, comment }: Rule, rules: readonly Rule[]): Values {
+  const alike = rules.filter((rule) => rule.chain === chain && (!comment || rule.comment === comment));
+  return { chain, action, ...(comment && { comment }), ...(alike.length > 1 && { '.id': id }) };
+}
+
+/** Fasttracked traffic passes the queues that hold customers to their plan's speed. */
+async function checkFasttrack(run: Run): Promise<Finding[]> {
+  const rules = await readRules(run, FILTER, { action: 'fasttrack-connection' });
+  const open = rules.filter(
+    ({ active, dynamic, tests }) =>
+      active && !dynamic && !Object.keys(tests).some((name) => CHOOSES_CLIENTS.test(name)),
+  );
+  if (open.length === 0) return [];
+  const speeds = await ifAvailable(run({ menu: profiles.path, verb: 'print', fields: ['rate-limit'] }));
+  if (!speeds?.some((row) => row['rate-limit'])) return [];
+  return unlessHolds(
+    run,
+    'fasttrack',
+    'fasttrack',
+    open.map((rule) => ({
+      purpose: 'disable-fasttrack',
+      subject: rule.comment || rule.id,
+      menu: FILTER,
+      key: keyOf(rule, rules),
+      after: { disabled: 'yes' },
+    })),
+  );
+}
+
+const shutsOut = ({ active, action, tests }: Rule, interfaceName: string): boolean =>
+  active &&
+  (action === 'drop' || action === 'reject') &&
+  Object.entries(tests).every(([name, value]) => name === 'in-interface' && value === interfaceName);
+
+/** The factory's rules accept replies, control messages and IPsec, which are no way onto the web. */
+const mayLetOut = ({ active, action, tests }: Rule, interfaceName: string): boolean =>
+  active &&
+  action === 'accept' &&
+  (tests['in-interface'] ?? interfaceName) === interfaceName &&
+  (tests['connection-state'] ?? 'new').includes('new') &&
+  (tests.protocol ?? 'tcp') === 'tcp' &&
+  !tests['ipsec-policy'];
+
+/** A hotspot guards only IPv4, so a customer who is handed an IPv6 address needs no code. */
+async function checkIpv6(run: Run): Promise<Finding[]> {
+  const prefixes = await ifAvailable(ipv6Prefixes.list(run));
+  if (!prefixes?.length) return [];
+  const [routed, servers = [], rules] = await Promise.all([
+    ifAvailable(routesIpv6.only(run)),
+    ifAvailable(serverStates.list(run)),
+    readRules(run, IPV6_FILTER, { chain: 'forward' }),
+  ]);
+  const isShut = (name: string): boolean => {
+    const deciding = rules.find((rule) => shutsOut(rule, name) || mayLetOut(rule, name));
+    return deciding !== undefined && shutsOut(deciding, name);
+  };
+  const open = servers
+    .filter(({ state }) => state === 'running' && routed !== false)
+    .map(({ interfaceName }) => interfaceName)
+    .filter((name) => prefixes.some(({ interfaceName }) => interfaceName === name) && !isShut(name));
+  return unlessHolds(
+    run,
+    'ipv6-open',
+    'ipv6',
+    open.map((name) => ({
+      purpose: 'reject-ipv6',
+      subject: name,
+      menu: IPV6_FILTER,
+      key: { comment: marked('no IPv6 past the login'), 'in-interface': name },
+      after: { chain: 'forward', action: 'reject', disabled: 'no' },
+      first: true,
+    })),
+  );
+}
+
+/** Whether customers are held to what they paid for: a code, a time and a speed. Worst first. */
+export async function checkLimits(run: Run): Promise<Finding[]> {
+  return (await Promise.all([checkIpv6(run), checkTime(run), checkFasttrack(run)])).flat();
+}
