@@ -40,3 +40,28 @@ test('money shows decimals only where there are some', () =>
 
 test('a router’s time is shown as its clock had it, in any zone of the phone', () =>
   expect(format.wallTime(Date.UTC(2026, 2, 15, 23, 59) / 1000)).toMatch(/^Mar 15, 2026, 11:59\sPM$/));
+
+describe('on Hermes, which takes `narrowSymbol` for `symbol`', () => {
+  const { NumberFormat } = Intl;
+  const onHermes = (locale, currency) => {
+    const spy = jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation((tag, options) => new NumberFormat(tag, { ...options, currencyDisplay: 'symbol' }));
+    const written = createFormat(locale, i18next.t).money(5_000_000, currency);
+    spy.mockRestore();
+    return written;
+  };
+
+  test.each([
+    ['en-US', 'NGN', '₦5,000'],
+    ['en-US', 'IDR', 'Rp\u00a05,000'],
+    ['en-US', 'GHS', 'GH₵5,000'],
+    ['en-US', 'ARS', '$5,000'],
+    ['en-US', 'KES', 'KES\u00a05,000'],
+    ['fr-FR', 'NGN', '5\u202f000\u00a0₦'],
+    ['tr-TR', 'BDT', '৳5.000'],
+  ])('%s shows %s as a browser does', (locale, currency, expected) => {
+    expect(onHermes(locale, currency)).toBe(expected);
+    expect(createFormat(locale, i18next.t).money(5_000_000, currency)).toBe(expected);
+  });
+});

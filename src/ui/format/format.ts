@@ -3,6 +3,7 @@ import { MONEY_UNIT, type Money } from '@/hotspot/money';
 import { remembered } from '@/lib/remembered';
 import { durationParts } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { withSign } from './currency-sign';
 
 export interface Format {
   number(value: number): string;
@@ -69,9 +70,8 @@ export function createFormat(locale: string, t: TFunction): Format {
         ? ({ style: 'currency', currency, currencyDisplay: 'narrowSymbol' } as const)
         : {};
       const minimumFractionDigits = amount % MONEY_UNIT === 0 ? 0 : 2;
-      return numbers({ ...style, minimumFractionDigits, maximumFractionDigits: 3 }).format(
-        amount / MONEY_UNIT,
-      );
+      const written = numbers({ ...style, minimumFractionDigits, maximumFractionDigits: 3 });
+      return withSign(written.format(amount / MONEY_UNIT), currency);
     },
     wallTime: (at, style = 'full') => times({ ...TIME_STYLES[style], timeZone: 'UTC' }).format(at * 1000),
     phoneTime: (at, style = 'full') => times(TIME_STYLES[style]).format(at),
