@@ -75,6 +75,14 @@ describe('making a backup', () => {
     expect((await sharedBackup()).snapshots.size).toBe(1);
   });
 
+  test('on Android, which reports a share as cancelled, the operator says whether the file was saved', async () => {
+    await openWith({ via: 'https' }, { tls: true });
+    shareSheet.platform = 'android';
+    await saveBackup();
+    await press('Yes, it is saved');
+    await see('Backup made');
+  });
+
   test('an unreachable router, a wrong password and hidden voucher passwords are each said', async () => {
     const { simulator } = await openWith({ username: 'clerk' });
     simulator.router.setAccount({ name: 'clerk', password: 'right', policies: ['read', 'api', 'rest-api'] });

@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/feedback/states';
 import { TextField } from '@/ui/forms/fields';
 import { useRecords, useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
+import { useWasSaved } from '@/ui/hooks/use-was-saved';
 import { Tile } from '@/ui/layout/tile';
 import { useConfirm } from '@/ui/overlays/confirm';
 import { useTrackedWork } from '@/ui/overlays/progress-sheet';
@@ -30,6 +31,7 @@ export function MakeScreen({ modes }: { modes: ReactNode }): ReactNode {
   const { t } = useTranslation('backup');
   const storage = useStorage();
   const confirm = useConfirm();
+  const wasSaved = useWasSaved();
   const saved = [...useRecords(routers)].sort((a, b) => a.createdAt - b.createdAt);
   const { byRouter, read } = useReadings();
   const { control, handleSubmit, setError, setFocus } = usePassphraseForm();
@@ -65,7 +67,10 @@ export function MakeScreen({ modes }: { modes: ReactNode }): ReactNode {
         writeBackup(storage, snapshots, passphrase, { onProgress: inSteps(options) }),
       );
       const file = { name: fileName(), mimeType: 'application/octet-stream', content };
-      setMade({ name: file.name, shared: await orFail('write-failed', () => sharing.file(file)) });
+      setMade({
+        name: file.name,
+        shared: await orFail('write-failed', () => sharing.file(file)).then(wasSaved),
+      });
     }),
   );
 

@@ -176,6 +176,21 @@ test("More leads straight to the old months, which leave out the router's own mo
   await seeNo('March 2026');
 });
 
+test('on Android, which reports a share as cancelled, clearing waits for the word that the export was saved', async () => {
+  await openSales();
+  shareSheet.platform = 'android';
+  await press('More actions');
+  await press('Clear old months');
+  await press('Export CSV');
+  await see('Did you save the file?');
+  await press('Cancel');
+  expect(screen.getByRole('button', { name: 'Clear from router' })).toBeDisabled();
+  await press('Export CSV');
+  await press('Yes, it is saved');
+  await press('Clear from router');
+  expect(await see('Remove')).toBeOnTheScreen();
+});
+
 test('old months are cleared only after a preview, an export and a confirmation, and stay in the reports', async () => {
   const { router } = await openSales();
   await press('More actions');

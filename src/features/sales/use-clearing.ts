@@ -20,6 +20,7 @@ import { ExplainedError } from '@/ui/feedback/error-text';
 import { showToast } from '@/ui/feedback/toast';
 import { useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
+import { useWasSaved } from '@/ui/hooks/use-was-saved';
 import { useConfirm } from '@/ui/overlays/confirm';
 import { useShareSales } from './use-share-sales';
 
@@ -42,6 +43,7 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
   const confirm = useConfirm();
   const now = useRouterNow();
   const share = useShareSales();
+  const wasSaved = useWasSaved();
   const [lastMonth, setLastMonth] = useState<WallTime>();
   const [exported, setExported] = useState<ExportedMonths>();
   const [removed, setRemoved] = useState(0);
@@ -62,7 +64,7 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
 
   const exportChosen = useAction(async () => {
     const range = { first: chosen[0]?.month ?? now, last: monthOf(chosen.at(-1)?.month ?? now, 1) - DAY };
-    setExported(await exportOldMonths(chosen, (sales) => share(sales, range)));
+    setExported(await exportOldMonths(chosen, (sales) => share(sales, range).then(wasSaved)));
   });
   const clear = useAction(async () => {
     const text = t('clear.confirm.text', { count, router: router.name });

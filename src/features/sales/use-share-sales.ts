@@ -6,6 +6,7 @@ import type { Sale } from '@/hotspot/sales/sale';
 import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';
 import { sourceFinder } from '@/hotspot/sales/sources';
 import { sharing } from '@/platform/share';
+import type { ShareOutcome } from '@/platform/share/types';
 import { batches } from '@/storage/tables/batches';
 import { useStorage } from '@/ui/hooks/stored';
 
@@ -13,8 +14,8 @@ export function salesFileName(routerName: string, { first, last }: DayRange): st
   return `sales-${routerName}-${isoDay(first)}-${isoDay(last)}`;
 }
 
-/** Hands sales over as a CSV file. Resolves with false when the person backed out. */
-export function useShareSales(): (sales: Iterable<Sale>, range: DayRange) => Promise<boolean> {
+/** Hands sales over as a CSV file. */
+export function useShareSales(): (sales: Iterable<Sale>, range: DayRange) => Promise<ShareOutcome> {
   const { t } = useTranslation('sales');
   const { router } = useConnection();
   const storage = useStorage();

@@ -1,16 +1,16 @@
 import { safeFileName } from './file-name';
-import type { SharedFile, Sharing } from './types';
+import type { SharedFile, ShareOutcome, Sharing } from './types';
 
 /** Some browsers read the address only after asking where to save. */
 const KEEP_MS = 60_000;
 
-async function download({ name, mimeType, content }: SharedFile): Promise<boolean> {
+async function download({ name, mimeType, content }: SharedFile): Promise<ShareOutcome> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   link.download = safeFileName(name);
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_MS);
-  return true;
+  return 'sent';
 }
 
 export const sharing: Sharing = {

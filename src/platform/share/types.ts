@@ -5,11 +5,13 @@ export interface SharedFile {
   content: string | Uint8Array;
 }
 
-/** `text` and `file` resolve with false when the share sheet was closed without a choice. */
+/** `dismissed`: the share sheet was closed without a choice. `unknown`: that, or `sent`. */
+export type ShareOutcome = 'sent' | 'dismissed' | 'unknown';
+
 export interface Sharing {
   /** As a message on a phone. A computer saves it under `fileName`. */
-  text(text: string, fileName: string): Promise<boolean>;
-  file(file: SharedFile): Promise<boolean>;
+  text(text: string, fileName: string): Promise<ShareOutcome>;
+  file(file: SharedFile): Promise<ShareOutcome>;
   /** Deletes the copies that sharing left on the device, since they hold codes. */
   removeExports(): Promise<void>;
 }
