@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { missingGlobals, missingProperties } from './tools/hermes-rules.mjs';
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -44,6 +45,15 @@ export default defineConfig(
     },
   },
   {
+    // The simulator's core runs on a phone too, as the demo.
+    files: ['src/**', 'simulator/**'],
+    ignores: [...tests, '**/*.web.*', 'simulator/cli*', 'simulator/listeners/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...missingGlobals],
+      'no-restricted-properties': ['error', ...missingProperties],
+    },
+  },
+  {
     files: ['src/**'],
     ignores: tests,
     plugins: { 'react-hooks': reactHooks },
@@ -54,6 +64,7 @@ export default defineConfig(
       'no-console': 'error',
       'no-restricted-properties': [
         'error',
+        ...missingProperties,
         { object: 'Math', property: 'random', message: 'Codes are money: use @/platform/random.' },
       ],
     },

@@ -3,7 +3,7 @@ import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node
 import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { devDependencies } from '../../package.json';
-import { expo, linkedPackages, root } from './project';
+import { autolinking, expo, linkedPackages, root } from './project';
 
 const { readAndroidManifestAsync, getMainApplicationOrThrow, getMainApplicationMetaDataValue } =
   AndroidConfig.Manifest;
@@ -90,6 +90,17 @@ describe('Android', () => {
     });
   });
 
+  test('names its target, and asks for the local network from the target that demands it', async () => {
+    const [, target] = /^android.targetSdkVersion=(\d+)$/m.exec(generated('android/gradle.properties'));
+    expect('ACCESS_LOCAL_NETWORK' in (await mergedPermissions())).toBe(Number(target) >= 37);
+  });
+
+  test('gives the app switcher no picture from Android 13', () => {
+    expect(generated('android/app/src/main/java/app/hotspotmonitor/MainActivity.kt')).toMatch(
+      /super\.onCreate\(null\)[^}]*SDK_INT >= 33\) setRecentsScreenshotEnabled\(false\)/,
+    );
+  });
+
   test('has adaptive, themed and notification icons', () => {
     expect(generated('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toMatch(
       /<foreground.*<monochrome/s,
@@ -117,6 +128,13 @@ describe('iOS', () => {
   test('allows plain HTTP to any router', () => {
     // NSAllowsLocalNetworking beside it would cancel it.
     expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
+  });
+
+  test('prints on one side, from the patched source and not from the ready-made library', async () => {
+    expect(
+      readFileSync(inPackage('expo-print/ios/ExpoPrintWithPrinter.swift'), 'utf8').match(/Duplex\.\w+/g),
+    ).toEqual(['Duplex.none']);
+    expect((await autolinking('resolve', 'apple')).configuration.buildFromSource).toContain('expo-print');
   });
 
   test('excludes its documents from backups at launch', () => {

@@ -14,10 +14,14 @@ async function runTool(script, args, cwd) {
 
 export const expo = (args, cwd = root) => runTool('cli', args, cwd);
 
+export async function autolinking(command, platform) {
+  return JSON.parse(await runTool('autolinking', [command, '-p', platform, '--json'], root));
+}
+
 /** The packages whose native code a phone build would link. */
 export async function linkedPackages(platform) {
-  const ask = async (command) =>
-    JSON.parse(await runTool('autolinking', [command, '-p', platform, '--json'], root));
-  const [{ modules }, { dependencies }] = await Promise.all([ask('resolve'), ask('react-native-config')]);
+  const [{ modules }, { dependencies }] = await Promise.all(
+    ['resolve', 'react-native-config'].map((command) => autolinking(command, platform)),
+  );
   return [...modules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
 }

@@ -6,7 +6,7 @@ IDR Rp, ILS ₪, INR ₹, ISK kr, JMD $, JPY ¥, KGS ⃀, KHR ៛, KMF CF, KPW �
 LAK ₭, LBP L£, LKR Rs, LRD $, MGA Ar, MMK K, MNT ₮, MUR Rs, MXN $, MYR RM, NAD $, NGN ₦, NIO C$,
 NOK kr, NPR Rs, NZD $, PHP ₱, PKR Rs, PLN zł, PYG ₲, RON lei, RUB ₽, RWF RF, SBD $, SEK kr, SGD $,
 SHP £, SRD $, SSP £, STN Db, SYP £, THB ฿, TOP T$, TRY ₺, TTD $, TWD $, UAH ₴, USD $, UYU $, VND ₫,
-XAF FCFA, XCD $, XCG Cg., XOF F CFA, XPF CFPF, ZAR R, ZMW ZK`;
+XAF FCFA, XCD $, XCG Cg., XOF F\u202fCFA, XPF CFPF, ZAR R, ZMW ZK`;
 
 const SIGNS = new Map(TABLE.split(/,\s/).map((entry) => [entry.slice(0, 3), entry.slice(4)]));
 
