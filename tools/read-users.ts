@@ -1,13 +1,14 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
 import { MOST_FILE_BYTES, MOST_ROWS, readUserFile } from '@/hotspot/import/read-user-file';
 import transfer from '@/ui/translations/en/transfer.json';
 
-const USAGE = `Usage: npm run --silent read-users -- FILE
+const USAGE = `Usage: npm run --silent read-users -- [--uptime limit|used] FILE
 
 Prints the users and the bad rows of a CSV file as JSON. It contacts no router.
-Exits with 1 when the file is refused.`;
+Exits with 1 when the file is refused. --uptime says what a column headed Uptime holds, where the file does not.`;
 
 const translator = createInstance();
 void translator.init({
@@ -18,13 +19,17 @@ void translator.init({
 });
 const t = translator.getFixedT('en', 'transfer');
 
-async function main([name, ...more]: string[]): Promise<void> {
-  if (name === '--help') return console.log(USAGE);
-  if (name === undefined || more.length > 0) throw new Error(USAGE);
+async function main(args: string[]): Promise<void> {
+  const options = { help: { type: 'boolean' }, uptime: { type: 'string' } } as const;
+  const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
+  if (values.help) return console.log(USAGE);
+  const [name, ...more] = positionals;
+  const uptimeIs = (['limit', 'used'] as const).find((meaning) => meaning === values.uptime);
+  if (name === undefined || more.length > 0 || uptimeIs !== values.uptime) throw new Error(USAGE);
   // npm moves to the project's folder before it runs a script.
   const path = resolve(process.env.INIT_CWD ?? '', name);
   const tooLarge = (await stat(path)).size > MOST_FILE_BYTES;
-  const file = tooLarge ? ({ refused: 'too-large' } as const) : await readUserFile(await readFile(path));
+  const file = tooLarge ? ({ refused: 'too-large' } as const) : await readUserFile(await readFile(path), { uptimeIs });
   if ('refused' in file) {
     const limits = { size: `${MOST_FILE_BYTES / 1024 ** 2} MB`, rows: MOST_ROWS };
     const message = `${t(`refused.${file.refused}.title`)}. ${t(`refused.${file.refused}.text`, limits)}`;

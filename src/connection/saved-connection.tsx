@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { readPassword } from '@/storage/passwords';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { EmptyState } from '@/ui/feedback/states';
-import { useRecord } from '@/ui/hooks/stored';
+import { useRecord, useStorage } from '@/ui/hooks/stored';
 import { goBack, Screen } from '@/ui/screen';
 import { ConnectionProvider } from './connection-provider';
 import { connectionKey } from './handles/connection-key';
@@ -41,9 +41,10 @@ export function SavedConnection({
 
 function WithPassword({ router, children }: { router: SavedRouter; children: ReactNode }): ReactNode {
   const lock = useContext(LockContext);
+  const storage = useStorage();
   const [handle, setHandle] = useState(() => handleOpenedAhead(router));
   const [missing, setMissing] = useState<{ error?: unknown }>();
-  const connect = (password: string): void => setHandle(savedHandle(router, password, lock));
+  const connect = (password: string): void => setHandle(savedHandle(router, password, lock, storage));
   const onRead = useEffectEvent((password: string | null) =>
     password === null ? setMissing({}) : connect(password),
   );

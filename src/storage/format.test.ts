@@ -1,6 +1,6 @@
 import { batchOf } from '@test/support/sample-records';
 import { memoryDatabase } from '@/platform/database/memory';
-import { FORMAT_VERSION } from './format';
+import { FORMAT_VERSION, migrate } from './format';
 import { Storage } from './storage';
 import { batches } from './tables/batches';
 
@@ -54,4 +54,22 @@ test.each([
   const database = await databaseOf(...stored);
   await expect(Storage.open(database)).rejects.toMatchObject({ problem: 'read-failed' });
   expect(database.write).not.toHaveBeenCalled();
+});
+
+describe("format 2 turns a backup's", () => {
+  const migrated = (value) => migrate({ table: 'snapshot', routerId: 'r', id: '', value }, 1)[0].value;
+
+  test.each([
+    [{ stage: 'unused', timeLeft: 60 }, { timeLimit: 60, wasUsed: false }],
+    [{ stage: 'in-use', dataLeft: 500 }, { dataLimit: 500, wasUsed: true }],
+    [{ stage: 'finished', timeLeft: 0 }, { timeLimit: 1, wasUsed: true }],
+    [{ stage: 'finished', dataLeft: 0 }, { dataLimit: 1, dataUsed: 1, wasUsed: true }],
+    [{ stage: 'unreadable' }, { wasUsed: true, unreadable: true }],
+  ])('user with %j into one with %j', (before, after) => {
+    expect(migrated({ users: [{ name: 'k7', ...before }] })).toEqual({ users: [{ name: 'k7', unreadable: false, ...after }] });
+  });
+
+  test('plans into ones with no other settings', () => {
+    expect(migrated({ takenAt: 5, plans: [{ name: 'Day' }] })).toEqual({ takenAt: 5, loggedAt: 5, plans: [{ name: 'Day', settings: {} }] });
+  });
 });

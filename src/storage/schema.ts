@@ -10,6 +10,7 @@ import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
 import { sightings } from './tables/sightings';
 import { sites } from './tables/sites';
+import { changePages, latestChanges } from './tables/user-changes';
 import { watches } from './tables/watches';
 
 /** Every table, the routers first. One that is missing here is neither loaded nor backed up. */
@@ -30,6 +31,8 @@ export const tables: readonly Table<unknown>[] = [
   scriptCopies,
   routerChanges,
   batches,
+  latestChanges,
+  changePages,
 ];
 
 export function tableNamed(name: string): Table<unknown> | undefined {

@@ -1,4 +1,5 @@
 import { readPassword } from '@/storage/passwords';
+import type { Storage } from '@/storage/storage';
 import type { SavedRouter } from '@/storage/tables/routers';
 import type { Lock } from '../lock/lock';
 import { RESOURCE } from '../router-data';
@@ -11,13 +12,13 @@ import { savedHandle } from './saved-handle';
 let waiting: { key: string; handle: RouterHandle; release: () => void } | undefined;
 
 /** Connects and asks for the first values at the tap on a router, so that the link works while its screens are built. */
-export async function openAhead(router: SavedRouter, lock: Lock): Promise<void> {
+export async function openAhead(router: SavedRouter, lock: Lock, storage: Storage): Promise<void> {
   // The router's screens explain a password that is missing or cannot be read.
   const password = await readPassword(router.passwordRef).catch(() => null);
   const key = connectionKey(router);
   if (password === null || waiting?.key === key) return;
   waiting?.release();
-  const handle = savedHandle(router, password, lock);
+  const handle = savedHandle(router, password, lock, storage);
   waiting = { key, handle, release: handle.hold() };
   readAhead(handle, handle.queries, RESOURCE);
 }

@@ -20,7 +20,7 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
   const { t } = useTranslation('backup');
   const { number } = useFormat();
   const totalText = useTotalText(currency);
-  const { plans, users, stock, leftOut, foreignScripts, clockDiffers } = survey;
+  const { plans, users, stock, leftOut, partUsed, missingServers, foreignScripts, clockDiffers } = survey;
   return (
     <>
       {hasWork ? (
@@ -32,6 +32,9 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
               title={t('put.foreign', { names: foreignScripts.join(', ') })}
               text={t('put.foreignText')}
             />
+          )}
+          {missingServers.length > 0 && (
+            <Notice tone="warning" title={t('put.servers', { names: missingServers.join(', ') })} text={t('put.serversText')} />
           )}
           <Facts
             facts={[
@@ -50,6 +53,11 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
           <Text kind="heading">{t('put.leftOut')}</Text>
           <Facts facts={[...leftOut].map(([reason, count]) => [t(`put.reasons.${reason}`), number(count)])} />
         </>
+      )}
+      {partUsed.length > 0 && (
+        <Notice tone="warning" title={t('put.partUsed', { count: partUsed.length })} text={t('put.partUsedText')}>
+          <Text selectable>{partUsed.join(', ')}</Text>
+        </Notice>
       )}
       {hasWork && (
         <>

@@ -37,8 +37,8 @@ export function PutSheet({ job: { now, work, look, put, close }, summary, age }:
   };
 
   if (step.kind === 'ended') {
-    const { missing, failedPlans, error, cancelled } = step.result;
-    const finished = missing === 0 && failedPlans.size === 0 && !error && !cancelled;
+    const { missing, unconfirmed, failedPlans, error, cancelled } = step.result;
+    const finished = missing + unconfirmed === 0 && failedPlans.size === 0 && !error && !cancelled;
     const next = finished
       ? { label: t('common:done'), onPress: close }
       : { label: t('put.again'), onPress: start };
@@ -54,7 +54,8 @@ export function PutSheet({ job: { now, work, look, put, close }, summary, age }:
   }
 
   const readOnly = step.kind === 'preview' && !step.canWrite;
-  const hasWork = step.kind === 'preview' && step.survey.users.length + step.survey.plans.length > 0;
+  // A run that was cut off has its total to give and its batches to file, even with every user there.
+  const hasWork = step.kind === 'preview' && (step.survey.users.length + step.survey.plans.length > 0 || job.earlier !== undefined);
   const footer = hasWork && (
     <CancelOr label={t('put.confirm')} disabled={readOnly} onPress={start} onCancel={close} />
   );

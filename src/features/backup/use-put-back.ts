@@ -11,6 +11,8 @@ import { useRouterVisit } from './use-router-visit';
 interface Job {
   source: Source;
   targetId: string;
+  /** Of the last run that was cut off or refused. */
+  earlier?: PutBackResult;
 }
 
 type Step =
@@ -48,7 +50,7 @@ export function usePutBack(): PutBackJob {
     void pending.then((step) => {
       if (awaited.current !== pending) return;
       awaited.current = undefined;
-      setNow({ job, step });
+      setNow({ job: step.kind === 'ended' ? { ...job, earlier: step.result } : job, step });
     });
   }
 
@@ -61,7 +63,7 @@ export function usePutBack(): PutBackJob {
       follow(job, async () => ({
         kind: 'ended',
         result: await track(title, 0, (options) =>
-          visit(job.targetId, (target) => putBack(target, job.source, options)),
+          visit(job.targetId, (target) => putBack(target, job.source, { ...options, earlier: job.earlier })),
         ),
       })),
     close() {

@@ -29,7 +29,7 @@ export function useRouterVisit(): Visit {
     if (!router) throw new RouterError({ kind: 'cancelled' });
     const password = typedPassword ?? (await readPassword(router.passwordRef));
     if (password === null) throw new PasswordNeeded();
-    const client = visitRouter(router, password, lock);
+    const client = visitRouter(router, password, lock, storage);
     clients.add(client);
     try {
       // One request first, since each refused login leaves an error in the router's log.

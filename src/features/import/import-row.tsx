@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EXPIRED_MARK } from '@/hotspot/voucher/ending';
+import { limitsOf } from '@/hotspot/voucher/limits';
 import { Badge } from '@/ui/controls/badge';
 import { errorReason } from '@/ui/feedback/error-text';
 import { useFormat } from '@/ui/format/use-format';
@@ -25,11 +26,13 @@ export function ImportRow({ row }: { row: ShownRow }): ReactNode {
   }
 
   const { user, warning, outcome } = row;
-  const { timeLimit = 0, dataLimit = 0 } = user;
+  const { timeLimit, dataLimit, uploadLimit, downloadLimit } = limitsOf(user);
   const details = [
     user.profile,
     timeLimit === EXPIRED_MARK ? t('expired') : timeLimit > 0 && format.duration(timeLimit),
     dataLimit > 0 && format.bytes(dataLimit),
+    uploadLimit > 0 && `${t('columns.uploadLimit')} ${format.bytes(uploadLimit)}`,
+    downloadLimit > 0 && `${t('columns.downloadLimit')} ${format.bytes(downloadLimit)}`,
     user.disabled && t('columns.disabled'),
     user.comment,
   ];

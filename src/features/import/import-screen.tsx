@@ -4,6 +4,7 @@ import { useResource } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { MOST_FILE_BYTES, MOST_ROWS } from '@/hotspot/import/read-user-file';
+import { isSettled } from '@/hotspot/import/send';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { EmptyState, Loading } from '@/ui/feedback/states';
@@ -11,7 +12,7 @@ import { useFormat } from '@/ui/format/use-format';
 import { ProgressSheet } from '@/ui/overlays/progress-sheet';
 import { goBack } from '@/ui/screen';
 import { Review } from './review';
-import { isSettled, useImport, type Import, type Reviewed } from './use-import';
+import { useImport, type Import, type Reviewed } from './use-import';
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation(['transfer', 'common']);
@@ -42,6 +43,10 @@ export function ImportScreen(): ReactNode {
     stage.at === 'checking'
       ? [{ label: t('common:retry'), onPress: () => job.check(stage.fileName, stage.file) }]
       : [];
+  const unclear = stage.at === 'refused' && stage.refusal === 'uptime-unclear' ? stage.picked : undefined;
+  const answers = unclear
+    ? (['limit', 'used'] as const).map((meaning) => ({ label: t(`uptimeIs.${meaning}`), onPress: () => job.read(unclear, meaning) }))
+    : [];
   const choose = (
     <Button
       grow
@@ -58,7 +63,8 @@ export function ImportScreen(): ReactNode {
       <ErrorNotice error={error} actions={retry} />
       {stage.at === 'refused' && (
         <Notice
-          tone="danger"
+          tone={answers.length > 0 ? 'warning' : 'danger'}
+          actions={answers}
           title={t(`refused.${stage.refusal}.title`)}
           text={t(`refused.${stage.refusal}.text`, limits)}
         />

@@ -32,13 +32,15 @@ export function Review({ reviewed, onChoose }: Props): ReactNode {
   const shown = (chosen?.of === groups && groups.find(({ name }) => name === chosen.name)) || groups[0];
   const countOf = (wanted: RowGroup['name']): number =>
     groups.find(({ name }) => name === wanted)?.rows.length ?? 0;
-  const open = countOf('notAdded');
+  const [open, unconfirmed] = [countOf('notAdded'), countOf('unconfirmed')];
 
   const header = (
     <Column style={{ padding: space.md }}>
       <ReadOnlyNotice />
       <ErrorNotice error={result?.stoppedBy} />
-      {result ? (
+      {unconfirmed > 0 ? (
+        <Notice tone="warning" title={t('unconfirmed', { count: unconfirmed })} text={t('unconfirmedText')} />
+      ) : result ? (
         <Notice
           tone={open > 0 ? 'warning' : 'good'}
           title={t('added', { count: countOf('added') })}

@@ -5,7 +5,7 @@ import type { Reviewed } from './use-import';
 export type ShownRow = LeftOutRow | (ReadyRow & { outcome?: AddOutcome });
 
 export interface RowGroup {
-  name: 'notAdded' | 'added' | 'leftOut' | 'warned' | 'ready' | 'exists';
+  name: 'unconfirmed' | 'notAdded' | 'added' | 'leftOut' | 'warned' | 'ready' | 'exists';
   rows: ShownRow[];
 }
 
@@ -16,7 +16,8 @@ export function rowGroups({ preview, result }: Pick<Reviewed, 'preview' | 'resul
   const ended = (...states: AddOutcome['state'][]): ShownRow[] =>
     sent.filter(({ outcome }) => outcome && states.includes(outcome.state));
   const groups: RowGroup[] = [
-    { name: 'notAdded', rows: ended('failed', 'unknown', 'pending') },
+    { name: 'unconfirmed', rows: ended('unknown') },
+    { name: 'notAdded', rows: ended('failed', 'pending') },
     { name: 'added', rows: ended('added') },
     { name: 'leftOut', rows: preview.leftOut.filter(({ cause }) => cause !== 'exists') },
     { name: 'warned', rows: waiting.filter(({ warning }) => warning) },

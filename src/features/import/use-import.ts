@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
-import { MOST_FILE_BYTES, readUserFile, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
+import { MOST_FILE_BYTES, readUserFile, type ReadOptions, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
+import { isSettled, sendImport } from '@/hotspot/import/send';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
 import { openSalesCopy } from '@/hotspot/sales/copy';
-import { addUsers, type AddOutcome } from '@/hotspot/users/add-users';
+import type { AddOutcome } from '@/hotspot/users/add-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
 import { pickFile } from '@/platform/pick-file';
 import { useStorage } from '@/ui/hooks/stored';
@@ -22,9 +23,14 @@ export interface Reviewed {
   result?: BulkResult<AddOutcome>;
 }
 
+interface PickedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
+
 export type Stage =
   | { at: 'start' | 'reading' }
-  | { at: 'refused'; refusal: Refusal }
+  | { at: 'refused'; refusal: Refusal; picked?: PickedBytes }
   | { at: 'checking'; fileName: string; file: UserFile }
   | ({ at: 'reviewed' } & Reviewed);
 
@@ -34,17 +40,15 @@ export interface Import {
   busy: boolean;
   error: unknown;
   pick: () => void;
+  read: (picked: PickedBytes, uptimeIs: ReadOptions['uptimeIs']) => void;
   check: (fileName: string, file: UserFile) => void;
   choose: (reviewed: Reviewed, missing: string, profile: string) => void;
   /** After a result, it sends only the users that are still open. */
   send: (reviewed: Reviewed) => void;
 }
 
-export const isSettled = (outcome: AddOutcome | undefined): boolean =>
-  outcome?.state === 'added' || outcome?.state === 'exists';
-
 export function useImport(): Import {
-  const { t } = useTranslation('transfer');
+  const { t } = useTranslation(['transfer', 'common']);
   const { run, router } = useConnection();
   const storage = useStorage();
   const [work, track] = useTrackedWork();
@@ -62,28 +66,27 @@ export function useImport(): Import {
     await review({ fileName, file, survey, choices: new Map() });
   }
 
+  async function read(picked: PickedBytes, uptimeIs?: ReadOptions['uptimeIs']): Promise<void> {
+    setStage({ at: 'reading' });
+    const unitWords = t('common:unitWords', { returnObjects: true });
+    const file = await readUserFile(picked.bytes, { unitWords, uptimeIs });
+    if ('refused' in file) setStage({ at: 'refused', refusal: file.refused, picked });
+    else await check(picked.name, file);
+  }
+
   async function pick(): Promise<void> {
     const picked = await pickFile({ maxBytes: MOST_FILE_BYTES });
     if (picked.kind === 'cancelled') return;
     if (picked.kind === 'too-large') return setStage({ at: 'refused', refusal: 'too-large' });
-    setStage({ at: 'reading' });
-    const file = await readUserFile(picked.bytes);
-    if ('refused' in file) setStage({ at: 'refused', refusal: file.refused });
-    else await check(picked.name, file);
+    await read(picked);
   }
 
   async function send(reviewed: Reviewed): Promise<void> {
-    const earlier = reviewed.result?.outcomes ?? [];
-    const { ready } = reviewed.preview;
-    const open = ready.filter((_, index) => !isSettled(earlier[index])).map(({ user }) => user);
-    const { outcomes, stoppedBy } = await track(t('importing'), open.length, (options) =>
-      addUsers(run, open, options),
-    );
-    const fresh = outcomes.values();
-    const merged = ready.map(
-      (_, index) => (isSettled(earlier[index]) ? earlier[index] : fresh.next().value) as AddOutcome,
-    );
-    setStage({ ...reviewed, at: 'reviewed', result: { outcomes: merged, stoppedBy } });
+    const wanted = reviewed.preview.ready.map(({ user }) => user);
+    const earlier = reviewed.result?.outcomes;
+    const open = wanted.filter((_, index) => !isSettled(earlier?.[index]));
+    const result = await track(t('importing'), open.length, (options) => sendImport(run, wanted, earlier, options));
+    setStage({ ...reviewed, at: 'reviewed', result });
   }
 
   return {
@@ -92,6 +95,7 @@ export function useImport(): Import {
     busy: action.busy,
     error: action.error,
     pick: () => action.start(pick),
+    read: (picked, uptimeIs) => action.start(() => read(picked, uptimeIs)),
     check: (fileName, file) => action.start(() => check(fileName, file)),
     choose: (reviewed, missing, profile) =>
       action.start(() => review({ ...reviewed, choices: new Map(reviewed.choices).set(missing, profile) })),

@@ -33,7 +33,7 @@ export class FleetWatch {
   start(): Promise<void> {
     this.stop();
     const { signal } = (this.running = new AbortController());
-    const probe = createProbe(signal, this.lock);
+    const probe = createProbe(signal, this.lock, this.storage);
     let timer: ReturnType<typeof setTimeout> | undefined;
     signal.addEventListener('abort', () => clearTimeout(timer));
 

@@ -9,7 +9,7 @@ import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { Button, IconButton, type Action } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { EmptyState } from '@/ui/feedback/states';
-import { useRecords } from '@/ui/hooks/stored';
+import { useRecords, useStorage } from '@/ui/hooks/stored';
 import { ActionMenu, ActionSheet } from '@/ui/overlays/action-menu';
 import { Screen } from '@/ui/screen';
 import { RouterCards } from './router-cards';
@@ -25,6 +25,7 @@ export function RouterListScreen(): ReactNode {
   const saved = useRecords(routers);
   const watch = useFleetWatch(saved.length);
   const lock = useContext(LockContext);
+  const storage = useStorage();
   const remove = useDeleteRouter();
   const [chosen, setChosen] = useState<SavedRouter>();
   const empty = saved.length === 0;
@@ -34,11 +35,11 @@ export function RouterListScreen(): ReactNode {
       watch.stop();
       watch.allowLogin(router);
       // A transition draws the screens in steps, between which the connection gets its turns.
-      void openAhead(router, lock).then(() =>
+      void openAhead(router, lock, storage).then(() =>
         navigation.navigate(dashboardOf(router.id), { inTransition: true }),
       );
     },
-    [watch, lock],
+    [watch, lock, storage],
   );
   const refresh = (): Promise<void> => {
     saved.forEach((router) => watch.allowLogin(router));

@@ -9,6 +9,7 @@ import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { resource } from '@/routeros/menus/resource';
 import { readPassword } from '@/storage/passwords';
+import type { Storage } from '@/storage/storage';
 import type { SavedRouter } from '@/storage/tables/routers';
 import type { Reading, Trouble } from './reading';
 
@@ -24,6 +25,7 @@ const PATIENCE_MS = 4000;
 export function createProbe(
   signal: AbortSignal,
   lock: Lock,
+  storage: Storage,
 ): (router: SavedRouter, mayLogIn: boolean) => Promise<ProbeResult> {
   const clients = new Map<string, RouterClient>();
   signal.addEventListener('abort', () => clients.forEach((client) => client.close()));
@@ -31,7 +33,7 @@ export function createProbe(
   async function logIn(router: SavedRouter): Promise<RouterClient | undefined> {
     const password = await readPassword(router.passwordRef).catch(() => null);
     if (password === null || signal.aborted) return undefined;
-    const client = visitRouter(router, password, lock);
+    const client = visitRouter(router, password, lock, storage);
     clients.set(router.id, client);
     return client;
   }

@@ -45,8 +45,8 @@ export async function adopt(
   const used: SavedUser[] = [];
   await inSlices(latest.users, (user) => {
     if (!ids.has(user.name)) return;
-    if (user.stage === 'unused') stock.add(user.name);
-    else used.push(user);
+    if (user.wasUsed) used.push(user);
+    else stock.add(user.name);
   });
 
   const [site] = valuesIn(source.backup, sites, source.routerId);

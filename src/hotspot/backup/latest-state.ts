@@ -2,22 +2,31 @@ import { inSlices } from '@/lib/in-slices';
 import { batches, mergeBatch, type Batch } from '@/storage/tables/batches';
 import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
+import { sightings } from '@/storage/tables/sightings';
+import { changePages, latestChanges } from '@/storage/tables/user-changes';
 import { batchComment } from '../comment/origin';
 import type { RouterTarget } from '../router-target';
+import type { Sale } from '../sales/sale';
 import { indexPages } from '../sales/sales-index';
 import { restoreBytes } from '../users/raw-bytes';
+import { limitsOf } from '../voucher/limits';
 import { wasSoldSince } from '../voucher/sale-of';
+import { wasSeenOnline } from '../voucher/sightings';
 import { valuesIn } from './backup';
+import { loggedChanges } from './change-log';
 import { matchRouters } from './match-routers';
+import { replayChanges } from './replay-changes';
 import type { SavedUser } from './snapshot';
 import type { Source } from './source';
 
 /** A snapshot, corrected by all that the backup's records and this phone know. */
 export interface LatestState {
-  /** With the vouchers of later batches, and with masked passwords filled in from batches. */
+  /** With later changes and the vouchers of later batches, and with masked passwords filled in from batches. */
   users: SavedUser[];
-  /** Names that were logged in with, voided or deleted, although the snapshot does not show it. */
-  spent: Set<string>;
+  /** Names that were voided or deleted since. */
+  removed: Set<string>;
+  /** Names whose first login came since, with its sale if it has one. How much they have used is not known. */
+  used: Map<string, Sale | undefined>;
   batches: Batch[];
 }
 
@@ -35,54 +44,79 @@ async function latestBatches({ storage }: RouterTarget, source: Source, idHere?:
   return [...found.values()];
 }
 
+/** A backup that this device made holds every batch that it had, which tells without a clock. */
+function laterBatchTest({ storage }: RouterTarget, source: Source, idHere?: string): (batch: Batch) => boolean {
+  const { backup, snapshot, routerId } = source;
+  const madeHere = storage.get(latestChanges, { routerId: idHere })?.snapshots.includes(snapshot.loggedAt);
+  const backedUp = new Set(valuesIn(backup, batches, routerId).map(({ id }) => id));
+  return ({ id, createdAt }) => createdAt > snapshot.takenAt || (madeHere === true && !backedUp.has(id));
+}
+
 function unusedVoucher(batch: Batch, name: string, password: string): SavedUser {
-  return {
-    name,
-    password,
-    profile: batch.profile,
-    comment: batchComment(batch.id),
-    disabled: false,
-    macAddress: '',
-    server: batch.server ?? '',
-    stage: 'unused',
-    timeLeft: batch.timeLimit || undefined,
-    dataLeft: batch.dataLimit || undefined,
-  };
+  const { id, profile, server } = batch;
+  return { name, password, profile, comment: batchComment(id), server, ...limitsOf(batch) };
+}
+
+/** `site` holds the ids under which this device knows the backup's router and its replacement. */
+async function usedSince(
+  { storage }: RouterTarget,
+  { backup, snapshot, routerId }: Source,
+  site: readonly string[],
+  users: readonly SavedUser[],
+): Promise<LatestState['used']> {
+  const used: LatestState['used'] = new Map();
+  const lately = site.flatMap((id) => storage.get(sightings, { routerId: id }) ?? []);
+  const seen = { sightings: new Map(lately.map((sighting) => [sighting.user, sighting])), bootedAt: 0 };
+  await inSlices(users, (user) => !user.wasUsed && wasSeenOnline(user, seen) && used.set(user.name, undefined));
+
+  async function noteSales(pages: readonly SalesPage[], copiedAt: number): Promise<void> {
+    const sales = await indexPages(pages);
+    await inSlices(users, (user) => {
+      // The router's clock may have been behind at the backup.
+      const since = Math.max(copiedAt, (user.lastSoldAt ?? 0) + 1);
+      if (wasSoldSince(user, sales, since)) used.set(user.name, sales.salesOf(user.name).at(-1));
+    });
+  }
+  const copiedAt = snapshot.routerTime ?? 0;
+  await noteSales(valuesIn(backup, salesPages, routerId), copiedAt);
+  for (const { id } of storage.list(routers)) {
+    // Another site may have sold a code of the same name.
+    await noteSales(await storage.read(salesPages, id), site.includes(id) ? copiedAt : Infinity);
+  }
+  return used;
 }
 
 export async function latestState(target: RouterTarget, source: Source): Promise<LatestState> {
   const { storage } = target;
-  const { backup, snapshot } = source;
-  const idHere = matchRouters(storage, backup).get(source.routerId)?.id;
+  const { backup, snapshot, routerId } = source;
+  const idHere = matchRouters(storage, backup).get(routerId)?.id;
+  const site = [...new Set([idHere ?? target.routerId, target.routerId])];
   const all = await latestBatches(target, source, idHere);
+  const isLater = laterBatchTest(target, source, idHere);
 
-  const users = new Map<string, SavedUser>();
+  const byName = new Map<string, SavedUser>();
   await inSlices(snapshot.users, (user) => {
     // Names that differ only in bytes which are not UTF-8 read alike.
-    const key = users.has(user.name) ? restoreBytes(user.name, 'name', user.rawBytes) : user.name;
-    if (!users.has(key)) users.set(key, user);
+    const key = byName.has(user.name) ? restoreBytes(user.name, 'name', user.rawBytes) : user.name;
+    if (!byName.has(key)) byName.set(key, user);
   });
-  const spent = new Set<string>();
+  const removed = new Set<string>();
   await inSlices(all, (batch) => {
     for (const { name, password = name, state, voidedAt, deletedAt } of batch.codes) {
-      const user = users.get(name);
-      if ((voidedAt ?? deletedAt) !== undefined) spent.add(name);
+      const user = byName.get(name);
+      if ((voidedAt ?? deletedAt) !== undefined) removed.add(name);
       if (state !== 'confirmed') continue;
-      if (!user && batch.createdAt > snapshot.takenAt) users.set(name, unusedVoucher(batch, name, password));
-      else if (user && user.password === undefined) users.set(name, { ...user, password });
+      if (!user && isLater(batch)) byName.set(name, unusedVoucher(batch, name, password));
+      else if (user && user.password === undefined) byName.set(name, { ...user, password });
     }
   });
 
-  async function noteSales(pages: readonly SalesPage[], copiedAt: number): Promise<void> {
-    const sales = await indexPages(pages);
-    await inSlices(users.values(), (user) => wasSoldSince(user, sales, copiedAt) && spent.add(user.name));
-  }
-  const since = snapshot.routerTime ?? 0;
-  await noteSales(valuesIn(backup, salesPages, source.routerId), since);
-  for (const { id } of storage.list(routers)) {
-    // Another site may have sold a code of the same name.
-    const sameSite = id === idHere || id === target.routerId;
-    await noteSales(await storage.read(salesPages, id), sameSite ? since : Infinity);
-  }
-  return { users: [...users.values()], spent, batches: all };
+  const inBackup = [...valuesIn(backup, changePages, routerId), ...valuesIn(backup, latestChanges, routerId)];
+  const onDevice = await Promise.all(site.map((id) => loggedChanges(storage, id)));
+  const logged = [...inBackup.flatMap(({ changes }) => changes), ...onDevice.flat()];
+  const later = logged.filter(({ at }) => at > snapshot.loggedAt);
+  for (const name of await replayChanges(byName, later)) removed.add(name);
+
+  const users = [...byName.values()];
+  return { users, removed, used: await usedSince(target, source, site, users), batches: all };
 }

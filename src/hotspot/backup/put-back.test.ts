@@ -1,5 +1,6 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
-import { backupOf, putBatch, putRouter, savedRouter } from '@test/support/backups';
+import { cutAfter, leftOutOn, phoneFollows, siteToBackUp } from '@test/support/backup-sites';
+import { putBatch, putRouter, savedRouter } from '@test/support/backups';
 import { addMikhmonPlan, addVoucher, commentOf, connectedSite, DAY_PLAN, salesOf } from '@test/support/plans';
 import { addRecord } from '@test/support/sales';
 import { batchOf } from '@test/support/sample-records';
@@ -19,41 +20,14 @@ import { voucherStatus } from '../voucher/status';
 import { putBack } from './put-back';
 import { countMasked } from './snapshot';
 import { survey } from './survey';
-import { takeSnapshot } from './take-snapshot';
 
 const MB = 2 ** 20;
 
-/** A site with the plan `Day`. `backUp` makes its backup and opens it again. */
-async function openSite(options) {
-  const site = await connectedSite(options);
-  const { target, router } = site;
-  await target.storage.save([putRouter(savedRouter())]);
-  await savePlan(target, { fields: { name: 'Day', rateLimit: '1M/2M' }, terms: DAY_PLAN });
-  return {
-    ...site,
-    addCards: (...names) => names.forEach((name) => addVoucher(router, name, { password: name })),
-    names: () =>
-      router
-        .rows(USERS)
-        .filter((row) => row.default !== 'true')
-        .map(({ name }) => name)
-        .sort(),
-    wipe() {
-      router.wipe();
-      site.simulator.faults.dropConnections();
-    },
-    async backUp(reader = target) {
-      const backup = await backupOf(target.storage, { r: await takeSnapshot(reader) });
-      return { backup, routerId: 'r', snapshot: backup.snapshots.get('r') };
-    },
-  };
-}
-
-const leftOutOn = async (target, source) => Object.fromEntries((await survey(target, source)).leftOut);
+afterEach(() => jest.restoreAllMocks());
 
 describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
   test('a replacement gets the plans and stock, enforces validity and counts each sale once', async () => {
-    const { router, target, backUp, addCards, wipe } = await openSite({ version });
+    const { router, target, backUp, addCards, wipe } = await siteToBackUp({ version });
     addCards('fresh');
     addVoucher(router, 'busy', {
       'limit-uptime': '3h',
@@ -88,8 +62,40 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
     expect(router.customers.login('fresh').ok).toBe(false);
   });
 
+  test("a plan keeps its other settings, and names one that the router will not take", async () => {
+    const { router, target, backUp, wipe } = await siteToBackUp({ version });
+    const [{ name: pool }] = router.rows('/ip/pool');
+    router.add('/ip/pool', { name: 'guests', ranges: '10.9.0.2-10.9.0.9' });
+    const settings = { 'parent-queue': 'all', 'idle-timeout': '5m', 'keepalive-timeout': 'none', 'add-mac-cookie': 'false', 'mac-cookie-timeout': '1d', 'address-list': 'paid' };
+    router.set(PROFILES, 'Day', { ...settings, 'address-pool': pool });
+    router.set(PROFILES, 'default', { 'idle-timeout': '9m' });
+    router.add(PROFILES, { name: 'Guest', 'address-pool': 'guests', 'idle-timeout': '7m' });
+    router.add('/ip/hotspot', { name: 'annex', interface: 'ether1' });
+    addVoucher(router, 'tied', { server: 'annex' });
+    const source = await backUp();
+    wipe();
+
+    expect((await survey(target, source)).missingServers).toEqual(['annex']);
+    const { refusedSettings } = await putBack(target, source);
+    expect(router.find(PROFILES, 'Day')).toMatchObject({ ...settings, 'address-pool': pool });
+    expect(['default', 'Guest'].map((name) => router.find(PROFILES, name)['idle-timeout'])).toEqual(['9m', '7m']);
+    expect(Object.fromEntries(refusedSettings)).toEqual({ Guest: ['address-pool=guests'] });
+  });
+
+  test('users whose adding got no answer are not confirmed, and the next run gives the total', async () => {
+    const { target, backUp, addCards, wipe, names } = await siteToBackUp({ version });
+    addCards('a', 'b', 'c', 'd', 'e');
+    const source = await backUp();
+    wipe();
+    const run = cutAfter(target.run, ({ args }) => args?.name === 'c' || args?.script?.includes('name="c"'));
+
+    const earlier = await putBack({ ...target, run }, source);
+    expect([earlier.unconfirmed > 0, earlier.added + earlier.unconfirmed]).toEqual([true, names().length]);
+    expect(await putBack(target, source, { earlier })).toMatchObject({ added: 5, unconfirmed: 0, missing: 0 });
+  });
+
   test('cut off after any write, the next run finishes with no doubles', async () => {
-    const { router, target, backUp, addCards, names } = await openSite({ version });
+    const { router, target, backUp, addCards, names } = await siteToBackUp({ version });
     addCards('a', 'b', 'c', 'd', 'e');
     const source = await backUp();
     let finished = false;
@@ -113,7 +119,7 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
 });
 
 test('making a backup and looking at a replacement write nothing to the router', async () => {
-  const { target, backUp, addCards } = await openSite();
+  const { target, backUp, addCards } = await siteToBackUp();
   addCards('a');
   const run = jest.fn(target.run);
   await survey({ ...target, run }, await backUp({ ...target, run }));
@@ -121,7 +127,7 @@ test('making a backup and looking at a replacement write nothing to the router',
 });
 
 test('no spent voucher comes back usable, and a member comes back ready for renewal', async () => {
-  const { router, target, backUp, wipe, names } = await openSite();
+  const { router, target, backUp, wipe, names } = await siteToBackUp();
   const spent = {
     time: { 'limit-uptime': '1h', uptime: '1h' },
     data: { 'limit-bytes-total': '100', 'bytes-out': '100' },
@@ -136,6 +142,7 @@ test('no spent voucher comes back usable, and a member comes back ready for rene
   const source = await backUp();
   wipe();
   router.clock.advance('2h');
+  phoneFollows(router);
   await putBack(target, source);
 
   expect(names()).toEqual(
@@ -149,7 +156,7 @@ test('no spent voucher comes back usable, and a member comes back ready for rene
 });
 
 test('stock is valued at the price that the takings count, not the one on the card', async () => {
-  const { router, target, backUp, wipe } = await openSite();
+  const { router, target, backUp, wipe } = await siteToBackUp();
   const terms = { ...DAY_PLAN, price: 20_000_000, sellingPrice: 22_000_000 };
   await savePlan(target, { fields: { name: 'Week' }, terms });
   addVoucher(router, 'card', { profile: 'Week' });
@@ -159,7 +166,7 @@ test('stock is valued at the price that the takings count, not the one on the ca
 });
 
 test('a limit on downloads alone is kept, and a part-used card without a stamp is not stock again', async () => {
-  const { router, target, backUp, wipe } = await openSite();
+  const { router, target, backUp, wipe } = await siteToBackUp();
   addVoucher(router, 'part', { profile: 'default', 'limit-bytes-out': '1000', 'bytes-out': '400' });
   const source = await backUp();
   wipe();
@@ -167,12 +174,12 @@ test('a limit on downloads alone is kept, and a part-used card without a stamp i
   const [user] = await users.list(target.run);
   expect(voucherStatus(user, await readEvidence(target))).toMatchObject({
     stage: 'in-use',
-    dataLeft: 600,
+    downloadLeft: 600,
   });
 });
 
 test('codes used or voided since stay spent, while later batches and paid-for cards come back', async () => {
-  const { router, target, backUp, addCards, wipe, names } = await openSite();
+  const { router, target, backUp, addCards, wipe, names } = await siteToBackUp();
   const { storage } = target;
   addCards('used', 'voided', 'on-target', 'paid', 'misdated');
   await storage.save([putBatch(batchOf(['used', 'voided', 'on-target', 'paid']))]);
@@ -208,7 +215,7 @@ test('codes used or voided since stay spent, while later batches and paid-for ca
 });
 
 test('nothing that the router has is overwritten, and no voucher lands on a plan that would never end it', async () => {
-  const { router, target, backUp, addCards, wipe, names } = await openSite();
+  const { router, target, backUp, addCards, wipe, names } = await siteToBackUp();
   addCards('a', 'b');
   addVoucher(router, 'orphan', { profile: '*99' });
   const source = await backUp();
@@ -224,10 +231,10 @@ test('nothing that the router has is overwritten, and no voucher lands on a plan
 });
 
 test('vouchers wait while the plan that the router already has is not enforced', async () => {
-  const { router, target, backUp, addCards, names } = await openSite();
+  const { router, target, backUp, addCards, names } = await siteToBackUp();
   addCards('a');
   const source = await backUp();
-  await users.remove(target.run, router.find(USERS, 'a')['.id']);
+  router.remove(USERS, 'a');
   const monitor = router.rows(SCHEDULER)[0]['.id'];
   await scheduler.set(target.run, monitor, { disabled: 'yes' });
 
@@ -240,7 +247,7 @@ test('vouchers wait while the plan that the router already has is not enforced',
 });
 
 test("Mikhmon's plans get our script, a stranger's script is only kept, and the blank default is filled in", async () => {
-  const { router, target, backUp, wipe } = await openSite();
+  const { router, target, backUp, wipe } = await siteToBackUp();
   addMikhmonPlan(router, 'Theirs');
   router.add(PROFILES, { name: 'Odd', 'on-login': '/system reboot' });
   router.set(PROFILES, 'default', { 'rate-limit': '512k/1M' });
@@ -258,7 +265,7 @@ test("Mikhmon's plans get our script, a stranger's script is only kept, and the 
 });
 
 test('a replacement that cannot enforce validity gets none of that plan’s vouchers', async () => {
-  const { target, backUp, addCards } = await openSite();
+  const { target, backUp, addCards } = await siteToBackUp();
   addCards('a');
   const source = await backUp();
   const other = await connectedSite({ now: '1970-01-02 00:00:00' });
@@ -271,7 +278,7 @@ test('a replacement that cannot enforce validity gets none of that plan’s vouc
 });
 
 test('another saved router is given the stock’s batches, but not the sales', async () => {
-  const { router, target, backUp, addCards } = await openSite();
+  const { router, target, backUp, addCards } = await siteToBackUp();
   addCards('fresh', 'used');
   router.customers.login('used');
   await target.storage.save([
@@ -288,7 +295,7 @@ test('another saved router is given the stock’s batches, but not the sales', a
 });
 
 test('masked passwords are never stored, and only our own batches can supply them', async () => {
-  const { simulator, router, target, backUp, addCards, wipe, names } = await openSite();
+  const { simulator, router, target, backUp, addCards, wipe, names } = await siteToBackUp();
   addCards('ours', 'theirs');
   await target.storage.save([putBatch(batchOf(['ours']))]);
   const login = { username: 'clerk', password: 'clerk-password' };

@@ -13,7 +13,7 @@ const phoneTime = type('0 <= number <= 8640000000000000');
 
 const recordLine = type({ table: 'string', routerId: 'string', id: 'string', value: 'unknown' });
 const usersPart = type({ users: savedUser.array() });
-const plansPart = type({ takenAt: phoneTime, 'routerTime?': 'number', plans: savedPlan.array() });
+const plansPart = type({ takenAt: phoneTime, loggedAt: 'number', 'routerTime?': 'number', plans: savedPlan.array() });
 const snapshotLine = type({ routerId: 'string' });
 
 /** Lines with no table are parts of a snapshot. Migrations know them by this name. */
@@ -43,9 +43,9 @@ function addSnapshotPart({ backup, owners }: Reading, { routerId, value }: Loose
     check(snapshot !== undefined);
     for (const user of value.users) snapshot.users.push(user);
   } else {
-    const { takenAt, routerTime, plans } = plansPart.assert(value);
+    const { takenAt, loggedAt, routerTime, plans } = plansPart.assert(value);
     check(owners.has(routerId));
-    backup.snapshots.set(routerId, { takenAt, routerTime, plans, users: [] });
+    backup.snapshots.set(routerId, { takenAt, loggedAt, routerTime, plans, users: [] });
   }
 }
 

@@ -6,21 +6,38 @@ export const savedPlan = type({
   sharedUsers: "number.integer >= 0 | 'unlimited'",
   sessionTimeout: 'number >= 0',
   onLogin: 'string',
+  /** Every other setting that is not the factory's, in the router's own words. */
+  settings: 'Record<string, string>',
+  /** Of a name that is not UTF-8. */
+  'rawBytes?': 'string',
 });
 
+/** A `PortableUser`, without the fields that are empty. */
 export const savedUser = type({
   name: 'string',
   /** Absent when the router masked it. */
   'password?': 'string',
   profile: 'string',
   comment: 'string',
-  disabled: 'boolean',
-  macAddress: 'string',
-  server: 'string',
-  stage: "'unused' | 'in-use' | 'finished' | 'unreadable'",
-  /** Absent without a limit, so 0 means that nothing is left. */
-  'timeLeft?': 'number >= 0',
-  'dataLeft?': 'number >= 0',
+  'disabled?': 'boolean',
+  'macAddress?': 'string',
+  'server?': 'string',
+  'address?': 'string',
+  'email?': 'string',
+  'routes?': 'string',
+  'timeLimit?': 'number >= 0',
+  'dataLimit?': 'number >= 0',
+  'uploadLimit?': 'number >= 0',
+  'downloadLimit?': 'number >= 0',
+  'timeUsed?': 'number >= 0',
+  'dataUsed?': 'number >= 0',
+  'uploaded?': 'number >= 0',
+  'downloaded?': 'number >= 0',
+  'wasUsed?': 'boolean',
+  /** Its figures came in a form that we do not know. */
+  'unreadable?': 'boolean',
+  /** The router's time of the last sale under this name. */
+  'lastSoldAt?': 'number',
   /** Of text that is not UTF-8. The fields above mean the same with or without it. */
   'rawBytes?': 'string',
 });
@@ -32,6 +49,8 @@ export type SavedUser = typeof savedUser.infer;
 export interface Snapshot {
   /** By the phone's clock, in milliseconds. */
   takenAt: number;
+  /** Its place among the logged changes to users. */
+  loggedAt: number;
   /** By the router's clock, where it told. */
   routerTime?: number;
   plans: SavedPlan[];

@@ -24,8 +24,8 @@ export interface RouterSummary {
 export async function stockOf(users: readonly SavedUser[], plans: readonly SavedPlan[]): Promise<Total> {
   const prices = new Map(plans.map((plan) => [plan.name, termsOf(plan).price]));
   const stock = { count: 0, amount: 0 };
-  await inSlices(users, ({ stage, disabled, comment, profile }) => {
-    if (stage !== 'unused' || disabled || !hasVoucherComment(comment)) return;
+  await inSlices(users, ({ wasUsed, disabled, comment, profile }) => {
+    if (wasUsed || disabled || !hasVoucherComment(comment)) return;
     stock.count += 1;
     stock.amount += prices.get(profile) ?? 0;
   });

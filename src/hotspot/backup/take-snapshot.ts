@@ -1,69 +1,48 @@
-import { inSlices } from '@/lib/in-slices';
-import type { Row } from '@/routeros/command';
+import { mapInSlices } from '@/lib/in-slices';
 import { identified } from '@/routeros/menus/menu';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
 import type { RouterTarget } from '../router-target';
+import { portableUser } from '../users/portable-user';
 import { readRawBytes } from '../users/raw-bytes';
-import { readEvidence, type Evidence } from '../voucher/evidence';
-import { voucherStatus } from '../voucher/status';
-import type { Usage } from '../voucher/usage';
+import { readEvidence } from '../voucher/evidence';
+import { logSnapshot } from './change-log';
+import { readPlans } from './read-plans';
 import type { SavedUser, Snapshot } from './snapshot';
 
-const FIELDS = [
-  ...['.id', 'name', 'password', 'profile', 'comment', 'disabled', 'mac-address', 'server'],
-  ...['uptime', 'bytes-in', 'bytes-out', 'limit-uptime', 'limit-bytes-in', 'limit-bytes-out'],
-  'limit-bytes-total',
-];
-
-/** The app sets only a total. Limits for one direction become one, or their user would come back unlimited. */
-function leftByDirection({ uploadLeft, downloadLeft }: Usage): number | undefined {
-  const left = [uploadLeft, downloadLeft].filter((bytes) => bytes !== undefined);
-  if (left.length === 0) return undefined;
-  return left.includes(0) ? 0 : left.reduce((sum, bytes) => sum + bytes);
-}
-
-function savedUserOf(row: Row, evidence: Evidence, showsPasswords: boolean): SavedUser | undefined {
-  const user = userDetails.parse(row);
-  if (!isCustomer(user)) return undefined;
-  const { name, profile, comment, disabled, macAddress, server } = user;
-  const status = voucherStatus(user, evidence);
-  const limits = [status.dataLeft, leftByDirection(status)].filter((left) => left !== undefined);
-  const dataLeft = limits.length > 0 ? Math.min(...limits) : undefined;
-  const stage = user.unreadable ? 'unreadable' : status.stage;
-  // A router that shows other passwords leaves out only an empty one.
-  const password = showsPasswords && row.password === undefined ? '' : user.password;
-  const { timeLeft } = status;
-  return { name, password, profile, comment, disabled, macAddress, server, stage, timeLeft, dataLeft };
+/** Most fields of most users are empty, and a site may have 50,000. */
+function withoutEmpty(user: SavedUser): SavedUser {
+  const { name, password, profile, comment } = user;
+  const filled = Object.fromEntries(Object.entries(user).filter(([, value]) => value));
+  return { name, password, profile, comment, ...filled };
 }
 
 /** Reads the plans and users, and brings the phone's sales up to date. It writes nothing to the router. */
 export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
-  const { run } = target;
+  const { run, storage, routerId } = target;
   const takenAt = Date.now();
+  const loggedAt = await logSnapshot(storage, routerId);
 
-  const rows = await run({ menu: userDetails.path, verb: 'print', fields: FIELDS }, { long: true });
+  const print = { menu: userDetails.path, verb: 'print', fields: userDetails.fields };
+  const rows = identified(await run(print, { long: true }));
   // After the users: a session that ends in between must not be counted in both.
   const evidence = await readEvidence(target);
-  const named = identified(rows).map(({ '.id': id, name = '', password, comment = '' }) => ({
-    id,
-    name,
-    password,
-    comment,
-  }));
-  const raw = await readRawBytes(run, named);
-
+  // A router that shows other passwords leaves out only an empty one.
   const showsPasswords = rows.some(({ password = '' }) => /[^*]/.test(password));
-  const users: SavedUser[] = [];
-  await inSlices(identified(rows), (row) => {
-    const user = savedUserOf(row, evidence, showsPasswords);
-    if (user) users.push(raw.has(row['.id']) ? { ...user, rawBytes: raw.get(row['.id']) } : user);
-  });
-  const plans = evidence.allProfiles.map(({ name, rateLimit, sharedUsers, sessionTimeout, onLogin }) => ({
-    name,
-    rateLimit,
-    sharedUsers,
-    sessionTimeout,
-    onLogin,
-  }));
-  return { takenAt, routerTime: evidence.now, plans, users };
+  const listed = await mapInSlices(rows, (row) => userDetails.parse(showsPasswords ? { password: '', ...row } : row));
+  const customers = listed.filter(isCustomer);
+  const raw = await readRawBytes(run, customers);
+
+  const users = await mapInSlices(customers, (user) =>
+    withoutEmpty({
+      ...portableUser(user, evidence),
+      unreadable: user.unreadable,
+      lastSoldAt: evidence.sales.salesOf(user.name).at(-1)?.at,
+      rawBytes: raw.get(user.id),
+    }),
+  );
+  const plans = (await readPlans(run)).map(
+    ({ name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }) => ({
+      name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }),
+  );
+  return { takenAt, loggedAt, routerTime: evidence.now, plans, users };
 }

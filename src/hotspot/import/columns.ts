@@ -1,16 +1,24 @@
 /** Headings without case, accents, spaces or punctuation. Of two that name one column, the earlier word wins. */
 const HEADINGS = {
-  name: 'username user login userid usuario utilisateur nomdutilisateur namapengguna pengguna code vouchercode voucher kode kodevoucher codigo name nama nombre nome nom',
-  password: 'password pass passwd pwd pw pin katasandi sandi contrasena clave senha motdepasse',
-  profile: 'profile userprofile profilename plan package profil perfil paket',
-  timeLimit: 'timelimit limituptime uptimelimit limittime bataswaktu',
-  dataLimit: 'datalimit limitbytestotal byteslimit limitbytes limitdata quota kuota batasdata',
-  comment: 'comment comments note notes remark remarks komentar keterangan comentario commentaire',
-  disabled: 'disabled',
-  macAddress: 'macaddress mac',
-  server: 'server',
-  timeUsed: 'timeused uptime',
-  dataUsed: 'dataused',
+  name: 'username user login userid usuario utilisateur nomdutilisateur identifiant namapengguna pengguna kullaniciadi kullanici اسمالمستخدم المستخدم مستخدم code vouchercode voucher kode kodevoucher codigo kod الكود كود الرمز رمز رقمالكرت الكرت name nama nombre nome nom الاسم اسم',
+  password: 'password pass passwd pwd pw pin katasandi sandi contrasena clave senha motdepasse sifre parola كلمةالمرور كلمةالسر الباسورد باسورد',
+  profile: 'profile userprofile profilename plan package profil perfil paket البروفايل بروفايل الباقة باقة الخطة',
+  timeLimit: 'timelimit limituptime uptimelimit limittime bataswaktu limitedetiempo limitedetemps limitedetempo limitsaoras suresiniri حدالوقت',
+  dataLimit: 'datalimit limitbytestotal byteslimit limitbytes limitdata quota kuota kota batasdata bataskuota limitededatos limitededonnees limitededados limitsadata حدالبيانات',
+  uploadLimit: 'uploadlimit limitbytesin batasunggah limitedesubida limitedenvoi limitedeupload limitsaupload yuklemesiniri حدالرفع',
+  downloadLimit: 'downloadlimit limitbytesout batasunduh limitededescarga limitedereception limitededownload limitsadownload indirmesiniri حدالتنزيل',
+  comment: 'comment comments note notes remark remarks komentar keterangan comentario commentaire aciklama التعليق تعليق ملاحظات ملاحظة',
+  disabled: 'disabled dinonaktifkan desactivado desactive desativado nadisable kapatildi تمالتعطيل معطل',
+  macAddress: 'macaddress mac alamatmac direccionmac adressemac enderecomac macadresi عنوانmac',
+  address: 'ipaddress ip alamatip direccionip adresseip enderecoip ipadresi عنوانip',
+  server: 'server servidor serveur sunucu الخادم السيرفر',
+  email: 'email correo courriel eposta البريدالالكتروني',
+  routes: 'routes rute rutas rotas mgaruta rotalar المسارات',
+  timeUsed: 'timeused useduptime waktuterpakai tiempousado tempsutilise tempousado nagamitnaoras kullanilansure الوقتالمستخدم uptime',
+  dataUsed: 'dataused kuotaterpakai datosusados donneesutilisees dadosusados nagamitnadata kullanilanveri البياناتالمستخدمة',
+  uploaded: 'uploaded bytesin diunggah subido envoye enviado naupload yuklenen الرفع',
+  downloaded: 'downloaded bytesout diunduh descargado recu baixado nadownload indirilen التنزيل',
+  wasUsed: 'wasused pernahdipakai fueusado dejautilise foiusado nagamitna kullanildi سبقاستخدامه',
   rawBytes: 'rawbytes',
 };
 
@@ -25,7 +33,9 @@ const WORDS = new Map(
   ),
 );
 
+const ROUTER_FIELD = /^limit(uptime|bytes)/;
 const MIKHMON_HEADER = 'username,password,profile,timelimit,datalimit,comment';
+const OWN_HEADER_START = `${MIKHMON_HEADER},disabled,macaddress,server,timeused,dataused`;
 
 export interface Header {
   places: Map<Heading, number>;
@@ -39,13 +49,18 @@ export interface Header {
   holdsCodes: boolean;
   /** Mikhmon quotes nothing, so a comment with commas runs on into further cells. */
   isMikhmon: boolean;
+  /** It is this app's export, so its text is what a router held. */
+  isOwn: boolean;
+  /** A router means the time used by Uptime, and people often mean the limit. No other column tells which. */
+  uptimeUnclear: boolean;
 }
 
 function wordOf(heading: string): string {
   return heading
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^a-z\d]/g, '');
+    .replaceAll('ı', 'i')
+    .replace(/[^a-z\d\u0621-\u063a\u0641-\u064a]/g, '');
 }
 
 /** Undefined for a row that names no column of user names. */
@@ -65,13 +80,18 @@ export function readHeader(cells: readonly string[]): Header | undefined {
   }
   const namePlace = places.get('name');
   if (namePlace === undefined) return undefined;
+  // In anyone else's list, an address is where the customer lives.
+  if (cells.includes('address') && !places.has('address') && words.some((word) => ROUTER_FIELD.test(word)))
+    places.set('address', cells.indexOf('address'));
   const used = new Set(places.values());
   return {
     places,
     width,
     ignored: cells.filter((cell, place) => cell.trim() !== '' && !used.has(place)),
     repeated,
-    holdsCodes: /code|kode|codigo|voucher/.test(words[namePlace] ?? ''),
+    holdsCodes: /code|kod|codigo|voucher|كود|رمز|كرت/.test(words[namePlace] ?? ''),
     isMikhmon: words.join() === MIKHMON_HEADER,
+    isOwn: words.join().startsWith(OWN_HEADER_START),
+    uptimeUnclear: words[places.get('timeUsed') ?? -1] === 'uptime' && !places.has('timeLimit'),
   };
 }

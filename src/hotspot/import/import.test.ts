@@ -1,5 +1,6 @@
 import { OTHER_QUIRKS } from '@simulator/core';
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
+import { cutAfter, phoneFollows } from '@test/support/backup-sites';
 import { evidenceOn } from '@test/support/evidence';
 import { DAY_PLAN } from '@test/support/plans';
 import { connect } from '@test/support/simulators';
@@ -13,6 +14,7 @@ import { usersCsv } from '../users/users-csv';
 import { voucherStatus } from '../voucher/status';
 import { previewImport } from './preview';
 import { readUserFile } from './read-user-file';
+import { sendImport } from './send';
 import { surveyRouter } from './survey';
 
 const HEADER = 'Username,Password,Profile,Time Limit,Data Limit,Comment';
@@ -43,6 +45,8 @@ async function setUp({ via = 'rest', ...options } = {}) {
   }
   return { router, run, preview, importFile, statuses };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe.each([
   ['REST', {}],
@@ -108,6 +112,7 @@ describe.each([
 
   test('no used or expired user comes back as stock', async () => {
     const { router, importFile, statuses } = await setUp(options);
+    phoneFollows(router);
     await importFile(
       csv(
         `${HEADER},Time Used,Data Used`,
@@ -130,6 +135,19 @@ describe.each([
       half: { stage: 'in-use', timeLeft: 7200, dataLeft: 536_870_912 },
     });
     expect(router.rows(USERS, { name: 'past' })[0]['limit-uptime']).toMatch(/^(1s|00:00:01)$/);
+  });
+
+  test('users whose adding got no answer are not confirmed, and the next try gives the total', async () => {
+    const { router, run } = await setUp(options);
+    router.add(USERS, { name: 'theirs' });
+    const wanted = ['a', 'b', 'c', 'd', 'theirs'].map((name) => ({ name, profile: 'Day', comment: 'vc:b1' }));
+    const states = ({ outcomes }) => outcomes.map(({ state }) => state);
+
+    const first = await sendImport(cutAfter(run, ({ verb }) => verb !== 'print'), wanted);
+    expect(states(first)).toEqual([...Array(4).fill('unknown'), 'exists']);
+    const stillDown = await sendImport(cutAfter(run, () => true), wanted, first.outcomes);
+    expect(states(stillDown)).toEqual(states(first));
+    expect(states(await sendImport(run, wanted, first.outcomes))).toEqual([...Array(4).fill('added'), 'exists']);
   });
 
   test('an old file does not bring back a voucher that was sold and removed since', async () => {
@@ -174,4 +192,15 @@ test('users that would never expire, or need no password, get a warning', async 
     'no-password',
     undefined,
   ]);
+});
+
+test('a short last row with no line end is taken, with a warning', async () => {
+  const { preview } = await setUp();
+  expect((await preview(`${HEADER}\nu,p,Day`)).ready).toMatchObject([{ user: { name: 'u' }, warning: 'cut-short' }]);
+});
+
+test('our own export with a damaged stamp is taken as it was, with a warning', async () => {
+  const { preview } = await setUp();
+  const user = { name: 'u', password: 'p', profile: 'Day', comment: 'jan/99/2027 09:00:00 vc:b1' };
+  expect((await preview(await usersCsv([user]))).ready).toMatchObject([{ user, warning: 'never-expires' }]);
 });

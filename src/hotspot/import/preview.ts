@@ -15,7 +15,7 @@ export type LeftOutRow = BadRow | { line: number; name: string; cause: RouterCau
 export interface ReadyRow {
   line: number;
   user: NewUser;
-  warning: 'never-expires' | 'stamp-ignored' | 'no-password' | undefined;
+  warning: 'never-expires' | 'stamp-ignored' | 'no-password' | 'cut-short' | undefined;
 }
 
 export interface Preview {
@@ -37,7 +37,7 @@ export async function previewImport(
   const findPlan = planFinder(survey);
   const preview: Preview = { ready: [], leftOut: [...file.bad], missingProfiles: new Map() };
 
-  await inSlices(file.rows, ({ line, user }: GoodRow) => {
+  await inSlices(file.rows, ({ line, user, mayBeCut }: GoodRow) => {
     const { name, profile, server } = user;
     const leaveOut = (cause: RouterCause, value?: string): void =>
       void preview.leftOut.push({ line, name, cause, value });
@@ -50,11 +50,11 @@ export async function previewImport(
     if (!own) preview.missingProfiles.set(profile, (preview.missingProfiles.get(profile) ?? 0) + 1);
     const plan = own ?? findPlan(choices.get(profile) ?? '');
     if (!plan) return leaveOut(profile ? 'unknown-profile' : 'no-profile', profile);
-    const added = importedUser(user, plan, survey.now);
+    const added = importedUser(user, plan, survey.sureTime);
     preview.ready.push({
       line,
       user: added,
-      warning: warningFor(added, plan.terms.validity > 0),
+      warning: mayBeCut ? 'cut-short' : warningFor(added, plan.terms.validity > 0),
     });
   });
   preview.leftOut.sort((a, b) => a.line - b.line);
@@ -77,7 +77,7 @@ function warningFor(
   planExpires: boolean,
 ): ReadyRow['warning'] {
   if (timeLimit === EXPIRED_MARK) return undefined;
-  const stamped = readStamp(comment) !== undefined;
+  const stamped = typeof readStamp(comment) === 'object';
   if (stamped && !planExpires) return 'stamp-ignored';
   if (planExpires && !stamped && !startsValidity(comment)) return 'never-expires';
   return password ? undefined : 'no-password';

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { yieldToScreen, inSlices } from '@/lib/in-slices';
+import type { UnitWords } from '../input/typed-duration';
 import { findLayout, rowsBelow, type Layout, type TableRow } from './table';
 import { readUserRow, type FileUser, type RowProblem } from './user-row';
 
@@ -15,11 +16,20 @@ export type Refusal =
   | 'no-header'
   | 'repeated-column'
   | 'no-passwords'
+  | 'uptime-unclear'
   | 'no-users';
+
+export interface ReadOptions {
+  /** The operator's language's words for hours and days, so that a limit reads as it does in a form. */
+  unitWords?: UnitWords;
+  /** The answer to `uptime-unclear`. */
+  uptimeIs?: 'limit' | 'used';
+}
 
 export interface GoodRow {
   line: number;
   user: FileUser;
+  mayBeCut?: boolean;
 }
 
 export type BadRow = { line: number; name: string } & (
@@ -40,7 +50,7 @@ export interface UserFile {
 const WORKBOOK = /^(504b0304|d0cf11e0)/;
 
 /** Reads a CSV file of users. It knows nothing of any router. */
-export async function readUserFile(bytes: Uint8Array): Promise<UserFile | { refused: Refusal }> {
+export async function readUserFile(bytes: Uint8Array, { unitWords = {}, uptimeIs }: ReadOptions = {}): Promise<UserFile | { refused: Refusal }> {
   if (bytes.length > MOST_FILE_BYTES) return { refused: 'too-large' };
   if (WORKBOOK.test(bytesToHex(bytes.subarray(0, 4)))) return { refused: 'workbook' };
   // A byte order mark wins over either name. Excel's plain "CSV" has none, and no letter that is valid UTF-8.
@@ -53,12 +63,16 @@ export async function readUserFile(bytes: Uint8Array): Promise<UserFile | { refu
   const { header } = layout;
   if (header.repeated !== undefined) return { refused: 'repeated-column' };
   if (!header.places.has('password') && !header.holdsCodes) return { refused: 'no-passwords' };
+  if (header.uptimeUnclear && !uptimeIs) return { refused: 'uptime-unclear' };
+  if (header.uptimeUnclear && uptimeIs === 'limit') {
+    header.places.set('timeLimit', header.places.get('timeUsed') ?? -1).delete('timeUsed');
+  }
 
   const table = await filledRows(text, layout);
   if (table.length > MOST_ROWS) return { refused: 'too-many-rows' };
   if (table.length === 0) return { refused: 'no-users' };
   const guessedWord = text === unicode ? undefined : /[\u0080-\uffff][^\s,;"]{0,30}/.exec(text)?.[0];
-  return { ...(await sortRows(table, layout)), ignoredColumns: header.ignored, guessedWord };
+  return { ...(await sortRows(table, layout, unitWords)), ignoredColumns: header.ignored, guessedWord };
 }
 
 /** Stops one row past the limit. Files that were joined end to end repeat their header. */
@@ -82,17 +96,17 @@ async function filledRows(text: string, layout: Layout): Promise<TableRow[]> {
 /** A joined file's byte order mark hides the quotes of its first cell from the parser. */
 const bare = (cell = ''): string => cell.trim().replaceAll('"', '');
 
-async function sortRows(table: TableRow[], layout: Layout): Promise<Pick<UserFile, 'rows' | 'bad'>> {
+async function sortRows(table: TableRow[], layout: Layout, words: UnitWords): Promise<Pick<UserFile, 'rows' | 'bad'>> {
   const firsts = new Map<string, GoodRow>();
   const disputed = new Set<GoodRow>();
   const bad: BadRow[] = [];
   await inSlices(table, (row) => {
-    const { line } = row;
-    const read = readUserRow(row, layout);
+    const { line, mayBeCut } = row;
+    const read = readUserRow(row, layout, words);
     if (!('user' in read)) return void bad.push({ line, ...read });
     const { name } = read.user;
     const first = firsts.get(name);
-    if (!first) return void firsts.set(name, { line, user: read.user });
+    if (!first) return void firsts.set(name, { line, user: read.user, mayBeCut });
     const same = JSON.stringify(first.user) === JSON.stringify(read.user);
     bad.push({ line, name, cause: same ? 'duplicate' : 'conflict', otherLine: first.line });
     if (same || disputed.has(first)) return;

@@ -8,15 +8,16 @@ import { userNames } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { SalesCopy } from '../sales/copy';
 import { syncSales } from '../sales/sync';
+import { sureTimeOf } from '../users/carry-over';
 import { findUsers, reservedNames } from '../users/find-users';
-import { asListed } from '../users/raw-bytes';
+import { asListed, withExactNames } from '../users/raw-bytes';
 import { wasSoldSince } from '../voucher/sale-of';
 import type { UserFile } from './read-user-file';
 
 /** What the router and its sales say about the users of a file. */
 export interface ImportSurvey {
-  profiles: Profile[];
-  now: WallTime | undefined;
+  profiles: readonly Profile[];
+  sureTime: WallTime | undefined;
   taken: ReadonlySet<string>;
   reserved: ReadonlySet<string>;
   /** Undefined when the router does not list them. */
@@ -42,8 +43,8 @@ export async function surveyRouter(
   const sold = new Set<string>();
   await inSlices(rows, ({ user }) => wasSoldSince(asListed(user), salesCopy.index) && sold.add(user.name));
   return {
-    profiles: allProfiles,
-    now,
+    profiles: await withExactNames(run, allProfiles, profiles.path),
+    sureTime: sureTimeOf(now),
     taken: new Set(present.map(({ name }) => name)),
     reserved: (await reservedNames(run, allProfiles)).add('default-trial'),
     servers,

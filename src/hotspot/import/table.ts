@@ -26,7 +26,9 @@ export interface Layout {
 export interface TableRow {
   line: number;
   cells: string[];
-  flaw?: 'quotes' | 'cut-short' | 'long-line';
+  flaw?: 'quotes' | 'long-line';
+  /** The file ends in it, before its last cell. People type such rows too. */
+  mayBeCut?: boolean;
 }
 
 const LINE = /([^\r\n]*)(\r\n|\r|\n|$)/y;
@@ -89,8 +91,8 @@ export function* rowsBelow(file: string, layout: Layout): Generator<TableRow> {
       row = split(text, separator);
     }
     if (row.quotes === 'fine') {
-      const cut = line.ending === '' && row.cells.length < header.width;
-      yield { line: first.number, cells: row.cells, flaw: cut ? 'cut-short' : undefined };
+      const mayBeCut = line.ending === '' && row.cells.length < header.width;
+      yield { line: first.number, cells: row.cells, mayBeCut };
     } else {
       line = first;
       const unquoted = header.isMikhmon && !first.text.startsWith('"');

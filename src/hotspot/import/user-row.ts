@@ -1,29 +1,18 @@
-import { readDuration } from '@/routeros/values/duration';
 import { readStamp } from '../comment/stamp';
 import { unguardCell } from '../documents/csv';
 import { wasRewritten } from '../documents/rewritten-cells';
+import type { UnitWords } from '../input/typed-duration';
 import { readTypedMac } from '../input/typed-mac';
 import type { InputProblem } from '../input/typed-text';
 import { readableText } from '../users/foreign-bytes';
+import type { PortableUser } from '../users/portable-user';
 import { restoreBytes } from '../users/raw-bytes';
-import { flagOf, sizeOf, timeOf } from './cell-values';
+import { addressOf, flagOf, sizeOf, sizeUsedOf, timeOf, timeUsedOf } from './cell-values';
 import type { Column } from './columns';
 import type { Layout, TableRow } from './table';
 
 /** Times are seconds and sizes are bytes. A limit of 0 is none, and it is undefined without its column. */
-export interface FileUser {
-  name: string;
-  password: string;
-  profile: string;
-  timeLimit: number | undefined;
-  dataLimit: number | undefined;
-  comment: string;
-  disabled: boolean;
-  macAddress: string;
-  server: string;
-  timeUsed: number;
-  dataUsed: number;
-}
+export type FileUser = PortableUser & { password: string };
 
 export type RowCause =
   | InputProblem
@@ -62,8 +51,9 @@ function fitted(cells: string[], { header, separator }: Layout): string[] | unde
 export function readUserRow(
   row: TableRow,
   layout: Layout,
+  words: UnitWords,
 ): { user: FileUser } | ({ name: string } & RowProblem) {
-  const { places } = layout.header;
+  const { places, isOwn } = layout.header;
   const cells = fitted(row.cells, layout);
   const raw = (column: Column): string | undefined => (cells ?? row.cells)[places.get(column) ?? -1];
   const isGuarded = (cell: string): boolean => unguardCell(cell) !== cell;
@@ -90,10 +80,15 @@ export function readUserRow(
   const amount = (column: Column, read: typeof timeOf): number | undefined => {
     if (!places.has(column)) return undefined;
     const typed = checked(column);
-    const value = read(typed);
+    const value = read(typed, words);
     if (typeof value === 'number') return value;
     fail(/\de\+\d/i.test(typed) ? 'damaged' : value, column);
     return undefined;
+  };
+  const parsed = <Value>(column: Column, read: (typed: string) => Value | undefined): Value | undefined => {
+    const value = read(checked(column));
+    if (value === undefined) fail('unreadable', column);
+    return value;
   };
 
   if (row.flaw) fail(row.flaw);
@@ -109,14 +104,9 @@ export function readUserRow(
 
   const comment = readableText(checked('comment', LONGEST_COMMENT));
   const stamp = readStamp(comment);
-  const rewritten = !stamp && !isGuarded(raw('comment') ?? '') && wasRewritten(comment);
+  const rewritten = typeof stamp !== 'object' && !isGuarded(raw('comment') ?? '') && wasRewritten(comment);
   // Without its stamp a finished voucher would work again, and for ever.
-  if (stamp === 'damaged' || rewritten) fail('damaged-stamp', 'comment');
-
-  const disabled = flagOf(text('disabled'));
-  if (disabled === undefined) fail('unreadable', 'disabled');
-  const macAddress = checked('macAddress') && readTypedMac(checked('macAddress'));
-  if (macAddress === undefined) fail('unreadable', 'macAddress');
+  if ((stamp === 'damaged' && !isOwn) || rewritten) fail('damaged-stamp', 'comment');
 
   const user = {
     name,
@@ -124,12 +114,20 @@ export function readUserRow(
     profile,
     timeLimit: amount('timeLimit', timeOf),
     dataLimit: amount('dataLimit', sizeOf),
+    uploadLimit: amount('uploadLimit', sizeOf),
+    downloadLimit: amount('downloadLimit', sizeOf),
     comment,
-    disabled: disabled ?? false,
-    macAddress: macAddress ?? '',
+    disabled: parsed('disabled', flagOf),
+    macAddress: parsed('macAddress', (typed) => typed && readTypedMac(typed)),
+    address: parsed('address', addressOf),
     server: checked('server').replace(/^all$/, ''),
-    timeUsed: amount('timeUsed', (used) => readDuration(used) ?? timeOf(used)) ?? 0,
-    dataUsed: amount('dataUsed', (used) => (/^\d+$/.test(used) ? Number(used) : sizeOf(used))) ?? 0,
+    email: checked('email'),
+    routes: checked('routes'),
+    timeUsed: amount('timeUsed', timeUsedOf) ?? 0,
+    dataUsed: amount('dataUsed', sizeUsedOf) ?? 0,
+    uploaded: amount('uploaded', sizeUsedOf) ?? 0,
+    downloaded: amount('downloaded', sizeUsedOf) ?? 0,
+    wasUsed: parsed('wasUsed', flagOf),
   };
   return problem ? { name: name.slice(0, LONGEST_SHOWN), ...problem } : { user };
 }

@@ -6,7 +6,7 @@ const LONGEST = 3650 * DAY;
 type Unit = 'w' | 'd' | 'h' | 'm' | 's';
 
 /** A language's own words for each unit, with spaces between. `j` is a day in French and an hour in Indonesian. */
-type UnitWords = Partial<Record<Unit, string>>;
+export type UnitWords = Partial<Record<Unit, string>>;
 
 const UNITS: [Unit, RegExp, number][] = [
   ['w', /^(w|wks?|weeks?)$/, WEEK],

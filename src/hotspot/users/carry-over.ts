@@ -1,27 +1,38 @@
-import type { UserFields } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { hasVoucherComment, renewalComment, renewalTag } from '../comment/origin';
 import { COUNTED_MARK, readStamp, startsValidity } from '../comment/stamp';
 import { countsWithoutValidity, type PlanTerms } from '../plan';
-import { EXPIRED_MARK } from '../voucher/ending';
-import type { VoucherStatus } from '../voucher/status';
+import { endingFields, EXPIRED_MARK, expiryOf, isEnded, ownTimeLimit, reopeningFields } from '../voucher/ending';
+import { limitsOf, type Limits } from '../voucher/limits';
+import { amountLeft } from '../voucher/usage';
+import type { NewUser } from './new-user';
+import type { PortableUser } from './portable-user';
 
-/** What a user had left where it came from. */
-interface Remainder {
-  comment: string;
-  stage: VoucherStatus['stage'] | 'unreadable';
-  /** Absent without a limit, so 0 means that nothing is left. */
-  timeLeft?: number;
-  dataLeft?: number;
+/** A time that has come by the router's clock and by this device's, so that one wrong clock ends nothing. */
+export function sureTimeOf(routerTime: WallTime | undefined): WallTime | undefined {
+  const onDevice = Date.now() / 1000 - 60 * new Date().getTimezoneOffset();
+  return routerTime === undefined ? undefined : Math.min(routerTime, onDevice);
 }
 
-export function isUsedUp(
-  { stage, timeLeft, dataLeft, comment }: Remainder,
-  now: WallTime | undefined,
-): boolean {
-  const stamp = readStamp(comment);
-  const past = typeof stamp === 'object' && now !== undefined && stamp.expiresAt <= now;
-  return past || stage === 'finished' || timeLeft === 0 || dataLeft === 0;
+/** Undefined is no limit. An ended voucher has what it had before it was ended. */
+function leftOf(user: PortableUser): Partial<Limits> {
+  const { timeUsed = 0, uploaded = 0, downloaded = 0, dataUsed = 0, comment } = user;
+  const { timeLimit, dataLimit, uploadLimit, downloadLimit } = limitsOf(user);
+  return {
+    timeLimit: amountLeft(ownTimeLimit({ comment, timeLimit }) ?? 0, timeUsed),
+    dataLimit: amountLeft(dataLimit, Math.max(dataUsed, uploaded + downloaded)),
+    uploadLimit: amountLeft(uploadLimit, uploaded),
+    downloadLimit: amountLeft(downloadLimit, downloaded),
+  };
+}
+
+const isUsedUp = (left: Partial<Limits>): boolean => Object.values(left).includes(0);
+
+/** Finished beyond doubt. One that was ended before its stamp may be the victim of a wrong clock. */
+export function isOver(user: PortableUser, sureTime: WallTime | undefined): boolean {
+  const expiresAt = expiryOf(user);
+  if (isUsedUp(leftOf(user))) return true;
+  return expiresAt === undefined ? isEnded(limitsOf(user)) : expiresAt <= (sureTime ?? -Infinity);
 }
 
 type Move = 'imported' | 'restored';
@@ -31,28 +42,32 @@ export const wasCarriedOver = (comment: string): boolean =>
   /^(imported|restored)/.test(renewalTag(comment) ?? '');
 
 /** With its counters at zero, a used voucher must pass neither for stock nor for a new sale. */
-function usedComment(comment: string, how: Move, terms: PlanTerms): string {
-  if (!startsValidity(comment)) return comment;
+function commentOf(user: PortableUser, how: Move, terms: PlanTerms): string {
+  const { comment, wasUsed, timeUsed, dataUsed, uploaded, downloaded } = user;
+  const hasCounters = Boolean(timeUsed || dataUsed || uploaded || downloaded);
   const renewed = renewalTag(comment) !== undefined;
-  // A backup calls a renewed voucher in use before its next login too, and that login is a sale.
-  const saleToCome = renewed && how === 'restored';
-  if (countsWithoutValidity(terms) && !saleToCome) return `${COUNTED_MARK} ${comment}`.trimEnd();
-  return hasVoucherComment(comment) && !renewed ? renewalComment(how, comment) : comment;
+  // A renewed voucher is in use before its next login too, and that login is a sale.
+  if (!startsValidity(comment) || !(hasCounters || (wasUsed && !renewed))) return comment;
+  if (countsWithoutValidity(terms)) return `${COUNTED_MARK} ${comment}`.trimEnd();
+  const isVoucher = hasVoucherComment(comment) || terms.validity > 0;
+  return isVoucher && !renewed ? renewalComment(how, comment) : comment;
 }
 
-/** A new user's counters start at zero, so what was left becomes the limit, and a finished user gets the mark. */
-export function carryOver(
-  user: Remainder,
-  now: WallTime | undefined,
-  how: Move,
-  terms: PlanTerms,
-): Required<Pick<UserFields, 'comment' | 'timeLimit' | 'dataLimit'>> {
-  const { comment, stage, timeLeft = 0, dataLeft } = user;
-  const finished = isUsedUp(user, now);
-  return {
-    comment: !finished && stage === 'in-use' ? usedComment(comment, how, terms) : comment,
-    timeLimit: finished ? EXPIRED_MARK : timeLeft,
-    // A limit of 0 would be none at all.
-    dataLimit: dataLeft === undefined ? 0 : Math.max(1, dataLeft),
-  };
+/** The user for another router. Its counters start at zero there, so what was left of each limit becomes the limit. */
+export function carryOver(user: PortableUser, sureTime: WallTime | undefined, how: Move, terms: PlanTerms): NewUser {
+  const { timeUsed, dataUsed, uploaded, downloaded, wasUsed, ...fields } = user;
+  const left = leftOf(user);
+  // A limit of 0 would be none at all.
+  const limits = limitsOf(
+    Object.fromEntries(Object.entries(left).map(([limit, amount]) => [limit, amount === 0 ? 1 : amount])),
+  );
+  const { comment } = reopeningFields({ comment: user.comment, timeLimit: 0 }, 0);
+  const ended = isEnded(limitsOf(user));
+  const stamp = readStamp(user.comment);
+  const ending = typeof stamp === 'object' ? stamp.ending : undefined;
+  const carried = { ...fields, ...limits, comment };
+
+  if (isUsedUp(left) || (ended && !ending)) return { ...carried, timeLimit: EXPIRED_MARK };
+  if (ended || isOver(user, sureTime)) return { ...carried, ...endingFields(carried, ending?.inDoubtUntil) };
+  return { ...carried, comment: commentOf({ ...user, comment }, how, terms) };
 }

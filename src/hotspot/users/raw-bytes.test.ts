@@ -1,4 +1,4 @@
-import { SCRIPTS, USERS } from '@simulator/core/paths';
+import { PROFILES, SCRIPTS, USERS } from '@simulator/core/paths';
 import { backupOf, phoneWith, putRouter, savedRouter } from '@test/support/backups';
 import { commentOf, connectedSite } from '@test/support/plans';
 import { users } from '@/routeros/menus/users';
@@ -53,6 +53,24 @@ describe.each(['6.49', '7.24'])('on %s, text in an old code page keeps its bytes
     await putBack(fresh.target, source);
     expect(await putBack(fresh.target, source)).toMatchObject({ missing: 0, error: undefined });
     expect([textsOn(fresh), fresh.router.rows(SCRIPTS)]).toEqual([ALL, []]);
+  });
+
+  test("in the names of plans, which keep their own users", async () => {
+    const [old, fresh] = await oldAndFresh({ version }, []);
+    for (const [name, limit] of [[HOUSE, '1M/1M'], [CAT, '2M/2M']]) {
+      old.router.add(PROFILES, { name, 'rate-limit': limit });
+      old.router.add(USERS, { name: limit, password: 'x', profile: name });
+    }
+    const source = await sourceOf(old);
+    fresh.simulator.faults.add({ kind: 'refused', message: 'failure: busy', match: { verb: 'run' } });
+    await putBack(fresh.target, source);
+    await putBack(fresh.target, source);
+    const plansOn = ({ router }) => router.rows(PROFILES).map((row) => [row.name, row['rate-limit'], router.rows(USERS, { profile: row.name }).map(({ name }) => name)]);
+    expect(plansOn(fresh)).toEqual(plansOn(old));
+
+    for (const name of ['1M/1M', '2M/2M']) fresh.router.remove(USERS, name);
+    await importTo(fresh, await exportOf(old));
+    expect(plansOn(fresh)).toEqual(plansOn(old));
   });
 
   test('through an export and an import, which adds nobody twice', async () => {

@@ -6,10 +6,10 @@ import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
 import { typedSize } from '../input/typed-size';
 import type { RouterTarget } from '../router-target';
 import { readEvidence } from '../voucher/evidence';
-import { voucherStatus, type VoucherStatus } from '../voucher/status';
 import type { UserRef } from './change-users';
 import { findUsers } from './find-users';
 import type { NewUser } from './new-user';
+import { portableUser, type PortableUser } from './portable-user';
 import { readRawBytes } from './raw-bytes';
 
 /** The chosen users as the router has them now, passwords included, in the order given. Any that have gone are left out. */
@@ -23,7 +23,7 @@ export async function readChosenUsers(target: RouterTarget, chosen: readonly Use
   return chosen.flatMap(({ id, name }) => {
     const user = found.get(id);
     return user?.name === name
-      ? [{ ...user, status: voucherStatus(user, evidence), rawBytes: raw.get(id) }]
+      ? [{ ...portableUser(user, evidence), rawBytes: raw.get(id) }]
       : [];
   });
 }
@@ -41,11 +41,19 @@ const HEADER = [
   'Server',
   'Time Used',
   'Data Used',
+  'Was Used',
+  'Upload Limit',
+  'Download Limit',
+  'Uploaded',
+  'Downloaded',
+  'IP Address',
+  'Email',
+  'Routes',
 ];
 
 const HIDDEN_PASSWORD = '*****';
 
-type Exported = NewUser & { status?: VoucherStatus; rawBytes?: string };
+type Exported = NewUser & Partial<PortableUser> & { rawBytes?: string };
 
 const duration = (seconds: number | undefined): string => (seconds ? writeDuration(seconds) : '');
 
@@ -61,8 +69,16 @@ function rowOf(user: Exported): CsvRow {
     writeFlag(user.disabled ?? false),
     user.macAddress,
     { exact: user.server },
-    duration(user.status?.timeUsed),
-    String(user.status?.dataUsed || ''),
+    duration(user.timeUsed),
+    String(user.dataUsed || ''),
+    writeFlag(user.wasUsed ?? false),
+    typedSize(user.uploadLimit ?? 0),
+    typedSize(user.downloadLimit ?? 0),
+    String(user.uploaded || ''),
+    String(user.downloaded || ''),
+    { exact: user.address },
+    { exact: user.email },
+    { exact: user.routes },
   ];
 }
 

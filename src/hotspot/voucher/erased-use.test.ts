@@ -33,7 +33,7 @@ test.each([
     router.set(USERS, CODE, { comment, uptime: '0s' });
 
     expect(await used()).toEqual([true, false]);
-    expect((await takeSnapshot(target)).users.map(({ stage }) => stage)).toEqual(['in-use', 'unused']);
+    expect((await takeSnapshot(target)).users.map(({ wasUsed }) => wasUsed)).toEqual([true, undefined]);
   },
 );
 

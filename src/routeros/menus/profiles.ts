@@ -49,11 +49,14 @@ export const profiles = defineMenu(
   }),
 );
 
-export type ProfileFields = Partial<Omit<Profile, 'id' | 'isDefault'>>;
+export type ProfileFields = Partial<Omit<Profile, 'id' | 'isDefault'>> & {
+  /** Settings that no form shows, in the router's own words. */
+  others?: Record<string, string>;
+};
 
 /** Arguments for `set`: only the fields given, with an empty one clearing its value. */
 export function profileChanges(fields: ProfileFields): Record<string, string> {
-  const args: Record<string, string> = {};
+  const args: Record<string, string> = { ...fields.others };
   if (fields.name !== undefined) args.name = fields.name;
   if (fields.rateLimit !== undefined) args['rate-limit'] = fields.rateLimit;
   if (fields.sharedUsers !== undefined) args['shared-users'] = String(fields.sharedUsers);

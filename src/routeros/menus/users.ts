@@ -34,6 +34,9 @@ export interface UserDetail extends HotspotUser {
   server: string;
   /** The address that it always gets; empty for none. */
   address: string;
+  /** Only exports and backups carry these two. */
+  email?: string;
+  routes?: string;
 }
 
 const PATH = '/ip/hotspot/user';
@@ -99,6 +102,8 @@ export const userDetails = defineMenu(
     'mac-address?': 'string',
     'server?': 'string',
     'address?': 'string',
+    'email?': 'string',
+    'routes?': 'string',
   }),
   (row): UserDetail => ({
     ...readUser(row),
@@ -106,6 +111,8 @@ export const userDetails = defineMenu(
     macAddress: row['mac-address'] === ANY_DEVICE ? '' : (row['mac-address'] ?? ''),
     server: row.server === 'all' ? '' : (row.server ?? ''),
     address: row.address === ANY_ADDRESS ? '' : (row.address ?? ''),
+    email: row.email,
+    routes: row.routes,
   }),
   isCustomer,
 );
@@ -129,6 +136,8 @@ export function userChanges(fields: UserFields): Record<string, string> {
   if (fields.macAddress !== undefined) args['mac-address'] = fields.macAddress || ANY_DEVICE;
   if (fields.server !== undefined) args.server = fields.server || 'all';
   if (fields.address !== undefined) args.address = fields.address || ANY_ADDRESS;
+  if (fields.email !== undefined) args.email = fields.email;
+  if (fields.routes !== undefined) args.routes = fields.routes;
   return args;
 }
 
