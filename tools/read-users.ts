@@ -29,7 +29,9 @@ async function main(args: string[]): Promise<void> {
   // npm moves to the project's folder before it runs a script.
   const path = resolve(process.env.INIT_CWD ?? '', name);
   const tooLarge = (await stat(path)).size > MOST_FILE_BYTES;
-  const file = tooLarge ? ({ refused: 'too-large' } as const) : await readUserFile(await readFile(path), { uptimeIs });
+  const file = tooLarge
+    ? ({ refused: 'too-large' } as const)
+    : await readUserFile(await readFile(path), { uptimeIs });
   if ('refused' in file) {
     const limits = { size: `${MOST_FILE_BYTES / 1024 ** 2} MB`, rows: MOST_ROWS };
     const message = `${t(`refused.${file.refused}.title`)}. ${t(`refused.${file.refused}.text`, limits)}`;

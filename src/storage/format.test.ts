@@ -60,16 +60,34 @@ describe("format 2 turns a backup's", () => {
   const migrated = (value) => migrate({ table: 'snapshot', routerId: 'r', id: '', value }, 1)[0].value;
 
   test.each([
-    [{ stage: 'unused', timeLeft: 60 }, { timeLimit: 60, wasUsed: false }],
-    [{ stage: 'in-use', dataLeft: 500 }, { dataLimit: 500, wasUsed: true }],
-    [{ stage: 'finished', timeLeft: 0 }, { timeLimit: 1, wasUsed: true }],
-    [{ stage: 'finished', dataLeft: 0 }, { dataLimit: 1, dataUsed: 1, wasUsed: true }],
+    [
+      { stage: 'unused', timeLeft: 60 },
+      { timeLimit: 60, wasUsed: false },
+    ],
+    [
+      { stage: 'in-use', dataLeft: 500 },
+      { dataLimit: 500, wasUsed: true },
+    ],
+    [
+      { stage: 'finished', timeLeft: 0 },
+      { timeLimit: 1, wasUsed: true },
+    ],
+    [
+      { stage: 'finished', dataLeft: 0 },
+      { dataLimit: 1, dataUsed: 1, wasUsed: true },
+    ],
     [{ stage: 'unreadable' }, { wasUsed: true, unreadable: true }],
   ])('user with %j into one with %j', (before, after) => {
-    expect(migrated({ users: [{ name: 'k7', ...before }] })).toEqual({ users: [{ name: 'k7', unreadable: false, ...after }] });
+    expect(migrated({ users: [{ name: 'k7', ...before }] })).toEqual({
+      users: [{ name: 'k7', unreadable: false, ...after }],
+    });
   });
 
   test('plans into ones with no other settings', () => {
-    expect(migrated({ takenAt: 5, plans: [{ name: 'Day' }] })).toEqual({ takenAt: 5, loggedAt: 5, plans: [{ name: 'Day', settings: {} }] });
+    expect(migrated({ takenAt: 5, plans: [{ name: 'Day' }] })).toEqual({
+      takenAt: 5,
+      loggedAt: 5,
+      plans: [{ name: 'Day', settings: {} }],
+    });
   });
 });

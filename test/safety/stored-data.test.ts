@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { everythingIn, PASSPHRASE, phoneWith } from '@test/support/backups';
@@ -30,25 +30,28 @@ import { routers } from '@/storage/tables/routers';
 import { sites } from '@/storage/tables/sites';
 import { loadDatabaseFile, sqlite } from '../device/expo-sqlite';
 
-const folderOf = (format) => join(__dirname, `../fixtures/format-${format}`);
-const fixture = (name) => readFileSync(join(folderOf(1), name));
+const FIXTURES = join(__dirname, '../fixtures');
+const FORMATS = readdirSync(FIXTURES).flatMap(
+  (folder) => /^format-(\d+)$/.exec(folder)?.slice(1).map(Number) ?? [],
+);
+const fixture = (format, name) => readFileSync(join(FIXTURES, `format-${format}`, name));
 const routerId = 'cafe';
 
-async function oldPhone() {
-  await loadDatabaseFile(fixture('phone.sqlite'));
+async function oldPhone(format) {
+  await loadDatabaseFile(fixture(format, 'phone.sqlite'));
   return Storage.open(await openDatabase());
 }
 
 /** The frozen rows under their own ids, an hour after the first login, with the phone that made them. */
-async function oldSite(options) {
+async function oldSite(format, options) {
   const { router, target } = await connectedSite({ now: '2027-01-07 15:05:09', ...options });
-  for (const [menu, rows] of Object.entries(JSON.parse(fixture('router.json').toString()))) {
+  for (const [menu, rows] of Object.entries(JSON.parse(fixture(format, 'router.json').toString()))) {
     for (const { '.id': id, ...row } of rows) {
       router.machine.table(menu).nextId = idNumber(id);
       router.add(menu, row);
     }
   }
-  const storage = await oldPhone();
+  const storage = await oldPhone(format);
   const codesOf = (plan) => storage.list(batches).find(({ profile }) => profile === plan).codes;
   return { router, target: { run: target.run, storage, routerId }, codesOf };
 }
@@ -77,15 +80,20 @@ async function expectShop(storage) {
 }
 
 test('every earlier format has its fixtures', () => {
-  for (let format = 1; format < FORMAT_VERSION; format++) expect(existsSync(folderOf(format))).toBe(true);
+  for (let format = 1; format < FORMAT_VERSION; format++) expect(FORMATS).toContain(format);
 });
 
-describe('format 1', () => {
+describe.each(FORMATS)('format %i', (format) => {
   test('a phone opens with every record of every table', async () => {
-    const storage = await oldPhone();
+    await loadDatabaseFile(fixture(format, 'phone.sqlite'));
+    const [{ values }] = sqlite.file.exec(
+      "SELECT tableName, routerId, id FROM records WHERE tableName != 'format'",
+    );
+    const storage = await Storage.open(await openDatabase());
     await expectShop(storage);
-    const [{ values }] = sqlite.file.exec("SELECT COUNT(*) FROM records WHERE tableName != 'format'");
-    expect(await everythingIn(storage)).toHaveLength(values[0][0]);
+    const places = (await everythingIn(storage)).map(({ table, routerId, id }) => [table, routerId, id]);
+    expect(places).toEqual(expect.arrayContaining(values));
+    expect(await (await openDatabase()).read('format')).toMatchObject([{ json: String(FORMAT_VERSION) }]);
 
     const read = await Promise.all(
       tables.map(async (table) => [
@@ -112,7 +120,7 @@ describe('format 1', () => {
   });
 
   test('a backup restores a new phone, and stocks a replacement router', async () => {
-    const backup = await readBackup(fixture('backup.hsbackup'), PASSPHRASE);
+    const backup = await readBackup(fixture(format, 'backup.hsbackup'), PASSPHRASE);
     expect(await summarise(backup)).toMatchObject([
       { currency: 'KES', batches: 2, sales: { count: 1, amount: 5_000_000 } },
     ]);
@@ -133,7 +141,7 @@ describe('format 1', () => {
   });
 
   test("a router's scripts are known as ours, and its sales are not counted again", async () => {
-    const { router, target } = await oldSite();
+    const { router, target } = await oldSite(format);
     const plans = (await profiles.list(target.run)).filter(({ isDefault }) => !isDefault);
     expect(plans.map(({ onLogin }) => readPlanHeader(onLogin))).toMatchObject([
       { price: 5_000_000, validity: 86_400, onExpiry: 'keep', timeLimit: 10_800 },
@@ -147,18 +155,18 @@ describe('format 1', () => {
   });
 
   test('a script whose text has changed since has a higher version', async () => {
-    const { router, target } = await oldSite();
+    const { router, target } = await oldSite(format);
     const plans = (await profiles.list(target.run)).filter(({ isDefault }) => !isDefault);
     const unchanged =
       plans.every((plan) => scriptOwner(plan) === 'ours') &&
       router.rows(SCHEDULER)[0]['on-event'] === monitorScript();
-    expect(unchanged).toBe(SCRIPTS_VERSION === 1);
+    expect(unchanged).toBe(plans[0].onLogin.includes(`Seal "${SCRIPTS_VERSION}-`));
   });
 
   test.each(['6.49', '7.24'])(
     "a router's scripts still stamp, sell and end vouchers on %s",
     async (version) => {
-      const { router, codesOf } = await oldSite({ version });
+      const { router, codesOf } = await oldSite(format, { version });
       const [[used, waiting, unused], [sold]] = [codesOf('Day'), codesOf('Hour')];
       expect(router.customers.login(sold).ok).toBe(true);
       router.clock.advance('2h');
@@ -180,7 +188,7 @@ describe('format 1', () => {
 
 describe('from a newer version', () => {
   test('a phone store is refused, and keeps every byte', async () => {
-    await oldPhone();
+    await oldPhone(1);
     sqlite.file.run("UPDATE records SET json = ? WHERE tableName = 'format'", [String(FORMAT_VERSION + 1)]);
     const before = Buffer.from(sqlite.file.export());
     await expect(Storage.open(await openDatabase())).rejects.toMatchObject({ problem: 'newer-format' });
@@ -199,7 +207,7 @@ describe('from a newer version', () => {
     ['the monitor', upgradeMonitor],
     ["a plan's script", upgradePlan],
   ])('%s is named as newer, and no repair or saved plan touches the router', async (_, upgrade) => {
-    const { router, target } = await oldSite();
+    const { router, target } = await oldSite(1);
     upgrade(router);
     const everything = () => [PROFILES, USERS, SCRIPTS, SCHEDULER].map((menu) => router.rows(menu));
     const before = everything();

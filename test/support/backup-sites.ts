@@ -15,7 +15,10 @@ export function phoneFollows(router, ahead = 0) {
 /** A saved router with the plan `Day`. `backUp` makes its backup and opens it again. */
 export async function siteToBackUp(options) {
   const site = await connectedSite(options);
-  const { router, target: { run, storage, routerId } } = site;
+  const {
+    router,
+    target: { run, storage, routerId },
+  } = site;
   const target = { run: rememberingChanges(storage, routerId)(run), storage, routerId };
   await storage.save([putRouter(savedRouter())]);
   await savePlan(target, { fields: { name: 'Day', rateLimit: '1M/2M' }, terms: DAY_PLAN });

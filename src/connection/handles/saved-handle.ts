@@ -11,7 +11,12 @@ import { openRouter, type RouterHandle } from './router-handle';
 const held = new Map<RouterHandle, { key: string; password: string }>();
 
 /** The handle that someone holds for this router and login, or else a new one. */
-export function savedHandle(router: SavedRouter, password: string, lock: Lock, storage: Storage): RouterHandle {
+export function savedHandle(
+  router: SavedRouter,
+  password: string,
+  lock: Lock,
+  storage: Storage,
+): RouterHandle {
   const key = connectionKey(router);
   for (const [handle, login] of held) if (login.key === key && login.password === password) return handle;
   const remembering = rememberingChanges(storage, router.id);
@@ -28,7 +33,12 @@ export function savedHandle(router: SavedRouter, password: string, lock: Lock, s
 }
 
 /** For work outside a router's own screens. Closing it ends that work alone. */
-export function visitRouter(router: SavedRouter, password: string, lock: Lock, storage: Storage): RouterClient {
+export function visitRouter(
+  router: SavedRouter,
+  password: string,
+  lock: Lock,
+  storage: Storage,
+): RouterClient {
   const handle = savedHandle(router, password, lock, storage);
   const release = handle.hold();
   const leaving = new AbortController();

@@ -34,7 +34,11 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
             />
           )}
           {missingServers.length > 0 && (
-            <Notice tone="warning" title={t('put.servers', { names: missingServers.join(', ') })} text={t('put.serversText')} />
+            <Notice
+              tone="warning"
+              title={t('put.servers', { names: missingServers.join(', ') })}
+              text={t('put.serversText')}
+            />
           )}
           <Facts
             facts={[
@@ -55,7 +59,11 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
         </>
       )}
       {partUsed.length > 0 && (
-        <Notice tone="warning" title={t('put.partUsed', { count: partUsed.length })} text={t('put.partUsedText')}>
+        <Notice
+          tone="warning"
+          title={t('put.partUsed', { count: partUsed.length })}
+          text={t('put.partUsedText')}
+        >
           <Text selectable>{partUsed.join(', ')}</Text>
         </Notice>
       )}

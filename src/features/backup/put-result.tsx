@@ -26,18 +26,33 @@ export function PutResult({
   return (
     <>
       {unconfirmed > 0 ? (
-        <Notice tone="warning" title={t('transfer:unconfirmed', { count: unconfirmed })} text={t('transfer:unconfirmedText')} />
+        <Notice
+          tone="warning"
+          title={t('transfer:unconfirmed', { count: unconfirmed })}
+          text={t('transfer:unconfirmedText')}
+        />
       ) : (
-      <Notice
-        tone={finished ? 'good' : 'warning'}
-        title={t('put.added', { count: added, name })}
-        text={missing > 0 ? t('put.missing', { count: missing }) : undefined}
-      />)}
+        <Notice
+          tone={finished ? 'good' : 'warning'}
+          title={t('put.added', { count: added, name })}
+          text={missing > 0 ? t('put.missing', { count: missing }) : undefined}
+        />
+      )}
       {[...refusedSettings].map(([plan, settings]) => (
-        <Notice key={plan} tone="warning" title={t('put.settingsRefused', { name: asRead(plan) })} text={t('put.settingsRefusedText', { settings: settings.join(', ') })} />
+        <Notice
+          key={plan}
+          tone="warning"
+          title={t('put.settingsRefused', { name: asRead(plan) })}
+          text={t('put.settingsRefusedText', { settings: settings.join(', ') })}
+        />
       ))}
       {[...failedPlans].map(([plan, failure]) => (
-        <Notice key={plan} tone="danger" title={t('put.planFailed', { name: asRead(plan) })} text={why(failure)} />
+        <Notice
+          key={plan}
+          tone="danger"
+          title={t('put.planFailed', { name: asRead(plan) })}
+          text={why(failure)}
+        />
       ))}
       <ErrorNotice error={error} />
     </>

@@ -45,7 +45,10 @@ export function ImportScreen(): ReactNode {
       : [];
   const unclear = stage.at === 'refused' && stage.refusal === 'uptime-unclear' ? stage.picked : undefined;
   const answers = unclear
-    ? (['limit', 'used'] as const).map((meaning) => ({ label: t(`uptimeIs.${meaning}`), onPress: () => job.read(unclear, meaning) }))
+    ? (['limit', 'used'] as const).map((meaning) => ({
+        label: t(`uptimeIs.${meaning}`),
+        onPress: () => job.read(unclear, meaning),
+      }))
     : [];
   const choose = (
     <Button

@@ -90,3 +90,32 @@ test('a read-only account gets the preview only', async () => {
   await see('Read-only account');
   expect(screen.getByRole('button', { name: 'Import 3 users' })).toBeDisabled();
 });
+
+test('a lone Uptime column is asked about, and the answer decides the limit', async () => {
+  const { router } = await openRouter('import');
+  await pick('Code,Profile,Uptime\nk7m3p2,default,3h\n');
+  await see('What does the Uptime column hold?');
+  await press('The time limit');
+  await press('Import 1 user');
+  await see('1 user added');
+  expect(router.find(USERS, 'k7m3p2')['limit-uptime']).toBe('3h');
+});
+
+test('a link that is cut gives Not confirmed, and Retry the true total', async () => {
+  const { simulator } = await openRouter('import');
+  await pick(THREE);
+  await see('Ready (3)');
+  simulator.faults.add({ kind: 'lost-reply', match: { verb: 'add' } });
+  simulator.faults.add({
+    kind: 'lost-request',
+    match: { menu: USERS, verb: 'print' },
+    nth: 2,
+    times: Infinity,
+  });
+  await press('Import 3 users');
+  await see('Not confirmed: 1 user');
+  await seeNo(/users? added/);
+  simulator.faults.clear();
+  await press('Retry the rest');
+  await see('3 users added');
+});

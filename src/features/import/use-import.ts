@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
-import { MOST_FILE_BYTES, readUserFile, type ReadOptions, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
+import {
+  MOST_FILE_BYTES,
+  readUserFile,
+  type ReadOptions,
+  type Refusal,
+  type UserFile,
+} from '@/hotspot/import/read-user-file';
 import { isSettled, sendImport } from '@/hotspot/import/send';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
 import { openSalesCopy } from '@/hotspot/sales/copy';
@@ -85,7 +91,9 @@ export function useImport(): Import {
     const wanted = reviewed.preview.ready.map(({ user }) => user);
     const earlier = reviewed.result?.outcomes;
     const open = wanted.filter((_, index) => !isSettled(earlier?.[index]));
-    const result = await track(t('importing'), open.length, (options) => sendImport(run, wanted, earlier, options));
+    const result = await track(t('importing'), open.length, (options) =>
+      sendImport(run, wanted, earlier, options),
+    );
     setStage({ ...reviewed, at: 'reviewed', result });
   }
 

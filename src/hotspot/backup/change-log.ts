@@ -1,6 +1,11 @@
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
-import { changePages, latestChanges, type LatestChanges, type UserChange } from '@/storage/tables/user-changes';
+import {
+  changePages,
+  latestChanges,
+  type LatestChanges,
+  type UserChange,
+} from '@/storage/tables/user-changes';
 
 /** The newest page is written again with every change, so it is small. */
 export const NAMES_PER_PAGE = 200;
@@ -9,7 +14,12 @@ const SNAPSHOTS_KEPT = 20;
 
 /** With its clock moved on. */
 function nextLatest(storage: Storage, routerId: string): LatestChanges {
-  const latest = storage.get(latestChanges, { routerId }) ?? { at: 0, snapshots: [], changes: [], nextPage: 0 };
+  const latest = storage.get(latestChanges, { routerId }) ?? {
+    at: 0,
+    snapshots: [],
+    changes: [],
+    nextPage: 0,
+  };
   return { ...latest, at: Math.max(Date.now(), latest.at + 1) };
 }
 
@@ -22,7 +32,11 @@ export function logChange(storage: Storage, routerId: string, change: Omit<UserC
     const id = String(latest.nextPage);
     return [
       put(changePages, { routerId, id }, { id, changes }),
-      put(latestChanges, { routerId }, { ...latest, changes: [], nextPage: (latest.nextPage + 1) % MOST_PAGES }),
+      put(
+        latestChanges,
+        { routerId },
+        { ...latest, changes: [], nextPage: (latest.nextPage + 1) % MOST_PAGES },
+      ),
     ];
   });
 }

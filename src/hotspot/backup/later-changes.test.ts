@@ -38,7 +38,11 @@ describe.each(['7.24', '6.49'])('on RouterOS %s, after a backup', (version) => {
     await removeUsers(run, await listed(target, 'gone', 'again'));
     await users.remove(run, await users.add(run, { name: 'throwaway' }));
     await users.add(run, { name: 'again', password: 'second' });
-    await users.set(run, await idOf('edited'), { name: 'renamed', password: 'new', 'limit-bytes-out': '5000' });
+    await users.set(run, await idOf('edited'), {
+      name: 'renamed',
+      password: 'new',
+      'limit-bytes-out': '5000',
+    });
     await run({ menu: users.path, verb: 'reset-counters', ids: [await idOf('reset')] });
     await setKeepingNote(run, (await listed(target, 'accents'))[0], { comment: 'by José', timeLimit: 60 });
     wipe();
@@ -47,7 +51,11 @@ describe.each(['7.24', '6.49'])('on RouterOS %s, after a backup', (version) => {
     await putBack(target, source);
     expect(names()).toEqual([...cards, 'accents', 'again', 'off', 'renamed', 'reset'].sort());
     expect(router.rows(USERS, { disabled: 'true' }).map(({ name }) => name)).toEqual(cards);
-    expect(router.find(USERS, 'renamed')).toMatchObject({ password: 'new', 'limit-bytes-out': '5000', ...MEMBER });
+    expect(router.find(USERS, 'renamed')).toMatchObject({
+      password: 'new',
+      'limit-bytes-out': '5000',
+      ...MEMBER,
+    });
     expect(router.find(USERS, 'again').password).toBe('second');
     expect(router.find(USERS, 'reset')['limit-uptime']).toBe('3h');
     expect(router.find(USERS, 'accents')).toMatchObject({ comment: 'by José', 'limit-uptime': '1m' });
@@ -59,7 +67,12 @@ describe.each(['7.24', '6.49'])('on RouterOS %s, after a backup', (version) => {
     const source = await backUp();
     simulator.faults.add({ kind: 'lost-reply', match: { verb: 'remove' } });
     await removeUsers(target.run, await listed(target, 'lost'));
-    simulator.faults.add({ kind: 'refused', message: 'failure: no', match: { verb: 'remove' }, times: Infinity });
+    simulator.faults.add({
+      kind: 'refused',
+      message: 'failure: no',
+      match: { verb: 'remove' },
+      times: Infinity,
+    });
     await removeUsers(target.run, await listed(target, 'refused'));
     simulator.faults.clear();
     wipe();

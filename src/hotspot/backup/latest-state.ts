@@ -45,7 +45,11 @@ async function latestBatches({ storage }: RouterTarget, source: Source, idHere?:
 }
 
 /** A backup that this device made holds every batch that it had, which tells without a clock. */
-function laterBatchTest({ storage }: RouterTarget, source: Source, idHere?: string): (batch: Batch) => boolean {
+function laterBatchTest(
+  { storage }: RouterTarget,
+  source: Source,
+  idHere?: string,
+): (batch: Batch) => boolean {
   const { backup, snapshot, routerId } = source;
   const madeHere = storage.get(latestChanges, { routerId: idHere })?.snapshots.includes(snapshot.loggedAt);
   const backedUp = new Set(valuesIn(backup, batches, routerId).map(({ id }) => id));
@@ -67,7 +71,10 @@ async function usedSince(
   const used: LatestState['used'] = new Map();
   const lately = site.flatMap((id) => storage.get(sightings, { routerId: id }) ?? []);
   const seen = { sightings: new Map(lately.map((sighting) => [sighting.user, sighting])), bootedAt: 0 };
-  await inSlices(users, (user) => !user.wasUsed && wasSeenOnline(user, seen) && used.set(user.name, undefined));
+  await inSlices(
+    users,
+    (user) => !user.wasUsed && wasSeenOnline(user, seen) && used.set(user.name, undefined),
+  );
 
   async function noteSales(pages: readonly SalesPage[], copiedAt: number): Promise<void> {
     const sales = await indexPages(pages);

@@ -62,11 +62,18 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
     expect(router.customers.login('fresh').ok).toBe(false);
   });
 
-  test("a plan keeps its other settings, and names one that the router will not take", async () => {
+  test('a plan keeps its other settings, and names one that the router will not take', async () => {
     const { router, target, backUp, wipe } = await siteToBackUp({ version });
     const [{ name: pool }] = router.rows('/ip/pool');
     router.add('/ip/pool', { name: 'guests', ranges: '10.9.0.2-10.9.0.9' });
-    const settings = { 'parent-queue': 'all', 'idle-timeout': '5m', 'keepalive-timeout': 'none', 'add-mac-cookie': 'false', 'mac-cookie-timeout': '1d', 'address-list': 'paid' };
+    const settings = {
+      'parent-queue': 'all',
+      'idle-timeout': '5m',
+      'keepalive-timeout': 'none',
+      'add-mac-cookie': 'false',
+      'mac-cookie-timeout': '1d',
+      'address-list': 'paid',
+    };
     router.set(PROFILES, 'Day', { ...settings, 'address-pool': pool });
     router.set(PROFILES, 'default', { 'idle-timeout': '9m' });
     router.add(PROFILES, { name: 'Guest', 'address-pool': 'guests', 'idle-timeout': '7m' });
@@ -78,7 +85,10 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
     expect((await survey(target, source)).missingServers).toEqual(['annex']);
     const { refusedSettings } = await putBack(target, source);
     expect(router.find(PROFILES, 'Day')).toMatchObject({ ...settings, 'address-pool': pool });
-    expect(['default', 'Guest'].map((name) => router.find(PROFILES, name)['idle-timeout'])).toEqual(['9m', '7m']);
+    expect(['default', 'Guest'].map((name) => router.find(PROFILES, name)['idle-timeout'])).toEqual([
+      '9m',
+      '7m',
+    ]);
     expect(Object.fromEntries(refusedSettings)).toEqual({ Guest: ['address-pool=guests'] });
   });
 
@@ -91,7 +101,11 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
 
     const earlier = await putBack({ ...target, run }, source);
     expect([earlier.unconfirmed > 0, earlier.added + earlier.unconfirmed]).toEqual([true, names().length]);
-    expect(await putBack(target, source, { earlier })).toMatchObject({ added: 5, unconfirmed: 0, missing: 0 });
+    expect(await putBack(target, source, { earlier })).toMatchObject({
+      added: 5,
+      unconfirmed: 0,
+      missing: 0,
+    });
   });
 
   test('cut off after any write, the next run finishes with no doubles', async () => {

@@ -33,7 +33,10 @@ async function saveWithSettings(
   const { name, rateLimit, sharedUsers, sessionTimeout, onLogin } = plan;
   const fields = { name, sharedUsers, sessionTimeout, rateLimit: rateLimit || undefined, others: settings };
   try {
-    return { outcome: await savePlan(target, { id, fields, terms: readPlanHeader(onLogin) }), taken: settings };
+    return {
+      outcome: await savePlan(target, { id, fields, terms: readPlanHeader(onLogin) }),
+      taken: settings,
+    };
   } catch (error) {
     const all = Object.entries(settings);
     const rest = all.filter(([setting]) => !(isRefusal(error) && error.message.includes(setting)));
@@ -52,7 +55,11 @@ async function giveExactName({ run }: RouterTarget, name: string): Promise<void>
   if (!(await runOnce(run, script, renamed))) throw new RouterError({ kind: 'timeout' });
 }
 
-async function putPlan(target: RouterTarget, due: DuePlan, result: PlansPut): Promise<PlanFailure | undefined> {
+async function putPlan(
+  target: RouterTarget,
+  due: DuePlan,
+  result: PlansPut,
+): Promise<PlanFailure | undefined> {
   const { name, onLogin } = due.plan;
   const needsScript = hasRawBytes(name);
   const plan = needsScript ? { ...due.plan, name: standInFor(name) } : due.plan;
@@ -65,7 +72,11 @@ async function putPlan(target: RouterTarget, due: DuePlan, result: PlansPut): Pr
   if (needsScript) await giveExactName(target, name);
 
   const refused = Object.entries(settings).filter(([setting]) => !(setting in taken));
-  if (refused.length > 0) result.refusedSettings.set(name, refused.map((entry) => entry.join('=')));
+  if (refused.length > 0)
+    result.refusedSettings.set(
+      name,
+      refused.map((entry) => entry.join('=')),
+    );
   if (scriptOwner(plan) === 'foreign') {
     // It is never installed unasked, but the operator can read it and put it back.
     const copy = { id: `backup-${outcome.id}`, profileId: outcome.id, profileName: asRead(name), onLogin };
@@ -76,7 +87,11 @@ async function putPlan(target: RouterTarget, due: DuePlan, result: PlansPut): Pr
 }
 
 /** Makes each plan from its terms, with this app's own script. */
-export async function putPlans(target: RouterTarget, plans: readonly DuePlan[], signal?: AbortSignal): Promise<PlansPut> {
+export async function putPlans(
+  target: RouterTarget,
+  plans: readonly DuePlan[],
+  signal?: AbortSignal,
+): Promise<PlansPut> {
   const result: PlansPut = { failedPlans: new Map(), refusedSettings: new Map() };
   // A self-test that passed under this router's name was passed by the old board.
   if (plans.length > 0) await target.storage.save([drop(selfTests, { routerId: target.routerId })]);

@@ -13,7 +13,12 @@ const phoneTime = type('0 <= number <= 8640000000000000');
 
 const recordLine = type({ table: 'string', routerId: 'string', id: 'string', value: 'unknown' });
 const usersPart = type({ users: savedUser.array() });
-const plansPart = type({ takenAt: phoneTime, loggedAt: 'number', 'routerTime?': 'number', plans: savedPlan.array() });
+const plansPart = type({
+  takenAt: phoneTime,
+  loggedAt: 'number',
+  'routerTime?': 'number',
+  plans: savedPlan.array(),
+});
 const snapshotLine = type({ routerId: 'string' });
 
 /** Lines with no table are parts of a snapshot. Migrations know them by this name. */

@@ -16,7 +16,8 @@ class Witness {
   private scriptRuns = false;
 
   see(command: Command, rows: readonly Row[]): Change | undefined {
-    if (command.menu === storedScripts.path && command.verb !== 'print') this.scriptRuns = command.verb === 'run';
+    if (command.menu === storedScripts.path && command.verb !== 'print')
+      this.scriptRuns = command.verb === 'run';
     if (command.menu !== users.path) return undefined;
     return command.verb === 'print' ? this.seeRead(command, rows) : this.seeWrite(command, rows);
   }
@@ -28,7 +29,10 @@ class Witness {
     return row && { verb: 'set', names: [row.name ?? ''], values: userChanges(users.parse(row)) };
   }
 
-  private seeWrite({ verb, ids = [], args: values = {} }: Command, [reply]: readonly Row[]): Change | undefined {
+  private seeWrite(
+    { verb, ids = [], args: values = {} }: Command,
+    [reply]: readonly Row[],
+  ): Change | undefined {
     const names = ids.flatMap((id) => this.names.get(id) ?? []);
     const [id = reply?.ret] = ids;
     if (id && values.name !== undefined) this.names.set(id, values.name);
@@ -40,7 +44,9 @@ class Witness {
     if (names.length === 0) return undefined;
     if (verb === 'enable' || verb === 'disable')
       return { verb: 'set', names, values: userChanges({ disabled: verb === 'disable' }) };
-    return verb === 'set' || verb === 'remove' || verb === 'reset-counters' ? { verb, names, values } : undefined;
+    return verb === 'set' || verb === 'remove' || verb === 'reset-counters'
+      ? { verb, names, values }
+      : undefined;
   }
 }
 

@@ -12,7 +12,8 @@ function withValues(user: SavedUser, values: UserChange['values']): SavedUser {
   const row = { ...userChanges(user), ...values, '.id': '' };
   const { id, uptime, uploaded, downloaded, unreadable, ...fields } = userDetails.parse(row);
   // A stamp or a renewal in the comment shows a login that the backup did not know of.
-  const wasUsed = user.wasUsed || readStamp(fields.comment) !== undefined || renewalTag(fields.comment) !== undefined;
+  const wasUsed =
+    user.wasUsed || readStamp(fields.comment) !== undefined || renewalTag(fields.comment) !== undefined;
   return { ...user, ...fields, wasUsed };
 }
 

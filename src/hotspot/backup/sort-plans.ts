@@ -19,7 +19,10 @@ export interface SortedPlans {
 }
 
 const isBlank = ({ rateLimit, sharedUsers, sessionTimeout, onLogin, settings }: SavedPlan): boolean =>
-  rateLimit + onLogin === '' && sharedUsers === 1 && sessionTimeout === 0 && Object.keys(settings).length === 0;
+  rateLimit + onLogin === '' &&
+  sharedUsers === 1 &&
+  sessionTimeout === 0 &&
+  Object.keys(settings).length === 0;
 
 async function brokenPlans(target: RouterTarget, present: readonly Profile[]): Promise<Set<string>> {
   const expiring = present.filter((profile) => validityOf(profile) > 0);

@@ -105,12 +105,16 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   });
   return {
     plans,
-    foreignScripts: plans.filter(({ plan }) => scriptOwner(plan) === 'foreign').map(({ plan }) => asRead(plan.name)),
+    foreignScripts: plans
+      .filter(({ plan }) => scriptOwner(plan) === 'foreign')
+      .map(({ plan }) => asRead(plan.name)),
     users,
     stock: await stockOf(due, finalPlans),
     leftOut,
     partUsed,
-    missingServers: [...new Set(due.flatMap(({ server }) => server || []))].filter((name) => !knownServers.has(name)),
+    missingServers: [...new Set(due.flatMap(({ server }) => server || []))].filter(
+      (name) => !knownServers.has(name),
+    ),
     clockDiffers: differs(clock, snapshot),
     latest,
     existing,

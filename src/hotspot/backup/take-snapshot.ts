@@ -28,7 +28,9 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
   const evidence = await readEvidence(target);
   // A router that shows other passwords leaves out only an empty one.
   const showsPasswords = rows.some(({ password = '' }) => /[^*]/.test(password));
-  const listed = await mapInSlices(rows, (row) => userDetails.parse(showsPasswords ? { password: '', ...row } : row));
+  const listed = await mapInSlices(rows, (row) =>
+    userDetails.parse(showsPasswords ? { password: '', ...row } : row),
+  );
   const customers = listed.filter(isCustomer);
   const raw = await readRawBytes(run, customers);
 
@@ -42,7 +44,14 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
   );
   const plans = (await readPlans(run)).map(
     ({ name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }) => ({
-      name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }),
+      name,
+      rateLimit,
+      sharedUsers,
+      sessionTimeout,
+      onLogin,
+      settings,
+      rawBytes,
+    }),
   );
   return { takenAt, loggedAt, routerTime: evidence.now, plans, users };
 }

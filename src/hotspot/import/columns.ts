@@ -1,21 +1,30 @@
 /** Headings without case, accents, spaces or punctuation. Of two that name one column, the earlier word wins. */
 const HEADINGS = {
   name: 'username user login userid usuario utilisateur nomdutilisateur identifiant namapengguna pengguna kullaniciadi kullanici اسمالمستخدم المستخدم مستخدم code vouchercode voucher kode kodevoucher codigo kod الكود كود الرمز رمز رقمالكرت الكرت name nama nombre nome nom الاسم اسم',
-  password: 'password pass passwd pwd pw pin katasandi sandi contrasena clave senha motdepasse sifre parola كلمةالمرور كلمةالسر الباسورد باسورد',
-  profile: 'profile userprofile profilename plan package profil perfil paket البروفايل بروفايل الباقة باقة الخطة',
-  timeLimit: 'timelimit limituptime uptimelimit limittime bataswaktu limitedetiempo limitedetemps limitedetempo limitsaoras suresiniri حدالوقت',
-  dataLimit: 'datalimit limitbytestotal byteslimit limitbytes limitdata quota kuota kota batasdata bataskuota limitededatos limitededonnees limitededados limitsadata حدالبيانات',
-  uploadLimit: 'uploadlimit limitbytesin batasunggah limitedesubida limitedenvoi limitedeupload limitsaupload yuklemesiniri حدالرفع',
-  downloadLimit: 'downloadlimit limitbytesout batasunduh limitededescarga limitedereception limitededownload limitsadownload indirmesiniri حدالتنزيل',
-  comment: 'comment comments note notes remark remarks komentar keterangan comentario commentaire aciklama التعليق تعليق ملاحظات ملاحظة',
+  password:
+    'password pass passwd pwd pw pin katasandi sandi contrasena clave senha motdepasse sifre parola كلمةالمرور كلمةالسر الباسورد باسورد',
+  profile:
+    'profile userprofile profilename plan package profil perfil paket البروفايل بروفايل الباقة باقة الخطة',
+  timeLimit:
+    'timelimit limituptime uptimelimit limittime bataswaktu limitedetiempo limitedetemps limitedetempo limitsaoras suresiniri حدالوقت',
+  dataLimit:
+    'datalimit limitbytestotal byteslimit limitbytes limitdata quota kuota kota batasdata bataskuota limitededatos limitededonnees limitededados limitsadata حدالبيانات',
+  uploadLimit:
+    'uploadlimit limitbytesin batasunggah limitedesubida limitedenvoi limitedeupload limitsaupload yuklemesiniri حدالرفع',
+  downloadLimit:
+    'downloadlimit limitbytesout batasunduh limitededescarga limitedereception limitededownload limitsadownload indirmesiniri حدالتنزيل',
+  comment:
+    'comment comments note notes remark remarks komentar keterangan comentario commentaire aciklama التعليق تعليق ملاحظات ملاحظة',
   disabled: 'disabled dinonaktifkan desactivado desactive desativado nadisable kapatildi تمالتعطيل معطل',
   macAddress: 'macaddress mac alamatmac direccionmac adressemac enderecomac macadresi عنوانmac',
   address: 'ipaddress ip alamatip direccionip adresseip enderecoip ipadresi عنوانip',
   server: 'server servidor serveur sunucu الخادم السيرفر',
   email: 'email correo courriel eposta البريدالالكتروني',
   routes: 'routes rute rutas rotas mgaruta rotalar المسارات',
-  timeUsed: 'timeused useduptime waktuterpakai tiempousado tempsutilise tempousado nagamitnaoras kullanilansure الوقتالمستخدم uptime',
-  dataUsed: 'dataused kuotaterpakai datosusados donneesutilisees dadosusados nagamitnadata kullanilanveri البياناتالمستخدمة',
+  timeUsed:
+    'timeused useduptime waktuterpakai tiempousado tempsutilise tempousado nagamitnaoras kullanilansure الوقتالمستخدم uptime',
+  dataUsed:
+    'dataused kuotaterpakai datosusados donneesutilisees dadosusados nagamitnadata kullanilanveri البياناتالمستخدمة',
   uploaded: 'uploaded bytesin diunggah subido envoye enviado naupload yuklenen الرفع',
   downloaded: 'downloaded bytesout diunduh descargado recu baixado nadownload indirilen التنزيل',
   wasUsed: 'wasused pernahdipakai fueusado dejautilise foiusado nagamitna kullanildi سبقاستخدامه',

@@ -143,11 +143,21 @@ describe.each([
     const wanted = ['a', 'b', 'c', 'd', 'theirs'].map((name) => ({ name, profile: 'Day', comment: 'vc:b1' }));
     const states = ({ outcomes }) => outcomes.map(({ state }) => state);
 
-    const first = await sendImport(cutAfter(run, ({ verb }) => verb !== 'print'), wanted);
+    const first = await sendImport(
+      cutAfter(run, ({ verb }) => verb !== 'print'),
+      wanted,
+    );
     expect(states(first)).toEqual([...Array(4).fill('unknown'), 'exists']);
-    const stillDown = await sendImport(cutAfter(run, () => true), wanted, first.outcomes);
+    const stillDown = await sendImport(
+      cutAfter(run, () => true),
+      wanted,
+      first.outcomes,
+    );
     expect(states(stillDown)).toEqual(states(first));
-    expect(states(await sendImport(run, wanted, first.outcomes))).toEqual([...Array(4).fill('added'), 'exists']);
+    expect(states(await sendImport(run, wanted, first.outcomes))).toEqual([
+      ...Array(4).fill('added'),
+      'exists',
+    ]);
   });
 
   test('an old file does not bring back a voucher that was sold and removed since', async () => {
@@ -196,7 +206,9 @@ test('users that would never expire, or need no password, get a warning', async 
 
 test('a short last row with no line end is taken, with a warning', async () => {
   const { preview } = await setUp();
-  expect((await preview(`${HEADER}\nu,p,Day`)).ready).toMatchObject([{ user: { name: 'u' }, warning: 'cut-short' }]);
+  expect((await preview(`${HEADER}\nu,p,Day`)).ready).toMatchObject([
+    { user: { name: 'u' }, warning: 'cut-short' },
+  ]);
 });
 
 test('our own export with a damaged stamp is taken as it was, with a warning', async () => {

@@ -112,14 +112,21 @@ test.each([
   expect(rows).toMatchObject([{ user: { timeLimit } }]);
 });
 
-test.each(['en', 'id', 'es', 'fr', 'pt', 'fil', 'tr', 'ar'])("each column's name in %s is a heading", (language) => {
-  const { columns } = wordsOf(language, 'transfer');
-  const { places } = readHeader(Object.values(columns));
-  expect(Object.keys(columns).map((column) => places.get(column))).toEqual([...Object.keys(columns).keys()]);
-});
+test.each(['en', 'id', 'es', 'fr', 'pt', 'fil', 'tr', 'ar'])(
+  "each column's name in %s is a heading",
+  (language) => {
+    const { columns } = wordsOf(language, 'transfer');
+    const { places } = readHeader(Object.values(columns));
+    expect(Object.keys(columns).map((column) => places.get(column))).toEqual([
+      ...Object.keys(columns).keys(),
+    ]);
+  },
+);
 
 test('Arabic headings are read with or without vowel marks and stretching', async () => {
-  expect(await usersIn('الكـــود,البَاقة\nk7,Day\n')).toMatchObject([{ name: 'k7', password: 'k7', profile: 'Day' }]);
+  expect(await usersIn('الكـــود,البَاقة\nk7,Day\n')).toMatchObject([
+    { name: 'k7', password: 'k7', profile: 'Day' },
+  ]);
 });
 
 test('Uptime is the time used beside a limit, and alone it needs an answer', async () => {
@@ -128,13 +135,18 @@ test('Uptime is the time used beside a limit, and alone it needs an answer', asy
   expect(await readUserFile(file)).toEqual({ refused: 'uptime-unclear' });
   expect(await userIf('limit')).toMatchObject({ timeLimit: 10_800, timeUsed: 0 });
   expect(await userIf('used')).toMatchObject({ timeLimit: undefined, timeUsed: 10_800 });
-  expect(await usersIn('Code,Uptime,Time Limit\nk7,1h,3h\n')).toMatchObject([{ timeLimit: 10_800, timeUsed: 3600 }]);
+  expect(await usersIn('Code,Uptime,Time Limit\nk7,1h,3h\n')).toMatchObject([
+    { timeLimit: 10_800, timeUsed: 3600 },
+  ]);
 });
 
 test("an address is an IP address only among the router's own field names", async () => {
   const router = 'name,password,address,limit-bytes-in,bytes-in\nk7,x,10.5.50.9,1 MB,5\n';
   expect(await usersIn(router)).toMatchObject([{ address: '10.5.50.9', uploadLimit: 2 ** 20, uploaded: 5 }]);
-  expect(await read('user,pass,address\nk7,x,5 High Street\n')).toMatchObject({ bad: [], ignoredColumns: ['address'] });
+  expect(await read('user,pass,address\nk7,x,5 High Street\n')).toMatchObject({
+    bad: [],
+    ignoredColumns: ['address'],
+  });
 });
 
 test('lines are counted past a cell of several lines', async () => {

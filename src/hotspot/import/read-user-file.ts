@@ -50,7 +50,10 @@ export interface UserFile {
 const WORKBOOK = /^(504b0304|d0cf11e0)/;
 
 /** Reads a CSV file of users. It knows nothing of any router. */
-export async function readUserFile(bytes: Uint8Array, { unitWords = {}, uptimeIs }: ReadOptions = {}): Promise<UserFile | { refused: Refusal }> {
+export async function readUserFile(
+  bytes: Uint8Array,
+  { unitWords = {}, uptimeIs }: ReadOptions = {},
+): Promise<UserFile | { refused: Refusal }> {
   if (bytes.length > MOST_FILE_BYTES) return { refused: 'too-large' };
   if (WORKBOOK.test(bytesToHex(bytes.subarray(0, 4)))) return { refused: 'workbook' };
   // A byte order mark wins over either name. Excel's plain "CSV" has none, and no letter that is valid UTF-8.
@@ -96,7 +99,11 @@ async function filledRows(text: string, layout: Layout): Promise<TableRow[]> {
 /** A joined file's byte order mark hides the quotes of its first cell from the parser. */
 const bare = (cell = ''): string => cell.trim().replaceAll('"', '');
 
-async function sortRows(table: TableRow[], layout: Layout, words: UnitWords): Promise<Pick<UserFile, 'rows' | 'bad'>> {
+async function sortRows(
+  table: TableRow[],
+  layout: Layout,
+  words: UnitWords,
+): Promise<Pick<UserFile, 'rows' | 'bad'>> {
   const firsts = new Map<string, GoodRow>();
   const disputed = new Set<GoodRow>();
   const bad: BadRow[] = [];

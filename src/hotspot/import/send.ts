@@ -25,7 +25,10 @@ export function sendImport(
   return untilStopped(outcomes, async () => {
     const unknown = jobs.filter(({ index }) => outcomes[index]?.state === 'unknown');
     const names = unknown.map(({ user }) => user.name);
-    const found = groupBy(names.length > 0 ? await findUsers(run, users, 'name', names) : [], ({ name }) => name);
+    const found = groupBy(
+      names.length > 0 ? await findUsers(run, users, 'name', names) : [],
+      ({ name }) => name,
+    );
     for (const { user, index } of unknown) {
       const own = found.get(user.name)?.find((other) => isOwnUser(asListed(user), other));
       if (own) outcomes[index] = { state: 'added', user: asListed(own) };
@@ -33,7 +36,11 @@ export function sendImport(
 
     const open = jobs.filter(({ index }) => !isSettled(outcomes[index]));
     if (open.length === 0) return;
-    const result = await addUsers(run, open.map(({ user }) => user), options);
+    const result = await addUsers(
+      run,
+      open.map(({ user }) => user),
+      options,
+    );
     for (const [place, { index }] of open.entries()) outcomes[index] = result.outcomes[place] as AddOutcome;
     if (result.stoppedBy) throw result.stoppedBy;
   });

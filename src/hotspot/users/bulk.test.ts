@@ -137,7 +137,9 @@ test.each([
     const [, ...lines] = (await usersCsv(await readChosenUsers(await targetOn(run), [targets[1]])))
       .trim()
       .split('\r\n');
-    expect(lines).toEqual([`"u1","${password}","default","3h","","a,b","no","","","","","no"${',""'.repeat(7)}`]);
+    expect(lines).toEqual([
+      `"u1","${password}","default","3h","","a,b","no","","","","","no"${',""'.repeat(7)}`,
+    ]);
   },
 );
 

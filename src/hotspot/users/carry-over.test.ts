@@ -25,7 +25,10 @@ const MOVES = {
       const file = await readUserFile(Buffer.from(csv));
       const survey = await surveyRouter(run, await openSalesCopy(storage, 'r'), file);
       const { ready } = await previewImport(file, survey, new Map());
-      await sendImport(run, ready.map(({ user }) => user));
+      await sendImport(
+        run,
+        ready.map(({ user }) => user),
+      );
     };
   },
   async 'a backup'({ backUp }) {
@@ -41,7 +44,12 @@ async function storyOf({ target }, name) {
 
 afterEach(() => jest.restoreAllMocks());
 
-describe.each(Object.keys(MOVES).flatMap((how) => [[how, '7.24'], [how, '6.49']]))('through %s on %s', (how, version) => {
+describe.each(
+  Object.keys(MOVES).flatMap((how) => [
+    [how, '7.24'],
+    [how, '6.49'],
+  ]),
+)('through %s on %s', (how, version) => {
   const sites = () => Promise.all([siteToBackUp({ version }), siteToBackUp({ version })]);
   const move = async (from, to) => (await MOVES[how](from))(to.target);
 
@@ -51,20 +59,39 @@ describe.each(Object.keys(MOVES).flatMap((how) => [[how, '7.24'], [how, '6.49']]
     from.router.customers.login('busy');
     from.router.customers.use('busy', { time: '1h50m', download: 900 * MiB });
     await move(from, to);
-    expect(await storyOf(to, 'busy')).toMatchObject({ timeLimit: 4200, dataLimit: 124 * MiB, expiresAt: expect.any(Number) });
+    expect(await storyOf(to, 'busy')).toMatchObject({
+      timeLimit: 4200,
+      dataLimit: 124 * MiB,
+      expiresAt: expect.any(Number),
+    });
   });
 
   test('each limit keeps its direction, and every other property survives', async () => {
     const [from, to] = await sites();
     const [{ name: server }] = from.router.rows('/ip/hotspot');
-    const kept = { server, address: '10.5.50.9', 'mac-address': '02:00:5E:00:00:01', email: 'a@b.example', routes: '192.0.2.0/24' };
+    const kept = {
+      server,
+      address: '10.5.50.9',
+      'mac-address': '02:00:5E:00:00:01',
+      email: 'a@b.example',
+      routes: '192.0.2.0/24',
+    };
     const limits = { 'limit-bytes-in': '500', 'bytes-in': '100', 'limit-bytes-out': '1000000' };
     addVoucher(from.router, 'part', { profile: 'default', ...kept, ...limits, 'bytes-out': '321' });
     addVoucher(from.router, 'drained', { profile: 'default', ...limits, 'bytes-out': '1000321' });
     await move(from, to);
     expect(to.router.find(USERS, 'part')).toMatchObject(kept);
-    expect(await storyOf(to, 'part')).toMatchObject({ stage: 'in-use', uploadLimit: 400, downloadLimit: 999_679, dataLimit: 0 });
-    expect(await storyOf(to, 'drained')).toMatchObject({ stage: 'finished', uploadLimit: 400, downloadLimit: 1 });
+    expect(await storyOf(to, 'part')).toMatchObject({
+      stage: 'in-use',
+      uploadLimit: 400,
+      downloadLimit: 999_679,
+      dataLimit: 0,
+    });
+    expect(await storyOf(to, 'drained')).toMatchObject({
+      stage: 'finished',
+      uploadLimit: 400,
+      downloadLimit: 1,
+    });
   });
 
   test('a voucher whose use a power cut erased stays used, ends on time, and is not sold again', async () => {
@@ -100,14 +127,21 @@ describe.each(Object.keys(MOVES).flatMap((how) => [[how, '7.24'], [how, '6.49']]
     expect([story.timeLimit, ownTimeLimit(story)]).toEqual([1, 10_800]);
   });
 
-  test.each(['old router', 'new router', 'phone'])("a year too much on the %s's clock ends nothing", async (wrong) => {
-    const [from, to] = await sites();
-    addVoucher(from.router, 'card', { password: 'card', comment: `${STAMP} vc:b1`, 'limit-uptime': '3h' });
-    phoneFollows(wrong === 'old router' ? to.router : from.router, wrong === 'phone' ? YEAR : 0);
-    const jumped = { 'old router': from, 'new router': to }[wrong];
-    await jumped?.target.run({ menu: '/system/clock', verb: 'set', args: { date: version === '6.49' ? 'jan/07/2028' : '2028-01-07' } });
-    await move(from, to);
-    expect(to.router.find(USERS, 'card')).toMatchObject({ 'limit-uptime': '3h', disabled: 'false' });
-    expect(commentOf(to.router, 'card')).toBe(`${STAMP} vc:b1`);
-  });
+  test.each(['old router', 'new router', 'phone'])(
+    "a year too much on the %s's clock ends nothing",
+    async (wrong) => {
+      const [from, to] = await sites();
+      addVoucher(from.router, 'card', { password: 'card', comment: `${STAMP} vc:b1`, 'limit-uptime': '3h' });
+      phoneFollows(wrong === 'old router' ? to.router : from.router, wrong === 'phone' ? YEAR : 0);
+      const jumped = { 'old router': from, 'new router': to }[wrong];
+      await jumped?.target.run({
+        menu: '/system/clock',
+        verb: 'set',
+        args: { date: version === '6.49' ? 'jan/07/2028' : '2028-01-07' },
+      });
+      await move(from, to);
+      expect(to.router.find(USERS, 'card')).toMatchObject({ 'limit-uptime': '3h', disabled: 'false' });
+      expect(commentOf(to.router, 'card')).toBe(`${STAMP} vc:b1`);
+    },
+  );
 });

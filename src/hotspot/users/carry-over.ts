@@ -2,7 +2,14 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import { hasVoucherComment, renewalComment, renewalTag } from '../comment/origin';
 import { COUNTED_MARK, readStamp, startsValidity } from '../comment/stamp';
 import { countsWithoutValidity, type PlanTerms } from '../plan';
-import { endingFields, EXPIRED_MARK, expiryOf, isEnded, ownTimeLimit, reopeningFields } from '../voucher/ending';
+import {
+  endingFields,
+  EXPIRED_MARK,
+  expiryOf,
+  isEnded,
+  ownTimeLimit,
+  reopeningFields,
+} from '../voucher/ending';
 import { limitsOf, type Limits } from '../voucher/limits';
 import { amountLeft } from '../voucher/usage';
 import type { NewUser } from './new-user';
@@ -54,7 +61,12 @@ function commentOf(user: PortableUser, how: Move, terms: PlanTerms): string {
 }
 
 /** The user for another router. Its counters start at zero there, so what was left of each limit becomes the limit. */
-export function carryOver(user: PortableUser, sureTime: WallTime | undefined, how: Move, terms: PlanTerms): NewUser {
+export function carryOver(
+  user: PortableUser,
+  sureTime: WallTime | undefined,
+  how: Move,
+  terms: PlanTerms,
+): NewUser {
   const { timeUsed, dataUsed, uploaded, downloaded, wasUsed, ...fields } = user;
   const left = leftOf(user);
   // A limit of 0 would be none at all.

@@ -16,10 +16,15 @@ export interface PortableUser
 }
 
 /** The sale stays behind, so a stamp or mark that a power cut erased is written again from it. */
-function commentWithUse({ comment, profile }: UserDetail, { sale }: VoucherStatus, { terms }: Evidence): string {
+function commentWithUse(
+  { comment, profile }: UserDetail,
+  { sale }: VoucherStatus,
+  { terms }: Evidence,
+): string {
   if (!sale || !startsValidity(comment)) return comment;
   const plan = terms.get(profile) ?? NO_TERMS;
-  if (plan.validity > 0) return writeStamp({ expiresAt: sale.at + plan.validity, style: 'named', note: comment });
+  if (plan.validity > 0)
+    return writeStamp({ expiresAt: sale.at + plan.validity, style: 'named', note: comment });
   return countsWithoutValidity(plan) ? `${COUNTED_MARK} ${comment}`.trimEnd() : comment;
 }
 

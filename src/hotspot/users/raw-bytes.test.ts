@@ -55,9 +55,12 @@ describe.each(['6.49', '7.24'])('on %s, text in an old code page keeps its bytes
     expect([textsOn(fresh), fresh.router.rows(SCRIPTS)]).toEqual([ALL, []]);
   });
 
-  test("in the names of plans, which keep their own users", async () => {
+  test('in the names of plans, which keep their own users', async () => {
     const [old, fresh] = await oldAndFresh({ version }, []);
-    for (const [name, limit] of [[HOUSE, '1M/1M'], [CAT, '2M/2M']]) {
+    for (const [name, limit] of [
+      [HOUSE, '1M/1M'],
+      [CAT, '2M/2M'],
+    ]) {
       old.router.add(PROFILES, { name, 'rate-limit': limit });
       old.router.add(USERS, { name: limit, password: 'x', profile: name });
     }
@@ -65,7 +68,14 @@ describe.each(['6.49', '7.24'])('on %s, text in an old code page keeps its bytes
     fresh.simulator.faults.add({ kind: 'refused', message: 'failure: busy', match: { verb: 'run' } });
     await putBack(fresh.target, source);
     await putBack(fresh.target, source);
-    const plansOn = ({ router }) => router.rows(PROFILES).map((row) => [row.name, row['rate-limit'], router.rows(USERS, { profile: row.name }).map(({ name }) => name)]);
+    const plansOn = ({ router }) =>
+      router
+        .rows(PROFILES)
+        .map((row) => [
+          row.name,
+          row['rate-limit'],
+          router.rows(USERS, { profile: row.name }).map(({ name }) => name),
+        ]);
     expect(plansOn(fresh)).toEqual(plansOn(old));
 
     for (const name of ['1M/1M', '2M/2M']) fresh.router.remove(USERS, name);

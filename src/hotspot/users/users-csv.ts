@@ -22,9 +22,7 @@ export async function readChosenUsers(target: RouterTarget, chosen: readonly Use
   const evidence = await readEvidence(target);
   return chosen.flatMap(({ id, name }) => {
     const user = found.get(id);
-    return user?.name === name
-      ? [{ ...portableUser(user, evidence), rawBytes: raw.get(id) }]
-      : [];
+    return user?.name === name ? [{ ...portableUser(user, evidence), rawBytes: raw.get(id) }] : [];
   });
 }
 
