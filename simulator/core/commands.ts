@@ -11,7 +11,7 @@ import { noSuchCommand, Trap } from './trap';
 
 const PRINT_PARAMETERS = ['count-only', 'detail', 'without-paging', 'stats', 'follow', 'follow-only', 'file'];
 
-function verbsOf(menu: Menu): readonly string[] {
+export function verbsOf(menu: Menu): readonly string[] {
   if (menu.verbs || !menu.fields) return menu.verbs ?? [];
   if (menu.record) return ['set'];
   return ['add', 'set', 'remove', ...(menu.fields.disabled ? ['enable', 'disable'] : [])];

@@ -34,7 +34,7 @@ export const hotspotDeviceMenus: Record<string, Menu> = {
     commands: {
       'make-binding': {
         policy: 'write',
-        parameters: ['.id', 'numbers', 'type', 'comment', 'disabled'],
+        parameters: ['.id', 'numbers', 'type', 'comment'],
         run(machine, { args: { '.id': id, numbers, ...values } }, caller) {
           const {
             'mac-address': mac = '',

@@ -40,7 +40,7 @@ const users: Menu = {
     'limit-bytes-in': field.byteLimit,
     'limit-bytes-out': field.byteLimit,
     'limit-bytes-total': field.byteLimit,
-    ...field.texts('email routes otp-secret'),
+    ...field.texts('email routes'),
     ...field.common,
   },
   readOnly: [...Object.keys(UNUSED), 'dynamic', 'default'],
@@ -120,4 +120,7 @@ const profiles: Menu = {
   },
 };
 
-export const hotspotUserMenus: Record<string, Menu> = { [USERS]: users, [PROFILES]: profiles };
+export function hotspotUserMenus(machine: Machine): Record<string, Menu> {
+  const fields = { ...users.fields, ...(machine.atLeast(7, 21) && field.texts('otp-secret')) };
+  return { [USERS]: { ...users, fields }, [PROFILES]: profiles };
+}

@@ -17,7 +17,7 @@ import { walledGardenMenus } from './walled-garden';
 /** Every menu that a router of this version and these quirks has, by path. */
 export function menusOf(machine: Machine): Record<string, Menu> {
   return {
-    ...hotspotUserMenus,
+    ...hotspotUserMenus(machine),
     ...hotspotDeviceMenus,
     ...hotspotServerMenus,
     ...walledGardenMenus,
