@@ -58,6 +58,13 @@ export const networkMenus: Record<string, Menu> = {
     duplicate: 'failure: pool with such name exists',
     fields: { name: field.requiredText, ...field.texts('ranges next-pool comment') },
   },
+  '/queue/simple': {
+    noun: 'simple queue',
+    duplicate: 'failure: already have such name',
+    fields: { name: field.requiredText, ...field.texts('target max-limit parent'), ...field.common },
+    readOnly: ['dynamic', 'invalid'],
+    defaults: { parent: 'none', dynamic: 'false', invalid: 'false', disabled: 'false' },
+  },
   [LEASES]: {
     noun: 'dhcp lease',
     key: 'mac-address',

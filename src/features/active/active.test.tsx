@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { ACTIVE } from '@simulator/core/paths';
 import { shownToasts } from '@test/device/burnt';
@@ -112,4 +113,20 @@ test('a read-only account cannot disconnect', async () => {
   await press(/^B482913/);
   await see('Read-only account');
   expect(screen.getByRole('button', { name: 'Disconnect' })).toBeDisabled();
+});
+
+test("Disable user ends the session on the user's other device too", async () => {
+  const { router } = await openRouter('active', {
+    prepare(site) {
+      site.router.set('/ip/hotspot/user/profile', '1h', { 'shared-users': '2' });
+      site.router.customers.login({ name: 'B482913', mac: '02:00:5E:00:00:99' });
+    },
+  });
+  expect(router.rows(ACTIVE)).toHaveLength(2);
+  await fireEvent.press((await screen.findAllByRole('button', { name: /^B482913/ }))[0]);
+  await press('Disable user');
+  await see('Disable B482913?');
+  await press('Disable user');
+  await see('Nobody is online');
+  expect(router.rows('/ip/hotspot/cookie', { user: 'B482913' })).toEqual([]);
 });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { SESSIONS_KEY } from '@/connection/router-data';
 import { disconnect, type SessionRef } from '@/hotspot/sessions/disconnect';
-import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
+import { setUsers } from '@/hotspot/users/change-users';
+import { demandDone } from '@/hotspot/users/outcome';
+import type { HotspotUser } from '@/routeros/menus/users';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { showToast } from '@/ui/feedback/toast';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
@@ -15,7 +17,7 @@ interface SessionEnder extends ActionState<[userToDisable?: HotspotUser]> {
   asking: boolean;
 }
 
-/** Disconnects after a confirmation. Given the session's user, it first disables that user. */
+/** Disconnects after a confirmation. Given the session's user, it disables that user, which ends all of its sessions. */
 export function useEndSession(session: SessionRef, onEnded: () => void): SessionEnder {
   const { t } = useTranslation('active');
   const { run, router } = useConnection();
@@ -35,7 +37,7 @@ export function useEndSession(session: SessionRef, onEnded: () => void): Session
     setAsking(false);
     if (!agreed) return;
 
-    if (userToDisable) await users.set(run, userToDisable.id, userChanges({ disabled: true }));
+    if (userToDisable) demandDone(await setUsers(run, [userToDisable], { disabled: true }));
     const { outcome, othersEnded, sessions } = await disconnect(run, session);
     // A poll that was sent before the disconnect would bring the row back.
     await queries.cancelQueries({ queryKey: SESSIONS_KEY });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RouterChoiceField } from '@/connection/router-choice-field';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { DurationField } from '@/ui/forms/duration-field';
 import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
 import type { InputProps } from '@/ui/forms/input';
 import { Grid } from '@/ui/layout';
@@ -14,13 +16,16 @@ interface Props {
   onSubmit: () => void;
 }
 
+const DURATIONS: TextName[] = ['sessionTimeout', 'validity', 'timeLimit'];
+
 function ProfileText({
   name,
   onSubmit,
   ...rest
 }: Props & { name: TextName; hint?: string } & Omit<InputProps, 'label'>): ReactNode {
   const { t } = useTranslation('profiles');
-  return <TextField {...rest} name={name} label={t(`fields.${name}`)} onSubmitEditing={onSubmit} />;
+  const Field = DURATIONS.includes(name) ? DurationField : TextField;
+  return <Field {...rest} name={name} label={t(`fields.${name}`)} onSubmitEditing={onSubmit} />;
 }
 
 export function BasicFields({ burst, ...form }: Props & { burst: string }): ReactNode {
@@ -38,6 +43,8 @@ export function BasicFields({ burst, ...form }: Props & { burst: string }): Reac
       )}
       <ProfileText {...form} name="sharedUsers" hint={t('hints.sharedUsers')} />
       <ProfileText {...form} name="sessionTimeout" placeholder={noLimit} hint={t('hints.sessionTimeout')} />
+      <RouterChoiceField control={form.control} name="addressPool" />
+      <RouterChoiceField control={form.control} name="parentQueue" />
     </Tile>
   );
 }

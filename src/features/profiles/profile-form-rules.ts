@@ -31,7 +31,7 @@ function typedMoney(amount: Money): string {
   return amount === 0 ? '' : writeMoney(amount).replace(/\.\d{3}$/, '$&0');
 }
 
-export type ProfileValues = Record<TextName, string> &
+export type ProfileValues = Record<TextName | 'addressPool' | 'parentQueue', string> &
   Record<'keepBurst' | 'lockToDevice' | 'recordsSales', boolean> & { onExpiry: 'remove' | 'keep' };
 
 export type TextName =
@@ -57,6 +57,8 @@ export function profileValues(profile: Profile | undefined): ProfileValues {
     sharedUsers:
       profile?.sharedUsers === 'unlimited' ? t('profiles:unlimited') : String(profile?.sharedUsers ?? 1),
     sessionTimeout: typedDuration(profile?.sessionTimeout ?? 0),
+    addressPool: profile?.addressPool ?? '',
+    parentQueue: profile?.parentQueue ?? '',
     price: typedMoney(terms.price),
     sellingPrice: typedMoney(terms.sellingPrice),
     validity: typedDuration(terms.validity),
@@ -80,6 +82,8 @@ export function profileRules(
     keepBurst: 'boolean',
     sharedUsers: sharedUsersText,
     sessionTimeout: durationText,
+    addressPool: 'string',
+    parentQueue: 'string',
     price: moneyText(currencyDecimals),
     sellingPrice: moneyText(currencyDecimals),
     validity: durationText,
@@ -88,7 +92,8 @@ export function profileRules(
     lockToDevice: 'boolean',
     timeLimit: durationText,
     dataLimit: sizeText,
-  }).pipe(({ name, download, upload, keepBurst, sharedUsers, sessionTimeout, ...terms }, context) => {
+  }).pipe(({ download, upload, keepBurst, ...values }, context) => {
+    const { name, sharedUsers, sessionTimeout, addressPool, parentQueue, ...terms } = values;
     const speed = { download, upload, extras: keepBurst ? (before?.extras ?? '') : '' };
     for (const way of ['download', 'upload'] as const) {
       const burst = speed[way] !== before?.[way] && burstExceeded(speed, way);
@@ -99,6 +104,6 @@ export function profileRules(
     // A selling price alone would count every sale as nothing. One that was already so is not touched.
     const newSellingPrice = terms.sellingPrice === termsOf(profile).sellingPrice ? 0 : terms.sellingPrice;
     const price = terms.price || newSellingPrice;
-    return { name, speed, sharedUsers, sessionTimeout, terms: { ...terms, price } };
+    return { name, speed, sharedUsers, sessionTimeout, addressPool, parentQueue, terms: { ...terms, price } };
   });
 }

@@ -1,5 +1,16 @@
 import { PROFILES, USERS } from '@simulator/core/paths';
-import { fill, navigate, openRouter, press, screen, see, seeNo, toggle, waitFor } from '@test/support/app';
+import {
+  choose,
+  fill,
+  navigate,
+  openRouter,
+  press,
+  screen,
+  see,
+  seeNo,
+  toggle,
+  waitFor,
+} from '@test/support/app';
 
 const openProfiles = (rows = [], { prepare, ...options } = {}) =>
   openRouter('profiles', {
@@ -203,4 +214,40 @@ test('such a profile counts sales when it is given a validity', async () => {
   await press('Replace and save');
   await waitFor(() => expect(router.find(PROFILES, 'Hours')['on-login']).toContain(',remc,3000,1d,'));
   await seeNo('Count its sales in the takings');
+});
+
+test('a time is spelled out as it is typed, and a bare M is not saved', async () => {
+  const { router } = await openProfiles();
+  await press('Add');
+  await fill({ Name: 'Month', Validity: '1 month', 'Session timeout': '90m' });
+  await see(/^= 30 days/);
+  await see(/^= 1 hour 30 minutes/);
+  await fill({ Validity: '1M' });
+  await see(/^Months or minutes/);
+  await press('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Months or minutes/);
+  expect(router.journal.writes).toEqual([]);
+});
+
+test('an address pool and a parent queue are chosen from those that the router has, and can be cleared', async () => {
+  const { router } = await openProfiles([], {
+    prepare(site) {
+      site.add('/ip/pool', { name: 'vip-pool', ranges: '10.6.0.2-10.6.0.254' });
+      site.add('/queue/simple', { name: 'all-guests' });
+    },
+  });
+  await press('Add');
+  await fill({ Name: 'VIP' });
+  await choose('Address pool', 'vip-pool');
+  await choose('Parent queue', 'all-guests');
+  await press('Save');
+  await press(/^VIP/);
+  expect(router.find(PROFILES, 'VIP')).toMatchObject({
+    'address-pool': 'vip-pool',
+    'parent-queue': 'all-guests',
+  });
+  await choose('Address pool', "The server's own");
+  await press('Save');
+  await waitFor(() => expect(router.find(PROFILES, 'VIP')['address-pool']).toBeUndefined());
+  expect(router.find(PROFILES, 'VIP')['parent-queue']).toBe('all-guests');
 });

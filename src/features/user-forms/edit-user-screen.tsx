@@ -8,6 +8,7 @@ import { RouterScreen } from '@/connection/router-screen';
 import { useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { splitComment } from '@/hotspot/comment/stamp';
+import { typedSize } from '@/hotspot/input/typed-size';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
 import { RouterError } from '@/routeros/failure';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -46,7 +47,17 @@ export function EditUserScreen(): ReactNode {
   );
 }
 
-const EDITABLE = ['name', 'password', 'profile', 'timeLimit', 'dataLimit', 'note'] as const;
+const EDITABLE = [
+  'name',
+  'password',
+  'profile',
+  'timeLimit',
+  'dataLimit',
+  'downloadLimit',
+  'uploadLimit',
+  'server',
+  'note',
+] as const;
 
 function EditUserForm({
   user,
@@ -60,8 +71,17 @@ function EditUserForm({
   const { canWrite } = useAccess();
   const [opened] = useState(user);
   const { stamp, note } = splitComment(opened.comment);
-  const { name, profile, password = '' } = opened;
-  const form = useUserForm({ name, password, profile, note, ...limitsText(opened) });
+  const { name, profile, server, password = '' } = opened;
+  const form = useUserForm({
+    name,
+    password,
+    profile,
+    server,
+    note,
+    ...limitsText(opened),
+    downloadLimit: typedSize(opened.downloadLimit),
+    uploadLimit: typedSize(opened.uploadLimit),
+  });
   const { isDirty, dirtyFields } = form.formState;
   const leave = useLeaveGuard(isDirty);
   const saveUser = useSaveUser(form);
@@ -74,6 +94,8 @@ function EditUserForm({
       const edits: UserEdits = Object.fromEntries(
         EDITABLE.filter((field) => dirtyFields[field]).map((field) => [field, values[field]]),
       );
+      // As in New user. With no password at all, the name alone would log in.
+      if (edits.password === '') edits.password = values.name;
       if (!isDirty || (await saveUser(stamp ? undefined : edits.note, () => editUser(run, opened, edits))))
         leave();
     }),

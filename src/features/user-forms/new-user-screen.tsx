@@ -50,8 +50,8 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
   const create = useAction(
     form.handleSubmit(async (values) => {
       if (values.mode === 'batch') return runner.create(orderOf(values));
-      const { name, password, profile, timeLimit, dataLimit, note } = values;
-      const user = { name, password: password || name, profile, timeLimit, dataLimit, comment: note };
+      const { name, password, profile, timeLimit, dataLimit, server, note } = values;
+      const user = { name, password: password || name, profile, timeLimit, dataLimit, server, comment: note };
       if (await saveUser(note, () => createUser(run, user))) leave();
     }),
   );

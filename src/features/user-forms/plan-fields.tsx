@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RouterChoiceField } from '@/connection/router-choice-field';
 import { useMoney } from '@/connection/use-site';
 import { cardPrice, termsOf } from '@/hotspot/plan';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import { isDeletedProfile } from '@/hotspot/users/user-list';
 import type { Profile } from '@/routeros/menus/profiles';
+import type { UserDetail } from '@/routeros/menus/users';
 import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { SelectField, TextField } from '@/ui/forms/fields';
-import { Grid } from '@/ui/layout';
+import { SelectField } from '@/ui/forms/fields';
 import { Text } from '@/ui/text';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
 import { StoppageNotice } from '../setup/use-stoppage';
+import { LimitFields } from './limit-fields';
 import type { UserForm } from './user-form';
 
 export interface FieldsProps {
   form: UserForm;
   allProfiles: readonly Profile[];
+  /** The user being edited. */
+  opened?: UserDetail;
 }
 
 export function useChosenProfile({ form, allProfiles }: FieldsProps): Profile | undefined {
@@ -25,8 +29,8 @@ export function useChosenProfile({ form, allProfiles }: FieldsProps): Profile | 
   return allProfiles.find(({ name }) => name === chosen);
 }
 
-/** The profile and the limits, which one user and a batch have alike. */
-export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
+/** The profile, the limits and the server, which one user and a batch have alike. */
+export function PlanFields({ form, allProfiles, opened }: FieldsProps): ReactNode {
   const { t } = useTranslation(['vouchers', 'users', 'common']);
   const format = useFormat();
   const money = useMoney();
@@ -63,22 +67,8 @@ export function PlanFields({ form, allProfiles }: FieldsProps): ReactNode {
       )}
       <StoppageNotice />
       {profile && <PlanTroubleNotice profile={profile} />}
-      <Grid>
-        <TextField
-          control={control}
-          name="timeLimit"
-          label={t('form.timeLimit')}
-          placeholder={t('common:noLimit')}
-          hint={t('form.timeLimitHint')}
-        />
-        <TextField
-          control={control}
-          name="dataLimit"
-          label={t('form.dataLimit')}
-          placeholder={t('common:noLimit')}
-          hint={t('form.dataLimitHint')}
-        />
-      </Grid>
+      <LimitFields form={form} opened={opened} />
+      <RouterChoiceField control={control} name="server" />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-risks';
-import type { UserDetail } from '@/routeros/menus/users';
 import { IconButton } from '@/ui/controls/button';
 import { Notice } from '@/ui/feedback/notice';
 import { TextField } from '@/ui/forms/fields';
@@ -12,8 +11,6 @@ import { FieldGroup } from './field-group';
 import { PlanFields, useChosenProfile, type FieldsProps } from './plan-fields';
 
 interface Props extends FieldsProps {
-  /** The user being edited. */
-  opened?: UserDetail;
   onSubmit: () => void;
 }
 
@@ -24,7 +21,6 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
   const profile = useChosenProfile({ form, allProfiles });
   const note = useWatch({ control, name: 'note' }).trim();
   const stamped = splitComment(opened?.comment ?? '').stamp !== '';
-  const hidden = opened && opened.password === undefined;
   return (
     <Grid cellWidth={440}>
       <FieldGroup>
@@ -33,7 +29,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
           control={control}
           name="password"
           label={t('form.password')}
-          hint={opened ? (hidden ? t('form.passwordHidden') : undefined) : t('form.passwordHint')}
+          hint={t(opened && !opened.password ? 'form.passwordHidden' : 'form.passwordHint')}
           secureTextEntry={!revealed}
           onSubmitEditing={onSubmit}
           accessory={
@@ -46,7 +42,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
         />
       </FieldGroup>
       <FieldGroup>
-        <PlanFields form={form} allProfiles={allProfiles} />
+        <PlanFields form={form} allProfiles={allProfiles} opened={opened} />
         {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
           <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
         )}

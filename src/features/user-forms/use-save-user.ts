@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { readStamp } from '@/hotspot/comment/stamp';
 import type { SaveResult } from '@/hotspot/users/save-user';
+import { ExplainedError } from '@/ui/feedback/error-text';
 import { showToast } from '@/ui/feedback/toast';
 import type { UserForm } from './user-form';
 
@@ -18,6 +19,7 @@ export function useSaveUser(form: UserForm): SaveUser {
     }
     const result = await save();
     if ('problem' in result) {
+      if (result.problem === 'ended') throw new ExplainedError(t('form.ended.text'));
       const field = result.problem === 'profile-missing' ? 'profile' : 'name';
       form.setError(field, { message: t(`problems.${result.problem}`) }, { shouldFocus: true });
       return false;

@@ -199,3 +199,50 @@ test('a masked password is never written back, and the form can delete its user'
   await seeNo('Edit user');
   expect(router.find(USERS, 'clerk')).toBeUndefined();
 });
+
+async function editUser(row, prepare) {
+  const site = await openRouter('users', {
+    site: 'empty',
+    prepare(simulator) {
+      prepare?.(simulator);
+      simulator.router.add(USERS, row);
+    },
+  });
+  await press(new RegExp(`^${row.name}`));
+  await screen.findByLabelText('Data limit');
+  return site;
+}
+
+test('an emptied password becomes the name, and a limit for one direction can be seen and changed', async () => {
+  const { router } = await editUser({ name: 'amina', password: 'secret', 'limit-bytes-out': '1048576' });
+  expect(screen.getByLabelText('Download limit').props.value).toBe('1 MB');
+  expect(screen.queryByLabelText('Upload limit')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Server' })).toBeNull();
+  await fill({ Password: '', 'Download limit': '2 MB' });
+  await press('Save');
+  await see('0s used of 2.0 MiB down');
+  expect(router.find(USERS, 'amina')).toMatchObject({ password: 'amina', 'limit-bytes-out': '2097152' });
+});
+
+test('an ended voucher shows no mark as its limit, and leads to Renew', async () => {
+  const comment = '2020-01-01 10:00:00 ended:10800s; vc:b1';
+  await editUser({ name: 'k7m3p2', profile: 'Day', comment, 'limit-uptime': '1s' }, withDayPlan);
+  expect(screen.queryByLabelText('Uptime limit')).toBeNull();
+  expect(screen.getByLabelText('Comment').props.value).toBe('vc:b1');
+  await screen.findByRole('button', { name: 'Add time' });
+  await press('Renew');
+  await see('This code has expired.');
+  await screen.findByRole('button', { name: 'Close' });
+});
+
+test('a batch takes the chosen server, and a password without the space after it', async () => {
+  const prepare = ({ router }) => router.add('/ip/hotspot', { name: 'hotspot2', interface: 'ether1' });
+  const { router } = await openRouter('user/new', { prepare });
+  await press('Batch');
+  await choose('Server', 'hotspot2');
+  await toggle('Separate password');
+  await fill({ Password: 'wifi ' });
+  await createTen();
+  await see('10 ok');
+  expect(router.rows(USERS, { server: 'hotspot2', password: 'wifi' })).toHaveLength(10);
+});

@@ -18,9 +18,9 @@ import {
 export const CODE_LENGTH = { least: 4, most: 12 };
 const LONGEST_TEXT = 255;
 
-function optionalText(longest: number, tidy = (text: string) => text.trim()): TextRule<string> {
+function optionalText(longest: number): TextRule<string> {
   return textRule((text) =>
-    text.length > longest ? new Invalid(t('invalid.tooLong', { longest })) : tidy(text),
+    text.length > longest ? new Invalid(t('invalid.tooLong', { longest })) : text.trim(),
   );
 }
 
@@ -28,10 +28,18 @@ const shared = type({
   profile: requiredText(LONGEST_TEXT),
   timeLimit: durationText,
   dataLimit: sizeText,
-  password: optionalText(LONGEST_TEXT, (text) => text),
+  server: 'string',
+  // A space at either end cannot be seen on a card.
+  password: optionalText(LONGEST_TEXT),
 });
 
-const single = shared.merge({ mode: "'single'", name: requiredText(LONGEST_TEXT), note: optionalText(4096) });
+const single = shared.merge({
+  mode: "'single'",
+  name: requiredText(LONGEST_TEXT),
+  note: optionalText(4096),
+  downloadLimit: sizeText,
+  uploadLimit: sizeText,
+});
 
 const batch = shared.merge({
   mode: "'batch'",
@@ -67,6 +75,9 @@ const EMPTY: FormText = {
   profile: '',
   timeLimit: '',
   dataLimit: '',
+  downloadLimit: '',
+  uploadLimit: '',
+  server: '',
   note: '',
   count: '10',
   batchCount: '1',
@@ -96,6 +107,7 @@ export function orderOf(values: BatchValues): BatchOrder {
     profile,
     timeLimit,
     dataLimit,
+    ...(values.server && { server: values.server }),
     seller,
     count,
     batchCount,

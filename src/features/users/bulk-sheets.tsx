@@ -13,6 +13,7 @@ import type { BulkActions, BulkReport } from './use-bulk-actions';
 const TONES = {
   failed: 'danger',
   unknown: 'warning',
+  mayBeOnline: 'warning',
   pending: 'neutral',
   skipped: 'neutral',
   gone: 'neutral',
@@ -29,11 +30,12 @@ function ReportSheet({ bulk, report }: { bulk: BulkActions; report: BulkReport }
   const { t } = useTranslation(['users', 'common']);
   const results = report.targets.map((user, index) => {
     const outcome = report.outcomes[index] ?? { state: 'pending' };
-    return { user, state: outcome.state, error: outcome.state === 'failed' ? outcome.error : undefined };
+    const state = 'mayBeOnline' in outcome ? ('mayBeOnline' as const) : outcome.state;
+    return { user, state, error: outcome.state === 'failed' ? outcome.error : undefined };
   });
   const groups = [...groupBy(results, ({ state, error }) => state + error?.message).values()];
   const left = results
-    .filter(({ state }) => ['failed', 'unknown', 'pending'].includes(state))
+    .filter(({ state }) => ['failed', 'unknown', 'mayBeOnline', 'pending'].includes(state))
     .map(({ user }) => user);
   const verb = report.change.kind === 'change' ? 'change' : 'delete';
   return (

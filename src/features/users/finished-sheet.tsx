@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
-import { isSpent } from '@/hotspot/users/finished-vouchers';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { isSpent, findOwnAccounts } from '@/hotspot/users/finished-vouchers';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import { groupBy } from '@/lib/group-by';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/feedback/notice';
+import { Notice, ErrorNotice } from '@/ui/feedback/notice';
+import { Loading } from '@/ui/feedback/states';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { UserNames } from '../expiry/user-names';
@@ -22,7 +24,14 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
   const { t } = useTranslation(['users', 'common']);
   const router = useConnection().router.name;
 
-  const finished = entries.filter(({ voucher, status }) => voucher && status && isSpent(status));
+  const spent = entries.filter(({ voucher, status }) => voucher && status && isSpent(status));
+  const loose = spent.filter(({ batchKey }) => batchKey === undefined).map(({ user }) => user);
+  const accounts = useRouterQuery({
+    key: ['own-accounts', loose.map(({ id }) => id).join()],
+    read: (run) => findOwnAccounts(run, loose),
+  });
+  const kept = loose.filter(({ id }) => accounts.data?.has(id));
+  const finished = accounts.data ? spent.filter(({ user }) => !accounts.data.has(user.id)) : [];
   const count = finished.length;
   const remove = (): void => {
     onClose();
@@ -39,7 +48,13 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
         count > 0 && <Button grow kind="danger" label={t('finished.confirm', { count })} onPress={remove} />
       }
     >
-      <Text>{count > 0 ? t('finished.text', { router }) : t('finished.none')}</Text>
+      {accounts.data ? (
+        <Text>{count > 0 ? t('finished.text', { router }) : t('finished.none')}</Text>
+      ) : accounts.error ? (
+        <ErrorNotice error={accounts.error} />
+      ) : (
+        <Loading />
+      )}
       {[...groupBy(finished, ({ status }) => status?.finishedBy ?? 'validity')].map(([reason, group]) => (
         <Notice
           key={reason}
@@ -50,6 +65,11 @@ export function FinishedSheet({ entries, bulk, onClose }: Props): ReactNode {
           <UserNames users={group.map(({ user }) => user)} />
         </Notice>
       ))}
+      {kept.length > 0 && (
+        <Notice icon="account-key-outline" title={t('finished.kept', { amount: kept.length })}>
+          <UserNames users={kept} />
+        </Notice>
+      )}
     </Sheet>
   );
 }

@@ -44,7 +44,10 @@ export function SelectionBar({
     what: 'enable' | 'disable' | 'move',
     warning?: string,
   ): Promise<void> {
-    const text = t('change.text', { names: nameList(chosen), router: router.name });
+    const text = t(what === 'disable' ? 'change.disable.text' : 'change.text', {
+      names: nameList(chosen),
+      router: router.name,
+    });
     const agreed = await confirm({
       title: t(`change.${what}.title`, { count, profile: fields.profile }),
       text: warning ? `${warning}\n\n${text}` : text,

@@ -53,8 +53,11 @@ export function useBulkActions(onFinished?: () => void): BulkActions {
     const result = await track(t(`bulk.${verb}.working`), targets.length, (options) =>
       apply(change, targets, options),
     );
-    const { outcomes } = result;
-    if (outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))) {
+    const { outcomes, stoppedBy } = result;
+    if (
+      !stoppedBy &&
+      outcomes.every(({ state }) => state === 'done' || (state === 'gone' && verb === 'delete'))
+    ) {
       showToast(t(`bulk.${verb}.done`, { count: targets.length }));
       onFinished?.();
     } else {

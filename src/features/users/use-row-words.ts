@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { isDeletedProfile, type ListedUser } from '@/hotspot/users/user-list';
-import { EXPIRED_MARK } from '@/hotspot/voucher/ending';
+import { ownTimeLimit } from '@/hotspot/voucher/ending';
 import { remembered } from '@/lib/remembered';
 import { useFormat } from '@/ui/format/use-format';
 
@@ -14,20 +14,30 @@ export function useRowWords(): (entry: ListedUser) => RowWords {
   const format = useFormat();
   return useMemo(() => {
     // Most vouchers agree in these figures.
-    const usageWords = remembered(([timeUsed, timeLimit, dataLimit]: [number, number, number]) => {
-      const used = format.duration(timeUsed);
-      const limit = [
-        timeLimit > EXPIRED_MARK && format.duration(timeLimit),
-        dataLimit > 0 && format.bytes(dataLimit),
-      ]
-        .filter(Boolean)
-        .join(', ');
-      return { used, limit, usage: t(limit ? 'usedOfLimit' : 'used', { used, limit }) };
-    });
+    const usageWords = remembered(
+      ([timeUsed = 0, timeLimit, dataLimit, downloadLimit, uploadLimit]: (number | undefined)[]) => {
+        const used = format.duration(timeUsed);
+        const limit = [
+          timeLimit && format.duration(timeLimit),
+          dataLimit && format.bytes(dataLimit),
+          downloadLimit && t('downloadLimit', { amount: format.bytes(downloadLimit) }),
+          uploadLimit && t('uploadLimit', { amount: format.bytes(uploadLimit) }),
+        ]
+          .filter(Boolean)
+          .join(', ');
+        return { used, limit, usage: t(limit ? 'usedOfLimit' : 'used', { used, limit }) };
+      },
+    );
     return ({ user, status }) => {
       const until = status?.expiresAt && t('until', { time: format.wallTime(status.expiresAt) });
       return {
-        ...usageWords([status?.timeUsed ?? user.uptime, user.timeLimit, user.dataLimit]),
+        ...usageWords([
+          status?.timeUsed ?? user.uptime,
+          ownTimeLimit(user),
+          user.dataLimit,
+          user.downloadLimit,
+          user.uploadLimit,
+        ]),
         profile: isDeletedProfile(user.profile) ? t('deletedProfile') : user.profile,
         comment: until ? [until, splitComment(user.comment).note].filter(Boolean).join(' · ') : user.comment,
         binLabel: t('deleteOne', { name: user.name }),

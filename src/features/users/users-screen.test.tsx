@@ -178,3 +178,34 @@ test('an account that may not write is offered no Add and no Delete', async () =
   await waitFor(() => expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled());
   expect(screen.queryByRole('button', { name: 'Delete staff' })).toBeNull();
 });
+
+test('ticked users that the search then hides are not deleted', async () => {
+  const { router } = await openUsers();
+  await fill({ Search: 'B77' });
+  await listed(['B771204']);
+  await press('Select');
+  await press('Select all');
+  await see('1 selected');
+  await fill({ Search: 'staff' });
+  await see('0 selected');
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  await fill({ Search: '' });
+  await listed([...VOUCHERS, 'staff']);
+  await press('Select all');
+  await fill({ Search: 'staff' });
+  await see('1 selected');
+  await press('Delete');
+  await see('Delete 1 user?');
+  await press('Delete');
+  await see('Nothing matches');
+  expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'staff' }]);
+});
+
+test('a lapsed user with a password of their own is not offered for removal', async () => {
+  const lapsed = { name: 'amina', password: 'her-own', comment: '2020-01-01 10:00:00', 'limit-uptime': '1s' };
+  await openUsers({ prepare: ({ router }) => router.add(USERS, lapsed) });
+  await press('More actions');
+  await press('Remove expired vouchers');
+  await see('Kept, as they may have a password of their own: 1');
+  await screen.findByRole('button', { name: 'Remove 1 voucher' });
+});

@@ -7,6 +7,7 @@ import { useAccess } from '@/connection/use-access';
 import { useListing } from '@/connection/use-listed-users';
 import { useRefreshAll } from '@/connection/use-router-query';
 import { useUsers } from '@/connection/use-users';
+import { filterUsers, NO_FILTER } from '@/hotspot/users/user-list';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
@@ -42,10 +43,13 @@ export function UsersScreen(): ReactNode {
     remove: (user) =>
       void confirmDelete([user]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [user])),
   });
-  const chosen = useMemo(
-    () => selection.chosen && query.data?.filter(({ id, name }) => selection.chosen?.get(id) === name),
-    [selection.chosen, query.data],
-  );
+  const [filter, setFilter] = useState(NO_FILTER);
+  // A ticked user that the filter hides is not acted on.
+  const chosen = useMemo(() => {
+    if (!selection.chosen || !listing) return undefined;
+    const ticked = listing.entries.filter(({ user }) => selection.chosen?.get(user.id) === user.name);
+    return filterUsers(ticked, filter).map(({ user }) => user);
+  }, [selection.chosen, listing, filter]);
   const refresh = useRefreshAll();
 
   const browsing = {
@@ -99,6 +103,7 @@ export function UsersScreen(): ReactNode {
     >
       <UserList
         {...{ listing, selection, actions }}
+        onFilter={setFilter}
         error={query.error}
         refetch={query.refetch}
         onRefresh={refresh}

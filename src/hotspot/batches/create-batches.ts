@@ -16,6 +16,7 @@ export interface BatchOrder extends Pick<
   Batch,
   'profile' | 'timeLimit' | 'dataLimit' | 'seller' | 'shape' | 'counterSale'
 > {
+  server?: Batch['server'];
   /** Codes in each batch. */
   count: number;
   batchCount: number;
@@ -51,6 +52,7 @@ export async function createBatches(
     ...terms,
     countsSales: countsSales(termsOf(plan)),
     counterSale,
+    ...(order.server && { server: order.server }),
     id: unusedId(usedIds),
     // Keeps the batches of one run in order.
     createdAt: now + index,

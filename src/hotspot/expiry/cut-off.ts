@@ -1,5 +1,4 @@
 import type { Run } from '@/routeros/command';
-import { sessions } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { removeUsers, setUsers, type ChangeOutcome } from '../users/change-users';
@@ -16,19 +15,12 @@ export async function cutOff(
   if (due.length === 0) return;
   // Someone may be renewed while the others are worked through.
   const options = { onlyIf: () => Promise.resolve((user: HotspotUser) => isPastDue(user, now)) };
-  const endSessions = async (
-    group: HotspotUser[],
-    { outcomes, stoppedBy }: BulkResult<ChangeOutcome>,
-  ): Promise<void> => {
+  const demandAll = ({ outcomes, stoppedBy }: BulkResult<ChangeOutcome>): void => {
     if (stoppedBy) throw stoppedBy;
-    const ended = new Set(
-      group.filter((_, index) => outcomes[index]?.state === 'done').map(({ name }) => name),
-    );
-    for (const { id, user } of await sessions.list(run)) if (ended.has(user)) await sessions.remove(run, id);
     for (const outcome of outcomes) if (outcome.state === 'failed') throw outcome.error;
   };
   const kept = due.filter(({ profile }) => !removing.has(profile));
-  await endSessions(kept, await setUsers(run, kept, { timeLimit: EXPIRED_MARK }, options));
+  demandAll(await setUsers(run, kept, { timeLimit: EXPIRED_MARK }, options));
   const removed = due.filter(({ profile }) => removing.has(profile));
-  await endSessions(removed, await removeUsers(run, removed, options));
+  demandAll(await removeUsers(run, removed, options));
 }

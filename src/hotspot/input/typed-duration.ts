@@ -1,14 +1,19 @@
 import { DAY, durationParts, HOUR, MINUTE, readDuration, WEEK } from '@/routeros/values/duration';
 import { plainText, readDecimal, type InputProblem } from './typed-text';
 
-const LONGEST = 3650 * DAY;
+/** A router counts days, so these are the same whenever they begin. */
+const MONTH = 30 * DAY;
+const YEAR = 365 * DAY;
+const LONGEST = 10 * YEAR;
 
-type Unit = 'w' | 'd' | 'h' | 'm' | 's';
+type Unit = 'y' | 'mo' | 'w' | 'd' | 'h' | 'm' | 's';
 
 /** A language's own words for each unit, with spaces between. `j` is a day in French and an hour in Indonesian. */
 export type UnitWords = Partial<Record<Unit, string>>;
 
 const UNITS: [Unit, RegExp, number][] = [
+  ['y', /^(y|yrs?|years?)$/, YEAR],
+  ['mo', /^(mos?|mths?|months?)$/, MONTH],
   ['w', /^(w|wks?|weeks?)$/, WEEK],
   ['d', /^(d|days?)$/, DAY],
   ['h', /^(h|hrs?|hours?)$/, HOUR],
@@ -18,10 +23,16 @@ const UNITS: [Unit, RegExp, number][] = [
 
 const PART = /(\d{1,12}(?:[.,]\d{1,6})?) ?(\p{L}+) ?/gu;
 
-/** Seconds from `90m`, `1h 30m`, `1.5 hours` or `01:30:00`. Empty is 0, which means no limit. */
+/** Seconds from `90m`, `1h 30m`, `1.5 hours`, `1 month` or `01:30:00`. Empty is 0, which means no limit. */
 export function readTypedDuration(text: string, words: UnitWords = {}): number | InputProblem {
+  if (isMonthOrMinute(text)) return 'ambiguous';
   const seconds = readSeconds(plainText(text).replace(/\s+/g, ' '), words);
   return typeof seconds === 'number' && seconds > LONGEST ? 'too-large' : seconds;
+}
+
+/** A capital M is a month to many people. Only hours or seconds beside it say otherwise. */
+export function isMonthOrMinute(text: string): boolean {
+  return /\p{Nd}\s*M(?!\p{L})/u.test(text.normalize('NFKC')) && !/\d\s*[hs]/.test(plainText(text));
 }
 
 function readSeconds(text: string, words: UnitWords): number | InputProblem {

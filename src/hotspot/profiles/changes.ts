@@ -5,7 +5,10 @@ import { NO_TERMS, termsOf, type PlanTerms } from '../plan';
 import { readRateLimit, writeRateLimit, type Speed } from './speed';
 
 /** Everything that the operator can set on a profile. */
-export interface ProfileDraft extends Pick<Profile, 'name' | 'sharedUsers' | 'sessionTimeout'> {
+export interface ProfileDraft
+  extends
+    Pick<Profile, 'name' | 'sharedUsers' | 'sessionTimeout'>,
+    Partial<Pick<Profile, 'addressPool' | 'parentQueue'>> {
   speed: Speed;
   terms: Omit<PlanTerms, 'otherFields'>;
 }

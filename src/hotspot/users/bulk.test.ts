@@ -78,11 +78,11 @@ describe.each(SERVERS)('over %s', (_, options) => {
   });
 });
 
-test('200 removals take three requests', async () => {
+test('200 removals take five requests, two of them to look for sessions and cookies', async () => {
   const { run, router, targets, names } = await setUp(201);
   await removeUsers(run, targets.slice(1));
   expect(names()).toEqual(['u0']);
-  expect(router.journal.requests).toHaveLength(3);
+  expect(router.journal.requests).toHaveLength(5);
 });
 
 test('each refused user gets the reason', async () => {

@@ -5,21 +5,27 @@ import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
 import { waitingSaleRecorder } from '../scripts/waiting-logins';
 import { findUsers, MOST_PER_QUERY } from './find-users';
+import { shutsOut, logOut } from './log-out';
 import { isRefusal, untilStopped, type BulkOptions, type BulkResult, type Unsettled } from './outcome';
 
 /** A user as a list showed it. After a reboot or a restore its id may be another's, so the name must match too. */
 export type UserRef = Pick<HotspotUser, 'id' | 'name'>;
 
-/** `user` is the row as it is now, absent once removed. `gone` had vanished before we reached it. */
-export type ChangeOutcome = { state: 'done' | 'skipped'; user?: HotspotUser } | { state: 'gone' } | Unsettled;
+/**
+ * `user` is the row as it is now, absent once removed. `gone` had vanished before we reached it.
+ * `mayBeOnline` was shut out, but its sessions could not be ended. The same call again ends them.
+ */
+export type ChangeOutcome =
+  { state: 'done' | 'skipped' | 'gone'; user?: HotspotUser; mayBeOnline?: true } | Unsettled;
 
 export interface ChangeOptions extends BulkOptions {
   /** Asked just before each group is read afresh and changed. Users that fail its test are `skipped`. */
-  onlyIf?: () => Promise<(user: HotspotUser) => boolean>;
+  onlyIf?: (group: readonly UserRef[]) => Promise<(user: HotspotUser) => boolean>;
 }
 
 export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled' | 'timeLimit'>>;
 
+/** Here and in `setUsers`, users that can no longer log in are logged out too. */
 export function removeUsers(
   run: Run,
   targets: readonly UserRef[],
@@ -58,11 +64,29 @@ class Changer {
     return untilStopped(this.outcomes, async () => {
       for (const group of chunksOf(jobs, MOST_PER_QUERY)) {
         if (this.options.signal?.aborted) return;
-        const due = await this.check(group);
-        await this.changeGroup(this.fields ? due : await this.keepSales(due));
+        await this.changeAndLogOut(group);
         if (!this.options.signal?.aborted) this.report(group);
       }
     });
+  }
+
+  private async changeAndLogOut(group: Job[]): Promise<void> {
+    const { fields, outcomes } = this;
+    const shutOut = (): Job[] =>
+      !fields || shutsOut(fields)
+        ? group.filter(({ index }) => ['done', 'gone'].includes(outcomes[index]?.state ?? ''))
+        : [];
+    try {
+      const due = await this.check(group);
+      await this.changeGroup(fields ? due : await this.keepSales(due));
+      await logOut(
+        this.run,
+        shutOut().map(({ name }) => name),
+      );
+    } catch (error) {
+      for (const { index } of shutOut()) Object.assign(outcomes[index] ?? {}, { mayBeOnline: true });
+      throw error;
+    }
   }
 
   /** Leaves out a user whose waiting sale the router will not take, since it would go with the user. */
@@ -126,7 +150,7 @@ class Changer {
   /** Reads the users afresh, settles those that need no request, and returns the rest. */
   private async check(jobs: Job[]): Promise<Checked[]> {
     const { fields, outcomes } = this;
-    const qualifies = await this.options.onlyIf?.();
+    const qualifies = await this.options.onlyIf?.(jobs);
     const ids = jobs.map(({ id }) => id);
     const found = new Map((await findUsers(this.run, users, 'id', ids)).map((user) => [user.id, user]));
     const moved = await this.findMoved(jobs.filter(({ id, name }) => found.get(id)?.name !== name));

@@ -34,3 +34,12 @@ export async function untilStopped<Outcome>(
     throw error;
   }
 }
+
+/** For work on a single user: throws whatever kept it from being done. */
+export function demandDone({
+  outcomes: [outcome],
+  stoppedBy,
+}: BulkResult<{ state: 'done' | 'skipped' | 'gone' } | Unsettled>): void {
+  if (outcome?.state === 'failed') throw outcome.error;
+  if (stoppedBy || outcome?.state !== 'done') throw stoppedBy ?? new RouterError({ kind: 'not-found' });
+}

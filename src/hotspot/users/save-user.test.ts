@@ -48,6 +48,13 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(row().comment).toBe(expected);
   });
 
+  test('a voucher that was ended while its form was open takes no new time limit', async () => {
+    const { run, router, opened } = await setUp();
+    router.set(USERS, opened.id, { 'limit-uptime': '1s' });
+    expect(await editUser(run, opened, { timeLimit: 18_000 })).toEqual({ problem: 'ended' });
+    expect(router.journal.writes).toEqual([]);
+  });
+
   test('an id that has changed hands is not edited', async () => {
     const { run, router, opened } = await setUp();
     router.set(USERS, opened.id, { name: 'stranger' });

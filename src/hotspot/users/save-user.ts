@@ -4,17 +4,21 @@ import { profiles } from '@/routeros/menus/profiles';
 import { userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
 import { splitComment } from '../comment/stamp';
 import { recordWaitingSale } from '../scripts/waiting-logins';
+import { isEnded } from '../voucher/ending';
 import { addUsers } from './add-users';
 import { findUsers, reservedNames } from './find-users';
 import { setKeepingNote } from './foreign-bytes';
 import type { NewUser } from './new-user';
 
 export type SaveResult =
-  { user: HotspotUser } | { problem: 'name-taken' | 'name-reserved' | 'profile-missing' };
+  { user: HotspotUser } | { problem: 'name-taken' | 'name-reserved' | 'profile-missing' | 'ended' };
 
 /** What the form edits. `note` is the comment without its stamp. */
 export type UserEdits = Partial<
-  Pick<UserDetail, 'name' | 'password' | 'profile' | 'timeLimit' | 'dataLimit'>
+  Pick<
+    UserDetail,
+    'name' | 'password' | 'profile' | 'server' | 'timeLimit' | 'dataLimit' | 'downloadLimit' | 'uploadLimit'
+  >
 > & {
   note?: string;
 };
@@ -60,6 +64,9 @@ export async function editUser(
   // A login that waits for its stamp is known by the name and the comment, so it gets the stamp now.
   const owed = renames || note !== undefined ? await recordWaitingSale(run, await read()) : undefined;
   const current = await read();
+  // A new limit would let it in again, until the monitor's next run.
+  if (edits.timeLimit !== undefined && edits.timeLimit !== current.timeLimit && isEnded(current))
+    return { problem: 'ended' };
   const old = splitComment(current.comment);
   const parts = [old.stamp || owed, note ?? old.note];
   const comment = note === undefined && !owed ? undefined : parts.filter(Boolean).join(' ');

@@ -1,5 +1,5 @@
 import type { HotspotUser } from '@/routeros/menus/users';
-import { hasVoucherComment, batchOrigin, batchComment } from '../comment/origin';
+import { hasVoucherComment, batchOrigin, batchComment, beforeRenewals } from '../comment/origin';
 import type { DeviceRecords } from './evidence';
 import { confirmedCode } from './issued';
 
@@ -7,7 +7,9 @@ type Named = Pick<HotspotUser, 'name' | 'comment'>;
 type Records = Pick<DeviceRecords, 'issued' | 'sales'>;
 
 export function isVoucher({ name, comment }: Named, { issued }: Records): boolean {
-  return confirmedCode(name, issued) !== undefined || hasVoucherComment(comment);
+  if (confirmedCode(name, issued) || batchOrigin(comment)) return true;
+  // Outside its batches, Mikhmon puts `up-` in front of the note of a user with a name and a password.
+  return hasVoucherComment(comment) && !/^([XN] )?up-/.test(beforeRenewals(comment));
 }
 
 /** The batch that a comment names, or else the one in which this device made that name. */

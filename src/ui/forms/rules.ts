@@ -1,6 +1,6 @@
 import { type, type Out, type Type } from 'arktype';
 import { t } from 'i18next';
-import { readTypedDuration } from '@/hotspot/input/typed-duration';
+import { isMonthOrMinute, readTypedDuration } from '@/hotspot/input/typed-duration';
 import { readTypedMoney } from '@/hotspot/input/typed-money';
 import { readTypedSize } from '@/hotspot/input/typed-size';
 import { readTypedInteger, type InputProblem } from '@/hotspot/input/typed-text';
@@ -42,14 +42,17 @@ function amountRule(
   return textRule((text) => {
     const value = read(text);
     if (typeof value === 'number') return value;
+    if (kind === 'duration' && isMonthOrMinute(text)) return new Invalid(t('invalid.monthOrMinute'));
     return new Invalid(`${t(`invalid.${value}`)} ${t(`invalid.example.${kind}`)}`);
   });
 }
 
-/** Each of these reads an empty field as 0. */
-export const durationText = amountRule('duration', (text) =>
-  readTypedDuration(text, t('unitWords', { returnObjects: true })),
-);
+export function readDurationText(text: string): number | InputProblem {
+  return readTypedDuration(text, t('unitWords', { returnObjects: true }));
+}
+
+/** Each of these reads an empty field as 0. A duration's field is a `DurationField`. */
+export const durationText = amountRule('duration', readDurationText);
 export const sizeText = amountRule('size', readTypedSize);
 
 export function moneyText(currencyDecimals: number): TextRule<number> {

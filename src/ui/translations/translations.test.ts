@@ -74,6 +74,14 @@ test.each([
   ['tr', '2 DAKİKA', 120],
   ['ar', '٣ ساعات', 3 * 3600],
   ['ar', '1d 2h', 26 * 3600],
+  ['en', '1 year 2 months', 425 * 86_400],
+  ['id', '1 tahun 2 bln', 425 * 86_400],
+  ['es', '1 año 2 meses', 425 * 86_400],
+  ['fr', '1 an 2 mois', 425 * 86_400],
+  ['pt', '1 ano 2 meses', 425 * 86_400],
+  ['fil', '1 taon 2 buwan', 425 * 86_400],
+  ['tr', '1 YIL 2 ay', 425 * 86_400],
+  ['ar', '١ سنة ٢ أشهر', 425 * 86_400],
 ])('in %s, the duration %s is %s', (lng, typed, seconds) =>
   expect(readTypedDuration(typed, i18next.t('unitWords', { lng, returnObjects: true }))).toBe(seconds),
 );
