@@ -38,13 +38,14 @@ export function useDeviceRecords(): DeviceRecords & { whole: boolean } {
 }
 
 /** Brings in the router's newest sales. Null on a router that has none to give. */
-export function useNewSales(enabled = true): UseQueryResult<SyncOutcome | null> {
+export function useNewSales(enabled = true, pollSeconds?: number): UseQueryResult<SyncOutcome | null> {
   const target = useRouterTarget();
   const wholeReadLimit = useConnection().isDemo ? undefined : WHOLE_READ_LIMIT;
   return useRouterQuery({
     key: ['sales', 'newest'],
     read: async (run) => (await copySales({ ...target, run }, { wholeReadLimit })).outcome ?? null,
     enabled,
+    pollSeconds,
   });
 }
 
@@ -71,7 +72,8 @@ export function useEvidence({ catchUp = true } = {}): Evidence | undefined {
   };
   const { data: rows, isPending } = useRouterQuery(waitingRead);
   const waiting = rows?.size ? rows : NONE_WAITING;
-  useNewSales(enabled && !isPending);
+  // A sale is the only sign of a session that began and ended unseen. A poll that finds none changes nothing.
+  useNewSales(enabled && !isPending, FRESH_SECONDS);
 
   return useMemo(() => {
     const board = boardStatus === 'pending' ? undefined : queries.getQueryState<Resource>(RESOURCE.key);

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { findUsers, MOST_PER_QUERY } from '@/hotspot/users/find-users';
 import { readAllUsers } from '@/hotspot/users/read-users';
 import type { Evidence } from '@/hotspot/voucher/evidence';
@@ -12,6 +12,9 @@ import { concernsUsers, newsOf, type Outcome } from './news';
 import { PlanNames } from './plan-names';
 
 export const USERS_KEY = ['users'];
+
+/** What to read again after a write that may have changed anything. The table has followed it already. */
+export const ALL_BUT_USERS: QueryFilters = { predicate: ({ queryKey }) => queryKey[0] !== USERS_KEY[0] };
 
 const NOBODY: ReadonlySet<string> = new Set();
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { useRouterTarget } from '@/connection/use-router-target';
+import { ALL_BUT_USERS } from '@/connection/user-table';
 import { repairExpiry, type RepairOutcome } from '@/hotspot/expiry/repair';
 import type { Repair } from '@/hotspot/expiry/repair-plan';
 import { CancelOr } from '@/ui/controls/cancel-or';
@@ -52,7 +53,7 @@ export function RepairSheet({ repair, onClose }: { repair: Repair; onClose: () =
   const [outcome, setOutcome] = useState<RepairOutcome>();
   const action = useAction(async () => {
     setOutcome(undefined);
-    const result = await repairExpiry(target, repair).finally(() => queries.invalidateQueries());
+    const result = await repairExpiry(target, repair).finally(() => queries.invalidateQueries(ALL_BUT_USERS));
     if (result.kind !== 'repaired') return setOutcome(result);
     showToast(t('repair.done'));
     onClose();

@@ -5,6 +5,7 @@ import { useConnection } from '@/connection/connection';
 import { useProfiles } from '@/connection/router-data';
 import { useAccess } from '@/connection/use-access';
 import { useRouterTarget } from '@/connection/use-router-target';
+import { ALL_BUT_USERS } from '@/connection/user-table';
 import { restoreCopy } from '@/hotspot/expiry/script-copies';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import { scriptCopies, type ScriptCopy } from '@/storage/tables/expiry';
@@ -29,7 +30,7 @@ function CopySheet({ copy, onClose }: { copy: ScriptCopy; onClose: () => void })
   const newer = profile && scriptOwner(profile) === 'newer';
   const names = { name: copy.profileName, router: useConnection().router.name };
   const restore = useAction(async () => {
-    await restoreCopy(target, copy).finally(() => void queries.invalidateQueries());
+    await restoreCopy(target, copy).finally(() => void queries.invalidateQueries(ALL_BUT_USERS));
     showToast(t('copies.restored'));
     onClose();
   });

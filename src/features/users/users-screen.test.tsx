@@ -1,9 +1,11 @@
 import { fireEvent } from '@testing-library/react-native';
-import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
-import { USERS } from '@simulator/core/paths';
+import { PROFILES, USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
-import { choose, fill, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { choose, fill, openRouter, openTab, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { addVoucher, DAY_PLAN } from '@test/support/plans';
 import { swipe } from '@test/support/swipe';
+import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
 
 const VOUCHERS = ['B482913', 'B771204', 'B305518'];
 
@@ -209,3 +211,31 @@ test('a lapsed user with a password of their own is not offered for removal', as
   await see('Kept, as they may have a password of their own: 1');
   await screen.findByRole('button', { name: 'Remove 1 voucher' });
 });
+
+test.each(['http', 'api'])(
+  'over %s, a card that logs in and out unseen is in use, and not taken for one without an expiry',
+  async (via) => {
+    const { router, simulator } = await openRouter('users', {
+      via,
+      site: 'empty',
+      prepare(site) {
+        site.router.add(PROFILES, { name: 'Day', 'on-login': onLoginScript(DAY_PLAN) });
+        addVoucher(site.router, 'k7m3p2');
+      },
+    });
+    await waitFor(() => expect(screen.getAllByText('Unused')).toHaveLength(2));
+    await openTab('More');
+    router.customers.login('k7m3p2');
+    router.customers.logout('k7m3p2');
+    let answer;
+    const until = new Promise((resolve) => (answer = resolve));
+    const match = ({ menu, query }) => menu === USERS && query?.includes('name=k7m3p2');
+    simulator.faults.add({ kind: 'late-reply', until, match });
+    await openTab('Users');
+    await see('In use');
+    expect(screen.queryByText('Used, no expiry')).toBeNull();
+    answer();
+    await see(/^Until /);
+    expect(tableReads(router)).toHaveLength(1);
+  },
+);

@@ -69,7 +69,7 @@ export async function lists({ page, openSite, stop }) {
   await press(page, 'Close');
   await press(page, 'Stop selecting');
   await pressFirst(page, /Until/);
-  await stop('user-edit', 'Used uptime');
+  await stop('user-edit', 'Its validity has ended');
   await press(page, 'Back');
 
   await openTab(page, 'Active');

@@ -9,6 +9,8 @@ export async function plansAndTakings({ page, openSite, stop }) {
   await stop('profiles', 'Family-Month');
   await pressFirst(page, /^1-Day/);
   await stop('profile-edit', 'Sell it as a plan');
+  await fill(page, { Validity: '1M' });
+  await stop('profile-month-or-minute', /^Months or minutes/);
   await fill(page, { Validity: '2d' });
   await press(page, 'Save');
   await stop('profile-consent', 'Replace and save');
