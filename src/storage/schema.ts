@@ -3,6 +3,7 @@ import { batches } from './tables/batches';
 import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
+import { planLimits } from './tables/plan-limits';
 import { printChoices } from './tables/print-choices';
 import { routerChanges } from './tables/router-changes';
 import { routers } from './tables/routers';
@@ -33,6 +34,7 @@ export const tables: readonly Table<unknown>[] = [
   batches,
   latestChanges,
   changePages,
+  planLimits,
 ];
 
 export function tableNamed(name: string): Table<unknown> | undefined {

@@ -1,6 +1,9 @@
+import { lastFailedLogin } from '@/hotspot/check/log-lines';
 import { lookUp } from '@/hotspot/check/lookup';
 import { readTypedCode } from '@/hotspot/check/typed-code';
 import { verdictOf } from '@/hotspot/check/verdict';
+import { readWhereabouts } from '@/hotspot/check/whereabouts';
+import { log } from '@/routeros/menus/log';
 import { evidenceOn } from './evidence';
 import { routerWithPlan } from './plans';
 import { batchOf } from './sample-records';
@@ -24,7 +27,13 @@ export async function counter(protocol, options = {}) {
     shown: async () => (await find()).readings[0].user,
     async verdict(text = CODE) {
       const { readings, device } = await find(text);
-      return verdictOf(readings[0], await evidenceOn(run), device?.macAddress);
+      const failure = lastFailedLogin(readings[0].user.name, await log.list(run));
+      const whereabouts = await readWhereabouts(run, device?.macAddress, failure?.address);
+      return verdictOf(readings[0], await evidenceOn(run), {
+        device: device?.macAddress,
+        failure,
+        ...whereabouts,
+      });
     },
   };
 }

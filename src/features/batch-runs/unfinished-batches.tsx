@@ -33,7 +33,7 @@ export function UnfinishedBatches(): ReactNode {
         onClose={runner.forget}
         footer={<ShareButtons batchIds={runner.batchIds} />}
       >
-        <BatchSummary batchIds={runner.batchIds} runner={runner} />
+        <BatchSummary resumed batchIds={runner.batchIds} runner={runner} />
       </Sheet>
     );
   }

@@ -123,3 +123,14 @@ test('They were deleted stops the question and leaves the router alone', async (
   await seeNo(/missing from the router/);
   expect(codesOn(router)).toEqual([]);
 });
+
+test('a card that logged in and out since the list was read is in use when its batch opens', async () => {
+  const { router } = await openBatches();
+  await see('3 unused · 1 in use · 0 expired');
+  router.customers.login('card02');
+  router.customers.use('card02', { time: '5m' });
+  router.customers.logout('card02');
+  await press(ROW);
+  await see('Reprint 2 unused');
+  await seeNo('Set aside');
+});

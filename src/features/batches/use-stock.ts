@@ -4,8 +4,11 @@ import { useProfiles, useSessions } from '@/connection/router-data';
 import { useDeviceRecords } from '@/connection/use-evidence';
 import { useListing } from '@/connection/use-listed-users';
 import { useRouterBatches } from '@/connection/use-router-batches';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { useSalesCopy } from '@/connection/use-sales';
 import { useUsers } from '@/connection/use-users';
+import { followPlans } from '@/hotspot/batches/follow-plans';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { takeStock, type Stock } from '@/hotspot/stock/stock';
 import { useLatest } from '@/ui/hooks/use-latest';
@@ -20,6 +23,13 @@ export function useStock(): StockQuery {
   const listing = useListing(users.data);
   const records = useDeviceRecords();
   const made = useRouterBatches();
+  const target = useRouterTarget();
+  useRouterQuery({
+    key: ['follow-plans', profiles.data?.map(({ id, name }) => [id, name])],
+    read: (run) => followPlans({ ...target, run }, profiles.data ?? []).then(() => null),
+    freshSeconds: 300,
+    enabled: profiles.data !== undefined,
+  });
   const entries = listing?.whole && listing.hasStatuses ? listing.entries : undefined;
   const data = useLatest(
     useMemo(

@@ -4,6 +4,7 @@ import type { Reading } from '@/hotspot/check/lookup';
 import { startsValidity } from '@/hotspot/comment/stamp';
 import { validityOf } from '@/hotspot/scripts/script-owner';
 import type { VoucherStatus } from '@/hotspot/voucher/status';
+import { usableData } from '@/hotspot/voucher/usage';
 import type { Profile } from '@/routeros/menus/profiles';
 import { useFormat } from '@/ui/format/use-format';
 import { Grid } from '@/ui/layout';
@@ -20,12 +21,15 @@ interface Props {
 export function Allowance({ reading: { user, now }, status, plan }: Props): ReactNode {
   const { t } = useTranslation(['check', 'common']);
   const format = useFormat();
-  const { timeLeft, timeUsed, dataLeft, dataUsed, expiresAt } = status;
+  const { timeLeft, timeUsed, dataUsed, downloadLeft, uploadLeft, expiresAt } = status;
+  const dataLeft = usableData(status);
   const untilExpiry = expiresAt === undefined || now === undefined ? Infinity : Math.max(0, expiresAt - now);
   const validityToCome = plan && startsValidity(user.comment) ? validityOf(plan) : 0;
   const time = Math.min(timeLeft ?? Infinity, untilExpiry, validityToCome || Infinity);
   const timeText = time === Infinity ? t('common:noLimit') : format.duration(time);
-  const dataText = dataLeft === undefined ? t('common:noLimit') : format.bytes(dataLeft);
+  const bytes = (left: number | undefined): string =>
+    left === undefined ? t('common:noLimit') : format.bytes(left);
+  const dataText = bytes(dataLeft);
   return (
     <Tile style={{ flexGrow: 0 }}>
       <Grid cellWidth={120}>
@@ -42,6 +46,14 @@ export function Allowance({ reading: { user, now }, status, plan }: Props): Reac
           note={t('story.used', { amount: format.bytes(dataUsed) })}
         />
       </Grid>
+      {(downloadLeft ?? uploadLeft) !== undefined && (
+        <Facts
+          facts={[
+            [t('story.downloadLeft'), bytes(downloadLeft)],
+            [t('story.uploadLeft'), bytes(uploadLeft)],
+          ]}
+        />
+      )}
       {expiresAt !== undefined && <Facts facts={[[t('story.expiry'), format.wallTime(expiresAt)]]} />}
       {validityToCome > 0 && (
         <Facts

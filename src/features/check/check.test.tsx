@@ -1,4 +1,6 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
+import { addPlan } from '@simulator/sites/foreign-plans';
+import { shownToasts } from '@test/device/burnt';
 import {
   choose,
   fill,
@@ -15,6 +17,7 @@ import {
 } from '@test/support/app';
 import { kioskBatch, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { addVoucher, commentOf, routerWithPlan, salesOf } from '@test/support/plans';
+import { addCards } from '@test/support/selling';
 import { fireEvent } from '@testing-library/react-native';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
@@ -108,6 +111,88 @@ test("the new phone's MAC address leads to the tied code, and one tap frees it",
   await press('Free from device');
   await see(FINE);
   expect([login(router, NEW_PHONE), commentOf(router, CODE)]).toEqual([true, stamped]);
+});
+
+test('the message after a fix follows the new verdict', async () => {
+  const { router } = await open(expire, { terms: { lockToDevice: true } });
+  await check(CODE, 'This code has expired.');
+  await press('Free from device');
+  await waitFor(() => expect(shownToasts).toEqual(['Freed. This code has expired.']));
+  router.set(USERS, CODE, { 'mac-address': OLD_PHONE });
+  await submit('Renew', { 'Uptime limit': '3h' });
+  await waitFor(() => expect(shownToasts[1]).toBe('Renewed. This code is tied to another device.'));
+  await press('Free from device');
+  await waitFor(() => expect(shownToasts[2]).toBe('Freed. The customer can log in.'));
+});
+
+test('a wrong password in the log and a spent download limit are the verdict', async () => {
+  await open((router) => {
+    router.customers.login({ name: CODE, password: 'wrong' });
+    addVoucher(router, 'capped', { 'limit-bytes-out': '1048576', 'bytes-out': '1048897' });
+  });
+  await check(CODE, 'The last try had the wrong password.');
+  await check('capped', 'It has used all of its 1.0 MiB.');
+  await submit('Add data', { 'Data to add': '5 MB' });
+  await see(FINE);
+  await see('Download left');
+  await see('5.0 MiB');
+});
+
+describe("on Mikhmon's plan", () => {
+  const PLAN = { name: 'Day', mode: 'ntfc', price: 3000, validity: '1d', rateLimit: '1M/1M', lock: true };
+  function openUsedCard(cards) {
+    const prepare = ({ router }) => {
+      addPlan(router, PLAN, 'iso');
+      addCards(router, cards, { 'limit-uptime': '3h', 'limit-bytes-total': '1073741824' });
+      login(router, OLD_PHONE, 'card01');
+    };
+    return openRouter('check', { site: 'empty', prepare });
+  }
+
+  test("Renew gives the limits of the plan's cards, without a top-up", async () => {
+    const { router } = await openUsedCard(12);
+    await check('card01', 'This code is tied to another device.');
+    await submit('Add data', { 'Data to add': '1 GB' });
+    await see('2.0 GiB');
+    await press('Renew');
+    await screen.findByDisplayValue('3h');
+    await press('Renew');
+    await see('Yes, no login since');
+    expect(router.find(USERS, 'card01')).toMatchObject({
+      'limit-uptime': '3h',
+      'limit-bytes-total': '1073741824',
+    });
+  });
+
+  test('Renew asks where no card is left, and offers what the code had before a top-up', async () => {
+    const { router } = await openUsedCard(1);
+    await check('card01', 'This code is tied to another device.');
+    await submit('Add data', { 'Data to add': '1 GB' });
+    await see('2.0 GiB');
+    await press('Renew');
+    await press('3h online · 1.0 GiB');
+    await press('Renew');
+    await see('Yes, no login since');
+    expect(router.find(USERS, 'card01')['limit-bytes-total']).toBe('1073741824');
+  });
+
+  test('Free from device takes the plan over with consent, and the next device takes the code', async () => {
+    const { router } = await openUsedCard(1);
+    await check('card01', 'This code is tied to another device.');
+    await press('Free from device');
+    await press('Take over the plan');
+    await press(/^Replace/);
+    await see(FINE);
+    login(router, NEW_PHONE, 'card01');
+    expect(router.find(USERS, 'card01')['mac-address']).toBe(NEW_PHONE);
+  });
+});
+
+test("a link opens a fix's sheet", async () => {
+  const router = routerWithPlan();
+  login(router);
+  await openRouter(`check?userId=${router.find(USERS, CODE)['.id']}&fix=addTime`, { router });
+  await screen.findByLabelText('Time to add');
 });
 
 test('a code in use elsewhere is disconnected, disabled and enabled', async () => {

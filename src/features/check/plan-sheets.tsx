@@ -1,95 +1,87 @@
-import { arktypeResolver } from '@hookform/resolvers/arktype';
-import { type } from 'arktype';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { useMoney } from '@/connection/use-site';
 import { changePlan } from '@/hotspot/check/fixes';
-import { keepOutOfStock, limitsOn, renew } from '@/hotspot/check/renew';
-import { typedDuration } from '@/hotspot/input/typed-duration';
-import { typedSize } from '@/hotspot/input/typed-size';
-import { cardPrice, countsSales, termsOf } from '@/hotspot/plan';
+import { keepOutOfStock, renew } from '@/hotspot/check/renew';
+import { cardPrice, countsSales, readPlanHeader, termsOf } from '@/hotspot/plan';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { TextField } from '@/ui/forms/fields';
-import { durationText, sizeText } from '@/ui/forms/rules';
 import { Select } from '@/ui/forms/select';
 import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
-import { Grid } from '@/ui/layout';
 import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
+import { useLimitsForm } from '../voucher-terms/use-limits-form';
+import { useSoldLimits, type PlanLimits } from '../voucher-terms/use-sold-limits';
 import { FixSheet, type FixSheetProps } from './fix-sheet';
-import { useFix } from './use-fix';
 import { useIssuedCode } from './use-records';
 
 interface PlanChoice {
   plan: Profile | undefined;
   allProfiles: readonly Profile[];
   /** Throws the reminder to choose one. */
-  chosenName: () => string;
+  chosen: () => Profile;
   field: ReactNode;
 }
 
-function usePlanChoice(shown: UserDetail, onChange?: (plan: Profile) => void): PlanChoice {
+function usePlanChoice(shown: UserDetail): PlanChoice {
   const { t } = useTranslation('check');
   const allProfiles = useProfiles().data ?? [];
   const [picked, setPicked] = useState<Profile>();
   const plan = allProfiles.find(({ name }) => name === (picked?.name ?? shown.profile));
-  function chosenName(): string {
+  function chosen(): Profile {
     if (!plan) throw new ExplainedError(t('plan.choose'));
-    return plan.name;
+    return plan;
   }
   const field = (
     <Select
       label={t('story.plan')}
       options={allProfiles.map((value) => ({ value, label: value.name }))}
       value={plan}
-      onChange={(next) => {
-        setPicked(next);
-        onChange?.(next);
-      }}
+      onChange={setPicked}
     />
   );
-  return { plan, allProfiles, chosenName, field };
+  return { plan, allProfiles, chosen, field };
 }
 
-const resolver = arktypeResolver(type({ timeLimit: durationText, dataLimit: sizeText }));
+/** Stands in for the limits until the plan's cards have been read. */
+function ReadingCards({ limits }: { limits: PlanLimits }): ReactNode {
+  return <QueryView query={{ ...limits, data: undefined }} />;
+}
 
 export function RenewSheet(props: FixSheetProps): ReactNode {
-  const { shown, status, onClose } = props;
-  const { t } = useTranslation(['check', 'common']);
+  const { shown, status, fix, onClose } = props;
+  const { t } = useTranslation('check');
   const format = useFormat();
   const money = useMoney();
   const storage = useStorage();
-  const fix = useFix();
   const card = useIssuedCode(shown.name);
-  function typedLimits(profile: Profile | undefined): { timeLimit: string; dataLimit: string } {
-    const { timeLimit, dataLimit } = limitsOn(profile, shown, card);
-    return { timeLimit: typedDuration(timeLimit), dataLimit: typedSize(dataLimit) };
-  }
-  const { plan, chosenName, field } = usePlanChoice(shown, (next) => reset(typedLimits(next)));
-  const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: typedLimits(plan) });
+  const { plan, chosen, field } = usePlanChoice(shown);
+  const planLimits = useSoldLimits(plan ? [plan] : []);
+  const sold = planLimits.of(plan, { user: shown, batch: card?.batch });
+  const form = useLimitsForm(sold);
   const action = useAction(() =>
-    handleSubmit(async (limits) => {
-      const profile = chosenName();
+    form.submit(async (limits) => {
+      const profile = chosen();
+      if (sold?.ask) await planLimits.remember(profile, limits);
       await keepOutOfStock(storage, card);
-      await fix('renew', (run) => renew(run, shown, { ...limits, profile }));
+      await fix('renew', (run) => renew(run, shown, { ...limits, profile: profile.name }));
       onClose();
-    })(),
+    }),
   );
 
   const terms = termsOf(plan);
-  const noLimit = t('common:noLimit');
+  const waiting = plan !== undefined && !sold;
   return (
-    <FixSheet {...props} name="renew" action={action}>
+    <FixSheet {...props} name="renew" action={action} waiting={waiting}>
       {field}
       <Facts
         facts={[
@@ -97,10 +89,7 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
           [t('renew.validity'), terms.validity > 0 ? format.duration(terms.validity) : undefined],
         ]}
       />
-      <Grid>
-        <TextField control={control} name="timeLimit" label={t('renew.timeLimit')} placeholder={noLimit} />
-        <TextField control={control} name="dataLimit" label={t('renew.dataLimit')} placeholder={noLimit} />
-      </Grid>
+      {waiting ? <ReadingCards limits={planLimits} /> : form.fields}
       <Text color="muted">{t(countsSales(terms) ? 'renew.sale' : 'renew.noSale')}</Text>
       {status.stage !== 'finished' && (
         <Notice tone="warning" {...t('renew.stillRunning', { returnObjects: true })} />
@@ -111,19 +100,26 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
 }
 
 export function ChangePlanSheet(props: FixSheetProps): ReactNode {
-  const { shown, status, onClose } = props;
+  const { shown, status, fix, onClose } = props;
   const { t } = useTranslation('check');
-  const fix = useFix();
   const target = useRouterTarget();
-  const { plan, allProfiles, chosenName, field } = usePlanChoice(shown);
-  const action = useAction(async () => {
-    const profile = chosenName();
-    await fix('changePlan', () => changePlan(target, shown, profile));
-    onClose();
-  });
+  const { plan, allProfiles, chosen, field } = usePlanChoice(shown);
+  const taken = status.stage === 'unused' && plan && readPlanHeader(plan.onLogin) ? plan : undefined;
+  const planLimits = useSoldLimits(taken ? [taken] : []);
+  const sold = planLimits.of(taken);
+  const form = useLimitsForm(sold);
+  const action = useAction(() =>
+    form.submit(async (limits) => {
+      const profile = chosen();
+      if (sold?.ask) await planLimits.remember(profile, limits);
+      await fix('changePlan', () => changePlan(target, shown, profile.name));
+      onClose();
+    }),
+  );
   return (
     <FixSheet {...props} name="changePlan" action={action}>
       {field}
+      {sold?.ask && form.fields}
       <Text color="muted">{t(status.stage === 'unused' ? 'plan.unused' : 'plan.started')}</Text>
       {status.stage === 'finished' && (
         <Notice tone="warning" {...t('plan.finished', { returnObjects: true })} />

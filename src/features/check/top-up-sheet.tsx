@@ -5,10 +5,13 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfiles } from '@/connection/router-data';
-import { limitsOn } from '@/hotspot/check/renew';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { addData, addTime } from '@/hotspot/check/top-up';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
+import { readPlanHeader } from '@/hotspot/plan';
+import { readSoldLimits } from '@/hotspot/stock/card-limits';
+import { ownTimeLimit } from '@/hotspot/voucher/ending';
 import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
 import { Chips } from '@/ui/controls/chips';
 import { useFormat } from '@/ui/format/use-format';
@@ -17,7 +20,6 @@ import { durationText, sizeText } from '@/ui/forms/rules';
 import { useAction } from '@/ui/hooks/use-action';
 import { Text } from '@/ui/text';
 import { FixSheet, type FixSheetProps } from './fix-sheet';
-import { useFix } from './use-fix';
 import { useIssuedCode } from './use-records';
 
 const MB = 1024 ** 2;
@@ -36,12 +38,18 @@ const resolverOf = (rule: typeof durationText) =>
 const RESOLVERS = { addTime: resolverOf(durationText), addData: resolverOf(sizeText) };
 
 export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS }): ReactNode {
-  const { name, shown, status, onClose } = props;
+  const { name, shown, status, fix, onClose } = props;
   const { t } = useTranslation('check');
   const format = useFormat();
-  const fix = useFix();
-  const plan = useProfiles().data?.find((profile) => profile.name === shown.profile);
-  const sold = limitsOn(plan, shown, useIssuedCode(shown.name));
+  const target = useRouterTarget();
+  const allProfiles = useProfiles().data ?? [];
+  const batch = useIssuedCode(shown.name)?.batch;
+  /** Before the top-up, so that the plan's limits are never learnt from a voucher that has had one. */
+  async function soldTime(): Promise<number> {
+    const plan = allProfiles.find((profile) => profile.name === shown.profile);
+    if (!plan || (!readPlanHeader(plan.onLogin) && ownTimeLimit(shown) !== undefined)) return 0;
+    return (await readSoldLimits(target, plan, allProfiles, { user: shown, batch })).limits.timeLimit;
+  }
   const { control, handleSubmit, setValue } = useForm({
     resolver: RESOLVERS[name],
     defaultValues: { amount: '' },
@@ -49,9 +57,10 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS
   const typed = useWatch({ control, name: 'amount' });
   const action = useAction(() =>
     handleSubmit(async ({ amount }) => {
-      await fix(name, (run) =>
-        name === 'addTime' ? addTime(run, shown, amount, sold.timeLimit) : addData(run, shown, amount),
-      );
+      await fix(name, async (run) => {
+        const soldLimit = await soldTime();
+        return name === 'addTime' ? addTime(run, shown, amount, soldLimit) : addData(run, shown, amount);
+      });
       onClose();
     })(),
   );

@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { SESSIONS_KEY } from '@/connection/router-data';
 import type { FixResult } from '@/hotspot/check/apply-fix';
-import type { Lookup } from '@/hotspot/check/lookup';
+import type { Lookup, Reading } from '@/hotspot/check/lookup';
 import type { Run } from '@/routeros/command';
 import { outcomeUnknown } from '@/routeros/failure';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { showToast } from '@/ui/feedback/toast';
 import { LOOKUP_KEY } from './use-lookup';
+import type { WordedVerdict } from './use-verdict';
 
 export type FixName =
-  'addTime' | 'addData' | 'renew' | 'free' | 'changePlan' | 'enable' | 'disable' | 'disconnect';
+  'addTime' | 'addData' | 'renew' | 'free' | 'anyServer' | 'changePlan' | 'enable' | 'disable' | 'disconnect';
 
 /** Carries out a fix and shows the user as it is afterwards. Rejects unless the fix was made. */
-export function useFix(): (name: FixName, fix: (run: Run) => Promise<FixResult>) => Promise<void> {
+export type Fixer = (name: FixName, fix: (run: Run) => Promise<FixResult>) => Promise<void>;
+
+/** The message says what `judge` finds afterwards, since one fix may leave another obstacle. */
+export function useFix(judge: (after: Reading) => WordedVerdict): Fixer {
   const { t } = useTranslation('check');
   const { run } = useConnection();
   const queries = useQueryClient();
@@ -36,6 +40,12 @@ export function useFix(): (name: FixName, fix: (run: Run) => Promise<FixResult>)
         },
     );
     if (outcome !== 'done') throw new ExplainedError(t(`outcome.${outcome}`));
-    showToast(t(`done.${name}`));
+    const { verdict, title } = judge(reading);
+    const done = t(`done.${name}`);
+    showToast(
+      name === 'disable'
+        ? done
+        : t('done.then', { done, state: verdict === 'fine' ? t('done.works') : title }),
+    );
   };
 }

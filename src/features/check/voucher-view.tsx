@@ -1,20 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfiles } from '@/connection/router-data';
 import { ReadOnlyNotice } from '@/connection/use-access';
 import { useEvidence } from '@/connection/use-evidence';
 import { statusOf, type Reading } from '@/hotspot/check/lookup';
-import { verdictOf, type Verdict } from '@/hotspot/check/verdict';
+import { LOGGED_CAUSES, type Verdict } from '@/hotspot/check/verdict';
 import type { Evidence } from '@/hotspot/voucher/evidence';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
-import { useFormat } from '@/ui/format/use-format';
 import { Column, Grid, Row } from '@/ui/layout';
 import { useDeviceNames } from '../devices/device-data';
 import { Allowance } from './allowance';
-import type { FixName } from './use-fix';
+import { useClues } from './use-clues';
+import { useFix, type FixName } from './use-fix';
 import { useFixes } from './use-fixes';
+import { useVerdict } from './use-verdict';
 import { VerdictSign } from './verdict-sign';
 import { VoucherStory } from './voucher-story';
 
@@ -26,8 +26,13 @@ const LOOKS: Record<Verdict, { tone: 'good' | 'warning' | 'danger'; remedies: Fi
   'out-of-time': { tone: 'danger', remedies: ['addTime', 'renew'] },
   'out-of-data': { tone: 'danger', remedies: ['addData', 'renew'] },
   'profile-missing': { tone: 'danger', remedies: ['changePlan'] },
+  'other-server': { tone: 'danger', remedies: ['anyServer'] },
+  'one-server': { tone: 'warning', remedies: ['anyServer'] },
   tied: { tone: 'warning', remedies: ['free'] },
   'in-use-elsewhere': { tone: 'warning', remedies: ['disconnect'] },
+  mistyped: { tone: 'warning', remedies: [] },
+  'wrong-password': { tone: 'warning', remedies: [] },
+  refused: { tone: 'warning', remedies: [] },
   fine: { tone: 'good', remedies: [] },
 };
 
@@ -44,32 +49,28 @@ export function VoucherView(props: Props): ReactNode {
   return evidence ? <JudgedVoucher {...props} evidence={evidence} /> : <Loading />;
 }
 
-function JudgedVoucher({ reading, device, fix, evidence }: Props & { evidence: Evidence }): ReactNode {
+function JudgedVoucher({ reading, device, fix: asked, evidence }: Props & { evidence: Evidence }): ReactNode {
   const { user, sessions } = reading;
-  const { t } = useTranslation('check');
-  const format = useFormat();
   const { isFetching, refetch } = useProfiles();
   const names = useDeviceNames({ enabled: user.macAddress !== '' || sessions.length > 0 });
+  const clues = useClues(user, device);
+  const judge = useVerdict(evidence, names);
   const status = statusOf(reading, evidence);
-  const verdict = verdictOf(reading, evidence, device);
-  const { offered, error, sheet } = useFixes(reading, status, fix);
+  const plan = evidence.allProfiles.find(({ name }) => name === user.profile);
+  const { verdict, ...words } = judge(reading, clues);
+  const fix = useFix((after) => {
+    if (LOGGED_CAUSES.some((cause) => cause === verdict)) return judge(after, clues);
+    // A router logs a disabled code, or one on the wrong server, as a wrong password.
+    clues.dismissFailure();
+    return judge(after, { ...clues, failure: undefined });
+  });
+  const { offered, error, sheet } = useFixes({ reading, status, plan, device, fix, asked });
 
   // The plan may be newer than the list of plans.
   const planMissing = verdict === 'profile-missing';
   useEffect(() => void (planMissing && refetch()), [planMissing, refetch]);
 
   const { tone, remedies } = LOOKS[verdict];
-  const holders = verdict === 'tied' ? [user] : sessions;
-  const words = t(`verdict.${verdict}`, {
-    returnObjects: true,
-    device: holders
-      .map(({ macAddress }) =>
-        names.has(macAddress) ? `${names.get(macAddress)} (${macAddress})` : macAddress,
-      )
-      .join(', '),
-    time: format.duration(user.timeLimit),
-    data: format.bytes(user.dataLimit),
-  });
   return (
     <>
       <Grid cellWidth={440}>
@@ -86,11 +87,7 @@ function JudgedVoucher({ reading, device, fix, evidence }: Props & { evidence: E
           )}
           <ErrorNotice error={error} />
           <ReadOnlyNotice />
-          <Allowance
-            reading={reading}
-            status={status}
-            plan={evidence.allProfiles.find(({ name }) => name === user.profile)}
-          />
+          <Allowance reading={reading} status={status} plan={plan} />
           <Row wrap>
             {offered
               .filter(({ name }) => !remedies.includes(name))

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReadableCard } from '@/hotspot/printing/card';
 import { loginLink } from '@/hotspot/printing/login-link';
 import type { Labelled, VoucherWords } from '@/hotspot/printing/voucher-words';
+import { limitsOf, type Limits } from '@/hotspot/voucher/limits';
 import type { Format } from '@/ui/format/format';
 import { aroundExact, inReadingOrder } from '@/ui/translations/reading-order';
 
@@ -22,15 +23,25 @@ const LONGEST_LINK = 1000;
 
 const typedAddress = (address: string): string => address.replace('http://', '');
 
-export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
-  const { t, format, hotspotName, currency, address, linkFails } = wording;
-  const { code, password, plan, validity, timeLimit, dataLimit, price } = voucher;
-  const login: Labelled[] = [{ label: t(code === password ? 'card.code' : 'card.username'), value: code }];
-  if (password !== code && password !== '') login.push({ label: t('card.password'), value: password });
-  const terms = [
-    validity > 0 && t('card.validity', { time: format.duration(validity, ALL_PARTS) }),
+export function limitWords(limits: Partial<Limits>, t: Wording['t'], format: Format): string[] {
+  const { timeLimit, dataLimit, uploadLimit, downloadLimit } = limitsOf(limits);
+  return [
     timeLimit > 0 && t('card.timeLimit', { time: format.duration(timeLimit, ALL_PARTS) }),
     dataLimit > 0 && format.bytes(dataLimit),
+    downloadLimit > 0 && t('card.downloadLimit', { amount: format.bytes(downloadLimit) }),
+    uploadLimit > 0 && t('card.uploadLimit', { amount: format.bytes(uploadLimit) }),
+  ].filter((words) => words !== false);
+}
+
+export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
+  const { t, format, hotspotName, currency, address, linkFails } = wording;
+  const { code, password, plan, validity, price } = voucher;
+  const codeAlone = password === code || password === '';
+  const login: Labelled[] = [{ label: t(codeAlone ? 'card.code' : 'card.username'), value: code }];
+  if (!codeAlone) login.push({ label: t('card.password'), value: password });
+  const terms = [
+    validity > 0 && t('card.validity', { time: format.duration(validity, ALL_PARTS) }),
+    ...limitWords(voucher, t, format),
   ];
   const link = address && !linkFails && loginLink(address, voucher);
   return {

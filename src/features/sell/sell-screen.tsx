@@ -4,26 +4,23 @@ import { useGo } from '@/connection/connection';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
-import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
+import { ReadOnlyNotice } from '@/connection/use-access';
 import { useRouterBatches } from '@/connection/use-router-batches';
 import { cutOffCounterSales, finishedCounterSales } from '@/hotspot/batches/counter-sales';
-import { hasLimits, type Offer } from '@/hotspot/counter/offers';
 import type { Plan } from '@/hotspot/plan';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
-import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { EmptyState } from '@/ui/feedback/states';
-import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { LowStockNotice } from '../batches/plan-stock';
 import { useLowStock } from '../batches/use-low-stock';
 import { LoginNotice } from '../printing/use-login';
-import { StoppageNotice, useMaySell } from '../setup/use-stoppage';
-import { PlanTile } from './plan-tile';
+import { StoppageNotice } from '../setup/use-stoppage';
+import { PlanTiles, type PlanTilesProps } from './plan-tiles';
 import { CutOffSale, RecentSales } from './sale-lists';
 import { useOffers } from './use-offers';
-import { usePlanTroubles, type TroublesQuery } from './use-plan-troubles';
-import { useSelling, type Selling } from './use-selling';
+import { usePlanTroubles } from './use-plan-troubles';
+import { useSelling } from './use-selling';
 
 export function SellScreen(): ReactNode {
   const { t } = useTranslation('sell');
@@ -52,7 +49,13 @@ export function SellScreen(): ReactNode {
           <QueryView query={offers}>
             {(onSale) =>
               onSale.length > 0 ? (
-                <Plans plans={plans} offers={onSale} troubles={troubles} selling={selling} />
+                <Plans
+                  plans={plans}
+                  offers={onSale}
+                  remember={offers.remember}
+                  troubles={troubles}
+                  selling={selling}
+                />
               ) : (
                 <NoPlans />
               )
@@ -79,36 +82,17 @@ function NoPlans(): ReactNode {
   );
 }
 
-interface PlansProps {
-  plans: readonly Plan[];
-  offers: readonly Offer[];
-  troubles: TroublesQuery;
-  selling: Selling;
-}
-
 /** Notices arrive later than the tiles, so they go below: a tile must never move under a finger. */
-function Plans({ plans, offers, troubles, selling }: PlansProps): ReactNode {
+function Plans({ plans, ...tiles }: PlanTilesProps & { plans: readonly Plan[] }): ReactNode {
+  const { troubles } = tiles;
   const { t } = useTranslation(['sell', 'expiry']);
   const go = useGo();
-  const { canWrite } = useAccess();
-  const maySell = useMaySell();
   const lowStock = useLowStock(plans, troubles.isFetched);
   const [trouble] = troubles.data?.values() ?? [];
   return (
     <>
       <Text color="muted">{t('hint')}</Text>
-      <Grid>
-        {offers.map((plan) => (
-          <PlanTile
-            key={plan.key}
-            plan={plan}
-            mayNotExpire={troubles.data?.has(plan.id) ?? false}
-            busy={selling.busyWith === plan.key}
-            disabled={!canWrite || selling.busyWith !== undefined}
-            onSell={() => void maySell().then((agreed) => agreed && selling.sell(plan))}
-          />
-        ))}
-      </Grid>
+      <PlanTiles {...tiles} />
       {trouble && (
         <Notice
           tone="warning"
@@ -121,11 +105,6 @@ function Plans({ plans, offers, troubles, selling }: PlansProps): ReactNode {
       {lowStock.map((stock) => (
         <LowStockNotice key={stock.plan.id} {...stock} />
       ))}
-      {offers.some((offer) => scriptOwner(offer) === 'mikhmon' && !hasLimits(offer)) && (
-        <Text kind="small" color="muted">
-          {t('mikhmonLimits')}
-        </Text>
-      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
-import { launchApp, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { fill, launchApp, openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
 import { addMikhmonPlan } from '@test/support/plans';
 import { addCards, codesOn } from '@test/support/selling';
 
@@ -12,13 +12,13 @@ const TILE = /^Sell Day, 5,000, Valid for 1d/;
 const isLookByName = ({ menu, query = [] }) =>
   menu === USERS && query.some((word) => word.startsWith('name='));
 
-function openSell({ prepare, page = 'sell', ...options } = {}) {
+function openSell({ prepare, page = 'sell', limits = 'time=3600,', ...options } = {}) {
   return openRouter(page, {
     site: 'empty',
     version: '7.9',
     via: 'api',
     prepare(simulator) {
-      addMikhmonPlan(simulator.router, 'Day', ',ntfc,4000,24h,5000,,Disable,');
+      addMikhmonPlan(simulator.router, 'Day', `,ntfc,4000,24h,5000,,Disable,${limits}`);
       prepare?.(simulator);
     },
     ...options,
@@ -100,7 +100,7 @@ test('a tap that comes before the expiry warning is asked about, and a changed p
   await press(TILE);
   answer();
   await see('Vouchers on Day may not expire');
-  router.set(PROFILES, 'Day', { 'on-login': ':put (",ntfc,6000,24h,0,,Disable,")' });
+  router.set(PROFILES, 'Day', { 'on-login': ':put (",ntfc,6000,24h,0,,Disable,time=3600,")' });
   await press('Sell anyway');
   await see(/This plan has just changed/);
   await see('6,000');
@@ -132,10 +132,70 @@ test('a router without plans leads to Profiles', async () => {
 test("Mikhmon's Quick Print package is a tile, and its voucher gets the package's limits", async () => {
   const source = '#Three hours#all#vc#6#D#mix#Day#3h#0##1d#4000_5000#Disable';
   const { router } = await openSell({
+    limits: '',
     prepare: ({ router }) =>
       router.add(SCRIPTS, { name: 'Quick_Print_3', comment: 'QuickPrintMikhmon', source }),
   });
   await press(/^Sell Three hours, 5,000/);
   await screen.findByRole('img', { name: QR });
   expect(router.rows(USERS, { profile: 'Day' })).toMatchObject([{ 'limit-uptime': '3h' }]);
+});
+
+const soldOn = (router) => router.rows(USERS).filter(({ comment }) => comment?.startsWith('vc:sold-'));
+
+test("a Mikhmon plan's tile and voucher have the limits of its cards", async () => {
+  const card = { 'limit-uptime': '3h', 'limit-bytes-total': '1073741824' };
+  const { router } = await openSell({ limits: '', prepare: ({ router }) => addCards(router, 12, card) });
+  await press(/^Sell Day, 5,000, Valid for 1d, 3h online, 1.0 GiB/);
+  await see('Sell another');
+  expect(soldOn(router)).toMatchObject([card]);
+});
+
+test('a plan with no cards is asked about once, and the answer can be changed', async () => {
+  const { router } = await openSell({ limits: '' });
+  await press(/^Sell Day.*Limits to choose/);
+  await press('Sell');
+  await see('Choose the limits, or type them.');
+  await fill({ 'Uptime limit': '2h' });
+  await press('Sell');
+  await press('Sell another');
+  await press(/^Sell Day.*2h online/);
+  await press('Sell another');
+  await press('Voucher limits');
+  await fill({ 'Uptime limit': '4h' });
+  await press('Save');
+  await see('4h online');
+  expect(soldOn(router).map((row) => row['limit-uptime'])).toEqual(['2h', '2h']);
+});
+
+test('where the stock has no passwords it asks once, and the voucher has none', async () => {
+  const { router } = await openSell({
+    prepare: ({ router }) => addCards(router, 12, { password: undefined }),
+  });
+  await press(TILE);
+  await press('No password');
+  await see('Code');
+  await press('Sell another');
+  await press(TILE);
+  await see('Sell another');
+  expect(soldOn(router).map(({ name }) => router.customers.login({ name, password: '' }).ok)).toEqual([
+    true,
+    true,
+  ]);
+});
+
+test.each([
+  ['This code was removed from the router.', (router, code) => router.remove(USERS, code)],
+  ['This code has expired.', (router, code) => router.set(USERS, code, { 'limit-uptime': '1s' })],
+])('a reopened ticket says “%s”, and cannot be printed', async (sentence, end) => {
+  const { router } = await openSell();
+  await press(TILE);
+  await press('Sell another');
+  end(router, codesOn(router)[0]);
+  await press(/Day · 5,000/);
+  await see(sentence);
+  expect([screen.queryByRole('button', { name: 'Print' }), screen.queryByRole('img', { name: QR })]).toEqual([
+    null,
+    null,
+  ]);
 });

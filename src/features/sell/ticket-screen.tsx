@@ -1,20 +1,25 @@
 import { router as navigation, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnection } from '@/connection/connection';
+import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
+import { useRouterQuery } from '@/connection/use-router-query';
+import { useRouterTarget } from '@/connection/use-router-target';
 import { useSite } from '@/connection/use-site';
-import { batchCard } from '@/hotspot/printing/card';
+import { readTicketState, type TicketState } from '@/hotspot/counter/ticket';
+import { batchCard, type ReadableCard } from '@/hotspot/printing/card';
 import { sharing } from '@/platform/share';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { Button } from '@/ui/controls/button';
-import { ErrorNotice } from '@/ui/feedback/notice';
-import { EmptyState } from '@/ui/feedback/states';
+import { ErrorNotice, Notice } from '@/ui/feedback/notice';
+import { EmptyState, Loading } from '@/ui/feedback/states';
 import { useFormat } from '@/ui/format/use-format';
 import { useRecord } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useSettled } from '../check/use-settled';
+import { VerdictSign } from '../check/verdict-sign';
 import { LoginNotice } from '../printing/use-login';
 import { usePrint } from '../printing/use-print';
 import { useVoucherMessage, useWording } from '../printing/use-wording';
@@ -43,12 +48,59 @@ export function TicketScreen(): ReactNode {
   );
 }
 
+/** For so long a new voucher is taken as unused, so that no read keeps the next customer waiting. */
+const JUST_SOLD_MS = 30_000;
+
 function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; soldAt: number }): ReactNode {
-  const { t } = useTranslation(['sell', 'printing']);
+  const { t } = useTranslation('sell');
   const format = useFormat();
+  const target = useRouterTarget();
+  const { justSold } = useLocalSearchParams<{ justSold?: string }>();
+  const fresh = justSold !== undefined && Math.abs(Date.now() - soldAt) < JUST_SOLD_MS;
+  const aged = useSettled(sale.id, JUST_SOLD_MS);
+  const query = useRouterQuery({
+    key: ['ticket', useId()],
+    read: (run) => readTicketState({ ...target, run }, sale, code),
+    pollSeconds: 60,
+    enabled: !fresh || aged,
+  });
+  const gone = (code.voidedAt ?? code.deletedAt) !== undefined;
+  const state: TicketState | undefined = query.data ?? (gone ? { kind: 'dead', why: 'removed' } : undefined);
+  if (!state && !query.error && justSold === undefined) return <Loading />;
+  return (
+    <>
+      {state?.kind === 'in-use' && <Notice title={t('ticket.inUse')} />}
+      {!state && query.error && <Notice tone="warning" title={t('ticket.unchecked')} />}
+      {state?.kind === 'dead' ? (
+        <DeadVoucher name={code.name} {...state} />
+      ) : (
+        <LiveVoucher voucher={state?.card ?? batchCard(sale, code)} />
+      )}
+      <Text kind="small" color="muted" centered>
+        {t('ticket.soldAt', { time: format.phoneTime(soldAt) })}
+      </Text>
+    </>
+  );
+}
+
+function DeadVoucher({ name, why, userId }: TicketState & { kind: 'dead'; name: string }): ReactNode {
+  const { t } = useTranslation(['sell', 'check']);
+  const go = useGo();
+  return (
+    <VerdictSign
+      name={name}
+      tone="danger"
+      title={t(`check:verdict.${why}.title`)}
+      text={t('ticket.dead')}
+      actions={userId ? [{ label: t('check:title'), onPress: () => go.push('check', { userId }) }] : []}
+    />
+  );
+}
+
+function LiveVoucher({ voucher }: { voucher: ReadableCard }): ReactNode {
+  const { t } = useTranslation(['sell', 'printing']);
   const print = usePrint();
   const message = useVoucherMessage();
-  const voucher = batchCard(sale, code);
   const words = voucherWords(voucher, useWording());
   const send = useAction(() => sharing.text(message(voucher), 'voucher.txt'));
   return (
@@ -71,9 +123,6 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
       </Row>
       <ErrorNotice error={send.error} />
       <LoginNotice />
-      <Text kind="small" color="muted" centered>
-        {t('ticket.soldAt', { time: format.phoneTime(soldAt) })}
-      </Text>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
 import { PROFILES_KEY } from '@/connection/router-data';
@@ -16,6 +16,7 @@ import type { Plan } from '@/hotspot/plan';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { useAction } from '@/ui/hooks/use-action';
 import { useConfirm } from '@/ui/overlays/confirm';
+import { useNoPassword } from '../voucher-terms/use-no-password';
 import type { TroublesQuery } from './use-plan-troubles';
 
 export interface Selling {
@@ -25,6 +26,7 @@ export interface Selling {
   /** The key of the offer, or the id of the sale, that is being worked on. */
   busyWith: string | undefined;
   error: unknown;
+  sheet: ReactNode;
 }
 
 export function useSelling(troubles: TroublesQuery): Selling {
@@ -33,6 +35,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
   const queries = useQueryClient();
   const confirm = useConfirm();
   const go = useGo();
+  const noPassword = useNoPassword();
   const [subject, setSubject] = useState<string>();
   // The tiles can still be tapped while the ticket slides in.
   const atCounter = useRef(true);
@@ -43,8 +46,9 @@ export function useSelling(troubles: TroublesQuery): Selling {
     }, []),
   );
 
-  /** Asks only when the warning had not reached the screen by the time of the tap. */
+  /** Asks about expiry only when the warning had not reached the screen by the time of the tap. */
   async function mayIssue({ id, name }: Plan): Promise<boolean> {
+    if ((await noPassword.settle()) === undefined) return false;
     if (troubles.data) return true;
     const { data } = await troubles.refetch({ cancelRefetch: false, throwOnError: true });
     const trouble = data?.get(id);
@@ -62,7 +66,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
       if (result.problem) throw new ExplainedError(t(`vouchers:problems.${result.problem}`));
       throw result.stoppedBy ?? new ExplainedError(t('vouchers:summary.lost'));
     }
-    if (atCounter.current) go.push(`ticket/${result.saleId}`);
+    if (atCounter.current) go.push(`ticket/${result.saleId}`, { justSold: 'yes' });
     atCounter.current = false;
   }
 
@@ -78,5 +82,6 @@ export function useSelling(troubles: TroublesQuery): Selling {
     cancel: (saleId) => start(saleId, () => cancelCounterSale(target, saleId)),
     busyWith: busy ? subject : undefined,
     error,
+    sheet: noPassword.sheet,
   };
 }

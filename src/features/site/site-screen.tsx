@@ -13,7 +13,7 @@ import { sites, type Site } from '@/storage/tables/sites';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
-import { TextField } from '@/ui/forms/fields';
+import { TextField, ToggleField } from '@/ui/forms/fields';
 import { Invalid, textRule } from '@/ui/forms/rules';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useStorage } from '@/ui/hooks/stored';
@@ -27,6 +27,7 @@ const LONGEST_NAME = 40;
 const rules = type({
   currency: 'string',
   logo: 'string',
+  noPassword: 'boolean',
   hotspotName: textRule((typed) =>
     typed.trim().length > LONGEST_NAME
       ? new Invalid(i18next.t('invalid.tooLong', { longest: LONGEST_NAME }))
@@ -40,21 +41,26 @@ const rules = type({
 });
 
 export function SiteScreen(): ReactNode {
-  const { t } = useTranslation(['site', 'common']);
+  const { t } = useTranslation(['site', 'sell', 'common']);
   const storage = useStorage();
   const routerId = useConnection().router.id;
+  const site = useSite();
   const { address } = chooseLogin('', useLoginPages() ?? []);
   const { control, handleSubmit, formState } = useForm<Required<Site>>({
     resolver: arktypeResolver(rules),
-    defaultValues: { logo: '', ...useSite() },
+    defaultValues: { logo: '', noPassword: false, ...site },
   });
   const leave = useLeaveGuard(formState.isDirty);
-  const save = useAction(async ({ logo, ...rest }: Site) => {
-    await storage.save([put(sites, { routerId }, logo ? { ...rest, logo } : rest)]);
+  const save = useAction(async ({ logo, noPassword, ...rest }: Site) => {
+    // A switch that was never touched is no answer, and Sell may still have to ask.
+    const answered = noPassword || site.noPassword !== undefined;
+    await storage.save([
+      put(sites, { routerId }, { ...rest, ...(logo && { logo }), ...(answered && { noPassword }) }),
+    ]);
     showToast(t('common:saved'));
     leave();
   });
-  const submit = (): void => void handleSubmit((site) => save.start(site))();
+  const submit = (): void => void handleSubmit((values) => save.start(values))();
   return (
     <RouterScreen
       neverStale
@@ -82,6 +88,12 @@ export function SiteScreen(): ReactNode {
         hint={address ? t('addressFromRouter', { address }) : t('addressHint')}
         inputMode="url"
         onSubmitEditing={submit}
+      />
+      <ToggleField
+        control={control}
+        name="noPassword"
+        label={t('sell:noPassword.label')}
+        hint={t('sell:noPassword.hint')}
       />
       <Controller
         control={control}

@@ -4,6 +4,7 @@ import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches, mergeBatch } from '@/storage/tables/batches';
 import { watchedPlans } from '@/storage/tables/expiry';
+import { planLimits } from '@/storage/tables/plan-limits';
 import { sites } from '@/storage/tables/sites';
 import type { RouterTarget } from '../router-target';
 import { valuesIn } from './backup';
@@ -31,7 +32,7 @@ async function discountStamps(
 }
 
 /**
- * Files the stock and the shop's details under the router that now has them. Sales stay where they were
+ * Files the stock, its limits and the shop's details under the router that now has them. Sales stay where they were
  * made, so that none is counted twice. `ids` holds the router's users by name.
  */
 export async function adopt(
@@ -52,6 +53,10 @@ export async function adopt(
   const [site] = valuesIn(source.backup, sites, source.routerId);
   await storage.save(() => [
     ...(site && !storage.get(sites, { routerId }) ? [put(sites, { routerId }, site)] : []),
+    ...valuesIn(source.backup, planLimits, source.routerId).map((known) => {
+      const place = { routerId, id: known.profile };
+      return put(planLimits, place, planLimits.merge(storage.get(planLimits, place), known, place) ?? known);
+    }),
     ...latest.batches.flatMap((batch) => {
       const place = { routerId, id: batch.id };
       const here = storage.get(batches, place);

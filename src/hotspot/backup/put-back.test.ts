@@ -11,11 +11,14 @@ import { scheduler } from '@/routeros/menus/scheduler';
 import { users } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
 import { scriptCopies } from '@/storage/tables/expiry';
+import { planLimits } from '@/storage/tables/plan-limits';
 import { confirmPlans } from '../expiry/confirmation';
 import { savePlan } from '../expiry/save-plan';
 import { copySales } from '../sales/sync';
 import { scriptOwner } from '../scripts/script-owner';
+import { changeKnownLimits } from '../stock/sold-limits';
 import { readEvidence } from '../voucher/evidence';
+import { limitsOf } from '../voucher/limits';
 import { voucherStatus } from '../voucher/status';
 import { putBack } from './put-back';
 import { countMasked } from './snapshot';
@@ -60,6 +63,17 @@ describe.each(['7.24', '6.49'])('on RouterOS %s', (version) => {
     expect(salesOf(router)).toEqual([expect.stringContaining('-|-fresh-|-')]);
     router.clock.advance('1d10m');
     expect(router.customers.login('fresh').ok).toBe(false);
+  });
+
+  test('a replacement that is saved as another router keeps what a plan is sold with', async () => {
+    const { target, backUp, wipe } = await siteToBackUp({ version });
+    const [plan] = await profiles.list(target.run, { name: 'Day' });
+    const answer = limitsOf({ downloadLimit: 500 * MB });
+    await changeKnownLimits(target, plan, [plan], { answer });
+    const source = await backUp();
+    wipe();
+    await putBack({ ...target, routerId: 'new' }, source);
+    expect(target.storage.list(planLimits, 'new')).toMatchObject([{ profile: 'Day', answer }]);
   });
 
   test('a plan keeps its other settings, and names one that the router will not take', async () => {

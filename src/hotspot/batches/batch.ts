@@ -3,6 +3,7 @@ import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { batchComment } from '../comment/origin';
 import type { NewUser } from '../users/new-user';
+import { limitsOf } from '../voucher/limits';
 
 export type BatchPlace = Pick<Batch, 'routerId' | 'id'>;
 
@@ -33,13 +34,12 @@ export function updateCodes(
 }
 
 export function newUserOf(batch: Batch, { name, password = name }: BatchCode): NewUser {
-  const { profile, timeLimit, dataLimit, server } = batch;
+  const { profile, server } = batch;
   return {
     name,
     password,
     profile,
-    timeLimit,
-    dataLimit,
+    ...limitsOf(batch),
     comment: batchComment(batch.id),
     ...(server && { server }),
   };
@@ -61,7 +61,9 @@ export function confirmedUsers(batch: Batch): NewUser[] {
   return confirmedCodes(batch).map((code) => newUserOf(batch, code));
 }
 
-/** One line for each voucher and nothing else, with its password after a space when that differs. */
+/** One line for each voucher and nothing else, with its password after a space when it has one that differs. */
 export function vouchersText(vouchers: readonly NewUser[]): string {
-  return vouchers.map(({ name, password }) => (password === name ? name : `${name} ${password}`)).join('\n');
+  return vouchers
+    .map(({ name, password }) => (!password || password === name ? name : `${name} ${password}`))
+    .join('\n');
 }

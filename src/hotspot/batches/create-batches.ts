@@ -5,6 +5,7 @@ import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { countsSales, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import type { BulkOptions } from '../users/outcome';
+import { limitsOf } from '../voucher/limits';
 import { ALPHABETS, randomText } from './codes';
 import { freshCodes } from './fresh-codes';
 import { sendBatches, type BatchRun } from './send-batches';
@@ -14,13 +15,13 @@ export const MOST_BATCHES = 25;
 
 export interface BatchOrder extends Pick<
   Batch,
-  'profile' | 'timeLimit' | 'dataLimit' | 'seller' | 'shape' | 'counterSale'
+  'profile' | 'timeLimit' | 'dataLimit' | 'uploadLimit' | 'downloadLimit' | 'seller' | 'shape' | 'counterSale'
 > {
   server?: Batch['server'];
   /** Codes in each batch. */
   count: number;
   batchCount: number;
-  password: 'code' | 'random' | { forAll: string };
+  password: 'code' | 'none' | 'random' | { forAll: string };
 }
 
 const ID_LENGTH = 6;
@@ -35,7 +36,7 @@ export async function createBatches(
   options: BulkOptions = {},
 ): Promise<BatchRun> {
   const { run, storage, routerId } = target;
-  const { profile, timeLimit, dataLimit, seller, shape, counterSale, count, batchCount } = order;
+  const { profile, seller, shape, counterSale, count, batchCount } = order;
   // A router would take a name that it lacks for the start of another profile's.
   const allProfiles = await profiles.list(run);
   const plan = allProfiles.find(({ name }) => name === profile);
@@ -45,7 +46,17 @@ export async function createBatches(
   if (options.signal?.aborted) return { batchIds: [] };
 
   const { price, sellingPrice, validity } = termsOf(plan);
-  const terms = { routerId, profile, timeLimit, dataLimit, price, sellingPrice, validity, seller, shape };
+  const terms = {
+    routerId,
+    profile,
+    profileId: plan.id,
+    ...limitsOf(order),
+    price,
+    sellingPrice,
+    validity,
+    seller,
+    shape,
+  };
   const usedIds = new Set(storage.list(batches, routerId).map(({ id }) => id));
   const now = Date.now();
   const made = [...chunksOf(names, count)].map((group, index): Batch => ({
@@ -76,6 +87,7 @@ function unusedId(used: Set<string>): string {
 
 function newCode(name: string, { password, shape }: BatchOrder): BatchCode {
   if (password === 'code') return { name, state: 'pending' };
+  if (password === 'none') return { name, password: '', state: 'pending' };
   const own = password === 'random' ? randomText(ALPHABETS.digits, shape.length) : password.forAll;
   return { name, password: own, state: 'pending' };
 }

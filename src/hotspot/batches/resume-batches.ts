@@ -7,6 +7,7 @@ import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
 import type { BulkOptions } from '../users/outcome';
 import { openCodes, updateBatch, updateCodes, newUserOf } from './batch';
+import { followPlans } from './follow-plans';
 import { freshCodes } from './fresh-codes';
 import { batchRun, sendBatches, type BatchRun } from './send-batches';
 
@@ -22,6 +23,7 @@ export async function resumeBatches(
   const prepared = await batchRun(batchIds, async () => {
     const unusable = await lookForOpenCodes(target, batchIds);
     const allProfiles = await profiles.list(target.run);
+    await followPlans(target, allProfiles);
     for (const batch of unfinished(target, batchIds)) {
       if (!allProfiles.some(({ name }) => name === batch.profile)) return 'profile-missing';
       const old = openCodes(batch).filter(({ name }) => unusable.has(name));

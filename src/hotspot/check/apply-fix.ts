@@ -7,11 +7,19 @@ import { MINUTE } from '@/routeros/values/duration';
 import { disconnect } from '../sessions/disconnect';
 import { setKeepingNote } from '../users/foreign-bytes';
 import { isPastDue } from '../voucher/ending';
+import { alone } from './alone';
 import { readUser, type Reading } from './lookup';
 
 const MONITOR_MARGIN = 5 * MINUTE;
 
-export type Obstacle = 'nothing-to-extend' | 'no-clock' | 'unreadable' | 'plan-gone' | 'still-online';
+export type Obstacle =
+  | 'nothing-to-extend'
+  | 'no-clock'
+  | 'unreadable'
+  | 'plan-gone'
+  | 'still-online'
+  | 'limits-unknown'
+  | 'claimed';
 
 export interface FixResult {
   /** `overtaken` sent nothing, because an earlier try or another phone seems to have done it. */
@@ -59,6 +67,12 @@ export async function applyFix(run: Run, shown: UserDetail, fix: Fix): Promise<F
     return { outcome: 'done', reading };
   }
   return { outcome: 'done', reading: await readAfresh(run, shown) };
+}
+
+/** For a fix that builds on what it has read, which would otherwise overwrite the same fix from a second device. */
+export async function applyFixAlone(run: Run, shown: UserDetail, fix: Fix): Promise<FixResult> {
+  const result = await alone(run, shown.id, () => applyFix(run, shown, fix));
+  return result ?? { outcome: 'claimed', reading: await readAfresh(run, shown) };
 }
 
 /** False when one of the devices is still online afterwards. */

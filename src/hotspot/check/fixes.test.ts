@@ -1,20 +1,25 @@
-import { PROFILES, USERS } from '@simulator/core/paths';
+import { PROFILES, SCRIPTS, USERS } from '@simulator/core/paths';
+import { addPlan } from '@simulator/sites/foreign-plans';
 import { kioskBatch, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { onlyFacts, targetOn } from '@test/support/evidence';
-import { commentOf, DAY_PLAN, salesOf } from '@test/support/plans';
+import { addVoucher, commentOf, DAY_PLAN, ownRows, salesOf } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { memoryDatabase } from '@/platform/database/memory';
+import { readClock } from '@/routeros/menus/clock';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails } from '@/routeros/menus/users';
 import { HOUR } from '@/routeros/values/duration';
 import { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
+import { savePlan } from '../expiry/save-plan';
 import { onLoginScript } from '../scripts/on-login';
+import { soldLimits } from '../stock/sold-limits';
 import { issuedCodes } from '../voucher/issued';
-import { changePlan, disable, disconnectAll, enable, freeFromDevice } from './fixes';
+import { usableData } from '../voucher/usage';
+import { changePlan, disable, disconnectAll, enable, freeFromDevice, wouldStayFree } from './fixes';
 import { statusOf } from './lookup';
-import { keepOutOfStock, limitsOn, renew } from './renew';
+import { keepOutOfStock, renew } from './renew';
 import { addData, addTime } from './top-up';
 
 const DAY_AGAIN = { profile: 'Day', timeLimit: 3 * HOUR, dataLimit: 0 };
@@ -95,6 +100,119 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     ]);
   });
 
+  test.each([
+    ['limit-bytes-out', 'bytes-out', 'download'],
+    ['limit-bytes-in', 'bytes-in', 'upload'],
+  ])(
+    'a code past its %s is out of data, and added data or a renewal can be used',
+    async (limit, count, way) => {
+      const { router, run, shown, login, verdict } = await counter(protocol);
+      router.set(USERS, CODE, { [limit]: '1000000', [count]: '1000321' });
+      expect([await verdict(), login().ok]).toEqual(['out-of-data', false]);
+      const { reading } = await addData(run, await shown(), 500);
+      expect([usableData(statusOf(reading, onlyFacts())), await verdict(), login().ok]).toEqual([
+        500,
+        'fine',
+        true,
+      ]);
+      expect(rowOf(router)['limit-bytes-total']).toBeUndefined();
+
+      router.customers.use(CODE, { [way]: 600 });
+      await renew(run, await shown(), { profile: 'Day', [`${way}Limit`]: 1_000_000 });
+      expect([rowOf(router)[limit], login().ok]).toEqual(['1000000', true]);
+    },
+  );
+
+  describe.each([
+    ['time', (run, user) => addTime(run, user, HOUR, 0), { 'limit-uptime': '4h' }, { 'limit-uptime': '5h' }],
+    [
+      'data',
+      (run, user) => addData(run, user, 500),
+      { 'limit-bytes-total': '1500' },
+      { 'limit-bytes-total': '2000' },
+    ],
+  ])('two devices add %s', (_, add, once, twice) => {
+    async function twoDevices() {
+      const site = await counter(protocol);
+      site.router.set(USERS, CODE, { 'limit-uptime': '3h', 'limit-bytes-total': '1000' });
+      return { ...site, other: (await connect(protocol, { router: site.router })).run };
+    }
+
+    test('at once: one is told, and can then add its own', async () => {
+      const { router, run, other, shown } = await twoDevices();
+      const user = await shown();
+      let second;
+      // The other device does all of its work between this one's read and its write.
+      const slow = async (command, options) => {
+        if (command.verb === 'set') second = await add(other, user);
+        return run(command, options);
+      };
+      expect([(await add(slow, user)).outcome, second.outcome]).toEqual(['done', 'claimed']);
+      expect(rowOf(router)).toMatchObject(once);
+      expect((await add(other, user)).outcome).toBe('overtaken');
+      await add(other, await shown());
+      expect([rowOf(router), ownRows(router)]).toMatchObject([twice, []]);
+    });
+
+    test('and one that lost its link holds the other up only briefly', async () => {
+      const { router, other, shown } = await twoDevices();
+      const { id } = await shown();
+      const now = await readClock(other);
+      router.add(SCRIPTS, { name: `hotspot-monitor-fixing-${id.slice(1)}`, comment: `${now} elsewhere` });
+      expect((await add(other, await shown())).outcome).toBe('claimed');
+      router.clock.advance('2m');
+      expect((await add(other, await shown())).outcome).toBe('done');
+      expect([rowOf(router), ownRows(router)]).toMatchObject([once, []]);
+    });
+  });
+
+  describe("on a plan that Mikhmon's script locks", () => {
+    async function tiedByMikhmon() {
+      const { router, run } = await connect(protocol, { site: 'empty' });
+      addPlan(
+        router,
+        { name: 'Day', mode: 'ntfc', price: 3000, validity: '1d', rateLimit: '1M/1M', lock: true },
+        'iso',
+      );
+      addVoucher(router, CODE);
+      const login = (mac) => router.customers.login({ name: CODE, mac }).ok;
+      login(OLD_PHONE);
+      const [[user], [plan]] = [
+        await userDetails.list(run, { name: CODE }),
+        await profiles.list(run, { name: 'Day' }),
+      ];
+      expect([user.macAddress, wouldStayFree(user, plan)]).toEqual([OLD_PHONE, true]);
+      return { router, run, user, plan, login };
+    }
+
+    test('the next device takes a freed code once the plan is taken over', async () => {
+      const { router, run, user, plan, login } = await tiedByMikhmon();
+      const [target, draft] = [await targetOn(run), { id: plan.id, fields: {}, takeOver: true }];
+      const request = await savePlan(target, draft);
+      expect(request).toMatchObject({ kind: 'needs-consent', replaces: { owner: 'mikhmon' } });
+      await savePlan(target, draft, request);
+      await freeFromDevice(run, user);
+      expect(login(NEW_PHONE)).toBe(true);
+      expect([rowOf(router), salesOf(router).length]).toMatchObject([
+        { 'mac-address': NEW_PHONE, comment: user.comment },
+        1,
+      ]);
+    });
+
+    test("a code moves straight to the customer's device", async () => {
+      const { run, user, login } = await tiedByMikhmon();
+      await freeFromDevice(run, user, NEW_PHONE);
+      expect([login(OLD_PHONE), login(NEW_PHONE)]).toEqual([false, true]);
+    });
+  });
+
+  test('added time gives an ended voucher back the limit that it had', async () => {
+    const { router, run, shown } = await counter(protocol);
+    router.set(USERS, CODE, { comment: 'jan/07/2027 10:00:00 ended:7200s; vc:b1', 'limit-uptime': '1s' });
+    await addTime(run, await shown(), HOUR, 0);
+    expect(rowOf(router)).toMatchObject({ comment: 'jan/07/2027 15:05:09 vc:b1', 'limit-uptime': '3h' });
+  });
+
   describe.each([
     ['time', (run, user) => addTime(run, user, HOUR, 0), { 'limit-uptime': '4h' }],
     ['data', (run, user) => addData(run, user, 500), { 'limit-bytes-total': '1500' }],
@@ -139,7 +257,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       });
       const [month] = await profiles.list(run, { name: 'Month' });
       const user = await shown();
-      const { reading } = await renew(run, user, { profile: 'Month', ...limitsOn(month, user) });
+      const { reading } = await renew(run, user, { profile: 'Month', ...soldLimits(month).limits });
       expect(rowOf(router)).toMatchObject({
         password: 'x',
         profile: 'Month',
@@ -267,15 +385,6 @@ test('a router that cannot reset counters gets the new limit on top of them', as
     3 * HOUR,
     true,
   ]);
-});
-
-test('a plan that names no limits renews with those that the card was sold with', () => {
-  const plan = { name: 'Day', onLogin: '' };
-  const marked = { profile: 'Day', timeLimit: 1, dataLimit: 500 };
-  const card = issuedCodes([kioskBatch([{ name: CODE }], { timeLimit: HOUR })]).get(CODE);
-  expect(limitsOn(plan, marked, card)).toEqual({ timeLimit: HOUR, dataLimit: 0 });
-  expect(limitsOn(plan, marked)).toEqual({ timeLimit: 0, dataLimit: 500 });
-  expect(limitsOn({ ...plan, name: 'Other' }, marked, card)).toEqual({ timeLimit: 0, dataLimit: 0 });
 });
 
 test('a card that is about to be renewed is marked as handed over', async () => {

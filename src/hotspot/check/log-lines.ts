@@ -23,3 +23,23 @@ export function logLinesOf(name: string, entries: readonly LogEntry[]): LogEntry
 export function lastCodeTriedFrom(address: string, entries: readonly LogEntry[]): string | undefined {
   return entries.map(subjectOf).findLast((subject) => subject?.address === address)?.code;
 }
+
+export interface FailedLogin {
+  /** Of its line in the log. */
+  id: string;
+  /** What the customer typed, which may only look like the code. */
+  code: string;
+  address: string;
+  /** In the router's words. */
+  reason: string;
+}
+
+/** The last try with a code, if the router refused it and the user has not been changed since. */
+export function lastFailedLogin(name: string, entries: readonly LogEntry[]): FailedLogin | undefined {
+  const last = logLinesOf(name, entries).find(({ message }) => !message.includes('): trying to log in'));
+  const [subject, reason] = last ? [subjectOf(last), /\): login failed: (.*)/.exec(last.message)?.[1]] : [];
+  if (!last || !subject || !reason) return undefined;
+  const since = entries.slice(entries.indexOf(last));
+  const changed = since.some(({ message }) => message.includes(`hotspot user ${name} changed`));
+  return changed ? undefined : { id: last.id, ...subject, reason };
+}

@@ -1,9 +1,10 @@
 import type { Run } from '@/routeros/command';
 import type { UserDetail } from '@/routeros/menus/users';
 import { readStamp, writeStamp } from '../comment/stamp';
-import { expiryOf, EXPIRED_MARK } from '../voucher/ending';
-import { usageOf } from '../voucher/usage';
-import { applyFix, type FixResult } from './apply-fix';
+import { expiryOf, ownTimeLimit } from '../voucher/ending';
+import { DATA_LIMITS } from '../voucher/limits';
+import { dataAgainst, usageOf } from '../voucher/usage';
+import { applyFixAlone, type FixResult } from './apply-fix';
 
 export function canAddTime(user: UserDetail): boolean {
   return user.timeLimit > 0 || expiryOf(user) !== undefined;
@@ -15,16 +16,16 @@ function gainedTime(before: UserDetail, after: UserDetail): boolean {
 
 /**
  * Moves the expiry and raises the time limit, whichever the voucher has, each from now where it has run out.
- * `soldLimit` is the time limit that it was sold with, since marking it expired overwrites that.
+ * `soldLimit` stands in for a time limit that was overwritten when Mikhmon marked it expired.
  */
 export function addTime(run: Run, shown: UserDetail, seconds: number, soldLimit: number): Promise<FixResult> {
-  return applyFix(run, shown, {
+  return applyFixAlone(run, shown, {
     alreadyApplied: (user) => gainedTime(shown, user),
     prepare(fresh) {
       const { user, now } = fresh;
       if (user.unreadable) return 'unreadable';
       if (!canAddTime(user)) return 'nothing-to-extend';
-      const limit = user.timeLimit === EXPIRED_MARK ? soldLimit : user.timeLimit;
+      const limit = ownTimeLimit(user) ?? soldLimit;
       const raised = Math.max(limit, usageOf(user, fresh.sessions).timeUsed) + seconds;
       const stamp = readStamp(user.comment);
       // With no expiry to end it, clearing the mark would make the voucher endless.
@@ -36,13 +37,20 @@ export function addTime(run: Run, shown: UserDetail, seconds: number, soldLimit:
   });
 }
 
+export function canAddData(user: UserDetail): boolean {
+  return DATA_LIMITS.some((limit) => user[limit] > 0);
+}
+
+/** Raises every data limit that it has, since any one of them would keep the customer from what was added. */
 export function addData(run: Run, shown: UserDetail, bytes: number): Promise<FixResult> {
-  return applyFix(run, shown, {
-    alreadyApplied: ({ dataLimit }) => dataLimit > shown.dataLimit,
-    prepare(fresh) {
-      const { dataLimit } = fresh.user;
-      if (dataLimit === 0) return 'nothing-to-extend';
-      return { dataLimit: Math.max(dataLimit, usageOf(fresh.user, fresh.sessions).dataUsed) + bytes };
+  return applyFixAlone(run, shown, {
+    alreadyApplied: (user) => DATA_LIMITS.some((limit) => user[limit] > shown[limit]),
+    prepare({ user, sessions }) {
+      if (!canAddData(user)) return 'nothing-to-extend';
+      const used = dataAgainst(usageOf(user, sessions));
+      return Object.fromEntries(
+        DATA_LIMITS.map((limit) => [limit, user[limit] && Math.max(user[limit], used[limit]) + bytes]),
+      );
     },
   });
 }

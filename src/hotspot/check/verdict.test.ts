@@ -1,4 +1,4 @@
-import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
+import { PROFILES, SCHEDULER, SERVERS, USERS } from '@simulator/core/paths';
 import { kioskBatch, CODE, counter, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
 import { evidenceOn } from '@test/support/evidence';
 import { addVoucher } from '@test/support/plans';
@@ -6,6 +6,7 @@ import { connect, TRANSPORTS } from '@test/support/simulators';
 import { readClock } from '@/routeros/menus/clock';
 import { readWallTime } from '@/routeros/values/wall-time';
 import { departureOf } from '../voucher/departed';
+import { allowOnEveryServer } from './fixes';
 import { lookUp, readUser, statusOf } from './lookup';
 import { cautionsOf, firstLoginOf, originOf } from './story';
 import { readTypedCode } from './typed-code';
@@ -57,6 +58,47 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     arrange(site);
     expect(await site.verdict()).toBe(verdict);
     expect(site.login(NEW_PHONE).ok).toBe(admitted);
+  });
+
+  test.each([
+    ['wrong-password', `${CODE} (10.5.50.9): login failed: invalid password`],
+    ['wrong-password', `->: ${CODE} (10.5.50.9): login failed: invalid username or password`],
+    ['mistyped', 'K7M3PZ (10.5.50.9): login failed: invalid username or password'],
+    [
+      'refused',
+      `${CODE} (10.5.50.9): login failed: cannot assign ip address - no more free addresses from pool`,
+    ],
+    ['fine', `${CODE} (10.5.50.9): login failed: your uptime limit is reached`],
+  ])('it is %s when the last line is “%s”, until a login works', async (cause, line) => {
+    const { router, verdict, login } = await counter(protocol);
+    router.log('hotspot,info,debug', line);
+    expect(await verdict()).toBe(cause);
+    login();
+    expect(await verdict()).toBe('fine');
+  });
+
+  test('a refusal from before the user was changed is no cause', async () => {
+    const { router, verdict } = await counter(protocol);
+    router.customers.login({ name: CODE, password: 'wrong' });
+    expect(await verdict()).toBe('wrong-password');
+    router.log('system,info', `hotspot user ${CODE} changed by admin`);
+    expect(await verdict()).toBe('fine');
+  });
+
+  test('a code for another hotspot is named as that, and can be allowed on all', async () => {
+    const { router, run, verdict, login, shown } = await counter(protocol);
+    router.set(USERS, CODE, { server: 'hotspot1' });
+    expect(await verdict()).toBe('fine');
+    router.add(SERVERS, { name: 'hotspot2', interface: 'ether2', profile: 'hsprof1', disabled: 'false' });
+    router.set(USERS, CODE, { server: 'hotspot2' });
+    expect(await verdict()).toBe('one-server');
+    expect([login().ok, await verdict(), await verdict(OLD_PHONE)]).toEqual([
+      false,
+      'other-server',
+      'other-server',
+    ]);
+    await allowOnEveryServer(run, await shown());
+    expect([login().ok, await verdict()]).toEqual([true, 'fine']);
   });
 
   test('a deleted profile is missing', async () => {

@@ -2,6 +2,7 @@ import { SCRIPTS, USERS } from '@simulator/core/paths';
 import { addMikhmonPlan, connectedSite } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails } from '@/routeros/menus/users';
+import { soldLimits } from '../stock/sold-limits';
 import { offersOf } from './offers';
 import { readQuickPrints } from './quick-print';
 import { sellVoucher } from './sell';
@@ -19,7 +20,7 @@ async function siteWith(
   return {
     router,
     target,
-    offers: offersOf(await profiles.list(target.run), await readQuickPrints(target.run)),
+    offers: offersOf(await profiles.list(target.run), await readQuickPrints(target.run), soldLimits),
   };
 }
 

@@ -4,6 +4,7 @@ import { users } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { sites } from '@/storage/tables/sites';
 import { updateBatch, newUserOf } from '../batches/batch';
 import { ALPHABETS, randomText, type CodeShape } from '../batches/codes';
 import { cutOffCounterSales } from '../batches/counter-sales';
@@ -16,6 +17,7 @@ import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
 import { readEvidence } from '../voucher/evidence';
+import { limitsOf, sameLimits } from '../voucher/limits';
 import { voucherStatus } from '../voucher/status';
 import type { Offer } from './offers';
 
@@ -40,25 +42,21 @@ export async function sellVoucher(
   const current = await profiles.get(run, plan.id);
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
-  const { price, sellingPrice, validity, timeLimit, dataLimit } = plan.terms;
-  const terms = {
-    profile: plan.name,
-    server: plan.server,
-    price,
-    sellingPrice,
-    validity,
-    timeLimit,
-    dataLimit,
-  };
+  const { price, sellingPrice, validity } = plan.terms;
+  const terms = { profile: plan.name, server: plan.server, price, sellingPrice, validity };
   // Tapping the plan again is the natural retry.
-  const begun = cutOffCounterSales(storage.list(batches, routerId)).find((sale) =>
-    Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
+  const begun = cutOffCounterSales(storage.list(batches, routerId)).find(
+    (sale) =>
+      sameLimits(sale, plan.terms) &&
+      Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
   );
   if (begun) return finishCounterSale(target, begun.id);
 
   const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
   const sale: Batch = {
     ...terms,
+    ...limitsOf(plan.terms),
+    profileId: plan.id,
     id: COUNTER_SALE_PREFIX + draw(),
     routerId,
     createdAt: Date.now(),
@@ -66,7 +64,13 @@ export async function sellVoucher(
     counterSale: true,
     countsSales: countsSales(plan.terms),
     shape: SHAPE,
-    codes: [{ name: draw(), state: 'pending' }],
+    codes: [
+      {
+        name: draw(),
+        state: 'pending',
+        ...(storage.get(sites, { routerId })?.noPassword && { password: '' }),
+      },
+    ],
     retired: [],
   };
   await storage.save([put(batches, sale, sale)]);

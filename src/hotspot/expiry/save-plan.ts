@@ -30,6 +30,8 @@ export interface PlanDraft {
   fields: Omit<ProfileFields, 'onLogin'>;
   /** Absent keeps the profile's own. */
   terms?: PlanTerms;
+  /** Replaces Mikhmon's script with ours, although nothing else calls for it. */
+  takeOver?: boolean;
 }
 
 export interface ConsentRequest {
@@ -42,13 +44,13 @@ export interface ConsentRequest {
 export type SaveOutcome = { kind: 'saved'; id: string } | ConsentRequest | CannotEnforce;
 
 /** The script to write, or undefined when the profile's own can stay. */
-function scriptFor({ fields, terms }: PlanDraft, current: Profile | undefined): string | undefined {
+function scriptFor({ fields, terms, takeOver }: PlanDraft, current: Profile | undefined): string | undefined {
   const currentTerms = termsOf(current);
   const wanted = terms ?? currentTerms;
   if (writePlanHeader(wanted) !== writePlanHeader(currentTerms)) return onLoginScript(wanted);
   // Mikhmon's script and monitor both hold the profile's name, and would stop working.
   const renamed = current && fields.name !== undefined && fields.name !== current.name;
-  return renamed && wanted.validity > 0 && scriptOwner(current) === 'mikhmon'
+  return current && (renamed || takeOver) && wanted.validity > 0 && scriptOwner(current) === 'mikhmon'
     ? onLoginScript(wanted)
     : undefined;
 }

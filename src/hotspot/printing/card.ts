@@ -1,19 +1,18 @@
 import type { Profile } from '@/routeros/menus/profiles';
-import type { UserFields } from '@/routeros/menus/users';
+import type { UserDetail, UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
 import { cardPrice, termsOf } from '../plan';
-import { EXPIRED_MARK } from '../voucher/ending';
+import { ownTimeLimit } from '../voucher/ending';
+import { limitsOf, type Limits } from '../voucher/limits';
 
 /** What a customer is handed. Times are seconds, and 0 is unset. */
-export interface Card {
+export interface Card extends Partial<Limits> {
   code: string;
   /** Undefined when the router hides it from this account. */
   password: string | undefined;
   plan: string;
   validity: number;
-  timeLimit: number;
-  dataLimit: number;
   price: Money;
 }
 
@@ -26,19 +25,30 @@ export function isReadable(voucher: Card): voucher is ReadableCard {
 
 export function userCard(user: UserFields & { name: string }, profile: Profile | undefined): Card {
   const terms = termsOf(profile);
+  const limits = limitsOf(user);
   return {
     code: user.name,
     password: user.password,
     plan: profile?.name ?? '',
     validity: terms.validity,
-    timeLimit: user.timeLimit === EXPIRED_MARK ? 0 : (user.timeLimit ?? 0),
-    dataLimit: user.dataLimit ?? 0,
+    ...limits,
+    timeLimit: ownTimeLimit({ comment: '', ...user, ...limits }),
     price: cardPrice(terms),
   };
 }
 
-/** Needs no router: a batch keeps its codes, and its plan's terms from when it was made. */
-export function batchCard(batch: Batch, { name, password = name }: BatchCode): ReadableCard {
-  const { profile: plan, validity, timeLimit, dataLimit } = batch;
-  return { code: name, password, plan, validity, timeLimit, dataLimit, price: cardPrice(batch) };
+/** A batch keeps its codes, and its plan's terms from when it was made. The router's `row` shows what was edited since. */
+export function batchCard(
+  batch: Batch,
+  { name, password = name }: BatchCode,
+  row?: UserDetail,
+): ReadableCard {
+  return {
+    code: name,
+    password: row?.password ?? password,
+    plan: row?.profile ?? batch.profile,
+    validity: batch.validity,
+    ...limitsOf(row ?? batch),
+    price: cardPrice(batch),
+  };
 }

@@ -1,6 +1,7 @@
 import { countRows } from '@/routeros/menus/count-rows';
 import { users } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
+import { followPlans } from '../batches/follow-plans';
 import type { Plan } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { readListEvidence } from '../voucher/evidence';
@@ -21,6 +22,7 @@ export async function readLowStock(target: RouterTarget, plans: readonly Plan[])
   }
   if (doubtful.length === 0) return [];
   const evidence = await readListEvidence(target);
+  await followPlans(target, evidence.allProfiles);
   const found = await users.list(run, { profile: doubtful.map(({ name }) => name), uptime: '0s' });
   const judged = found.map((user) => ({ user, status: voucherStatus(user, evidence) }));
   const stock = await takeStock(judged, doubtful, storage.list(batches, routerId), evidence);

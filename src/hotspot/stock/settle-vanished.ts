@@ -1,6 +1,7 @@
 import { userNames } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
 import { markDeleted } from '../batches/deletions';
+import { followPlans } from '../batches/follow-plans';
 import { plansOnSale } from '../profiles/plans-on-sale';
 import type { RouterTarget } from '../router-target';
 import { addUsers, type AddOutcome } from '../users/add-users';
@@ -14,6 +15,7 @@ async function stillVanished(target: RouterTarget, names: readonly string[]): Pr
   const found = await findUsers(target.run, userNames, 'name', names);
   // After the users, so that a voucher which is gone because it was used has its sale seen.
   const evidence = await readEvidence(target);
+  await followPlans(target, evidence.allProfiles);
   const chosen = new Set(names);
   const vanished = await findVanished(
     new Set(found.map(({ name }) => name)),

@@ -26,8 +26,8 @@ function isStockOf({ key }: BatchStock, evidence: Evidence): (user: HotspotUser)
 /** The batch's stock as the router has it now, with passwords, to print or share. */
 export async function readUnusedCards(target: RouterTarget, batch: BatchStock): Promise<Card[]> {
   const names = unusedOf(batch).map(({ name }) => name);
-  const evidence = await readEvidence(target);
   const found = await findUsers(target.run, userDetails, 'name', names);
+  const evidence = await readEvidence(target);
   const planByName = new Map(evidence.allProfiles.map((profile) => [profile.name, profile]));
   return found.filter(isStockOf(batch, evidence)).map((user) => {
     const code = confirmedCode(user.name, evidence.issued)?.code;

@@ -38,7 +38,7 @@ describe.each([
 
     test('added time, which is added once although replies are lost', async () => {
       const { router, run, shown, faults } = await stampedVoucher();
-      faults.add({ kind: 'lost-reply', match: { verb: 'add' } });
+      faults.add({ kind: 'lost-reply', match: ({ args }) => args?.name === 'hotspot-monitor-edit' });
       await expect(addTime(run, await shown(), 3600, 0)).rejects.toThrow();
       faults.add({ kind: 'lost-reply', match: { verb: 'run' } });
       expect((await addTime(run, await shown(), 3600, 0)).outcome).toBe('done');

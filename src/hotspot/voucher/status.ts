@@ -16,6 +16,8 @@ export interface VoucherStatus extends Usage {
   stage: 'unused' | 'in-use' | 'finished';
   finishedBy: 'validity' | 'time' | 'data' | undefined;
   online: boolean;
+  /** Since it was made or last renewed. A voucher can be somebody's before that. */
+  loggedIn: boolean;
   expiresAt: WallTime | undefined;
   /** The sale that began its present validity. */
   sale: Sale | undefined;
@@ -42,23 +44,22 @@ export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherSta
   else if (isOutOfData(usage)) finishedBy = 'data';
 
   // A power cut can take the counters and the stamp, and leave a sale or a sighting as the only trace.
-  const loggedIn =
+  const used =
     online || usage.timeUsed + usage.dataUsed > 0 || sale !== undefined || wasSeenOnline(user, evidence);
   const expires = (evidence.terms.get(user.profile)?.validity ?? 0) > 0;
   let problem: VoucherStatus['problem'];
   if (user.unreadable) problem = 'unreadable';
   else if (stamp === 'damaged') problem = 'damaged-stamp';
   else if (pastStamp && usage.timeLeft !== 0 && !isOutOfData(usage) && !user.disabled) problem = 'overdue';
-  else if (loggedIn && expires && !isEnded(user) && startsValidity(comment)) problem = 'never-stamped';
+  else if (used && expires && !isEnded(user) && startsValidity(comment)) problem = 'never-stamped';
 
-  const started =
-    loggedIn ||
+  const loggedIn =
+    used ||
     stamp !== undefined ||
     hasCountedMark(comment) ||
-    user.unreadable ||
-    // A renewed voucher has clean counters, but it is somebody's and never stock again.
-    renewalTag(comment) !== undefined ||
     (evidence.waiting.size > 0 && waitingTag(user, evidence.waiting) !== undefined);
+  // A renewed voucher has clean counters, but it is somebody's and never stock again.
+  const started = loggedIn || user.unreadable || renewalTag(comment) !== undefined;
   const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
-  return Object.assign(usage, { stage, finishedBy, online, expiresAt, sale, problem } as const);
+  return Object.assign(usage, { stage, finishedBy, online, loggedIn, expiresAt, sale, problem } as const);
 }

@@ -69,3 +69,10 @@ export function usageOf(user: HotspotUser, sessions: readonly Session[]): Usage 
 export function isOutOfData(left: Partial<Pick<Usage, 'dataLeft' | 'uploadLeft' | 'downloadLeft'>>): boolean {
   return left.dataLeft === 0 || left.uploadLeft === 0 || left.downloadLeft === 0;
 }
+
+/** As one figure. Customers mostly download, so a limit on uploads counts only when it is spent or the only one. */
+export function usableData(usage: Usage): number | undefined {
+  if (isOutOfData(usage)) return 0;
+  const least = Math.min(usage.dataLeft ?? Infinity, usage.downloadLeft ?? Infinity);
+  return least === Infinity ? usage.uploadLeft : least;
+}

@@ -3,7 +3,7 @@ import { defineTable } from '../table';
 
 const code = type({
   name: 'string',
-  /** Absent when the code is its own password. */
+  /** Absent when the code is its own password, and empty when it has none. */
   'password?': 'string',
   /** `pending` was never sent. `unknown` may have been, with no word from the router since. */
   state: "'pending' | 'unknown' | 'confirmed' | 'failed'",
@@ -25,8 +25,12 @@ const batch = type({
   /** The phone's time, in milliseconds. */
   createdAt: 'number',
   profile: 'string',
+  /** By which a renamed plan is found again. */
+  'profileId?': 'string',
   timeLimit: 'number',
   dataLimit: 'number',
+  'uploadLimit?': 'number',
+  'downloadLimit?': 'number',
   /** The plan's terms when the batch was made. */
   price: 'number',
   sellingPrice: 'number',

@@ -7,6 +7,8 @@ const site = type({
   hotspotName: 'string',
   /** Where customers log in, such as `http://wifi.example`; empty asks the router. */
   loginAddress: 'string',
+  /** Its login page sends no password, so new codes have none. Absent until the operator has said. */
+  'noPassword?': 'boolean',
   /** A data URL. */
   'logo?': 'string',
 });

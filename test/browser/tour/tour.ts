@@ -1,6 +1,7 @@
 import { startSimulator } from '@simulator/listeners';
 import { addAndOpenRouter } from '@test/support/journeys';
 import { dailyWork, lists, vouchers } from './daily-work';
+import { questions } from './questions';
 import { firstMinute } from './first-minute';
 import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, upkeep } from './upkeep';
@@ -9,6 +10,7 @@ import { backup, plansAndTakings, upkeep } from './upkeep';
 export const CHAPTERS = {
   'first-minute': firstMinute,
   'daily-work': dailyWork,
+  questions,
   lists,
   vouchers,
   'plans-and-takings': plansAndTakings,

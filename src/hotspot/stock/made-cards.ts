@@ -1,0 +1,40 @@
+import { userDetails, type UserDetail } from '@/routeros/menus/users';
+import type { Batch } from '@/storage/tables/batches';
+import { confirmedCodes } from '../batches/batch';
+import { batchComment } from '../comment/origin';
+import { batchCard, type ReadableCard } from '../printing/card';
+import type { RouterTarget } from '../router-target';
+import { openSalesCopy } from '../sales/copy';
+import { issuedCodeWasUsed } from '../voucher/departed';
+import { deviceRecords, readEvidence } from '../voucher/evidence';
+import { standingOf } from '../voucher/standing';
+import { voucherStatus } from '../voucher/status';
+
+/** The cards of these batches that are still stock on the router, in the order that they were made. */
+export async function readMadeCards(target: RouterTarget, made: readonly Batch[]): Promise<ReadableCard[]> {
+  // Any other comment is no longer stock.
+  const comment = made.map(({ id }) => batchComment(id));
+  const found = await userDetails.list(target.run, { comment }, { long: true });
+  const evidence = await readEvidence(target);
+  const isStock = (user: UserDetail): boolean =>
+    standingOf(user, voucherStatus(user, evidence), evidence) === 'unused';
+  const stock = new Map(found.filter(isStock).map((user) => [user.name, user]));
+  return made.flatMap((batch) =>
+    confirmedCodes(batch).flatMap((code) =>
+      stock.has(code.name) ? [batchCard(batch, code, stock.get(code.name))] : [],
+    ),
+  );
+}
+
+/** For when the router does not answer: those that this device does not know to have been used. */
+export async function madeCardsOnDevice(
+  { storage, routerId }: RouterTarget,
+  made: readonly Batch[],
+): Promise<ReadableCard[]> {
+  const records = deviceRecords(storage, routerId, (await openSalesCopy(storage, routerId)).index);
+  return made.flatMap((batch) =>
+    confirmedCodes(batch)
+      .filter(({ name, handedOverAt }) => handedOverAt === undefined && !issuedCodeWasUsed(name, records))
+      .map((code) => batchCard(batch, code)),
+  );
+}
