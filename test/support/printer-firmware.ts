@@ -1,6 +1,8 @@
 import jsQR from 'jsqr';
 
 const [LF, DLE] = [0x0a, 0x10];
+/** The other commands take one byte. */
+const RESET = '1b40';
 const BUFFER_BYTES = 4096;
 const QUIET_ZONE = 16;
 
@@ -34,7 +36,8 @@ export function cheapPrinter({
   const printer = { receipts: [], paperFor, diesAfter, dead: false, take };
   let [lines, pictures, text] = [[], [], ''];
   let [american, letterDots] = [false, 12];
-  let [replies, recent, fed, stopped] = [[], [], false, false];
+  const replies = [];
+  let [recent, fed, stopped] = [[], false, false];
   const outOfPaper = () => printer.receipts.length >= printer.paperFor;
 
   function* picture() {
@@ -75,14 +78,14 @@ export function cheapPrinter({
   }
 
   const commands = {
-    '1b40': () => ([american, letterDots, text] = [false, 12, '']),
+    [RESET]: () => ([american, letterDots, text] = [false, 12, '']),
     '1b52': (set) => (american = set === 0),
-    '1b45': (_bold) => {},
-    '1b4a': (_rows) => (fed = true),
-    '1b61': (_align) => {},
+    '1b45': () => {},
+    '1b4a': () => (fed = true),
+    '1b61': () => {},
     '1d21': (size) => (letterDots = 12 * (1 + (size >> 4))),
-    '1d56': (_partial) => cut(),
-    '1d72': (_sensor) => answers.includes('printed') && !stopped && replies.push(0),
+    '1d56': () => cut(),
+    '1d72': () => answers.includes('printed') && !stopped && replies.push(0),
   };
 
   function* interpret() {
@@ -91,7 +94,7 @@ export function cheapPrinter({
       if (byte === 0x1b || byte === 0x1d) {
         const name = Buffer.of(byte, yield).toString('hex');
         if (name === '1d76') yield* picture();
-        else if (name in commands) commands[name](commands[name].length > 0 ? yield : undefined);
+        else if (name in commands) commands[name](name === RESET ? undefined : yield);
         else throw new Error(`Unknown command ${name}`);
       } else if (byte === LF) endLine();
       else if (byte >= 0x7f) throw new Error('Each printer shows another letter for a byte past ASCII');

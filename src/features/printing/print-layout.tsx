@@ -9,7 +9,7 @@ import { PrinterNotice } from './printer-notice';
 interface Props {
   preview: ReactNode;
   main: Action & { busy: boolean };
-  other: Action;
+  other: Action & { grow?: boolean };
   error: unknown;
   errorActions?: readonly Action[];
   /** While it is set, a bar and Cancel take the place of the buttons. */

@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Roll } from '@/hotspot/printing/receipt';
 import { PrinterError } from '@/platform/printer/types';
-import type { Action } from '@/ui/controls/button';
 import { FieldFrame, Input } from '@/ui/forms/input';
 import { PrintLayout } from './print-layout';
 import { PrinterRow, PrinterSheet } from './printer-sheet';
@@ -45,13 +44,14 @@ export function PrintOnRoll({ name, roll, choosing, children, below, ...props }:
     if (!printer || printer.kind === 'system') return;
     const trusted = { ...printer, silent: true };
     choosing.choose({ printer: trusted });
-    if (next + 1 < count) run.start(trusted, next + 1);
-    else run.dismissError();
+    if (next + 1 < count) return run.start(trusted, next + 1);
+    run.setTyped('1');
+    run.dismissError();
   }
   const unanswered = run.error instanceof PrinterError && run.error.fault === 'silent';
-  const other: Action =
+  const other =
     next > 0
-      ? { label: t('restart'), onPress: () => print(0) }
+      ? { grow: true, label: t('restart'), onPress: () => print(0) }
       : { label: t('pdf'), disabled: pending || count === 0, onPress: () => run.start({ kind: 'pdf' }, 0) };
 
   return (
