@@ -15,7 +15,7 @@ export default defineConfig(
   {
     languageOptions: { globals: globals.node },
     plugins: { 'check-file': checkFile },
-    rules: { eqeqeq: 'error' },
+    rules: { eqeqeq: 'error', '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],

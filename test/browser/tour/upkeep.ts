@@ -44,6 +44,8 @@ export async function upkeep({ page, openSite, stop }) {
 
   await press(page, 'Import users');
   await stop('import-start', 'Bring users in from a file');
+  await chooseFile(page, 'Choose a file', 'codes.csv', 'Code,Uptime\nk7m3p2,3h\n');
+  await stop('import-question', 'What does the Uptime column hold?');
   const rows = [
     'Username,Password,Profile,Time limit',
     'ana,pw1,1-Day,',
@@ -65,7 +67,10 @@ export async function upkeep({ page, openSite, stop }) {
 
 export async function backup({ page, openSite, stop }) {
   const passphrase = 'mango roof ladder 7';
-  await openSite({ site: 'small' });
+  const { router } = await openSite({ site: 'demo' });
+  const cards = ['k7m3p2', 'w4x9ty'];
+  for (const name of cards)
+    router.add('/ip/hotspot/user', { name, password: name, profile: '1-Day', comment: 'vc:b1' });
   await openFromMore(page, 'Backup');
   await button(page, 'Read Harbour Café again').or(button(page, 'Read Harbour Café')).click();
   await button(page, 'Read Harbour Café again').waitFor();
@@ -87,4 +92,14 @@ export async function backup({ page, openSite, stop }) {
   await stop('restore-preview', 'On this device');
   await choose(page, 'Put Harbour Café on a router', 'Harbour Café');
   await stop('restore-router', 'There is nothing to add');
+  await press(page, 'Close');
+
+  router.customers.login(cards[0]);
+  for (const name of cards) router.remove('/ip/hotspot/user', name);
+  await choose(page, 'Put Harbour Café on a router', 'Harbour Café');
+  await stop('restore-left-out', '1 code that stays out may have time left');
+
+  const other = await page.context().newPage();
+  await other.goto(new URL('/', page.url()).href);
+  await stop('other-tab', 'The app is open in another tab');
 }
