@@ -24,3 +24,6 @@ export function findChromium() {
     installedBrowsers.find(existsSync)
   );
 }
+
+/** Hermes's compiler is published for Linux on x86 only, so other processors run it in QEMU. */
+export const emulatesHermes = process.platform === 'linux' && process.arch !== 'x64';

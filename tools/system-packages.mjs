@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { findChromium, findOnPath } from './programs.mjs';
+import { emulatesHermes, findChromium, findOnPath } from './programs.mjs';
 import { runStep } from './project.mjs';
 
 const succeeds = (command, ...args) => spawnSync(command, args, { stdio: 'ignore' }).status === 0;
@@ -20,6 +20,11 @@ const needs = [
     // macOS has a program of this name even without a JDK.
     isPresent: () => succeeds('javac', '--release', '17', '--version'),
     advice: 'Install a JDK, version 17 or later, so that javac is on PATH.',
+  },
+  {
+    debian: 'qemu-user',
+    isPresent: () => !emulatesHermes || findOnPath('qemu-x86_64'),
+    advice: 'Install QEMU’s user-mode emulators, so that qemu-x86_64 is on PATH.',
   },
   {
     debian: 'python3-librouteros',

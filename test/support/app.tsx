@@ -4,17 +4,12 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
-import { openDatabase } from '@/platform/database';
-import { randomId } from '@/platform/random';
-import { readCertificate } from '@/routeros/tls/read-certificate';
-import { saveRouter } from '@/storage/saved-routers';
-import { Storage } from '@/storage/storage';
-import { put } from '@/storage/table';
-import { DEFAULT_SETTINGS, settings } from '@/storage/tables/settings';
 import './quiet-console';
+import { saveRouterFor } from './saved-data';
 import { simulate } from './simulators';
 
 export { screen, waitFor, within } from '@testing-library/react-native';
+export { saveRouterFor, saveSettings, storedData } from './saved-data';
 export { simulate };
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -30,40 +25,6 @@ routes.keys().forEach((route) => routes(route));
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 // A frame that is still due would run after Jest has taken the globals away.
 afterAll(() => new Promise(requestAnimationFrame));
-
-/** What the app has stored, read afresh. Write through it only while the app is not running. */
-export const storedData = async () => Storage.open(await openDatabase());
-
-export async function saveSettings(changes) {
-  await (await storedData()).save([put(settings, {}, { ...DEFAULT_SETTINGS, ...changes })]);
-}
-
-/** Saves a router for the simulator before the app starts, and returns its id. `via` names one of its ports. */
-export async function saveRouterFor(
-  simulator,
-  { via = 'http', password = simulator.login.password, ...fields } = {},
-) {
-  const tls = usesTls(via);
-  const endpoint = {
-    host: simulator.host,
-    port: simulator.ports[via],
-    protocol: via.startsWith('api') ? 'api' : 'rest',
-  };
-  const saved = {
-    id: randomId(),
-    name: 'Cafe',
-    ...endpoint,
-    useHttps: tls,
-    allowSelfSigned: tls,
-    pinnedKey: tls ? (await readCertificate({ ...endpoint, tls })).keyHash : undefined,
-    username: simulator.login.username,
-    lastStatus: 'unknown',
-    createdAt: Date.now(),
-    ...fields,
-  };
-  await saveRouter(await storedData(), saved, password);
-  return saved.id;
-}
 
 /** Starts the real app. After `screen.unmount()`, another call is a relaunch with the same storage. */
 export async function launchApp(path = '/') {
