@@ -351,10 +351,13 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
   });
 
   test('disabling ends the session and refuses logins until it is enabled', async () => {
-    const { run, faults, shown, login } = await counter(protocol);
+    const { router, run, faults, shown, login } = await counter(protocol);
+    login(NEW_PHONE);
+    router.customers.logout(CODE);
     login();
     faults.add({ kind: 'lost-reply', match: SET });
     expect(await disable(run, await shown())).toMatchObject({ outcome: 'done', reading: { sessions: [] } });
+    expect(router.rows('/ip/hotspot/cookie')).toEqual([]);
     expect(login().ok).toBe(false);
     await enable(run, await shown());
     expect(login().ok).toBe(true);

@@ -8,6 +8,7 @@ import { readPlanHeader, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { scriptOwner } from '../scripts/script-owner';
 import { readSoldLimits } from '../stock/card-limits';
+import { logOut } from '../users/log-out';
 import { readEvidence } from '../voucher/evidence';
 import { applyFix, endSessions, readAfresh, type FixResult } from './apply-fix';
 import { statusOf } from './lookup';
@@ -58,10 +59,11 @@ export function enable(run: Run, shown: UserDetail): Promise<FixResult> {
   return applyFix(run, shown, { prepare: () => ({ disabled: false }) });
 }
 
-/** A router may leave a disabled user online, so its sessions are ended too. */
 export async function disable(run: Run, shown: UserDetail): Promise<FixResult> {
-  const result = await applyFix(run, shown, { prepare: () => ({ disabled: true }) });
-  return result.reading.sessions.length > 0 ? disconnectAll(run, shown) : result;
+  await applyFix(run, shown, { prepare: () => ({ disabled: true }) });
+  await logOut(run, [shown.name]);
+  const reading = await readAfresh(run, shown);
+  return { outcome: reading.sessions.length > 0 ? 'still-online' : 'done', reading };
 }
 
 export async function disconnectAll(run: Run, shown: UserDetail): Promise<FixResult> {

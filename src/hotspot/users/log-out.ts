@@ -7,6 +7,7 @@ import { sessions } from '@/routeros/menus/sessions';
 import { userDetails, type UserFields } from '@/routeros/menus/users';
 import { isEnded } from '../voucher/ending';
 import { MOST_PER_QUERY } from './find-users';
+import { lostBytes } from './foreign-bytes';
 import { isRefusal } from './outcome';
 
 const logins = defineMenu(
@@ -40,10 +41,14 @@ async function removeRows(
  * and first the cookies that would log a device back in. Where there are none, it costs two small reads.
  */
 export async function logOut(run: Run, names: readonly string[]): Promise<void> {
-  for (const user of chunksOf(names, MOST_PER_QUERY)) {
-    const [held = [], online] = await Promise.all([
-      ifAvailable(cookies.list(run, { user })),
-      logins.list(run, { user }),
+  for (const group of chunksOf(names, MOST_PER_QUERY)) {
+    // A name in an old code page cannot be asked for.
+    const where = group.some(lostBytes) ? undefined : { user: group };
+    const theirs = <Row extends { user: string }>(rows: Row[] = []): Row[] =>
+      rows.filter(({ user }) => group.includes(user));
+    const [held, online] = await Promise.all([
+      ifAvailable(cookies.list(run, where)).then(theirs),
+      logins.list(run, where).then(theirs),
     ]);
     await removeRows(run, cookies, held);
     if (online.length === 0) continue;
