@@ -20,6 +20,9 @@ export function demand(promise, holds, detail) {
 export const isStamped = ({ comment = '' }) => /^[a-z]{3}\/\d\d\/\d{4} /.test(comment);
 export const isRehearsal = (name = '') => /hotspot-test|Hotspot Monitor test/.test(name);
 
+/** The empty script by which a device keeps others from a user while it tops it up or renews it. */
+const isClaim = (name = '') => name.startsWith('hotspot-monitor-fixing-');
+
 /** A voucher's comment changes with each renewal, so the two together name one thing that was paid for. */
 export const purchase = (name, comment) => `${name} ${comment}`;
 
@@ -102,7 +105,7 @@ export class Model {
 
   /** Judges each change that the router has made since the last call, and returns the app's own. */
   takeWrites() {
-    const writes = this.router.journal.writes.filter(({ name }) => !isRehearsal(name));
+    const writes = this.router.journal.writes.filter(({ name }) => !isRehearsal(name) && !isClaim(name));
     this.router.journal.clear();
     for (const { menu, verb, name, via } of writes) {
       if (via === 'script' && menu === USERS && verb === 'remove') this.#expired(name);
