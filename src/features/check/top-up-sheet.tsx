@@ -15,6 +15,7 @@ import { ownTimeLimit } from '@/hotspot/voucher/ending';
 import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
 import { Chips } from '@/ui/controls/chips';
 import { useFormat } from '@/ui/format/use-format';
+import { DurationField } from '@/ui/forms/duration-field';
 import { TextField } from '@/ui/forms/fields';
 import { durationText, sizeText } from '@/ui/forms/rules';
 import { useAction } from '@/ui/hooks/use-action';
@@ -64,13 +65,14 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS
       onClose();
     })(),
   );
+  const AmountField = name === 'addTime' ? DurationField : TextField;
   const usual =
     name === 'addTime'
       ? USUAL_TIMES.map((time) => ({ value: typedDuration(time), label: format.duration(time) }))
       : USUAL_SIZES.map((size) => ({ value: size, label: size }));
   return (
     <FixSheet {...props} action={action}>
-      <TextField
+      <AmountField
         control={control}
         name="amount"
         label={t(`topUp.${name}`)}

@@ -13,7 +13,7 @@ import { CODE_LENGTH, type UserForm } from './user-form';
 const CHARACTER_SETS = ['digits', 'letters', 'mixed'] as const;
 
 export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
-  const { t } = useTranslation('vouchers');
+  const { t } = useTranslation(['vouchers', 'sell']);
   const { control } = form;
   const separatePassword = useWatch({ control, name: 'separatePassword' });
   return (
@@ -43,6 +43,14 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
             name="password"
             label={t('form.password')}
             hint={t('batch.passwordHint')}
+          />
+        )}
+        {!separatePassword && (
+          <ToggleField
+            control={control}
+            name="noPassword"
+            label={t('sell:noPassword.label')}
+            hint={t('sell:noPassword.hint')}
           />
         )}
         <TextField control={control} name="seller" label={t('batch.seller')} hint={t('batch.sellerHint')} />

@@ -8,7 +8,6 @@ import { RouterScreen } from '@/connection/router-screen';
 import { useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { splitComment } from '@/hotspot/comment/stamp';
-import { typedSize } from '@/hotspot/input/typed-size';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
 import { RouterError } from '@/routeros/failure';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -20,10 +19,11 @@ import { Grid } from '@/ui/layout';
 import { BulkSheets } from '../users/bulk-sheets';
 import { useBulkActions } from '../users/use-bulk-actions';
 import { useConfirmDelete } from '../users/use-confirm-delete';
+import { typedLimits } from '../voucher-terms/limits-text';
 import { SingleFields } from './single-fields';
 import { UsageTile } from './usage-tile';
 import { useSaveUser } from './use-save-user';
-import { limitsText, useUserForm } from './user-form';
+import { useUserForm } from './user-form';
 import { UserFormScreen } from './user-form-screen';
 
 export function EditUserScreen(): ReactNode {
@@ -78,9 +78,7 @@ function EditUserForm({
     profile,
     server,
     note,
-    ...limitsText(opened),
-    downloadLimit: typedSize(opened.downloadLimit),
-    uploadLimit: typedSize(opened.uploadLimit),
+    ...typedLimits(opened),
   });
   const { isDirty, dirtyFields } = form.formState;
   const leave = useLeaveGuard(isDirty);

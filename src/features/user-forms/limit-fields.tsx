@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isEnded } from '@/hotspot/voucher/ending';
 import type { UserDetail } from '@/routeros/menus/users';
@@ -9,11 +10,15 @@ import type { UserForm } from './user-form';
 
 const ONE_WAY = ['downloadLimit', 'uploadLimit'] as const;
 
-/** `opened` is the user being edited. A limit for one direction shows only where it has one. */
+/** `opened` is the user being edited. A limit for one direction shows once it has been filled in, and then stays. */
 export function LimitFields({ form, opened }: { form: UserForm; opened?: UserDetail }): ReactNode {
   const { t } = useTranslation(['vouchers', 'common']);
   const shared = { control: form.control, placeholder: t('common:noLimit') };
-  const sizes = ['dataLimit', ...ONE_WAY.filter((name) => opened?.[name])] as const;
+  const typed = useWatch({ control: form.control, name: ONE_WAY });
+  const [oneWay, setOneWay] = useState<(typeof ONE_WAY)[number][]>([]);
+  const due = ONE_WAY.filter((name, place) => typed[place] || oneWay.includes(name));
+  if (due.length > oneWay.length) setOneWay(due);
+  const sizes = ['dataLimit', ...due] as const;
   return (
     <Grid>
       {!(opened && isEnded(opened)) && (

@@ -6,6 +6,7 @@ import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { createUser } from '@/hotspot/users/save-user';
+import { limitsOf } from '@/hotspot/voucher/limits';
 import type { Profile } from '@/routeros/menus/profiles';
 import { Button } from '@/ui/controls/button';
 import { ChipsField } from '@/ui/forms/fields';
@@ -15,6 +16,7 @@ import { ProgressSheet } from '@/ui/overlays/progress-sheet';
 import { BatchSummary } from '../batch-runs/batch-summary';
 import { ShareButtons } from '../batch-runs/share-buttons';
 import { useBatchRun } from '../batch-runs/use-batch-run';
+import { useNoPassword } from '../voucher-terms/use-no-password';
 import { BatchFields, GuessWarning } from './batch-fields';
 import { usePlanLimits, useStartingText } from './plan-defaults';
 import { useChosenProfile } from './plan-fields';
@@ -41,20 +43,24 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
   const { run } = useConnection();
   const form = useUserForm(useStartingText(allProfiles));
   const mode = useWatch({ control: form.control, name: 'mode' });
-  usePlanLimits(form, useChosenProfile({ form, allProfiles }));
+  const fillLimits = usePlanLimits(form, useChosenProfile({ form, allProfiles }), allProfiles);
+  const passwords = useNoPassword(mode === 'batch');
   const runner = useBatchRun();
   const saveUser = useSaveUser(form);
   const typed = Object.keys(form.formState.dirtyFields).some((field) => field !== 'mode');
   const leave = useLeaveGuard(typed && !runner.batchIds);
 
-  const create = useAction(
-    form.handleSubmit(async (values) => {
-      if (values.mode === 'batch') return runner.create(orderOf(values));
-      const { name, password, profile, timeLimit, dataLimit, server, note } = values;
-      const user = { name, password: password || name, profile, timeLimit, dataLimit, server, comment: note };
-      if (await saveUser(note, () => createUser(run, user))) leave();
-    }),
-  );
+  const send = form.handleSubmit(async (values) => {
+    if (values.mode === 'batch') {
+      const chosen = values.separatePassword || values.noPassword || !passwords.mayAsk;
+      const noPassword = chosen ? values.noPassword : await passwords.settle();
+      return noPassword !== undefined && runner.create(orderOf({ ...values, noPassword }));
+    }
+    const { name, password, profile, server, note } = values;
+    const user = { name, password: password || name, profile, ...limitsOf(values), server, comment: note };
+    if (await saveUser(note, () => createUser(run, user))) leave();
+  });
+  const create = useAction(() => fillLimits().then(() => send()));
   const progress = runner.work && <ProgressSheet {...runner.work} />;
 
   if (runner.batchIds) {
@@ -75,7 +81,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
       title={t(mode === 'batch' ? 'batches:new' : 'form.newTitle')}
       submit={create}
       submitLabel={t('form.create')}
-      error={mode === 'batch' ? runner.error : create.error}
+      error={create.error ?? (mode === 'batch' ? runner.error : undefined)}
       warning={mode === 'batch' && <GuessWarning form={form} />}
     >
       <ChipsField
@@ -90,6 +96,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
         <SingleFields form={form} allProfiles={allProfiles} onSubmit={create.start} />
       )}
       {progress}
+      {passwords.sheet}
     </UserFormScreen>
   );
 }

@@ -1,18 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useConnection } from '@/connection/connection';
-import { termsOf } from '@/hotspot/plan';
+import { useRouterTarget } from '@/connection/use-router-target';
+import { useSite } from '@/connection/use-site';
+import { readPlanHeader, termsOf } from '@/hotspot/plan';
+import { readSoldLimits } from '@/hotspot/stock/card-limits';
+import { LIMITS, type Limits } from '@/hotspot/voucher/limits';
 import type { Profile } from '@/routeros/menus/profiles';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { useStorage } from '@/ui/hooks/stored';
-import { limitsText, type FormText, type UserForm } from './user-form';
-
-const planLimits = (profile: Profile | undefined): ReturnType<typeof limitsText> =>
-  limitsText(termsOf(profile));
+import { typedLimits } from '../voucher-terms/limits-text';
+import { useSoldLimits } from '../voucher-terms/use-sold-limits';
+import type { FormText, UserForm } from './user-form';
 
 /** Starts from the plan that the link names, or else the last batch's. `default` comes last: it seldom limits anything. */
 export function useStartingText(allProfiles: readonly Profile[]): Partial<FormText> {
   const params = useLocalSearchParams<{ mode?: string; profile?: string }>();
+  const { noPassword = false } = useSite();
   const last = useStorage()
     .list(batches, useConnection().router.id)
     .reduce<Batch | undefined>(
@@ -26,19 +30,34 @@ export function useStartingText(allProfiles: readonly Profile[]): Partial<FormTe
   return {
     mode: params.mode === 'batch' ? 'batch' : 'single',
     profile: profile?.name ?? '',
-    ...planLimits(profile),
+    ...typedLimits(termsOf(profile)),
+    noPassword,
   };
 }
 
-/** Choosing a plan fills in its limits, but keeps one that the operator typed. */
-export function usePlanLimits(form: UserForm, profile: Profile | undefined): void {
-  const filled = useRef(planLimits(profile));
-  const { timeLimit, dataLimit } = planLimits(profile);
-  useEffect(() => {
-    const next = { timeLimit, dataLimit };
-    for (const field of ['timeLimit', 'dataLimit'] as const) {
-      if (form.getValues(field) === filled.current[field]) form.setValue(field, next[field]);
+/**
+ * Choosing a plan fills in the limits that it is sold with, but keeps one that the operator typed.
+ * Await the result before sending the form, since a plan's cards may not have been read yet.
+ */
+export function usePlanLimits(
+  form: UserForm,
+  profile: Profile | undefined,
+  allProfiles: readonly Profile[],
+): () => Promise<void> {
+  const target = useRouterTarget();
+  const plan = profile && readPlanHeader(profile.onLogin) ? profile : undefined;
+  const sold = useSoldLimits(plan ? [plan] : []).of(plan);
+  const filled = useRef(typedLimits(termsOf(profile)));
+  function fill(limits: Partial<Limits> = {}): void {
+    const next = typedLimits(limits);
+    for (const field of LIMITS) {
+      const last = filled.current[field];
+      if (next[field] !== last && form.getValues(field) === last) form.setValue(field, next[field]);
     }
     filled.current = next;
-  }, [form, timeLimit, dataLimit]);
+  }
+  useEffect(() => fill(sold?.limits));
+  return async () => {
+    if (plan && !sold) fill((await readSoldLimits(target, plan, allProfiles)).limits);
+  };
 }

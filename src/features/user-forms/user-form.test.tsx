@@ -12,6 +12,8 @@ import {
   toggle,
   waitFor,
 } from '@test/support/app';
+import { addMikhmonPlan } from '@test/support/plans';
+import { addCards } from '@test/support/selling';
 import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
 
 const DAY_PLAN = {
@@ -169,6 +171,38 @@ test('a batch that the app died in is offered on the Users tab, and resumes to i
   await press('Resume');
   await see('10 ok');
   expect(madeCodes(router)).toHaveLength(10);
+});
+
+test('a resumed batch leaves out a card that was used meanwhile', async () => {
+  const { router, routerId, release } = await stuckAtFourth();
+  await screen.unmount();
+  release();
+  const [used] = madeCodes(router);
+  router.customers.login(used);
+  await launchApp(`/router/${routerId}/users`);
+  await press('Resume');
+  await see('Left out, as used or no longer in stock: 1');
+  expect((await share()).message.split('\n').sort()).toEqual(madeCodes(router).slice(1).sort());
+  await press('Print');
+  await see(/^9 vouchers/);
+});
+
+test("a batch takes the limits of its plan's cards, and asks once whether it too has no password", async () => {
+  const card = { 'limit-uptime': '3h', 'limit-bytes-out': '1048576' };
+  const prepare = ({ router }) => (
+    addMikhmonPlan(router),
+    addCards(router, 3, { ...card, password: undefined })
+  );
+  const { router } = await openRouter('user/new', { site: 'empty', prepare });
+  await createTen();
+  await press('No password');
+  await see('10 ok');
+  expect((await share()).message.split('\n').sort()).toEqual(madeCodes(router).sort());
+  const [name] = madeCodes(router);
+  expect([router.find(USERS, name), router.customers.login({ name, password: '' })]).toMatchObject([
+    card,
+    { ok: true },
+  ]);
 });
 
 test('a cancelled batch can be given up', async () => {

@@ -3,17 +3,9 @@ import { type } from 'arktype';
 import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { MOST_BATCHES, MOST_CODES, type BatchOrder } from '@/hotspot/batches/create-batches';
-import { typedDuration } from '@/hotspot/input/typed-duration';
-import { typedSize } from '@/hotspot/input/typed-size';
-import {
-  durationText,
-  Invalid,
-  requiredText,
-  sizeText,
-  textRule,
-  wholeNumber,
-  type TextRule,
-} from '@/ui/forms/rules';
+import { limitsOf } from '@/hotspot/voucher/limits';
+import { Invalid, requiredText, textRule, wholeNumber, type TextRule } from '@/ui/forms/rules';
+import { limitRules } from '../voucher-terms/limits-text';
 
 export const CODE_LENGTH = { least: 4, most: 12 };
 const LONGEST_TEXT = 255;
@@ -24,10 +16,8 @@ function optionalText(longest: number): TextRule<string> {
   );
 }
 
-const shared = type({
+const shared = limitRules.merge({
   profile: requiredText(LONGEST_TEXT),
-  timeLimit: durationText,
-  dataLimit: sizeText,
   server: 'string',
   // A space at either end cannot be seen on a card.
   password: optionalText(LONGEST_TEXT),
@@ -37,8 +27,6 @@ const single = shared.merge({
   mode: "'single'",
   name: requiredText(LONGEST_TEXT),
   note: optionalText(4096),
-  downloadLimit: sizeText,
-  uploadLimit: sizeText,
 });
 
 const batch = shared.merge({
@@ -46,12 +34,14 @@ const batch = shared.merge({
   count: wholeNumber(1, MOST_CODES),
   batchCount: wholeNumber(1, MOST_BATCHES),
   // A customer has to type it on any keyboard.
-  prefix: textRule((text) =>
-    /^[\w.@-]{0,12}$/.test(text.trim()) ? text.trim() : new Invalid(t('vouchers:batch.badPrefix')),
-  ),
+  prefix: textRule((text) => {
+    if (/^0\d*$/.test(text.trim())) return new Invalid(t('vouchers:batch.zeroPrefix'));
+    return /^[\w.@-]{0,12}$/.test(text.trim()) ? text.trim() : new Invalid(t('vouchers:batch.badPrefix'));
+  }),
   length: wholeNumber(CODE_LENGTH.least, CODE_LENGTH.most),
   characters: "'digits' | 'letters' | 'mixed'",
   separatePassword: 'boolean',
+  noPassword: 'boolean',
   seller: optionalText(40),
 });
 
@@ -85,6 +75,7 @@ const EMPTY: FormText = {
   length: '6',
   characters: 'mixed',
   separatePassword: false,
+  noPassword: false,
   seller: '',
 };
 
@@ -92,21 +83,14 @@ export function useUserForm(initial: Partial<FormText>): UserForm {
   return useForm({ resolver, defaultValues: { ...EMPTY, ...initial } });
 }
 
-export function limitsText(limits: {
-  timeLimit: number;
-  dataLimit: number;
-}): Pick<FormText, 'timeLimit' | 'dataLimit'> {
-  return { timeLimit: typedDuration(limits.timeLimit), dataLimit: typedSize(limits.dataLimit) };
-}
-
 export function orderOf(values: BatchValues): BatchOrder {
-  const { profile, timeLimit, dataLimit, seller, count, batchCount, prefix, length, characters } = values;
+  const { profile, seller, count, batchCount, prefix, length, characters } = values;
   const separate = values.password === '' ? 'random' : { forAll: values.password };
-  const password = values.separatePassword ? separate : 'code';
+  const plain = values.noPassword ? 'none' : 'code';
+  const password = values.separatePassword ? separate : plain;
   return {
     profile,
-    timeLimit,
-    dataLimit,
+    ...limitsOf(values),
     ...(values.server && { server: values.server }),
     seller,
     count,

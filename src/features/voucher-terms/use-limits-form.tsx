@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SoldLimits } from '@/hotspot/stock/sold-limits';
-import { hasLimits, LIMITS, limitsOf, type Limits } from '@/hotspot/voucher/limits';
+import { DATA_LIMITS, hasLimits, LIMITS, limitsOf, type Limits } from '@/hotspot/voucher/limits';
 import { Chip } from '@/ui/controls/chips';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { useFormat } from '@/ui/format/use-format';
+import { DurationField } from '@/ui/forms/duration-field';
 import { TextField } from '@/ui/forms/fields';
 import { Grid, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -23,7 +24,7 @@ export interface LimitsForm {
 
 /** Filled in with what a plan is sold with. Where that has to be asked it starts empty, and empty is not yet an answer. */
 export function useLimitsForm(sold: SoldLimits | undefined): LimitsForm {
-  const { t } = useTranslation(['sell', 'common']);
+  const { t } = useTranslation(['sell', 'vouchers', 'common']);
   const printing = useTranslation('printing').t;
   const format = useFormat();
   const { limits = limitsOf({}), ask = false, choices = [] } = sold ?? {};
@@ -40,10 +41,15 @@ export function useLimitsForm(sold: SoldLimits | undefined): LimitsForm {
     const text = typedLimits(choice);
     return (hasLimits(choice) || choseNone) && LIMITS.every((limit) => typed[limit] === text[limit]);
   }
-  const shown = LIMITS.filter(
-    (limit) =>
-      limit === 'timeLimit' || limit === 'dataLimit' || [limits, ...choices].some((kind) => kind[limit] > 0),
+  const sizes = DATA_LIMITS.filter(
+    (limit) => limit === 'dataLimit' || [limits, ...choices].some((kind) => kind[limit] > 0),
   );
+  const field = (name: keyof Limits) => ({
+    control,
+    name,
+    label: t(`vouchers:form.${name}`),
+    placeholder: ask && !choseNone ? undefined : t('common:noLimit'),
+  });
   const fields = (
     <>
       {ask && (
@@ -62,14 +68,9 @@ export function useLimitsForm(sold: SoldLimits | undefined): LimitsForm {
         </>
       )}
       <Grid>
-        {shown.map((limit) => (
-          <TextField
-            key={limit}
-            control={control}
-            name={limit}
-            label={t(`limits.${limit}`)}
-            placeholder={ask && !choseNone ? undefined : t('common:noLimit')}
-          />
+        <DurationField {...field('timeLimit')} />
+        {sizes.map((limit) => (
+          <TextField key={limit} {...field(limit)} />
         ))}
       </Grid>
     </>

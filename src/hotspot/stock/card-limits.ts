@@ -36,8 +36,7 @@ function without(profile: string, limits: Limits): string[] {
 
 async function readCards(run: Run, where: Command['where'], narrow: string[]): Promise<Card[]> {
   const fields = ['profile', 'comment', ...LIMIT_FIELDS];
-  const print = { menu: users.path, verb: 'print', fields, where, narrow, routerFilters: true } as const;
-  const rows = await run(print, { long: true });
+  const rows = await run({ menu: users.path, verb: 'print', fields, where, narrow }, { long: true });
   return (await mapInSlices(rows, (row) => users.parse({ ...row, '.id': '' }))).filter(
     (user) => !isEnded(user),
   );

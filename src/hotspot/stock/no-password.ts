@@ -15,7 +15,6 @@ export async function stockLacksPasswords(run: Run): Promise<boolean> {
       where: { uptime: '0s' },
       // Absent or empty. Asking for an empty value matches nothing.
       narrow: ['>password=', '#!'],
-      routerFilters: true,
     },
     { long: true },
   );

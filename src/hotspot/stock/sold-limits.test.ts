@@ -6,13 +6,15 @@ import { addCards, addDayPlan } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails } from '@/routeros/menus/users';
+import { planLimits } from '@/storage/tables/plan-limits';
 import { changePlan } from '../check/fixes';
 import { renew } from '../check/renew';
 import { addData } from '../check/top-up';
 import { offersOf } from '../counter/offers';
 import { sellVoucher } from '../counter/sell';
 import { limitsOf } from '../voucher/limits';
-import { readSoldLimits } from './card-limits';
+import { learnCardLimits, readSoldLimits } from './card-limits';
+import { stockLacksPasswords } from './no-password';
 import { changeKnownLimits } from './sold-limits';
 
 const GB = 1024 ** 3;
@@ -159,4 +161,14 @@ test("the demo's plans are sold with the limits of their cards", async () => {
   expect(await soldOf('1-Hour')).toMatchObject({ ask: false, limits: { timeLimit: 3600 } });
   expect(await soldOf('1-Day')).toMatchObject({ ask: false, limits: { dataLimit: 3 * GB } });
   expect(await soldOf('Family-Month')).toMatchObject({ ask: false, limits: limitsOf({}) });
+});
+
+test('a minimal server can be asked about several plans at once, and about passwords', async () => {
+  const { router, run } = await connect('rest', { site: 'empty', bare: true });
+  for (const name of ['Day', 'Week']) addMikhmonPlan(router, name);
+  addCards(router, 3, CARD);
+  const [target, all] = [await targetOn(run), await profiles.list(run)];
+  for (let look = 0; look < 2; look++) await learnCardLimits(target, all, all);
+  expect(target.storage.get(planLimits, { routerId: 'r', id: 'Day' }).stock).toEqual([SOLD]);
+  expect(await stockLacksPasswords(run)).toBe(false);
 });
