@@ -1,6 +1,6 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { SalesIndex } from '@/hotspot/sales/sales-index';
+import { RecordLedger } from '@/hotspot/sales/ledger';
 import { copySales, type SyncOutcome } from '@/hotspot/sales/sync';
 import { readWaitingRows, type WaitingRows } from '@/hotspot/scripts/waiting-logins';
 import { deviceRecords, evidenceOf, type DeviceRecords, type Evidence } from '@/hotspot/voucher/evidence';
@@ -13,7 +13,7 @@ import { useRouterQuery } from './use-router-query';
 import { useRouterTarget } from './use-router-target';
 import { useSalesCopy } from './use-sales';
 
-const NO_SALES = new SalesIndex();
+const NO_SALES = new RecordLedger();
 const NONE_WAITING: WaitingRows = new Map();
 /** A longer read of sales would keep the next customer waiting. */
 const WHOLE_READ_LIMIT = 2000;
@@ -24,16 +24,15 @@ export function useDeviceRecords(): DeviceRecords & { whole: boolean } {
   const { storage, routerId } = useRouterTarget();
   const made = useRecords(batches, routerId);
   const { data: salesCopy, isPending } = useSalesCopy();
-  const version = salesCopy?.version();
+  const ledger = salesCopy?.ledger ?? NO_SALES;
   // Sightings are not watched: a new one is of someone who is online, and each change lists every user again.
   return useMemo(
     () => ({
-      ...deviceRecords(storage, routerId, salesCopy?.index ?? NO_SALES),
+      ...deviceRecords(storage, routerId, ledger),
       made,
-      version,
       whole: !isPending,
     }),
-    [storage, routerId, made, salesCopy, version, isPending],
+    [storage, routerId, made, ledger, isPending],
   );
 }
 
@@ -80,6 +79,6 @@ export function useEvidence({ catchUp = true } = {}): Evidence | undefined {
     if (now === undefined || !online || !allProfiles || !board?.data || !records.whole) return undefined;
     const bootedAt = board.dataUpdatedAt - board.data.uptime * 1000;
     const facts = { now: now ?? undefined, bootedAt, online, allProfiles, waiting };
-    return evidenceOf(deviceRecords(storage, routerId, records.sales), facts);
+    return evidenceOf(deviceRecords(storage, routerId, records), facts);
   }, [now, online, allProfiles, boardStatus, queries, waiting, records, storage, routerId]);
 }

@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Takings } from '@/hotspot/figures/takings';
 import { openSalesCopy, type SalesCopy } from '@/hotspot/sales/copy';
-import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
+import { noteRouterClock, routerNow } from '@/hotspot/router-now';
 import { copySales, type SyncOptions, type SyncOutcome } from '@/hotspot/sales/sync';
 import type { Run } from '@/routeros/command';
 import type { WallTime } from '@/routeros/values/wall-time';
@@ -14,7 +15,7 @@ const POLL_SECONDS = 60;
 
 const nothingToFollow = (): (() => void) => () => undefined;
 
-/** The phone's copy of the sales. It needs no router, and renders again as sales come in. */
+/** The phone's copy of the sales and the books. It needs no router, and renders again as its `ledger` changes. */
 export function useSalesCopy(): UseQueryResult<SalesCopy> {
   const storage = useStorage();
   const routerId = useConnection().router.id;
@@ -32,11 +33,16 @@ export function useSalesCopy(): UseQueryResult<SalesCopy> {
     return storage.subscribe(salesMarks, reopenIfReplaced);
   }, [storage, salesCopy, refetch]);
   // Screens read the copy itself as they draw, so React must learn of a change at once, or it may skip their effects.
-  useSyncExternalStore(
-    salesCopy?.subscribe ?? nothingToFollow,
-    () => `${salesCopy?.version()} ${salesCopy?.seen?.wholeAt}`,
-  );
+  const subscribe = salesCopy?.subscribe ?? nothingToFollow;
+  useSyncExternalStore(subscribe, () => salesCopy?.ledger);
+  useSyncExternalStore(subscribe, () => `${salesCopy?.seen?.wholeAt} ${salesCopy?.phoneOnly}`);
   return query;
+}
+
+/** Undefined until the copy is open. A new one whenever a sale or an entry comes in. */
+export function useTakings(): Takings | undefined {
+  const ledger = useSalesCopy().data?.ledger;
+  return useMemo(() => ledger && new Takings(ledger), [ledger]);
 }
 
 /** Keeps the copy up to date while the screen is in view. Null on a router that has no sales records to give. */

@@ -1,5 +1,6 @@
 import type { Table } from './table';
 import { batches } from './tables/batches';
+import { desks, outbox } from './tables/books';
 import { charts } from './tables/charts';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
@@ -35,6 +36,8 @@ export const tables: readonly Table<unknown>[] = [
   latestChanges,
   changePages,
   planLimits,
+  outbox,
+  desks,
 ];
 
 export function tableNamed(name: string): Table<unknown> | undefined {

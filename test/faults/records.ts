@@ -59,11 +59,8 @@ export async function clearSales(scene, choice) {
   const { run, storage, routerId } = scene.app;
   const salesCopy = await openSalesCopy(storage, routerId);
   const months = (await findOldMonths(run, salesCopy, await readClock(run))).slice(0, 1 + (choice % 3));
-  let inFile = [];
-  const exported = await exportOldMonths(
-    months,
-    async (sales) => (inFile = sales.map(({ record }) => record)),
-  );
+  const inFile = months.flatMap(({ rows }) => [...rows.values()].map(({ name }) => name));
+  const exported = await exportOldMonths(months, async () => true);
   await scene.confirm(inFile);
   await clearOldMonths(run, salesCopy, exported);
 }

@@ -47,14 +47,14 @@ export async function judgeUsers(scene) {
 }
 
 export async function listStock(scene) {
-  const { index } = await listSales(scene);
+  const { ledger } = await listSales(scene);
   const judged = await judgeUsers(scene);
   const plans = plansOnSale(await profiles.list(scene.app.run));
   return takeStock(
     judged,
     plans,
     ourBatches(scene),
-    deviceRecords(scene.app.storage, scene.app.routerId, index),
+    deviceRecords(scene.app.storage, scene.app.routerId, ledger),
   );
 }
 

@@ -15,9 +15,9 @@ import { savePlan } from '@/hotspot/expiry/save-plan';
 import { redact } from '@/hotspot/logs/redact';
 import { loginLink } from '@/hotspot/printing/login-link';
 import { openSalesCopy } from '@/hotspot/sales/copy';
-import { buildReport } from '@/hotspot/sales/report';
-import { SALES_COLUMNS, salesCsv } from '@/hotspot/sales/sales-csv';
-import { sourceFinder } from '@/hotspot/sales/sources';
+import { buildReport } from '@/hotspot/figures/report';
+import { SALES_COLUMNS, salesCsv } from '@/hotspot/figures/sales-csv';
+import { Takings } from '@/hotspot/figures/takings';
 import { removeUsers } from '@/hotspot/users/change-users';
 import { createUser } from '@/hotspot/users/save-user';
 import { log } from '@/routeros/menus/log';
@@ -44,10 +44,10 @@ test.each(TRANSPORTS)(
 
     const backup = await backupOf(storage, { r: await takeSnapshot(target) });
     expect(backup.snapshots.get('r').users.map(({ password }) => password)).toEqual(HOSTILE_TEXTS);
-    const { index: salesIndex } = await openSalesCopy(storage, 'r');
-    const { byPlan } = await buildReport(salesIndex, { first: 0, last: Infinity }, []);
+    const takings = new Takings((await openSalesCopy(storage, 'r')).ledger);
+    const { byPlan } = await buildReport(takings, { first: 0, last: Infinity });
     expect(byPlan.map(({ subject }) => subject).sort()).toEqual(HOSTILE_TEXTS.map(planOf).sort());
-    const [, ...rows] = Papa.parse(await salesCsv(salesIndex.sales(), SALES_COLUMNS, sourceFinder([])), {
+    const [, ...rows] = Papa.parse(await salesCsv(takings.within(), SALES_COLUMNS, String), {
       skipEmptyLines: true,
     }).data;
     expect(rows.flat().filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);

@@ -1,3 +1,4 @@
+import { Books } from '@/hotspot/books/books';
 import { SalesIndex } from '@/hotspot/sales/sales-index';
 import { readEvidence, evidenceOf } from '@/hotspot/voucher/evidence';
 import { memoryDatabase } from '@/platform/database/memory';
@@ -17,6 +18,6 @@ export const evidenceOn = async (run, made) => readEvidence(await targetOn(run, 
 /** Evidence without a router: nothing but the facts given. */
 export const onlyFacts = (facts = {}) =>
   evidenceOf(
-    { sales: new SalesIndex(), issued: new Map(), sightings: new Map() },
+    { sales: new SalesIndex(), books: new Books(), issued: new Map(), sightings: new Map() },
     { now: undefined, bootedAt: 0, online: [], allProfiles: [], waiting: new Map(), ...facts },
   );

@@ -13,7 +13,7 @@ import { Watcher } from '@/hotspot/logs/watcher';
 import { readLogo } from '@/hotspot/printing/logo';
 import { refusesDeleteInUse } from '@/hotspot/profiles/delete-check';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
-import { noteRouterClock } from '@/hotspot/sales/router-now';
+import { noteRouterClock } from '@/hotspot/router-now';
 import { noteOnline } from '@/hotspot/voucher/sightings';
 import { openDatabase } from '@/platform/database';
 import { profiles } from '@/routeros/menus/profiles';

@@ -1,5 +1,5 @@
 import { startsValidity } from '@/hotspot/comment/stamp';
-import { dayOf } from '@/hotspot/sales/days';
+import { dayOf } from '@/hotspot/days';
 import type { Sale } from '@/hotspot/sales/sale';
 import type { Evidence } from '@/hotspot/voucher/evidence';
 import type { Session } from '@/routeros/menus/sessions';

@@ -44,10 +44,10 @@ export function useUserIndex(): NameIndex<HotspotUser> | undefined {
 export function usePast(): { past: Past | undefined; behind: boolean } {
   const all = useRouterBatches();
   const { data: salesCopy, isPending } = useSalesCopy();
-  const version = salesCopy?.version();
+  const version = salesCopy?.ledger;
   const building = useMemo(
-    () => (isPending ? undefined : indexPast(salesCopy?.index, all).then((past) => ({ past, version }))),
-    [isPending, salesCopy, version, all],
+    () => (isPending ? undefined : indexPast(version?.sales, all).then((past) => ({ past, version }))),
+    [isPending, version, all],
   );
   const built = useLatest(building);
   return { past: built?.past, behind: built?.version !== version };

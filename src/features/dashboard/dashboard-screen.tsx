@@ -1,5 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHealth } from '@/connection/connection';
 import { QueryView } from '@/connection/query-view';
 import { useResource } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
@@ -27,6 +28,7 @@ export function DashboardScreen(): ReactNode {
   // Every other read waits until this one is drawn, so that nothing is ahead of it on a slow link or phone.
   const drawn = useDeferredValue(resource.data !== undefined);
   const count = useOnlineCount({ enabled: drawn });
+  const linkDown = useHealth(({ failure }) => failure !== undefined);
   const close = { label: t('common:close'), onPress: reboot.dismissError };
   return (
     <RouterScreen
@@ -42,6 +44,8 @@ export function DashboardScreen(): ReactNode {
       <HoldReads value={!count.isFetched}>
         <WorstFinding />
       </HoldReads>
+      {/* The takings need no router. */}
+      {linkDown && !resource.data && <TakingsTile />}
       <QueryView<Resource | null> query={resource} placeholder={null}>
         {(values) => (
           <HoldReads value={!drawn}>

@@ -1,5 +1,5 @@
 import { sqlite } from '@test/device/expo-sqlite';
-import { launchApp, openTab, press, see, toggle } from '@test/support/app';
+import { launchApp, openTab, press, see, seeNo, toggle } from '@test/support/app';
 import { phoneNetwork } from '@test/support/phone-network';
 
 test('the demo opens a busy site, marked as a demo, with no network and nothing stored', async () => {
@@ -13,6 +13,11 @@ test('the demo opens a busy site, marked as a demo, with no network and nothing 
   await openTab('Logs');
   await toggle('Watch');
   await see(/logged in/);
+  await openTab('More');
+  await press('Sales');
+  await press('Yesterday');
+  await see('Sold one at a time');
+  await seeNo(/only on this device/);
   expect(phoneNetwork.dialled).toEqual([]);
   expect(sqlite.file.exec('SELECT * FROM records')).toEqual([]);
 });

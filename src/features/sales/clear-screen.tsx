@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouterScreen } from '@/connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
-import { useSalesCopy } from '@/connection/use-sales';
+import { useSalesCopy, useTakings } from '@/connection/use-sales';
 import { useMoney } from '@/connection/use-site';
+import { namedRange } from '@/hotspot/days';
 import type { SalesCopy } from '@/hotspot/sales/copy';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
@@ -33,10 +34,15 @@ function Clearing({ salesCopy }: { salesCopy: SalesCopy }): ReactNode {
   const format = useFormat();
   const money = useMoney();
   const { canWrite } = useAccess();
-  const { months, chosen, count, choose, isExported, exportChosen, clear, removed } = useClearing(
+  const { months, chosen, count, choose, isExported, exportChosen, clear, removed, cutOffAt } = useClearing(
     salesCopy,
     goBack,
   );
+  const takings = useTakings();
+  const takingsIn = (month: number): string => {
+    const { count: sales = 0, amount = 0 } = takings?.total(namedRange('thisMonth', month)) ?? {};
+    return `${t('count', { count: sales })} · ${money(amount)}`;
+  };
   const error = clear.error ?? exportChosen.error;
   return (
     <RouterScreen
@@ -93,6 +99,12 @@ function Clearing({ salesCopy }: { salesCopy: SalesCopy }): ReactNode {
               total={count}
               label={t('clear.progress', { done: removed, total: count })}
             />
+          ) : cutOffAt !== undefined ? (
+            <Notice
+              tone="warning"
+              title={t('clear.progress', { done: cutOffAt, total: count })}
+              text={t('clear.cutOff')}
+            />
           ) : (
             <Notice
               tone={isExported ? 'good' : 'info'}
@@ -100,12 +112,7 @@ function Clearing({ salesCopy }: { salesCopy: SalesCopy }): ReactNode {
             />
           )}
           <Tile title={t('clear.preview', { count })}>
-            <Facts
-              facts={chosen.map(({ month, sales, amount }) => [
-                format.wallTime(month, 'month'),
-                `${t('count', { count: sales.length })} · ${money(amount)}`,
-              ])}
-            />
+            <Facts facts={chosen.map(({ month }) => [format.wallTime(month, 'month'), takingsIn(month)])} />
           </Tile>
         </>
       )}

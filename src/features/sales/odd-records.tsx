@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SalesIndex } from '@/hotspot/sales/sales-index';
+import type { Ledger } from '@/hotspot/sales/ledger';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { Notice } from '@/ui/feedback/notice';
 import { Sheet } from '@/ui/overlays/sheet';
@@ -11,7 +11,7 @@ function RecordsNotice({
   kind,
   records,
 }: {
-  kind: 'unreadable' | 'misdated';
+  kind: 'unreadable' | 'misdated' | 'damaged' | 'newer';
   records: readonly string[];
 }): ReactNode {
   const { t } = useTranslation('sales');
@@ -29,8 +29,8 @@ function RecordsNotice({
       />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          {records.slice(0, shown).map((record) => (
-            <Text key={record} kind="small" selectable style={{ writingDirection: 'ltr' }}>
+          {records.slice(0, shown).map((record, index) => (
+            <Text key={index} kind="small" selectable style={{ writingDirection: 'ltr' }}>
               {record}
             </Text>
           ))}
@@ -42,11 +42,18 @@ function RecordsNotice({
 }
 
 /** Records that the usual reports leave out, so that none goes missing in silence. */
-export function OddRecords({ salesIndex, now }: { salesIndex: SalesIndex; now: WallTime }): ReactNode {
+export function OddRecords({ ledger: { sales, books }, now }: { ledger: Ledger; now: WallTime }): ReactNode {
   return (
     <>
-      <RecordsNotice kind="unreadable" records={salesIndex.unreadable} />
-      <RecordsNotice kind="misdated" records={salesIndex.misdated(now).map(({ record }) => record)} />
+      <RecordsNotice kind="unreadable" records={sales.unreadable} />
+      <RecordsNotice kind="misdated" records={sales.misdated(now).map(({ record }) => record)} />
+      {(['damaged', 'newer'] as const).map((kind) => (
+        <RecordsNotice
+          key={kind}
+          kind={kind}
+          records={books.unreadable.filter(({ problem }) => problem === kind).map(({ name }) => name)}
+        />
+      ))}
     </>
   );
 }

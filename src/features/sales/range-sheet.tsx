@@ -4,7 +4,7 @@ import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isoDay, type DayRange } from '@/hotspot/sales/days';
+import { isoDay, type DayRange } from '@/hotspot/days';
 import { readTypedDate } from '@/hotspot/sales/typed-date';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/forms/fields';

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
-import { useRouterNow, useSalesCopy, useSalesSync } from '@/connection/use-sales';
-import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/sales/days';
+import { UnsentNotice } from '@/connection/unsent-entries';
+import { useRouterNow, useSalesCopy, useSalesSync, useTakings } from '@/connection/use-sales';
+import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/days';
 import { syncSales } from '@/hotspot/sales/sync';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
@@ -15,6 +16,7 @@ import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
 import { ReportView } from './report-view';
 import { SyncState, useReadCount } from './sync-state';
+import { UnsharedNotice } from './unshared-notice';
 import { useExportPdf } from './use-export-pdf';
 import { useReport } from './use-report';
 import { useShareSales } from './use-share-sales';
@@ -31,12 +33,15 @@ export function SalesScreen(): ReactNode {
   const [typing, setTyping] = useState(false);
   const range = typeof choice === 'string' ? namedRange(choice, now) : choice;
   // Until the router's list has been read once, "no sales" could be wrong.
-  const known = salesCopy && (salesCopy.version() > 0 || salesCopy.seen !== undefined || sync.data === null);
-  const report = useReport(known ? salesCopy : undefined, range);
+  const takings = useTakings();
+  const hasSales = useMemo(() => takings !== undefined && takings.days().length > 0, [takings]);
+  const known = salesCopy && (hasSales || salesCopy.seen !== undefined || sync.data === null);
+  const report = useReport(known ? takings : undefined, range);
 
   const share = useShareSales();
-  const exportCsv = useAction(async () => salesCopy && share(salesCopy.index.sales(range), range));
-  const exportPdf = useExportPdf(salesCopy?.index.unreadable.length ?? 0);
+  const exportCsv = useAction(async () => takings && share(takings, range));
+  const { sales, books } = takings?.ledger ?? {};
+  const exportPdf = useExportPdf((sales?.unreadable.length ?? 0) + (books?.unreadable.length ?? 0));
   const readAll = useAction(
     async () => salesCopy && syncSales(run, salesCopy, { whole: true, onProgress: noteRead }),
   );
@@ -88,8 +93,10 @@ export function SalesScreen(): ReactNode {
         onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
       />
       <SyncState sync={sync} read={read} hasReport={known === true} />
+      <UnsentNotice />
+      {salesCopy && <UnsharedNotice salesCopy={salesCopy} />}
       {report ? <ReportView report={report} /> : known && <Loading />}
-      {salesCopy && <OddRecords salesIndex={salesCopy.index} now={now} />}
+      {takings && <OddRecords ledger={takings.ledger} now={now} />}
       {typing && <RangeSheet range={range} onChoose={setChoice} onClose={() => setTyping(false)} />}
     </RouterScreen>
   );

@@ -1,3 +1,5 @@
+import { userEvent } from '@testing-library/react-native';
+import { recordEntries } from '@/hotspot/books/outbox';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { SCRIPTS } from '@simulator/core/paths';
@@ -14,6 +16,7 @@ import {
   storedData,
   waitFor,
 } from '@test/support/app';
+import { addEntry, draft, entry, entryRows } from '@test/support/books';
 import { salesOf } from '@test/support/plans';
 import { addRecord, addRecords } from '@test/support/sales';
 
@@ -82,7 +85,8 @@ test('each range has its totals, by plan, seller and batch, with what is handed 
     };
     const shape = { prefix: '', length: 6, characters: 'mixed' };
     const batch = { id: 'b1', routerId, createdAt: 0, seller: 'Roof', ...terms, shape, codes, retired: [] };
-    await (await storedData()).save([put(batches, batch, batch)]);
+    const sold = { ...batch, id: 'sold-1', seller: '', counterSale: true, codes: codes.slice(1) };
+    await (await storedData()).save([put(batches, batch, batch), put(batches, sold, sold)]);
   });
   for (const text of ['11,000', 'Hour-3', 'market', 'Roof', 'vc-100-03.01.26-market', '6,500'])
     await see(text);
@@ -134,6 +138,10 @@ test('reading all sales again finds one that the quick check cannot', async () =
   await press('More actions');
   await press('Read all sales again');
   await see('11,100');
+  await press('Other dates');
+  await fill({ From: '1 Jan 2026', To: '31 Jan 2026' });
+  await press('Show');
+  await see('300');
 });
 
 test('unreadable and misdated records are counted and can be seen', async () => {
@@ -211,4 +219,70 @@ test('old months are cleared only after a preview, an export and a confirmation,
   await press('Last month');
   await see('1,500');
   expect(salesOf(router)).toHaveLength(3);
+});
+
+test('a clearing that is cut off says how many records went', async () => {
+  const { simulator } = await openSales('clear-sales', (router) =>
+    addRecords(router, 300, { date: 'jan/11/2026' }),
+  );
+  await press('Export CSV');
+  await see(/^Exported/);
+  simulator.faults.add({ kind: 'lost-reply', match: { verb: 'remove' }, nth: 2 });
+  await press('Clear from router');
+  await press('Remove');
+  await see('Removed 200 of 304');
+});
+
+test('the Dashboard shows the stored takings when it starts offline', async () => {
+  const { simulator, routerId } = await openSales('dashboard');
+  await see('11,000');
+  await screen.unmount();
+  simulator.faults.linkDown();
+  await launchApp(`/router/${routerId}/dashboard`);
+  await see('Router offline');
+  await see('11,000');
+});
+
+const withUnsentSale = async (_, routerId) =>
+  recordEntries({ storage: await storedData(), routerId }, [
+    draft('counter', { at: '2026-03-20', amount: 500_000 }),
+  ]);
+
+test('an entry that waits on the device is sent while any screen is open', async () => {
+  const { router } = await openSales('more', withUnsentSale);
+  await waitFor(() => expect(entryRows(router)).toHaveLength(1));
+});
+
+test('a full disk is said on the Dashboard, which counts the waiting entry and offers clearing', async () => {
+  await openSales('dashboard', (router, routerId) => {
+    router.fillDisk();
+    return withUnsentSale(router, routerId);
+  });
+  await see('7,500');
+  await see('1 entry has not reached the router');
+  await see("The router's disk is nearly full");
+  await press('Clear old months');
+  await see('4 records to remove');
+});
+
+test('records that left the router are shown, and can be struck out or put back', async () => {
+  const { router } = await openSales('sales', (router) => {
+    addEntry(router, entry('counter'), { source: 'edited' });
+  });
+  await see('11,000');
+  await see('1 entry is damaged');
+  for (const row of router.rows(SCRIPTS).slice(8, 10)) router.remove(SCRIPTS, row['.id']);
+  await press('Refresh');
+  await see('2 records are only on this device');
+  await press('Review');
+  await see('2 · 9,000');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Strike out' })[0]);
+  await see('Strike out this sale?');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Strike out' }).at(-1));
+  await see('1 · 2,000');
+  await press('Put on the router');
+  await seeNo('Only on this device');
+  await seeNo(/only on this device/);
+  await seeNo('11,000');
+  expect(entryRows(router).map(({ name }) => name)).toContain('books-month-2026-03-1');
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { DayRange } from '@/hotspot/sales/days';
-import type { Line, Report } from '@/hotspot/sales/report';
+import type { DayRange } from '@/hotspot/days';
+import type { Line, Report } from '@/hotspot/figures/report';
 import type { Total } from '@/hotspot/sales/sales-index';
-import type { SaleSource } from '@/hotspot/sales/sources';
+import type { SaleSource } from '@/hotspot/figures/sources';
 import { useFormat } from '@/ui/format/use-format';
 
 export interface NamedTotal extends Total {
@@ -34,14 +34,15 @@ export function useBreakdowns(): (report: Report) => Breakdown[] {
     switch (source.kind) {
       case 'ours':
         return {
-          name: `${source.batch.profile} · ${format.phoneTime(source.batch.createdAt)}`,
-          detail: source.seller,
+          name: `${source.terms.plan} · ${format.wallTime(source.terms.at)}`,
+          detail: source.seller.name,
         };
       case 'elsewhere':
         return { name: t('batch.elsewhere', { id: source.batchId }) };
       case 'mikhmon':
         return { name: source.key };
       case 'single':
+      case 'members':
       case 'none':
         return { name: t(`batch.${source.kind}`) };
     }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { useRouterNow } from '@/connection/use-sales';
+import { Takings } from '@/hotspot/figures/takings';
 import {
   clearOldMonths,
   exportOldMonths,
@@ -11,8 +12,8 @@ import {
   type OldMonth,
 } from '@/hotspot/sales/clear';
 import type { SalesCopy } from '@/hotspot/sales/copy';
-import { monthOf } from '@/hotspot/sales/days';
-import { noteRouterClock, routerNow } from '@/hotspot/sales/router-now';
+import { monthOf } from '@/hotspot/days';
+import { noteRouterClock, routerNow } from '@/hotspot/router-now';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { clockOffsets } from '@/storage/tables/sales';
@@ -34,6 +35,8 @@ interface Clearing {
   exportChosen: ActionState<[]>;
   clear: ActionState<[]>;
   removed: number;
+  /** How many had been removed when the last run was cut off. */
+  cutOffAt: number | undefined;
 }
 
 export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Clearing {
@@ -47,6 +50,7 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
   const [lastMonth, setLastMonth] = useState<WallTime>();
   const [exported, setExported] = useState<ExportedMonths>();
   const [removed, setRemoved] = useState(0);
+  const [cutOffAt, setCutOffAt] = useState<number>();
   const months = useQuery({
     queryKey: ['sales', 'old-months'],
     async queryFn() {
@@ -60,11 +64,13 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
     structuralSharing: false,
   });
   const chosen = months.data?.filter(({ month }, index) => index === 0 || month <= (lastMonth ?? 0)) ?? [];
-  const count = chosen.reduce((sum, { sales }) => sum + sales.length, 0);
+  const count = chosen.reduce((sum, { rows }) => sum + rows.size, 0);
 
   const exportChosen = useAction(async () => {
     const range = { first: chosen[0]?.month ?? now, last: monthOf(chosen.at(-1)?.month ?? now, 1) - DAY };
-    setExported(await exportOldMonths(chosen, (sales) => share(sales, range).then(wasSaved)));
+    setExported(
+      await exportOldMonths(chosen, () => share(new Takings(salesCopy.ledger), range).then(wasSaved)),
+    );
   });
   const clear = useAction(async () => {
     const text = t('clear.confirm.text', { count, router: router.name });
@@ -77,6 +83,10 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
     if (!exported || !(await confirm(question))) return;
     const outcome = await clearOldMonths(run, salesCopy, exported, setRemoved);
     if (outcome.kind === 'copy-incomplete') throw new ExplainedError(t('clear.copyIncomplete'));
+    if (outcome.kind === 'cut-off') {
+      setCutOffAt(outcome.removed);
+      throw outcome.error;
+    }
     if (outcome.left > 0) throw new ExplainedError(t('clear.left', { count: outcome.left }));
     showToast(t('clear.done', { count: outcome.removed }));
     onCleared();
@@ -84,7 +94,18 @@ export function useClearing(salesCopy: SalesCopy, onCleared: () => void): Cleari
   const choose = (month: WallTime): void => {
     if (exportChosen.busy || clear.busy) return;
     setLastMonth(month);
+    setCutOffAt(undefined);
     setExported(undefined);
   };
-  return { months, chosen, count, choose, isExported: exported !== undefined, exportChosen, clear, removed };
+  return {
+    months,
+    chosen,
+    count,
+    choose,
+    isExported: exported !== undefined,
+    exportChosen,
+    clear,
+    removed,
+    cutOffAt,
+  };
 }

@@ -40,7 +40,7 @@ export function useExportPdf(unreadable: number): ActionState<[ShownReport]> {
     const notes = [t('count', { count: total.count })];
     if (handedOver.count > 0) notes.push(t('pdf.handedOver', { amount: money(handedOver.amount) }));
     if (unreadable > 0) notes.push(t('unreadable.title', { count: unreadable }));
-    const { reportPage } = await import('@/hotspot/sales/report-page');
+    const { reportPage } = await import('@/hotspot/figures/report-page');
     const html = reportPage({
       title: inReadingOrder(t('pdf.title', { name })),
       language: i18n.language,

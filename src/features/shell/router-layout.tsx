@@ -2,6 +2,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DEMO_ROUTER_ID } from '@/connection/connection';
 import { SavedConnection } from '@/connection/saved-connection';
+import { SendEntries } from '@/connection/unsent-entries';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
 import { FinishDeleteCheck } from '../profiles/finish-delete-check';
@@ -16,6 +17,7 @@ export function RouterLayout(): ReactNode {
       </WithSideRail>
       <FinishDeleteCheck />
       <LogWatch />
+      <SendEntries />
     </>
   );
   if (routerId === DEMO_ROUTER_ID) return <DemoConnection>{screens}</DemoConnection>;

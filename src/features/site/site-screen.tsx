@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
 import { useSite } from '@/connection/use-site';
+import { saveShop } from '@/hotspot/books/shop';
 import { chooseLogin, readLoginAddress } from '@/hotspot/printing/login-link';
-import { put } from '@/storage/table';
-import { sites, type Site } from '@/storage/tables/sites';
+import type { Site } from '@/storage/tables/sites';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
@@ -46,7 +46,7 @@ export function SiteScreen(): ReactNode {
   const routerId = useConnection().router.id;
   const site = useSite();
   const { address } = chooseLogin('', useLoginPages() ?? []);
-  const { control, handleSubmit, formState } = useForm<Required<Site>>({
+  const { control, handleSubmit, formState } = useForm<Required<Omit<Site, 'entryAt'>>>({
     resolver: arktypeResolver(rules),
     defaultValues: { logo: '', noPassword: false, ...site },
   });
@@ -54,9 +54,10 @@ export function SiteScreen(): ReactNode {
   const save = useAction(async ({ logo, noPassword, ...rest }: Site) => {
     // A switch that was never touched is no answer, and Sell may still have to ask.
     const answered = noPassword || site.noPassword !== undefined;
-    await storage.save([
-      put(sites, { routerId }, { ...rest, ...(logo && { logo }), ...(answered && { noPassword }) }),
-    ]);
+    await saveShop(
+      { storage, routerId },
+      { ...rest, logo: logo || undefined, ...(answered && { noPassword }) },
+    );
     showToast(t('common:saved'));
     leave();
   });

@@ -21,7 +21,12 @@ test('shop details are saved as they are typed and chosen, and can be cleared ag
   await press('Choose a logo');
   await screen.findByRole('img', { name: 'Logo' });
   await press('Save');
-  const details = { hotspotName: 'Harbour Cafe', currency: 'IDR', loginAddress: 'http://cafe.example' };
+  const details = {
+    hotspotName: 'Harbour Cafe',
+    currency: 'IDR',
+    loginAddress: 'http://cafe.example',
+    entryAt: expect.any(Number),
+  };
   await waitFor(async () =>
     expect(await saved(routerId)).toEqual({
       ...details,

@@ -32,8 +32,8 @@ async function discountStamps(
 }
 
 /**
- * Files the stock, its limits and the shop's details under the router that now has them. Sales stay where they were
- * made, so that none is counted twice. `ids` holds the router's users by name.
+ * Files the stock, its limits and the shop's details under the router that now has them.
+ * `ids` holds the router's users by name.
  */
 export async function adopt(
   target: RouterTarget,

@@ -4,10 +4,11 @@ import { routers } from '@/storage/tables/routers';
 import { salesPages, type SalesPage } from '@/storage/tables/sales';
 import { sightings } from '@/storage/tables/sightings';
 import { changePages, latestChanges } from '@/storage/tables/user-changes';
-import { batchComment } from '../comment/origin';
+import { isVoided } from '../books/cards';
+import { batchComment, batchOrigin, prepaidId } from '../comment/origin';
 import type { RouterTarget } from '../router-target';
+import { RecordLedger, recordsOn } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
-import { indexPages } from '../sales/sales-index';
 import { restoreBytes } from '../users/raw-bytes';
 import { limitsOf } from '../voucher/limits';
 import { wasSoldSince } from '../voucher/sale-of';
@@ -62,12 +63,13 @@ function unusedVoucher(batch: Batch, name: string, password: string): SavedUser 
 }
 
 /** `site` holds the ids under which this device knows the backup's router and its replacement. */
-async function usedSince(
+async function newsSince(
   { storage }: RouterTarget,
   { backup, snapshot, routerId }: Source,
   site: readonly string[],
   users: readonly SavedUser[],
-): Promise<LatestState['used']> {
+): Promise<{ used: LatestState['used']; voided: string[] }> {
+  const voided: string[] = [];
   const used: LatestState['used'] = new Map();
   const lately = site.flatMap((id) => storage.get(sightings, { routerId: id }) ?? []);
   const seen = { sightings: new Map(lately.map((sighting) => [sighting.user, sighting])), bootedAt: 0 };
@@ -77,8 +79,11 @@ async function usedSince(
   );
 
   async function noteSales(pages: readonly SalesPage[], copiedAt: number): Promise<void> {
-    const sales = await indexPages(pages);
+    const { sales, books } = await RecordLedger.of(recordsOn(pages));
     await inSlices(users, (user) => {
+      const batch = batchOrigin(user.comment)?.key;
+      if (batch && (isVoided(books, user.name, batch) || books.isUndone(prepaidId(batch) ?? '')))
+        voided.push(user.name);
       // The router's clock may have been behind at the backup.
       const since = Math.max(copiedAt, (user.lastSoldAt ?? 0) + 1);
       if (wasSoldSince(user, sales, since)) used.set(user.name, sales.salesOf(user.name).at(-1));
@@ -90,7 +95,7 @@ async function usedSince(
     // Another site may have sold a code of the same name.
     await noteSales(await storage.read(salesPages, id), site.includes(id) ? copiedAt : Infinity);
   }
-  return used;
+  return { used, voided };
 }
 
 export async function latestState(target: RouterTarget, source: Source): Promise<LatestState> {
@@ -125,5 +130,6 @@ export async function latestState(target: RouterTarget, source: Source): Promise
   for (const name of await replayChanges(byName, later)) removed.add(name);
 
   const users = [...byName.values()];
-  return { users, removed, used: await usedSince(target, source, site, users), batches: all };
+  const { used, voided } = await newsSince(target, source, site, users);
+  return { users, removed: new Set([...removed, ...voided]), used, batches: all };
 }

@@ -3,6 +3,7 @@ import type { RouterTarget } from '../router-target';
 import { addUsers } from '../users/add-users';
 import type { BulkOptions } from '../users/outcome';
 import { adopt } from './adopt';
+import { carryBooks } from './carry-books';
 import { putPlans, type PlansPut } from './put-plans';
 import type { Source } from './source';
 import { survey } from './survey';
@@ -27,7 +28,7 @@ interface PutBackOptions extends BulkOptions {
 }
 
 /**
- * Adds the plans and users that the router lacks, and changes none that it has. It looks afresh each time,
+ * Adds the plans, users and books that the router lacks, and changes none that it has. It looks afresh each time,
  * so a run that was cut off anywhere is finished by the next.
  */
 export async function putBack(
@@ -51,10 +52,13 @@ export async function putBack(
     else if (outcome?.state !== 'exists') missing += 1;
   }
   if (!stoppedBy) {
-    await adopt(target, source, latest, existing).catch((failure: unknown) => {
-      if (!(failure instanceof RouterError)) throw failure;
-      error = failure;
-    });
+    const carry = (): Promise<void> => carryBooks(target, source, latest.batches);
+    await adopt(target, source, latest, existing)
+      .then(carry)
+      .catch((failure: unknown) => {
+        if (!(failure instanceof RouterError)) throw failure;
+        error = failure;
+      });
   }
   return {
     added: sent.length - unconfirmed,

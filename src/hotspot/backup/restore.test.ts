@@ -21,8 +21,7 @@ async function sell(storage, users, routerId = 'r') {
   const salesCopy = await openSalesCopy(storage, routerId);
   await salesCopy.keep(
     users.map((user) => record({ user })),
-    0,
-    undefined,
+    { phoneOnly: users.length },
   );
 }
 

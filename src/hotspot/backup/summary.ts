@@ -5,8 +5,9 @@ import { salesPages } from '@/storage/tables/sales';
 import { sites } from '@/storage/tables/sites';
 import { hasVoucherComment } from '../comment/origin';
 import { termsOf } from '../plan';
-import { totalOf } from '../sales/report';
-import { indexPages, type Total } from '../sales/sales-index';
+import { Takings } from '../figures/takings';
+import { RecordLedger, recordsOn } from '../sales/ledger';
+import type { Total } from '../sales/sales-index';
 import { valuesIn, type Backup } from './backup';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 
@@ -33,8 +34,7 @@ export async function stockOf(users: readonly SavedUser[], plans: readonly Saved
 }
 
 async function salesOf(backup: Backup, routerId: string): Promise<Total> {
-  const salesIndex = await indexPages(valuesIn(backup, salesPages, routerId));
-  return { count: salesIndex.size, amount: totalOf(salesIndex).amount };
+  return new Takings(await RecordLedger.of(recordsOn(valuesIn(backup, salesPages, routerId)))).total();
 }
 
 export async function summarise(backup: Backup): Promise<RouterSummary[]> {

@@ -1,6 +1,7 @@
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { batchEntryChanges } from '../books/batch-entries';
 import { batchComment } from '../comment/origin';
 import type { NewUser } from '../users/new-user';
 import { limitsOf } from '../voucher/limits';
@@ -15,7 +16,9 @@ export function updateBatch(
 ): Promise<void> {
   return storage.save(() => {
     const batch = storage.get(batches, place);
-    return batch ? [put(batches, place, change(batch))] : [];
+    if (!batch) return [];
+    const changed = change(batch);
+    return [put(batches, place, changed), ...batchEntryChanges(storage, batch, changed)];
   });
 }
 

@@ -47,6 +47,17 @@ export function beforeRenewals(comment: string): string {
 /** It shows in the user's comment, so that a second phone knows a counter sale from stock too. */
 export const COUNTER_SALE_PREFIX = 'sold-';
 
+/** Starts the id of a counter sale's batch, or a renewal's tag, when the money is in the books under that id. */
+export const PREPAID_PREFIX = 'paid_';
+
 export function isCounterSale(batchKey: string): boolean {
-  return batchKey.startsWith(batchComment(COUNTER_SALE_PREFIX));
+  return [COUNTER_SALE_PREFIX, PREPAID_PREFIX].some((prefix) => batchKey.startsWith(batchComment(prefix)));
+}
+
+/** The id of the entry that paid for this comment's first login, whose own record then adds no money. */
+export function prepaidId(comment: string): string | undefined {
+  if (!comment.includes(PREPAID_PREFIX)) return undefined;
+  const origin = batchOrigin(comment);
+  const id = origin?.maker === 'app' ? origin.batchId : renewalTag(comment);
+  return id?.startsWith(PREPAID_PREFIX) ? id : undefined;
 }

@@ -1,5 +1,6 @@
+import { chunksOf } from '@/lib/chunks';
 import type { Run } from '@/routeros/command';
-import { countSalesRecords, listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
+import { countRecords, findRecords, listEntryRows, type SalesRecord } from '@/routeros/menus/sales-records';
 import { idNumber, idsFrom } from '@/routeros/values/scalars';
 import type { RouterList } from './copy';
 
@@ -9,6 +10,17 @@ const MOST_IDS = 400;
 /** The router tries each id on every record, so beyond this the whole list is less work. */
 const MOST_NEW = 2000;
 const MOST_REQUESTS = 12;
+
+/** Undefined if an entry has gone meanwhile. */
+async function withSources(
+  run: Run,
+  found: readonly (SalesRecord & { isEntry: boolean })[],
+): Promise<SalesRecord[] | undefined> {
+  const records: SalesRecord[] = found.filter(({ isEntry }) => !isEntry);
+  const entryIds = found.filter(({ isEntry }) => isEntry).map(({ id }) => id);
+  for (const ids of chunksOf(entryIds, MOST_IDS)) records.push(...(await listEntryRows(run, { ids })));
+  return records.length === found.length ? records : undefined;
+}
 
 /**
  * A router cannot list "all after this id", so the next ids are asked for one by one. The answer is believed
@@ -21,14 +33,14 @@ export async function readNewRecords(
   const last = seen?.anchors.at(-1);
   let asked = idNumber(last?.id ?? '');
   if (!seen || Number.isNaN(asked)) {
-    const total = await countSalesRecords(run);
+    const total = await countRecords(run);
     return { total, records: total === 0 && seen?.count === 0 ? [] : undefined };
   }
 
   const anchorIds = seen.anchors.map(({ id }) => id);
   const [counted, rows] = await Promise.all([
-    countSalesRecords(run),
-    listSalesRecords(run, [...anchorIds, ...idsFrom(asked + 1, SPARE_IDS)]),
+    countRecords(run),
+    findRecords(run, [...anchorIds, ...idsFrom(asked + 1, SPARE_IDS)]),
   ]);
   let total = counted;
   asked += SPARE_IDS;
@@ -41,18 +53,18 @@ export async function readNewRecords(
     const missing = total - seen.count - records.length;
     // With the last id taken, further new records could be hiding as many removed ones.
     const mayGoOn = records.some(({ id }) => idNumber(id) === asked);
-    if (missing === 0 && !mayGoOn) return { total, records };
+    if (missing === 0 && !mayGoOn) return { total, records: await withSources(run, records) };
     if (missing > MOST_NEW) break;
     if (missing >= 0) {
       const ids = idsFrom(asked + 1, Math.min(MOST_IDS, missing + SPARE_IDS));
-      const more = await listSalesRecords(run, ids);
+      const more = await findRecords(run, ids);
       if (more.length === 0 && missing > 0) break;
       asked += ids.length;
       records.push(...more);
     } else {
       // Either a customer logged in between two requests, or records were removed.
       const before = total;
-      total = await countSalesRecords(run);
+      total = await countRecords(run);
       if (total <= before) break;
     }
   }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { record, wall } from '@test/support/sales';
-import { namedRange } from './days';
+import { namedRange } from '../days';
 import { readSale } from './sale';
 import { readTypedDate } from './typed-date';
 

@@ -1,4 +1,5 @@
 import { readWallTime, writeWallTime, type WallTime } from '@/routeros/values/wall-time';
+import { recordKey } from '@/storage/tables/sales';
 import { readMoney, writeMoney, type Money } from '../money';
 
 /** A first login, as the router recorded it. */
@@ -63,5 +64,25 @@ export function writeSale(sale: Omit<Sale, 'record'>): string {
   const moment = writeWallTime(at, 'named').split(' ');
   return [...moment, user, writeMoney(price), address, macAddress, validity, profile, comment].join(
     FIELD_SEPARATOR,
+  );
+}
+
+/** Whether two texts from records are the same, on whichever protocol each was read. */
+export function readsAlike(one: string, other: string): boolean {
+  return one === other || recordKey(one + FIELD_SEPARATOR) === recordKey(other + FIELD_SEPARATOR);
+}
+
+/** A summary leaves out the addresses, unless nothing else tells two sales apart. */
+export function isSameSale(one: Omit<Sale, 'record'>, other: Omit<Sale, 'record'>): boolean {
+  const agree = (field: 'address' | 'macAddress'): boolean =>
+    !one[field] || !other[field] || one[field] === other[field];
+  return (
+    one.at === other.at &&
+    one.price === other.price &&
+    readsAlike(one.user, other.user) &&
+    readsAlike(one.profile, other.profile) &&
+    readsAlike(one.comment, other.comment) &&
+    agree('address') &&
+    agree('macAddress')
   );
 }

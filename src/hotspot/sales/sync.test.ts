@@ -135,12 +135,13 @@ test('a comment in an old code page is one sale over both protocols', async () =
   expect(salesCopy.index.size).toBe(1);
 });
 
-test('a long first read can be put off, at the cost of one count', async () => {
+test("a long first read can be put off, at the cost of a count each time, and one look for the shop's details", async () => {
   const { router, run, storage, routerId } = await openSite();
   addRecords(router, 30);
   const salesCopy = await openSalesCopy(storage, routerId);
   expect(await syncSales(run, salesCopy, { wholeReadLimit: 29 })).toEqual({ kind: 'put-off', onRouter: 30 });
-  expect(router.journal.requests).toHaveLength(1);
+  await syncSales(run, salesCopy, { wholeReadLimit: 29 });
+  expect(router.journal.requests).toHaveLength(3);
   expect(await syncSales(run, salesCopy, { wholeReadLimit: 30 })).toEqual({ kind: 'current' });
   expect(salesCopy.index.size).toBe(30);
 });

@@ -1,12 +1,16 @@
-import { inSlices } from '@/lib/in-slices';
-import type { Run } from '@/routeros/command';
+import { inSlices, mapInSlices } from '@/lib/in-slices';
+import type { Run, RunOptions } from '@/routeros/command';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
+import { listEntryRows, listSalesRecords, type SalesRecord } from '@/routeros/menus/sales-records';
 import { WEEK } from '@/routeros/values/duration';
 import { idNumber } from '@/routeros/values/scalars';
+import { readEntry } from '../books/entry-row';
+import { mirrorShop } from '../books/shop';
 import type { RouterTarget } from '../router-target';
 import { openSalesCopy, type RouterList, type SalesCopy } from './copy';
+import { recordOf } from './ledger';
 import { readNewRecords } from './new-records';
+import { findPhoneOnly, type PhoneOnly } from './phone-only';
 
 /** A removal and an addition in the middle of the list can cancel out in the count. This bounds how long. */
 const WHOLE_READ_EVERY_MS = WEEK * 1000;
@@ -22,49 +26,86 @@ export interface SyncOptions {
 
 export type SyncOutcome = { kind: 'current' } | { kind: 'put-off'; onRouter: number };
 
-async function keepList(
-  salesCopy: SalesCopy,
-  records: readonly SalesRecord[],
-  { anchors, ...list }: RouterList,
-): Promise<void> {
-  let [first, last] = [anchors[0], anchors.at(-1)];
-  const names: string[] = [];
+async function listWith(records: readonly SalesRecord[], before: RouterList): Promise<RouterList> {
+  let [first, last] = [before.anchors[0], before.anchors.at(-1)];
   await inSlices(records, (record) => {
     if (!first || idNumber(record.id) < idNumber(first.id)) first = record;
     if (!last || idNumber(record.id) > idNumber(last.id)) last = record;
-    names.push(record.name);
   });
-  await salesCopy.keep(names, list.count, { ...list, anchors: first && last ? [first, last] : [] });
+  const anchors = (first && last ? [first, last] : []).map(({ id, name }) => ({ id, name }));
+  return { count: before.count + records.length, anchors, wholeAt: before.wholeAt };
 }
 
 /** Copies the router's whole list to the phone, and returns it. Call it in the copy's turn. */
 export async function readWholeList(
   run: Run,
   salesCopy: SalesCopy,
-  onRead?: (read: number) => void,
-): Promise<SalesRecord[]> {
+  { total, onProgress }: Pick<SyncOptions, 'onProgress'> & { total?: number } = {},
+): Promise<{ rows: SalesRecord[]; phoneOnly: PhoneOnly }> {
   let read = 0;
-  const records = await listSalesRecords(run, undefined, {
-    onRows: (rows) => onRead?.((read += rows.length)),
+  const options: RunOptions = { onRows: (some) => onProgress?.((read += some.length)) };
+  const sales = await listSalesRecords(run, options);
+  // After the sales, so that any which another device clears meanwhile are found in its summary.
+  const rows = sales.length === total ? sales : sales.concat(await listEntryRows(run, {}, options));
+  const records = await mapInSlices(rows, recordOf);
+  await salesCopy.keep(records, { seen: undefined });
+  const phoneOnly = await findPhoneOnly(salesCopy, records);
+  await mirrorShop(salesCopy, salesCopy.ledger.books);
+  await salesCopy.keep([], {
+    seen: await listWith(rows, { count: 0, anchors: [], wholeAt: Date.now() }),
+    phoneOnly: phoneOnly.sales.length + phoneOnly.entries.length,
   });
-  await keepList(salesCopy, records, { count: records.length, anchors: [], wholeAt: Date.now() });
-  return records;
+  return { rows, phoneOnly };
 }
 
-/** Brings the phone's copy up to date, with as little reading as is safe. It writes nothing to the router. */
+/** Whether this row may change what the router lacks of the copy. */
+function bearsOnPhoneOnly({ name, source }: SalesRecord): boolean {
+  const entry = source === undefined ? 'sale' : readEntry({ name, source });
+  return typeof entry === 'object' && ['summary', 'strike', 'undo'].includes(entry.kind);
+}
+
+async function keepNew(
+  salesCopy: SalesCopy,
+  rows: readonly SalesRecord[],
+  before: RouterList,
+): Promise<void> {
+  const seen = await listWith(rows, before);
+  // Only a whole reading can tell, so one becomes due.
+  if (salesCopy.phoneOnly > 0 && rows.some(bearsOnPhoneOnly)) seen.wholeAt = 0;
+  await salesCopy.keep(rows.map(recordOf), { seen });
+  await mirrorShop(salesCopy, salesCopy.ledger.books);
+}
+
+const askedForShop = new WeakSet<SalesCopy>();
+
+/** Prices need their currency before anyone has opened Sales. */
+async function readShopOnce(run: Run, salesCopy: SalesCopy): Promise<void> {
+  if (askedForShop.has(salesCopy)) return;
+  const rows = await listEntryRows(run, { which: 'shop' });
+  if (rows.length > 0) await salesCopy.keep(rows.map(recordOf));
+  await mirrorShop(salesCopy, salesCopy.ledger.books);
+  askedForShop.add(salesCopy);
+}
+
+/** Brings the phone's sales and books up to date, with as little reading as is safe. It writes nothing to the router. */
 export function syncSales(run: Run, salesCopy: SalesCopy, options: SyncOptions = {}): Promise<SyncOutcome> {
   const { wholeReadLimit = Infinity, whole, onProgress } = options;
   return salesCopy.inTurn(async () => {
     const seen = whole ? undefined : salesCopy.seen;
     const mayPutOff = wholeReadLimit < Infinity;
     const { total, records } = seen || mayPutOff ? await readNewRecords(run, seen) : {};
-    if (seen && records) {
-      if (records.length > 0)
-        await keepList(salesCopy, records, { ...seen, count: seen.count + records.length });
-      if (mayPutOff || Math.abs(Date.now() - seen.wholeAt) < WHOLE_READ_EVERY_MS) return { kind: 'current' };
+    // A power cut can take a row that the router had confirmed.
+    const lost = seen?.sent !== undefined && !records?.some(({ name }) => name === seen.sent);
+    if (seen && records && !lost) {
+      if (records.length > 0) await keepNew(salesCopy, records, seen);
+      const age = Math.abs(Date.now() - (salesCopy.seen?.wholeAt ?? 0));
+      if (mayPutOff || age < WHOLE_READ_EVERY_MS) return { kind: 'current' };
     }
-    if (total !== undefined && total > wholeReadLimit) return { kind: 'put-off', onRouter: total };
-    await readWholeList(run, salesCopy, onProgress).finally(() => onProgress?.(0));
+    if (total !== undefined && total > wholeReadLimit) {
+      if (!seen) await readShopOnce(run, salesCopy);
+      return { kind: 'put-off', onRouter: total };
+    }
+    await readWholeList(run, salesCopy, { total, onProgress }).finally(() => onProgress?.(0));
     return { kind: 'current' };
   });
 }

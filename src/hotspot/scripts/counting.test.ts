@@ -1,4 +1,5 @@
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
+import { heldBy } from '@test/support/books';
 import { onlyFacts } from '@test/support/evidence';
 import {
   addVoucher,
@@ -13,16 +14,14 @@ import {
 } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails } from '@/routeros/menus/users';
-import { batches } from '@/storage/tables/batches';
 import { renew } from '../check/renew';
 import { batchOrigin } from '../comment/origin';
 import { sellVoucher } from '../counter/sell';
 import { savePlan } from '../expiry/save-plan';
 import { NO_TERMS, termsOf } from '../plan';
 import { plansOnSale } from '../profiles/plans-on-sale';
-import { handedOverUnused } from '../sales/handed-over';
+import { handedOverUnused } from '../figures/handed-over';
 import { readSale } from '../sales/sale';
-import { SalesIndex } from '../sales/sales-index';
 import { carryOver } from '../users/carry-over';
 import { editUser } from '../users/save-user';
 import { voucherStatus } from '../voucher/status';
@@ -164,15 +163,14 @@ async function savedSite(options) {
 
 test.each(['6.49', '7.24'])('on %s it is sold, edited and renewed, with no monitor', async (version) => {
   const { router, target } = await savedSite({ version });
-  const { run, storage } = target;
+  const { run } = target;
   const [plan] = plansOnSale(await profiles.list(run));
   expect(plan.onLogin).toMatch(/^:put \(",,2000,,,noexp,Disable,time=10800,sales=1,"\)/);
   expect([scriptOwner(plan), termsOf(plan)]).toEqual(['ours', HOURS]);
   expect([...router.rows(SCHEDULER), ...router.rows(SCRIPTS)]).toEqual([]);
 
   const { saleId } = await sellVoucher(target, plan);
-  const noSales = new SalesIndex();
-  expect(await handedOverUnused(noSales, storage.list(batches, 'r'))).toEqual({
+  expect(handedOverUnused(await heldBy(target))).toEqual({
     count: 1,
     amount: HOURS.price,
   });

@@ -1,6 +1,7 @@
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
+import { NOT_A_RECORD } from '@/routeros/menus/sales-records';
 import { readScriptSource, storedScripts } from '@/routeros/menus/stored-scripts';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
@@ -13,14 +14,18 @@ import { ORDER_HEAD_LENGTH } from './first-login';
 
 // The router notes a first login in a script row until it can stamp it: see `scripts/first-login.ts`.
 
-const NOT_A_SALE = [`comment=${LIVE.salesComment}`, '#!'];
 const TAGS = [LIVE.tag, LIVE.countingTag];
 
 /** The tag of each row that the scripts have left, by the row's name. */
 export type WaitingRows = ReadonlyMap<string, { tag: string; user: string }>;
 
 export async function readWaitingRows(run: Run): Promise<WaitingRows> {
-  const print = { menu: storedScripts.path, verb: 'print', fields: ['name', 'comment'], narrow: NOT_A_SALE };
+  const print = {
+    menu: storedScripts.path,
+    verb: 'print',
+    fields: ['name', 'comment'],
+    narrow: NOT_A_RECORD,
+  };
   const rows = (await ifAvailable(run(print, { long: true }))) ?? [];
   return new Map(
     rows.flatMap(({ name = '', comment = '' }) => {

@@ -5,7 +5,7 @@ import { batchComment } from '../comment/origin';
 import { batchCard, type ReadableCard } from '../printing/card';
 import type { RouterTarget } from '../router-target';
 import { openSalesCopy } from '../sales/copy';
-import { issuedCodeWasUsed } from '../voucher/departed';
+import { issuedCodeWasUsed, wasVoidedInBooks } from '../voucher/departed';
 import { deviceRecords, readEvidence } from '../voucher/evidence';
 import { standingOf } from '../voucher/standing';
 import { voucherStatus } from '../voucher/status';
@@ -26,15 +26,16 @@ export async function readMadeCards(target: RouterTarget, made: readonly Batch[]
   );
 }
 
-/** For when the router does not answer: those that this device does not know to have been used. */
+/** For when the router does not answer: those that this device does not know to have been used or voided. */
 export async function madeCardsOnDevice(
   { storage, routerId }: RouterTarget,
   made: readonly Batch[],
 ): Promise<ReadableCard[]> {
-  const records = deviceRecords(storage, routerId, (await openSalesCopy(storage, routerId)).index);
+  const records = deviceRecords(storage, routerId, (await openSalesCopy(storage, routerId)).ledger);
   return made.flatMap((batch) =>
     confirmedCodes(batch)
       .filter(({ name, handedOverAt }) => handedOverAt === undefined && !issuedCodeWasUsed(name, records))
+      .filter(({ name }) => !wasVoidedInBooks(name, records))
       .map((code) => batchCard(batch, code)),
   );
 }

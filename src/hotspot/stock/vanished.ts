@@ -3,11 +3,11 @@ import type { Batch } from '@/storage/tables/batches';
 import { confirmedCodes, newUserOf } from '../batches/batch';
 import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
-import { issuedCodeWasUsed } from '../voucher/departed';
+import { issuedCodeWasUsed, wasVoidedInBooks } from '../voucher/departed';
 import type { DeviceRecords } from '../voucher/evidence';
 
 /**
- * Our codes that have left the router, with no sign of use and no deletion from this phone. A full disk
+ * Our codes that have left the router, with no sign of use and no deletion from this phone or void in the books. A full disk
  * loses them, and so does a router that is restored from an older copy.
  */
 export async function findVanished(
@@ -25,8 +25,8 @@ export async function findVanished(
     if (!traceable.includes(batch.profile)) return;
     for (const code of confirmedCodes(batch)) {
       const issued = !batch.counterSale || code.handedOverAt !== undefined;
-      const used = issuedCodeWasUsed(code.name, records);
-      if (issued && !used && !onRouter.has(code.name)) vanished.push(newUserOf(batch, code));
+      if (!issued || onRouter.has(code.name) || issuedCodeWasUsed(code.name, records)) continue;
+      if (!wasVoidedInBooks(code.name, records)) vanished.push(newUserOf(batch, code));
     }
   });
   return vanished;

@@ -11,15 +11,13 @@ import { sightings, type Sighting } from '@/storage/tables/sightings';
 import { termsOf, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { openSalesCopy } from '../sales/copy';
-import type { SalesIndex } from '../sales/sales-index';
+import type { Ledger } from '../sales/ledger';
 import { copySales } from '../sales/sync';
 import { readWaitingRows, type WaitingRows } from '../scripts/waiting-logins';
 import { issuedCodes, type IssuedCodes } from './issued';
 
 /** What this device knows of a router's vouchers without asking it. */
-export interface DeviceRecords {
-  /** With those that have been cleared from the router. */
-  sales: SalesIndex;
+export interface DeviceRecords extends Ledger {
   issued: IssuedCodes;
   sightings: ReadonlyMap<string, Sighting>;
 }
@@ -42,10 +40,11 @@ export interface Evidence extends DeviceRecords, RouterFacts {
   terms: ReadonlyMap<string, PlanTerms>;
 }
 
-export function deviceRecords(storage: Storage, routerId: string, sales: SalesIndex): DeviceRecords {
+export function deviceRecords(storage: Storage, routerId: string, { sales, books }: Ledger): DeviceRecords {
   const seen = storage.get(sightings, { routerId }) ?? [];
   return {
     sales,
+    books,
     issued: issuedCodes(storage.list(batches, routerId)),
     sightings: new Map(seen.map((sighting) => [sighting.user, sighting])),
   };
@@ -71,16 +70,16 @@ async function readRouterFacts(run: Run): Promise<RouterFacts> {
   return { now, bootedAt: Date.now() - uptime * 1000, online, allProfiles, waiting };
 }
 
-/** For a write, a print or an export: the router as it is now, and the sales brought up to date. */
+/** For a write, a print or an export: the router as it is now, and the sales and books brought up to date. */
 export async function readEvidence(target: RouterTarget): Promise<Evidence> {
   const facts = await readRouterFacts(target.run);
   // After the waiting logins, so that one which the router finishes meanwhile is seen as a sale.
   const { salesCopy } = await copySales(target);
-  return evidenceOf(deviceRecords(target.storage, target.routerId, salesCopy.index), facts);
+  return evidenceOf(deviceRecords(target.storage, target.routerId, salesCopy.ledger), facts);
 }
 
 /** For a list: the router as it is now, and the sales that the device already holds. */
 export async function readListEvidence({ run, storage, routerId }: RouterTarget): Promise<Evidence> {
-  const [facts, { index }] = await Promise.all([readRouterFacts(run), openSalesCopy(storage, routerId)]);
-  return evidenceOf(deviceRecords(storage, routerId, index), facts);
+  const [facts, { ledger }] = await Promise.all([readRouterFacts(run), openSalesCopy(storage, routerId)]);
+  return evidenceOf(deviceRecords(storage, routerId, ledger), facts);
 }

@@ -38,3 +38,11 @@ export const resource = defineMenu(
     boardName: row['board-name'] ?? '',
   }),
 );
+
+/** A guess, kept low because boards with 16 MB of flash work for years on a few hundred kB. */
+const SPARE_BYTES = 64 * 1024;
+
+/** A router with a full disk confirms new rows, and has forgotten them after its next reboot. */
+export function hasDiskRoom({ freeDisk, totalDisk }: Resource, bytes: number, spare = SPARE_BYTES): boolean {
+  return totalDisk === 0 || freeDisk >= spare + bytes;
+}

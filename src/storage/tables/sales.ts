@@ -6,7 +6,7 @@ import { defineTable, put, type Merging } from '../table';
 
 const page = type({ id: 'string', records: 'string[]' });
 
-/** Sales records by their names on the router. A record on two pages is still one sale. */
+/** Sales records by their names on the router, and entries of the books. A record on two pages is still one. */
 export type SalesPage = typeof page.infer;
 
 /** Text in an old code page reads differently on each protocol, and must not make one sale two. */
@@ -48,8 +48,9 @@ const anchor = type({ id: 'string', name: 'string' });
 const mark = type({
   /** Changes with every write to the pages. */
   revision: 'string',
-  /** How many records the pages hold, and how many of those the router no longer has. */
+  /** How many records the pages hold. */
   kept: 'number',
+  /** How many sales and entries the router no longer has, not even in a summary. */
   phoneOnly: 'number',
   /** The router's list when it was last read. Absent when it has to be read whole again. */
   'seen?': {
@@ -58,6 +59,8 @@ const mark = type({
     anchors: anchor.array(),
     /** When it was last read whole, by the phone's clock. */
     wholeAt: 'number',
+    /** The name of an entry that this device has added since, which the next reading must find. */
+    'sent?': 'string',
   },
 });
 

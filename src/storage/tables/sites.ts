@@ -11,6 +11,8 @@ const site = type({
   'noPassword?': 'boolean',
   /** A data URL. */
   'logo?': 'string',
+  /** The time of the books' entry that says the same. Absent while only this device has these details. */
+  'entryAt?': 'number',
 });
 
 /** How one router's hotspot presents itself to customers. */

@@ -3,7 +3,7 @@ import { button, choose, fill, press } from '@test/support/journeys';
 import { BUSY_SITE, chooseCurrency, chooseFile, openFromMore, pressFirst } from './steps';
 
 export async function plansAndTakings({ page, openSite, stop }) {
-  await openSite(BUSY_SITE);
+  const { router } = await openSite(BUSY_SITE);
   await chooseCurrency(page);
   await openFromMore(page, 'Profiles');
   await stop('profiles', 'Family-Month');
@@ -24,6 +24,13 @@ export async function plansAndTakings({ page, openSite, stop }) {
   await stop('sales', 'By seller');
   await press(page, 'Other dates');
   await stop('sales-dates', 'Choose the dates');
+  await press(page, 'Close');
+  for (const row of router.rows('/system/script', { comment: 'mikhmon' }).slice(-7))
+    router.remove('/system/script', row['.id']);
+  await press(page, 'Refresh');
+  await stop('sales-unshared', /only on this device/);
+  await press(page, 'Review');
+  await stop('sales-review', /strike it out first/);
   await press(page, 'Close');
   await press(page, 'More actions');
   await press(page, 'Clear old months');

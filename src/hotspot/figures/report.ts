@@ -1,11 +1,11 @@
-import { inSlices } from '@/lib/in-slices';
+import { pacer } from '@/lib/in-slices';
 import { DAY } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
-import type { Batch } from '@/storage/tables/batches';
 import type { Money } from '../money';
-import { monthOf, type DayRange } from './days';
-import type { SalesIndex, Total } from './sales-index';
-import { sourceFinder, type SaleSource } from './sources';
+import { monthOf, type DayRange } from '../days';
+import type { Total } from '../sales/sales-index';
+import type { SaleSource } from './sources';
+import type { Takings } from './takings';
 
 export interface Line<Subject> extends Total {
   subject: Subject;
@@ -40,39 +40,26 @@ class Tally<Subject> {
   }
 }
 
-function dayLine(salesIndex: SalesIndex, day: WallTime): Line<WallTime> {
-  return { subject: day, ...salesIndex.totalOn(day) };
+function dayLine(takings: Takings, day: WallTime): Line<WallTime> {
+  return { subject: day, ...takings.totalOn(day) };
 }
 
-export function totalOf(salesIndex: SalesIndex, range?: DayRange): Total {
-  const total = { count: 0, amount: 0 };
-  for (const day of salesIndex.days(range)) {
-    const { count, amount } = salesIndex.totalOn(day);
-    total.count += count;
-    total.amount += amount;
-  }
-  return total;
-}
-
-export async function buildReport(
-  salesIndex: SalesIndex,
-  range: DayRange,
-  batches: readonly Batch[],
-): Promise<Report> {
-  const sourceOf = sourceFinder(batches);
+export async function buildReport(takings: Takings, range: DayRange): Promise<Report> {
   const [plans, sellers, sources] = [new Tally<string>(), new Tally<string>(), new Tally<SaleSource>()];
-  const total = totalOf(salesIndex, range);
-  const byDay = salesIndex.days(range).map((day) => dayLine(salesIndex, day));
-  await inSlices(salesIndex.sales(range), ({ price, profile, comment }) => {
-    const source = sourceOf(comment);
-    plans.add(profile, profile, price);
-    sources.add(source.key, source, price);
-    // "Kiosk" and "kiosk" are one seller.
-    sellers.add(source.seller.toLowerCase(), source.seller, price);
-  });
+  const byDay: Line<WallTime>[] = [];
+  const pause = pacer();
+  for (const day of takings.days(range)) {
+    for (const { amount, plan, source } of takings.on(day)) {
+      plans.add(plan, plan, amount);
+      sources.add(source.key, source, amount);
+      sellers.add(source.seller.key, source.seller.name, amount);
+    }
+    if (takings.totalOn(day).count > 0) byDay.push(dayLine(takings, day));
+    await pause();
+  }
   return {
     range,
-    total,
+    total: takings.total(range),
     byDay,
     byPlan: plans.largestFirst(),
     byBatch: sources.largestFirst(),
@@ -89,17 +76,17 @@ export interface Bars {
 }
 
 /** A bar for each day, going back to a week for comparison. A long range gets one for each month with sales. */
-export function chartBars(salesIndex: SalesIndex, range: DayRange): Bars {
+export function chartBars(takings: Takings, range: DayRange): Bars {
   const length = Math.max(FEWEST_BARS, (range.last - range.first) / DAY + 1);
   if (length <= MOST_BARS) {
     const bars = Array.from({ length }, (_, index) =>
-      dayLine(salesIndex, range.last - (length - 1 - index) * DAY),
+      dayLine(takings, range.last - (length - 1 - index) * DAY),
     );
     return { unit: 'day', bars };
   }
   const months = new Tally<WallTime>();
-  for (const day of salesIndex.days(range)) {
-    const { amount, count } = salesIndex.totalOn(day);
+  for (const day of takings.days(range)) {
+    const { amount, count } = takings.totalOn(day);
     months.add(monthOf(day), monthOf(day), amount, count);
   }
   return { unit: 'month', bars: months.inOrder() };

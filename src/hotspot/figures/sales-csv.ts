@@ -1,9 +1,9 @@
 import { inSlices } from '@/lib/in-slices';
 import { writeWallTime } from '@/routeros/values/wall-time';
+import type { Tender } from '../books/entry';
 import { csvLines, writeCsv, type CsvRow } from '../documents/csv';
 import { MONEY_UNIT } from '../money';
-import type { Sale } from './sale';
-import type { SourceFinder } from './sources';
+import type { Taking } from './takings';
 
 export const SALES_COLUMNS = [
   'date',
@@ -16,32 +16,35 @@ export const SALES_COLUMNS = [
   'validity',
   'address',
   'device',
+  'tender',
+  'by',
 ] as const;
 
 const ROWS_PER_PART = 128;
 
-/** Holds every field of each record, so that it can stand in for records cleared from the router. */
+/** A line for each taking, so that its prices add up to the report's total. */
 export async function salesCsv(
-  sales: Iterable<Sale>,
+  takings: Iterable<Taking>,
   header: CsvRow,
-  sourceOf: SourceFinder,
+  tenderText: (tender: Tender) => string,
 ): Promise<string> {
   const parts = [writeCsv([header])];
   const rows: CsvRow[] = [];
-  await inSlices(sales, ({ at, user, profile, price, comment, validity, address, macAddress }) => {
+  await inSlices(takings, ({ at, plan, amount, source, sale, entry, tender, by }) => {
     const [date, time] = writeWallTime(at, 'iso').split(' ');
-    const { seller } = sourceOf(comment);
     rows.push([
       date,
       time,
-      user,
-      profile,
-      price / MONEY_UNIT,
-      seller,
-      comment,
-      validity,
-      address,
-      macAddress,
+      entry?.kind === 'member' ? entry.member : sale?.user,
+      plan,
+      amount / MONEY_UNIT,
+      source.seller.name,
+      sale?.comment,
+      sale?.validity,
+      sale?.address,
+      sale?.macAddress,
+      tender && tenderText(tender),
+      by,
     ]);
     if (rows.length === ROWS_PER_PART) parts.push(csvLines(rows.splice(0)));
   });

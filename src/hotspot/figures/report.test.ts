@@ -1,24 +1,21 @@
 import Papa from 'papaparse';
 import { seedMikhmonSite } from '@simulator/sites/mikhmon';
-import { addRecord, openSite, record, wall } from '@test/support/sales';
+import { entry, ledgerOf } from '@test/support/books';
+import { addRecord, openSite, wall } from '@test/support/sales';
 import { clockOffsets } from '@/storage/tables/sales';
-import { openSalesCopy, SalesCopy } from './copy';
-import { isoDay, namedRange } from './days';
+import { openSalesCopy, SalesCopy } from '../sales/copy';
+import { isoDay, namedRange } from '../days';
 import { handedOverUnused } from './handed-over';
-import { buildReport, chartBars, totalOf } from './report';
-import { noteRouterClock, routerNow } from './router-now';
+import { buildReport, chartBars } from './report';
+import { noteRouterClock, routerNow } from '../router-now';
 import { SALES_COLUMNS, salesCsv } from './sales-csv';
-import { SalesIndex } from './sales-index';
-import { sourceFinder } from './sources';
-import { syncSales } from './sync';
+import { Takings } from './takings';
+import { syncSales } from '../sales/sync';
 
 const MARCH = { first: wall('2026-03-01'), last: wall('2026-03-31') };
 
-function ledgerOf(...sales) {
-  const salesIndex = new SalesIndex();
-  sales.forEach((fields, index) => salesIndex.add(record({ user: `u${index}`, ...fields })));
-  return salesIndex;
-}
+const takingsOf = (...items) =>
+  new Takings(ledgerOf(...items.map((item, index) => (item.kind ? item : { user: `u${index}`, ...item }))));
 
 const inUnits = (lines, name = (subject) => subject) =>
   Object.fromEntries(
@@ -34,17 +31,17 @@ test.each(['rest', 'api'])(
     await syncSales(run, salesCopy);
 
     // As the next launch reads it.
-    const { index: salesIndex } = await SalesCopy.read(storage, routerId);
-    const report = await buildReport(salesIndex, { first: wall('2025-01-01'), last: MARCH.last }, []);
+    const takings = new Takings((await SalesCopy.read(storage, routerId)).ledger);
+    const report = await buildReport(takings, { first: wall('2025-01-01'), last: MARCH.last });
     expect(report.total).toEqual({ count: sales.count, amount: sales.total * 1000 });
     expect(inUnits(report.byDay, isoDay)).toEqual(sales.byDay);
     expect(inUnits(report.byPlan)).toEqual(sales.byProfile);
-    expect(inUnits(chartBars(salesIndex, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
+    expect(inUnits(chartBars(takings, report.range).bars, (month) => isoDay(month).slice(0, 7))).toEqual(
       sales.byMonth,
     );
-    expect(salesIndex.unreadable).toHaveLength(sales.unreadable);
+    expect(takings.ledger.sales.unreadable).toHaveLength(sales.unreadable);
     expect(router.journal.writes).toEqual([]);
-    expect(new Set(router.journal.requests.at(-1).proplist)).toEqual(new Set(['.id', 'name']));
+    expect(new Set(router.journal.requests.at(-2).proplist)).toEqual(new Set(['.id', 'name']));
   },
 );
 
@@ -60,32 +57,30 @@ test.each(['202-13', '112025', 'nov2025', '*sys'])(
     await syncSales(run, salesCopy);
     await noteRouterClock(run, storage, routerId);
     const now = routerNow(storage.get(clockOffsets, { routerId }));
-    expect(totalOf(salesCopy.index, namedRange('thisMonth', now))).toEqual({ count: 1, amount: 250 });
-    expect(totalOf(salesCopy.index, namedRange('today', now))).toEqual({ count: 0, amount: 0 });
+    expect(new Takings(salesCopy.ledger).total(namedRange('thisMonth', now))).toEqual({
+      count: 1,
+      amount: 250,
+    });
+    expect(new Takings(salesCopy.ledger).total(namedRange('today', now))).toEqual({ count: 0, amount: 0 });
   },
 );
 
 test('a range holds the whole of its first and last day, and small prices add up exactly', async () => {
-  const salesIndex = ledgerOf(
+  const takings = takingsOf(
     { date: '2026-02-28', time: '23:59:59' },
     { date: '2026-03-01', time: '00:00:00', price: '0.1' },
     { date: '2026-03-31', time: '23:59:59', price: '0.2' },
     { date: '2026-04-01', time: '00:00:00' },
   );
-  expect((await buildReport(salesIndex, MARCH, [])).total).toEqual({ count: 2, amount: 300 });
+  expect((await buildReport(takings, MARCH)).total).toEqual({ count: 2, amount: 300 });
 });
 
 test("sellers come from Mikhmon's note or our own batch, and counter sales share one line", async () => {
-  const batches = [
-    { id: 'b1', seller: 'Kiosk' },
-    { id: 's1', seller: '', counterSale: true },
-    { id: 's2', seller: '', counterSale: true },
-  ];
-  const comments = ['vc:b1', 'vc-417-03.14.26-kiosk', 'vc:s1', 'vc:s2', 'vc:other', 'up-room 12', ''];
+  const batches = [entry('batch'), entry('batch', { batch: 'vc:s1', seller: '', single: true })];
+  const comments = ['vc:b1', 'vc-417-03.14.26-kiosk', 'vc:s1', 'vc:sold-s2', 'vc:other', 'up-room 12', ''];
   const report = await buildReport(
-    ledgerOf(...comments.map((comment) => ({ comment, price: '1' }))),
+    takingsOf(...batches, ...comments.map((comment) => ({ comment, price: '1' }))),
     MARCH,
-    batches,
   );
   expect(inUnits(report.bySeller)).toEqual({ Kiosk: { count: 2, total: 2 }, '': { count: 5, total: 5 } });
   expect(report.byBatch.map(({ subject, count }) => `${subject.kind} ${count}`)).toEqual([
@@ -98,42 +93,44 @@ test("sellers come from Mikhmon's note or our own batch, and counter sales share
 });
 
 test("one day's chart shows the week that leads up to it", () => {
-  const salesIndex = ledgerOf({ date: '2026-03-08' }, { date: '2026-03-14' });
-  const { bars } = chartBars(salesIndex, namedRange('today', wall('2026-03-14')));
+  const takings = takingsOf({ date: '2026-03-08' }, { date: '2026-03-14' });
+  const { bars } = chartBars(takings, namedRange('today', wall('2026-03-14')));
   expect(bars.map(({ count }) => count)).toEqual([1, 0, 0, 0, 0, 0, 1]);
 });
 
 test('a voucher is handed over but unused until its sale is recorded or it is voided', async () => {
-  const codes = [
-    { name: 'waiting', handedOverAt: 1 },
-    { name: 'used', handedOverAt: 1 },
-    { name: 'voided', handedOverAt: 1, voidedAt: 2 },
-    { name: 'stock' },
-  ];
-  const batches = [
-    { price: 4000, validity: 3600, codes },
-    { price: 9000, validity: 0, codes: [{ name: 'never-recorded', handedOverAt: 1 }] },
-  ];
-  expect(await handedOverUnused(ledgerOf({ user: 'used' }), batches)).toEqual({ count: 1, amount: 4000 });
+  const sold = ['waiting', 'used', 'voided'].map((id) =>
+    entry('batch', { batch: `vc:sold-${id}`, count: 1, single: true }),
+  );
+  const voided = entry('void', { batch: 'vc:sold-voided', marks: ['0'], why: 'voided' });
+  expect(handedOverUnused(ledgerOf(...sold, entry('batch'), voided, { comment: 'vc:sold-used' }))).toEqual({
+    count: 1,
+    amount: 4000,
+  });
 });
 
 test("a user's sales are found oldest first, by the exact name", async () => {
-  const salesIndex = ledgerOf(
+  const { sales } = ledgerOf(
     { user: 'ab', time: '15:00:00' },
     { user: 'abc' },
     { user: 'ab', time: '09:00:00' },
   );
-  expect(salesIndex.salesOf('ab').map(({ at }) => at)).toEqual([
+  expect(sales.salesOf('ab').map(({ at }) => at)).toEqual([
     wall('2026-03-14 09:00:00'),
     wall('2026-03-14 15:00:00'),
   ]);
 });
 
 test('the CSV has every field of every sale, and none opens as a formula', async () => {
-  const salesIndex = ledgerOf({ user: '=cmd()', price: '0.25', profile: 'a,"b"' }, ...Array(300).fill({}));
-  const csv = await salesCsv(salesIndex.sales(), SALES_COLUMNS, sourceFinder([]));
+  const takings = takingsOf(
+    { user: '=cmd()', price: '0.25', profile: 'a,"b"' },
+    ...Array(300).fill({}),
+    entry('member', { at: '2026-03-15', by: '@Sari' }),
+  );
+  const csv = await salesCsv(takings.within(), SALES_COLUMNS, String);
   const { data } = Papa.parse(csv, { header: true, skipEmptyLines: true });
-  expect(data).toHaveLength(301);
+  expect(data).toHaveLength(302);
+  expect(data.at(-1)).toMatchObject({ user: 'Room 4', price: '90', tender: 'cash', by: "'@Sari" });
   expect(data[0]).toEqual({
     date: '2026-03-14',
     time: '14:05:19',
@@ -145,5 +142,7 @@ test('the CSV has every field of every sale, and none opens as a formula', async
     validity: '1d',
     address: '10.5.50.23',
     device: '02:00:5E:10:20:30',
+    tender: '',
+    by: '',
   });
 });

@@ -1,0 +1,59 @@
+import type { RecordChange } from '@/platform/database/types';
+import type { Storage } from '@/storage/storage';
+import type { Batch } from '@/storage/tables/batches';
+import { batchComment, prepaidId } from '../comment/origin';
+import type { Books } from './books';
+import { batchesIn, isVoided, voidDrafts } from './cards';
+import { fixedId } from './checksum';
+import type { Draft, Entry } from './entry';
+import { booksNow, entryChanges, signed, type BooksPlace } from './outbox';
+
+const cardsMade = ({ codes }: Batch): number => codes.filter(({ state }) => state === 'confirmed').length;
+
+const voidedCodes = ({ codes }: Batch): string[] =>
+  codes
+    .filter(({ state, voidedAt }) => state === 'confirmed' && voidedAt !== undefined)
+    .map(({ name }) => name);
+
+function batchDraft(place: BooksPlace, made: Batch): Draft<'batch'> {
+  const { seller, price, sellingPrice, validity, timeLimit, dataLimit } = made;
+  const [batch, count] = [batchComment(made.id), cardsMade(made)];
+  const age = Math.max(0, Math.round((Date.now() - made.createdAt) / 1000));
+  return {
+    kind: 'batch',
+    id: fixedId('batch', batch, count),
+    at: Math.max(0, booksNow(place) - age),
+    ...{ batch, seller, plan: made.profile, count, price, sellingPrice, validity, timeLimit, dataLimit },
+  };
+}
+
+/** The entries that tell other devices of a change to a batch: cards that were made, and cards that were voided. */
+export function batchEntryChanges(storage: Storage, before: Batch, after: Batch): RecordChange[] {
+  if (after.counterSale) return [];
+  const place = { storage, routerId: after.routerId };
+  const known = new Set(voidedCodes(before));
+  return entryChanges(place, [
+    ...(cardsMade(after) > cardsMade(before) ? [batchDraft(place, after)] : []),
+    ...voidDrafts(
+      batchComment(after.id),
+      voidedCodes(after).filter((code) => !known.has(code)),
+    ),
+  ]);
+}
+
+const NOBODY = { device: '', shift: 0, person: '' };
+
+/** What a batch on this device says and the books do not: it was made before there were any. */
+export function carriedEntries(place: BooksPlace, books: Books, made: Batch): Entry[] {
+  const key = batchComment(made.id);
+  const awaitsLogin = made.countsSales && made.codes.some(({ handedOverAt }) => handedOverAt !== undefined);
+  if (made.counterSale && (prepaidId(key) !== undefined || !awaitsLogin)) return [];
+  const drafts: Draft[] = voidDrafts(
+    key,
+    voidedCodes(made).filter((code) => !isVoided(books, code, key)),
+  );
+  if (cardsMade(made) > (batchesIn(books).get(key)?.count ?? 0)) {
+    drafts.push({ ...batchDraft(place, made), carried: true, ...(made.counterSale && { single: true }) });
+  }
+  return drafts.map((draft) => signed(place, draft, NOBODY));
+}

@@ -1,0 +1,113 @@
+import type { WallTime } from '@/routeros/values/wall-time';
+import { grouped } from '../books/books';
+import { batchesIn, countVoids, type BatchTerms } from '../books/cards';
+import type { Entry } from '../books/entry';
+import { accountOpenings, sellerOf, spellingKey, type Seller } from '../books/sellers';
+import { batchOrigin } from '../comment/origin';
+import type { Money } from '../money';
+import { cardPrice } from '../plan';
+import type { Ledger } from '../sales/ledger';
+import { strikeFinder } from '../sales/strikes';
+
+export interface BatchAccount {
+  /** The comment that it was made with. */
+  key: string;
+  /** Absent for a Mikhmon batch that no entry speaks of. Then so are `given` and `left`. */
+  terms?: BatchTerms;
+  given?: number;
+  /** Logged in. */
+  used: number;
+  /** Logged in, or gone from the seller's hands at the last count. */
+  sold: number;
+  returned: number;
+  voided: number;
+  left?: number;
+  /** For the cards sold since the account was opened. */
+  charged: Money;
+  /** What customers paid for those, beyond that. */
+  commission: Money;
+}
+
+export interface SellerAccount {
+  seller: Seller;
+  batches: BatchAccount[];
+  /** Oldest first. */
+  settlements: Entry<'settlement'>[];
+  opening: Money;
+  charged: Money;
+  commission: Money;
+  paid: Money;
+  owes: Money;
+}
+
+const countsByBatch = grouped('count', ({ batch }) => batch);
+
+/** Each batch that has a seller, with the name as it was written there. */
+function* sellersBatches({ sales, books }: Ledger): Generator<[key: string, spelling: string]> {
+  const inBooks = batchesIn(books);
+  for (const { batch, seller } of inBooks.values()) if (seller) yield [batch, seller];
+  for (const key of sales.batches.keys()) {
+    const origin = inBooks.has(key) ? undefined : batchOrigin(key);
+    if (origin?.maker === 'mikhmon' && origin.seller) yield [key, origin.seller];
+  }
+}
+
+function batchAccount({ sales, books }: Ledger, key: string, opensAt: WallTime): BatchAccount {
+  const terms = batchesIn(books).get(key);
+  const isStruck = strikeFinder(books);
+  const latestFirst = (sales.batches.get(key) ?? [])
+    .filter((sale) => !isStruck(sale))
+    .sort((a, b) => b.at - a.at);
+  // A card that another tool has reset can log in twice.
+  const firstLogins = [...new Map(latestFirst.map((sale) => [sale.user, sale])).values()];
+  const used = firstLogins.length;
+  const { returned, voided } = countVoids(books, key);
+  const kept = terms ? terms.count - returned - voided : Infinity;
+  const sold = Math.max(used, Math.min(countsByBatch(books).get(key)?.at(-1)?.gone ?? 0, kept));
+
+  const owedFrom = terms && terms.at >= opensAt ? 0 : opensAt;
+  const owed = firstLogins.filter(({ at }) => at >= owedFrom);
+  const unused = opensAt < Infinity ? sold - used : 0;
+  const counts = { key, used, sold, returned, voided };
+  if (!terms) {
+    const charged = owed.reduce((sum, { price }) => sum + price, unused * (latestFirst[0]?.price ?? 0));
+    return { ...counts, charged, commission: 0 };
+  }
+  const cards = owed.length + unused;
+  const money = { charged: cards * terms.price, commission: cards * (cardPrice(terms) - terms.price) };
+  return { ...counts, ...money, terms, given: terms.count, left: Math.max(0, kept - sold) };
+}
+
+/** Everyone who has had a batch, an opening balance or a payment, by name. Merged spellings are one. */
+export function listSellers(ledger: Ledger): Seller[] {
+  const { books } = ledger;
+  const spellings = new Set([...sellersBatches(ledger)].map(([, spelling]) => spelling));
+  for (const { seller } of [...books.all('opening'), ...books.all('settlement')]) spellings.add(seller);
+  // Sorted, so that every device shows the same one of "Kiosk" and "kiosk".
+  const sellers = [...spellings].sort().map((spelling) => sellerOf(books, spelling));
+  const byKey = new Map(sellers.reverse().map((seller) => [seller.key, seller]));
+  return [...byKey.values()].filter(({ key }) => key !== '').sort((a, b) => (a.key < b.key ? -1 : 1));
+}
+
+/** A seller owes an opening balance, plus cards sold at their batch's price, less payments. Any spelling will do. */
+export function sellerAccount(ledger: Ledger, spelling: string): SellerAccount {
+  const { books } = ledger;
+  const seller = sellerOf(books, spelling);
+  const isTheirs = (entry: { seller: string }): boolean => sellerOf(books, entry.seller).key === seller.key;
+  const sum = <Item>(items: readonly Item[], of: (item: Item) => Money): Money =>
+    items.reduce((total, item) => total + of(item), 0);
+
+  const openings = accountOpenings(books);
+  const batches: BatchAccount[] = [];
+  for (const [key, name] of sellersBatches(ledger)) {
+    if (isTheirs({ seller: name }))
+      batches.push(batchAccount(ledger, key, openings.get(spellingKey(name)) ?? Infinity));
+  }
+  batches.sort((a, b) => (a.terms?.at ?? 0) - (b.terms?.at ?? 0) || (a.key < b.key ? -1 : 1));
+  const settlements = books.all('settlement').filter(isTheirs);
+  const opening = sum(books.all('opening').filter(isTheirs), ({ amount }) => amount);
+  const charged = sum(batches, (batch) => batch.charged);
+  const paid = sum(settlements, ({ amount }) => amount);
+  const commission = sum(batches, (batch) => batch.commission);
+  return { seller, batches, settlements, opening, charged, commission, paid, owes: opening + charged - paid };
+}

@@ -1,0 +1,84 @@
+import type { Run } from '@/routeros/command';
+import { failedWith, RouterError } from '@/routeros/failure';
+import { hasDiskRoom, resource } from '@/routeros/menus/resource';
+import { entryRowArgs } from '@/routeros/menus/sales-records';
+import { readScriptSource, storedScripts } from '@/routeros/menus/stored-scripts';
+import { drop } from '@/storage/table';
+import { outbox, type EntryRow } from '@/storage/tables/books';
+import type { Draft } from '../books/entry';
+import { entryRecord, readEntry } from '../books/entry-row';
+import { recordEntries } from '../books/outbox';
+import type { RouterTarget } from '../router-target';
+import { openSalesCopy, type SalesCopy } from './copy';
+
+/** Anything but `sent` leaves the entries waiting. `no-books` is a server that has no place for them. */
+export type SendOutcome = 'sent' | 'disk-full' | 'read-only' | 'no-books';
+
+/**
+ * The router keeps names unique, so a row is there once however often it is sent. The copy takes the router's
+ * version, which is another device's if that was first. Resolves with it.
+ */
+export async function addOnce(run: Run, salesCopy: SalesCopy, row: EntryRow): Promise<EntryRow> {
+  const entry = readEntry(row);
+  try {
+    await storedScripts.add(run, entryRowArgs(row, typeof entry === 'object' && entry.kind === 'shop'));
+  } catch (error) {
+    const source = failedWith(error, 'refused') ? await readScriptSource(run, row.name) : undefined;
+    if (source === undefined) throw error;
+    const theirs = { name: row.name, source };
+    await salesCopy.keep([theirs, ...(readEntry(theirs) === 'damaged' ? [row] : [])].map(entryRecord));
+    return theirs;
+  }
+  const { seen } = salesCopy;
+  await salesCopy.keep([entryRecord(row)], { seen: seen && { ...seen, sent: row.name } });
+  return row;
+}
+
+async function sendWaiting(run: Run, salesCopy: SalesCopy): Promise<SendOutcome> {
+  const { storage, routerId } = salesCopy;
+  for (let rows; (rows = storage.list(outbox, routerId)).length > 0;) {
+    const bytes = rows.reduce((sum, { source }) => sum + source.length, 0);
+    if (!hasDiskRoom(await resource.only(run), bytes)) return 'disk-full';
+    for (const row of rows) {
+      const entry = readEntry(row);
+      // It got there before, and may have been cleared since, which frees its name.
+      const arrived = typeof entry === 'object' && salesCopy.ledger.books.originOf(entry.id) === 'router';
+      if (!arrived) await addOnce(run, salesCopy, row);
+      await storage.save([drop(outbox, { routerId, id: row.name })]);
+    }
+  }
+  return 'sent';
+}
+
+/** Sends the outbox. Rejects when the link or the device fails, and is safe to repeat. */
+export async function sendEntries({ run, storage, routerId }: RouterTarget): Promise<SendOutcome> {
+  if (storage.list(outbox, routerId).length === 0) return 'sent';
+  const salesCopy = await openSalesCopy(storage, routerId);
+  try {
+    return await salesCopy.inTurn(() => sendWaiting(run, salesCopy));
+  } catch (error) {
+    if (failedWith(error, 'forbidden')) return 'read-only';
+    if (failedWith(error, 'unsupported', 'not-found')) return 'no-books';
+    throw error;
+  }
+}
+
+/**
+ * For an entry under a fixed id, whose maker must know whether it was first. Bring the books up to date before.
+ * `waiting` is saved on the device, and gives way later if another device's turns out to be there.
+ */
+export async function recordIfFirst(
+  target: RouterTarget,
+  draft: Draft & { id: string },
+): Promise<'recorded' | 'taken' | 'waiting'> {
+  const salesCopy = await openSalesCopy(target.storage, target.routerId);
+  if (salesCopy.ledger.books.get(draft.id)) return 'taken';
+  await recordEntries(target, [draft]);
+  const own = salesCopy.ledger.books.get(draft.id);
+  await sendEntries(target).catch((error: unknown) => {
+    if (!(error instanceof RouterError)) throw error;
+  });
+  const { books } = salesCopy.ledger;
+  if (books.originOf(draft.id) !== 'router') return 'waiting';
+  return books.get(draft.id)?.device === own?.device ? 'recorded' : 'taken';
+}
