@@ -55,6 +55,8 @@ const writer = (property) => async (id, service, characteristic, data) => {
   if (radio.printer.dead) drop(id);
 };
 
+export const BleScanMode = { LowPower: 0, Balanced: 1, LowLatency: 2 };
+
 export default {
   start: async () => {},
   checkState: async () => radio.state,
@@ -63,8 +65,10 @@ export default {
     radio.listeners.add(listener);
     return { remove: () => radio.listeners.delete(listener) };
   },
-  async scan() {
+  async scan({ scanMode = BleScanMode.LowPower } = {}) {
     radio.scanning = true;
+    // At low power a short search can miss everything.
+    if (scanMode === BleScanMode.LowPower) return;
     // Devices announce themselves again and again.
     for (const device of [...radio.nearby, ...radio.nearby])
       radio.listeners.forEach((listener) => listener(device));

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { certificate } from '@simulator/listeners';
 import { clipboard } from '@test/device/expo-clipboard';
 import {
@@ -11,6 +12,7 @@ import {
   simulate,
   toggle,
 } from '@test/support/app';
+import { setAppState } from '@test/support/app-state';
 import { phoneNetwork } from '@test/support/phone-network';
 import { rawServer } from '@test/support/scripted-servers';
 import { TIMING } from '@/routeros/wire/deadline';
@@ -62,6 +64,44 @@ test.each([
 ])('says: %s', async (message, options) => {
   await testConnection(options);
   expect(await see(message)).toBeOnTheScreen();
+});
+
+describe('a router that cannot be reached', () => {
+  /** Only the first test fails, as on iOS before the local network is allowed. */
+  async function testWhileRefused() {
+    const simulator = await testConnection({ ...PLAIN, fields: { Host: '192.0.2.1' } });
+    await see('Cannot reach 192.0.2.1');
+    phoneNetwork.hosts.set('192.0.2.1', { 80: simulator.ports.http });
+  }
+
+  test('is tried again once iOS’s question about the local network is answered', async () => {
+    await testWhileRefused();
+    await see(/Privacy & Security, then Local Network/);
+    for (const state of ['inactive', 'active']) await setAppState(state);
+    expect(await see('Connected')).toBeOnTheScreen();
+  });
+
+  test('is sent no login on a return from another app', async () => {
+    await testWhileRefused();
+    const dialled = phoneNetwork.dialled.length;
+    for (const state of ['inactive', 'background', 'active', 'inactive', 'active']) await setAppState(state);
+    expect(screen.getByText('Cannot reach 192.0.2.1')).toBeOnTheScreen();
+    expect(phoneNetwork.dialled).toHaveLength(dialled);
+  });
+
+  test('is blamed on mobile data too, on Android', async () => {
+    await fillForm({ fields: { Host: '192.0.2.1' } });
+    const system = jest.replaceProperty(Platform, 'OS', 'android');
+    await press('Test connection');
+    expect(await see(/turn off mobile data/).finally(() => system.restore())).toBeOnTheScreen();
+  });
+});
+
+test('an EC certificate can be trusted on Android', async () => {
+  phoneNetwork.platform = 'android';
+  await testConnection({ tls: 'ec' });
+  await press(/^Trust/);
+  expect(await see('Connected')).toBeOnTheScreen();
 });
 
 test('says that the reply could not be read', async () => {

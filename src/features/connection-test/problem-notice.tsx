@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { NOT_REACHED } from '@/routeros/connection-test/cause';
 import type { Problem } from '@/routeros/connection-test/diagnose';
 import { remediesFor, serviceName, type AccountAdvice } from '@/routeros/connection-test/remedies';
 import type { Endpoint } from '@/routeros/endpoint';
@@ -34,6 +36,7 @@ export function ProblemNotice({
   const message = pinning ? 'unapproved-certificate' : cause;
   // Nearly every new router stops here, so the way on is in the notice itself.
   const firstSight = message === 'untrusted-certificate' && certificate;
+  const { OS } = Platform;
   const values = { host: endpoint.host, port: endpoint.port, service: serviceName(endpoint) };
   return (
     <Notice
@@ -41,6 +44,9 @@ export function ProblemNotice({
       title={t(`causes.${message}.title`, values)}
       text={t(`causes.${message}.text`, values)}
     >
+      {NOT_REACHED.includes(cause) && (OS === 'android' || OS === 'ios') && (
+        <Text kind="small">{t(`phoneHint.${OS}`)}</Text>
+      )}
       {firstSight ? (
         <>
           <CertificateFacts certificate={firstSight} />

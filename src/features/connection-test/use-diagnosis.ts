@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { checkHotspot } from '@/hotspot/setup/check-hotspot';
 import type { Finding } from '@/hotspot/setup/finding';
 import type { Run } from '@/routeros/command';
+import { NOT_REACHED } from '@/routeros/connection-test/cause';
 import { diagnose, type Diagnosis } from '@/routeros/connection-test/diagnose';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { useAbortable } from '@/ui/hooks/use-abortable';
+import { afterSystemQuestion } from './after-system-question';
 
 interface Test {
   /** What was tested. */
@@ -26,21 +28,31 @@ export function useDiagnosis(endpoint: Endpoint | undefined, login: Login | unde
   const [test, setTest] = useState<Test>();
   const running = useAbortable();
 
+  function start(target: Endpoint, credentials: Login): void {
+    const signal = running.begin();
+    const key = keyOf(target, credentials);
+    setTest({ key });
+    let findings: Finding[] | undefined;
+    const inspect = async (run: Run): Promise<unknown> => (findings = await checkHotspot(run));
+    const diagnosed = diagnose(target, credentials, { signal, inspect }).then((diagnosis) => {
+      if (!signal.aborted) setTest({ key, diagnosis, findings });
+      return diagnosis;
+    });
+    // iOS refuses the first connection while it asks for leave to use the local network.
+    afterSystemQuestion(() => {
+      void diagnosed.then((diagnosis) => {
+        if (!signal.aborted && !diagnosis.ok && NOT_REACHED.includes(diagnosis.cause))
+          start(target, credentials);
+      });
+    }, signal);
+  }
+
   const current = endpoint && login && test?.key === keyOf(endpoint, login) ? test : undefined;
   return {
     busy: current !== undefined && !current.diagnosis,
     diagnosis: current?.diagnosis,
     findings: current?.findings ?? [],
-    start(target, credentials) {
-      const signal = running.begin();
-      const key = keyOf(target, credentials);
-      setTest({ key });
-      let findings: Finding[] | undefined;
-      const inspect = async (run: Run): Promise<unknown> => (findings = await checkHotspot(run));
-      void diagnose(target, credentials, { signal, inspect }).then((diagnosis) => {
-        if (!signal.aborted) setTest({ key, diagnosis, findings });
-      });
-    },
+    start,
   };
 }
 

@@ -26,6 +26,18 @@ test('a search lists each named device once, and ends when it is stopped', async
   expect([radio.scanning, radio.listeners.size]).toEqual([false, 0]);
 });
 
+test.each([
+  [30, 'location-off'],
+  [31, undefined],
+])('a search that hears nothing on Android API %i ends with the fault %s', async (Version, fault) => {
+  jest.useFakeTimers();
+  Object.assign(Platform, { Version });
+  radio.nearby = [];
+  const outcome = bluetooth.scan(() => {}, new AbortController().signal).catch((error) => error.fault);
+  await jest.runAllTimersAsync();
+  expect(await outcome).toBe(fault);
+});
+
 test.each(['Write', 'WriteWithoutResponse'])(
   '%s carries the bytes in order, in small packets',
   async (property) => {

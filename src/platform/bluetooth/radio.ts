@@ -14,12 +14,13 @@ export function step<Result>(work: Promise<Result>, fault: PrinterFault): Promis
   });
 }
 
+export const scansByLocation = (): boolean => Platform.OS === 'android' && Platform.Version < ANDROID_12;
+
 async function askPermission(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  const needed: Permission[] =
-    Platform.Version >= ANDROID_12
-      ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
-      : ['android.permission.ACCESS_FINE_LOCATION'];
+  const needed: Permission[] = scansByLocation()
+    ? ['android.permission.ACCESS_FINE_LOCATION']
+    : ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT'];
   const answers = await PermissionsAndroid.requestMultiple(needed);
   if (needed.some((permission) => answers[permission] !== 'granted')) throw new PrinterError('denied');
 }

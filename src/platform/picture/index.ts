@@ -1,7 +1,7 @@
-import { Buffer } from 'buffer';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import UPNG from 'upng-js';
+import { fromBase64 } from '@/lib/base64';
 import { fitted, type ReadPixels } from './types';
 
 export const readPixels: ReadPixels = async (url, box) => {
@@ -12,7 +12,7 @@ export const readPixels: ReadPixels = async (url, box) => {
   const { uri, base64 = '' } = await small.saveAsync({ format: SaveFormat.PNG, base64: true });
   for (const held of [small, whole, context]) held.release();
   new File(uri).delete();
-  const png = UPNG.decode(Uint8Array.from(Buffer.from(base64, 'base64')).buffer);
+  const png = UPNG.decode(fromBase64(base64).buffer);
   return {
     width: png.width,
     height: png.height,

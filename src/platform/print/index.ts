@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { sharing } from '../share';
+import { systemDialog } from '../system-dialog';
 import { PAPERS, type PrintedDocument, type Printing } from './types';
 
 const points = (millimetres: number): number => Math.round((millimetres * 72) / 25.4);
@@ -14,7 +15,7 @@ function optionsFor({ html, paper }: PrintedDocument): FilePrintOptions {
 export const printing: Printing = {
   async toPrinter(printed) {
     try {
-      await printAsync(optionsFor(printed));
+      await systemDialog.show(() => printAsync(optionsFor(printed)));
     } catch (error) {
       // This is how iOS reports a closed dialog.
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;

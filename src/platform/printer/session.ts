@@ -1,3 +1,4 @@
+import { timeLimit } from '@/lib/foreground';
 import { Buffer } from 'buffer';
 import { PrinterError, type OpenPrinter, type PrinterFault } from './types';
 
@@ -55,8 +56,8 @@ export async function startSession(open: OpenPrinter): Promise<PrinterSession> {
     if (fault) throw new PrinterError(fault);
     await link.send(bytes);
     await new Promise<void>((resolve) => {
-      const timer = setTimeout(resolve, waitMs);
-      wake = () => (fault || answered() ? resolve(clearTimeout(timer)) : undefined);
+      const liftLimit = timeLimit(waitMs, resolve);
+      wake = () => (fault || answered() ? resolve(liftLimit()) : undefined);
       wake();
     });
     if (answered()) return true;

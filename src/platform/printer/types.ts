@@ -6,6 +6,8 @@ export type PrinterFault =
   | 'silent'
   | 'denied'
   | 'bluetooth-off'
+  /** A search heard nothing at all, on a phone that searches only with Location on. */
+  | 'location-off'
   | 'no-bluetooth'
   | 'not-a-printer';
 

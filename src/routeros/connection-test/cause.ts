@@ -12,14 +12,15 @@ export type Cause =
   | 'no-certificate'
   | 'untrusted-certificate'
   | 'changed-certificate'
-  /** The phone's socket cannot read this kind of key, so it cannot be pinned. */
-  | 'unreadable-key'
   | 'login-page'
   | 'no-rest'
   | 'rest-disabled'
   | 'wrong-password'
   | 'missing-policy'
   | 'bad-reply';
+
+/** Nothing answered, which may be the phone's doing. */
+export const NOT_REACHED: readonly Cause[] = ['name-not-found', 'unreachable'];
 
 const BY_CAUSE = {
   'name-not-found': 'name-not-found',

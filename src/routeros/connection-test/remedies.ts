@@ -33,7 +33,6 @@ export function remediesFor({ cause, hasRest }: Problem, advice: AccountAdvice):
   switch (cause) {
     case 'port-closed':
     case 'no-certificate':
-    case 'unreadable-key':
       return [...enable(service), ...(service.protocol === 'rest' && !hasRest ? [onVersion6(service)] : [])];
     case 'no-rest':
     case 'login-page':

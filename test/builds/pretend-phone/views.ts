@@ -1,5 +1,5 @@
 export const WINDOW = { x: 0, y: 0, width: 360, height: 740 };
-export const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
+const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
 const LAYER = /^(RNSScreen|RNSFullWindowOverlay|(RCT)?ModalHostView)$/;
 const ROW = { ...WINDOW, height: 60 };
 
