@@ -80,11 +80,11 @@ export const BREAKS = [
     'return false; } add(record) { const key = recordKey(record);',
   ),
   inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
-  inHotspot('let an old backup overwrite a batch', 'backup/merge-batch', 'if (!here) return', 'return'),
+  { name: 'let an old backup overwrite a batch', file: 'src/storage/tables/batches.ts', from: 'if (!here) return', to: 'return' },
   inHotspot(
     'put back spent codes from a backup',
     'backup/survey',
-    'latest.spent.has(asRead(user.name))',
+    'latest.removed.has(asRead(user.name)) || latest.used.has(asRead(user.name))',
     'false',
   ),
   inHotspot(

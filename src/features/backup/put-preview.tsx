@@ -5,6 +5,7 @@ import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
+import { CodeBlock } from '@/ui/text/code-block';
 import { useTotalText } from './snapshot-facts';
 
 interface Props {
@@ -64,7 +65,7 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
           title={t('put.partUsed', { count: partUsed.length })}
           text={t('put.partUsedText')}
         >
-          <Text selectable>{partUsed.join(', ')}</Text>
+          <CodeBlock lines={[partUsed.join('  ')]} />
         </Notice>
       )}
       {hasWork && (

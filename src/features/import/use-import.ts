@@ -11,7 +11,6 @@ import {
 } from '@/hotspot/import/read-user-file';
 import { isSettled, sendImport } from '@/hotspot/import/send';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
-import { openSalesCopy } from '@/hotspot/sales/copy';
 import type { AddOutcome } from '@/hotspot/users/add-users';
 import type { BulkResult } from '@/hotspot/users/outcome';
 import { pickFile } from '@/platform/pick-file';
@@ -68,7 +67,7 @@ export function useImport(): Import {
 
   async function check(fileName: string, file: UserFile): Promise<void> {
     setStage({ at: 'checking', fileName, file });
-    const survey = await surveyRouter(run, await openSalesCopy(storage, router.id), file);
+    const survey = await surveyRouter({ run, storage, routerId: router.id }, file);
     await review({ fileName, file, survey, choices: new Map() });
   }
 

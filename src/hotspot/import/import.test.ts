@@ -1,13 +1,10 @@
 import { OTHER_QUIRKS } from '@simulator/core';
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
 import { cutAfter, phoneFollows } from '@test/support/backup-sites';
-import { evidenceOn } from '@test/support/evidence';
-import { DAY_PLAN } from '@test/support/plans';
+import { evidenceOn, targetOn } from '@test/support/evidence';
+import { addMikhmonPlan, addVoucher, DAY_PLAN } from '@test/support/plans';
 import { connect } from '@test/support/simulators';
-import { memoryDatabase } from '@/platform/database/memory';
 import { userDetails, users } from '@/routeros/menus/users';
-import { Storage } from '@/storage/storage';
-import { openSalesCopy } from '../sales/copy';
 import { onLoginScript } from '../scripts/on-login';
 import { addUsers } from '../users/add-users';
 import { usersCsv } from '../users/users-csv';
@@ -24,10 +21,10 @@ const causes = ({ leftOut }) => leftOut.map(({ name, cause }) => [name, cause]);
 async function setUp({ via = 'rest', ...options } = {}) {
   const { router, run } = await connect(via, { site: 'empty', now: '2027-01-07 12:00:00', ...options });
   router.add(PROFILES, { name: 'Day', 'on-login': onLoginScript({ ...DAY_PLAN, timeLimit: 7200 }) });
-  const salesCopy = await openSalesCopy(await Storage.open(memoryDatabase()), 'r1');
+  const target = await targetOn(run);
   async function preview(content, choices = {}) {
     const file = await readUserFile(Buffer.from(content));
-    return previewImport(file, await surveyRouter(run, salesCopy, file), new Map(Object.entries(choices)));
+    return previewImport(file, await surveyRouter(target, file), new Map(Object.entries(choices)));
   }
   async function importFile(content, choices = {}) {
     const previewed = await preview(content, choices);
@@ -215,4 +212,15 @@ test('our own export with a damaged stamp is taken as it was, with a warning', a
   const { preview } = await setUp();
   const user = { name: 'u', password: 'p', profile: 'Day', comment: 'jan/99/2027 09:00:00 vc:b1' };
   expect((await preview(await usersCsv([user]))).ready).toMatchObject([{ user, warning: 'never-expires' }]);
+});
+
+test("a list of codes for Mikhmon's plan gets the limits of its cards, or a warning where it has none", async () => {
+  const { router, preview } = await setUp();
+  for (const plan of ['Stocked', 'Empty']) addMikhmonPlan(router, plan);
+  const limits = { 'limit-uptime': '3h', 'limit-bytes-total': '1000000' };
+  addVoucher(router, 'card', { profile: 'Stocked', comment: 'vc-417-03.14.26-', ...limits });
+  expect((await preview(csv('Code,Plan', 'a,Stocked', 'b,Empty'))).ready).toMatchObject([
+    { user: { timeLimit: 10_800, dataLimit: 1_000_000 }, warning: undefined },
+    { user: { timeLimit: 0, dataLimit: 0 }, warning: 'limits-unsure' },
+  ]);
 });

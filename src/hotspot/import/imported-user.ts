@@ -2,14 +2,15 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Plan } from '../plan';
 import { carryOver } from '../users/carry-over';
 import type { NewUser } from '../users/new-user';
+import { limitsOf, type Limits } from '../voucher/limits';
 import type { FileUser } from './user-row';
 
-/** A limit that the file has no column for is the plan's. */
-export function importedUser(
-  user: FileUser,
-  { name: profile, terms }: Plan,
-  sureTime: WallTime | undefined,
-): NewUser {
-  const { timeLimit = terms.timeLimit, dataLimit = terms.dataLimit } = user;
-  return carryOver({ ...user, profile, timeLimit, dataLimit }, sureTime, 'imported', terms);
+/** A file that says nothing of time or of data leaves that to the plan. */
+export const lacksLimits = ({ timeLimit, dataLimit }: FileUser): boolean => timeLimit === undefined || dataLimit === undefined;
+
+/** `sold` is what the plan's cards have, and stands in for a column that the file lacks. */
+export function importedUser(user: FileUser, { name: profile, terms }: Plan, sold: Limits, sureTime: WallTime | undefined): NewUser {
+  const namesData = [user.dataLimit, user.uploadLimit, user.downloadLimit].some((limit) => limit !== undefined);
+  const limits = { ...limitsOf(namesData ? user : sold), timeLimit: user.timeLimit ?? sold.timeLimit };
+  return carryOver({ ...user, ...limits, profile }, sureTime, 'imported', terms);
 }

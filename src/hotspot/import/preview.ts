@@ -4,7 +4,8 @@ import { readStamp, startsValidity } from '../comment/stamp';
 import { termsOf, type Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
 import { EXPIRED_MARK } from '../voucher/ending';
-import { importedUser } from './imported-user';
+import { limitsOf } from '../voucher/limits';
+import { importedUser, lacksLimits } from './imported-user';
 import type { BadRow, GoodRow, UserFile } from './read-user-file';
 import type { ImportSurvey } from './survey';
 
@@ -15,7 +16,7 @@ export type LeftOutRow = BadRow | { line: number; name: string; cause: RouterCau
 export interface ReadyRow {
   line: number;
   user: NewUser;
-  warning: 'never-expires' | 'stamp-ignored' | 'no-password' | 'cut-short' | undefined;
+  warning: 'never-expires' | 'stamp-ignored' | 'no-password' | 'cut-short' | 'limits-unsure' | undefined;
 }
 
 export interface Preview {
@@ -50,12 +51,10 @@ export async function previewImport(
     if (!own) preview.missingProfiles.set(profile, (preview.missingProfiles.get(profile) ?? 0) + 1);
     const plan = own ?? findPlan(choices.get(profile) ?? '');
     if (!plan) return leaveOut(profile ? 'unknown-profile' : 'no-profile', profile);
-    const added = importedUser(user, plan, survey.sureTime);
-    preview.ready.push({
-      line,
-      user: added,
-      warning: mayBeCut ? 'cut-short' : warningFor(added, plan.terms.validity > 0),
-    });
+    const sold = survey.soldLimits.get(plan.id);
+    const added = importedUser(user, plan, limitsOf(sold?.limits ?? {}), survey.sureTime);
+    const doubt = mayBeCut ? 'cut-short' : lacksLimits(user) && sold?.ask ? 'limits-unsure' : undefined;
+    preview.ready.push({ line, user: added, warning: doubt ?? warningFor(added, plan.terms.validity > 0) });
   });
   preview.leftOut.sort((a, b) => a.line - b.line);
   return preview;

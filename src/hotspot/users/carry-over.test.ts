@@ -7,7 +7,6 @@ import { previewImport } from '../import/preview';
 import { readUserFile } from '../import/read-user-file';
 import { sendImport } from '../import/send';
 import { surveyRouter } from '../import/survey';
-import { openSalesCopy } from '../sales/copy';
 import { ownTimeLimit } from '../voucher/ending';
 import { readEvidence } from '../voucher/evidence';
 import { voucherStatus } from '../voucher/status';
@@ -21,12 +20,11 @@ const STAMP = 'jan/08/2027 14:05:09';
 const MOVES = {
   async 'an export and an import'({ target }) {
     const csv = await usersCsv(await readChosenUsers(target, await users.list(target.run)));
-    return async ({ run, storage }) => {
+    return async (to) => {
       const file = await readUserFile(Buffer.from(csv));
-      const survey = await surveyRouter(run, await openSalesCopy(storage, 'r'), file);
+      const survey = await surveyRouter(to, file);
       const { ready } = await previewImport(file, survey, new Map());
-      await sendImport(
-        run,
+      await sendImport(to.run,
         ready.map(({ user }) => user),
       );
     };

@@ -7,7 +7,6 @@ import { takeSnapshot } from '../backup/take-snapshot';
 import { previewImport } from '../import/preview';
 import { readUserFile } from '../import/read-user-file';
 import { surveyRouter } from '../import/survey';
-import { openSalesCopy } from '../sales/copy';
 import { addUsers } from './add-users';
 import { readChosenUsers, usersCsv } from './users-csv';
 
@@ -38,11 +37,11 @@ async function sourceOf(old, change = (user) => user) {
 
 const exportOf = async ({ target }) => usersCsv(await readChosenUsers(target, await users.list(target.run)));
 
-async function importTo({ target: { run, storage } }, csv) {
+async function importTo({ target }, csv) {
   const file = await readUserFile(Buffer.from(csv));
-  const survey = await surveyRouter(run, await openSalesCopy(storage, 'r'), file);
+  const survey = await surveyRouter(target, file);
   const wanted = (await previewImport(file, survey, new Map())).ready.map(({ user }) => user);
-  return (await addUsers(run, wanted)).outcomes.map(({ state }) => state);
+  return (await addUsers(target.run, wanted)).outcomes.map(({ state }) => state);
 }
 
 describe.each(['6.49', '7.24'])('on %s, text in an old code page keeps its bytes', (version) => {
