@@ -80,7 +80,12 @@ export const BREAKS = [
     'return false; } add(record) { const key = recordKey(record);',
   ),
   inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
-  { name: 'let an old backup overwrite a batch', file: 'src/storage/tables/batches.ts', from: 'if (!here) return', to: 'return' },
+  {
+    name: 'let an old backup overwrite a batch',
+    file: 'src/storage/tables/batches.ts',
+    from: 'if (!here) return',
+    to: 'return',
+  },
   inHotspot(
     'put back spent codes from a backup',
     'backup/survey',

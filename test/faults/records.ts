@@ -36,9 +36,9 @@ export function importFile(first, choice) {
   const bytes = Buffer.from(['Username,Password,Profile,Comment', ...lines].join('\n'));
 
   return untilFinished(first, async (scene) => {
-    const { run, storage, routerId } = scene.app;
+    const { run } = scene.app;
     const file = await readUserFile(bytes);
-    const survey = await surveyRouter(run, await openSalesCopy(storage, routerId), file);
+    const survey = await surveyRouter(scene.app, file);
     const { ready, missingProfiles } = await previewImport(file, survey, new Map());
     const wanted = ready
       .map(({ user }) => user)

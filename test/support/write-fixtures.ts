@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
+import { logChange, NAMES_PER_PAGE } from '@/hotspot/backup/change-log';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { writeBackup } from '@/hotspot/backup/write-backup';
 import { createBatches } from '@/hotspot/batches/create-batches';
@@ -94,6 +95,8 @@ test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
   const target = { run: connection.run, storage, routerId };
   await setUpPhone(storage);
   await trade(router, target);
+  const names = Array.from({ length: NAMES_PER_PAGE }, (_, index) => `old${index}`);
+  await logChange(storage, routerId, { verb: 'remove', names, values: {} });
   const snapshot = await takeSnapshot(target);
   // A profile delete that the link cut off leaves its reminder.
   simulator.faults.linkDown();

@@ -75,7 +75,9 @@ export function ImportScreen(): ReactNode {
       {working ? (
         <Loading label={t(stage.at === 'reading' ? 'reading' : 'checking')} />
       ) : (
-        !unclear && <EmptyState icon="file-delimited-outline" title={t('start.title')} text={t('start.text')} />
+        !unclear && (
+          <EmptyState icon="file-delimited-outline" title={t('start.title')} text={t('start.text')} />
+        )
       )}
     </RouterScreen>
   );

@@ -33,10 +33,7 @@ export interface ImportSurvey {
 }
 
 /** It writes nothing to the router. */
-export async function surveyRouter(
-  target: RouterTarget,
-  { rows }: UserFile,
-): Promise<ImportSurvey> {
+export async function surveyRouter(target: RouterTarget, { rows }: UserFile): Promise<ImportSurvey> {
   const { run, storage, routerId } = target;
   const salesCopy = await openSalesCopy(storage, routerId);
   const names = await mapInSlices(rows, ({ user }) => user.name);
@@ -53,7 +50,9 @@ export async function surveyRouter(
   await inSlices(rows, ({ user }) => wasSoldSince(asListed(user), salesCopy.index) && sold.add(user.name));
   return {
     profiles: await withExactNames(run, allProfiles, profiles.path),
-    soldLimits: new Map(allProfiles.map((plan) => [plan.id, soldLimits(plan, knownLimitsOf(plan, known, allProfiles))])),
+    soldLimits: new Map(
+      allProfiles.map((plan) => [plan.id, soldLimits(plan, knownLimitsOf(plan, known, allProfiles))]),
+    ),
     sureTime: sureTimeOf(now),
     taken: new Set(present.map(({ name }) => name)),
     reserved: (await reservedNames(run, allProfiles)).add('default-trial'),

@@ -148,7 +148,7 @@ test.each([
   'a voucher in use that is restored with the comment “%s” is sold only if renewed (case %#)',
   (comment, terms, sales) => {
     const router = routerWithPlan({ terms: HOURS });
-    const restored = carryOver({ comment, stage: 'in-use' }, undefined, 'restored', terms);
+    const restored = carryOver({ comment, wasUsed: true }, undefined, 'restored', terms);
     addVoucher(router, 'moved', { comment: restored.comment || undefined });
     expect(router.customers.login('moved').ok).toBe(true);
     expect(salesOf(router)).toHaveLength(sales);

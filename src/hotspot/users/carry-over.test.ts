@@ -24,7 +24,8 @@ const MOVES = {
       const file = await readUserFile(Buffer.from(csv));
       const survey = await surveyRouter(to, file);
       const { ready } = await previewImport(file, survey, new Map());
-      await sendImport(to.run,
+      await sendImport(
+        to.run,
         ready.map(({ user }) => user),
       );
     };
