@@ -15,6 +15,7 @@ import { readLogo } from '@/hotspot/printing/logo';
 import { refusesDeleteInUse } from '@/hotspot/profiles/delete-check';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { noteRouterClock } from '@/hotspot/router-now';
+import { limitsOf } from '@/hotspot/voucher/limits';
 import { noteOnline } from '@/hotspot/voucher/sightings';
 import { openDatabase } from '@/platform/database';
 import { profiles } from '@/routeros/menus/profiles';
@@ -27,7 +28,9 @@ import { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { charts } from '@/storage/tables/charts';
+import { planLimits } from '@/storage/tables/plan-limits';
 import { DEFAULT_PRINT_CHOICES, printChoices } from '@/storage/tables/print-choices';
+import { routerChanges } from '@/storage/tables/router-changes';
 import { sites } from '@/storage/tables/sites';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
@@ -56,6 +59,30 @@ async function setUpPhone(storage) {
     }),
     put(printChoices, place, { ...DEFAULT_PRINT_CHOICES, mediumForOne: 'roll58', printer }),
     put(charts, place, { interfaceName: 'ether2' }),
+    put(
+      planLimits,
+      { routerId, id: 'default' },
+      { profile: 'default', profileId: '*0', stock: [limitsOf({ timeLimit: 3600 })], running: [] },
+    ),
+    put(
+      routerChanges,
+      { routerId, id: 'time' },
+      {
+        job: 'time',
+        state: 'applied',
+        at: 1,
+        steps: [
+          {
+            purpose: 'enable-ntp',
+            subject: '',
+            menu: '/system/ntp/client',
+            key: {},
+            before: { enabled: 'no' },
+            after: { enabled: 'yes' },
+          },
+        ],
+      },
+    ),
   ]);
 }
 
