@@ -9,8 +9,8 @@ import { useRouterTarget } from '@/connection/use-router-target';
 import { addData, addTime } from '@/hotspot/check/top-up';
 import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
-import { readPlanHeader } from '@/hotspot/plan';
 import { readSoldLimits } from '@/hotspot/stock/card-limits';
+import { keepsOwnLimits } from '@/hotspot/stock/sold-limits';
 import { ownTimeLimit } from '@/hotspot/voucher/ending';
 import { DAY, HOUR, MINUTE } from '@/routeros/values/duration';
 import { Chips } from '@/ui/controls/chips';
@@ -48,7 +48,7 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS
   /** Before the top-up, so that the plan's limits are never learnt from a voucher that has had one. */
   async function soldTime(): Promise<number> {
     const plan = allProfiles.find((profile) => profile.name === shown.profile);
-    if (!plan || (!readPlanHeader(plan.onLogin) && ownTimeLimit(shown) !== undefined)) return 0;
+    if (!plan || (keepsOwnLimits(shown, plan) && ownTimeLimit(shown) !== undefined)) return 0;
     return (await readSoldLimits(target, plan, allProfiles, { user: shown, batch })).limits.timeLimit;
   }
   const { control, handleSubmit, setValue } = useForm({

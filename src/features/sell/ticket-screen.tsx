@@ -84,16 +84,18 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
 }
 
 function DeadVoucher({ name, why, userId }: TicketState & { kind: 'dead'; name: string }): ReactNode {
-  const { t } = useTranslation(['sell', 'check']);
+  const { t } = useTranslation(['sell', 'check', 'vouchers']);
   const go = useGo();
   return (
-    <VerdictSign
-      name={name}
-      tone="danger"
-      title={t(`check:verdict.${why}.title`)}
-      text={t('ticket.dead')}
-      actions={userId ? [{ label: t('check:title'), onPress: () => go.push('check', { userId }) }] : []}
-    />
+    <>
+      <VerdictSign
+        name={name}
+        tone="danger"
+        title={t(`check:verdict.${why}.title`)}
+        text={t('ticket.dead')}
+      />
+      {userId && <Button label={t('vouchers:usage.check')} onPress={() => go.push('check', { userId })} />}
+    </>
   );
 }
 

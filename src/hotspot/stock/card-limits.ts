@@ -6,7 +6,6 @@ import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
 import { batches, type Batch } from '@/storage/tables/batches';
 import { planLimits, type KnownLimits } from '@/storage/tables/plan-limits';
 import { batchComment, batchOrigin, hasVoucherComment, isCounterSale } from '../comment/origin';
-import { readPlanHeader } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { EXPIRED_MARK, isEnded } from '../voucher/ending';
 import { hasLimits, LIMITS, limitsOf, sameLimits, type Limits } from '../voucher/limits';
@@ -25,6 +24,13 @@ const NO_LIMITS = limitsOf({});
 const LIMIT_FIELDS = Object.keys(userChanges(NO_LIMITS));
 /** More would be no choice that anyone could read. */
 const MOST_KINDS = 6;
+/** A router cannot send just a few rows. But codes are random, so those that start with one character are a sample. */
+const SAMPLE = ['mn', 'MN', '56'].flatMap(([from, to], place) => [
+  `>name=${from}`,
+  `<name=${to}`,
+  '#&',
+  ...(place > 0 ? ['#|'] : []),
+]);
 
 /** Query words that keep out the users of a plan that have exactly these limits. */
 function without(profile: string, limits: Limits): string[] {
@@ -71,8 +77,8 @@ function kindsOf(cards: readonly Card[] = []): Limits[] {
 }
 
 /**
- * Brings up to date what this device knows of the cards of these plans, for `soldLimits`. It asks the router
- * only for cards unlike those that it knows, so after the first time it is one request with an empty reply.
+ * Brings up to date what this device knows of the cards of these plans, for `soldLimits`. It asks the router only
+ * for cards unlike those that it knows, at first from a sample, so it is usually one request with an empty reply.
  */
 export async function learnCardLimits(
   target: RouterTarget,
@@ -82,11 +88,21 @@ export async function learnCardLimits(
   const { run, storage, routerId } = target;
   const knownOf = (plan: Profile): Partial<KnownLimits> =>
     knownLimitsOf(plan, storage.list(planLimits, routerId), allProfiles) ?? {};
-  const stockOf = (plan: Profile): Limits[] => knownOf(plan).stock ?? [];
   const plans = wanted.filter((plan) => !hasOwnLimits(plan) && !knownOf(plan).answer);
   const made = storage.list(batches, routerId).filter(({ counterSale }) => !counterSale);
   made.sort((a, b) => b.createdAt - a.createdAt);
 
+  const sample = await readStock(
+    run,
+    plans.filter((plan) => !knownOf(plan).stock),
+    made,
+    SAMPLE,
+  );
+  function stockOf(plan: Profile): Limits[] {
+    const sampled = sample.get(plan.name) ?? [];
+    const alike = sampled.length > 1 && sampled.every((card) => sameLimits(card, sampled[0] ?? {}));
+    return knownOf(plan).stock ?? (alike ? kindsOf(sampled) : []);
+  }
   const familiar = plans.flatMap((plan) => stockOf(plan).flatMap((kind) => without(plan.name, kind)));
   const fresh = await readStock(run, plans, made, familiar);
   const isNew = (plan: Profile): boolean =>
@@ -106,7 +122,7 @@ export async function learnCardLimits(
     if (stock.length === 0) stock = kindsOf(fresh.get(plan.name));
     const lastMade = made.find(({ profile }) => profile === plan.name);
     if (stock.length === 0 && lastMade) stock = [limitsOf(lastMade)];
-    const unknown = stock.length === 0 && !knownOf(plan).running?.length && readPlanHeader(plan.onLogin);
+    const unknown = stock.length === 0 && !knownOf(plan).running?.length;
     const change = unknown ? { running: await readRunningKinds(run, plan) } : { stock };
     await changeKnownLimits(target, plan, allProfiles, change);
   }

@@ -1,8 +1,9 @@
 import { PROFILES, USERS } from '@simulator/core/paths';
+import { codeMaker } from '@simulator/sites/foreign-plans';
 import { targetOn } from '@test/support/evidence';
 import { addMikhmonPlan } from '@test/support/plans';
 import { batchOf } from '@test/support/sample-records';
-import { addCards, addDayPlan } from '@test/support/selling';
+import { addCards, addDayPlan, MIKHMON_BATCH } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
 import { userDetails } from '@/routeros/menus/users';
@@ -86,6 +87,21 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(await sold()).toMatchObject({ limits: limitsOf({ timeLimit: 18_000 }), ask: false });
   });
 
+  test('a large stock is judged from a sample, and one unlike batch outside it is still found', async () => {
+    async function firstLook(others) {
+      const { router, sold, takeRowsRead } = await openShop();
+      const nextCode = codeMaker(router);
+      for (let card = 0; card < 1000; card++)
+        router.add(USERS, { name: nextCode(), profile: 'Day', comment: MIKHMON_BATCH, ...CARD });
+      if (others) addOthers(router, others);
+      return { ...(await sold()), rows: takeRowsRead().reduce((sum, rows) => sum + rows) };
+    }
+    const alike = await firstLook();
+    expect(alike).toMatchObject({ ask: false, limits: SOLD });
+    expect(alike.rows).toBeLessThan(100);
+    expect(await firstLook({ 'limit-uptime': '5h' })).toMatchObject({ ask: true, limits: SOLD });
+  });
+
   test('cards that differ are asked about once, and the answer follows a renamed plan', async () => {
     const { router, sold, answer } = await openShop();
     addCards(router, 12, CARD);
@@ -137,6 +153,22 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(await sold({ user })).toMatchObject({ ask: true });
     expect(await sold({ user, batch })).toMatchObject({ ask: false, limits: { dataLimit: 10 * GB } });
     expect(await sold({ user, batch: { ...batch, dataLimit: 0 } })).toMatchObject({ ask: true });
+  });
+
+  test('on a plain profile a voucher follows the cards, and any other user keeps its own limits', async () => {
+    const { router, sold, shown } = await openShop({
+      addPlan: (router) => router.add(PROFILES, { name: 'Day' }),
+    });
+    addOthers(router, CARD);
+    addCards(router, 1, { 'limit-bytes-total': String(2 * GB), uptime: '1h' });
+    router.add(USERS, {
+      name: 'lodger',
+      profile: 'Day',
+      comment: 'Room 4',
+      'limit-bytes-total': String(20 * GB),
+    });
+    expect((await sold({ user: await shown('card01') })).limits).toEqual(SOLD);
+    expect((await sold({ user: await shown('lodger') })).limits).toEqual(limitsOf({ dataLimit: 20 * GB }));
   });
 
   test('an unused card moved to a Mikhmon plan takes the limits of its cards, and waits while those are unknown', async () => {

@@ -3,6 +3,7 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import type { Batch } from '@/storage/tables/batches';
 import { planLimits, type KnownLimits } from '@/storage/tables/plan-limits';
+import { hasVoucherComment } from '../comment/origin';
 import { readPlanHeader, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { scriptOwner } from '../scripts/script-owner';
@@ -25,6 +26,11 @@ export interface Renewed {
 }
 
 export const hasOwnLimits = (profile: Profile): boolean => hasLimits(termsOf(profile));
+
+/** A user on a plain profile that is no voucher was never sold, and need have nothing in common with the others. */
+export function keepsOwnLimits({ comment }: HotspotUser, profile: Profile): boolean {
+  return !readPlanHeader(profile.onLogin) && !hasVoucherComment(comment);
+}
 
 /** A record under a name that the router no longer has is this plan's from before it was renamed. */
 export function knownLimitsOf(
@@ -54,15 +60,14 @@ export function soldLimits(plan: Profile, known: KnownLimits | undefined, renewe
   if (hasOwnLimits(plan)) return settled(termsOf(plan));
 
   const { user, batch } = renewed?.user.profile === plan.name ? renewed : ({} as Partial<Renewed>);
+  const present = user ? { ...user, timeLimit: ownTimeLimit(user) ?? 0 } : {};
+  if (user && keepsOwnLimits(user, plan)) return settled(present);
   // Where one profile is sold in several sizes, a card keeps its own. A counter sale may have had none by mistake.
   const ownSize = batch?.profile === plan.name && (!batch.counterSale || hasLimits(batch));
   if (ownSize && stock.length !== 1) return settled(batch);
   const agreed = answer ?? (stock.length === 1 ? stock[0] : undefined);
   if (agreed) return settled(agreed);
 
-  const present = user ? { ...user, timeLimit: ownTimeLimit(user) ?? 0 } : {};
-  // The users of a plain profile need have nothing in common.
-  if (!readPlanHeader(plan.onLogin)) return settled(present);
   // This app's form has fields for limits, so an operator who left them empty has answered. Mikhmon's has none.
   const ask = choices.length > 0 || hasLimits(present) || scriptOwner(plan) === 'mikhmon';
   return { ...settled(choices[0] ?? {}), ask };
