@@ -1,22 +1,27 @@
 import { PROFILES, USERS } from '@simulator/core/paths';
+import { heldBy } from '@test/support/books';
 import { targetOn } from '@test/support/evidence';
 import { routerWithPlan } from '@test/support/plans';
 import { addCards } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { confirmedUsers, vouchersText } from '../batches/batch';
 import { createBatches } from '../batches/create-batches';
+import { deleteOnPurpose } from '../batches/deletions';
 import { resumeBatches } from '../batches/resume-batches';
 import { sellVoucher } from '../counter/sell';
 import { readTicketState } from '../counter/ticket';
+import { handedOverUnused } from '../figures/handed-over';
 import { loginLink } from '../printing/login-link';
 import { plansOnSale } from '../profiles/plans-on-sale';
+import { removeUsers } from '../users/change-users';
 import { readLowStock } from './low-stock';
 import { madeCardsOnDevice, readMadeCards } from './made-cards';
 import { rememberNoPassword, stockLacksPasswords } from './no-password';
-import { putBackVanished } from './settle-vanished';
+import { putBackVanished, writeOffVanished } from './settle-vanished';
 
 const ORDER = {
   ...{ profile: 'Day', timeLimit: 0, dataLimit: 0, seller: '', count: 3, batchCount: 1, password: 'code' },
@@ -64,6 +69,21 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(await state()).toMatchObject({ kind: 'dead', why: 'expired' });
     router.remove(USERS, code.name);
     expect(await state()).toMatchObject({ kind: 'dead', why: 'removed' });
+  });
+
+  test.each([
+    ['here', (target, user) => deleteOnPurpose(target, [user], () => removeUsers(target.run, [user]))],
+    [
+      'elsewhere',
+      (target, user) => users.remove(target.run, user.id).then(() => writeOffVanished(target, [user.name])),
+    ],
+  ])('a sale whose code was deleted %s is no longer waiting to be used', async (_, remove) => {
+    const { run, target, plans } = await openShop();
+    await sellVoucher(target, (await plans())[0]);
+    const waiting = async () => handedOverUnused(await heldBy(target)).count;
+    expect(await waiting()).toBe(1);
+    await remove(target, (await users.list(run, { profile: 'Day' }))[0]);
+    expect(await waiting()).toBe(0);
   });
 
   describe('a renamed plan', () => {

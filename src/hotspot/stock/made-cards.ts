@@ -4,9 +4,8 @@ import { confirmedCodes } from '../batches/batch';
 import { batchComment } from '../comment/origin';
 import { batchCard, type ReadableCard } from '../printing/card';
 import type { RouterTarget } from '../router-target';
-import { openSalesCopy } from '../sales/copy';
 import { issuedCodeWasUsed, wasVoidedInBooks } from '../voucher/departed';
-import { deviceRecords, readEvidence } from '../voucher/evidence';
+import { openDeviceRecords, readEvidence } from '../voucher/evidence';
 import { standingOf } from '../voucher/standing';
 import { voucherStatus } from '../voucher/status';
 
@@ -28,10 +27,10 @@ export async function readMadeCards(target: RouterTarget, made: readonly Batch[]
 
 /** For when the router does not answer: those that this device does not know to have been used or voided. */
 export async function madeCardsOnDevice(
-  { storage, routerId }: RouterTarget,
+  target: RouterTarget,
   made: readonly Batch[],
 ): Promise<ReadableCard[]> {
-  const records = deviceRecords(storage, routerId, (await openSalesCopy(storage, routerId)).ledger);
+  const records = await openDeviceRecords(target);
   return made.flatMap((batch) =>
     confirmedCodes(batch)
       .filter(({ name, handedOverAt }) => handedOverAt === undefined && !issuedCodeWasUsed(name, records))

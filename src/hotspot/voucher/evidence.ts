@@ -50,6 +50,10 @@ export function deviceRecords(storage: Storage, routerId: string, { sales, books
   };
 }
 
+export async function openDeviceRecords({ storage, routerId }: RouterTarget): Promise<DeviceRecords> {
+  return deviceRecords(storage, routerId, (await openSalesCopy(storage, routerId)).ledger);
+}
+
 export function evidenceOf(records: DeviceRecords, facts: RouterFacts): Evidence {
   return {
     ...records,
