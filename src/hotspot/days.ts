@@ -18,6 +18,11 @@ export function dayOf(at: WallTime): WallTime {
   return at - (at % DAY);
 }
 
+/** A day that no usual report would show: the router's clock was wrong then, or is wrong now. */
+export function isUnlikelyDay(day: WallTime, now: WallTime): boolean {
+  return day < EARLIEST_REAL_TIME || (now >= EARLIEST_REAL_TIME && day > dayOf(now));
+}
+
 /** The first day of that month, or of one so many months later. */
 export function monthOf(at: WallTime, monthsLater = 0): WallTime {
   const date = new Date(at * 1000);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Ledger } from '@/hotspot/sales/ledger';
+import { rowName } from '@/hotspot/books/entry-row';
+import type { Takings } from '@/hotspot/figures/takings';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { Notice } from '@/ui/feedback/notice';
 import { Sheet } from '@/ui/overlays/sheet';
@@ -42,11 +43,13 @@ function RecordsNotice({
 }
 
 /** Records that the usual reports leave out, so that none goes missing in silence. */
-export function OddRecords({ ledger: { sales, books }, now }: { ledger: Ledger; now: WallTime }): ReactNode {
+export function OddRecords({ takings, now }: { takings: Takings; now: WallTime }): ReactNode {
+  const { sales, books } = takings.ledger;
+  const misdated = takings.misdated(now).map(({ sale, entry }) => (entry ? rowName(entry.id) : sale.record));
   return (
     <>
       <RecordsNotice kind="unreadable" records={sales.unreadable} />
-      <RecordsNotice kind="misdated" records={sales.misdated(now).map(({ record }) => record)} />
+      <RecordsNotice kind="misdated" records={misdated} />
       {(['damaged', 'newer'] as const).map((kind) => (
         <RecordsNotice
           key={kind}

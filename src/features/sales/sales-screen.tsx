@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
@@ -32,10 +32,9 @@ export function SalesScreen(): ReactNode {
   const [choice, setChoice] = useState<NamedRange | DayRange>('thisMonth');
   const [typing, setTyping] = useState(false);
   const range = typeof choice === 'string' ? namedRange(choice, now) : choice;
-  // Until the router's list has been read once, "no sales" could be wrong.
   const takings = useTakings();
-  const hasSales = useMemo(() => takings !== undefined && takings.days().length > 0, [takings]);
-  const known = salesCopy && (hasSales || salesCopy.seen !== undefined || sync.data === null);
+  // Until the router's list has been read once, "no sales" could be wrong.
+  const known = takings && (!takings.isEmpty || salesCopy?.seen !== undefined || sync.data === null);
   const report = useReport(known ? takings : undefined, range);
 
   const share = useShareSales();
@@ -96,7 +95,7 @@ export function SalesScreen(): ReactNode {
       <UnsentNotice />
       {salesCopy && <UnsharedNotice salesCopy={salesCopy} />}
       {report ? <ReportView report={report} /> : known && <Loading />}
-      {takings && <OddRecords ledger={takings.ledger} now={now} />}
+      {takings && <OddRecords takings={takings} now={now} />}
       {typing && <RangeSheet range={range} onChoose={setChoice} onClose={() => setTyping(false)} />}
     </RouterScreen>
   );

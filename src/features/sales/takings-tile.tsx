@@ -1,4 +1,4 @@
-import { memo, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useGo } from '@/connection/connection';
 import { connectionFailure } from '@/connection/health';
@@ -27,7 +27,7 @@ export const TakingsTile = memo(function TakingsTile(): ReactNode {
   const now = useRouterNow();
   const takings = useTakings();
 
-  const hasSales = useMemo(() => takings !== undefined && takings.days().length > 0, [takings]);
+  const hasSales = takings?.isEmpty === false;
   // The Dashboard's banner explains a failure of the link.
   const failed = sync.isError && !connectionFailure(sync.error);
   if (!hasSales && (sync.data === null || failed)) return null;

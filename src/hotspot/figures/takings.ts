@@ -2,7 +2,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Payment } from '../books/books';
 import type { Tender } from '../books/entry';
 import { prepaidId } from '../comment/origin';
-import type { DayRange } from '../days';
+import { isUnlikelyDay, type DayRange } from '../days';
 import type { Money } from '../money';
 import type { Ledger } from '../sales/ledger';
 import type { Sale } from '../sales/sale';
@@ -22,11 +22,14 @@ const amountPaid = ({ tender, amount }: Payment): Money => (tender === 'free' ? 
 
 /** A view of one ledger, which remembers what it has worked out. */
 export class Takings {
+  /** As it was when this view was made, and so never halfway through a reading. */
+  readonly isEmpty: boolean;
   private readonly totals = new Map<WallTime, Total>();
   private readonly sources = new Map<string, SaleSource>();
   private readonly isStruck: (sale: Sale) => boolean;
 
   constructor(readonly ledger: Ledger) {
+    this.isEmpty = this.days().length === 0;
     this.isStruck = strikeFinder(ledger.books);
   }
 
@@ -69,6 +72,11 @@ export class Takings {
   /** Oldest first. There can be 100,000, so go through them in slices. */
   *within(range?: DayRange): Generator<Taking> {
     for (const day of this.days(range)) yield* this.on(day);
+  }
+
+  /** They count under the date that they have, where nobody would look. */
+  misdated(now: WallTime): Taking[] {
+    return this.days().filter((day) => isUnlikelyDay(day, now)).flatMap((day) => this.on(day));
   }
 
   totalOn(day: WallTime): Total {

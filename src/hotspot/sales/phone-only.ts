@@ -16,9 +16,10 @@ export interface PhoneOnly {
   entries: Entry[];
 }
 
-/** They go for good with the saved router. Entries that are still to be sent are among them. */
+/** They go for good with the saved router. Payments that are still to be sent are among them. */
 export function countPhoneOnlySales(storage: Storage, routerId: string): number {
-  return (storage.get(salesMarks, { routerId })?.phoneOnly ?? 0) + storage.list(outbox, routerId).length;
+  const unsent = storage.list(outbox, routerId).map(readEntry).filter((entry) => typeof entry === 'object' && 'tender' in entry);
+  return (storage.get(salesMarks, { routerId })?.phoneOnly ?? 0) + unsent.length;
 }
 
 /** Its user logged in at that very second, so either its facts or its date were put right. */

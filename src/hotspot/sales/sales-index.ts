@@ -2,7 +2,7 @@ import { groupBy } from '@/lib/group-by';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { batchOrigin, prepaidId } from '../comment/origin';
 import type { Money } from '../money';
-import { dayOf, EARLIEST_REAL_TIME, type DayRange } from '../days';
+import { dayOf, type DayRange } from '../days';
 import { RecordSet } from './record-set';
 import { isSameSale, readSale, writeSale, type Sale } from './sale';
 
@@ -110,14 +110,6 @@ export class SalesIndex {
 
   *sales(range?: DayRange): Generator<Sale> {
     for (const day of this.days(range)) yield* this.on(day);
-  }
-
-  /** Sales that no usual report would show, since the router's clock was wrong when they were made. */
-  misdated(now: WallTime): Sale[] {
-    const latest = now < EARLIEST_REAL_TIME ? Infinity : dayOf(now);
-    return this.days()
-      .filter((day) => day < EARLIEST_REAL_TIME || day > latest)
-      .flatMap((day) => this.on(day));
   }
 
   /** The first logins of each batch's cards, under the comment that it was made with. */

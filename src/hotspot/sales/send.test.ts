@@ -11,9 +11,12 @@ import {
 } from '@test/support/books';
 import { HOSTILE_TEXTS } from '@test/support/hostile-text';
 import { addRecord, addRecords, openSite, wall } from '@test/support/sales';
+import { batchOf } from '@test/support/sample-records';
 import { addDayPlan } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
+import { users } from '@/routeros/menus/users';
+import { put } from '@/storage/table';
 import { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
 import { outbox } from '@/storage/tables/books';
@@ -24,10 +27,11 @@ import { recordEntries } from '../books/outbox';
 import { saveShop } from '../books/shop';
 import { plansOnSale } from '../profiles/plans-on-sale';
 import { readWaitingRows } from '../scripts/waiting-logins';
+import { voidUnused } from '../stock/unused';
 import { findVanished } from '../stock/vanished';
 import { departureOf } from '../voucher/departed';
 import { readEvidence } from '../voucher/evidence';
-import { voidDrafts } from '../books/cards';
+import { countPhoneOnlySales } from './phone-only';
 import { recordIfFirst, sendEntries } from './send';
 import { copySales } from './sync';
 
@@ -111,7 +115,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     router.set('/user', router.rows('/user')[0]['.id'], { group: 'read' });
     const { run } = await connect(protocol, { router });
     expect(await send({ ...cashier, run }, draft('counter'))).toBe('read-only');
-    expect(cashier.storage.list(outbox)).toHaveLength(1);
+    expect(countPhoneOnlySales(cashier.storage, cashier.routerId)).toBe(1);
   });
 
   test('of two payments under one name the first stands, on both devices', async () => {
@@ -162,11 +166,16 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       expect(JSON.stringify(entryRows(router))).not.toContain(name);
   });
 
-  test('cards that another device voided are not offered to be put back', async () => {
+  test('cards that another device voided, and a sale that it undid, are not offered to be put back', async () => {
     const { router, run, owner, cashier } = await twoDevices({ protocol });
     addDayPlan(router);
     const { id, codes } = await makeBatch(owner, 'Kiosk');
-    await send(cashier, ...voidDrafts(`vc:${id}`, [codes[0].name, codes[1].name]));
+    const stolen = (await users.list(run, { profile: 'Day' })).slice(0, 2);
+    await voidUnused(cashier, { key: `vc:${id}`, vouchers: stolen.map((user) => ({ user, standing: 'unused' })) });
+    await sendEntries(cashier);
+    const undone = batchOf(['slip'], { id: 'paid_a', routerId: 'cafe', counterSale: true });
+    await owner.storage.save([put(batches, undone, { ...undone, codes: [{ ...undone.codes[0], handedOverAt: 1 }] })]);
+    await send(cashier, draft('undo', { of: 'paid_a' }));
     const [plans, evidence] = [plansOnSale(await profiles.list(run)), await readEvidence(owner)];
     expect(await findVanished(new Set(), plans, owner.storage.list(batches), evidence)).toMatchObject([
       { name: codes[2].name },

@@ -26,7 +26,8 @@ export async function addOnce(run: Run, salesCopy: SalesCopy, row: EntryRow): Pr
     const source = failedWith(error, 'refused') ? await readScriptSource(run, row.name) : undefined;
     if (source === undefined) throw error;
     const theirs = { name: row.name, source };
-    await salesCopy.keep([theirs, ...(readEntry(theirs) === 'damaged' ? [row] : [])].map(entryRecord));
+    // A row that cannot be read must not cost this device its own.
+    await salesCopy.keep([theirs, ...(typeof readEntry(theirs) === 'string' ? [row] : [])].map(entryRecord));
     return theirs;
   }
   const { seen } = salesCopy;

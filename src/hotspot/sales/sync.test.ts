@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { SCRIPTS } from '@simulator/core/paths';
+import { addEntry, entry } from '@test/support/books';
 import { salesOf } from '@test/support/plans';
 import { addRecord, addRecords, openSite, record, wall } from '@test/support/sales';
 import { memoryDatabase } from '@/platform/database/memory';
 import { Storage } from '@/storage/storage';
 import { drop } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
+import { Takings } from '../figures/takings';
 import { openSalesCopy, SalesCopy } from './copy';
 import { countPhoneOnlySales } from './phone-only';
 import { syncSales } from './sync';
@@ -121,10 +123,12 @@ test('a swap in the middle of the list, which no count shows, is caught by the w
 test('sales made while the clock was wrong are fetched, and pointed out', async () => {
   const { router, sync, salesCopy } = await syncedSite(5);
   addRecord(router, { date: 'jan/02/1970', user: 'early' });
+  addEntry(router, entry('counter', { id: 'paid', at: '1970-01-03' }));
   addRecord(router, { date: '2031-01-01', user: 'late' });
   await sync();
-  expect(salesCopy.index.misdated(wall('2026-03-20')).map(({ user }) => user)).toEqual(['early', 'late']);
-  expect(salesCopy.index.misdated(wall('1970-01-02')).map(({ user }) => user)).toEqual(['early']);
+  const misdated = (now) => new Takings(salesCopy.ledger).misdated(wall(now)).map(({ sale, entry }) => sale?.user ?? entry.id);
+  expect(misdated('2026-03-20')).toEqual(['early', 'paid', 'late']);
+  expect(misdated('1970-01-02')).toEqual(['early', 'paid']);
 });
 
 test('a comment in an old code page is one sale over both protocols', async () => {

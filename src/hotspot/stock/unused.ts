@@ -1,6 +1,8 @@
 import { userDetails, type HotspotUser } from '@/routeros/menus/users';
 import { updateCodes } from '../batches/batch';
 import { deleteOnPurpose } from '../batches/deletions';
+import { voidDrafts } from '../books/cards';
+import { recordEntries } from '../books/outbox';
 import { userCard, type Card } from '../printing/card';
 import type { RouterTarget } from '../router-target';
 import { removeUsers, type ChangeOutcome, type ChangeOptions } from '../users/change-users';
@@ -50,7 +52,8 @@ export async function voidUnused(
   const voided = new Set(
     targets.filter((_, index) => result.outcomes[index]?.state === 'done').map(({ name }) => name),
   );
-  if (batch.ours && voided.size > 0) {
+  if (!batch.ours) await recordEntries(target, voidDrafts(batch.key, [...voided]));
+  else if (voided.size > 0) {
     await updateCodes(target.storage, batch.ours, voided, (code) => ({ ...code, voidedAt: Date.now() }));
   }
   return result;

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, choose, fill, press } from '@test/support/journeys';
+import { button, choose, fill, openTab, press } from '@test/support/journeys';
 import { BUSY_SITE, chooseCurrency, chooseFile, openFromMore, pressFirst } from './steps';
 
 export async function plansAndTakings({ page, openSite, stop }) {
@@ -35,6 +35,16 @@ export async function plansAndTakings({ page, openSite, stop }) {
   await press(page, 'More actions');
   await press(page, 'Clear old months');
   await stop('sales-clear', /records to remove/);
+  await press(page, 'Back');
+  await press(page, 'Back');
+
+  router.fillDisk();
+  await press(page, 'Shop details');
+  await fill(page, { 'Hotspot name': 'Harbour' });
+  await press(page, 'Save');
+  await openTab(page, 'Dashboard');
+  await button(page, 'Clear old months').scrollIntoViewIfNeeded();
+  await stop('dashboard-disk-full', /has not reached the router/);
 }
 
 export async function upkeep({ page, openSite, stop }) {
