@@ -260,7 +260,7 @@ test('a full disk is said on the Dashboard, which counts the waiting entry and o
   });
   await see('7,500');
   await see('1 entry has not reached the router');
-  await see("The router's disk is nearly full");
+  await see('The router is short of disk space');
   await press('Clear old months');
   await see('4 records to remove');
 });

@@ -76,7 +76,9 @@ export class Takings {
 
   /** They count under the date that they have, where nobody would look. */
   misdated(now: WallTime): Taking[] {
-    return this.days().filter((day) => isUnlikelyDay(day, now)).flatMap((day) => this.on(day));
+    return this.days()
+      .filter((day) => isUnlikelyDay(day, now))
+      .flatMap((day) => this.on(day));
   }
 
   totalOn(day: WallTime): Total {

@@ -2,12 +2,16 @@ import { SCRIPTS } from '@simulator/core/paths';
 import { addEntry, draft, entry, entryRows, heldBy, newDevice, readFigures } from '@test/support/books';
 import { salesOf } from '@test/support/plans';
 import { addRecord, addRecords, openSite, record, wall } from '@test/support/sales';
+import { batchOf } from '@test/support/sample-records';
+import { addDayPlan, codesOn } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
-import { drop } from '@/storage/table';
+import { batches } from '@/storage/tables/batches';
+import { drop, put } from '@/storage/table';
 import { salesPages } from '@/storage/tables/sales';
 import { recordEntries } from '../books/outbox';
 import { voidDrafts } from '../books/cards';
 import { tillState } from '../figures/till';
+import { putBackVanished } from '../stock/settle-vanished';
 import { issuedCodeWasUsed } from '../voucher/departed';
 import { readEvidence } from '../voucher/evidence';
 import { saleOf } from '../voucher/sale-of';
@@ -188,6 +192,17 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       expect(tillState(evidence.books, { device: 'd1', shift: 0 }).expected).toBe(101_000);
       expect(countPhoneOnlySales(device.storage, device.routerId)).toBe(0);
     }
+  });
+
+  test('Put back revives no card whose sale another device has cleared', async () => {
+    const site = await openSite({ protocol });
+    addDayPlan(site.router);
+    const batch = batchOf(['spent', 'lost'], { routerId: site.routerId });
+    await site.storage.save([put(batches, batch, batch)]);
+    addRecord(site.router, { user: 'spent', date: '2026-02-05', comment: 'vc:b1' });
+    await clearAll(await newDevice(site));
+    await putBackVanished(site, ['spent', 'lost']);
+    expect(codesOn(site.router)).toEqual(['lost']);
   });
 
   test('two devices that clear at once leave one summary, and a late entry adds to it', async () => {

@@ -18,7 +18,10 @@ export interface PhoneOnly {
 
 /** They go for good with the saved router. Payments that are still to be sent are among them. */
 export function countPhoneOnlySales(storage: Storage, routerId: string): number {
-  const unsent = storage.list(outbox, routerId).map(readEntry).filter((entry) => typeof entry === 'object' && 'tender' in entry);
+  const unsent = storage
+    .list(outbox, routerId)
+    .map(readEntry)
+    .filter((entry) => typeof entry === 'object' && 'tender' in entry);
   return (storage.get(salesMarks, { routerId })?.phoneOnly ?? 0) + unsent.length;
 }
 

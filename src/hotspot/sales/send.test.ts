@@ -171,10 +171,15 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     addDayPlan(router);
     const { id, codes } = await makeBatch(owner, 'Kiosk');
     const stolen = (await users.list(run, { profile: 'Day' })).slice(0, 2);
-    await voidUnused(cashier, { key: `vc:${id}`, vouchers: stolen.map((user) => ({ user, standing: 'unused' })) });
+    await voidUnused(cashier, {
+      key: `vc:${id}`,
+      vouchers: stolen.map((user) => ({ user, standing: 'unused' })),
+    });
     await sendEntries(cashier);
     const undone = batchOf(['slip'], { id: 'paid_a', routerId: 'cafe', counterSale: true });
-    await owner.storage.save([put(batches, undone, { ...undone, codes: [{ ...undone.codes[0], handedOverAt: 1 }] })]);
+    await owner.storage.save([
+      put(batches, undone, { ...undone, codes: [{ ...undone.codes[0], handedOverAt: 1 }] }),
+    ]);
     await send(cashier, draft('undo', { of: 'paid_a' }));
     const [plans, evidence] = [plansOnSale(await profiles.list(run)), await readEvidence(owner)];
     expect(await findVanished(new Set(), plans, owner.storage.list(batches), evidence)).toMatchObject([

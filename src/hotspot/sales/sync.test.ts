@@ -126,7 +126,8 @@ test('sales made while the clock was wrong are fetched, and pointed out', async 
   addEntry(router, entry('counter', { id: 'paid', at: '1970-01-03' }));
   addRecord(router, { date: '2031-01-01', user: 'late' });
   await sync();
-  const misdated = (now) => new Takings(salesCopy.ledger).misdated(wall(now)).map(({ sale, entry }) => sale?.user ?? entry.id);
+  const misdated = (now) =>
+    new Takings(salesCopy.ledger).misdated(wall(now)).map(({ sale, entry }) => sale?.user ?? entry.id);
   expect(misdated('2026-03-20')).toEqual(['early', 'paid', 'late']);
   expect(misdated('1970-01-02')).toEqual(['early', 'paid']);
 });
