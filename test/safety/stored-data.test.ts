@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
 import { everythingIn, PASSPHRASE, phoneWith } from '@test/support/backups';
+import { newDevice, readFigures } from '@test/support/books';
 import { commentOf, connectedSite, DAY_PLAN, phoneTimeOf, salesOf, scriptErrors } from '@test/support/plans';
 import { putBack } from '@/hotspot/backup/put-back';
 import { readBackup } from '@/hotspot/backup/read-backup';
@@ -15,6 +16,7 @@ import { readPlanHeader } from '@/hotspot/plan';
 import { savedLogo } from '@/hotspot/printing/logo';
 import { deleteProfile } from '@/hotspot/profiles/delete-profile';
 import { openSalesCopy } from '@/hotspot/sales/copy';
+import { shareAll } from '@/hotspot/sales/share';
 import { syncSales } from '@/hotspot/sales/sync';
 import { monitorScript } from '@/hotspot/scripts/monitor';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
@@ -152,6 +154,19 @@ describe.each(FORMATS)('format %i', (format) => {
     const salesCopy = await openSalesCopy(target.storage, routerId);
     await syncSales(target.run, salesCopy, { whole: true });
     expect([...salesCopy.index.sales()].map(({ record }) => record)).toEqual(salesOf(router));
+  });
+
+  test("a phone's sellers and shop details reach a second device, and no total changes", async () => {
+    const { target } = await oldSite(format);
+    const before = await readFigures(target);
+    expect(before.sellers.Kiosk).toEqual([1, 5_000_000]);
+    await shareAll(target);
+    const second = await newDevice(target);
+    expect([await readFigures(target), await readFigures(second)]).toEqual([before, before]);
+    expect(second.storage.get(sites, { routerId })).toMatchObject({
+      currency: 'KES',
+      hotspotName: 'Café قهوة',
+    });
   });
 
   test('a script whose text has changed since has a higher version', async () => {
