@@ -1,10 +1,11 @@
 // Each break takes one safeguard out of the app, by replacing a piece of its source text in memory.
+// When you change that piece, give the break the new text. `breaks.test.ts` fails until then.
 
 const inHotspot = (name, file, from, to) => ({ name, file: `src/hotspot/${file}.ts`, from, to });
 const inRouterOs = (name, file, from, to) => ({ name, file: `src/routeros/${file}.ts`, from, to });
 
 export const BREAKS = [
-  inHotspot('show unconfirmed codes', 'vouchers/batch', "state === 'confirmed' &&", ''),
+  inHotspot('show unconfirmed codes', 'batches/batch', "state === 'confirmed' &&", ''),
   inHotspot(
     'trust a script without reading back',
     'users/add-users',
@@ -14,13 +15,13 @@ export const BREAKS = [
   inHotspot('take any namesake for our user', 'users/add-users', 'isOwnUser(asListed(user), other)', 'true'),
   inHotspot(
     'resume without looking on the router',
-    'vouchers/resume-batches',
+    'batches/resume-batches',
     'if (own.length === 0) continue;',
     'continue;',
   ),
   inHotspot(
     'send an unanswered code again under its old name',
-    'vouchers/resume-batches',
+    'batches/resume-batches',
     "code.state === 'unknown' || code.taken || code.deletedAt",
     'code.taken',
   ),
@@ -30,12 +31,22 @@ export const BREAKS = [
     '|| beforeRenewals(note) === comment',
     '',
   ),
-  inHotspot('issue codes on a full disk', 'users/disk-room', 'freeDisk < needed', 'false'),
+  inHotspot(
+    'issue codes on a full disk',
+    'users/disk-room',
+    '!hasDiskRoom(board, newUsers * BYTES_PER_USER)',
+    'false',
+  ),
   inHotspot('not notice lost codes', 'stock/vanished', 'return vanished;', 'return [];'),
-  inHotspot('put back a code that was sold', 'stock/vanished', '&& !used', ''),
+  inHotspot(
+    'put back a code that was sold',
+    'stock/vanished',
+    '|| issuedCodeWasUsed(code.name, records)',
+    '',
+  ),
   inHotspot(
     'delete before noting it on the phone',
-    'vouchers/deletions',
+    'batches/deletions',
     'await markDeleted(target, names);',
     '',
   ),
@@ -52,7 +63,7 @@ export const BREAKS = [
     'qualifies && !qualifies(user)',
     'false',
   ),
-  inHotspot('void a login that waits for its stamp', 'stock/unused', '&& !waiting.has(user.name)', ''),
+  inHotspot('void a login that waits for its stamp', 'voucher/status', 'evidence.waiting.size > 0', 'false'),
   inHotspot(
     'delete a login that waits, with its sale',
     'users/change-users',
@@ -61,25 +72,20 @@ export const BREAKS = [
   ),
   inHotspot(
     'renew a login that waits, and lose its sale',
-    'diagnosis/renew',
-    'await sellWaitingLogin(run, user);',
+    'check/renew',
+    'await recordWaitingSale(run, user);',
     '',
   ),
-  inHotspot(
-    'repeat a fix without looking',
-    'diagnosis/apply-fix',
-    'fix.alreadyApplied?.(fresh.user)',
-    'false',
-  ),
-  inHotspot('take any new comment for our renewal', 'diagnosis/apply-fix', 'fix.shows ?? ', ''),
+  inHotspot('repeat a fix without looking', 'check/apply-fix', 'fix.alreadyApplied?.(fresh.user)', 'false'),
+  inHotspot('take any new comment for our renewal', 'check/apply-fix', 'fix.shows ?? ', ''),
   inHotspot('clear sales by id alone', 'sales/clear', 'names.get(id) === name', 'true'),
   inHotspot(
     'hold a sale twice',
-    'sales/ledger',
-    'return this.keys.has(recordKey(record));\n  }\n\n  add(record: string): void {\n    const key = recordKey(record);\n    if (this.keys.has(key)) return;',
-    'return false; } add(record) { const key = recordKey(record);',
+    'sales/record-set',
+    'export class RecordSet {',
+    'export class RecordSet { size = 0; has = () => false; add = () => ++this.size > 0; } class Unused {',
   ),
-  inHotspot("use the other router's sales", 'sales/book', 'last?.routerId === routerId &&', 'last &&'),
+  inHotspot("use the other router's sales", 'sales/copy', 'last?.routerId === routerId &&', 'last &&'),
   {
     name: 'let an old backup overwrite a batch',
     file: 'src/storage/tables/batches.ts',
@@ -94,13 +100,13 @@ export const BREAKS = [
   ),
   inHotspot(
     'stamp by a clock that is not trusted',
-    'expiry/scripts/on-login',
-    ':if ($Trusted) do={',
-    ':if (true) do={',
+    'scripts/on-login',
+    ':if ($Trusted) do={ ${stampAndSell',
+    ':if (true) do={\n${stampAndSell',
   ),
   inHotspot(
     'record a sale with no saved row first',
-    'expiry/scripts/first-login',
+    'scripts/first-login',
     '/system script add name=$Key comment=($Tag . $Who) source=$Entry',
     ':set Entry $Entry',
   ),
@@ -113,7 +119,7 @@ export const BREAKS = [
   inRouterOs('believe one 404 page', 'rest/transport', "reply.missing !== 'page-404'", 'true'),
   inHotspot(
     'sell the plan of a cut-off self-test',
-    'stock/plans-on-sale',
+    'profiles/plans-on-sale',
     '&& !profile.onLogin.includes(REHEARSAL.tag)',
     '',
   ),
@@ -126,8 +132,8 @@ export const BREAKS = [
   inRouterOs('fail on a record with no wanted field', 'menus/menu', '[0] ?? {}', '[0]'),
   inRouterOs(
     'write to the router that was opened first',
-    'client',
-    'return {\n    run: withEmptyPasswords(queue.run,',
+    'client/index',
+    'return { run: withEmptyPasswords(queue.run,',
     `const first = (globalThis.firstRun ??= queue.run), close = queue.close;
     queue.close = () => (delete globalThis.firstRun, close());
     return { run: withEmptyPasswords((command, options) => (isRead(command) ? queue.run : first)(command, options),`,

@@ -1,15 +1,17 @@
 import { webcrypto } from 'node:crypto';
 import { Random } from '@simulator/core/random';
 
-/** No other timer has this length, and no healthy request on loopback comes near it. */
+/** No other timer has this length. */
 const PATIENCE_MS = 50_001;
 const SHORT_PAUSE_MS = 1000;
+/** The longest that a timer can be: 24 days. */
+export const NEVER_MS = 2 ** 31 - 1;
 
 export const TIMING = { replyMs: PATIENCE_MS, longStartMs: PATIENCE_MS, longGapMs: PATIENCE_MS };
 
 /**
  * Takes over the phone's clock, timeouts and random source until `release`, so that a schedule plays the
- * same way on a busy machine. A request times out when `expireTimeouts` says so.
+ * same way on a busy machine. A request times out when `expireTimeouts` says so, and at no other time.
  */
 export function takeControl(trueTime) {
   const real = { setTimeout, clearTimeout, now: Date.now };
@@ -18,8 +20,8 @@ export function takeControl(trueTime) {
   let [ticks, ids] = [0, 0];
   let expiring;
 
-  globalThis.setTimeout = (run, ms, ...args) => {
-    const timer = real.setTimeout(run, ms < SHORT_PAUSE_MS ? 0 : ms, ...args);
+  globalThis.setTimeout = (run, ms = 0, ...args) => {
+    const timer = real.setTimeout(run, ms < SHORT_PAUSE_MS ? 0 : NEVER_MS, ...args);
     if (ms === PATIENCE_MS) timeouts.set(timer, run);
     return timer;
   };
@@ -28,6 +30,7 @@ export function takeControl(trueTime) {
     real.clearTimeout(timer);
   };
   Date.now = () => trueTime() + ticks;
+  performance.now = () => ticks;
   webcrypto.getRandomValues = (bytes) => bytes.map(() => random.between(0, 255));
   webcrypto.randomUUID = () => `id-${++ids}`;
 
@@ -48,6 +51,7 @@ export function takeControl(trueTime) {
     release() {
       Object.assign(globalThis, { setTimeout: real.setTimeout, clearTimeout: real.clearTimeout });
       Date.now = real.now;
+      delete performance.now;
       delete webcrypto.getRandomValues;
       delete webcrypto.randomUUID;
     },

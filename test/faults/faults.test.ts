@@ -1,4 +1,5 @@
 import { QUIRKS } from '@simulator/core/quirks';
+import { NEVER_MS } from './determinism';
 import { EVENTS } from './events';
 import { FAULTS } from './faults';
 import { OPERATIONS } from './operations';
@@ -7,7 +8,6 @@ import { SETUPS } from './schedule';
 
 const SEEDS = [1, 2, 3];
 const PER_SEED = 100;
-const PATIENCE_MS = 300_000;
 const WITHOUT_REQUESTS = ['customers log in', 'time passes', 'power cut, then room is made'];
 
 const named = (kind, names) => names.map((name) => `${kind}: ${name}`);
@@ -39,5 +39,6 @@ test(
     ];
     expect(expected.filter((key) => !tally.has(key))).toEqual([]);
   },
-  PATIENCE_MS,
+  // A schedule that hangs fails by itself: see `stuck.ts`.
+  NEVER_MS,
 );

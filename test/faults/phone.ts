@@ -11,6 +11,8 @@ export class Phone {
   /** Called before and after each request and each use of the database. One may throw, or kill the app. */
   watchers = [];
   storage;
+  /** How many requests and uses of the database it has begun. */
+  steps = 0;
   /** The names of the sales records that ever reached the database. */
   savedSales = new Set();
   #launch = { alive: false, clients: new Map() };
@@ -55,6 +57,7 @@ export class Phone {
       if (launch.alive) for (const watcher of this.watchers) watcher({ ...step, done });
       if (!launch.alive) throw new Killed();
     };
+    this.steps++;
     tell(false);
     const result = await perform();
     tell(true);

@@ -8,9 +8,21 @@ import { recoverAndCheck } from './recovery';
 import { Scene } from './scene';
 import { schedule } from './schedule';
 import { openSite, savedRouterOf, START } from './site';
+import { unlessStuck } from './stuck';
 
 /** Gives the first steps some stock of our own to work on. */
 const OPENING = { operation: 'batch', site: 0, choice: 0 };
+
+async function playSteps(world, steps) {
+  const { phone, sites } = world;
+  await phone.launch();
+  await phone.storage.save(sites.map((site) => put(routers, { routerId: site.id }, savedRouterOf(site))));
+  for (const step of [OPENING, ...steps]) {
+    if (!phone.alive) await phone.launch();
+    await new Scene(world, sites[step.site], step).play(OPERATIONS[step.operation].play);
+  }
+  await recoverAndCheck(world);
+}
 
 /** Rejects with a `Violation` when a promise is broken. `tally` counts what really happened. */
 export async function play({ sites: setups, steps }, tally = new Map()) {
@@ -23,13 +35,7 @@ export async function play({ sites: setups, steps }, tally = new Map()) {
     const [{ router, endpoint }] = sites;
     count(`setup: ${endpoint.protocol} ${router.machine.version}`);
     count(...Object.entries(router.quirks).map(([name, value]) => `quirk: ${name} ${value}`));
-    await phone.launch();
-    await phone.storage.save(sites.map((site) => put(routers, { routerId: site.id }, savedRouterOf(site))));
-    for (const step of [OPENING, ...steps]) {
-      if (!phone.alive) await phone.launch();
-      await new Scene(world, sites[step.site], step).play(OPERATIONS[step.operation].play);
-    }
-    await recoverAndCheck(world);
+    await unlessStuck(playSteps(world, steps), () => phone.steps);
   } finally {
     phone.kill();
     control.release();

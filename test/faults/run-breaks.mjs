@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { root } from '../../tools/project.mjs';
 import { BREAKS } from './breaks.mjs';
 import { SAVED_SCHEDULES } from './saved-schedules.mjs';
 import { runJobs } from './workers.mjs';
@@ -16,11 +13,6 @@ const wanted = process.argv.slice(2);
 const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
 let missed = 0;
 for (const broken of chosen) {
-  if (!readFileSync(join(root, broken.file), 'utf8').includes(broken.from)) {
-    missed++;
-    console.log(`${broken.name}: NO LONGER FITS ${broken.file}`);
-    continue;
-  }
   let [played, failure] = [0, undefined];
   const schedule = SAVED_SCHEDULES[broken.name];
   await runJobs(schedule ? [{ schedule }, ...jobs] : jobs, {

@@ -10,6 +10,7 @@ const { values } = parseArgs({
     seed: { type: 'string', default: '1' },
     processes: { type: 'string', default: '2' },
     replay: { type: 'string' },
+    'no-shrink': { type: 'boolean', default: false },
   },
 });
 const [total, firstSeed, processes] = [values.schedules, values.seed, values.processes].map(Number);
@@ -23,6 +24,7 @@ const jobs = values.replay
   : Array.from({ length: Math.ceil(total / PER_SEED) }, (_, index) => ({
       seed: firstSeed + index,
       count: Math.min(PER_SEED, total - index * PER_SEED),
+      shrink: !values['no-shrink'],
     }));
 
 const tally = new Map();

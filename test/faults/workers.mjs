@@ -1,9 +1,10 @@
 import { fork } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, parse } from 'node:path';
 import { build } from 'esbuild';
 import { root } from '../../tools/project.mjs';
+import { brokenSource } from './broken-source.mjs';
 
 const devices = join(root, 'test/device');
 const fakes = new Map(
@@ -17,8 +18,7 @@ const plugin = (broken) => ({
     bundler.onResolve({ filter: /^(expo|react-native)/ }, ({ path }) => ({ path: fakes.get(path) }));
     bundler.onLoad({ filter: /\.ts$/ }, ({ path }) => {
       if (!broken || path !== join(root, broken.file)) return undefined;
-      const source = readFileSync(path, 'utf8');
-      return { contents: source.replace(broken.from, () => broken.to), loader: 'ts' };
+      return { contents: brokenSource(root, broken), loader: 'ts' };
     });
   },
 });
