@@ -37,7 +37,7 @@ function blockWhileAway(): () => void {
 export const privacy: Privacy = {
   blockScreenshots,
   hideFromAppSwitcher(strictly) {
-    // Android has one flag for both, and may take its picture before a flag set on leaving applies.
+    // Up to Android 12 one flag serves for both, and the picture may be taken before a flag set on leaving applies.
     if (Platform.OS === 'android') return strictly ? blockScreenshots() : blockWhileAway();
     attempt(enableAppSwitcherProtectionAsync(FULL_BLUR));
     return () => attempt(disableAppSwitcherProtectionAsync());
