@@ -42,6 +42,14 @@ test.each([
   expect(native.filter((name) => !linked[platform].includes(name))).toEqual(withoutNativeCode);
 });
 
+test('a phone stays upright, since on its side a list has no room, and an iPad may turn', () => {
+  expect(AndroidConfig.Manifest.getMainActivityOrThrow(manifest).$['android:screenOrientation']).toBe(
+    'portrait',
+  );
+  expect(ios.infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(ios.infoPlist['UISupportedInterfaceOrientations~ipad'].join()).toContain('Landscape');
+});
+
 describe('Android', () => {
   test('asks for exactly the permissions that the documentation explains', async () => {
     const documented = readFileSync(join(root, 'docs/phone-build.md'), 'utf8')

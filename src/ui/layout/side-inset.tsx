@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 
-/** The room that a notch or a navigation bar takes beside a phone that lies on its side. Both sides get it, in either reading direction. */
+/** The room that a notch or a navigation bar takes beside a device that lies on its side. Both sides get it, in either reading direction. */
 export function useSideInset(): number {
   const { left, right } = useSafeAreaInsets();
   return Math.max(left, right);

@@ -54,6 +54,9 @@ export function Screen(props: ScreenProps): ReactNode {
   const measure = [styles.measure, (wide || list) && styles.wide];
   // With a mouse, a short form's button belongs under the form rather than at the foot of the window.
   const buttonFollows = wideWindow && !wide && !list;
+  // A wide window has its tabs at the side.
+  const aboveHomeBar = (!inTabs || wideWindow) && { paddingBottom: insets.bottom };
+  const hasBar = Boolean(footer) && !buttonFollows;
   return (
     <ScreenFrame inView={focused}>
       <View role="banner" style={[styles.sign, { paddingTop: insets.top }]}>
@@ -95,7 +98,7 @@ export function Screen(props: ScreenProps): ReactNode {
           {actions}
         </Row>
       </View>
-      <View role="main" style={[styles.body, !inTabs && { paddingBottom: insets.bottom }]}>
+      <View role="main" style={[styles.body, !hasBar && aboveHomeBar]}>
         {banner ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -119,7 +122,7 @@ export function Screen(props: ScreenProps): ReactNode {
           </ScrollView>
         )}
         {footer ? (
-          <View style={buttonFollows ? [measure, styles.ruled] : [styles.footer, styles.ruled]}>
+          <View style={buttonFollows ? [measure, styles.ruled] : [styles.footer, styles.ruled, aboveHomeBar]}>
             <View style={measure}>
               <Row wrap style={[styles.footerRow, wideWindow && !buttonFollows && styles.atTheEnd]}>
                 <MostLabelZoom value={MOST_FRAME_ZOOM}>{footer}</MostLabelZoom>

@@ -55,3 +55,20 @@ export async function repeatedNames(page) {
   const names = [...tree.matchAll(UNIQUE_NAMES)].map(([, role, name]) => `${role} ${name}`);
   return names.filter((name, index) => names.indexOf(name) !== index).map((name) => `repeated: ${name}`);
 }
+
+/** Controls and words that show where a phone has its notch or its bars. */
+export function underInsets(page, insets) {
+  return page.evaluate((insets) => {
+    const found = new Set();
+    const unsafe = (x, y) =>
+      y < insets.top || y > innerHeight - insets.bottom || x < insets.left || x > innerWidth - insets.right;
+    for (let x = 2; x < innerWidth; x += 8) {
+      for (let y = 2; y < innerHeight; y += 8) {
+        const hit =
+          unsafe(x, y) && document.elementFromPoint(x, y)?.closest('button, input, [role=tab], [dir=auto]');
+        if (hit) found.add(`under an inset: ${hit.ariaLabel ?? hit.textContent}`);
+      }
+    }
+    return [...found];
+  }, insets);
+}

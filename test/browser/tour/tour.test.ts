@@ -1,7 +1,7 @@
 import { startBrowserApp } from '@test/support/browser';
-import { axeFindings, brokenWords, overflowing, repeatedNames } from './faults';
+import { axeFindings, brokenWords, overflowing, repeatedNames, underInsets } from './faults';
 import { CHAPTERS, walk } from './tour';
-import { show } from './views';
+import { show, VIEWS } from './views';
 
 let app;
 beforeAll(async () => void (app = await startBrowserApp()));
@@ -27,11 +27,12 @@ test('the checks notice planted faults', async () => {
   expect(await overflowing(page)).toEqual(['overflow: Other words', 'overflow: Wide']);
   expect(await brokenWords(page)).toEqual(['broken: Dashboard']);
   expect(await repeatedNames(page)).toEqual(['repeated: button Add']);
+  expect(await underInsets(page, VIEWS.notch.insets)).toContain('under an inset: Settings');
   await page.close();
 });
 
 test.each(Object.keys(CHAPTERS))(
-  '%s: every stop is accessible on a light phone and a dark laptop, and fits at 200% text and in French',
+  '%s: every stop is accessible on a light phone and a dark laptop, and fits at 200% text, in French and around a notch',
   async (chapter) => {
     const faults = [];
     const { errors } = await walk(app, chapter, async (page, stop) => {
@@ -41,6 +42,10 @@ test.each(Object.keys(CHAPTERS))(
         ...(await overflowing(page)),
         ...(await repeatedNames(page)),
       ]);
+      for (const view of ['notch', 'tablet']) {
+        await show(page, view);
+        note(view, await underInsets(page, VIEWS[view].insets));
+      }
       await show(page, 'french');
       note('French', [...(await overflowing(page)), ...(await brokenWords(page))]);
       await show(page, 'laptop-dark');
