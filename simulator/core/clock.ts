@@ -23,6 +23,16 @@ export class Clock {
     this.machine.clockError = 0;
   }
 
+  /** The router's clock goes wrong by so many seconds more, back when negative. The true time stays. */
+  jump(seconds: number): void {
+    this.machine.clockError += seconds;
+  }
+
+  /** The zone is corrected, or summer time starts or ends: the clock moves by so many seconds, and stays right. */
+  shiftZone(seconds: number): void {
+    this.machine.changeZone(this.machine.gmtOffset + seconds);
+  }
+
   /** The time service answers now, and the router's clock jumps to the true time. */
   sync(): void {
     this.machine.syncAt = this.machine.elapsed;

@@ -39,7 +39,7 @@ export class Machine {
   readonly restLogins = new Map<string, { caller: Caller; account: string; until: number }>();
   readonly modeChoices: ModeChoices = { chosen: {} };
   readonly rebootWatchers = new Set<() => void>();
-  readonly gmtOffset: number;
+  gmtOffset: number;
 
   /** Seconds that have really passed, whatever the router's clock says. */
   elapsed = 0;
@@ -70,6 +70,12 @@ export class Machine {
 
   get synchronised(): boolean {
     return this.syncAt <= this.elapsed;
+  }
+
+  /** The same instant in another zone, or in summer time. */
+  changeZone(gmtOffset: number): void {
+    this.epoch += gmtOffset - this.gmtOffset;
+    this.gmtOffset = gmtOffset;
   }
 
   atLeast(major: number, minor: number): boolean {

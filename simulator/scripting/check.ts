@@ -17,20 +17,21 @@ export class Checker {
 
   constructor(private readonly host: ScriptHost) {}
 
-  block(statements: Statement[], outer: ReadonlySet<string>): void {
-    let declared = outer;
+  block(statements: Statement[], declared: string[]): void {
+    const depth = declared.length;
     for (const statement of statements) {
       this.statement(statement, declared);
-      if (statement.kind === 'local') declared = new Set([...declared, statement.name]);
+      if (statement.kind === 'local') declared.push(statement.name);
     }
+    declared.length = depth;
   }
 
-  private statement(statement: Statement, declared: ReadonlySet<string>): void {
+  private statement(statement: Statement, declared: string[]): void {
     switch (statement.kind) {
       case 'local':
         return statement.value && this.expression(statement.value);
       case 'set':
-        if (!declared.has(statement.name)) throw new ScriptSyntaxError('syntax error', statement.at);
+        if (!declared.includes(statement.name)) throw new ScriptSyntaxError('syntax error', statement.at);
         return this.expression(statement.value);
       case 'if':
         this.expression(statement.condition);
@@ -38,7 +39,7 @@ export class Checker {
         return this.block(statement.otherwise, declared);
       case 'foreach':
         this.expression(statement.list);
-        return this.block(statement.body, new Set([...declared, statement.name]));
+        return this.block(statement.body, [...declared, statement.name]);
       case 'do':
         this.block(statement.body, declared);
         return this.block(statement.onError ?? [], declared);

@@ -47,7 +47,7 @@ export function runScript(
     const escaped = quirks.refusesEscapedQuestionMark ? source.replaceAll('\\\\', '  ').indexOf('\\?') : -1;
     if (escaped >= 0) throw new ScriptSyntaxError('syntax error', escaped);
     const statements = parseOnce(source);
-    new Checker(host).block(statements, new Set(Object.keys(variables)));
+    new Checker(host).block(statements, Object.keys(variables));
     new Interpreter({ host, quirks, output }).block(statements, given);
     return { output };
   } catch (error) {

@@ -56,6 +56,12 @@ const readAddress = (text: string): Value => (/^\d+(\.\d+){3}$/.test(text) ? { t
 const readId = (text: string): Value => (/^\*[0-9A-F]+$/.test(text) ? { type: 'id', text } : null);
 const readFlag = (text: string): Value => (/^(true|yes|false|no)$/.test(text) ? /^[ty]/.test(text) : null);
 
+/** Scripts get seconds, and west of Greenwich a number near 2^32. */
+function readOffset(text: string): Value {
+  const seconds = secondsOf(readTime(`${text.slice(1)}:00`)) ?? 0;
+  return BigInt.asUintN(32, BigInt(text.startsWith('-') ? -seconds : seconds));
+}
+
 /** What an unquoted word means, or `nil` when it is only a word. */
 export function fromSpelling(text: string): Value {
   return readNumber(text) ?? readTime(text) ?? readAddress(text) ?? readId(text) ?? readFlag(text);
@@ -65,6 +71,7 @@ const PROPERTY_TYPES: [RegExp, (text: string) => Value][] = [
   [/^(disabled|enabled|dynamic|default|invalid|radius|blocked|bypassed|update-time|ddns-enabled)$/, readFlag],
   // How far the clock was moved may be negative, but only its type is ever asked for.
   [/^last-adjustment$/, (text) => readTime(text.replace('-', ''))],
+  [/^gmt-offset$/, readOffset],
   [/(^time|uptime|-timeout|^interval|^idle-time|-time-left|^expires-in)$/, readTime],
   [/bytes|packets|-memory$|-hdd-space$|-count$|^cpu-load$/, readNumber],
   [/^(address|to-address|public-address)$/, readAddress],

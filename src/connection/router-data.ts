@@ -1,13 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { glanceAtRouterTime, type RouterTime } from '@/hotspot/clock/reading';
 import { noteOnline } from '@/hotspot/voucher/sightings';
 import { yieldToScreen } from '@/lib/in-slices';
-import type { Run } from '@/routeros/command';
-import { readClock } from '@/routeros/menus/clock';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource, type Resource } from '@/routeros/menus/resource';
 import { sessions, type Session } from '@/routeros/menus/sessions';
-import type { WallTime } from '@/routeros/values/wall-time';
 import { useStorage } from '@/ui/hooks/stored';
 import { useConnection } from './connection';
 import { useReadAhead, useRouterQuery } from './use-router-query';
@@ -47,8 +45,7 @@ export function useReadSessionsAhead(): () => void {
   return useReadAhead(SESSIONS);
 }
 
-/** The router's time at its last reading, within about a minute. Null where it will not tell. */
-export function useRouterClock(): UseQueryResult<WallTime | null> {
-  const read = async (run: Run): Promise<WallTime | null> => (await readClock(run)) ?? null;
-  return useRouterQuery({ key: ['clock'], read, pollSeconds: 60, freshSeconds: 2 });
+/** The router's time at its last reading, within about a minute. */
+export function useRouterClock(): UseQueryResult<RouterTime> {
+  return useRouterQuery({ key: ['clock'], read: glanceAtRouterTime, pollSeconds: 60, freshSeconds: 2 });
 }

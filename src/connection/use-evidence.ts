@@ -4,6 +4,8 @@ import { RecordLedger } from '@/hotspot/sales/ledger';
 import { copySales, type SyncOutcome } from '@/hotspot/sales/sync';
 import { readWaitingRows, type WaitingRows } from '@/hotspot/scripts/waiting-logins';
 import { deviceRecords, evidenceOf, type DeviceRecords, type Evidence } from '@/hotspot/voucher/evidence';
+import { anyKeepsTerms, NONE_KEPT, readKeptTerms, type KeptTerms } from '@/hotspot/voucher/own-terms';
+import type { Profile } from '@/routeros/menus/profiles';
 import type { Resource } from '@/routeros/menus/resource';
 import { batches } from '@/storage/tables/batches';
 import { useRecords } from '@/ui/hooks/stored';
@@ -48,12 +50,20 @@ export function useNewSales(enabled = true, pollSeconds?: number): UseQueryResul
   });
 }
 
+/** An edit that leaves earlier terms also changes its plan's script, which reads them again. */
+function useKeptTerms(allProfiles: readonly Profile[] = []): KeptTerms | undefined {
+  const enabled = anyKeepsTerms(allProfiles);
+  const key = ['kept-terms', allProfiles.map(({ onLogin }) => onLogin)];
+  const { data } = useRouterQuery({ key, read: readKeptTerms, freshSeconds: FRESH_SECONDS, enabled });
+  return enabled ? data : NONE_KEPT;
+}
+
 /**
  * Undefined until the sessions, the plans, the clock and the device's sales are all in: a status without them could
  * be wrong. Newer sales and waiting logins follow, and `catchUp` holds those reads back for one that matters more.
  */
 export function useEvidence({ catchUp = true } = {}): Evidence | undefined {
-  const now = useRouterClock().data;
+  const time = useRouterClock().data;
   const online = useSessions().data;
   const allProfiles = useProfiles().data;
   // Only whether it is in: the Dashboard polls it, and each new piece of evidence lists every user again.
@@ -62,7 +72,7 @@ export function useEvidence({ catchUp = true } = {}): Evidence | undefined {
   const records = useDeviceRecords();
   const { storage, routerId } = useRouterTarget();
 
-  const enabled = catchUp && now !== undefined && online !== undefined && allProfiles !== undefined;
+  const enabled = catchUp && time !== undefined && online !== undefined && allProfiles !== undefined;
   const waitingRead = {
     key: ['waiting-logins'],
     read: readWaitingRows,
@@ -73,12 +83,13 @@ export function useEvidence({ catchUp = true } = {}): Evidence | undefined {
   const waiting = rows?.size ? rows : NONE_WAITING;
   // A sale is the only sign of a session that began and ended unseen. A poll that finds none changes nothing.
   useNewSales(enabled && !isPending, FRESH_SECONDS);
+  const kept = useKeptTerms(allProfiles);
 
   return useMemo(() => {
     const board = boardStatus === 'pending' ? undefined : queries.getQueryState<Resource>(RESOURCE.key);
-    if (now === undefined || !online || !allProfiles || !board?.data || !records.whole) return undefined;
+    if (!time || !kept || !online || !allProfiles || !board?.data || !records.whole) return undefined;
     const bootedAt = board.dataUpdatedAt - board.data.uptime * 1000;
-    const facts = { now: now ?? undefined, bootedAt, online, allProfiles, waiting };
+    const facts = { ...time, bootedAt, online, allProfiles, waiting, kept };
     return evidenceOf(deviceRecords(storage, routerId, records), facts);
-  }, [now, online, allProfiles, boardStatus, queries, waiting, records, storage, routerId]);
+  }, [time, kept, online, allProfiles, boardStatus, queries, waiting, records, storage, routerId]);
 }

@@ -1,5 +1,5 @@
 import type { Profile } from '@/routeros/menus/profiles';
-import { DAY, readDuration, writeDuration } from '@/routeros/values/duration';
+import { DAY, MINUTE, readDuration, writeDuration } from '@/routeros/values/duration';
 import { readCount } from '@/routeros/values/scalars';
 import { readMoney, writeMoney, type Money } from './money';
 
@@ -19,6 +19,8 @@ export interface PlanTerms {
   dataLimit: number;
   /** Header fields that another tool added, kept for it. */
   otherFields: readonly string[];
+  /** Set by an edit that left vouchers on earlier terms. `key` finds those, and `longest` is their longest validity. */
+  kept?: { key: string; longest: number };
 }
 
 export interface Plan extends Profile {
@@ -41,7 +43,13 @@ export const NO_TERMS: PlanTerms = {
 const LONGEST_VALIDITY = 36_500 * DAY;
 
 const HEADER = /^\s*:put\s*\(?"(,[^"\\$]*)"/;
-const OWN_FIELD = /^(time|data|sales)=/;
+const OWN_FIELD = /^(time|data|sales|kept)=/;
+export const KEPT_FIELD = 'kept=';
+export const KEPT_KEY_LENGTH = 6;
+const KEPT = new RegExp(`,${KEPT_FIELD}(\\w{${KEPT_KEY_LENGTH}})(\\d{8}),`);
+
+/** Eight digits, for a script. Rounded up, so that a voucher never ends early. */
+export const writeMinutes = (seconds: number): string => String(Math.ceil(seconds / MINUTE)).padStart(8, '0');
 
 /** Reads the label at the start of an on-login script, in the layout that Mikhmon shares. */
 export function readPlanHeader(onLogin: string): PlanTerms | undefined {
@@ -54,6 +62,7 @@ export function readPlanHeader(onLogin: string): PlanTerms | undefined {
   const otherFields = rest.filter((field) => !OWN_FIELD.test(field));
   if (otherFields.at(-1) === '') otherFields.pop();
   const prices = { price: readMoney(price) ?? 0, sellingPrice: readMoney(sellingPrice) ?? 0 };
+  const [, key, longest] = KEPT.exec(header) ?? [];
   return {
     ...prices,
     validity: expires ? Math.min(readDuration(validity.trim().toLowerCase()) ?? 0, LONGEST_VALIDITY) : 0,
@@ -63,6 +72,7 @@ export function readPlanHeader(onLogin: string): PlanTerms | undefined {
     timeLimit: ownField('time'),
     dataLimit: ownField('data'),
     otherFields,
+    ...(key && { kept: { key, longest: Number(longest) * MINUTE } }),
   };
 }
 
@@ -86,8 +96,14 @@ export function writePlanHeader(terms: PlanTerms): string {
     ...(terms.timeLimit > 0 ? [`time=${terms.timeLimit}`] : []),
     ...(terms.dataLimit > 0 ? [`data=${terms.dataLimit}`] : []),
     ...(countsWithoutValidity(terms) ? ['sales=1'] : []),
+    ...(terms.kept ? [KEPT_FIELD + terms.kept.key + writeMinutes(terms.kept.longest)] : []),
   ];
   return `:put (",${fields.join(',')},")`;
+}
+
+/** Whether any of the plan's vouchers has an end, by its present terms or by earlier ones. */
+export function endsVouchers({ validity, kept }: PlanTerms): boolean {
+  return validity > 0 || (kept?.longest ?? 0) > 0;
 }
 
 /** Whether a first login goes into the takings. With neither a validity nor a price there is nothing to count. */

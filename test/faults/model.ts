@@ -23,6 +23,9 @@ export const isRehearsal = (name = '') => /hotspot-test|Hotspot Monitor test/.te
 /** The empty script by which a device keeps others from a user while it tops it up or renews it. */
 const isClaim = (name = '') => name.startsWith('hotspot-monitor-fixing-');
 
+/** Goes with a monitor that is removed or started afresh. */
+const CLOCK_NOTE = 'hotspot-clock';
+
 /** A voucher's comment changes with each renewal, so the two together name one thing that was paid for. */
 export const purchase = (name, comment) => `${name} ${comment}`;
 
@@ -110,7 +113,7 @@ export class Model {
     for (const { menu, verb, name, via } of writes) {
       if (via === 'script' && menu === USERS && verb === 'remove') this.#expired(name);
       if (via === 'script' || verb === 'add' || ![USERS, SCRIPTS].includes(menu)) continue;
-      demand('only-chosen', this.chosen.has(name), `${verb} reached ${name}`);
+      demand('only-chosen', this.chosen.has(name) || name === CLOCK_NOTE, `${verb} reached ${name}`);
     }
     return writes.filter(({ menu, verb, via }) => menu === USERS && (via !== 'script' || verb === 'add'));
   }

@@ -19,5 +19,13 @@ export const evidenceOn = async (run, made) => readEvidence(await targetOn(run, 
 export const onlyFacts = (facts = {}) =>
   evidenceOf(
     { sales: new SalesIndex(), books: new Books(), issued: new Map(), sightings: new Map() },
-    { now: undefined, bootedAt: 0, online: [], allProfiles: [], waiting: new Map(), ...facts },
+    {
+      now: undefined,
+      bootedAt: 0,
+      online: [],
+      allProfiles: [],
+      waiting: new Map(),
+      kept: new Map(),
+      ...facts,
+    },
   );

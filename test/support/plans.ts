@@ -1,5 +1,6 @@
 import { createRouter, OTHER_QUIRKS } from '@simulator/core';
 import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
+import { CLOCK_NOTE } from '@/hotspot/clock/note';
 import { NO_TERMS } from '@/hotspot/plan';
 import { monitorScript } from '@/hotspot/scripts/monitor';
 import { onLoginScript } from '@/hotspot/scripts/on-login';
@@ -28,7 +29,9 @@ export const addVoucher = (router, name, values = {}) =>
   router.add(USERS, { name, password: 'x', profile: 'Day', comment: 'vc:b1', ...values });
 export const commentOf = (router, name) => router.rows(USERS, { name })[0]?.comment;
 export const salesOf = (router) => router.rows(SCRIPTS, { comment: 'mikhmon' }).map(({ name }) => name);
-export const ownRows = (router) => router.rows(SCRIPTS).filter(({ comment }) => comment !== 'mikhmon');
+/** All but the monitor's note of the clock, which stays. */
+export const scriptRows = (router) => router.rows(SCRIPTS).filter(({ name }) => name !== CLOCK_NOTE);
+export const ownRows = (router) => scriptRows(router).filter(({ comment }) => comment !== 'mikhmon');
 export const scriptErrors = (router) => router.rows('/log', { topics: 'script,error' });
 
 /** Numbers the script statements that `action` makes the router run, from 1. */

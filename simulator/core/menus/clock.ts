@@ -1,7 +1,17 @@
 import * as field from '../fields';
 import type { Machine } from '../machine';
 import type { Menu } from '../menu';
-import { parseWall, timeOfDay } from '../time';
+import { parseWall, timeOfDay, toWall } from '../time';
+
+/** A named zone's offset at the router's present time. It is not looked up again as that time passes. */
+function offsetOf(timeZone: string, { wall, gmtOffset }: Machine): number {
+  const instant = wall - gmtOffset;
+  try {
+    return toWall(new Date(instant * 1000).toLocaleString('sv', { timeZone })) - instant;
+  } catch {
+    throw field.invalid('time-zone-name');
+  }
+}
 
 const clock: Menu = {
   noun: 'system time',
@@ -19,7 +29,10 @@ const clock: Menu = {
     time: timeOfDay(machine.wall),
     'gmt-offset': (machine.gmtOffset < 0 ? '-' : '+') + timeOfDay(Math.abs(machine.gmtOffset)).slice(0, 5),
   }),
-  beforeSave(machine, { date = machine.date(), time = timeOfDay(machine.wall) }) {
+  beforeSave(machine, changes) {
+    const zone = changes['time-zone-name'];
+    if (zone && zone !== 'manual') machine.changeZone(offsetOf(zone, machine));
+    const { date = machine.date(), time = timeOfDay(machine.wall) } = changes;
     const wall = parseWall(`${date} ${time}`);
     if (wall === undefined) throw field.invalid('date');
     machine.clockError += wall - machine.wall;

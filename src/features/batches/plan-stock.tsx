@@ -46,12 +46,12 @@ export function PlanStockTile({ plans }: { plans: readonly PlanStock[] }): React
   return (
     <Tile flush title={t('stock.title')}>
       <Row wrap style={{ gap: 0, alignItems: 'stretch' }}>
-        {plans.map(({ plan, unused, low }) => (
+        {plans.map(({ plan, unused, unusedValue, low }) => (
           <View key={plan.id} style={{ width: wide ? '50%' : '100%' }}>
             <ListRow
               inColumns={wide}
               title={plan.name}
-              subtitle={t('stock.line', { amount: unused, value: money(unused * plan.terms.price) })}
+              subtitle={t('stock.line', { amount: unused, value: money(unusedValue) })}
               control={<IconButton icon="plus-box-outline" {...makeMore(plan)} />}
             >
               {low && (

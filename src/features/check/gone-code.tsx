@@ -17,7 +17,7 @@ export function GoneCode({ name, wasListed }: { name: string; wasListed?: boolea
   const go = useGo();
   const { canWrite } = useAccess();
   const lastKnownTime = useRouterNow();
-  const now = useRouterClock().data ?? lastKnownTime;
+  const now = useRouterClock().data?.now ?? lastKnownTime;
   const records = useDeviceRecords();
   useNewSales();
   if (!records.whole) return <Loading />;

@@ -28,7 +28,7 @@ export function useLookup(subject: Subject | undefined): UseQueryResult<Lookup> 
     const recent = Date.now() - Math.min(clock.dataUpdatedAt, online.dataUpdatedAt) < RECENT_MS;
     if (!user || others.length > 0 || !recent || queries.getQueryData(key)) return;
     const sessions = online.data?.filter((session) => session.user === user.name) ?? [];
-    queries.setQueryData<Lookup>(key, { readings: [{ user, sessions, now: clock.data ?? undefined }] });
+    queries.setQueryData<Lookup>(key, { readings: [{ user, sessions, now: clock.data?.now }] });
   }
 
   async function read(run: Run): Promise<Lookup> {

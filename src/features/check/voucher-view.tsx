@@ -9,6 +9,7 @@ import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
 import { Column, Grid, Row } from '@/ui/layout';
+import { ClockNotice } from '../expiry/clock-notice';
 import { useDeviceNames } from '../devices/device-data';
 import { Allowance } from './allowance';
 import { useClues } from './use-clues';
@@ -87,6 +88,7 @@ function JudgedVoucher({ reading, device, fix: asked, evidence }: Props & { evid
           )}
           <ErrorNotice error={error} />
           <ReadOnlyNotice />
+          <ClockNotice />
           <Allowance reading={reading} status={status} plan={plan} />
           <Row wrap>
             {offered

@@ -1,5 +1,5 @@
 import { PROFILES, SCHEDULER, USERS } from '@simulator/core/paths';
-import { openRouter, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { openRouter, press, screen, see, seeNo, toggle, waitFor } from '@test/support/app';
 import { addMikhmonPlan, addVoucher, salesOf } from '@test/support/plans';
 import { NO_TERMS } from '@/hotspot/plan';
 import { onLoginScript } from '@/hotspot/scripts/on-login';
@@ -99,7 +99,7 @@ test('a sale that waits on a plan without a validity is shown, and recorded by R
   expect(salesOf(router)).toHaveLength(1);
 });
 
-test('a damaged stamp leads to its user, and is never offered for repair', async () => {
+test('a damaged stamp whose validity nothing tells leads to its user', async () => {
   const prepare = ({ router }) =>
     addVoucher(router, 'wrecked', { profile: 'default', comment: 'jan/02/mar/  14:05:0' });
   await openRouter('expiry', { site: 'empty', prepare });
@@ -124,4 +124,48 @@ test("the voucher form's warning leads to the check, and a plan there to its for
   await see('Expiry is not working');
   await press(/^Day/);
   expect(await screen.findByLabelText('Validity')).toHaveDisplayValue('1d');
+});
+
+describe('when the two clocks disagree', () => {
+  const prepare = ({ router }) => {
+    addMikhmonPlan(router);
+    addVoucher(router, 'late', { comment: LONG_AGO });
+    router.clock.jump(365 * 86_400);
+  };
+
+  test("the router's is set only once the operator says that this device is right", async () => {
+    const { router } = await openRouter('expiry', { site: 'empty', prepare });
+    await see('Which clock is right?');
+    expect(screen.queryByRole('button', { name: 'Repair' })).toBeNull();
+    await press('This device is right');
+    await press('Repair now');
+    await seeNo('Which clock is right?');
+    expect(Math.abs(router.machine.clockError)).toBeLessThan(60);
+  });
+
+  test('the router can be believed instead, and a name left out of its repair', async () => {
+    const { router } = await openRouter('expiry', { site: 'empty', prepare });
+    await press('The router is right');
+    await see("This device's clock is wrong");
+    await press('Repair');
+    await see('1 voucher will be cut off');
+    await press('Leave some out');
+    await toggle('late');
+    await see('Nobody will be cut off');
+    await press('Repair now');
+    await seeNo('1 expired voucher can still log in');
+    expect([router.machine.clockError, router.customers.login('late').ok]).toEqual([365 * 86_400, true]);
+  });
+});
+
+test('a Mikhmon plan with no fault can be taken over, and a jump of the clock is then told', async () => {
+  const prepare = ({ router }) => addMikhmonPlan(router);
+  const { router } = await openRouter('expiry', { site: 'empty', version: '7.9', prepare });
+  await press('Take over');
+  await press('Repair now');
+  await see('No fault found');
+  router.clock.shiftZone(7 * 3600);
+  router.clock.advance('1m');
+  await press('Check again');
+  expect(await see(/^The router's clock jumped forward by 7/)).toBeOnTheScreen();
 });

@@ -6,9 +6,10 @@ import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { checkExpiry } from '@/hotspot/expiry/check';
-import { planRepair } from '@/hotspot/expiry/repair-plan';
+import { planRepair, type RepairChoices } from '@/hotspot/expiry/repair-plan';
 import { Button } from '@/ui/controls/button';
 import { Column, Grid } from '@/ui/layout';
+import { ClockFindings } from './clock-findings';
 import { Findings } from './findings';
 import { PlanList } from './plan-list';
 import { RepairSheet } from './repair-sheet';
@@ -19,10 +20,12 @@ export function ExpiryScreen(): ReactNode {
   const { t } = useTranslation('expiry');
   const target = useRouterTarget();
   const { canWrite } = useAccess();
-  const [previewing, setPreviewing] = useState(false);
+  const [choices, setChoices] = useState<RepairChoices>();
+  // By how many milliseconds this device is behind, once the operator has said that the router is right.
+  const [phoneError, setPhoneError] = useState(0);
   const query = useRouterQuery({
-    key: ['expiry'],
-    read: (run) => checkExpiry({ ...target, run }),
+    key: ['expiry', phoneError],
+    read: (run) => checkExpiry({ ...target, run }, Date.now() + phoneError),
     structuralSharing: false,
   });
   const repair = useMemo(() => query.data && planRepair(query.data), [query.data]);
@@ -46,7 +49,7 @@ export function ExpiryScreen(): ReactNode {
                 icon="wrench"
                 label={t('repair.open')}
                 disabled={!canWrite}
-                onPress={() => setPreviewing(true)}
+                onPress={() => setChoices({})}
               />
             )}
           </>
@@ -59,14 +62,27 @@ export function ExpiryScreen(): ReactNode {
             <Column>
               <Verdict check={check} />
               {repair && <ReadOnlyNotice />}
-              <Findings check={check} />
+              <ClockFindings
+                check={check}
+                phoneIsWrong={phoneError !== 0}
+                onPhoneRight={() => setChoices({ phoneIsRight: true })}
+                onRouterRight={(seconds) => setPhoneError(phoneError + seconds * 1000)}
+              />
+              <Findings check={check} onRepair={setChoices} />
             </Column>
             <PlanList check={check} />
           </Grid>
         )}
       </QueryView>
       <SavedScripts />
-      {previewing && repair && <RepairSheet repair={repair} onClose={() => setPreviewing(false)} />}
+      {choices && query.data && (
+        <RepairSheet
+          check={query.data}
+          choices={choices}
+          phoneError={phoneError}
+          onClose={() => setChoices(undefined)}
+        />
+      )}
     </RouterScreen>
   );
 }

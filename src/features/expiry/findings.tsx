@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
-import type { ClockReading } from '@/hotspot/clock/reading';
+import { useAccess } from '@/connection/use-access';
 import type { ExpiryCheck } from '@/hotspot/expiry/check';
+import type { RepairChoices } from '@/hotspot/expiry/repair-plan';
+import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { CodeBlock } from '@/ui/text/code-block';
@@ -10,29 +12,23 @@ import { UserNames } from './user-names';
 
 const ALLOW_SCHEDULER = '/system device-mode update scheduler=yes';
 
-function ClockFinding({ clock }: { clock: ClockReading | undefined }): ReactNode {
-  const { t } = useTranslation('expiry');
-  const format = useFormat();
-  if (!clock) return <Notice tone="warning" title={t('clock.hidden.title')} text={t('clock.hidden.text')} />;
-  if (!clock.fault) return null;
-  const kind = clock.fault === 'unconfirmed' && !clock.trusted ? 'waiting' : clock.fault;
-  const times = { router: format.wallTime(clock.now), phone: format.wallTime(clock.phoneNow) };
-  return (
-    <Notice
-      tone={kind === 'wrong' ? 'danger' : 'warning'}
-      icon="clock-alert-outline"
-      title={t(`clock.${kind}.title`)}
-      text={t(`clock.${kind}.text`, times)}
-    />
-  );
+interface Props {
+  check: ExpiryCheck;
+  onRepair: (choices: RepairChoices) => void;
 }
 
 /** What the check found, the most harmful first. */
-export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
+export function Findings({ check, onRepair }: Props): ReactNode {
   const { t } = useTranslation('expiry');
   const format = useFormat();
   const go = useGo();
-  const { overdue, damaged, lowDisk } = check;
+  const { canWrite } = useAccess();
+  const { overdue, damaged, repriced, lowDisk } = check;
+  const misdated = check.misdated.map(({ user }) => user);
+  const offersTakeOver =
+    check.evidence.now !== undefined &&
+    !check.schedulerBlocked &&
+    check.plans.some(({ profile, fault }) => !fault && scriptOwner(profile) === 'mikhmon');
   const unstamped = check.unstamped.map(({ user }) => user);
   const uncounted = check.uncounted.map(({ user }) => user);
   const [firstDamaged] = damaged;
@@ -41,6 +37,11 @@ export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
       {overdue.length > 0 && (
         <Notice tone="danger" icon="timer-alert-outline" title={t('overdue', { count: overdue.length })}>
           <UserNames users={overdue} />
+        </Notice>
+      )}
+      {misdated.length > 0 && (
+        <Notice tone="danger" icon="clock-alert-outline" title={t('misdated', { count: misdated.length })}>
+          <UserNames users={misdated} />
         </Notice>
       )}
       {unstamped.length > 0 && (
@@ -58,7 +59,15 @@ export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
           <CodeBlock lines={[ALLOW_SCHEDULER]} />
         </Notice>
       )}
-      <ClockFinding clock={check.clock} />
+      {repriced.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('repriced.title', { count: repriced.length })}
+          text={t('repriced.text')}
+        >
+          <UserNames users={repriced} />
+        </Notice>
+      )}
       {firstDamaged && (
         <Notice
           tone="warning"
@@ -81,6 +90,15 @@ export function Findings({ check }: { check: ExpiryCheck }): ReactNode {
           title={t('disk.title')}
           text={t('disk.text', { free: format.bytes(lowDisk) })}
           actions={[{ label: t('disk.open'), onPress: () => go.push('sales') }]}
+        />
+      )}
+      {offersTakeOver && (
+        <Notice
+          title={t('takeOver.title')}
+          text={t('takeOver.text')}
+          actions={[
+            { label: t('takeOver.action'), disabled: !canWrite, onPress: () => onRepair({ takeOver: true }) },
+          ]}
         />
       )}
     </>

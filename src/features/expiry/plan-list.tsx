@@ -16,13 +16,14 @@ const TONES = {
   broken: 'danger',
   theirs: 'info',
   newer: 'info',
+  update: 'info',
 } as const;
 
 const COUNTING = {
   confirmed: { tone: 'good', label: 'confirmation.confirmed', text: 'counting.confirmed' },
   unconfirmed: { tone: 'neutral', label: 'confirmation.unconfirmed', text: 'confirmationText.unconfirmed' },
   failing: { tone: 'danger', label: 'confirmation.broken', text: 'counting.failing' },
-  outdated: { tone: 'danger', label: 'confirmation.broken', text: 'trouble.script-outdated' },
+  outdated: { tone: 'info', label: 'confirmation.update', text: 'confirmationText.update' },
   edited: { tone: 'danger', label: 'counting.notCounted', text: 'counting.edited' },
   off: { tone: 'warning', label: 'counting.notCounted', text: 'counting.off' },
 } as const;
@@ -55,15 +56,16 @@ export function PlanList({ check: { plans, pricedPlans } }: { check: ExpiryCheck
   if (plans.length + others.length === 0) return null;
   return (
     <Tile flush title={t('plans')} style={{ flexGrow: 0 }}>
-      {plans.map(({ profile, fault, confirmation }) => {
-        const state = fault === 'newer-scripts' ? 'newer' : fault ? 'broken' : (confirmation ?? 'theirs');
+      {plans.map(({ profile, fault, canUpdate, confirmation }) => {
+        const sound = canUpdate && confirmation !== 'failing' ? 'update' : (confirmation ?? 'theirs');
+        const state = fault === 'newer-scripts' ? 'newer' : fault ? 'broken' : sound;
         return (
           <PlanRow
             key={profile.id}
             profile={profile}
             tone={TONES[state]}
             label={t(`confirmation.${state}`)}
-            text={t(fault ? `trouble.${fault}` : `confirmationText.${confirmation ?? 'theirs'}`)}
+            text={t(fault ? `trouble.${fault}` : `confirmationText.${sound}`)}
           />
         );
       })}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
-import { expiryVerdict, type ExpiryCheck } from '@/hotspot/expiry/check';
+import type { ExpiryCheck } from '@/hotspot/expiry/check';
+import { expiryVerdict } from '@/hotspot/expiry/verdict';
 import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
 import { useFormat } from '@/ui/format/use-format';
@@ -13,6 +14,8 @@ import { useFontScale } from '@/ui/theme/text-size';
 const LOOKS = {
   working: { name: 'check-decagram', color: 'good' },
   unproven: { name: 'progress-clock', color: 'accent' },
+  update: { name: 'update', color: 'accent' },
+  clock: { name: 'clock-alert-outline', color: 'danger' },
   broken: { name: 'alert-octagon', color: 'danger' },
   uncounted: { name: 'alert-octagon', color: 'danger' },
   newer: { name: 'update', color: 'accent' },

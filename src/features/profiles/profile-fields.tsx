@@ -52,10 +52,12 @@ export function BasicFields({ burst, ...form }: Props & { burst: string }): Reac
 interface PlanProps extends Props {
   /** For a profile that records no sales yet. */
   offersRecording: boolean;
+  /** Shown under the price and the validity, which it is about. */
+  stockChoice: ReactNode;
   children: ReactNode;
 }
 
-export function PlanFields({ offersRecording, children, ...form }: PlanProps): ReactNode {
+export function PlanFields({ offersRecording, stockChoice, children, ...form }: PlanProps): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
   const { control } = form;
   const [price, sellingPrice, validity, recordsSales] = useWatch({
@@ -76,6 +78,7 @@ export function PlanFields({ offersRecording, children, ...form }: PlanProps): R
         <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />
       </Grid>
       <ProfileText {...form} name="validity" placeholder={noLimit} hint={t('hints.validity')} />
+      {stockChoice}
       {expires && (
         <ChipsField
           control={control}

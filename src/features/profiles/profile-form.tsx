@@ -1,10 +1,11 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RouterScreen } from '@/connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { useSite } from '@/connection/use-site';
+import { readPlanHeader } from '@/hotspot/plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
@@ -12,6 +13,7 @@ import type { Profile } from '@/routeros/menus/profiles';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { currencyDecimals } from '@/ui/format/format';
+import { Toggle } from '@/ui/forms/toggle';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Grid } from '@/ui/layout';
 import { useTimeOffer } from '../setup/use-time-offer';
@@ -21,7 +23,7 @@ import { useDeleteProfile } from './use-delete-profile';
 import { useSaveProfile } from './use-save-profile';
 
 export function ProfileForm({ profile }: { profile: Profile | undefined }): ReactNode {
-  const { t } = useTranslation(['profiles', 'common']);
+  const { t } = useTranslation(['profiles', 'common', 'expiry']);
   const { canWrite } = useAccess();
   const { currency } = useSite();
   const resolver = useMemo(
@@ -33,7 +35,13 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
     resolver,
     defaultValues,
   });
-  const [validity, price] = useWatch({ control, name: ['validity', 'price'] });
+  const [validity, price, sellingPrice] = useWatch({ control, name: ['validity', 'price', 'sellingPrice'] });
+  const [reachesStock, setReachesStock] = useState(false);
+  const changesTerms =
+    readPlanHeader(profile?.onLogin ?? '') !== undefined &&
+    (validity !== defaultValues.validity ||
+      price !== defaultValues.price ||
+      sellingPrice !== defaultValues.sellingPrice);
   // Mikhmon cannot count sales without a validity, so there the switch being off was nobody's choice.
   const gainsValidity = validity.trim() !== '' && defaultValues.validity === '';
   useEffect(() => {
@@ -43,7 +51,10 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
   const timeOffer = useTimeOffer(`${validity}${price}`.trim() !== '', leave);
   const save = useSaveProfile(profile, timeOffer.afterSave);
   const remove = useDeleteProfile(leave);
-  const form = { control, onSubmit: () => void handleSubmit(save.start)() };
+  const form = {
+    control,
+    onSubmit: () => void handleSubmit((draft) => save.start({ ...draft, reachesStock }))(),
+  };
   const owner = profile && scriptOwner(profile);
   return (
     <RouterScreen
@@ -83,7 +94,20 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
       <ReadOnlyNotice />
       <Grid cellWidth={320}>
         <BasicFields {...form} burst={readRateLimit(profile?.rateLimit ?? '')?.extras ?? ''} />
-        <PlanFields {...form} offersRecording={!defaultValues.recordsSales}>
+        <PlanFields
+          {...form}
+          offersRecording={!defaultValues.recordsSales}
+          stockChoice={
+            changesTerms && (
+              <Toggle
+                label={t('expiry:stock.label')}
+                hint={t('expiry:stock.hint')}
+                value={reachesStock}
+                onChange={setReachesStock}
+              />
+            )
+          }
+        >
           {(owner === 'mikhmon' || owner === 'foreign') && (
             <Notice title={t(`script.${owner}`)} text={t('script.text')} />
           )}

@@ -12,6 +12,7 @@ import { ErrorNotice } from '@/ui/feedback/notice';
 import { EmptyState } from '@/ui/feedback/states';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { LongList } from '@/ui/lists/long-list';
+import { UpdateNotice } from '../expiry/update-notice';
 import { FailingPlanAlert, PlanBadge } from './plan-states';
 import { ProfileRow } from './profile-row';
 import { useDeleteProfile } from './use-delete-profile';
@@ -40,6 +41,7 @@ export function ProfilesScreen(): ReactNode {
             refreshControl={refreshControl}
             ListHeaderComponent={
               <>
+                <UpdateNotice />
                 {profiles.filter(usesOurMonitor).map((plan) => (
                   <FailingPlanAlert key={plan.id} profile={plan} />
                 ))}

@@ -12,6 +12,7 @@ import { ErrorNotice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
 import { useAction } from '@/ui/hooks/use-action';
 import { ActionMenu } from '@/ui/overlays/action-menu';
+import { ClockNotice } from '../expiry/clock-notice';
 import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
 import { ReportView } from './report-view';
@@ -92,6 +93,7 @@ export function SalesScreen(): ReactNode {
         onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
       />
       <SyncState sync={sync} read={read} hasReport={known === true} />
+      <ClockNotice />
       <UnsentNotice />
       {salesCopy && <UnsharedNotice salesCopy={salesCopy} />}
       {report ? <ReportView report={report} /> : known && <Loading />}

@@ -21,7 +21,7 @@ interface Props {
 
 export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props): ReactNode {
   const { t } = useTranslation('sell');
-  const voucher = userCard({ ...plan.terms, name: '' }, plan);
+  const voucher = userCard({ ...plan.terms, name: '', profile: plan.name }, plan.terms);
   const { price, terms: known } = voucherWords({ ...voucher, password: '' }, useWording());
   const terms = plan.sold?.ask ? [...known, t('limits.toChoose')] : known;
   const warning = mayNotExpire ? t('mayNotExpire') : undefined;

@@ -14,6 +14,7 @@ import { EmptyState } from '@/ui/feedback/states';
 import { Text } from '@/ui/text';
 import { LowStockNotice } from '../batches/plan-stock';
 import { useLowStock } from '../batches/use-low-stock';
+import { UpdateNotice } from '../expiry/update-notice';
 import { LoginNotice } from '../printing/use-login';
 import { StoppageNotice } from '../setup/use-stoppage';
 import { PlanTiles, type PlanTilesProps } from './plan-tiles';
@@ -102,6 +103,7 @@ function Plans({ plans, ...tiles }: PlanTilesProps & { plans: readonly Plan[] })
         />
       )}
       <LoginNotice />
+      <UpdateNotice />
       {lowStock.map((stock) => (
         <LowStockNotice key={stock.plan.id} {...stock} />
       ))}

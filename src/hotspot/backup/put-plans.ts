@@ -5,6 +5,7 @@ import { quoted } from '@/routeros/values/script-text';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import type { CannotEnforce } from '../expiry/cannot-enforce';
+import { restoreKeptTerms } from '../expiry/kept-terms';
 import { savePlan, type SaveOutcome } from '../expiry/save-plan';
 import { readPlanHeader } from '../plan';
 import type { RouterTarget } from '../router-target';
@@ -65,6 +66,7 @@ async function putPlan(
   const plan = needsScript ? { ...due.plan, name: standInFor(name) } : due.plan;
   // An earlier run may have been cut off before the renaming.
   const [leftBehind] = needsScript ? await profiles.list(target.run, { name: plan.name }) : [];
+  if (plan.keptTerms) await restoreKeptTerms(target.run, plan.keptTerms);
   const settings = ownSettings(plan.settings);
   const { outcome, taken } = await saveWithSettings(target, { plan, id: leftBehind?.id ?? due.id }, settings);
   if (outcome.kind === 'needs-consent') return 'would-cut-off';

@@ -8,6 +8,13 @@ export const savedPlan = type({
   onLogin: 'string',
   /** Every other setting that is not the factory's, in the router's own words. */
   settings: 'Record<string, string>',
+  /** The earlier terms that some of its vouchers keep, each under the name of its row. */
+  'keptTerms?': type({
+    name: 'string',
+    price: 'number >= 0',
+    sellingPrice: 'number >= 0',
+    validity: 'number >= 0',
+  }).array(),
   /** Of a name that is not UTF-8. */
   'rawBytes?': 'string',
 });

@@ -1,16 +1,16 @@
 import { inSlices } from '@/lib/in-slices';
-import { readClock } from '@/routeros/menus/clock';
 import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import { HOUR } from '@/routeros/values/duration';
 import { asRead } from '@/routeros/values/raw-text';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { readRouterTime, sureTimeOf } from '../clock/reading';
 import { NO_TERMS, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/sales-index';
 import { copySales } from '../sales/sync';
 import { scriptOwner } from '../scripts/script-owner';
-import { isOver, sureTimeOf } from '../users/carry-over';
+import { isOver } from '../users/carry-over';
 import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
 import { withExactNames, withRawBytes } from '../users/raw-bytes';
@@ -58,7 +58,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   const { run } = target;
   const { snapshot } = source;
   const [clock, listedPlans, knownServers = new Set<string>()] = await Promise.all([
-    readClock(run),
+    readRouterTime(run),
     readPlans(run),
     readServerNames(run),
   ]);
@@ -115,7 +115,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     missingServers: [...new Set(due.flatMap(({ server }) => server || []))].filter(
       (name) => !knownServers.has(name),
     ),
-    clockDiffers: differs(clock, snapshot),
+    clockDiffers: clock.clockDoubt !== undefined || differs(clock.now, snapshot),
     latest,
     existing,
   };

@@ -1,6 +1,7 @@
 import { mapInSlices } from '@/lib/in-slices';
 import { identified } from '@/routeros/menus/menu';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
+import { keptTermsOf } from '../expiry/kept-terms';
 import type { RouterTarget } from '../router-target';
 import { portableUser } from '../users/portable-user';
 import { readRawBytes } from '../users/raw-bytes';
@@ -50,6 +51,7 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
       sessionTimeout,
       onLogin,
       settings,
+      keptTerms: keptTermsOf({ onLogin }, evidence.kept),
       rawBytes,
     }),
   );

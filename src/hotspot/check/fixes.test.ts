@@ -57,6 +57,8 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
 
     test('revives an expired voucher from now, with no sale, until the new end', async () => {
       const { router, run, shown, login } = await expired();
+      // As Mikhmon leaves it, with no word of the limit that it had.
+      router.set(USERS, CODE, { comment: commentOf(router, CODE).replace(' ended:0s;', '') });
       await addTime(run, await shown(), HOUR, 3 * HOUR);
       expect(rowOf(router)).toMatchObject({ comment: 'jan/07/2027 16:07:09 vc:b1', 'limit-uptime': '4h' });
       router.clock.advance('55m');

@@ -1,8 +1,8 @@
 import type { Run } from '@/routeros/command';
-import { readClock } from '@/routeros/menus/clock';
 import { sessions, type Session } from '@/routeros/menus/sessions';
 import { userDetails, type UserDetail } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { glanceAtRouterTime } from '../clock/reading';
 import { userOfSession } from '../sessions/session-user';
 import type { Evidence } from '../voucher/evidence';
 import { voucherStatus, type VoucherStatus } from '../voucher/status';
@@ -30,7 +30,7 @@ export function statusOf({ user, sessions: online, now }: Reading, evidence: Evi
 async function readingsOf(run: Run, found: readonly UserDetail[]): Promise<Reading[]> {
   if (found.length === 0) return [];
   const names = [...new Set(found.map(({ name }) => name))];
-  const [online, now] = await Promise.all([sessions.list(run, { user: names }), readClock(run)]);
+  const [online, { now }] = await Promise.all([sessions.list(run, { user: names }), glanceAtRouterTime(run)]);
   const readings = found.map((user): Reading => ({ user, sessions: [], now }));
   for (const session of online) {
     const named = found.filter(({ name }) => name === session.user);

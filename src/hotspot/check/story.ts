@@ -20,9 +20,9 @@ export interface FirstLogin {
 
 /** Of the present validity: a renewal waits for a first login of its own. */
 export function firstLoginOf(reading: Reading, evidence: Evidence): FirstLogin | undefined {
-  const { sale, expiresAt } = statusOf(reading, evidence);
+  const { sale, expiresAt, terms } = statusOf(reading, evidence);
   if (sale) return { at: sale.at, estimated: false };
-  const validity = evidence.terms.get(reading.user.profile)?.validity;
+  const { validity } = terms;
   if (expiresAt === undefined || !validity) return undefined;
   const at = expiresAt - validity;
   return at <= (reading.now ?? Infinity) ? { at, estimated: true } : undefined;

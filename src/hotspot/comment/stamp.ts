@@ -21,6 +21,8 @@ export const ENDED_MARK = 'ended:';
 /** The monitor's own, while it moves stamps after a jump of the clock. */
 export const MOVED_MARK = 'clock:';
 export const DOUBT_DIGITS = 5;
+/** How a batch's or a renewal's comment starts. After a stamp, it makes the user a voucher on any profile. */
+export const VOUCHER_NOTE = 'vc:|vc-|up-';
 
 const STAMP = new RegExp(
   String.raw`^([a-z]{3}/\d\d/\d{4}|\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)` +
@@ -49,6 +51,17 @@ function writeEnding({ timeLimit, inDoubtUntil }: Ending): string {
 /** The comment of a voucher that runs, unless an `ending` is given: one that was read with the stamp is left off. */
 export function writeStamp({ expiresAt, style, note }: Stamp, ending?: Ending): string {
   return [writeWallTime(expiresAt, style), ending && writeEnding(ending), note].filter(Boolean).join(' ');
+}
+
+const STARTS_AS_VOUCHER = new RegExp(`^(${VOUCHER_NOTE})`);
+
+/** Whether our hook wrote this stamp. It leaves a space after the stamp of an empty comment. */
+export function endsOnAnyProfile(comment: string): boolean {
+  const stamp = readStamp(comment);
+  return (
+    typeof stamp === 'object' &&
+    (STARTS_AS_VOUCHER.test(stamp.note) || (!stamp.note && comment.endsWith(' ')))
+  );
 }
 
 /** Takes the stamp's place on a plan without a validity. The scripts need it to be as long as one. */

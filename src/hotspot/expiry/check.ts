@@ -5,120 +5,136 @@ import { resource } from '@/routeros/menus/resource';
 import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
-import { examineClock, type ClockReading } from '../clock/reading';
+import { recentJump, type Jump } from '../clock/note';
+import { examineClock, timeOf, type ClockReading } from '../clock/reading';
+import { endsVouchers, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { scriptOwner, validityOf } from '../scripts/script-owner';
-import { expiryOf } from '../voucher/ending';
-import { readEvidence } from '../voucher/evidence';
+import { readEvidence, type Evidence } from '../voucher/evidence';
+import { confirmedCode } from '../voucher/issued';
+import { sameTerms } from '../voucher/own-terms';
 import { voucherStatus } from '../voucher/status';
 import { confirmPlans, type Confirmation } from './confirmation';
+import { misdatedOf, type Misdated } from './misdated';
 import { readSchedule, type Schedule } from './monitor-entry';
-import { planFault, type PlanFault } from './plan-trouble';
+import { canUpdate, planFault, type PlanFault } from './plan-trouble';
 import { checkSales, type SalesCheck } from './uncounted';
-import { findUnstamped, type Unstamped } from './unstamped';
+import { unstampedOf, type Unstamped } from './unstamped';
 
 export interface CheckedPlan {
   profile: Profile;
   fault: PlanFault | undefined;
+  /** Its scripts work, but are from an earlier version. */
+  canUpdate: boolean;
   /** Only for plans that our own scripts enforce. */
   confirmation: Confirmation | undefined;
 }
 
-export interface ExpiryCheck extends SalesCheck {
+interface VoucherFindings {
+  /** Past their stamp for longer than a monitor takes, and still able to log in. */
+  overdue: HotspotUser[];
+  /** With the damaged stamps that can be written afresh. */
+  unstamped: Unstamped[];
+  /** The damaged stamps that cannot. */
+  damaged: HotspotUser[];
+  misdated: Misdated[];
+  /** Unused, and no longer on the terms that this device made them with, after an edit in Mikhmon. */
+  repriced: HotspotUser[];
+}
+
+export interface ExpiryCheck extends SalesCheck, VoucherFindings {
   clock: ClockReading | undefined;
+  jump: Jump | undefined;
   schedulerBlocked: boolean;
   /** The bytes left, when the disk is nearly full. */
   lowDisk: number | undefined;
   /** Those with a validity, or that had one. */
   plans: CheckedPlan[];
-  /** Past their stamp for longer than a monitor takes, and still able to log in. */
-  overdue: HotspotUser[];
-  unstamped: Unstamped[];
-  damaged: HotspotUser[];
   /** What the check read, for the repair. */
   users: HotspotUser[];
+  evidence: Evidence;
   schedule: Schedule;
 }
 
-/** Mikhmon's monitors take up to four minutes, and ours two. */
+/** Mikhmon's monitors take up to four minutes, and ours one. */
 const MONITOR_DELAY = 5 * MINUTE;
 const MIN_FREE_DISK = 512 * 1024;
 const MIN_FREE_SHARE = 0.03;
 
+/** `waiting` names the plans whose scripts hold back stamps until they trust the clock. */
+async function checkVouchers(
+  allUsers: readonly HotspotUser[],
+  evidence: Evidence,
+  clock: ClockReading | undefined,
+  waiting: ReadonlySet<string>,
+): Promise<VoucherFindings> {
+  const found: VoucherFindings = { overdue: [], unstamped: [], damaged: [], misdated: [], repriced: [] };
+  const { now, allProfiles } = evidence;
+  const mikhmons = new Set(
+    allProfiles.filter((plan) => scriptOwner(plan) === 'mikhmon').map(({ name }) => name),
+  );
+  await inSlices(allUsers, (user) => {
+    const status = voucherStatus(user, evidence);
+    const judged = now !== undefined && !waiting.has(user.profile);
+    const unstamped = judged && unstampedOf(user, status, evidence, now);
+    const misdated = now !== undefined && clock?.agrees && misdatedOf(user, status, evidence, clock);
+    const batch = status.stage === 'unused' ? confirmedCode(user.name, evidence.issued)?.batch : undefined;
+    if (unstamped) found.unstamped.push(unstamped);
+    else if (misdated) found.misdated.push(misdated);
+    else if (status.problem === 'damaged-stamp') found.damaged.push(user);
+    else if (status.problem === 'overdue' && (status.expiresAt ?? 0) + MONITOR_DELAY < (now ?? 0))
+      found.overdue.push(user);
+    else if (batch?.profile === user.profile && mikhmons.has(user.profile) && !sameTerms(batch, status.terms))
+      found.repriced.push(user);
+  });
+  return found;
+}
+
 /** Reads everything that expiry depends on, and writes nothing to the router. */
 export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()): Promise<ExpiryCheck> {
   const { run } = target;
-  const { uptime, freeDisk, totalDisk } = await resource.only(run);
-  const clock = await examineClock(run, uptime, phoneTime);
   // Sessions and sales are read before users, so that a login in between is not taken for a missed stamp.
-  const [asRead, schedule, allowed] = await Promise.all([
+  const [clock, { freeDisk, totalDisk }, asRead, schedule, allowed] = await Promise.all([
+    examineClock(run, phoneTime),
+    resource.only(run),
     readEvidence(target),
     readSchedule(run),
     ifAvailable(schedulerAllowed.only(run)),
   ]);
   const allUsers = await users.list(run, undefined, { long: true });
-
-  // No stamp can be judged by a wrong clock.
-  const now = clock?.fault === 'wrong' ? undefined : clock?.now;
-  const evidence = { ...asRead, now };
+  const evidence = { ...asRead, ...timeOf(clock) };
   const { allProfiles } = evidence;
-  const overdue: HotspotUser[] = [];
-  const damaged: HotspotUser[] = [];
-  await inSlices(allUsers, (user) => {
-    const { problem } = voucherStatus(user, evidence);
-    if (problem === 'overdue' && (expiryOf(user) ?? 0) + MONITOR_DELAY < (now ?? 0)) overdue.push(user);
-    if (problem === 'damaged-stamp') damaged.push(user);
-  });
 
   const confirmations = await confirmPlans(target, allUsers, evidence);
-  // Our scripts hold back stamps for as long as they do not trust the clock.
-  const judged = allProfiles.filter(({ id }) => clock?.trusted || !confirmations.has(id));
+  const waiting = allProfiles.filter(({ id }) => !clock?.trusted && confirmations.has(id));
+  const found = await checkVouchers(allUsers, evidence, clock, new Set(waiting.map(({ name }) => name)));
 
-  const unstamped = now === undefined ? [] : await findUnstamped(allUsers, judged, { ...evidence, now });
-
-  const troubled = new Set(
-    [...overdue, ...damaged, ...unstamped.map(({ user }) => user)].map(({ profile }) => profile),
-  );
+  const troubled = [...found.overdue, ...found.damaged, ...found.unstamped.map(({ user }) => user)];
+  const troubledPlans = new Set(troubled.map(({ profile }) => profile));
   const plans = allProfiles.map((profile): CheckedPlan => {
     const failing =
-      scriptOwner(profile) === 'mikhmon' && validityOf(profile) > 0 && troubled.has(profile.name);
+      scriptOwner(profile) === 'mikhmon' && validityOf(profile) > 0 && troubledPlans.has(profile.name);
     const fault =
       planFault(target, profile, schedule, clock?.dateStyle) ?? (failing ? 'mikhmon-failing' : undefined);
-    return { profile, fault, confirmation: confirmations.get(profile.id) };
+    return {
+      profile,
+      fault,
+      canUpdate: canUpdate(profile, schedule),
+      confirmation: confirmations.get(profile.id),
+    };
   });
 
   return {
     ...(await checkSales(target, allUsers, evidence)),
+    ...found,
     clock,
+    jump: clock && recentJump(clock.note, clock.now),
     schedulerBlocked: allowed === false,
     lowDisk:
       totalDisk > 0 && freeDisk < Math.max(MIN_FREE_DISK, totalDisk * MIN_FREE_SHARE) ? freeDisk : undefined,
-    plans: plans.filter(({ profile, fault }) => fault || validityOf(profile) > 0),
-    overdue,
-    unstamped,
-    damaged,
+    plans: plans.filter(({ profile, fault }) => fault || endsVouchers(termsOf(profile))),
     users: allUsers,
+    evidence,
     schedule,
   };
-}
-
-/** `unproven` found nothing wrong, but has not seen a real login stamped on each of our plans. */
-type Verdict = 'working' | 'unproven' | 'broken' | 'uncounted' | 'unused' | 'newer';
-
-export function expiryVerdict(check: ExpiryCheck): Verdict {
-  const verdict = verdictOnExpiry(check);
-  const losesSales = check.pricedPlans.some(
-    ({ counting }) => counting === 'failing' || counting === 'edited',
-  );
-  return losesSales && verdict !== 'broken' ? 'uncounted' : verdict;
-}
-
-function verdictOnExpiry(check: ExpiryCheck): Verdict {
-  const { clock, plans } = check;
-  if (check.overdue.length + check.unstamped.length + check.damaged.length > 0) return 'broken';
-  if (plans.length === 0) return 'unused';
-  if (plans.some(({ fault }) => fault === 'newer-scripts')) return 'newer';
-  const failing = plans.some(({ fault, confirmation }) => fault || confirmation === 'failing');
-  if (failing || check.schedulerBlocked || clock?.fault === 'wrong') return 'broken';
-  return !clock || plans.some(({ confirmation }) => confirmation === 'unconfirmed') ? 'unproven' : 'working';
 }

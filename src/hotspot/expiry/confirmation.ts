@@ -1,6 +1,5 @@
 import { groupBy } from '@/lib/group-by';
 import { filterInSlices } from '@/lib/in-slices';
-import { resource } from '@/routeros/menus/resource';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
@@ -39,8 +38,7 @@ async function wasMissed(
   evidence: Evidence,
 ): Promise<boolean> {
   if (suspects.length === 0) return false;
-  const { uptime } = await resource.only(run);
-  if (!(await examineClock(run, uptime, Date.now()))?.trusted) return false;
+  if (!(await examineClock(run))?.trusted) return false;
   for (const { id } of suspects) {
     const user = await users.get(run, id);
     if (user && ranUnstamped(user, evidence)) return true;

@@ -1,26 +1,44 @@
+import { chunksOf } from '@/lib/chunks';
 import type { Run } from '@/routeros/command';
-import type { HotspotUser } from '@/routeros/menus/users';
-import type { WallTime } from '@/routeros/values/wall-time';
-import { removeUsers, setUsers, type ChangeOutcome } from '../users/change-users';
-import type { BulkResult } from '../users/outcome';
-import { isPastDue, EXPIRED_MARK } from '../voucher/ending';
+import { failedWith } from '@/routeros/failure';
+import { users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
+import { inDoubtUntil } from '../clock/note';
+import type { ClockReading } from '../clock/reading';
+import { findUsers, MOST_PER_QUERY } from '../users/find-users';
+import { setKeepingNote } from '../users/foreign-bytes';
+import { logOut } from '../users/log-out';
+import { endingFields, isPastDue } from '../voucher/ending';
 
-/** Does what a monitor does at expiry. Users of the profiles in `removing` are deleted, and others marked. */
+/** Reads each group afresh, since someone may be renewed or removed meanwhile. Resolves with the names that changed. */
+export async function changeEach(
+  run: Run,
+  targets: readonly HotspotUser[],
+  fieldsFor: (fresh: HotspotUser) => UserFields | undefined,
+): Promise<string[]> {
+  const changed: string[] = [];
+  for (const group of chunksOf(targets, MOST_PER_QUERY)) {
+    const names = new Map(group.map(({ id, name }) => [id, name]));
+    for (const user of await findUsers(run, users, 'id', [...names.keys()])) {
+      const fields = names.get(user.id) === user.name && fieldsFor(user);
+      if (!fields) continue;
+      await setKeepingNote(run, user, fields).catch((error: unknown) => {
+        if (!failedWith(error, 'not-found')) throw error;
+      });
+      changed.push(user.name);
+    }
+  }
+  return changed;
+}
+
+/** Ends them as the monitor does when it has only a clock's word: it deletes later those whose plan says so. */
 export async function cutOff(
   run: Run,
   due: readonly HotspotUser[],
-  removing: ReadonlySet<string>,
-  now: WallTime,
+  { now, note, uptime }: ClockReading,
+  validityOf: (user: HotspotUser) => number,
 ): Promise<void> {
-  if (due.length === 0) return;
-  // Someone may be renewed while the others are worked through.
-  const options = { onlyIf: () => Promise.resolve((user: HotspotUser) => isPastDue(user, now)) };
-  const demandAll = ({ outcomes, stoppedBy }: BulkResult<ChangeOutcome>): void => {
-    if (stoppedBy) throw stoppedBy;
-    for (const outcome of outcomes) if (outcome.state === 'failed') throw outcome.error;
-  };
-  const kept = due.filter(({ profile }) => !removing.has(profile));
-  demandAll(await setUsers(run, kept, { timeLimit: EXPIRED_MARK }, options));
-  const removed = due.filter(({ profile }) => removing.has(profile));
-  demandAll(await removeUsers(run, removed, options));
+  const ended = await changeEach(run, due, (user) =>
+    isPastDue(user, now) ? endingFields(user, inDoubtUntil(note, uptime, validityOf(user))) : undefined,
+  );
+  await logOut(run, ended);
 }

@@ -59,6 +59,7 @@ export async function startEnforcing(
     await installMonitor(run, schedule);
     return undefined;
   } catch (error) {
+    if (failedWith(error, 'forbidden', 'refused')) await removeIdleMonitor(run).catch(() => undefined);
     if (failedWith(error, 'forbidden')) return cannotEnforce('needs-rights');
     if (!failedWith(error, 'refused') || !error.message.includes('device-mode')) throw error;
     return cannotEnforce('scheduler-blocked');

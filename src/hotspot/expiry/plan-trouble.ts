@@ -4,8 +4,9 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
+import { endsVouchers, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
-import { scriptOwner, usesOurMonitor, validityOf } from '../scripts/script-owner';
+import { scriptOwner, usesOurMonitor } from '../scripts/script-owner';
 import type { CannotEnforce } from './cannot-enforce';
 import { hasNewerScripts, mikhmonMonitor, monitorState, readSchedule, type Schedule } from './monitor-entry';
 import { proveScripts } from './prove-scripts';
@@ -17,7 +18,6 @@ export type PlanFault =
   | 'monitor-misreads-dates'
   | 'mikhmon-failing'
   | 'second-monitor'
-  | 'script-outdated'
   | 'script-gone'
   | 'newer-scripts';
 
@@ -26,10 +26,21 @@ export type PlanTrouble = PlanFault | CannotEnforce['reason'];
 /** A monitor that knows `2027-01-07` looks for its hyphen, or takes the month from characters 5 to 7. */
 const READS_ISO_DATES = /"-"|\b5\s+7\s*\]/;
 
+const expires = (profile: Profile): boolean => endsVouchers(termsOf(profile));
+
+/** A script that this app sealed, on any device, was changed on purpose. */
 function lostItsScript({ storage, routerId }: RouterTarget, profile: Profile): boolean {
   return (
-    validityOf(profile) === 0 &&
+    !expires(profile) &&
+    !['ours', 'outdated'].includes(scriptOwner(profile)) &&
     storage.get(watchedPlans, { routerId, id: profile.id })?.name === profile.name
+  );
+}
+
+/** Scripts of an earlier version still end vouchers, so they are no fault. */
+export function canUpdate(profile: Profile, schedule: Schedule): boolean {
+  return (
+    scriptOwner(profile) === 'outdated' || (usesOurMonitor(profile) && monitorState(schedule) === 'older')
   );
 }
 
@@ -42,13 +53,12 @@ export function planFault(
 ): PlanFault | undefined {
   if (scriptOwner(profile) === 'newer') return 'newer-scripts';
   if (lostItsScript(target, profile)) return 'script-gone';
-  if (validityOf(profile) === 0) return undefined;
+  if (!expires(profile)) return undefined;
   const theirs = mikhmonMonitor(schedule, profile.name);
   if (usesOurMonitor(profile)) {
     if (hasNewerScripts(schedule, [])) return 'newer-scripts';
     const state = monitorState(schedule);
-    if (state !== 'running') return `monitor-${state}`;
-    if (scriptOwner(profile) === 'outdated') return 'script-outdated';
+    if (state !== 'running' && state !== 'older') return `monitor-${state}`;
     return theirs && !theirs.disabled ? 'second-monitor' : undefined;
   }
   if (!theirs) return 'monitor-missing';
@@ -67,7 +77,7 @@ export async function readPlanTroubles(
   const { run } = target;
   const troubles = new Map<string, PlanTrouble>();
   for (const profile of current) if (lostItsScript(target, profile)) troubles.set(profile.id, 'script-gone');
-  const expiring = current.filter((profile) => validityOf(profile) > 0);
+  const expiring = current.filter(expires);
   if (expiring.length === 0) return troubles;
   const [schedule, allowed, clock] = await Promise.all([
     readSchedule(run),
@@ -88,7 +98,10 @@ export async function planTroubles(
   current: readonly Profile[],
 ): Promise<Map<string, PlanTrouble>> {
   const troubles = await readPlanTroubles(target, current);
-  const ours = current.filter((profile) => usesOurMonitor(profile) && !troubles.has(profile.id));
+  // The test is of this version's scripts, and says nothing of an earlier one's.
+  const ours = current.filter(
+    (profile) => usesOurMonitor(profile) && scriptOwner(profile) !== 'outdated' && !troubles.has(profile.id),
+  );
   const failedTest = ours.length > 0 && (await proveScripts(target));
   if (failedTest) for (const { id } of ours) troubles.set(id, failedTest.reason);
   return troubles;
@@ -96,6 +109,6 @@ export async function planTroubles(
 
 /** For one profile, whose script is read again in case another tool has replaced it. */
 export async function planTrouble(target: RouterTarget, shown: Profile): Promise<PlanTrouble | undefined> {
-  const profile = (validityOf(shown) > 0 && (await profiles.get(target.run, shown.id))) || shown;
+  const profile = (expires(shown) && (await profiles.get(target.run, shown.id))) || shown;
   return (await planTroubles(target, [profile])).get(shown.id);
 }

@@ -1,9 +1,8 @@
 import { oneAtATime } from '@/lib/one-at-a-time';
-import { readClock } from '@/routeros/menus/clock';
 import { resource } from '@/routeros/menus/resource';
 import { put } from '@/storage/table';
 import { selfTests } from '@/storage/tables/expiry';
-import { clockWasSet } from '../clock/reading';
+import { examineClock } from '../clock/reading';
 import type { RouterTarget } from '../router-target';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import { selfTest, testedScripts } from './self-test';
@@ -14,10 +13,10 @@ async function proveOnce({ run, storage, routerId }: RouterTarget): Promise<Cann
   const passed = storage.get(selfTests, { routerId });
   if (passed?.version === version && passed.scripts === scripts) return undefined;
 
-  const now = await readClock(run);
-  if (now === undefined) return cannotEnforce('self-test-failed');
-  if (!clockWasSet(now)) return cannotEnforce('clock-wrong');
-  const failure = await selfTest(run, now);
+  const clock = await examineClock(run);
+  if (!clock) return cannotEnforce('self-test-failed');
+  if (clock.doubt === 'unset') return cannotEnforce('clock-wrong');
+  const failure = await selfTest(run, clock);
   if (!failure) await storage.save([put(selfTests, { routerId }, { version, scripts })]);
   return failure;
 }

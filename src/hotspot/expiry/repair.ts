@@ -1,17 +1,18 @@
 import { put } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
-import { setClock } from '../clock/reading';
-import { readPlanHeader, termsOf } from '../plan';
+import { setClock } from '../clock/set-clock';
+import { endsVouchers, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { onLoginScript } from '../scripts/on-login';
-import { validityOf } from '../scripts/script-owner';
 import { setKeepingNote } from '../users/foreign-bytes';
+import { ownTermsOf } from '../voucher/own-terms';
 import type { CannotEnforce } from './cannot-enforce';
 import { checkExpiry, type ExpiryCheck } from './check';
-import { cutOff } from './cut-off';
+import type { ClockRepair } from './clock-repair';
+import { changeEach, cutOff } from './cut-off';
 import { installScript, startEnforcing } from './install';
 import { proveScripts } from './prove-scripts';
-import { planRepair, type ClockRepair, type Repair, type ScriptRepair } from './repair-plan';
+import { planRepair, type Repair, type ScriptRepair } from './repair-plan';
 import { countNow } from './uncounted';
 import { stampNow } from './unstamped';
 
@@ -24,9 +25,16 @@ function risks(repair: Repair): string[] {
   return [repair.kind, ...scripts, ...repair.cutOff.map(({ id, name }) => `${id} ${name}`)];
 }
 
-async function repairClock({ run }: RouterTarget, { clock, moved }: ClockRepair): Promise<RepairOutcome> {
+/** Goes before a date, so that no script takes it for a stamp. */
+const NO_EXPIRY = 'no expiry:';
+
+async function repairClock(
+  { run }: RouterTarget,
+  { moved }: ClockRepair,
+  phoneTime: () => number,
+): Promise<RepairOutcome> {
   for (const { user, comment } of moved) await setKeepingNote(run, user, { comment });
-  await setClock(run, clock.phoneNow, clock.dateStyle);
+  await setClock(run, phoneTime());
   return { kind: 'repaired' };
 }
 
@@ -53,7 +61,9 @@ async function repairScripts(
   repair: ScriptRepair,
 ): Promise<RepairOutcome> {
   const { run } = target;
-  const needsMonitor = repair.startsMonitor || repair.rewrite.some((profile) => validityOf(profile) > 0);
+  await changeEach(run, repair.spare, ({ comment }) => ({ comment: `${NO_EXPIRY} ${comment}` }));
+  const needsMonitor =
+    repair.startsMonitor || repair.rewrite.some((profile) => endsVouchers(termsOf(profile)));
   let failure: CannotEnforce | undefined;
   if (needsMonitor) failure = await startEnforcing(target, check.schedule);
   else if (repair.rewrite.length > 0) failure = await proveScripts(target);
@@ -64,13 +74,14 @@ async function repairScripts(
   }
   await ignoreAsProof(target, check, repair);
   for (const unstamped of repair.stamp) await stampNow(run, unstamped);
-  for (const uncounted of repair.count) await countNow(run, uncounted, repair.now);
-
-  const removing = check.plans.filter(({ profile }) => {
-    const terms = readPlanHeader(profile.onLogin);
-    return terms?.validity && terms.onExpiry === 'remove';
-  });
-  await cutOff(run, repair.cutOff, new Set(removing.map(({ profile }) => profile.name)), repair.now);
+  for (const uncounted of repair.count) await countNow(run, uncounted, repair.clock.now);
+  const redated = new Map(repair.redate.map((each) => [each.user.id, each]));
+  await changeEach(
+    run,
+    repair.redate.map(({ user }) => user),
+    ({ id, comment }) => (redated.get(id)?.user.comment === comment ? redated.get(id)?.fields : undefined),
+  );
+  await cutOff(run, repair.cutOff, repair.clock, (user) => ownTermsOf(user, check.evidence).validity);
   return { kind: 'repaired' };
 }
 
@@ -80,10 +91,14 @@ export async function repairExpiry(
   approved: Repair,
   phoneTime = Date.now(),
 ): Promise<RepairOutcome> {
+  const startedAt = performance.now();
   const check = await checkExpiry(target, phoneTime);
-  const repair = planRepair(check);
+  const repair = planRepair(check, approved.choices);
+  if (!repair && check.clock?.doubt && approved.kind === 'scripts') return { kind: 'changed' };
   if (!repair) return { kind: 'repaired' };
   const agreed = new Set(risks(approved));
   if (!risks(repair).every((risk) => agreed.has(risk))) return { kind: 'changed' };
-  return repair.kind === 'clock' ? repairClock(target, repair) : repairScripts(target, check, repair);
+  return repair.kind === 'clock'
+    ? repairClock(target, repair, () => phoneTime + performance.now() - startedAt)
+    : repairScripts(target, check, repair);
 }

@@ -27,7 +27,7 @@ test.each([{ version: '6.49' }, { version: '7.9' }, {}, { quirks: OTHER_QUIRKS }
     expect([USERS, PROFILES, SCRIPTS].map((menu) => names(router, menu))).toEqual([
       ['default-trial'],
       ['default', 'Day'],
-      [],
+      ['hotspot-clock'],
     ]);
     expect(router.rows(SCHEDULER)).toMatchObject([{ policy: 'read,write', 'start-time': 'startup' }]);
     expect(scriptOwner(await profiles.get(target.run, id))).toBe('ours');
@@ -106,7 +106,7 @@ test('a self-test whose scripts run but give a wrong result fails', async () => 
   const forgetful = (command, options) =>
     target.run(command, options).then((rows) => {
       if (command.verb === 'run')
-        router.set(USERS, 'hotspot-test-login', { comment: 'jan/08/2027 14:05:09 vc:test' });
+        router.set(USERS, 'hotspot-test-login', { comment: 'jan/08/2027 14:05:09 vc:hotspot-test' });
       return rows;
     });
   const waits = jest.spyOn(globalThis, 'setTimeout');

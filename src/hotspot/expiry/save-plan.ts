@@ -13,6 +13,7 @@ import { scriptOwner, usesOurMonitor } from '../scripts/script-owner';
 import { isPastDue } from '../voucher/ending';
 import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
 import { installScript, startEnforcing, writeProfile } from './install';
+import { addKeptTerms, dropUnwantedTerms, forgetKeptTerms, planTermsChange } from './kept-terms';
 import {
   hasNewerScripts,
   mikhmonMonitor,
@@ -32,6 +33,8 @@ export interface PlanDraft {
   terms?: PlanTerms;
   /** Replaces Mikhmon's script with ours, although nothing else calls for it. */
   takeOver?: boolean;
+  /** A new price or validity also goes to the unsold cards. Otherwise every voucher keeps what it was made with. */
+  reachesStock?: boolean;
 }
 
 export interface ConsentRequest {
@@ -63,7 +66,7 @@ async function newlyWatched(
   current: Profile | undefined,
 ): Promise<HotspotUser[]> {
   const watched = allProfiles.filter(usesOurMonitor).map(({ name }) => name);
-  const names = monitorState(schedule) === 'running' ? [] : watched;
+  const names = ['running', 'older'].includes(monitorState(schedule)) ? [] : watched;
   if (current && !usesOurMonitor(current)) names.push(current.name);
   return names.length > 0 ? users.list(run, { profile: names }, { long: true }) : [];
 }
@@ -84,7 +87,15 @@ export async function savePlan(
   const { run } = target;
   const current = draft.id === undefined ? undefined : await profiles.get(run, draft.id);
   if (draft.id !== undefined && !current) throw new RouterError({ kind: 'not-found' });
-  const onLogin = scriptFor(draft, current);
+  const change =
+    current &&
+    draft.terms &&
+    (await planTermsChange(target, current, draft.terms, draft.reachesStock ?? false));
+  const terms = draft.terms && {
+    ...draft.terms,
+    kept: change ? change.kept : (termsOf(current).kept ?? draft.terms.kept),
+  };
+  const onLogin = scriptFor({ ...draft, terms }, current);
   if (onLogin === undefined) return { kind: 'saved', id: await writeProfile(run, current, draft.fields) };
 
   const enforced = usesOurMonitor({ onLogin });
@@ -108,10 +119,10 @@ export async function savePlan(
   if (enforced) failure = await startEnforcing(target, schedule);
   else if (countsWithoutValidity(termsOf({ onLogin }))) failure = await proveScripts(target);
   if (failure) return failure;
-  return {
-    kind: 'saved',
-    id: await installScript(target, schedule, current, { ...draft.fields, onLogin }, members),
-  };
+  if (change) await addKeptTerms(run, change);
+  const id = await installScript(target, schedule, current, { ...draft.fields, onLogin }, members);
+  if (change) await dropUnwantedTerms(run, change);
+  return { kind: 'saved', id };
 }
 
 /** Removes what served a profile that has just been deleted. */
@@ -119,6 +130,7 @@ export async function forgetPlan(target: RouterTarget, profile: Profile): Promis
   const { run, storage, routerId } = target;
   await storage.save([drop(watchedPlans, { routerId, id: profile.id })]);
   if (scriptOwner(profile) === 'none') return;
+  await forgetKeptTerms(run, profile);
   const oldMonitor = mikhmonMonitor(await readSchedule(run), profile.name);
   if (oldMonitor) await scheduler.remove(run, oldMonitor.id);
   await removeIdleMonitor(run);

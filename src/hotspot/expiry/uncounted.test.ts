@@ -4,10 +4,11 @@ import { createBatches } from '../batches/create-batches';
 import { NO_TERMS, writePlanHeader } from '../plan';
 import { onLoginScript } from '../scripts/on-login';
 import { seal } from '../scripts/seal';
-import { checkExpiry, expiryVerdict } from './check';
+import { checkExpiry } from './check';
 import { repairExpiry } from './repair';
 import { planRepair } from './repair-plan';
 import { savePlan } from './save-plan';
+import { expiryVerdict } from './verdict';
 
 const HOURS = { ...NO_TERMS, price: 2_000_000, timeLimit: 10_800 };
 const MAC = '02:00:5E:00:00:01';

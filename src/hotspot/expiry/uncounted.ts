@@ -16,6 +16,7 @@ import { recordWaitingSale, waitingTag } from '../scripts/waiting-logins';
 import { wasCarriedOver } from '../users/carry-over';
 import { setKeepingNote } from '../users/foreign-bytes';
 import type { Evidence } from '../voucher/evidence';
+import { ownTermsOf } from '../voucher/own-terms';
 import { possibleSaleOf } from '../voucher/sale-of';
 import { voucherStatus } from '../voucher/status';
 import { recordMissedSale } from './unstamped';
@@ -43,7 +44,8 @@ export interface SalesCheck {
 }
 
 const isCounting = ({ onLogin }: Profile): boolean =>
-  countsWithoutValidity(termsOf({ onLogin })) && onLogin.includes(LIVE.countingTag);
+  countsWithoutValidity(termsOf({ onLogin })) &&
+  [LIVE.countingTag, LIVE.tag].some((tag) => onLogin.includes(tag));
 
 /** Only a real login gives a sale its device. */
 async function wasConfirmed(sales: SalesIndex, { name }: Profile): Promise<boolean> {
@@ -83,7 +85,10 @@ export async function checkSales(
     }
     const open = await filterInSlices(
       members,
-      ({ comment }) => startsValidity(comment) && !wasCarriedOver(comment),
+      (user) =>
+        startsValidity(user.comment) &&
+        !wasCarriedOver(user.comment) &&
+        ownTermsOf(user, evidence).validity === 0,
     );
 
     let [doubtful, missing] = [0, 0];
@@ -91,13 +96,13 @@ export async function checkSales(
       const { online, timeUsed, dataUsed, sale } = voucherStatus(user, evidence);
       const used = online || timeUsed + dataUsed > 0;
       if (sale || waitingTag(user, evidence.waiting) || (used && wasMadeToCount(target, user))) {
-        check.uncounted.push({ user, terms, saleRecorded: sale !== undefined });
+        check.uncounted.push({ user, terms: ownTermsOf(user, evidence), saleRecorded: sale !== undefined });
         missing++;
       } else if (used && !possibleSaleOf(user, evidence.sales)) doubtful++;
     });
     let counting: PricedPlan['counting'] = 'edited';
-    if (scriptOwner(profile) === 'outdated') counting = 'outdated';
-    else if (isCounting(profile) && missing > 0) counting = 'failing';
+    if (isCounting(profile) && missing > 0) counting = 'failing';
+    else if (scriptOwner(profile) === 'outdated') counting = 'outdated';
     else if (isCounting(profile)) {
       counting = (await wasConfirmed(evidence.sales, profile)) ? 'confirmed' : 'unconfirmed';
     }

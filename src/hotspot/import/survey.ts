@@ -1,17 +1,16 @@
 import { inSlices, mapInSlices } from '@/lib/in-slices';
-import { readClock } from '@/routeros/menus/clock';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { readServerNames } from '@/routeros/menus/servers';
 import { userNames } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { planLimits } from '@/storage/tables/plan-limits';
+import { readRouterTime, sureTimeOf } from '../clock/reading';
 import type { RouterTarget } from '../router-target';
 import { openSalesCopy } from '../sales/copy';
 import { syncSales } from '../sales/sync';
 import { learnCardLimits } from '../stock/card-limits';
 import { knownLimitsOf, soldLimits, type SoldLimits } from '../stock/sold-limits';
-import { sureTimeOf } from '../users/carry-over';
 import { findUsers, reservedNames } from '../users/find-users';
 import { asListed, withExactNames } from '../users/raw-bytes';
 import { wasSoldSince } from '../voucher/sale-of';
@@ -37,9 +36,9 @@ export async function surveyRouter(target: RouterTarget, { rows }: UserFile): Pr
   const { run, storage, routerId } = target;
   const salesCopy = await openSalesCopy(storage, routerId);
   const names = await mapInSlices(rows, ({ user }) => user.name);
-  const [allProfiles, now, present, servers] = await Promise.all([
+  const [allProfiles, time, present, servers] = await Promise.all([
     profiles.list(run),
-    readClock(run),
+    readRouterTime(run),
     findUsers(run, userNames, 'name', names),
     rows.some(({ user }) => user.server) ? readServerNames(run) : undefined,
     ifAvailable(syncSales(run, salesCopy)),
@@ -53,7 +52,7 @@ export async function surveyRouter(target: RouterTarget, { rows }: UserFile): Pr
     soldLimits: new Map(
       allProfiles.map((plan) => [plan.id, soldLimits(plan, knownLimitsOf(plan, known, allProfiles))]),
     ),
-    sureTime: sureTimeOf(now),
+    sureTime: sureTimeOf(time),
     taken: new Set(present.map(({ name }) => name)),
     reserved: (await reservedNames(run, allProfiles)).add('default-trial'),
     servers,

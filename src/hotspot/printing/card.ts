@@ -1,10 +1,10 @@
-import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail, UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
 import type { Money } from '../money';
-import { cardPrice, termsOf } from '../plan';
+import { cardPrice } from '../plan';
 import { ownTimeLimit } from '../voucher/ending';
 import { limitsOf, type Limits } from '../voucher/limits';
+import type { OwnTerms } from '../voucher/own-terms';
 
 /** What a customer is handed. Times are seconds, and 0 is unset. */
 export interface Card extends Partial<Limits> {
@@ -23,13 +23,12 @@ export function isReadable(voucher: Card): voucher is ReadableCard {
   return voucher.password !== undefined;
 }
 
-export function userCard(user: UserFields & { name: string }, profile: Profile | undefined): Card {
-  const terms = termsOf(profile);
+export function userCard(user: UserFields & { name: string }, terms: OwnTerms): Card {
   const limits = limitsOf(user);
   return {
     code: user.name,
     password: user.password,
-    plan: profile?.name ?? '',
+    plan: user.profile ?? '',
     validity: terms.validity,
     ...limits,
     timeLimit: ownTimeLimit({ comment: '', ...user, ...limits }),
@@ -37,18 +36,19 @@ export function userCard(user: UserFields & { name: string }, profile: Profile |
   };
 }
 
-/** A batch keeps its codes, and its plan's terms from when it was made. The router's `row` shows what was edited since. */
+/** A batch keeps its codes, and its plan's terms from when it was made. The router's `row` and `terms` show what was edited since. */
 export function batchCard(
   batch: Batch,
   { name, password = name }: BatchCode,
   row?: UserDetail,
+  terms: OwnTerms = batch,
 ): ReadableCard {
   return {
     code: name,
     password: row?.password ?? password,
     plan: row?.profile ?? batch.profile,
-    validity: batch.validity,
+    validity: terms.validity,
     ...limitsOf(row ?? batch),
-    price: cardPrice(batch),
+    price: cardPrice(terms),
   };
 }

@@ -20,14 +20,13 @@ export async function readChosenCards(
   const ids = chosen.map(({ id }) => id);
   const found = await findUsers(target.run, userDetails, 'id', ids);
   const evidence = await readEvidence(target);
-  const planByName = new Map(evidence.allProfiles.map((plan) => [plan.name, plan]));
   const userById = new Map(found.map((user) => [user.id, user]));
   const vouchers: ChosenCard[] = [];
   await inSlices(chosen, ({ id, name }) => {
     const user = userById.get(id);
     if (user?.name !== name) return;
-    const used = voucherStatus(user, evidence).stage !== 'unused';
-    vouchers.push({ ...userCard(user, planByName.get(user.profile)), used });
+    const { stage, terms } = voucherStatus(user, evidence);
+    vouchers.push({ ...userCard(user, terms), used: stage !== 'unused' });
   });
   return vouchers;
 }

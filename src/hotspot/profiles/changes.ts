@@ -10,7 +10,9 @@ export interface ProfileDraft
     Pick<Profile, 'name' | 'sharedUsers' | 'sessionTimeout'>,
     Partial<Pick<Profile, 'addressPool' | 'parentQueue'>> {
   speed: Speed;
-  terms: Omit<PlanTerms, 'otherFields'>;
+  terms: Omit<PlanTerms, 'otherFields' | 'kept'>;
+  /** See `PlanDraft`. */
+  reachesStock?: boolean;
 }
 
 const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };
@@ -21,7 +23,7 @@ function termChanges(before: PlanTerms, terms: ProfileDraft['terms']): Partial<P
   return changedFields(before, { ...terms, ...idle });
 }
 
-export function newProfile({ speed, terms, ...fields }: ProfileDraft): PlanDraft {
+export function newProfile({ speed, terms, reachesStock, ...fields }: ProfileDraft): PlanDraft {
   const changes = termChanges(NO_TERMS, terms);
   return {
     fields: { ...fields, rateLimit: writeRateLimit(speed) },
@@ -31,7 +33,7 @@ export function newProfile({ speed, terms, ...fields }: ProfileDraft): PlanDraft
 
 /** Only what the operator changed since the form `opened`, laid over what the router holds `now`. */
 export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft): PlanDraft {
-  const { speed, terms, name, ...plain } = draft;
+  const { speed, terms, name, reachesStock, ...plain } = draft;
   const fields: PlanDraft['fields'] = changedFields(opened, plain);
   if (name !== opened.name.trim()) fields.name = name;
 
@@ -40,5 +42,10 @@ export function editedProfile(opened: Profile, now: Profile, draft: ProfileDraft
   if (!isEmpty(newSpeed)) fields.rateLimit = writeRateLimit({ ...speedOf(now), ...newSpeed });
 
   const newTerms = termChanges(termsOf(opened), terms);
-  return { id: opened.id, fields, terms: isEmpty(newTerms) ? undefined : { ...termsOf(now), ...newTerms } };
+  return {
+    id: opened.id,
+    fields,
+    reachesStock,
+    terms: isEmpty(newTerms) ? undefined : { ...termsOf(now), ...newTerms },
+  };
 }

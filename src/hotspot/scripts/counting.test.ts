@@ -10,6 +10,7 @@ import {
   routerWithPlan,
   salesOf,
   scriptErrors,
+  scriptRows,
   statementsOf,
 } from '@test/support/plans';
 import { profiles } from '@/routeros/menus/profiles';
@@ -73,7 +74,7 @@ describe.each(ROUTER_KINDS)('a plan without a validity on RouterOS $version, cas
     if (!online) router.customers.logout('k7m3p2');
     router.set(PROFILES, 'Day', { 'on-login': onLoginScript(HOURS) });
     expect(secondLogin(router).ok).toBe(true);
-    expect(router.rows(SCRIPTS)).toEqual([]);
+    expect(scriptRows(router)).toEqual([]);
     expect(commentOf(router, 'k7m3p2')).toBe('vc:b1');
   });
 });

@@ -1,5 +1,8 @@
-import { MINUTE } from '@/routeros/values/duration';
-import { addValidity } from './calendar';
+import { writeDuration } from '@/routeros/values/duration';
+import { COUNTED_MARK } from '../comment/stamp';
+import { writeMoney } from '../money';
+import { writeMinutes, type PlanTerms } from '../plan';
+import { digits, secondsOfMoment, stampAt } from './calendar';
 import type { Edition } from './edition';
 
 // Pieces of script that the on-login hook and the monitor share. A first login that is still to be
@@ -7,11 +10,36 @@ import type { Edition } from './edition';
 
 export const ORDER_HEAD_LENGTH = 9;
 
-/** `S` when the sale is recorded, then the validity in minutes, rounded up so that it never ends early. */
+/** `S` when the sale is recorded, then the validity in minutes. */
 export function orderHead(validity: number, recordsSales: boolean): string {
-  const minutes = String(Math.ceil(validity / MINUTE)).padStart(ORDER_HEAD_LENGTH - 1, '0');
-  return (recordsSales ? 'S' : 'N') + minutes;
+  return (recordsSales ? 'S' : 'N') + writeMinutes(validity);
 }
+
+const TERMS_END = '|@';
+
+/** `$Terms` as a script holds them: an order with no device and no plan, and a mark for where it ends. */
+export function writeTerms(
+  { validity, price }: Pick<PlanTerms, 'validity' | 'price'>,
+  sold: boolean,
+): string {
+  const fields = [writeMoney(price), '', '', validity > 0 ? writeDuration(validity) : '', TERMS_END];
+  return orderHead(validity, sold) + fields.join('-|-');
+}
+
+export const termsIn = (text: string, from: number | string): string =>
+  `[:pick $${text} ${from} [:find $${text} "${TERMS_END}"]]`;
+
+/** Starts the name, and is the comment, of each row that keeps earlier terms: see `expiry/kept-terms.ts`. */
+export const KEPT_TERMS = 'hotspot-terms';
+
+/** Replaces `$Terms` with those kept for all who have this `$Note`, or for `$Who` alone. Whether to sell is the plan's. */
+export const useKeptTerms = (key: string): string => `
+  :foreach Name in=("",$Who) do={
+    :foreach Saved in=[/system script find where name=("${KEPT_TERMS}" . ${key} . $Bar . $Name . $Bar . $Note)] do={
+      :local Source [/system script get $Saved source]
+      :set Terms ([:pick $Terms 0 1] . ${termsIn('Source', 1)})
+    }
+  }`;
 
 /** Looks up `$Who`. `$Key` names this one sale: a renewal has a new comment, and so a new key. */
 export const findUser = `
@@ -48,13 +76,17 @@ export const sellOnce = (sell: string): string => `
     /ip hotspot user set $User comment=([:pick $Entry 1 21] . " " . $Note)
   }`;
 
+/** A voucher that was made with no validity is only marked as counted. */
 export const stampAndSell = (sell: string): string => `
-  :local Minutes [:tonum [:pick $Order 1 ${ORDER_HEAD_LENGTH}]]
-  ${addValidity}
+  ${secondsOfMoment('Ends', 'Now')}
+  :local Minutes ${digits('Order', 1, ORDER_HEAD_LENGTH)}
+  :set Ends ($Ends + ($Minutes * 60))
+  ${stampAt('Ends')}
+  :if ($Minutes = 0) do={:set Stamp "${COUNTED_MARK}"}
   ${sellOnce(sell)}`;
 
-/** Runs `finish` on the `$Order` of each row that `$Tag` marks, and then `remove` on that `$Row`. */
-export const finishWaiting = (tag: string, finish: string, remove: string): string => `
+/** Runs `finish` on the `$Order` of each row that `$Tag` marks, and removes the row. */
+export const finishWaiting = (tag: string, finish: string): string => `
   :foreach Row in=[/system script find where comment~("^" . $Tag)] do={
     :do {
       :local Who [/system script get $Row comment]
@@ -66,5 +98,6 @@ export const finishWaiting = (tag: string, finish: string, remove: string): stri
         ${finish}
       }
     } on-error={}
-    ${remove}
+    # A login, or another run, may have removed it.
+    :do {/system script remove $Row} on-error={}
   }`;

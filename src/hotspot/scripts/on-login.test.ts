@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SCRIPTS, USERS } from '@simulator/core/paths';
+import { USERS } from '@simulator/core/paths';
 import {
   addVoucher,
   commentOf,
@@ -9,6 +9,7 @@ import {
   routerWithPlan,
   salesOf,
   scriptErrors,
+  scriptRows,
   statementsOf,
 } from '@test/support/plans';
 import { writeWallTime } from '@/routeros/values/wall-time';
@@ -21,19 +22,19 @@ const PHONE = { mac: '02:00:5E:00:00:01' };
 const OTHER_PHONE = { mac: '02:00:5E:00:00:02' };
 const STAMPED = 'jan/08/2027 14:05:09 vc:b1';
 
-test('both scripts are plain ASCII and fit in a RouterOS 6 variable', () => {
+test('the scripts are plain ASCII, a hook fits in a RouterOS 6 variable, and the monitor in the editor', () => {
   const most = {
     price: 99_999_999_999_999,
     validity: 999 * 86_400 + 86_399,
     timeLimit: 1e9,
     dataLimit: 1e15,
+    kept: { key: 'abcdef', longest: 0 },
   };
   const hooks = [most.validity, 0].map((validity) =>
     onLoginScript({ ...DAY_PLAN, ...most, validity, lockToDevice: true }),
   );
-  for (const script of [monitorScript(), ...hooks]) {
-    expect(script).toMatch(/^[ -~]{1,4095}$/);
-  }
+  for (const hook of hooks) expect(hook).toMatch(/^[ -~]{1,4095}$/);
+  expect(monitorScript()).toMatch(/^[ -~]{1,29999}$/);
 });
 
 test('a profile with no terms gets no script, and one with only a price that is not counted gets only the label', () => {
@@ -53,7 +54,7 @@ describe.each(ROUTER_KINDS)('on RouterOS $version, case $#', (options) => {
     router.customers.login({ name: 'k7m3p2', ...PHONE });
 
     expect(commentOf(router, 'k7m3p2')).toBe(STAMPED);
-    expect(router.rows(SCRIPTS)).toMatchObject([
+    expect(scriptRows(router)).toMatchObject([
       {
         name: `jan/07/2027-|-14:05:09-|-k7m3p2-|-5000-|-${address}-|-${PHONE.mac}-|-1d-|-Day-|-vc:b1`,
         source: 'jan/07/2027',
@@ -153,7 +154,7 @@ test('a power cut at any statement of a login ends with one stamp and one sale',
       const router = routerWithPlan();
       router.cutPowerAtStatement(nth, { offFor: '3h' });
       login(router);
-      const saved = router.rows(SCRIPTS).length > 0;
+      const saved = scriptRows(router).length > 0;
       if (monitorFirst) router.clock.advance('1m');
       if (monitorFirst && saved) expect(commentOf(router, 'k7m3p2')).toBe(STAMPED);
       router.customers.login({ name: 'k7m3p2', ...OTHER_PHONE });
@@ -226,7 +227,7 @@ test('a plan that records no sales is still stamped', () => {
   const router = routerWithPlan({ terms: { recordsSales: false } });
   login(router);
   expect(commentOf(router, 'k7m3p2')).toBe(STAMPED);
-  expect(router.rows(SCRIPTS)).toEqual([]);
+  expect(scriptRows(router)).toEqual([]);
 });
 
 test.each([86_400, 0])(

@@ -1,8 +1,13 @@
-import { writeDuration } from '@/routeros/values/duration';
 import { COUNTED_MARK } from '../comment/stamp';
-import { writeMoney } from '../money';
-import { countsWithoutValidity, NO_TERMS, writePlanHeader, type PlanTerms } from '../plan';
-import { readClock } from './calendar';
+import {
+  countsWithoutValidity,
+  endsVouchers,
+  NO_TERMS,
+  termsOf,
+  writePlanHeader,
+  type PlanTerms,
+} from '../plan';
+import { after, readClock } from './calendar';
 import { compact } from './compact';
 import { LIVE, type Edition } from './edition';
 import {
@@ -11,9 +16,11 @@ import {
   finishWaiting,
   isFirstLogin,
   leaveWaiting,
-  orderHead,
   sellOnce,
   stampAndSell,
+  termsIn,
+  useKeptTerms,
+  writeTerms,
 } from './first-login';
 import { seal } from './seal';
 
@@ -35,18 +42,23 @@ const lockToDevice = `
 const addOwnedSale = (edition: Edition): string =>
   `:do {${addSale(edition)} owner=([:pick $Entry 21 24] . [:pick $Entry 28 32])} on-error={${addSale(edition)}}`;
 
+/** Declares `$Order` from `$Terms`, which the device goes into the middle of. */
+const orderWithDevice = ({ kept }: PlanTerms): string => `
+  ${kept ? useKeptTerms(`"${kept.key}"`) : ''}
+  :local At ([:find $Terms $Bar] + 3)
+  :local Order ([:pick $Terms 0 $At] . [:tostr $address] . $Bar . $Mac . ${after('Terms', '($At + 3)')} . [/ip hotspot user get $User profile])`;
+
 function startValidity(terms: PlanTerms, edition: Edition): string {
-  const beforeDevice = `${orderHead(terms.validity, terms.recordsSales)}${writeMoney(terms.price)}-|-`;
-  const afterDevice = `-|-${writeDuration(terms.validity)}-|-`;
   return `
     # The monitor reads this line, for a login that the hook missed.
-    :local Terms "${edition.tag}${beforeDevice}-|-${afterDevice}|@"
+    :local Terms "${edition.tag}${writeTerms(terms, terms.recordsSales)}"
     :local Tag "${edition.tag}"
     :local Bar "-|-"
     :do {
       ${findUser}
       :if ${isFirstLogin} do={
-        :local Order ("${beforeDevice}" . [:tostr $address] . $Bar . $Mac . "${afterDevice}" . [/ip hotspot user get $User profile])
+        :set Terms ${termsIn('Terms', edition.tag.length)}
+        ${orderWithDevice(terms)}
         ${readClock(edition)}
         :if ($Trusted) do={
           ${stampAndSell(addOwnedSale(edition))}
@@ -83,26 +95,32 @@ function countSales(terms: PlanTerms, edition: Edition): string {
           } on-error={}
         }
         :if ($New) do={
-          ${leaveWaiting(`("${orderHead(0, true)}${writeMoney(terms.price)}-|-" . [:tostr $address] . $Bar . $Mac . $Bar . $Bar . [/ip hotspot user get $User profile])`)}
+          :local Terms "${writeTerms(terms, true)}"
+          :set Terms ${termsIn('Terms', 0)}
+          ${orderWithDevice(terms)}
+          ${leaveWaiting('$Order')}
         }
       }
     } on-error={}
     ${readClock(edition)}
     :if ($Trusted) do={
-      # Another login may have removed the row.
-      ${finishWaiting(edition.countingTag, finish, ':do {/system script remove $Row} on-error={}')}
+      ${finishWaiting(edition.countingTag, finish)}
     }`;
 }
 
 /** Empty for a profile with no terms, which stays a plain one. */
-export function onLoginScript(terms: PlanTerms, edition = LIVE): string {
-  const header = writePlanHeader(terms);
+export function onLoginScript(wanted: PlanTerms, edition = LIVE): string {
+  const header = writePlanHeader(wanted);
   if (header === writePlanHeader(NO_TERMS)) return '';
-  if (countsWithoutValidity(terms)) return seal(`${header};${compact(countSales(terms, edition))}`);
-  if (terms.validity === 0 && !terms.lockToDevice) return seal(header);
+  // The text must follow from the header alone, which is how a script is known for ours.
+  const terms = { ...wanted, recordsSales: termsOf({ onLogin: header }).recordsSales };
+  const ends = endsVouchers(terms);
+  if (!ends && (countsWithoutValidity(terms) || (terms.kept && terms.recordsSales)))
+    return seal(`${header};${compact(countSales(terms, edition))}`);
+  if (!ends && !terms.lockToDevice) return seal(header);
   const body = compact(`
     ${whoLoggedIn}
-    ${terms.validity > 0 ? startValidity(terms, edition) : ''}
+    ${ends ? startValidity(terms, edition) : ''}
     ${terms.lockToDevice ? lockToDevice : ''}`);
   return seal(`${header};${body}`);
 }

@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 /** Goes up with every change to a script's text, so that an older app never puts its own back. */
-export const SCRIPTS_VERSION = 1;
+export const SCRIPTS_VERSION = 2;
 
 const SEAL = /;:local Seal "(\d+)-([\da-f]+)"$/;
 

@@ -39,7 +39,7 @@ describe.each([
       router.customers.logout(CODE);
       expect(salesOf(router)).toEqual([]);
       function trustClock() {
-        router.clock.set('2027-01-07 15:00:00');
+        router.clock.set('2027-01-07 14:06:30');
         router.clock.advance('2m');
         router.customers.login('owner');
         router.customers.logout('owner');

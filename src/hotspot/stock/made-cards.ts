@@ -6,6 +6,7 @@ import { batchCard, type ReadableCard } from '../printing/card';
 import type { RouterTarget } from '../router-target';
 import { issuedCodeWasUsed, wasVoidedInBooks } from '../voucher/departed';
 import { openDeviceRecords, readEvidence } from '../voucher/evidence';
+import { ownTermsOf } from '../voucher/own-terms';
 import { standingOf } from '../voucher/standing';
 import { voucherStatus } from '../voucher/status';
 
@@ -19,9 +20,10 @@ export async function readMadeCards(target: RouterTarget, made: readonly Batch[]
     standingOf(user, voucherStatus(user, evidence), evidence) === 'unused';
   const stock = new Map(found.filter(isStock).map((user) => [user.name, user]));
   return made.flatMap((batch) =>
-    confirmedCodes(batch).flatMap((code) =>
-      stock.has(code.name) ? [batchCard(batch, code, stock.get(code.name))] : [],
-    ),
+    confirmedCodes(batch).flatMap((code) => {
+      const user = stock.get(code.name);
+      return user ? [batchCard(batch, code, user, ownTermsOf(user, evidence))] : [];
+    }),
   );
 }
 

@@ -36,6 +36,7 @@ export interface BatchStock {
 export interface PlanStock {
   plan: Plan;
   unused: number;
+  unusedValue: Money;
   /** Never for a plan that is only sold at the counter. */
   low: boolean;
 }
@@ -126,8 +127,7 @@ export async function takeStock(
   await inSlices(made, (batch) => batch.counterSale || batchFor(batchComment(batch.id), batch));
   await inSlices(sales.keys(), (key) => isCounterSale(key) || batchFor(key));
 
-  const prices = new Map(plans.map(({ name, terms }) => [name, terms.price]));
-  const unusedByPlan = new Map<string, number>();
+  const unusedByPlan = new Map<string, { unused: number; unusedValue: Money }>();
   const onRouter = new Set<string>();
   await inSlices(judged, ({ user, status }) => {
     onRouter.add(user.name);
@@ -138,8 +138,10 @@ export async function takeStock(
     batch.plan ||= user.profile;
     add(batch, { name: user.name, standing, user });
     if (standing !== 'unused') return;
-    batch.unusedValue += prices.get(user.profile) ?? 0;
-    unusedByPlan.set(user.profile, (unusedByPlan.get(user.profile) ?? 0) + 1);
+    const { price } = status.terms;
+    const { unused = 0, unusedValue = 0 } = unusedByPlan.get(user.profile) ?? {};
+    batch.unusedValue += price;
+    unusedByPlan.set(user.profile, { unused: unused + 1, unusedValue: unusedValue + price });
   });
 
   const batches: BatchStock[] = [];
@@ -154,8 +156,8 @@ export async function takeStock(
       (a, b) => Math.sign(b.counts.unused) - Math.sign(a.counts.unused) || b.madeAt - a.madeAt,
     ),
     plans: plans.map((plan) => {
-      const unused = unusedByPlan.get(plan.name) ?? 0;
-      return { plan, unused, low: printed.has(plan.name) && unused < LOW_STOCK_BELOW };
+      const { unused = 0, unusedValue = 0 } = unusedByPlan.get(plan.name) ?? {};
+      return { plan, unused, unusedValue, low: printed.has(plan.name) && unused < LOW_STOCK_BELOW };
     }),
   };
 }

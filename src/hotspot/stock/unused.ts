@@ -11,6 +11,7 @@ import type { BulkOptions, BulkResult } from '../users/outcome';
 import { readEvidence, type Evidence } from '../voucher/evidence';
 import { confirmedCode } from '../voucher/issued';
 import { batchKeyOf } from '../voucher/membership';
+import { ownTermsOf } from '../voucher/own-terms';
 import { standingOf } from '../voucher/standing';
 import { voucherStatus } from '../voucher/status';
 import type { BatchStock } from './stock';
@@ -30,11 +31,10 @@ export async function readUnusedCards(target: RouterTarget, batch: BatchStock): 
   const names = unusedOf(batch).map(({ name }) => name);
   const found = await findUsers(target.run, userDetails, 'name', names);
   const evidence = await readEvidence(target);
-  const planByName = new Map(evidence.allProfiles.map((profile) => [profile.name, profile]));
   return found.filter(isStockOf(batch, evidence)).map((user) => {
     const code = confirmedCode(user.name, evidence.issued)?.code;
     const password = user.password ?? (code && (code.password ?? code.name));
-    return userCard({ ...user, password }, planByName.get(user.profile));
+    return userCard({ ...user, password }, ownTermsOf(user, evidence));
   });
 }
 

@@ -15,12 +15,6 @@ import { amountLeft } from '../voucher/usage';
 import type { NewUser } from './new-user';
 import type { PortableUser } from './portable-user';
 
-/** A time that has come by the router's clock and by this device's, so that one wrong clock ends nothing. */
-export function sureTimeOf(routerTime: WallTime | undefined): WallTime | undefined {
-  const onDevice = Date.now() / 1000 - 60 * new Date().getTimezoneOffset();
-  return routerTime === undefined ? undefined : Math.min(routerTime, onDevice);
-}
-
 /** Undefined is no limit. An ended voucher has what it had before it was ended. */
 function leftOf(user: PortableUser): Partial<Limits> {
   const { timeUsed = 0, uploaded = 0, downloaded = 0, dataUsed = 0, comment } = user;

@@ -8,9 +8,9 @@ import { removeUsers, type ChangeOutcome, type UserRef } from './change-users';
 import { findUsers } from './find-users';
 import type { BulkOptions, BulkResult } from './outcome';
 
-/** Never one that is online, or whose figures cannot be trusted. */
-export function isSpent({ stage, online, problem }: VoucherStatus): boolean {
-  return stage === 'finished' && !online && problem !== 'unreadable';
+/** Never one that is online, whose figures cannot be trusted, or that a wrong clock may have ended. */
+export function isSpent({ stage, online, problem, mayReopen }: VoucherStatus): boolean {
+  return stage === 'finished' && !online && !mayReopen && problem !== 'unreadable';
 }
 
 /**

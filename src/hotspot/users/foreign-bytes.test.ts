@@ -80,7 +80,11 @@ describe.each([
       const phoneTime = phoneTimeOf(router);
       router.powerCut({ clock: { behind: '2d' } });
       router.set(USERS, CODE, { comment: `jan/06/2027 14:05:09 ${NOTE}` });
-      await repairExpiry(target, planRepair(await checkExpiry(target, phoneTime)), phoneTime);
+      await repairExpiry(
+        target,
+        planRepair(await checkExpiry(target, phoneTime), { phoneIsRight: true }),
+        phoneTime,
+      );
       expect(commentOf(router, CODE)).toBe(`jan/08/2027 14:05:09 ${NOTE}`);
     });
   },

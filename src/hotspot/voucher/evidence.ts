@@ -1,13 +1,12 @@
 import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
-import { readClock } from '@/routeros/menus/clock';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
 import { sessions, type Session } from '@/routeros/menus/sessions';
-import type { WallTime } from '@/routeros/values/wall-time';
 import type { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
 import { sightings, type Sighting } from '@/storage/tables/sightings';
+import { glanceAtRouterTime, readRouterTime, type RouterTime } from '../clock/reading';
 import { termsOf, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { openSalesCopy } from '../sales/copy';
@@ -15,6 +14,7 @@ import type { Ledger } from '../sales/ledger';
 import { copySales } from '../sales/sync';
 import { readWaitingRows, type WaitingRows } from '../scripts/waiting-logins';
 import { issuedCodes, type IssuedCodes } from './issued';
+import { anyKeepsTerms, NONE_KEPT, readKeptTerms, type KeptTerms } from './own-terms';
 
 /** What this device knows of a router's vouchers without asking it. */
 export interface DeviceRecords extends Ledger {
@@ -23,14 +23,13 @@ export interface DeviceRecords extends Ledger {
 }
 
 /** What the router says, beside a user's own row. */
-export interface RouterFacts {
-  /** The router's clock. Without it no stamp counts as past. */
-  now: WallTime | undefined;
+export interface RouterFacts extends RouterTime {
   /** By the phone's clock, in milliseconds. */
   bootedAt: number;
   online: readonly Session[];
   allProfiles: readonly Profile[];
   waiting: WaitingRows;
+  kept: KeptTerms;
 }
 
 /** Everything that bears on where a voucher stands. A row alone proves nothing: a power cut can wipe its use. */
@@ -63,20 +62,22 @@ export function evidenceOf(records: DeviceRecords, facts: RouterFacts): Evidence
   };
 }
 
-async function readRouterFacts(run: Run): Promise<RouterFacts> {
-  const [online, now, allProfiles, { uptime }, waiting] = await Promise.all([
+async function readRouterFacts(run: Run, readTime: (run: Run) => Promise<RouterTime>): Promise<RouterFacts> {
+  const [online, time, allProfiles, { uptime }, waiting] = await Promise.all([
     sessions.list(run),
-    readClock(run),
+    readTime(run),
     profiles.list(run),
     resource.only(run),
     readWaitingRows(run),
   ]);
-  return { now, bootedAt: Date.now() - uptime * 1000, online, allProfiles, waiting };
+  const bootedAt = Date.now() - uptime * 1000;
+  const kept = anyKeepsTerms(allProfiles) ? await readKeptTerms(run) : NONE_KEPT;
+  return { ...time, bootedAt, online, allProfiles, waiting, kept };
 }
 
 /** For a write, a print or an export: the router as it is now, and the sales and books brought up to date. */
 export async function readEvidence(target: RouterTarget): Promise<Evidence> {
-  const facts = await readRouterFacts(target.run);
+  const facts = await readRouterFacts(target.run, readRouterTime);
   // After the waiting logins, so that one which the router finishes meanwhile is seen as a sale.
   const { salesCopy } = await copySales(target);
   return evidenceOf(deviceRecords(target.storage, target.routerId, salesCopy.ledger), facts);
@@ -84,6 +85,9 @@ export async function readEvidence(target: RouterTarget): Promise<Evidence> {
 
 /** For a list: the router as it is now, and the sales that the device already holds. */
 export async function readListEvidence({ run, storage, routerId }: RouterTarget): Promise<Evidence> {
-  const [facts, { ledger }] = await Promise.all([readRouterFacts(run), openSalesCopy(storage, routerId)]);
+  const [facts, { ledger }] = await Promise.all([
+    readRouterFacts(run, glanceAtRouterTime),
+    openSalesCopy(storage, routerId),
+  ]);
   return evidenceOf(deviceRecords(storage, routerId, ledger), facts);
 }

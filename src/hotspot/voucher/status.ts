@@ -2,11 +2,14 @@ import type { Session } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { renewalTag } from '../comment/origin';
-import { readStamp, startsValidity, hasCountedMark } from '../comment/stamp';
+import { startsValidity, hasCountedMark } from '../comment/stamp';
+import type { PlanTerms } from '../plan';
 import type { Sale } from '../sales/sale';
 import { waitingTag } from '../scripts/waiting-logins';
 import { isEnded } from './ending';
 import type { Evidence } from './evidence';
+import { ownStampOf } from './own-stamp';
+import { ownTermsOf } from './own-terms';
 import { saleOf } from './sale-of';
 import { wasSeenOnline } from './sightings';
 import { usageOf, isOutOfData, type Usage } from './usage';
@@ -15,6 +18,10 @@ export interface VoucherStatus extends Usage {
   /** Whether it is disabled is a separate matter: see the user. */
   stage: 'unused' | 'in-use' | 'finished';
   finishedBy: 'validity' | 'time' | 'data' | undefined;
+  /** It was ended, but perhaps by a wrong clock, so nothing may delete it or leave it behind. */
+  mayReopen: boolean;
+  /** Its plan's, with the price and validity that it was made with. */
+  terms: PlanTerms;
   online: boolean;
   /** Since it was made or last renewed. A voucher can be somebody's before that. */
   loggedIn: boolean;
@@ -34,7 +41,7 @@ export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherSta
   const usage = usageOf(user, sessions);
   const online = sessions.length > 0;
   const sale = saleOf(user, evidence.sales);
-  const stamp = readStamp(comment);
+  const stamp = ownStampOf(user, evidence);
   const expiresAt = typeof stamp === 'object' ? stamp.expiresAt : undefined;
   const pastStamp = expiresAt !== undefined && evidence.now !== undefined && expiresAt <= evidence.now;
 
@@ -46,12 +53,12 @@ export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherSta
   // A power cut can take the counters and the stamp, and leave a sale or a sighting as the only trace.
   const used =
     online || usage.timeUsed + usage.dataUsed > 0 || sale !== undefined || wasSeenOnline(user, evidence);
-  const expires = (evidence.terms.get(user.profile)?.validity ?? 0) > 0;
+  const terms = ownTermsOf(user, evidence);
   let problem: VoucherStatus['problem'];
   if (user.unreadable) problem = 'unreadable';
   else if (stamp === 'damaged') problem = 'damaged-stamp';
   else if (pastStamp && usage.timeLeft !== 0 && !isOutOfData(usage) && !user.disabled) problem = 'overdue';
-  else if (used && expires && !isEnded(user) && startsValidity(comment)) problem = 'never-stamped';
+  else if (used && terms.validity > 0 && !isEnded(user) && startsValidity(comment)) problem = 'never-stamped';
 
   const loggedIn =
     used ||
@@ -61,5 +68,17 @@ export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherSta
   // A renewed voucher has clean counters, but it is somebody's and never stock again.
   const started = loggedIn || user.unreadable || renewalTag(comment) !== undefined;
   const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
-  return Object.assign(usage, { stage, finishedBy, online, loggedIn, expiresAt, sale, problem } as const);
+  const stampMayBeAhead = evidence.now === undefined ? evidence.clockDoubt !== undefined : !pastStamp;
+  const mayReopen = isEnded(user) && expiresAt !== undefined && stampMayBeAhead;
+  return Object.assign(usage, {
+    stage,
+    finishedBy,
+    mayReopen,
+    terms,
+    online,
+    loggedIn,
+    expiresAt,
+    sale,
+    problem,
+  } as const);
 }

@@ -13,8 +13,11 @@ const ntpClient = defineMenu(
   }),
 );
 
-const cloudAnswered = defineMenu('/ip/cloud', type({ 'public-address?': 'string' }), (row) =>
-  Boolean(row['public-address']),
+// It also shows its address for DDNS alone, which sets no clock.
+const cloudAnswered = defineMenu(
+  '/ip/cloud',
+  type({ 'update-time?': 'string', 'public-address?': 'string' }),
+  (row) => readFlag(row['update-time']) && Boolean(row['public-address']),
 );
 
 export type TimeSource = 'ntp' | 'cloud' | 'none';

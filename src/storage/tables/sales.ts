@@ -9,9 +9,15 @@ const page = type({ id: 'string', records: 'string[]' });
 /** Sales records by their names on the router, and entries of the books. A record on two pages is still one. */
 export type SalesPage = typeof page.infer;
 
+/** Bytes that are not UTF-8 reach us as U+FFFD or, over REST, perhaps as Latin-1. */
+const MAY_BE_MISREAD = /[\u0080-\u00ff\ufffd]/;
+
 /** Text in an old code page reads differently on each protocol, and must not make one sale two. */
 export function recordKey(record: string): string {
-  return record.includes('-|-') ? record.replace(/[\u0080-\uffff]+/g, '?') : record;
+  if (!MAY_BE_MISREAD.test(record) || !record.includes('-|-')) return record;
+  const blur = (field: string): string =>
+    MAY_BE_MISREAD.test(field) ? field.replace(/[\u0080-\uffff]+/g, '?') : field;
+  return record.split('-|-').map(blur).join('-|-');
 }
 
 /** Adds, on pages of their own, the sales that the device lacks. */

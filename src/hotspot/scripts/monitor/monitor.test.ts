@@ -1,5 +1,6 @@
 import { OTHER_QUIRKS } from '@simulator/core';
 import { PROFILES, SCRIPTS, USERS } from '@simulator/core/paths';
+import { Table } from '@simulator/core/table';
 import {
   addMikhmonPlan,
   addVoucher,
@@ -7,8 +8,9 @@ import {
   routerWithPlan,
   salesOf,
   scriptErrors,
+  scriptRows,
 } from '@test/support/plans';
-import { monitorScript } from './monitor';
+import { monitorScript } from '.';
 
 const isExpired = (router, name = 'k7m3p2') => router.find(USERS, name)['limit-uptime'] === '1s';
 const online = (router) => router.rows('/ip/hotspot/active').map(({ user }) => user);
@@ -71,7 +73,7 @@ describe.each([{ version: '6.49' }, { version: '7.24' }, { version: '7.24', quir
           router.clock.advance('27m', { everyRun: true });
 
           expect(commentOf(router, 'k7m3p2')).toBe('jan/08/2027 14:35:09 vc:b1');
-          expect(router.rows(SCRIPTS)).toMatchObject([
+          expect(scriptRows(router)).toMatchObject([
             { name: expect.stringContaining(`-|-5000-|-${address}-|-`) },
           ]);
           expect(isExpired(router)).toBe(false);
@@ -111,22 +113,22 @@ test('a power cut at any statement of the monitor leaves one sale for a waiting 
     router.clock.advance('3m');
 
     expect(commentOf(router, 'k7m3p2')).toMatch(/^jan\/08\/2027 1[45]:0.* vc:b1$/);
-    expect(router.rows(SCRIPTS)).toMatchObject([{ comment: 'mikhmon' }]);
+    expect(scriptRows(router)).toMatchObject([{ comment: 'mikhmon' }]);
   }
 });
 
-test('someone who was online before the plan had a script is stamped within the hour', () => {
+test('someone who was online before the plan had a script is stamped in their turn', () => {
   const router = routerWithPlan();
   router.add(PROFILES, { name: 'plain' });
   router.set(USERS, 'k7m3p2', { profile: 'plain' });
   router.customers.login('k7m3p2');
   router.clock.advance('20m');
-  expect(router.rows(SCRIPTS)).toEqual([]);
+  expect(scriptRows(router)).toEqual([]);
 
   router.set(USERS, 'k7m3p2', { profile: 'Day' });
-  router.clock.advance('1h', { everyRun: true });
-  expect(commentOf(router, 'k7m3p2')).toBe('jan/08/2027 15:00:09 vc:b1');
-  expect(salesOf(router)).toEqual(['jan/07/2027-|-15:00:09-|-k7m3p2-|-5000-|--|--|-1d-|-Day-|-vc:b1']);
+  router.clock.advance('2m');
+  expect(commentOf(router, 'k7m3p2')).toBe('jan/08/2027 14:26:09 vc:b1');
+  expect(salesOf(router)).toEqual(['jan/07/2027-|-14:26:09-|-k7m3p2-|-5000-|--|--|-1d-|-Day-|-vc:b1']);
 });
 
 test("it follows a plan that was renamed, and leaves other tools' plans alone", () => {
@@ -140,18 +142,58 @@ test("it follows a plan that was renamed, and leaves other tools' plans alone", 
   expect(salesOf(router)[0]).toContain('-|-24 "hours" $x-|-');
 });
 
-test('a run with nothing to do writes nothing, and does no work for unsold stock', () => {
-  const statementsWith = (stock) => {
-    const router = routerWithPlan();
-    addVoucher(router, 'old', { comment: 'jan/01/2020 00:00:00', 'limit-uptime': '1s' });
-    for (let index = 0; index < stock; index++) addVoucher(router, `stock${index}`);
-    router.customers.login('k7m3p2');
-    router.journal.clear();
-    let statements = 0;
-    router.beforeStatement(() => void statements++);
-    router.runScript(monitorScript());
-    expect(router.journal.writes).toEqual([]);
-    return statements;
-  };
-  expect(statementsWith(500)).toBe(statementsWith(0));
+function idleRun(fill) {
+  const router = routerWithPlan();
+  fill(router);
+  router.customers.login('k7m3p2');
+  router.clock.advance('5m');
+  const searches = jest.spyOn(Table.prototype, 'all');
+  router.journal.clear();
+  expect(router.runScript(monitorScript()).error).toBeUndefined();
+  expect(router.journal.writes).toEqual([]);
+  const rowsSearched = searches.mock.results.reduce((sum, { value }) => sum + value.length, 0);
+  const cost = { searches: searches.mock.calls.length, gets: router.journal.fieldsPrinted - rowsSearched };
+  searches.mockRestore();
+  return cost;
+}
+const many = (add) => (router) => Array.from({ length: 50 }, (_, index) => add(router, `n${index}`));
+
+test.each([
+  ['unsold stock', (router, name) => addVoucher(router, name)],
+  [
+    'sales and entries',
+    (router, name) => router.add(SCRIPTS, { name, comment: name < 'n3' ? 'mikhmon' : 'books' }),
+  ],
+  ...['', ' ended:0s;', ' ended:0s:00099;'].map((mark) => [
+    `kept vouchers marked “${mark}”`,
+    (router, name) =>
+      addVoucher(router, name, { comment: `jan/01/2020 00:00:00${mark}`, 'limit-uptime': '1s' }),
+  ]),
+])('an idle run writes nothing, and asks the router nothing more for %s', (_, add) =>
+  expect(idleRun(many(add))).toEqual(idleRun(() => {})),
+);
+
+test("an idle run makes the same few searches for any number of sessions, and of other tools' overdue users", () => {
+  const busy = idleRun((router) => {
+    addMikhmonPlan(router, 'Theirs');
+    many((_, name) => {
+      addVoucher(router, `late${name}`, { profile: 'Theirs', comment: 'jan/01/2020 00:00:00' });
+      addVoucher(router, name);
+      router.customers.login(name);
+    })(router);
+  });
+  expect(busy.searches).toBe(idleRun(() => {}).searches);
+  expect(busy.searches).toBeLessThanOrEqual(9);
+});
+
+test.each([
+  ['jan/07/2027 14:00:00 vc:b1', true],
+  ['jan/07/2027 14:00:00 ', true],
+  ['2026-11-02 09:00:00 account created', false],
+  ['2026-11-02 09:00:00', false],
+])('on a plain profile, the comment “%s” ends the user: %s', (comment, ends) => {
+  const router = routerWithPlan();
+  router.set(USERS, 'k7m3p2', { comment, profile: 'default' });
+  router.clock.advance('1m');
+  expect(isExpired(router)).toBe(ends);
 });

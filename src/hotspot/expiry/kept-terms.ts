@@ -1,0 +1,120 @@
+import { groupBy } from '@/lib/group-by';
+import type { Run } from '@/routeros/command';
+import type { Profile } from '@/routeros/menus/profiles';
+import { storedScripts } from '@/routeros/menus/stored-scripts';
+import { users } from '@/routeros/menus/users';
+import { batchOrigin, isCounterSale } from '../comment/origin';
+import { startsValidity } from '../comment/stamp';
+import { KEPT_KEY_LENGTH, readPlanHeader, termsOf, type PlanTerms } from '../plan';
+import type { RouterTarget } from '../router-target';
+import { KEPT_TERMS } from '../scripts/first-login';
+import { digest } from '../scripts/seal';
+import { expiryOf, isEnded } from '../voucher/ending';
+import { readEvidence } from '../voucher/evidence';
+import {
+  keptRow,
+  keptRowName,
+  ownTermsOf,
+  readKeptTerms,
+  sameTerms,
+  type KeptTerms,
+  type OwnTerms,
+} from '../voucher/own-terms';
+import { standingOf } from '../voucher/standing';
+import { voucherStatus } from '../voucher/status';
+
+/** What an edit of a plan's price or validity must leave on the router. */
+export interface TermsChange {
+  /** For the plan's header. */
+  kept: PlanTerms['kept'];
+  /** By name: the rows that the plan has, and those that it should have. */
+  present: KeptTerms;
+  wanted: ReadonlyMap<string, OwnTerms>;
+}
+
+type Rows = Pick<TermsChange, 'present' | 'wanted'>;
+
+const rowsOf = (key: string, all: KeptTerms): KeptTerms =>
+  new Map([...all].filter(([name]) => name.startsWith(KEPT_TERMS + key)));
+
+/** Undefined when the edit leaves price and validity alone, or the profile had no terms that a voucher could keep. */
+export async function planTermsChange(
+  target: RouterTarget,
+  profile: Profile,
+  terms: OwnTerms,
+  reachesStock: boolean,
+): Promise<TermsChange | undefined> {
+  const before = readPlanHeader(profile.onLogin);
+  if (!before || sameTerms(before, terms)) return undefined;
+  const evidence = await readEvidence(target);
+  const members = await users.list(target.run, { profile: profile.name }, { long: true });
+  const key = before.kept?.key ?? digest(profile.id + profile.name).slice(0, KEPT_KEY_LENGTH);
+  // A first try that was cut off may have left rows, which the plan does not name yet.
+  const present = rowsOf(key, before.kept ? evidence.kept : await readKeptTerms(target.run));
+
+  const wanted = new Map<string, OwnTerms>();
+  const unstamped = members.filter(({ comment }) => startsValidity(comment));
+  const byComment = groupBy(unstamped, ({ comment }) => comment);
+  for (const [comment, group] of byComment) {
+    const owed = group.map((user) => {
+      const own = ownTermsOf(user, evidence);
+      const isStock = standingOf(user, voucherStatus(user, evidence), evidence) === 'unused';
+      return { name: user.name, own: isStock && reachesStock ? terms : own };
+    });
+    // Any other comment may be given to a later voucher too.
+    const isOneBatch =
+      batchOrigin(comment)?.key === comment && owed.every(({ own }) => sameTerms(own, owed[0]?.own ?? own));
+    for (const { name, own } of owed) {
+      if (!sameTerms(own, terms)) wanted.set(keptRowName(key, comment, isOneBatch ? '' : name), own);
+    }
+  }
+  // A batch with no card on the router may yet be resumed or put back.
+  for (const [name, own] of before.kept && !reachesStock ? present : []) {
+    const comment = name.slice(keptRowName(key, '').length);
+    if (name === keptRowName(key, comment) && !byComment.has(comment) && !isCounterSale(comment))
+      wanted.set(name, own);
+  }
+
+  const anyRunning = members.some((user) => expiryOf(user) !== undefined && !isEnded(user));
+  const running = anyRunning ? Math.max(before.validity, before.kept?.longest ?? 0) : 0;
+  const longest = [...wanted.values()].reduce((most, { validity }) => Math.max(most, validity), running);
+  const kept = wanted.size > 0 || longest > terms.validity ? { key, longest } : undefined;
+  return { kept, present, wanted };
+}
+
+/** Comes before the plan's new script, under which a voucher without its row would get the new terms. */
+export async function addKeptTerms(run: Run, { present, wanted }: Rows): Promise<void> {
+  for (const [name, terms] of wanted) {
+    const row = present.get(name);
+    if (!row) await storedScripts.add(run, keptRow(name, terms));
+    else if (!sameTerms(row, terms)) await storedScripts.set(run, row.id, keptRow(name, terms));
+  }
+}
+
+export async function dropUnwantedTerms(run: Run, { present, wanted }: Rows): Promise<void> {
+  for (const [name, { id }] of present) if (!wanted.has(name)) await storedScripts.remove(run, id);
+}
+
+export async function forgetKeptTerms(run: Run, profile: Profile): Promise<void> {
+  const key = termsOf(profile).kept?.key;
+  if (key)
+    await dropUnwantedTerms(run, { present: rowsOf(key, await readKeptTerms(run)), wanted: new Map() });
+}
+
+type NamedTerms = OwnTerms & { name: string };
+
+/** For a backup. */
+export function keptTermsOf(plan: Pick<Profile, 'onLogin'>, all: KeptTerms): NamedTerms[] | undefined {
+  const key = termsOf(plan).kept?.key;
+  return key === undefined
+    ? undefined
+    : [...rowsOf(key, all)].map(([name, { id, ...terms }]) => ({ name, ...terms }));
+}
+
+/** Comes before the plan is made, so that a restore that is cut off leaves no plan without them. */
+export async function restoreKeptTerms(run: Run, saved: readonly NamedTerms[]): Promise<void> {
+  const wanted = new Map(
+    saved.flatMap((terms) => (terms.name.startsWith(KEPT_TERMS) ? [[terms.name, terms] as const] : [])),
+  );
+  await addKeptTerms(run, { present: await readKeptTerms(run), wanted });
+}
