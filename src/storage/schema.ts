@@ -7,6 +7,7 @@ import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { planLimits } from './tables/plan-limits';
 import { printChoices } from './tables/print-choices';
 import { routerChanges } from './tables/router-changes';
+import { routerTests } from './tables/router-tests';
 import { routers } from './tables/routers';
 import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
@@ -25,6 +26,7 @@ export const tables: readonly Table<unknown>[] = [
   watches,
   sightings,
   deleteChecks,
+  routerTests,
   salesMarks,
   salesPages,
   clockOffsets,

@@ -31,6 +31,7 @@ const WAYS = {
   devices: ['More', 'Devices'],
   expiry: ['More', 'Is expiry working?'],
   setup: ['More', 'Router set-up'],
+  test: ['More', 'Test this router'],
   import: ['More', 'Import users'],
   'clear-sales': ['More', 'Clear old months'],
 };

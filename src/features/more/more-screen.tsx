@@ -21,6 +21,7 @@ const UPKEEP = {
   setup: 'clipboard-check-outline',
   import: 'file-import-outline',
   'clear-sales': 'broom',
+  test: 'stethoscope',
 } satisfies Record<string, IconName>;
 
 type Page = keyof typeof SELLING | keyof typeof UPKEEP;

@@ -5,8 +5,8 @@ import { SavedConnection } from '@/connection/saved-connection';
 import { SendEntries } from '@/connection/unsent-entries';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
-import { FinishDeleteCheck } from '../profiles/finish-delete-check';
 import { WithSideRail } from './side-rail';
+import { TidyUp } from './tidy-up';
 
 export function RouterLayout(): ReactNode {
   const { routerId } = useLocalSearchParams<{ routerId: string }>();
@@ -15,7 +15,7 @@ export function RouterLayout(): ReactNode {
       <WithSideRail>
         <Stack screenOptions={{ headerShown: false }} />
       </WithSideRail>
-      <FinishDeleteCheck />
+      <TidyUp />
       <LogWatch />
       <SendEntries />
     </>

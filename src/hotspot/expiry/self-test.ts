@@ -1,8 +1,8 @@
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
-import type { Menu } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
 import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
+import { removeThrowaways, type Throwaway } from '@/routeros/menus/throwaways';
 import { userDetails } from '@/routeros/menus/users';
 import type { ClockReading } from '../clock/reading';
 import { monitorScript } from '../scripts/monitor';
@@ -17,17 +17,13 @@ const LOOKS = 10;
 export const testedScripts = (): string =>
   digest(onLoginScript(TERMS) + onLoginScript(NO_VALIDITY) + monitorScript());
 
-async function cleanUp(run: Run): Promise<void> {
-  const removeAll = async (
-    menu: Menu<{ id: string }>,
-    where: Record<string, string | string[]>,
-  ): Promise<void> => {
-    for (const { id } of await menu.list(run, where, { long: true })) await menu.remove(run, id);
-  };
-  await removeAll(userDetails, { name: USER_NAMES });
-  await removeAll(storedScripts, { comment: ROW_COMMENTS });
-  await removeAll(profiles, { name: PROFILE });
-}
+export const SELF_TEST_ROWS: Throwaway[] = [
+  { menu: userDetails.path, field: 'name', values: USER_NAMES },
+  { menu: storedScripts.path, field: 'comment', values: ROW_COMMENTS },
+  { menu: profiles.path, field: 'name', values: [PROFILE] },
+];
+
+const cleanUp = (run: Run): Promise<void> => removeThrowaways(run, SELF_TEST_ROWS);
 
 /** Runs the scripts on throwaway users, and leaves nothing behind. Undefined when they did their job. */
 export async function selfTest(run: Run, clock: ClockReading): Promise<CannotEnforce | undefined> {

@@ -15,6 +15,7 @@ export { default as logs } from './logs.json';
 export { default as more } from './more.json';
 export { default as printing } from './printing.json';
 export { default as profiles } from './profiles.json';
+export { default as routerTest } from './router-test.json';
 export { default as routers } from './routers.json';
 export { default as sales } from './sales.json';
 export { default as sell } from './sell.json';

@@ -2,15 +2,16 @@ import { useEffect, type ReactNode } from 'react';
 import { useHealth } from '@/connection/connection';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { finishDeleteCheck } from '@/hotspot/profiles/delete-check';
+import { testRows } from '@/hotspot/router-test/throwaways';
 
-/** Each time the router answers again, removes the throwaway rows of a profile delete that was cut off. */
-export function FinishDeleteCheck(): ReactNode {
+/** Each time the router answers again, removes the throwaway rows of a profile delete or a test that was cut off. */
+export function TidyUp(): ReactNode {
   const target = useRouterTarget();
   const { phase, failure } = useHealth((whole) => whole);
   const answers = phase === 'connected' && !failure;
   useEffect(() => {
     // A failure keeps the reminder stored, for the next time.
-    if (answers) finishDeleteCheck(target).catch(() => undefined);
+    if (answers) for (const finish of [finishDeleteCheck, testRows.finish]) finish(target).catch(() => undefined);
   }, [answers, target]);
   return null;
 }

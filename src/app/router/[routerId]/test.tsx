@@ -1,0 +1,1 @@
+export { RouterTestScreen as default } from '@/features/router-test/router-test-screen';
