@@ -12,12 +12,22 @@ import type { Tone } from '@/ui/theme';
 const TONES: Record<Verdict, Tone> = { passed: 'good', failed: 'danger', skipped: 'neutral' };
 
 /** The verdicts, then the very text that Share sends. */
-export function ResultView({ result: { checks }, report }: { result: TestResult; report: string }): ReactNode {
+export function ResultView({
+  result: { checks },
+  report,
+}: {
+  result: TestResult;
+  report: string;
+}): ReactNode {
   const { t } = useTranslation('routerTest');
   const overall = checks.some(([, verdict]) => verdict === 'failed') ? 'failed' : 'passed';
   return (
     <>
-      <Notice tone={TONES[overall]} title={t(`overall.${overall}.title`)} text={t(`overall.${overall}.text`)} />
+      <Notice
+        tone={TONES[overall]}
+        title={t(`overall.${overall}.title`)}
+        text={t(`overall.${overall}.text`)}
+      />
       <Tile flush>
         {checks.map(([check, verdict]) => (
           <ListRow

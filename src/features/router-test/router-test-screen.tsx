@@ -29,8 +29,8 @@ export function RouterTestScreen(): ReactNode {
     if (!(await confirm({ title, text: t('ask.text'), confirm: t('ask.confirm') }))) return;
     setTested(undefined);
     setProgress({ done: 0, total: 1 });
-    const result = await testRouter(target, router, (done, total) => setProgress({ done, total })).finally(() =>
-      setProgress(undefined),
+    const result = await testRouter(target, router, (done, total) => setProgress({ done, total })).finally(
+      () => setProgress(undefined),
     );
     setTested({ result, report: await writeReport(result) });
   });
@@ -52,12 +52,18 @@ export function RouterTestScreen(): ReactNode {
             disabled={!canWrite}
             onPress={test.start}
           />
-          {tested && <Button grow kind="primary" label={t('share')} onPress={() => share.start(tested.report)} />}
+          {tested && (
+            <Button grow kind="primary" label={t('share')} onPress={() => share.start(tested.report)} />
+          )}
         </>
       }
     >
       <ReadOnlyNotice />
-      {tested ? <ResultView {...tested} /> : <EmptyState icon="stethoscope" title={t('intro.title')} text={t('intro.text')} />}
+      {tested ? (
+        <ResultView {...tested} />
+      ) : (
+        <EmptyState icon="stethoscope" title={t('intro.title')} text={t('intro.text')} />
+      )}
       {progress && <Progress {...progress} label={t('testing')} />}
     </RouterScreen>
   );

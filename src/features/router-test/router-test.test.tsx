@@ -2,7 +2,9 @@ import { shareSheet } from '@test/device/react-native-share';
 import { launchApp, openRouter, press, screen, see, waitFor } from '@test/support/app';
 
 const throwaways = (router) =>
-  ['/ip/hotspot/user', '/system/scheduler'].flatMap((menu) => router.rows(menu)).filter(({ name }) => /-test/i.test(name));
+  ['/ip/hotspot/user', '/system/scheduler']
+    .flatMap((menu) => router.rows(menu))
+    .filter(({ name }) => /-test/i.test(name));
 
 test('it asks first, and shares the report that it shows', async () => {
   const { router } = await openRouter('more', { via: 'api' });

@@ -11,7 +11,8 @@ export function TidyUp(): ReactNode {
   const answers = phase === 'connected' && !failure;
   useEffect(() => {
     // A failure keeps the reminder stored, for the next time.
-    if (answers) for (const finish of [finishDeleteCheck, testRows.finish]) finish(target).catch(() => undefined);
+    if (answers)
+      for (const finish of [finishDeleteCheck, testRows.finish]) finish(target).catch(() => undefined);
   }, [answers, target]);
   return null;
 }

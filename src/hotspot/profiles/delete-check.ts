@@ -12,7 +12,10 @@ import { throwawayRows } from '../throwaway-rows';
 const THROWAWAY = 'zz-hotspot-monitor-delete-check';
 
 const checkRows = throwawayRows(deleteChecks, (run) =>
-  removeThrowaways(run, [users, profiles].map(({ path }) => ({ menu: path, field: 'name', values: [THROWAWAY] }))),
+  removeThrowaways(
+    run,
+    [users, profiles].map(({ path }) => ({ menu: path, field: 'name', values: [THROWAWAY] })),
+  ),
 );
 
 export const finishDeleteCheck = checkRows.finish;

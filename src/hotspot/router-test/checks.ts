@@ -17,7 +17,12 @@ import type { Trial } from './trial';
 
 const GIB = 2 ** 30;
 /** Past what 32 bits hold. */
-const LIMITS = { timeLimit: 8 * DAY + 3 * MINUTE, dataLimit: 9 * GIB, uploadLimit: GIB, downloadLimit: 5 * GIB };
+const LIMITS = {
+  timeLimit: 8 * DAY + 3 * MINUTE,
+  dataLimit: 9 * GIB,
+  uploadLimit: GIB,
+  downloadLimit: 5 * GIB,
+};
 const NO_LIMITS = { timeLimit: 0, dataLimit: 0, uploadLimit: 0, downloadLimit: 0 };
 const PLAN = { rateLimit: '512k/2M', sharedUsers: 'unlimited', sessionTimeout: 2 * HOUR } as const;
 const AWKWARD_TEXT = 'a "$b" \\ [c]; é? كرت';

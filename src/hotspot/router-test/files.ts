@@ -26,7 +26,8 @@ async function write(trial: Trial, contents: string): Promise<void> {
   const { run } = trial;
   const [known] = await run({ menu: FILES, verb: 'print', where: { name: FILE }, fields: ['.id'] });
   // Before 7.9 only a listing can be saved as a new file.
-  if (!known) await (before(trial, 7, 9) ? run({ menu: FILES, verb: 'print', args: { file: NAME } }) : add(trial, ''));
+  if (!known)
+    await (before(trial, 7, 9) ? run({ menu: FILES, verb: 'print', args: { file: NAME } }) : add(trial, ''));
   const id = (known ?? (await awaitFile(trial, () => true)))?.['.id'];
   if (id) await run({ menu: FILES, verb: 'set', ids: [id], args: { contents } });
 }

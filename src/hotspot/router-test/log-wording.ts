@@ -17,7 +17,8 @@ function wording({ topics, message }: LogEntry): string {
   const [head = '', name = ''] = SUBJECT.exec(message) ?? [];
   const words = message.slice(head.length).match(/[^\s:,()-]+/g) ?? [];
   const kept = words.map((word, index) =>
-    (word === 'admin' && words[index + 1] === 'reset') || (VOCABULARY.has(word.toLowerCase()) && !name.includes(word))
+    (word === 'admin' && words[index + 1] === 'reset') ||
+    (VOCABULARY.has(word.toLowerCase()) && !name.includes(word))
       ? word
       : '_',
   );

@@ -8,7 +8,9 @@ export async function writeReport(result: TestResult): Promise<string> {
   const names = (Object.keys(DEFAULT_QUIRKS) as (keyof Quirks)[]).sort();
   const told = names.filter((name) => quirks[name] !== undefined);
   const spelt = (isUsual: boolean): string[] =>
-    told.filter((name) => (quirks[name] === DEFAULT_QUIRKS[name]) === isUsual).map((name) => `${name}=${quirks[name]}`);
+    told
+      .filter((name) => (quirks[name] === DEFAULT_QUIRKS[name]) === isUsual)
+      .map((name) => `${name}=${quirks[name]}`);
   const sections = {
     'Hotspot Monitor router test': [`RouterOS ${version}`, board, protocol === 'api' ? 'Binary API' : 'REST'],
     Checks: checks.map(([check, verdict]) => `${check}: ${verdict}`),
@@ -18,6 +20,8 @@ export async function writeReport(result: TestResult): Promise<string> {
     'Hotspot log wording': wordings,
   };
   return Object.entries(sections)
-    .map(([title, lines]) => [title, ...(lines.length > 0 ? lines : ['none']).map((line) => `  ${line}`)].join('\n'))
+    .map(([title, lines]) =>
+      [title, ...(lines.length > 0 ? lines : ['none']).map((line) => `  ${line}`)].join('\n'),
+    )
     .join('\n\n');
 }

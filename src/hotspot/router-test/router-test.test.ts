@@ -19,7 +19,10 @@ async function site(protocol, options = {}) {
   const account = { protocol, username: SAMPLE_LOGIN.username };
   const kept = [...router.machine.tables.keys()].filter((menu) => !/^\/(log|user\/active)$/.test(menu));
   const state = () =>
-    kept.map((menu) => [menu, router.machine.menus.get(menu).record ? [] : router.rows(menu).map((row) => row['.id'])]);
+    kept.map((menu) => [
+      menu,
+      router.machine.menus.get(menu).record ? [] : router.rows(menu).map((row) => row['.id']),
+    ]);
   const test = (through = run) => testRouter({ ...target, run: through }, account);
   return { router, run, faults: simulator.faults, target, state, test };
 }
@@ -27,7 +30,19 @@ async function site(protocol, options = {}) {
 describe.each([
   ['rest', '7.24', ['fileOnTakenName', 'health', 'invalidUtf8', 'outputEndsWithLineBreak']],
   ['api', '7.24', ['fileOnTakenName', 'health', 'outputEndsWithLineBreak']],
-  ['rest', '7.12', ['fileOnTakenName', 'health', 'invalidUtf8', 'largeOldFile', 'logTimes', 'oldDeviceMode', 'outputEndsWithLineBreak']],
+  [
+    'rest',
+    '7.12',
+    [
+      'fileOnTakenName',
+      'health',
+      'invalidUtf8',
+      'largeOldFile',
+      'logTimes',
+      'oldDeviceMode',
+      'outputEndsWithLineBreak',
+    ],
+  ],
   ['api', '6.49', ['largeOldFile', 'oldDeviceMode', 'oldExecute', 'oldIpv6']],
 ])('over %s on %s', (protocol, version, alsoTold) => {
   describe.each([
@@ -66,7 +81,10 @@ test('the third value of a quirk is told too', async () => {
 });
 
 describe.each(TRANSPORTS)('over %s', (protocol) => {
-  const refusing = (match) => ({ faults }) => faults.add({ kind: 'refused', message: 'failure: no', match, times: Infinity });
+  const refusing =
+    (match) =>
+    ({ faults }) =>
+      faults.add({ kind: 'refused', message: 'failure: no', match, times: Infinity });
   test.each([
     ['scheduler', { deviceMode: 'home' }, () => undefined],
     ['clock', { now: '2020-01-01 00:00:00' }, () => undefined],
@@ -108,23 +126,35 @@ test('a minimal server is tested as far as it goes', async () => {
   const { router, state, test } = await site('rest', { bare: true });
   const before = state();
   const { checks, quirks } = await test();
-  expect(Object.fromEntries(checks)).toMatchObject({ limits: 'passed', scheduler: 'skipped', files: 'skipped' });
+  expect(Object.fromEntries(checks)).toMatchObject({
+    limits: 'passed',
+    scheduler: 'skipped',
+    files: 'skipped',
+  });
   expect(router.quirks).toMatchObject(quirks);
   expect(state()).toEqual(before);
 });
 
 test('the report names every quirk once, and nothing of the site', async () => {
   const { router, run } = await connect('api', { site: 'demo', quirks: { zeroLimit: 'shown' } });
-  router.log('hotspot,info,debug', 'trial (10.5.50.9): login failed: user trial is not allowed, ask Budi on 0812-555');
+  router.log(
+    'hotspot,info,debug',
+    'trial (10.5.50.9): login failed: user trial is not allowed, ask Budi on 0812-555',
+  );
   const target = { run, storage: await Storage.open(memoryDatabase()), routerId: 'cafe' };
   const report = await writeReport(await testRouter(target, { protocol: 'api', username: 'admin' }));
 
-  for (const name of Object.keys(QUIRKS)) expect(report.match(new RegExp(`^  ${name}\\b`, 'gm'))).toHaveLength(1);
+  for (const name of Object.keys(QUIRKS))
+    expect(report.match(new RegExp(`^  ${name}\\b`, 'gm'))).toHaveLength(1);
   expect(report).toContain("unlike the simulator's default\n  zeroLimit=shown\n\n");
   expect(report).toMatch(/could not tell\n( {2}\w+\n)* {2}hookRights\n/);
   expect(report).toContain('hotspot,info,debug: login failed user _ is not allowed _\n');
-  const rows = ['/ip/hotspot/user', '/ip/hotspot/host', '/ip/hotspot', '/user', '/system/identity'].flatMap((menu) => router.rows(menu));
-  const secrets = rows.flatMap((row) => [row.name, row.password, row.address, row['mac-address']]).filter(Boolean);
+  const rows = ['/ip/hotspot/user', '/ip/hotspot/host', '/ip/hotspot', '/user', '/system/identity'].flatMap(
+    (menu) => router.rows(menu),
+  );
+  const secrets = rows
+    .flatMap((row) => [row.name, row.password, row.address, row['mac-address']])
+    .filter(Boolean);
   expect(secrets.length).toBeGreaterThan(400);
   expect([...secrets, SAMPLE_LOGIN.password, 'Budi'].filter((secret) => report.includes(secret))).toEqual([]);
 });

@@ -42,7 +42,8 @@ export const ROW_PROBES: Probes = {
         return ending === '' ? 'plain' : ending === ' for this server' ? 'with-server' : undefined;
       },
     ),
-  userNameCase: async (trial) => ((await accepts(addUser(trial, NAME.toUpperCase()))) ? 'sensitive' : 'ignored'),
+  userNameCase: async (trial) =>
+    (await accepts(addUser(trial, NAME.toUpperCase()))) ? 'sensitive' : 'ignored',
   async sameNameOnTwoServers(trial) {
     const [server] = (await readServerNames(trial.run)) ?? [];
     if (!server) return undefined;

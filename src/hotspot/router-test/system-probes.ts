@@ -38,13 +38,19 @@ export const SYSTEM_PROBES: Probes = {
     const [now, { dateStyle }] = await Promise.all([readClock(run), clockSettings.only(run)]);
     if (now === undefined) return undefined;
     const [date = ''] = writeWallTime(now + 400 * DAY, dateStyle).split(' ');
-    const id = await scheduler.add(run, { name: LATE_ENTRY, interval: '1h', 'start-date': date, policy: 'read' });
+    const id = await scheduler.add(run, {
+      name: LATE_ENTRY,
+      interval: '1h',
+      'start-date': date,
+      policy: 'read',
+    });
     const next = (await rawRow(run, scheduler.path, id, 'next-run'))?.['next-run'];
     return next ? (next.toLowerCase().includes(date) ? 'idle' : 'runs') : undefined;
   },
   async logTimes(trial) {
     // Outside these versions the form is known.
-    const time = before(trial, 7, 10) || !before(trial, 7, 24) ? undefined : (await readLog(trial)).at(-1)?.time;
+    const time =
+      before(trial, 7, 10) || !before(trial, 7, 24) ? undefined : (await readLog(trial)).at(-1)?.time;
     return time ? (time.includes(' ') ? 'full' : 'short') : undefined;
   },
   async logoutAccountTopic(trial) {
@@ -58,7 +64,10 @@ export const SYSTEM_PROBES: Probes = {
     if (!line) return undefined;
     const holds = async (operator: string): Promise<boolean> => {
       const narrow = [`${operator}.id=${PIVOT}`];
-      return (await trial.run({ menu: log.path, verb: 'print', ids: [line.id], fields: ['.id'], narrow })).length > 0;
+      return (
+        (await trial.run({ menu: log.path, verb: 'print', ids: [line.id], fields: ['.id'], narrow })).length >
+        0
+      );
     };
     const [later, earlier] = [await holds('>'), await holds('<')];
     return later === earlier ? undefined : later ? 'numbers' : 'text';

@@ -58,7 +58,14 @@ async function runTest(target: RouterTarget, account: Account, onProgress?: OnPr
     quirks.schedulerWithoutPolicyRight = sweeper === 'passed' ? 'allowed' : 'refused';
 
   const profileId = await profiles.add(run, { name: NAME });
-  const trial: Trial = { ...target, ...account, version, policies, profileId, userId: await addUser(target, NAME) };
+  const trial: Trial = {
+    ...target,
+    ...account,
+    version,
+    policies,
+    profileId,
+    userId: await addUser(target, NAME),
+  };
   const steps = [
     ...Object.entries(CHECKS).map(([name, check]) => async () => {
       checks.push([name as Check, await verdictOf(check(trial))]);
@@ -76,6 +83,10 @@ async function runTest(target: RouterTarget, account: Account, onProgress?: OnPr
 }
 
 /** Tries what the app assumes of a router, on throwaway rows. */
-export function testRouter(target: RouterTarget, account: Account, onProgress?: OnProgress): Promise<TestResult> {
+export function testRouter(
+  target: RouterTarget,
+  account: Account,
+  onProgress?: OnProgress,
+): Promise<TestResult> {
   return testRows.during(target, () => runTest(target, account, onProgress));
 }
