@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Remedy } from '@/routeros/connection-test/remedies';
 import { Button } from '@/ui/controls/button';
+import { CopyButton } from '@/ui/controls/copy-button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { CodeBlock } from '@/ui/text/code-block';
-import { CopyCommands } from '../setup/copy-commands';
 
 /** Opens the commands that fix a problem on the router. Shows nothing when there are none. */
 export function CommandsButton({ remedies }: { remedies: readonly Remedy[] }): ReactNode {
@@ -27,7 +27,7 @@ function CommandsSheet({ remedies, onClose }: { remedies: readonly Remedy[]; onC
     <Sheet
       title={t('commands.title')}
       onClose={onClose}
-      footer={<CopyCommands kind="primary" commands={remedies.flatMap(({ commands }) => commands)} />}
+      footer={<CopyButton kind="primary" lines={remedies.flatMap(({ commands }) => commands)} />}
     >
       <Text>{t('commands.where')}</Text>
       {remedies.map(({ purpose, commands }) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TestResult, Verdict } from '@/hotspot/router-test/test-router';
 import { Badge } from '@/ui/controls/badge';
+import { CopyButton } from '@/ui/controls/copy-button';
 import { Notice } from '@/ui/feedback/notice';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
@@ -42,6 +43,7 @@ export function ResultView({
         {t('report.text')}
       </Text>
       <CodeBlock lines={report.split('\n\n')} />
+      <CopyButton label={t('report.copy')} lines={[report]} />
     </>
   );
 }

@@ -25,7 +25,7 @@ test('what a cut link leaves is removed when the router is next opened', async (
   simulator.faults.add({ kind: 'meanwhile', match: { verb: 'run' }, run: () => simulator.faults.linkDown() });
   await press('Start the test');
   await press('Test now');
-  await screen.findAllByRole('alert');
+  await see('Router offline');
   await screen.unmount();
   expect(throwaways(router)).not.toEqual([]);
   simulator.faults.clear();

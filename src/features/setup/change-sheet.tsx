@@ -7,6 +7,7 @@ import { useRouterTarget } from '@/connection/use-router-target';
 import { applyChange, scriptOf, type Change } from '@/hotspot/setup/change';
 import { Button } from '@/ui/controls/button';
 import { CancelOr } from '@/ui/controls/cancel-or';
+import { CopyButton } from '@/ui/controls/copy-button';
 import { Icon } from '@/ui/controls/icon';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
@@ -15,7 +16,6 @@ import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { CodeBlock } from '@/ui/text/code-block';
-import { CopyCommands } from './copy-commands';
 import { SETUP_KEY } from './use-findings';
 
 interface Props {
@@ -89,7 +89,7 @@ export function ChangeSheet({ change: planned, title, text, onClose }: Props): R
       {showsScript ? (
         <>
           <CodeBlock lines={script} />
-          <CopyCommands commands={script} />
+          <CopyButton lines={script} />
         </>
       ) : (
         steps.length > 0 && (

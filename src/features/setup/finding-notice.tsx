@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stopsHotspot, type Finding } from '@/hotspot/setup/finding';
 import type { Action } from '@/ui/controls/button';
+import { CopyButton } from '@/ui/controls/copy-button';
 import { Notice } from '@/ui/feedback/notice';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
 import { CodeBlock } from '@/ui/text/code-block';
 import { ChangeSheet } from './change-sheet';
-import { CopyCommands } from './copy-commands';
 
 /** The app makes the fix where it can, and otherwise gives the commands, which need no open router. */
 export function FixSheet({ finding, onClose }: { finding: Finding; onClose: () => void }): ReactNode {
@@ -16,7 +16,7 @@ export function FixSheet({ finding, onClose }: { finding: Finding; onClose: () =
   const { title, text, fix } = t(`troubles.${trouble}`, { returnObjects: true });
   if (change) return <ChangeSheet change={change} title={title} text={`${text} ${fix}`} onClose={onClose} />;
   return (
-    <Sheet title={title} onClose={onClose} footer={<CopyCommands kind="primary" commands={commands} />}>
+    <Sheet title={title} onClose={onClose} footer={<CopyButton kind="primary" lines={commands} />}>
       <Text>{t('connectionTest:commands.where')}</Text>
       <CodeBlock lines={commands} />
       <Text>{fix}</Text>

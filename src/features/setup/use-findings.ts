@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { checkHotspot } from '@/hotspot/setup/check-hotspot';
 import { checkLimits } from '@/hotspot/setup/check-limits';
@@ -16,10 +16,13 @@ export function useFindings(
   check: keyof typeof CHECKS,
   { freshSeconds = FRESH_SECONDS, enabled = true } = {},
 ): UseQueryResult<Finding[]> {
+  const key = [...SETUP_KEY, check];
+  // The operator may be back from the router's terminal.
+  const awaitsHand = useQueryClient().getQueryData<Finding[]>(key)?.some(({ change }) => !change);
   return useRouterQuery({
-    key: [...SETUP_KEY, check],
+    key,
     read: (run) => CHECKS[check]((command, options) => run(command, { ...options, priority: 'poll' })),
-    freshSeconds,
+    freshSeconds: awaitsHand ? 0 : freshSeconds,
     enabled,
   });
 }

@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '@/platform/clipboard';
-import { Button, type Action } from '@/ui/controls/button';
-import { Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Column } from '../layout';
+import { Text } from '../text';
+import { Button, type Action } from './button';
 
 interface Props extends Pick<Action, 'kind'> {
-  commands: readonly string[];
+  lines: readonly string[];
+  /** "Copy commands" when left out. */
+  label?: string;
 }
 
-export function CopyCommands({ commands, kind }: Props): ReactNode {
+export function CopyButton({ lines, label, kind }: Props): ReactNode {
   const { t } = useTranslation('connectionTest');
   const [copied, setCopied] = useState<boolean>();
   return (
@@ -22,8 +24,8 @@ export function CopyCommands({ commands, kind }: Props): ReactNode {
       <Button
         kind={kind}
         icon={copied ? 'check' : 'content-copy'}
-        label={t(copied ? 'commands.copied' : 'commands.copy')}
-        onPress={() => void copyText(commands.join('\n')).then(setCopied)}
+        label={copied ? t('commands.copied') : (label ?? t('commands.copy'))}
+        onPress={() => void copyText(lines.join('\n')).then(setCopied)}
       />
     </Column>
   );
