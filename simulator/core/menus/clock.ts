@@ -41,16 +41,22 @@ const clock: Menu = {
 
 function ntpClient(machine: Machine): Menu {
   const hasStatus = machine.atLeast(7, 0);
+  const serverFields = hasStatus ? 'servers' : 'primary-ntp secondary-ntp server-dns-names';
   return {
     noun: 'ntp client settings',
     fields: {
       enabled: field.flag,
       mode: field.text,
-      ...field.texts(hasStatus ? 'servers' : 'primary-ntp secondary-ntp server-dns-names'),
+      ...field.texts(serverFields),
     },
     readOnly: [hasStatus ? 'status' : 'last-adjustment'],
-    defaults: { enabled: 'true', mode: 'unicast' },
-    record({ synchronised }, stored) {
+    defaults: {
+      enabled: 'true',
+      mode: 'unicast',
+      [hasStatus ? 'servers' : 'server-dns-names']: 'ntp.example',
+    },
+    record(machine, stored) {
+      const synchronised = machine.synchronised && serverFields.split(' ').some((name) => stored[name]);
       const enabled = stored.enabled === 'true';
       if (hasStatus)
         return { ...stored, status: enabled ? (synchronised ? 'synchronized' : 'waiting') : 'stopped' };

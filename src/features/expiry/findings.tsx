@@ -5,12 +5,11 @@ import { useAccess } from '@/connection/use-access';
 import type { ExpiryCheck } from '@/hotspot/expiry/check';
 import type { RepairChoices } from '@/hotspot/expiry/repair-plan';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
+import { FLAGGED, SCHEDULER_BLOCKED } from '@/hotspot/setup/device-mode';
 import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
-import { CodeBlock } from '@/ui/text/code-block';
+import { FindingNotice } from '../setup/finding-notice';
 import { UserNames } from './user-names';
-
-const ALLOW_SCHEDULER = '/system device-mode update scheduler=yes';
 
 interface Props {
   check: ExpiryCheck;
@@ -27,7 +26,7 @@ export function Findings({ check, onRepair }: Props): ReactNode {
   const misdated = check.misdated.map(({ user }) => user);
   const offersTakeOver =
     check.evidence.now !== undefined &&
-    !check.schedulerBlocked &&
+    !check.monitorBlock &&
     check.plans.some(({ profile, fault }) => !fault && scriptOwner(profile) === 'mikhmon');
   const unstamped = check.unstamped.map(({ user }) => user);
   const uncounted = check.uncounted.map(({ user }) => user);
@@ -54,10 +53,8 @@ export function Findings({ check, onRepair }: Props): ReactNode {
           <UserNames users={uncounted} />
         </Notice>
       )}
-      {check.schedulerBlocked && (
-        <Notice tone="danger" title={t('blocked.title')} text={t('blocked.text')}>
-          <CodeBlock lines={[ALLOW_SCHEDULER]} />
-        </Notice>
+      {check.monitorBlock && (
+        <FindingNotice finding={check.monitorBlock === 'flagged' ? FLAGGED : SCHEDULER_BLOCKED} />
       )}
       {repriced.length > 0 && (
         <Notice

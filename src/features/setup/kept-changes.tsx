@@ -48,7 +48,11 @@ export function KeptChanges(): ReactNode {
         </Tile>
       )}
       {change && (
-        <ChangeSheet change={change} title={change.undoes ? t('undoTitle', { job: t(`jobs.${change.job}`) }) : t(`jobs.${change.job}`)} onClose={() => setChange(undefined)} />
+        <ChangeSheet
+          change={change}
+          title={change.undoes ? t('undoTitle', { job: t(`jobs.${change.job}`) }) : t(`jobs.${change.job}`)}
+          onClose={() => setChange(undefined)}
+        />
       )}
     </>
   );

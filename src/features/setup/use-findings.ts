@@ -18,7 +18,9 @@ export function useFindings(
 ): UseQueryResult<Finding[]> {
   const key = [...SETUP_KEY, check];
   // The operator may be back from the router's terminal.
-  const awaitsHand = useQueryClient().getQueryData<Finding[]>(key)?.some(({ change }) => !change);
+  const awaitsHand = useQueryClient()
+    .getQueryData<Finding[]>(key)
+    ?.some(({ change }) => !change);
   return useRouterQuery({
     key,
     read: (run) => CHECKS[check]((command, options) => run(command, { ...options, priority: 'poll' })),

@@ -1,6 +1,7 @@
 export interface CannotEnforce {
   kind: 'cannot-enforce';
-  reason: 'scheduler-blocked' | 'needs-rights' | 'clock-wrong' | 'self-test-failed' | 'newer-scripts';
+  reason:
+    'scheduler-blocked' | 'flagged' | 'needs-rights' | 'clock-wrong' | 'self-test-failed' | 'newer-scripts';
   /** The router's own words, when it had any. */
   detail: string;
 }

@@ -1,8 +1,7 @@
 import { inSlices } from '@/lib/in-slices';
-import { ifAvailable } from '@/routeros/menus/menu';
+import { readDeviceMode } from '@/routeros/menus/device-mode';
 import type { Profile } from '@/routeros/menus/profiles';
 import { resource } from '@/routeros/menus/resource';
-import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { MINUTE } from '@/routeros/values/duration';
 import { recentJump, type Jump } from '../clock/note';
@@ -16,7 +15,7 @@ import { sameTerms } from '../voucher/own-terms';
 import { voucherStatus } from '../voucher/status';
 import { confirmPlans, type Confirmation } from './confirmation';
 import { misdatedOf, type Misdated } from './misdated';
-import { readSchedule, type Schedule } from './monitor-entry';
+import { monitorBlock, readSchedule, type MonitorBlock, type Schedule } from './monitor-entry';
 import { canUpdate, planFault, type PlanFault } from './plan-trouble';
 import { checkSales, type SalesCheck } from './uncounted';
 import { unstampedOf, type Unstamped } from './unstamped';
@@ -45,7 +44,7 @@ interface VoucherFindings {
 export interface ExpiryCheck extends SalesCheck, VoucherFindings {
   clock: ClockReading | undefined;
   jump: Jump | undefined;
-  schedulerBlocked: boolean;
+  monitorBlock: MonitorBlock | undefined;
   /** The bytes left, when the disk is nearly full. */
   lowDisk: number | undefined;
   /** Those with a validity, or that had one. */
@@ -94,12 +93,12 @@ async function checkVouchers(
 export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()): Promise<ExpiryCheck> {
   const { run } = target;
   // Sessions and sales are read before users, so that a login in between is not taken for a missed stamp.
-  const [clock, { freeDisk, totalDisk }, asRead, schedule, allowed] = await Promise.all([
+  const [clock, { freeDisk, totalDisk }, asRead, schedule, mode] = await Promise.all([
     examineClock(run, phoneTime),
     resource.only(run),
     readEvidence(target),
     readSchedule(run),
-    ifAvailable(schedulerAllowed.only(run)),
+    readDeviceMode(run),
   ]);
   const allUsers = await users.list(run, undefined, { long: true });
   const evidence = { ...asRead, ...timeOf(clock) };
@@ -129,7 +128,7 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
     ...found,
     clock,
     jump: clock && recentJump(clock.note, clock.now),
-    schedulerBlocked: allowed === false,
+    monitorBlock: monitorBlock(mode, schedule),
     lowDisk:
       totalDisk > 0 && freeDisk < Math.max(MIN_FREE_DISK, totalDisk * MIN_FREE_SHARE) ? freeDisk : undefined,
     plans: plans.filter(({ profile, fault }) => fault || endsVouchers(termsOf(profile))),

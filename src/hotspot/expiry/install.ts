@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown } from '@/routeros/failure';
-import { ifAvailable } from '@/routeros/menus/menu';
+import { readDeviceMode } from '@/routeros/menus/device-mode';
 import {
   newProfileArgs,
   profileChanges,
@@ -8,7 +8,7 @@ import {
   type Profile,
   type ProfileFields,
 } from '@/routeros/menus/profiles';
-import { scheduler, schedulerAllowed } from '@/routeros/menus/scheduler';
+import { scheduler } from '@/routeros/menus/scheduler';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
@@ -20,6 +20,7 @@ import {
   hasNewerScripts,
   installMonitor,
   mikhmonMonitor,
+  monitorBlock,
   removeIdleMonitor,
   type Schedule,
 } from './monitor-entry';
@@ -52,7 +53,8 @@ export async function startEnforcing(
 ): Promise<CannotEnforce | undefined> {
   const { run } = target;
   if (hasNewerScripts(schedule, [])) return cannotEnforce('newer-scripts');
-  if ((await ifAvailable(schedulerAllowed.only(run))) === false) return cannotEnforce('scheduler-blocked');
+  const block = monitorBlock(await readDeviceMode(run), schedule);
+  if (block) return cannotEnforce(block);
   const failure = await proveScripts(target);
   if (failure) return failure;
   try {
@@ -62,7 +64,7 @@ export async function startEnforcing(
     if (failedWith(error, 'forbidden', 'refused')) await removeIdleMonitor(run).catch(() => undefined);
     if (failedWith(error, 'forbidden')) return cannotEnforce('needs-rights');
     if (!failedWith(error, 'refused') || !error.message.includes('device-mode')) throw error;
-    return cannotEnforce('scheduler-blocked');
+    return cannotEnforce(error.message.includes('flagged') ? 'flagged' : 'scheduler-blocked');
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Run } from '@/routeros/command';
 import { failedWith } from '@/routeros/failure';
+import type { DeviceMode } from '@/routeros/menus/device-mode';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
@@ -41,6 +42,14 @@ export function monitorState(schedule: Schedule): MonitorState {
   const onTime = entry.startTime === 'startup' && readDuration(entry.interval) === INTERVAL;
   if (!onTime || !isSealed(entry.script)) return 'outdated';
   return entry.script === monitorScript() ? 'running' : 'older';
+}
+
+export type MonitorBlock = 'scheduler-blocked' | 'flagged';
+
+/** Why the monitor cannot be started. A flagged router keeps running the one that it has. */
+export function monitorBlock(mode: DeviceMode, schedule: Schedule): MonitorBlock | undefined {
+  if (!mode.scheduler) return 'scheduler-blocked';
+  return mode.flagged && monitorState(schedule) !== 'running' ? 'flagged' : undefined;
 }
 
 export function mikhmonMonitor(schedule: Schedule, profileName: string): ScheduledScript | undefined {

@@ -1,7 +1,7 @@
 import { clockSettings } from '@/routeros/menus/clock';
+import { readDeviceMode } from '@/routeros/menus/device-mode';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
-import { schedulerAllowed } from '@/routeros/menus/scheduler';
 import type { DateStyle } from '@/routeros/values/wall-time';
 import { watchedPlans } from '@/storage/tables/expiry';
 import { endsVouchers, termsOf } from '../plan';
@@ -79,14 +79,15 @@ export async function readPlanTroubles(
   for (const profile of current) if (lostItsScript(target, profile)) troubles.set(profile.id, 'script-gone');
   const expiring = current.filter(expires);
   if (expiring.length === 0) return troubles;
-  const [schedule, allowed, clock] = await Promise.all([
+  const [schedule, mode, clock] = await Promise.all([
     readSchedule(run),
-    ifAvailable(schedulerAllowed.only(run)),
+    readDeviceMode(run),
     ifAvailable(clockSettings.only(run)),
   ]);
   for (const profile of expiring) {
-    const fault =
-      allowed === false ? 'scheduler-blocked' : planFault(target, profile, schedule, clock?.dateStyle);
+    const fault = mode.scheduler
+      ? planFault(target, profile, schedule, clock?.dateStyle)
+      : 'scheduler-blocked';
     if (fault) troubles.set(profile.id, fault);
   }
   return troubles;

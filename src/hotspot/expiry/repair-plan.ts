@@ -51,10 +51,10 @@ function plansToRewrite({ schedule, plans }: ExpiryCheck, takeOver: boolean): Pr
 
 function scriptRepair(check: ExpiryCheck, clock: ClockReading, choices: RepairChoices): ScriptRepair {
   const isIn = ({ user }: { user: HotspotUser }): boolean => !choices.leftOut?.has(user.id);
-  const rewrite = check.schedulerBlocked ? [] : plansToRewrite(check, choices.takeOver ?? false);
+  const rewrite = check.monitorBlock ? [] : plansToRewrite(check, choices.takeOver ?? false);
   const watched = [...rewrite, ...check.plans.map(({ profile }) => profile).filter(usesOurMonitor)];
   const startsMonitor =
-    !check.schedulerBlocked && watched.length > 0 && monitorState(check.schedule) !== 'running';
+    !check.monitorBlock && watched.length > 0 && monitorState(check.schedule) !== 'running';
 
   const willEnd = monitorEnds(watched, check.evidence.allProfiles);
   const newlyEnds = startsMonitor ? willEnd : monitorEnds(rewrite);

@@ -176,7 +176,7 @@ test('a blocked scheduler and a nearly full disk are reported, and overdue vouch
   router.add(PROFILES, { name: 'Day', 'on-login': ':put (",remc,1,1d,1,,Disable,")' });
   addVoucher(router, 'late', { comment: '2027-01-01 09:00:00' });
   router.fillDisk();
-  expect(await check()).toMatchObject({ schedulerBlocked: true, lowDisk: expect.any(Number) });
+  expect(await check()).toMatchObject({ monitorBlock: 'scheduler-blocked', lowDisk: expect.any(Number) });
   expect((await repair()).rewrite).toEqual([]);
   expect(router.find(USERS, 'late')['limit-uptime']).toBe('1s');
 });

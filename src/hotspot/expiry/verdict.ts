@@ -17,7 +17,7 @@ function verdictOnExpiry(check: ExpiryCheck): Verdict {
   if (plans.length === 0) return 'unused';
   if (plans.some(({ fault }) => fault === 'newer-scripts')) return 'newer';
   const failing = plans.some(({ fault, confirmation }) => fault || confirmation === 'failing');
-  if (failing || check.schedulerBlocked || clock?.doubt === 'unset') return 'broken';
+  if (failing || check.monitorBlock === 'scheduler-blocked' || clock?.doubt === 'unset') return 'broken';
   if (clock?.doubt) return 'clock';
   if (plans.some(({ canUpdate }) => canUpdate)) return 'update';
   return !clock || plans.some(({ confirmation }) => confirmation === 'unconfirmed') ? 'unproven' : 'working';

@@ -1,10 +1,10 @@
 import { connect, TRANSPORTS } from '@test/support/simulators';
-import { schedulerAllowed } from './scheduler';
+import { readDeviceMode } from './device-mode';
 import { users } from './users';
 
 test.each(TRANSPORTS)('a record that has none of the wanted fields is read over %s', async (protocol) => {
   const { run } = await connect(protocol, { version: '7.9', quirks: { oldDeviceMode: 'some-features' } });
-  expect(await schedulerAllowed.only(run)).toBe(true);
+  expect(await readDeviceMode(run)).toEqual({ hotspot: true, scheduler: true, flagged: false });
 });
 
 test("a login page's 404 does not pass for a row that is gone", async () => {

@@ -40,8 +40,3 @@ export const schedulerNames = defineMenu(
   type({ 'name?': 'string' }),
   (row) => row.name ?? '',
 );
-
-/** Whether the router's device mode lets the scheduler run. */
-export const schedulerAllowed = defineMenu('/system/device-mode', type({ 'scheduler?': 'string' }), (row) =>
-  readFlag(row.scheduler ?? 'true'),
-);
