@@ -4,7 +4,8 @@ import { staysDisabled } from './menus/hotspot-servers';
 import { UNUSED } from './menus/hotspot-users';
 import { listHotspotPackage } from './menus/packages';
 import { SAMPLE_LOGIN } from './options';
-import { LOG, PACKAGES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import { FILES, LOG, PACKAGES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import { writeStockPages } from './stock-pages';
 import type { Changes } from './table';
 
 /** Empties every menu, then sets up what a router has after the hotspot wizard: no plans and no users. */
@@ -44,12 +45,16 @@ export function resetToFactory(machine: Machine): void {
     add('/system/health', { '.id': '*E', name: 'temperature', type: 'C', value: '39' });
   }
 
-  add(SERVER_PROFILES, { '.id': '*0', name: 'default', default: 'true' });
+  const pages = { 'html-directory': machine.options.flash ? 'flash/hotspot' : 'hotspot' };
+  if (machine.options.flash) machine.table(FILES).add({ name: 'flash', type: 'disk' });
+  writeStockPages(machine, pages['html-directory']);
+  add(SERVER_PROFILES, { '.id': '*0', name: 'default', default: 'true', ...pages });
   add(SERVER_PROFILES, {
     name: 'hsprof1',
     'dns-name': 'wifi.example',
     'hotspot-address': '10.5.50.1',
     'login-by': 'cookie,http-chap,http-pap',
+    ...pages,
   });
   add(SERVERS, {
     name: 'hotspot1',

@@ -28,6 +28,8 @@ export interface MachineOptions {
   flagged?: boolean;
   /** False for a board whose hotspot package is missing or switched off. */
   hotspotPackage?: boolean;
+  /** A board that keeps only the files in its `flash` folder over a restart. */
+  flash?: boolean;
   quirks?: Partial<Quirks>;
   seed?: number;
   /** The router's wall time at the start, such as `2027-01-07 14:05:09`. The computer's when left out. */

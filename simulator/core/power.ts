@@ -1,6 +1,6 @@
 import { writeLog } from './log';
 import type { Machine } from './machine';
-import { ACTIVE, HOSTS, LOG, SCHEDULER } from './paths';
+import { ACTIVE, FILES, HOSTS, LOG, SCHEDULER } from './paths';
 import { DAY, toSeconds, type Span } from './time';
 import { countUsage } from './usage';
 
@@ -25,6 +25,9 @@ export function restart(
   for (const menu of [ACTIVE, HOSTS, LOG, '/user/active']) machine.table(menu).clear();
   if (machine.quirks.logIdsAfterReboot === 'restart') machine.table(LOG).nextId = 0;
   for (const [table, row] of machine.fullDisk?.unsaved.splice(0) ?? []) table.remove(row);
+  const files = machine.table(FILES);
+  if (machine.options.flash)
+    for (const file of files.all()) if (!/^flash(\/|$)/.test(file.name ?? '')) files.remove(file);
   for (const entry of machine.table(SCHEDULER).all()) entry['run-count'] = '0';
 
   machine.boots++;

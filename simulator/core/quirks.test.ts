@@ -25,6 +25,13 @@ const disconnect = (router) =>
   router.execute({ menu: ACTIVE, verb: 'remove', args: { '.id': router.rows(ACTIVE)[0]['.id'] } });
 const over = async (router, line, options = {}) => http(await simulate({ router, ...options }), line);
 
+/** Gives a function that asks for the customers' pages. */
+async function visitor(router, files = {}) {
+  for (const [name, contents] of Object.entries(files)) router.set('/file', `hotspot/${name}`, { contents });
+  const simulator = await simulate({ router });
+  return async (path) => (await http(simulator, `GET ${path}`, { port: simulator.ports.hotspot })).text;
+}
+
 // For each quirk: what is seen under each of its values, how to look, and the router to look at.
 const PROBES = {
   profileInUse: [
@@ -193,10 +200,68 @@ const PROBES = {
     (router) => {
       for (const contents of ['old', 'new']) outcome(router, '/file', 'add', { name: 'a.txt', contents });
       return router
-        .rows('/file')
+        .rows('/file', { name: 'a.txt' })
         .map(({ contents }) => contents)
         .join();
     },
+  ],
+  unknownVariable: [
+    ['$(price)', ''],
+    async (router) => (await visitor(router, { 'login.html': '$(price)' }))('/login'),
+  ],
+  echoedText: [
+    ['<b>', '&#60;b&#62;'],
+    async (router) => (await visitor(router, { 'login.html': '$(username)' }))('/login?username=%3Cb%3E'),
+  ],
+  noTotalLimit: [
+    ['', '---'],
+    async (router) => {
+      router.add(USERS, { name: 'free' });
+      const get = await visitor(router, { 'status.html': '$(remain-bytes-total)' });
+      return (await get('/login?username=free')) && get('/status');
+    },
+  ],
+  disabledUserError: [
+    ['invalid username or password', 'user off is disabled'],
+    async (router) =>
+      router.add(USERS, { name: 'off', disabled: 'yes' }) &&
+      (await visitor(router, { 'login.html': '$(error)' }))('/login?username=off'),
+  ],
+  missingOverrideFile: [
+    [false, true],
+    async (router) => {
+      router.add('/file', { name: 'own', type: 'directory' });
+      router.set(SERVER_PROFILES, 'hsprof1', { 'html-directory-override': 'own' });
+      return (await (await visitor(router))('/login')).includes('Log in');
+    },
+  ],
+  pagesAfterAdd: [
+    [0, 1],
+    (router) =>
+      outcome(router, SERVER_PROFILES, 'add', { name: 'new', 'html-directory': 'own' }) &&
+      router.rows('/file', { name: 'own/login.html' }).length,
+  ],
+  flashFolder: [
+    ['flash/own', 'flash/flash/own'],
+    (router) =>
+      outcome(router, SERVER_PROFILES, 'set', { '.id': 'hsprof1', 'html-directory': 'flash/own' }) &&
+      router.find(SERVER_PROFILES, 'hsprof1')['html-directory'],
+    { flash: true },
+  ],
+  editedPages: [
+    ['new', 'old'],
+    async (router) => {
+      const get = await visitor(router, { 'login.html': 'old' });
+      await get('/login');
+      router.set('/file', 'hotspot/login.html', { contents: 'new' });
+      return get('/login');
+    },
+  ],
+  editingServerProfile: [
+    [1, 0],
+    (router) =>
+      outcome(router, SERVER_PROFILES, 'set', { '.id': 'hsprof1', 'dns-name': 'a.example' }) &&
+      router.rows(ACTIVE).length,
   ],
   hookRights: [
     ['*sys', 'jan2027'],

@@ -5,8 +5,8 @@ import { createRouter, SAMPLE_LOGIN, type Router, type RouterOptions } from '../
 import { ApiSession } from './api';
 import { secureContextFor, type CertificateKind } from './certificates';
 import { Faults } from './faults';
+import { HotspotServlet } from './hotspot';
 import { COSTS, FIELD_LINK, type Link } from './link';
-import { serveLoginPage } from './login-page';
 import { Network, type Traffic } from './network';
 import { RestServer } from './rest';
 import { Service, type Connection, type Front } from './service';
@@ -56,10 +56,14 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
   const faults = new Faults(network);
   const service = new Service(router, network, faults);
   const rest = new RestServer(service);
+  const servlet = new HotspotServlet(router);
   const servers: Server[] = [];
   let secureContext: SecureContext | undefined;
 
-  async function listen(name: keyof Ports, serve: (connection: Connection) => void): Promise<number> {
+  async function listen(
+    name: keyof Ports,
+    serve: (connection: Connection, address: string) => void,
+  ): Promise<number> {
     const secure = usesTls(name);
     if (secure && !options.tls) return 0;
     const server = createServer({ noDelay: true }, (socket) => {
@@ -71,7 +75,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       stream.on('error', () => wire.end());
       if (router.machine.recording)
         stream.on('data', (chunk: Buffer) => network.traffic.received.push(chunk));
-      serve({ stream, wire, secure });
+      serve({ stream, wire, secure }, `${HOST}:${socket.localPort}`);
     });
     servers.push(server.listen(options.ports?.[name] ?? 0, HOST));
     await once(server, 'listening');
@@ -111,7 +115,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
         https: await listen('https', (connection) => rest.serve(connection)),
         api: await listen('api', serveApi),
         apiTls: await listen('apiTls', serveApi),
-        hotspot: await listen('hotspot', (connection) => serveLoginPage(service, connection)),
+        hotspot: await listen('hotspot', (connection, address) => servlet.serve(connection, address)),
       },
       login: account ? { username: account.name, password: account.password } : SAMPLE_LOGIN,
       faults,

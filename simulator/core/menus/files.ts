@@ -4,6 +4,7 @@ import type { Caller, Machine } from '../machine';
 import type { Field, Menu } from '../menu';
 import { FILES } from '../paths';
 import { addRow } from '../rows';
+import { makeFolders } from '../stock-pages';
 import { fromBytes, toBytes } from '../text';
 import { Trap } from '../trap';
 
@@ -21,6 +22,8 @@ const contents: Field = (value, _, machine) => {
 /** What `print file=NAME` leaves: the only way to make a file before 7.9. */
 export function printToFile(machine: Machine, name: string, caller: Caller): void {
   requirePolicy(caller, 'write');
+  const folder = name.slice(0, Math.max(0, name.lastIndexOf('/')));
+  if (folder && !machine.table(FILES).find(folder)) throw new Trap('failure: cannot open file');
   if (!machine.table(FILES).find(`${name}.txt`))
     addRow(machine, FILES, { name: `${name}.txt`, contents: `# by RouterOS ${machine.version}` }, caller);
 }
@@ -30,9 +33,10 @@ export function fileMenus(machine: Machine): Record<string, Menu> {
     verbs: ['set', 'remove', ...(machine.atLeast(7, 9) ? ['add'] : [])],
     duplicate: 'failure: file already exists',
     fields: { name: field.requiredText, contents },
-    readOnly: ['size'],
+    readOnly: ['size', 'type'],
     defaults: { contents: '' },
     view(_, { contents: text = '', ...row }) {
+      if (row.type) return row;
       const size = toBytes(text).length;
       const readable = size <= (machine.atLeast(7, 14) ? LIMIT : OLD_LIMIT);
       return { ...row, size: String(size), ...(readable && { contents: text }) };
@@ -42,6 +46,11 @@ export function fileMenus(machine: Machine): Record<string, Menu> {
       if (row && name !== undefined && !machine.atLeast(7, 15)) throw new Trap('unknown parameter name');
       const old = !row && quirks.fileOnTakenName === 'overwrites' && machine.table(FILES).find(name ?? '');
       if (old) machine.table(FILES).remove(old);
+    },
+    afterSave: (_, { name = '' }) => makeFolders(machine, name),
+    beforeRemove(_, { name }) {
+      const table = machine.table(FILES);
+      for (const inside of table.all()) if (inside.name?.startsWith(`${name}/`)) table.remove(inside);
     },
   };
   return { [FILES]: files };

@@ -1,12 +1,19 @@
 import { modeAllows } from '../device-mode';
 import * as field from '../fields';
+import { serverProfileOf } from '../hosts';
 import type { Machine } from '../machine';
-import type { Menu } from '../menu';
-import { SERVER_PROFILES, SERVERS } from '../paths';
+import type { Field, Menu } from '../menu';
+import { FILES, SERVER_PROFILES, SERVERS } from '../paths';
+import { rowAt } from '../rows';
+import { endSession } from '../sessions';
+import { writeStockPages } from '../stock-pages';
 
 /** Otherwise a server that the device mode blocks is shown as invalid, and starts once it is allowed. */
 export const staysDisabled = (machine: Machine): boolean =>
   !modeAllows(machine, 'hotspot') && machine.quirks.blockedServer === 'disabled';
+
+const folder: Field = (value, _, { options, quirks }) =>
+  value && options.flash && quirks.flashFolder === 'prefixed' ? `flash/${value}` : value;
 
 export const hotspotServerMenus: Record<string, Menu> = {
   [SERVERS]: {
@@ -40,6 +47,16 @@ export const hotspotServerMenus: Record<string, Menu> = {
     },
     view: (machine, row) =>
       modeAllows(machine, 'hotspot') || row.disabled === 'true' ? row : { ...row, invalid: 'true' },
+    commands: {
+      'reset-html': {
+        policy: 'write',
+        parameters: ['.id', 'numbers'],
+        run(machine, { args }) {
+          const { name } = rowAt(machine, SERVERS, args['.id'] ?? args.numbers ?? '');
+          return void writeStockPages(machine, serverProfileOf(machine, name)['html-directory'] ?? '');
+        },
+      },
+    },
   },
   [SERVER_PROFILES]: {
     noun: 'hotspot server profile',
@@ -52,8 +69,10 @@ export const hotspotServerMenus: Record<string, Menu> = {
       'http-cookie-lifetime': field.duration,
       'rate-limit': field.rateLimit,
       'use-radius': field.flag,
+      'html-directory': folder,
+      'html-directory-override': folder,
       ...field.texts(
-        'html-directory ssl-certificate trial-uptime-limit trial-uptime-reset trial-user-profile radius-accounting radius-interim-update',
+        'ssl-certificate trial-uptime-limit trial-uptime-reset trial-user-profile radius-accounting radius-interim-update',
       ),
     },
     readOnly: ['default'],
@@ -69,6 +88,16 @@ export const hotspotServerMenus: Record<string, Menu> = {
       'smtp-server': '0.0.0.0',
       'split-user-domain': 'false',
       'use-radius': 'false',
+    },
+    afterSave(machine, profile, before) {
+      const { pagesAfterAdd, editingServerProfile } = machine.quirks;
+      const pages = profile['html-directory'] ?? '';
+      if (!before && pagesAfterAdd === 'created' && !machine.table(FILES).find(pages))
+        writeStockPages(machine, pages);
+      if (!before || editingServerProfile === 'logins-stay') return;
+      for (const session of [...machine.sessions.values()])
+        if (serverProfileOf(machine, session.row.server) === profile)
+          endSession(machine, session, 'admin reset');
     },
   },
 };
