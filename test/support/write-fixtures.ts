@@ -31,6 +31,7 @@ import { charts } from '@/storage/tables/charts';
 import { planLimits } from '@/storage/tables/plan-limits';
 import { DEFAULT_PRINT_CHOICES, printChoices } from '@/storage/tables/print-choices';
 import { routerChanges } from '@/storage/tables/router-changes';
+import { routerTests } from '@/storage/tables/router-tests';
 import { sites } from '@/storage/tables/sites';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
@@ -64,6 +65,7 @@ async function setUpPhone(storage) {
       { routerId, id: 'default' },
       { profile: 'default', profileId: '*0', stock: [limitsOf({ timeLimit: 3600 })], running: [] },
     ),
+    put(routerTests, { routerId }, { startedAt: 1_799_330_709_000 }),
     put(
       routerChanges,
       { routerId, id: 'time' },
