@@ -20,6 +20,7 @@ import { TextField } from '@/ui/forms/fields';
 import { durationText, sizeText } from '@/ui/forms/rules';
 import { useAction } from '@/ui/hooks/use-action';
 import { Text } from '@/ui/text';
+import { ClockNotice } from '../expiry/clock-notice';
 import { FixSheet, type FixSheetProps } from './fix-sheet';
 import { useIssuedCode } from './use-records';
 
@@ -72,6 +73,7 @@ export function TopUpSheet(props: FixSheetProps & { name: keyof typeof RESOLVERS
       : USUAL_SIZES.map((size) => ({ value: size, label: size }));
   return (
     <FixSheet {...props} action={action}>
+      {name === 'addTime' && <ClockNotice />}
       <AmountField
         control={control}
         name="amount"

@@ -44,6 +44,15 @@ export const useKeptTerms = (key: string): string => `
 /** Looks up `$Who`. `$Key` names this one sale: a renewal has a new comment, and so a new key. */
 export const findUser = `
   :local User [/ip hotspot user find where name=$Who]
+  # Each hotspot server can have a user of this name. The one that is online and has no stamp is meant.
+  :if ([:len $User] > 1) do={
+    :foreach Session in=[/ip hotspot active find where user=$Who] do={
+      :local Server [/ip hotspot active get $Session server]
+      :foreach Own in=[/ip hotspot user find where name=$Who and server=$Server] do={
+        :if (([:tostr [/ip hotspot user get $Own comment]] . "vc") ~ "^(vc|up)") do={:set User [/ip hotspot user find where name=$Who and server=$Server]}
+      }
+    }
+  }
   :local Note [:tostr [/ip hotspot user get $User comment]]
   :local Key ($Tag . $Who . $Bar . $Note . $Bar)`;
 

@@ -80,6 +80,16 @@ export async function upkeep({ page, openSite, stop }) {
   await stop('expiry', 'Expiry is not working');
   await press(page, 'Repair');
   await stop('expiry-repair', 'Repair now');
+  await press(page, 'Leave some out');
+  await stop('expiry-leave-out', /leave it out of the repair/);
+  await press(page, 'Cancel');
+  router.clock.jump(365 * 86_400);
+  await press(page, 'Check again');
+  await stop('expiry-clock', 'Which clock is right?');
+  await page.getByRole('button', { name: /^1-Day/ }).click();
+  await fill(page, { Validity: '3h' });
+  await page.getByRole('switch', { name: 'Also change unsold cards' }).scrollIntoViewIfNeeded();
+  await stop('profile-terms', 'Also change unsold cards');
 }
 
 export async function backup({ page, openSite, stop }) {
