@@ -35,7 +35,10 @@ test.each([
   [false, '5000'],
   [true, '8000'],
 ])('a new price reaches stock only when that is switched on (%s)', async (chosen, booked) => {
-  const { router } = await openRouter('profiles', { site: 'empty', prepare: (site) => withPlan(site.router) });
+  const { router } = await openRouter('profiles', {
+    site: 'empty',
+    prepare: (site) => withPlan(site.router),
+  });
   await press(/^Day/);
   await fill({ Price: '8000' });
   if (chosen) await toggle('Also change unsold cards');

@@ -9,7 +9,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 
 export const CLOCK_NOTE = 'hotspot-clock';
 export const ZERO = 6_000_000_000;
-export const YEAR_1970 = 719_483 * DAY;
+const YEAR_1970 = 719_483 * DAY;
 /** A smaller change is left to add up: the clock and the uptime are not read in the same instant. */
 export const SMALLEST_JUMP = 2 * MINUTE;
 

@@ -33,7 +33,7 @@ export const termsIn = (text: string, from: number | string): string =>
 export const KEPT_TERMS = 'hotspot-terms';
 
 /** Replaces `$Terms` with those kept for all who have this `$Note`, or for `$Who` alone. Whether to sell is the plan's. */
-export const useKeptTerms = (key: string): string => `
+export const preferKeptTerms = (key: string): string => `
   :foreach Name in=("",$Who) do={
     :foreach Saved in=[/system script find where name=("${KEPT_TERMS}" . ${key} . $Bar . $Name . $Bar . $Note)] do={
       :local Source [/system script get $Saved source]

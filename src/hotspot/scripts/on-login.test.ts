@@ -248,7 +248,10 @@ test.each([86_400, 0])(
 test('of two users with one name, the one whose server was logged in to is stamped and sold', () => {
   const router = routerWithPlan();
   const [{ name: here, interface: port }] = router.rows('/ip/hotspot');
-  router.add('/ip/hotspot', { name: 'elsewhere', interface: router.rows('/interface').find(({ name }) => name !== port).name });
+  router.add('/ip/hotspot', {
+    name: 'elsewhere',
+    interface: router.rows('/interface').find(({ name }) => name !== port).name,
+  });
   for (const server of ['elsewhere', here]) addVoucher(router, 'twin', { server });
   router.customers.login('twin');
   expect(router.rows(USERS, { name: 'twin' }).map(({ comment }) => comment)).toEqual(['vc:b1', STAMPED]);

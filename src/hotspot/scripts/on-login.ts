@@ -19,7 +19,7 @@ import {
   sellOnce,
   stampAndSell,
   termsIn,
-  useKeptTerms,
+  preferKeptTerms,
   writeTerms,
 } from './first-login';
 import { seal } from './seal';
@@ -44,7 +44,7 @@ const addOwnedSale = (edition: Edition): string =>
 
 /** Declares `$Order` from `$Terms`, which the device goes into the middle of. */
 const orderWithDevice = ({ kept }: PlanTerms): string => `
-  ${kept ? useKeptTerms(`"${kept.key}"`) : ''}
+  ${kept ? preferKeptTerms(`"${kept.key}"`) : ''}
   :local At ([:find $Terms $Bar] + 3)
   :local Order ([:pick $Terms 0 $At] . [:tostr $address] . $Bar . $Mac . ${after('Terms', '($At + 3)')} . [/ip hotspot user get $User profile])`;
 

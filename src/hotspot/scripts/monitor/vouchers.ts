@@ -4,7 +4,7 @@ import { ENDED_MARK, endsOnAnyProfile, MOVED_MARK } from '../../comment/stamp';
 import { KEPT_FIELD, KEPT_KEY_LENGTH, termsOf } from '../../plan';
 import { after, digits, has, nameTheMonth, secondsOfMoment, STAMP_PATTERN } from '../calendar';
 import type { Edition } from '../edition';
-import { ORDER_HEAD_LENGTH, orderHead, termsIn, useKeptTerms } from '../first-login';
+import { ORDER_HEAD_LENGTH, orderHead, termsIn, preferKeptTerms } from '../first-login';
 import { requireSameNote } from './clock-watch';
 
 // Pieces of the monitor that find stamped users and read one of them.
@@ -93,7 +93,7 @@ export const readTerms = ({ tag }: Edition): string => `
   :if ($Script ~ ",${KEPT_FIELD}") do={
     :local Kept ${after('Script', `([:find $Script ",${KEPT_FIELD}"] + ${1 + KEPT_FIELD.length})`)}
     :set Longest (${digits('Kept', KEPT_KEY_LENGTH, KEPT_KEY_LENGTH + ORDER_HEAD_LENGTH - 1)} * 60)
-    ${useKeptTerms(`[:pick $Kept 0 ${KEPT_KEY_LENGTH}]`)}
+    ${preferKeptTerms(`[:pick $Kept 0 ${KEPT_KEY_LENGTH}]`)}
   }
   :local Validity (${digits('Terms', 1, ORDER_HEAD_LENGTH)} * 60)
   :if ($Validity > $Longest) do={:set Longest $Validity}`;
