@@ -5,6 +5,7 @@ export const CONSOLE_HELP = `Type a command:
   clock 2027-01-31 23:50:00  set the router's time
   login NAME [PASSWORD]      a customer logs in
   logout NAME
+  dial NAME, hangup NAME     a home's own router is switched on or off (PPPoE)
   error TEXT                 write an error to the log
   reboot, powercut           after a power cut the clock is a day behind for two minutes
   down, up                   the link
@@ -23,6 +24,11 @@ export function runConsoleLine({ router, faults }: Simulator, line: string): str
       return result.ok ? `${name} is online at ${result.address}.` : `Refused: ${result.reason}.`;
     },
     logout: () => router.customers.logout(name),
+    dial() {
+      const result = router.homes.switchOn({ name, password });
+      return result.ok ? `${name} is online at ${result.address}.` : `Refused: ${result.reason}.`;
+    },
+    hangup: () => router.homes.switchOff(name),
     error: () => router.log('system,error', rest || 'test error'),
     reboot: () => router.reboot(),
     powercut: () => router.powerCut({ clock: { behind: '1d' }, syncAfter: '2m' }),

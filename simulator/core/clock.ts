@@ -1,4 +1,5 @@
 import { expireCookies } from './cookies';
+import { redial } from './dial-in';
 import type { Machine } from './machine';
 import { SCHEDULER } from './paths';
 import { nextRun, runEntry } from './scheduler';
@@ -64,6 +65,7 @@ export class Clock {
 
       if (syncing && machine.synchronised) machine.clockError = 0;
       this.settleSessions();
+      redial(machine);
       const { boots } = machine;
       for (const { entry, at } of entries) {
         if (at > next || machine.boots !== boots || !machine.table(SCHEDULER).get(entry['.id'])) continue;

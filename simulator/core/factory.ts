@@ -4,7 +4,7 @@ import { staysDisabled } from './menus/hotspot-servers';
 import { UNUSED } from './menus/hotspot-users';
 import { listHotspotPackage } from './menus/packages';
 import { SAMPLE_LOGIN } from './options';
-import { FILES, LOG, PACKAGES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import { FILES, LOG, PACKAGES, PPP_PROFILES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
 import { writeStockPages } from './stock-pages';
 import type { Changes } from './table';
 
@@ -43,6 +43,12 @@ export function resetToFactory(machine: Machine): void {
   if (machine.quirks.health === 'rows' && machine.atLeast(7, 0)) {
     add('/system/health', { '.id': '*D', name: 'voltage', type: 'V', value: '23.8' });
     add('/system/health', { '.id': '*E', name: 'temperature', type: 'C', value: '39' });
+  }
+
+  if (machine.menus.has(PPP_PROFILES)) {
+    add(PPP_PROFILES, { '.id': '*FFFFFFFE', name: 'default-encryption', default: 'true' });
+    add(PPP_PROFILES, { '.id': '*0', name: 'default', default: 'true' });
+    machine.table(PPP_PROFILES).nextId = 1;
   }
 
   const pages = { 'html-directory': machine.options.flash ? 'flash/hotspot' : 'hotspot' };

@@ -1,4 +1,5 @@
 import type { ModeChoices } from './device-mode';
+import type { Home } from './dial-in';
 import { Journal, type Via } from './journal';
 import type { Menu } from './menu';
 import { CURRENT_VERSION, type MachineOptions } from './options';
@@ -35,6 +36,7 @@ export class Machine {
   readonly menus = new Map<string, Menu>();
   readonly tables = new Map<string, Table>();
   readonly sessions = new Map<string, Session>();
+  readonly homes = new Map<string, Home>();
   readonly cookieExpiry = new Map<StoredRow, number>();
   readonly restLogins = new Map<string, { caller: Caller; account: string; until: number }>();
   readonly modeChoices: ModeChoices = { chosen: {} };

@@ -30,6 +30,8 @@ export interface MachineOptions {
   hotspotPackage?: boolean;
   /** A board that keeps only the files in its `flash` folder over a restart. */
   flash?: boolean;
+  /** False for a RouterOS 6 board whose `ppp` package is switched off. */
+  pppPackage?: boolean;
   quirks?: Partial<Quirks>;
   seed?: number;
   /** The router's wall time at the start, such as `2027-01-07 14:05:09`. The computer's when left out. */

@@ -12,3 +12,7 @@ export const SCHEDULER = '/system/scheduler';
 export const PACKAGES = '/system/package';
 export const FILES = '/file';
 export const LOG = '/log';
+export const SECRETS = '/ppp/secret';
+export const PPP_PROFILES = '/ppp/profile';
+export const PPP_ACTIVE = '/ppp/active';
+export const PPPOE_SERVERS = '/interface/pppoe-server/server';

@@ -1,3 +1,4 @@
+import { hangUp } from './dial-in';
 import { writeLog } from './log';
 import type { Machine } from './machine';
 import { ACTIVE, FILES, HOSTS, LOG, SCHEDULER } from './paths';
@@ -21,6 +22,7 @@ export function restart(
   if (clean || machine.quirks.usageAfterPowerCut === 'kept')
     for (const session of machine.sessions.values()) countUsage(machine, session);
   machine.sessions.clear();
+  for (const home of machine.homes.values()) hangUp(machine, home, 'reboot');
   machine.restLogins.clear();
   for (const menu of [ACTIVE, HOSTS, LOG, '/user/active']) machine.table(menu).clear();
   if (machine.quirks.logIdsAfterReboot === 'restart') machine.table(LOG).nextId = 0;

@@ -1,7 +1,8 @@
 import { createRouter, QUIRKS, Trap } from '.';
 import { http } from '@test/support/plain-clients';
 import { simulate } from '@test/support/simulators';
-import { ACTIVE, COOKIES, LOG, PROFILES, SCHEDULER, SCRIPTS, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import { addPppoe } from '../sites/pppoe';
+import { ACTIVE, COOKIES, LOG, PROFILES, SCHEDULER, SCRIPTS, SECRETS, SERVER_PROFILES, SERVERS, USERS } from './paths';
 
 const ONLINE = 'B482913';
 const NO_POLICY_RIGHT = ['read', 'write', 'api', 'rest-api'];
@@ -262,6 +263,18 @@ const PROBES = {
     (router) =>
       outcome(router, SERVER_PROFILES, 'set', { '.id': 'hsprof1', 'dns-name': 'a.example' }) &&
       router.rows(ACTIVE).length,
+  linkOfDisabledSecret: [
+    ['Home', undefined],
+    (router) => {
+      addPppoe(router);
+      router.add(SECRETS, { name: 'budi', profile: 'Home' });
+      router.homes.switchOn('budi');
+      return outcome(router, SECRETS, 'disable', { '.id': 'budi' }) && router.homes.profileOf('budi');
+    },
+  ],
+  neverLoggedOut: [
+    ['1970-01-01 00:00:00', undefined],
+    (router) => router.find(SECRETS, router.add(SECRETS, { name: 'budi' }))['last-logged-out'],
   ],
   hookRights: [
     ['*sys', 'jan2027'],

@@ -59,6 +59,8 @@ export const QUIRKS = {
   flashFolder: ['as-sent', 'prefixed'],
   editedPages: ['at-once', 'after-restart'],
   editingServerProfile: ['logins-stay', 'logins-drop'],
+  linkOfDisabledSecret: ['stays-up', 'drops'],
+  neverLoggedOut: ['1970', 'absent'],
   hookRights: ['reduced', 'full'],
   schedulerWithoutPolicyRight: ['allowed', 'refused'],
   schedulerBeforeStartDate: ['idle', 'runs'],

@@ -4,6 +4,7 @@ import { Clock } from './clock';
 import { execute } from './commands';
 import { Customers } from './customers';
 import { confirmModeUpdate } from './device-mode';
+import { Homes } from './dial-in';
 import { resetToFactory } from './factory';
 import type { Journal, Reply, Request } from './journal';
 import { writeLog } from './log';
@@ -23,6 +24,7 @@ export class Router {
   readonly machine: Machine;
   readonly clock: Clock;
   readonly customers: Customers;
+  readonly homes: Homes;
   readonly journal: Journal;
   /** May be changed while running, except those that decide which menus exist. */
   readonly quirks: Quirks;
@@ -36,6 +38,7 @@ export class Router {
     resetToFactory(machine);
     this.clock = new Clock(machine);
     this.customers = new Customers(machine, this.clock);
+    this.homes = new Homes(machine);
     this.journal = machine.journal;
     this.quirks = machine.quirks;
   }

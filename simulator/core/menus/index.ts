@@ -10,6 +10,7 @@ import { hotspotServerMenus } from './hotspot-servers';
 import { hotspotUserMenus } from './hotspot-users';
 import { networkMenus } from './network';
 import { packageMenus } from './packages';
+import { pppMenus } from './ppp';
 import { scriptMenus } from './scripts';
 import { systemMenus } from './system';
 import { walledGardenMenus } from './walled-garden';
@@ -22,6 +23,7 @@ export function menusOf(machine: Machine): Record<string, Menu> {
     ...hotspotServerMenus,
     ...walledGardenMenus,
     ...networkMenus,
+    ...pppMenus(machine),
     ...firewallMenus(machine),
     ...accountMenus,
     ...deviceModeMenus(machine),

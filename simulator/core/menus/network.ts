@@ -31,7 +31,7 @@ export const networkMenus: Record<string, Menu> = {
     noun: 'device',
     verbs: ['set', 'enable', 'disable'],
     fields: { name: field.requiredText, mtu: field.wholeNumber, ...field.common },
-    readOnly: ['type', 'running', 'mac-address', 'default-name'],
+    readOnly: ['type', 'running', 'mac-address', 'default-name', 'dynamic', 'rx-byte', 'tx-byte'],
     defaults: { mtu: '1500', running: 'true', disabled: 'false' },
     commands: {
       'monitor-traffic': {

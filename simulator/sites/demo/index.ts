@@ -5,6 +5,7 @@ import { DAY } from '../../core/time';
 import { addPlan, batchComment, codeMaker, voucherFields, type Plan } from '../foreign-plans';
 import { addSale } from '../foreign-sales';
 import { deviceName, enliven } from '../life';
+import { addPppoe } from '../pppoe';
 import { HOUR, MONTH, ONE_DAY, WEEK } from './plans';
 import { addSoldVouchers, inventSales, type Batch, type LogLine } from './sales';
 
@@ -66,5 +67,6 @@ export function seedDemoSite(router: Router): void {
   ];
   for (const [at, topics, message] of lines.sort(([a], [b]) => a - b)) writeLog(machine, topics, message, at);
   addSurroundings(router);
+  addPppoe(router);
   enliven(router);
 }
