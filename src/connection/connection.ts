@@ -1,7 +1,10 @@
 import { router as navigation } from 'expo-router';
+import { t } from 'i18next';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Run } from '@/routeros/command';
 import type { SavedRouter } from '@/storage/tables/routers';
+import { showToast } from '@/ui/feedback/toast';
+import { opensAtCounter, useCounterMode } from './counter-mode';
 import type { HealthTracker, Health } from './health';
 import type { UserTable } from './user-table';
 
@@ -38,9 +41,12 @@ type Go = (page: string, params?: Record<string, string>) => void;
 /** Opens the router's other screens by their path below it, such as `user/new`. A transition lets React pause. */
 export function useGo(): Record<'push' | 'replace' | 'navigate', Go> {
   const { id } = useConnection().router;
+  const atCounter = useCounterMode() !== undefined;
   const go =
     (how: 'push' | 'replace' | 'navigate'): Go =>
     (page, params) =>
-      navigation[how]({ pathname: `/router/${id}/${page}`, params }, { inTransition: how !== 'replace' });
+      atCounter && !opensAtCounter(page)
+        ? showToast(t('connection:ownerOnly'))
+        : navigation[how]({ pathname: `/router/${id}/${page}`, params }, { inTransition: how !== 'replace' });
   return { push: go('push'), replace: go('replace'), navigate: go('navigate') };
 }

@@ -2,6 +2,7 @@ import type { Table } from './table';
 import { batches } from './tables/batches';
 import { desks, outbox } from './tables/books';
 import { charts } from './tables/charts';
+import { counters, openRenewals } from './tables/counter';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { planLimits } from './tables/plan-limits';
@@ -40,6 +41,8 @@ export const tables: readonly Table<unknown>[] = [
   planLimits,
   outbox,
   desks,
+  openRenewals,
+  counters,
 ];
 
 export function tableNamed(name: string): Table<unknown> | undefined {

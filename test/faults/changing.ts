@@ -85,7 +85,7 @@ async function fixOne(scene, choice, fix) {
 export const renewOne = (scene, choice) =>
   fixOne(scene, choice, async (shown) => {
     await keepOutOfStock(scene.app.storage, issuedCodes(ourBatches(scene)).get(shown.name));
-    return renew(scene.app.run, shown, { profile: shown.profile, timeLimit: TIME_LIMIT, dataLimit: 0 });
+    return renew(scene.app, shown, { profile: shown.profile, timeLimit: TIME_LIMIT, dataLimit: 0 });
   });
 
 export const addHour = (scene, choice) =>

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { PROFILES, USERS } from '@simulator/core/paths';
 import { backupOf, phoneWith, putRouter, savedRouter } from '@test/support/backups';
+import { targetOn } from '@test/support/evidence';
 import { HOSTILE_TEXTS } from '@test/support/hostile-text';
 import { commentOf, DAY_PLAN, scriptErrors } from '@test/support/plans';
 import { english, sampleVoucher, sampleWording, unwatched } from '@test/support/sample-vouchers';
@@ -57,7 +58,7 @@ test.each(TRANSPORTS)(
     for (const user of made) {
       const { user: shown } = await readUser(run, user);
       expect(shown.timeLimit).toBe(1);
-      await renew(run, shown, { profile: shown.profile, timeLimit: 0, dataLimit: 0 });
+      await renew(await targetOn(run), shown, { profile: shown.profile, timeLimit: 0, dataLimit: 0 });
       expect(commentOf(router, user.name).replace(/^vc-renewed-\w+ /, '')).toBe(`vc:b1 ${user.name}`);
     }
     await removeUsers(run, made);

@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
+import { TenderChips } from '@/connection/tender-chips';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { useMoney } from '@/connection/use-site';
+import type { Tender } from '@/hotspot/books/entry';
 import { changePlan } from '@/hotspot/check/fixes';
 import { keepOutOfStock, renew } from '@/hotspot/check/renew';
-import { cardPrice, countsSales, readPlanHeader, termsOf } from '@/hotspot/plan';
+import { cardPrice, readPlanHeader, termsOf } from '@/hotspot/plan';
 import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { UserDetail } from '@/routeros/menus/users';
@@ -14,7 +16,6 @@ import { ExplainedError } from '@/ui/feedback/error-text';
 import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { Select } from '@/ui/forms/select';
-import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
@@ -62,7 +63,8 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
   const { t } = useTranslation('check');
   const format = useFormat();
   const money = useMoney();
-  const storage = useStorage();
+  const target = useRouterTarget();
+  const [tender, setTender] = useState<Tender>('cash');
   const card = useIssuedCode(shown.name);
   const { plan, chosen, field } = usePlanChoice(shown);
   const planLimits = useSoldLimits(plan ? [plan] : []);
@@ -72,8 +74,9 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
     form.submit(async (limits) => {
       const profile = chosen();
       if (sold?.ask) await planLimits.remember(profile, limits);
-      await keepOutOfStock(storage, card);
-      await fix('renew', (run) => renew(run, shown, { ...limits, profile: profile.name }));
+      await keepOutOfStock(target.storage, card);
+      const amount = cardPrice(termsOf(profile));
+      await fix('renew', () => renew(target, shown, { ...limits, profile: profile.name, amount, tender }));
       onClose();
     }),
   );
@@ -89,8 +92,9 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
           [t('renew.validity'), terms.validity > 0 ? format.duration(terms.validity) : undefined],
         ]}
       />
+      {cardPrice(terms) > 0 && <TenderChips value={tender} onChange={setTender} />}
       {waiting ? <ReadingCards limits={planLimits} /> : form.fields}
-      <Text color="muted">{t(countsSales(terms) ? 'renew.sale' : 'renew.noSale')}</Text>
+      <Text color="muted">{t('renew.sale')}</Text>
       {status.stage !== 'finished' && (
         <Notice tone="warning" {...t('renew.stillRunning', { returnObjects: true })} />
       )}

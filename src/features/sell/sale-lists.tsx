@@ -36,7 +36,7 @@ export function CutOffSale({ sale, selling }: { sale: Batch; selling: Selling })
 
 /** Codes stay off this list, which the next customer may see. */
 export function RecentSales({ sales }: { sales: readonly Batch[] }): ReactNode {
-  const { t } = useTranslation('sell');
+  const { t } = useTranslation(['sell', 'sales']);
   const format = useFormat();
   const money = useMoney();
   const go = useGo();
@@ -48,7 +48,10 @@ export function RecentSales({ sales }: { sales: readonly Batch[] }): ReactNode {
           key={sale.id}
           icon="ticket-confirmation-outline"
           title={cardPrice(sale) > 0 ? `${sale.profile} · ${money(cardPrice(sale))}` : sale.profile}
-          subtitle={format.phoneTime(sale.codes[0]?.handedOverAt ?? sale.createdAt)}
+          subtitle={[
+            format.phoneTime(sale.codes[0]?.handedOverAt ?? sale.createdAt),
+            ...(sale.tender && sale.tender !== 'cash' ? [t(`sales:tender.${sale.tender}`)] : []),
+          ].join(' · ')}
           onPress={() => go.push(`ticket/${sale.id}`)}
         />
       ))}

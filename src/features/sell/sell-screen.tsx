@@ -4,6 +4,8 @@ import { useGo } from '@/connection/connection';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
+import { TenderChips } from '@/connection/tender-chips';
+import { UnsentNotice } from '@/connection/unsent-entries';
 import { ReadOnlyNotice } from '@/connection/use-access';
 import { useRouterBatches } from '@/connection/use-router-batches';
 import { cutOffCounterSales, finishedCounterSales } from '@/hotspot/batches/counter-sales';
@@ -65,6 +67,7 @@ export function SellScreen(): ReactNode {
         )}
       </QueryView>
       <StoppageNotice />
+      <UnsentNotice />
       <RecentSales sales={finished} />
     </RouterScreen>
   );
@@ -85,7 +88,7 @@ function NoPlans(): ReactNode {
 
 /** Notices arrive later than the tiles, so they go below: a tile must never move under a finger. */
 function Plans({ plans, ...tiles }: PlanTilesProps & { plans: readonly Plan[] }): ReactNode {
-  const { troubles } = tiles;
+  const { troubles, selling } = tiles;
   const { t } = useTranslation(['sell', 'expiry']);
   const go = useGo();
   const lowStock = useLowStock(plans, troubles.isFetched);
@@ -93,6 +96,7 @@ function Plans({ plans, ...tiles }: PlanTilesProps & { plans: readonly Plan[] })
   return (
     <>
       <Text color="muted">{t('hint')}</Text>
+      <TenderChips value={selling.tender} onChange={selling.setTender} />
       <PlanTiles {...tiles} />
       {trouble && (
         <Notice

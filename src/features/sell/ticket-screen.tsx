@@ -5,6 +5,7 @@ import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { useRouterTarget } from '@/connection/use-router-target';
+import { useSalesCopy } from '@/connection/use-sales';
 import { useSite } from '@/connection/use-site';
 import { readTicketState, type TicketState } from '@/hotspot/counter/ticket';
 import { batchCard, type ReadableCard } from '@/hotspot/printing/card';
@@ -25,6 +26,7 @@ import { usePrint } from '../printing/use-print';
 import { useVoucherMessage, useWording } from '../printing/use-wording';
 import { voucherWords } from '../printing/wording';
 import { Ticket } from './ticket';
+import { UndoSale } from './undo-sale';
 
 export function TicketScreen(): ReactNode {
   const { t } = useTranslation('sell');
@@ -52,7 +54,7 @@ export function TicketScreen(): ReactNode {
 const JUST_SOLD_MS = 30_000;
 
 function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; soldAt: number }): ReactNode {
-  const { t } = useTranslation('sell');
+  const { t } = useTranslation(['sell', 'sales']);
   const format = useFormat();
   const target = useRouterTarget();
   const { justSold } = useLocalSearchParams<{ justSold?: string }>();
@@ -66,6 +68,9 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
   });
   const gone = (code.voidedAt ?? code.deletedAt) !== undefined;
   const state: TicketState | undefined = query.data ?? (gone ? { kind: 'dead', why: 'removed' } : undefined);
+  const books = useSalesCopy().data?.ledger.books;
+  const entry = books?.get(sale.id);
+  if (books?.isUndone(sale.id)) return <EmptyState icon="undo" title={t('undo.done')} />;
   if (!state && !query.error && justSold === undefined) return <Loading />;
   return (
     <>
@@ -78,7 +83,9 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
       )}
       <Text kind="small" color="muted" centered>
         {t('ticket.soldAt', { time: format.phoneTime(soldAt) })}
+        {sale.tender && ` · ${t(`sales:tender.${sale.tender}`)}`}
       </Text>
+      {entry?.kind === 'counter' && <UndoSale entry={entry} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
 import { PROFILES_KEY } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
+import type { Tender } from '@/hotspot/books/entry';
 import type { Offer } from '@/hotspot/counter/offers';
 import {
   cancelCounterSale,
@@ -20,6 +21,9 @@ import { useNoPassword } from '../voucher-terms/use-no-password';
 import type { TroublesQuery } from './use-plan-troubles';
 
 export interface Selling {
+  /** Of the next sale. It is cash again after each. */
+  tender: Tender;
+  setTender: (tender: Tender) => void;
   sell: (offer: Offer) => void;
   finish: (saleId: string) => void;
   cancel: (saleId: string) => void;
@@ -37,6 +41,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
   const go = useGo();
   const noPassword = useNoPassword();
   const [subject, setSubject] = useState<string>();
+  const [tender, setTender] = useState<Tender>('cash');
   // The tiles can still be tapped while the ticket slides in.
   const atCounter = useRef(true);
   useFocusEffect(
@@ -66,6 +71,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
       if (result.problem) throw new ExplainedError(t(`vouchers:problems.${result.problem}`));
       throw result.stoppedBy ?? new ExplainedError(t('vouchers:summary.lost'));
     }
+    setTender('cash');
     if (atCounter.current) go.push(`ticket/${result.saleId}`, { justSold: 'yes' });
     atCounter.current = false;
   }
@@ -76,8 +82,10 @@ export function useSelling(troubles: TroublesQuery): Selling {
     await work();
   });
   return {
+    tender,
+    setTender,
     sell: (offer) =>
-      start(offer.key, async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer))),
+      start(offer.key, async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer, tender))),
     finish: (saleId) => start(saleId, async () => show(await finishCounterSale(target, saleId))),
     cancel: (saleId) => start(saleId, () => cancelCounterSale(target, saleId)),
     busyWith: busy ? subject : undefined,

@@ -5,6 +5,7 @@ import { SavedConnection } from '@/connection/saved-connection';
 import { SendEntries } from '@/connection/unsent-entries';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
+import { SettleRenewals } from './settle-renewals';
 import { WithSideRail } from './side-rail';
 import { TidyUp } from './tidy-up';
 
@@ -18,6 +19,7 @@ export function RouterLayout(): ReactNode {
       <TidyUp />
       <LogWatch />
       <SendEntries />
+      <SettleRenewals />
     </>
   );
   if (routerId === DEMO_ROUTER_ID) return <DemoConnection>{screens}</DemoConnection>;

@@ -1,4 +1,9 @@
 import type { Batch } from '@/storage/tables/batches';
+import { PREPAID_PREFIX } from '../comment/origin';
+import { ALPHABETS, randomText } from './codes';
+
+/** For a counter sale or a renewal. It goes into the user's comment, and names the entry in the books. */
+export const newPrepaidId = (): string => PREPAID_PREFIX + randomText(ALPHABETS.mixed, 8);
 
 function salesIn(all: readonly Batch[], handedOver: boolean): Batch[] {
   return all

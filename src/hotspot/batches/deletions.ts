@@ -29,7 +29,7 @@ export function markDeleted(target: RouterTarget, names: readonly string[]): Pro
   return setDeletedAt(target, names, Date.now());
 }
 
-/** For codes that are known to be gone. An unused counter sale is voided in the books, where it would wait for ever. */
+/** For codes that are known to be gone: no device then waits for an unused counter sale, or puts it back. Its money stays. */
 export async function voidUnusedSales(target: RouterTarget, names: readonly string[]): Promise<void> {
   const { storage, routerId } = target;
   const gone = new Set(names);

@@ -2,8 +2,7 @@ import { RouterError } from '@/routeros/failure';
 import { StorageError } from '@/storage/storage-error';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import type { RouterTarget } from '../router-target';
-import { addUsers, type AddOutcome } from '../users/add-users';
-import type { BulkOptions } from '../users/outcome';
+import { addUsers, type AddOptions, type AddOutcome } from '../users/add-users';
 import { openCodes, updateBatch, newUserOf } from './batch';
 
 /** Each code's result is in its stored batch. */
@@ -32,7 +31,7 @@ export async function batchRun(
 export function sendBatches(
   target: RouterTarget,
   batchIds: string[],
-  options: BulkOptions = {},
+  options: AddOptions = {},
 ): Promise<BatchRun> {
   const { storage, routerId } = target;
   const sizeOf = (id: string): number => pendingCodes(storage.get(batches, { routerId, id })).length;
@@ -60,7 +59,7 @@ function pendingCodes(batch: Batch | undefined): BatchCode[] {
 async function sendBatch(
   { run, storage, routerId }: RouterTarget,
   id: string,
-  options: BulkOptions,
+  options: AddOptions,
 ): Promise<void> {
   const place = { routerId, id };
   let due: BatchCode[] = [];

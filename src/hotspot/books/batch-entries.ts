@@ -2,6 +2,7 @@ import type { RecordChange } from '@/platform/database/types';
 import type { Storage } from '@/storage/storage';
 import type { Batch } from '@/storage/tables/batches';
 import { batchComment, prepaidId } from '../comment/origin';
+import { cardPrice } from '../plan';
 import type { Books } from './books';
 import { batchesIn, isVoided, voidDrafts } from './cards';
 import { fixedId } from './checksum';
@@ -27,10 +28,22 @@ function batchDraft(place: BooksPlace, made: Batch): Draft<'batch'> {
   };
 }
 
-/** The entries that tell other devices of a change to a batch: cards that were made, and cards that were voided. */
+const isHandedOver = ({ codes }: Batch): boolean =>
+  codes.some(({ handedOverAt }) => handedOverAt !== undefined);
+
+/** The money changes hands with the code. */
+function counterDrafts(before: Batch, after: Batch): Draft<'counter'>[] {
+  const id = prepaidId(batchComment(after.id));
+  if (id === undefined || isHandedOver(before) || !isHandedOver(after)) return [];
+  return [
+    { kind: 'counter', id, plan: after.profile, amount: cardPrice(after), tender: after.tender ?? 'cash' },
+  ];
+}
+
+/** The entries that tell other devices of a change to a batch: cards that were made or voided, or a counter sale. */
 export function batchEntryChanges(storage: Storage, before: Batch, after: Batch): RecordChange[] {
-  if (after.counterSale) return [];
   const place = { storage, routerId: after.routerId };
+  if (after.counterSale) return entryChanges(place, counterDrafts(before, after));
   const known = new Set(voidedCodes(before));
   return entryChanges(place, [
     ...(cardsMade(after) > cardsMade(before) ? [batchDraft(place, after)] : []),
@@ -46,7 +59,7 @@ const NOBODY = { device: '', shift: 0, person: '' };
 /** What a batch on this device says and the books do not: it was made before there were any. */
 export function carriedEntries(place: BooksPlace, books: Books, made: Batch): Entry[] {
   const key = batchComment(made.id);
-  const awaitsLogin = made.countsSales && made.codes.some(({ handedOverAt }) => handedOverAt !== undefined);
+  const awaitsLogin = made.countsSales && isHandedOver(made);
   if (made.counterSale && (prepaidId(key) !== undefined || !awaitsLogin)) return [];
   const drafts: Draft[] = voidDrafts(
     key,

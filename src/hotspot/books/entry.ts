@@ -1,11 +1,11 @@
 import { type } from 'arktype';
+import { tender } from '@/storage/tables/counter';
 
 // The format is described in docs/books-format.md. Amounts are `Money`, times `WallTime`, and lengths seconds.
 
 const count = type('0 <= number.integer <= 1000000000');
 const amount = type('0 <= number.integer <= 100000000000000');
 const time = type('0 <= number.integer <= 253402300799');
-const tender = type("'cash' | 'transfer' | 'free'");
 
 const author = type({
   /** Short enough for a row's name. Two entries with one id are one entry. */

@@ -120,7 +120,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       expect(rowOf(router)['limit-bytes-total']).toBeUndefined();
 
       router.customers.use(CODE, { [way]: 600 });
-      await renew(run, await shown(), { profile: 'Day', [`${way}Limit`]: 1_000_000 });
+      await renew(await targetOn(run), await shown(), { profile: 'Day', [`${way}Limit`]: 1_000_000 });
       expect([rowOf(router)[limit], login().ok]).toEqual(['1000000', true]);
     },
   );
@@ -259,7 +259,10 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       });
       const [month] = await profiles.list(run, { name: 'Month' });
       const user = await shown();
-      const { reading } = await renew(run, user, { profile: 'Month', ...soldLimits(month).limits });
+      const { reading } = await renew(await targetOn(run), user, {
+        profile: 'Month',
+        ...soldLimits(month).limits,
+      });
       expect(rowOf(router)).toMatchObject({
         password: 'x',
         profile: 'Month',
@@ -272,7 +275,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       router.customers.logout(CODE);
       login();
       router.clock.advance('3m');
-      expect(commentOf(router, CODE)).toMatch(/^feb\/06\/2027 15:07:09 vc-renewed-\w{5} vc:b1$/);
+      expect(commentOf(router, CODE)).toMatch(/^feb\/06\/2027 15:07:09 vc-renewed-paid_\w{8} vc:b1$/);
       expect(salesOf(router)).toHaveLength(2);
     });
 
@@ -281,10 +284,10 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       for (let round = 0; round < 2; round++) {
         login();
         router.clock.advance('5m');
-        const { reading } = await renew(run, await shown(), DAY_AGAIN);
+        const { reading } = await renew(await targetOn(run), await shown(), DAY_AGAIN);
         expect(statusOf(reading, onlyFacts())).toMatchObject({ online: false, timeUsed: 0 });
       }
-      expect(commentOf(router, CODE)).toMatch(/^vc-renewed-\w{5} vc:b1$/);
+      expect(commentOf(router, CODE)).toMatch(/^vc-renewed-paid_\w{8} vc:b1$/);
       login();
       expect(salesOf(router)).toHaveLength(3);
     });
@@ -302,9 +305,9 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       router.clock.advance('5m');
       const user = await shown();
       const fault = faults.add({ kind, match });
-      await renew(run, user, DAY_AGAIN).catch(() => undefined);
+      await renew(await targetOn(run), user, DAY_AGAIN).catch(() => undefined);
       expect([fault.struck, login().ok]).toEqual([1, true]);
-      await renew(run, user, DAY_AGAIN);
+      await renew(await targetOn(run), user, DAY_AGAIN);
       expect(login().ok).toBe(true);
       expect([rowOf(router)['limit-uptime'], salesOf(router).length]).toEqual(['3h', 2]);
     });
@@ -312,14 +315,16 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     test('onto a plan that is gone changes nothing', async () => {
       const { router, run, shown } = await expired();
       const before = rowOf(router);
-      expect((await renew(run, await shown(), { ...DAY_AGAIN, profile: 'Da' })).outcome).toBe('plan-gone');
+      expect((await renew(await targetOn(run), await shown(), { ...DAY_AGAIN, profile: 'Da' })).outcome).toBe(
+        'plan-gone',
+      );
       expect(rowOf(router)).toEqual(before);
     });
   });
 
   test.each([
     ['added time', (run, user) => addTime(run, user, HOUR, 0)],
-    ['a renewal', (run, user) => renew(run, user, { ...DAY_AGAIN, timeLimit: 0 })],
+    ['a renewal', async (run, user) => renew(await targetOn(run), user, { ...DAY_AGAIN, timeLimit: 0 })],
   ])('%s survives the monitor running just before the write', async (_, fix) => {
     const { router, run, faults, shown, login } = await counter(protocol);
     router.set(USERS, CODE, { comment: 'jan/07/2027 14:05:30 vc:b1' });
@@ -385,7 +390,10 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
 test('a router that cannot reset counters gets the new limit on top of them', async () => {
   const { router, run } = await connect('rest', { site: 'empty', bare: true });
   const id = router.add(USERS, { name: CODE, profile: 'default', uptime: '1h', 'limit-uptime': '1h' });
-  const { reading } = await renew(run, await userDetails.get(run, id), { ...DAY_AGAIN, profile: 'default' });
+  const { reading } = await renew(await targetOn(run), await userDetails.get(run, id), {
+    ...DAY_AGAIN,
+    profile: 'default',
+  });
   expect([statusOf(reading, onlyFacts()).timeLeft, router.customers.login(CODE).ok]).toEqual([
     3 * HOUR,
     true,
@@ -418,6 +426,6 @@ test('a renewal that was lost is not reported done because a first login changed
     router.powerCut();
   }
   faults.add({ kind: 'meanwhile', match: SET, run: loginThenPowerCut });
-  await expect(renew(run, await shown(), DAY_AGAIN)).rejects.toThrow('offline');
+  await expect(renew(await targetOn(run), await shown(), DAY_AGAIN)).rejects.toThrow('offline');
   expect(commentOf(router, CODE)).not.toContain('renewed');
 });

@@ -4,17 +4,25 @@ import { profiles } from '@/routeros/menus/profiles';
 import { users, type UserDetail } from '@/routeros/menus/users';
 import type { Storage } from '@/storage/storage';
 import { updateCodes } from '../batches/batch';
-import { ALPHABETS, randomText } from '../batches/codes';
-import { renewalComment, renewalTag } from '../comment/origin';
+import type { Tender } from '../books/entry';
+import { renewalComment } from '../comment/origin';
 import { readStamp, splitComment } from '../comment/stamp';
+import { bookRenewal, openRenewal, settleRenewals, showsRenewal, unended } from './open-renewals';
+import type { Money } from '../money';
+import { cardPrice, termsOf } from '../plan';
+import type { RouterTarget } from '../router-target';
 import { recordWaitingSale } from '../scripts/waiting-logins';
-import { reopeningFields } from '../voucher/ending';
 import type { IssuedCode } from '../voucher/issued';
 import { LIMITS, limitsOf, type Limits } from '../voucher/limits';
 import { dataAgainst, usageOf } from '../voucher/usage';
 import { applyFixAlone, endSessions, readAfresh, type FixResult } from './apply-fix';
 
-export type Renewal = Partial<Limits> & { profile: string };
+export interface Renewal extends Partial<Limits> {
+  profile: string;
+  /** What the customer was asked for. The plan's price when left out. */
+  amount?: Money;
+  tender?: Tender;
+}
 
 /** Comes before a renewal: one that is cut off after the counters were reset can look like an unsold card. */
 export async function keepOutOfStock(storage: Storage, card: IssuedCode | undefined): Promise<void> {
@@ -23,13 +31,8 @@ export async function keepOutOfStock(storage: Storage, card: IssuedCode | undefi
   await updateCodes(storage, card.batch, [card.code.name], (code) => ({ ...code, handedOverAt: Date.now() }));
 }
 
-const TAG_LENGTH = 5;
-
-function commentAfter(comment: string): string {
-  const tag = randomText(ALPHABETS.mixed, TAG_LENGTH);
-  if (tag === renewalTag(comment)) return commentAfter(comment);
-  return renewalComment(tag, readStamp(comment) === 'damaged' ? '' : splitComment(comment).note);
-}
+const commentAfter = (comment: string, tag: string): string =>
+  renewalComment(tag, readStamp(comment) === 'damaged' ? '' : splitComment(comment).note);
 
 /** Resolves with what still counts against each limit, which is nothing unless the router cannot reset them. */
 async function resetCounters(run: Run, shown: UserDetail): Promise<Limits> {
@@ -46,28 +49,38 @@ async function resetCounters(run: Run, shown: UserDetail): Promise<Limits> {
 }
 
 /**
- * The next login starts a new validity and records the one sale. The comment goes last, in one write with
- * the limits: until then the voucher keeps all that it had, and no login can record anything.
+ * A counter sale of a code that the customer already has. The next login starts a new validity, and its record adds
+ * no money. The comment goes last, in one write with the limits: until then the voucher keeps all that it had.
  */
-export function renew(run: Run, shown: UserDetail, renewal: Renewal): Promise<FixResult> {
-  return applyFixAlone(run, shown, {
-    // The monitor ending it meanwhile is no reason not to.
-    alreadyApplied: (user) => reopeningFields(user, 0).comment !== reopeningFields(shown, 0).comment,
-    shows({ comment }, sent) {
-      // Mikhmon's stamp replaces the whole comment, tag and all.
-      const restamped = comment !== shown.comment && splitComment(comment).note === '';
-      return restamped || renewalTag(comment) === renewalTag(sent.comment ?? '');
-    },
+export async function renew(target: RouterTarget, shown: UserDetail, renewal: Renewal): Promise<FixResult> {
+  const { run } = target;
+  // Before an earlier try's tag can be written over.
+  await settleRenewals(target, shown.name);
+  let id = '';
+  const result = await applyFixAlone(run, shown, {
+    alreadyApplied: (user) => unended(user.comment) !== unended(shown.comment),
+    shows: ({ comment }) => showsRenewal(comment, { id, before: shown.comment }),
     async prepare({ user, sessions }) {
-      const { profile } = renewal;
-      if ((await profiles.list(run, { name: profile })).length === 0) return 'plan-gone';
+      const { profile, tender = 'cash' } = renewal;
+      const [plan] = await profiles.list(run, { name: profile });
+      if (!plan) return 'plan-gone';
       // A session that ended later would add its use to the new counters.
       if (!(await endSessions(run, sessions))) return 'still-online';
       await recordWaitingSale(run, user);
       const counted = await resetCounters(run, shown);
       const limits = limitsOf(renewal);
       for (const limit of LIMITS) limits[limit] &&= limits[limit] + counted[limit];
-      return { profile, comment: commentAfter(user.comment), ...limits, disabled: false };
+      const amount = renewal.amount ?? cardPrice(termsOf(plan));
+      id = await openRenewal(target, {
+        user: user.name,
+        before: user.comment,
+        plan: profile,
+        amount,
+        tender,
+      });
+      return { profile, comment: commentAfter(user.comment, id), ...limits, disabled: false };
     },
   });
+  if (result.outcome === 'done') await bookRenewal(target, id);
+  return result;
 }

@@ -1,5 +1,5 @@
 import { readDate, type WallTime } from '@/routeros/values/wall-time';
-import { hasCountedMark, noteOf, readStamp } from './stamp';
+import { hasCountedMark, noteOf, readStamp, startsValidity } from './stamp';
 
 /** `key` is the comment that the members of a batch share before their first login. */
 export type BatchOrigin =
@@ -44,14 +44,20 @@ export function beforeRenewals(comment: string): string {
   return noteOf(comment).replace(RENEWAL, '');
 }
 
-/** It shows in the user's comment, so that a second phone knows a counter sale from stock too. */
-export const COUNTER_SALE_PREFIX = 'sold-';
+/** Starts the id of a counter sale from before the books, which counts at its first login. */
+const COUNTER_SALE_PREFIX = 'sold-';
 
 /** Starts the id of a counter sale's batch, or a renewal's tag, when the money is in the books under that id. */
 export const PREPAID_PREFIX = 'paid_';
 
 export function isCounterSale(batchKey: string): boolean {
   return [COUNTER_SALE_PREFIX, PREPAID_PREFIX].some((prefix) => batchKey.startsWith(batchComment(prefix)));
+}
+
+/** A new note for a user. One that is paid for and awaits its login keeps the id, or that login would count again. */
+export function keepingPrepaid(comment: string, note: string): string {
+  const id = startsValidity(comment) ? prepaidId(comment) : undefined;
+  return id === undefined || prepaidId(note) === id ? note : `${comment.split(' ', 1)[0]} ${note}`.trimEnd();
 }
 
 /** The id of the entry that paid for this comment's first login, whose own record then adds no money. */

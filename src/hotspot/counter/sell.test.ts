@@ -56,7 +56,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(codesOn(shop.router)).toEqual([expect.not.stringContaining(sale.codes[0].name)]);
   });
 
-  test("a sale takes three requests, has the plan's limits, and counts once at its first login", async () => {
+  test("a sale takes three requests, is saved first, and has the plan's limits", async () => {
     const shop = await openShop();
     let savedFirst;
     shop.faults.add({ kind: 'meanwhile', match: ADD, run: () => (savedFirst = stored(shop)[0]) });

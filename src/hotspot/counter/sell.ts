@@ -1,22 +1,24 @@
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
-import { users } from '@/routeros/menus/users';
+import { resource } from '@/routeros/menus/resource';
+import { users, type HotspotUser } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
 import { sites } from '@/storage/tables/sites';
 import { updateBatch, newUserOf } from '../batches/batch';
 import { ALPHABETS, randomText, type CodeShape } from '../batches/codes';
-import { cutOffCounterSales } from '../batches/counter-sales';
+import { cutOffCounterSales, newPrepaidId } from '../batches/counter-sales';
 import { markDeleted } from '../batches/deletions';
 import { resumeBatches } from '../batches/resume-batches';
 import { sendBatches, type BatchRun } from '../batches/send-batches';
-import { COUNTER_SALE_PREFIX } from '../comment/origin';
+import type { Tender } from '../books/entry';
 import { countsSales, type Plan } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
-import { readEvidence } from '../voucher/evidence';
+import { issuedCodeWasUsed } from '../voucher/departed';
+import { readEvidence, type Evidence } from '../voucher/evidence';
 import { limitsOf, sameLimits } from '../voucher/limits';
 import { voucherStatus } from '../voucher/status';
 import type { Offer } from './offers';
@@ -33,13 +35,17 @@ export type CounterSaleResult =
   /** It is saved, and among the `cutOffSales` until it is finished or cancelled. */
   | { kind: 'cut-off'; problem?: BatchRun['problem']; stoppedBy?: RouterError | StorageError };
 
-/** Makes one voucher in three requests. Rejects when it fails before anything is saved or made. */
+/**
+ * Makes one voucher in two round trips. The save that hands it over also books it, and the entry is sent later.
+ * Rejects when it fails before anything is saved or made.
+ */
 export async function sellVoucher(
   target: RouterTarget,
   plan: Plan & Pick<Offer, 'server'>,
+  tender: Tender = 'cash',
 ): Promise<CounterSaleResult> {
   const { run, storage, routerId } = target;
-  const current = await profiles.get(run, plan.id);
+  const [current, board] = await Promise.all([profiles.get(run, plan.id), resource.only(run)]);
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
   const { price, sellingPrice, validity } = plan.terms;
@@ -50,23 +56,26 @@ export async function sellVoucher(
       sameLimits(sale, plan.terms) &&
       Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
   );
-  if (begun) return finishCounterSale(target, begun.id);
+  if (begun) {
+    await updateBatch(storage, begun, (sale) => ({ ...sale, tender }));
+    return finishCounterSale(target, begun.id);
+  }
 
-  const draw = (): string => randomText(ALPHABETS[SHAPE.characters], SHAPE.length);
   const sale: Batch = {
     ...terms,
     ...limitsOf(plan.terms),
     profileId: plan.id,
-    id: COUNTER_SALE_PREFIX + draw(),
+    id: newPrepaidId(),
     routerId,
     createdAt: Date.now(),
     seller: '',
     counterSale: true,
+    tender,
     countsSales: countsSales(plan.terms),
     shape: SHAPE,
     codes: [
       {
-        name: draw(),
+        name: randomText(ALPHABETS[SHAPE.characters], SHAPE.length),
         state: 'pending',
         ...(storage.get(sites, { routerId })?.noPassword && { password: '' }),
       },
@@ -74,7 +83,7 @@ export async function sellVoucher(
     retired: [],
   };
   await storage.save([put(batches, sale, sale)]);
-  return handOver(target, sale.id, await sendBatches(target, [sale.id]));
+  return handOver(target, sale.id, await sendBatches(target, [sale.id], { board }));
 }
 
 /** Looks on the router first, and sends the voucher again only when it is missing. */
@@ -89,6 +98,14 @@ export async function finishCounterSale(target: RouterTarget, saleId: string): P
   return handOver(target, saleId, await resumeBatches(target, [saleId]));
 }
 
+/** Of a code that this device made, whether or not the router still has its user. */
+export function wasUsed(name: string, found: readonly HotspotUser[], evidence: Evidence): boolean {
+  return (
+    issuedCodeWasUsed(name, evidence) ||
+    found.some((user) => voucherStatus(user, evidence).stage !== 'unused')
+  );
+}
+
 /** Gives up a sale that was cut off, and takes its voucher off the router. */
 export async function cancelCounterSale(target: RouterTarget, saleId: string): Promise<void> {
   const { run, storage, routerId } = target;
@@ -98,9 +115,8 @@ export async function cancelCounterSale(target: RouterTarget, saleId: string): P
 
   const found = await findUsers(run, users, 'name', [code.name]);
   const own = found.filter((user) => isOwnUser(newUserOf(sale, code), user));
-  const evidence = own.length > 0 ? await readEvidence(target) : undefined;
-  // The Users tab lists it, so someone may have given it out from there.
-  if (evidence && own.some((user) => voucherStatus(user, evidence).stage !== 'unused')) {
+  // The Users tab lists it, so someone may have given it out from there. Then it is a sale after all.
+  if (!code.taken && wasUsed(code.name, own, await readEvidence(target))) {
     await changeCode(target, saleId, (latest) => ({
       ...latest,
       state: 'confirmed',

@@ -18,7 +18,7 @@ export type Taking = { at: WallTime; amount: Money; plan: string; source: SaleSo
   | { entry: Payment; sale?: undefined; tender: Tender; by: string }
 );
 
-const amountPaid = ({ tender, amount }: Payment): Money => (tender === 'free' ? 0 : amount);
+export const amountPaid = ({ tender, amount }: Payment): Money => (tender === 'free' ? 0 : amount);
 
 /** A view of one ledger, which remembers what it has worked out. */
 export class Takings {

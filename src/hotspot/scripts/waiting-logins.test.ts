@@ -8,6 +8,7 @@ import {
   phoneTimeOf,
   salesOf,
 } from '@test/support/plans';
+import { targetOn } from '@test/support/evidence';
 import { RouterError } from '@/routeros/failure';
 import { userDetails } from '@/routeros/menus/users';
 import { renew } from '../check/renew';
@@ -57,7 +58,7 @@ describe.each([
 
     test('keeps its sale when it is renewed, and the renewal makes a second', async () => {
       const { router, run, user, sale, trustClock } = await waiting();
-      expect((await renew(run, user, RENEWAL)).outcome).toBe('done');
+      expect((await renew(await targetOn(run), user, RENEWAL)).outcome).toBe('done');
       trustClock();
       router.customers.login(CODE);
       expect(salesOf(router)).toEqual([sale, expect.stringMatching(/-\|-vc-renewed-\w+ vc:b1$/)]);

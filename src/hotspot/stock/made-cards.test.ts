@@ -2,13 +2,14 @@ import { PROFILES, USERS } from '@simulator/core/paths';
 import { heldBy } from '@test/support/books';
 import { targetOn } from '@test/support/evidence';
 import { routerWithPlan } from '@test/support/plans';
+import { batchOf } from '@test/support/sample-records';
 import { addCards } from '@test/support/selling';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
-import { users } from '@/routeros/menus/users';
+import { newUserArgs, users } from '@/routeros/menus/users';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
-import { confirmedUsers, vouchersText } from '../batches/batch';
+import { confirmedUsers, newUserOf, vouchersText } from '../batches/batch';
 import { createBatches } from '../batches/create-batches';
 import { deleteOnPurpose } from '../batches/deletions';
 import { resumeBatches } from '../batches/resume-batches';
@@ -77,9 +78,12 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       'elsewhere',
       (target, user) => users.remove(target.run, user.id).then(() => writeOffVanished(target, [user.name])),
     ],
-  ])('a sale whose code was deleted %s is no longer waiting to be used', async (_, remove) => {
-    const { run, target, plans } = await openShop();
-    await sellVoucher(target, (await plans())[0]);
+  ])('a sale from before the books, deleted %s, is no longer waiting to be used', async (_, remove) => {
+    const { run, target } = await openShop();
+    const fields = { id: 'sold-1', routerId: target.routerId, profile: 'Day', counterSale: true };
+    const sale = batchOf([{ name: 'early', handedOverAt: 1 }], fields);
+    await users.add(run, newUserArgs(newUserOf(sale, sale.codes[0])));
+    await target.storage.save([put(batches, sale, sale)]);
     const waiting = async () => handedOverUnused(await heldBy(target)).count;
     expect(await waiting()).toBe(1);
     await remove(target, (await users.list(run, { profile: 'Day' }))[0]);

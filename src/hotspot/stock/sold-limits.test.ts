@@ -137,7 +137,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     for (const name of [used, unused]) await addData(run, await shown(name), GB);
     const user = await shown(used);
     const { limits, ask } = await sold({ user });
-    await renew(run, user, { profile: 'Day', ...limits });
+    await renew(await targetOn(run), user, { profile: 'Day', ...limits });
     expect([ask, router.find(USERS, used)]).toMatchObject([false, CARD]);
   });
 

@@ -2,7 +2,7 @@ import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, RouterError, type Failure } from '@/routeros/failure';
 import { ifAvailable } from '@/routeros/menus/menu';
-import { resource } from '@/routeros/menus/resource';
+import { resource, type Resource } from '@/routeros/menus/resource';
 import { newUserArgs, users, type HotspotUser } from '@/routeros/menus/users';
 import { asRead } from '@/routeros/values/raw-text';
 import { addScripts, scriptsAreQuicker } from './add-script';
@@ -19,6 +19,8 @@ export type AddOutcome = { state: 'added'; user: HotspotUser } | { state: 'exist
 export interface AddOptions extends BulkOptions {
   /** The caller has just seen that no user has any of these names, which saves a request. */
   namesAreFree?: boolean;
+  /** The caller has just read this, which saves another. */
+  board?: Resource;
 }
 
 /**
@@ -58,7 +60,7 @@ class Adder {
     await this.skipTakenNames();
     const free = this.pending();
     if (free.length === 0) return;
-    const board = await resource.only(this.run);
+    const board = this.options.board ?? (await resource.only(this.run));
     demandRoom(board, free.length);
     if (scriptsAreQuicker(board.version, free.length)) await this.addByScripts(free);
     await this.addRawBytes(this.pending().filter(({ user }) => needsScript(user)));

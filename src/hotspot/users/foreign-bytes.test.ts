@@ -1,5 +1,6 @@
 import { SCRIPTS, USERS } from '@simulator/core/paths';
 import { CODE, counter } from '@test/support/complaints';
+import { targetOn } from '@test/support/evidence';
 import { addVoucher, commentOf, connectedSite, DAY_PLAN, phoneTimeOf, salesOf } from '@test/support/plans';
 import { connect } from '@test/support/simulators';
 import { userDetails } from '@/routeros/menus/users';
@@ -51,7 +52,7 @@ describe.each([
 
     test('a renewal', async () => {
       const { router, run, shown } = await stampedVoucher();
-      await renew(run, await shown(), { profile: 'Day', timeLimit: 7200, dataLimit: 0 });
+      await renew(await targetOn(run), await shown(), { profile: 'Day', timeLimit: 7200, dataLimit: 0 });
       expect(commentOf(router, CODE).replace(/^vc-renewed-\w+ /, '')).toBe(NOTE);
       expect(router.find(USERS, CODE)['limit-uptime']).toBe('2h');
     });

@@ -2,6 +2,7 @@ import type { Run } from '@/routeros/command';
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
 import { userNames, users, type HotspotUser, type UserDetail } from '@/routeros/menus/users';
+import { keepingPrepaid } from '../comment/origin';
 import { splitComment } from '../comment/stamp';
 import { recordWaitingSale } from '../scripts/waiting-logins';
 import { isEnded } from '../voucher/ending';
@@ -68,7 +69,7 @@ export async function editUser(
   if (edits.timeLimit !== undefined && edits.timeLimit !== current.timeLimit && isEnded(current))
     return { problem: 'ended' };
   const old = splitComment(current.comment);
-  const parts = [old.stamp || owed, note ?? old.note];
+  const parts = [old.stamp || owed, keepingPrepaid(current.comment, note ?? old.note)];
   const comment = note === undefined && !owed ? undefined : parts.filter(Boolean).join(' ');
   await setKeepingNote(run, current, { ...fields, comment });
   return { user: await read() };

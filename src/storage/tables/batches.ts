@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { defineTable } from '../table';
+import { tender } from './counter';
 
 const code = type({
   name: 'string',
@@ -41,6 +42,8 @@ const batch = type({
   seller: 'string',
   /** One voucher, made for a customer who was waiting. */
   'counterSale?': 'boolean',
+  /** How that customer pays. */
+  'tender?': tender,
   shape: { prefix: 'string', length: 'number', characters: "'digits' | 'letters' | 'mixed'" },
   codes: code.array(),
   /** Codes that were given up before anyone saw them. They are never sent again. */
