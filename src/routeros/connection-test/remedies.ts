@@ -1,5 +1,5 @@
+import { APP_NAME, appPolicies } from '../menus/access';
 import { terminalLine, type RowChange } from '../terminal';
-import { versionAtLeast } from '../values/scalars';
 import type { Problem } from './diagnose';
 import type { Service } from './survey';
 
@@ -9,8 +9,6 @@ export interface Remedy {
   commands: string[];
 }
 
-const APP_ACCOUNT = 'hotspot-monitor';
-const CERTIFICATE = 'hotspot-monitor';
 const ENCRYPTED_API: Service = { protocol: 'api', tls: true };
 
 export function serviceName({ protocol, tls }: Service): 'www' | 'www-ssl' | 'api' | 'api-ssl' {
@@ -54,12 +52,10 @@ export function remediesFor({ cause, hasRest }: Problem, advice: AccountAdvice):
 
 /** Works whether or not the group and the account exist. A password that has just worked stays. */
 export function setUpAccount({ service, version = '', newPassword, loggedInAs }: AccountAdvice): Remedy {
-  // RouterOS 6 does not know `rest-api`, and REST needs `api` as well.
-  const hasRest = service.protocol === 'rest' || versionAtLeast(version, 7, 1);
-  const key = { name: APP_ACCOUNT };
-  const policy = `read,write,sensitive,reboot,api${hasRest ? ',rest-api' : ''}`;
-  const keepsPassword = loggedInAs === APP_ACCOUNT;
-  const login = { group: APP_ACCOUNT, disabled: 'no', ...(!keepsPassword && { password: newPassword }) };
+  const key = { name: APP_NAME };
+  const policy = appPolicies(version, service.protocol === 'rest').join(',');
+  const keepsPassword = loggedInAs === APP_NAME;
+  const login = { group: APP_NAME, disabled: 'no', ...(!keepsPassword && { password: newPassword }) };
   const rows: RowChange[] = [
     { menu: '/user/group', key, after: { policy } },
     { menu: '/user', key, after: login },
@@ -74,15 +70,15 @@ export function setUpAccount({ service, version = '', newPassword, loggedInAs }:
 const CERTIFY: Remedy = {
   purpose: 'certificate',
   commands: [
-    `/certificate add name=${CERTIFICATE} common-name=${CERTIFICATE} key-size=2048 days-valid=3650`,
-    `/certificate sign ${CERTIFICATE}`,
+    `/certificate add name=${APP_NAME} common-name=${APP_NAME} key-size=2048 days-valid=3650`,
+    `/certificate sign ${APP_NAME}`,
   ],
 };
 
 function switchOn(service: Service): string {
   const name = serviceName(service);
   return service.tls
-    ? `/ip service set ${name} certificate=${CERTIFICATE} disabled=no`
+    ? `/ip service set ${name} certificate=${APP_NAME} disabled=no`
     : `/ip service enable ${name}`;
 }
 

@@ -18,6 +18,7 @@ export { default as profiles } from './profiles.json';
 export { default as routerTest } from './router-test.json';
 export { default as routers } from './routers.json';
 export { default as sales } from './sales.json';
+export { default as securing } from './securing.json';
 export { default as sell } from './sell.json';
 export { default as settings } from './settings.json';
 export { default as setup } from './setup.json';
