@@ -7,6 +7,8 @@ export interface Endpoint {
   tls: boolean;
   /** SHA-256, in hex, of the one public key that the operator approved. Without it the system decides. */
   pinnedKey?: string;
+  /** Another way to the same service. It is used only under the pinned key. */
+  away?: { host: string; port: number };
 }
 
 export interface Login {

@@ -26,17 +26,13 @@ test('a router is added with the keyboard alone', async () => {
 
   await tabTo(page, field(page, 'Name'));
   expect(await page.title()).toBe('New router · Hotspot Monitor');
-  for (const text of ['Cafe', host, String(ports.http)]) {
+  for (const text of ['Cafe', host, login.username, login.password, String(ports.http)]) {
     await keyboard.type(text);
     await keyboard.press('Tab');
   }
   await keyboard.press('Space');
   await page.getByRole('switch', { name: 'HTTPS', checked: false }).waitFor();
-  await tabTo(page, field(page, 'Username'));
-  for (const text of [login.username, login.password]) {
-    await keyboard.type(text);
-    await keyboard.press('Enter');
-  }
+  await field(page, 'Password').press('Enter');
   await page.getByText('Connected', { exact: true }).waitFor();
   await tabTo(page, button(page, 'Save'));
   await keyboard.press('Enter');

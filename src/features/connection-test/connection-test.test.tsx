@@ -40,6 +40,7 @@ async function testConnection(options?) {
 }
 
 const PLAIN = { switches: ['HTTPS'] };
+const ON_443 = { fields: { Port: 443 } };
 const SELF_SIGNED = { switches: ['Accept self-signed certificate'] };
 const loginWasSent = ({ traffic }) => /Authorization|\/login/.test(String(Buffer.concat(traffic.received)));
 const seeFingerprint = async (kind) => see((await certificate(kind)).fingerprint.match(/.{4}/g).join(' '));
@@ -51,8 +52,8 @@ test.each([
   ['Port 80 does not use encryption', { fields: { Port: 80 } }],
   ['Port 443 expects encryption', { ...PLAIN, fields: { Port: 443 } }],
   ['Another service answers on port 80', { switches: ['Binary API', 'HTTPS'], fields: { Port: 80 } }],
-  ['The router has no certificate', { tls: 'none' }],
-  ["The router's certificate is not trusted", {}],
+  ['The router has no certificate', { tls: 'none', ...ON_443 }],
+  ["The router's certificate is not trusted", ON_443],
   ["The hotspot's login page answered", { ...PLAIN, front: 'login-302' }],
   ['This router offers no REST here', { ...PLAIN, version: '7.8' }],
   ['REST is switched off on the router', { ...PLAIN, front: 'rest-off' }],
@@ -155,7 +156,7 @@ test('a changed key is explained, and replaces the old one only after a review',
 });
 
 test('RouterOS 6 is reached with one tap, and gets no clear-text login before it', async () => {
-  const simulator = await testConnection({ version: '6.49', open: ['http', 'api'] });
+  const simulator = await testConnection({ ...ON_443, version: '6.49', open: ['http', 'api'] });
   await see(/others on the network could then read your password/);
   expect(loginWasSent(simulator)).toBe(false);
   await press('Use the plain API on port 8728');
@@ -165,7 +166,7 @@ test('RouterOS 6 is reached with one tap, and gets no clear-text login before it
 });
 
 test('a switch to the encrypted API goes on to its certificate', async () => {
-  await testConnection({ open: ['api', 'apiTls'] });
+  await testConnection({ ...ON_443, open: ['api', 'apiTls'] });
   await press('Use the encrypted API on port 8729');
   await press('Trust');
   expect(await see('Connected')).toBeOnTheScreen();
@@ -181,7 +182,7 @@ test('a switch back to a port whose key is approved asks nothing', async () => {
 });
 
 test('the commands for a certificate can be copied, and a refused copy says so', async () => {
-  await testConnection({ tls: 'none' });
+  await testConnection({ ...ON_443, tls: 'none' });
   await press('Show router commands');
   clipboard.refuses = true;
   await press('Copy commands');
@@ -199,7 +200,7 @@ test("the commands for an account carry a new password that stays the same, neve
   await press('Show router commands');
   await press('Copy commands');
   expect(clipboard.text).toMatch(
-    /policy=read,write,sensitive,reboot,api,rest-api\n.* password="?[0-9a-f]{20}"?$/,
+    /policy=read,write,sensitive,reboot,ftp,test,api,rest-api\n.* password="?[0-9a-f]{20}"?$/,
   );
   await press('Close');
   await press('Show router commands');

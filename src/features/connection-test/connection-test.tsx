@@ -5,6 +5,8 @@ import { randomBytes } from '@/platform/random';
 import { serviceName } from '@/routeros/connection-test/remedies';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
+import { useAction } from '@/ui/hooks/use-action';
 import { Column } from '@/ui/layout';
 import { CertificateSheet } from './certificate-sheet';
 import { ConnectedNotice } from './connected-notice';
@@ -22,6 +24,8 @@ interface Props {
   endpoint: Endpoint | undefined;
   login: Login | undefined;
   acceptSelfSigned: boolean;
+  /** Finds the service where the form leaves it open. Undefined if the operator declines what was found. */
+  settle(): Promise<Endpoint | undefined>;
   onIncomplete(): void;
   /** The operator chose another service on the same host. It is tested at once. */
   onSwitch(endpoint: Endpoint): void;
@@ -33,7 +37,7 @@ interface Props {
 /** The "Test connection" button, its verdict and the ways out of each failure. */
 export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactNode {
   const { t } = useTranslation('connectionTest');
-  const { busy, diagnosis, findings, start } = useDiagnosis(endpoint, login);
+  const { busy, diagnosis, findings, away, start } = useDiagnosis(endpoint, login);
   const [review, setReview] = useState<'asked' | 'dismissed'>();
   // Kept while the form is open, since the operator may already have pasted it into the router.
   const [newPassword] = useState(() => bytesToHex(randomBytes(10)));
@@ -43,7 +47,12 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
     setReview(undefined);
     start(target, login);
   }
-  useImperativeHandle(ref, () => ({ test: () => test(), passed: diagnosis?.ok === true }));
+  const settling = useAction(async () => {
+    if (!endpoint || !login) return form.onIncomplete();
+    const settled = await form.settle();
+    if (settled) test(settled);
+  });
+  useImperativeHandle(ref, () => ({ test: settling.start, passed: diagnosis?.ok === true }));
 
   // After a switch the form's own endpoint is tested, since it may know an approved key for that port.
   const switchingTo = useRef<Endpoint>(undefined);
@@ -68,9 +77,15 @@ export function ConnectionTest({ endpoint, login, ref, ...form }: Props): ReactN
 
   return (
     <Column>
-      <Button icon="lan-connect" label={t('test')} busy={busy} onPress={test} />
+      <Button icon="lan-connect" label={t('test')} busy={busy || settling.busy} onPress={settling.start} />
       {advice && diagnosis?.ok && (
         <ConnectedNotice connected={diagnosis} advice={advice} findings={findings} />
+      )}
+      {away && (
+        <Notice
+          tone={away === 'same-key' ? 'good' : 'warning'}
+          {...t(`away.${away}`, { returnObjects: true })}
+        />
       )}
       {endpoint && advice && problem && (
         <ProblemNotice

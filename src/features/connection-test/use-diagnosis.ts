@@ -3,6 +3,7 @@ import { checkHotspot } from '@/hotspot/setup/check-hotspot';
 import type { Finding } from '@/hotspot/setup/finding';
 import type { Run } from '@/routeros/command';
 import { NOT_REACHED } from '@/routeros/connection-test/cause';
+import { checkAway, type AwayVerdict } from '@/routeros/connection-test/check-away';
 import { diagnose, type Diagnosis } from '@/routeros/connection-test/diagnose';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { useAbortable } from '@/ui/hooks/use-abortable';
@@ -13,6 +14,7 @@ interface Test {
   key: string;
   diagnosis?: Diagnosis;
   findings?: Finding[];
+  away?: AwayVerdict;
 }
 
 export interface DiagnosisState {
@@ -20,6 +22,7 @@ export interface DiagnosisState {
   diagnosis?: Diagnosis;
   /** What is wrong with the hotspot of a router that answered. */
   findings: Finding[];
+  away?: AwayVerdict;
   start(endpoint: Endpoint, login: Login): void;
 }
 
@@ -38,6 +41,9 @@ export function useDiagnosis(endpoint: Endpoint | undefined, login: Login | unde
       if (!signal.aborted) setTest({ key, diagnosis, findings });
       return diagnosis;
     });
+    void Promise.all([checkAway(target, signal), diagnosed]).then(([away]) => {
+      if (away && !signal.aborted) setTest((last) => last && { ...last, away });
+    });
     // iOS refuses the first connection while it asks for leave to use the local network.
     afterSystemQuestion(() => {
       void diagnosed.then((diagnosis) => {
@@ -52,10 +58,12 @@ export function useDiagnosis(endpoint: Endpoint | undefined, login: Login | unde
     busy: current !== undefined && !current.diagnosis,
     diagnosis: current?.diagnosis,
     findings: current?.findings ?? [],
+    away: current?.away,
     start,
   };
 }
 
-function keyOf({ host, port, protocol, tls, pinnedKey }: Endpoint, { username, password }: Login): string {
-  return JSON.stringify([host, port, protocol, tls, pinnedKey || '', username, password]);
+function keyOf(endpoint: Endpoint, { username, password }: Login): string {
+  const { host, port, protocol, tls, pinnedKey, away } = endpoint;
+  return JSON.stringify([host, port, protocol, tls, pinnedKey || '', away, username, password]);
 }

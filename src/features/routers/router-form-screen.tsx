@@ -14,10 +14,15 @@ import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { CertificateSheet } from '../connection-test/certificate-sheet';
 import { ConnectionTest, type Tester } from '../connection-test/connection-test';
-import { AddressFields } from './address-fields';
+import { HostField } from './host-field';
 import { LoginFields } from './login-fields';
+import { draftEndpoint } from './router-draft';
+import { serviceFields } from './router-fields';
+import { ServiceFields } from './service-fields';
 import { useRouterDraft } from './use-router-draft';
 import { useSaveRouter } from './use-save-router';
+import { useServiceChoice } from './use-service-choice';
+import { useSettleService } from './use-settle-service';
 
 export function NewRouterScreen(): ReactNode {
   return <RouterForm saved={undefined} />;
@@ -41,18 +46,21 @@ function RouterForm({ saved }: { saved: SavedRouter | undefined }): ReactNode {
   const draft = useRouterDraft(saved);
   const { form, endpoint, login, hostChanged } = draft;
   const tester = useRef<Tester>(null);
-  const save = useSaveRouter(draft, saved, tester);
+  const choice = useServiceChoice(form);
+  const settler = useSettleService(draft);
+  const save = useSaveRouter(draft, saved, settler, tester);
   const [scrollRef, revealVerdict] = useRevealOnGrowth();
 
   const askForPassword = (): void => {
     const message = t(hostChanged ? 'form.hostChanged' : 'form.passwordNeeded');
     form.setError('password', { message }, { shouldFocus: true });
   };
-  const switchTo = ({ port, protocol, tls }: Endpoint): void =>
-    form.setValues(
-      { port: String(port), binaryApi: protocol === 'api', useHttps: tls },
-      { shouldDirty: true },
-    );
+  const settle = async (): Promise<Endpoint | undefined> => {
+    const settled = draft.fields && (await settler.find(draft.fields));
+    return settled && draftEndpoint(settled.fields, settled.approval);
+  };
+  const switchTo = (other: Endpoint): void =>
+    form.setValues({ ...serviceFields(other), search: 'nowhere' }, { shouldDirty: true });
   const trust = (pinnedKey: string): void => {
     if (endpoint) draft.approve({ ...endpoint, pinnedKey });
     form.setValue('allowSelfSigned', true, { shouldDirty: true });
@@ -69,24 +77,27 @@ function RouterForm({ saved }: { saved: SavedRouter | undefined }): ReactNode {
         control={form.control}
         name="name"
         label={t('form.name')}
+        placeholder={t('form.optional')}
         autoCapitalize="sentences"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('host')}
       />
-      <AddressFields form={form} />
+      <HostField form={form} onType={choice.readAddress} />
       <LoginFields form={form} hostChanged={hostChanged} onSubmit={() => tester.current?.test()} />
+      <ServiceFields form={form} choice={choice} offersAway={saved !== undefined} />
       <View onLayout={revealVerdict}>
         <ConnectionTest
           ref={tester}
           endpoint={endpoint}
           login={login}
           acceptSelfSigned={form.getValues('allowSelfSigned')}
+          settle={settle}
           onIncomplete={() => void form.handleSubmit(askForPassword)()}
           onSwitch={switchTo}
           onTrust={trust}
         />
       </View>
-      {save.review && <CertificateSheet {...save.review} changed={false} />}
+      {settler.review && <CertificateSheet {...settler.review} changed={false} />}
     </Screen>
   );
 }

@@ -6,13 +6,20 @@ import type { Endpoint, Login } from '@/routeros/endpoint';
 import { readPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { draftEndpoint, passwordSource, type Approval } from './router-draft';
-import { connectionFields, routerFields, startingFields, type RouterForm } from './router-fields';
+import {
+  connectionFields,
+  routerFields,
+  startingFields,
+  type ConnectionFields,
+  type RouterForm,
+} from './router-fields';
 
 export interface RouterDraft {
   form: RouterForm;
   approval: Approval | undefined;
   approve: (approval: Approval) => void;
   /** Each is undefined while the form lacks something for it. */
+  fields?: ConnectionFields;
   endpoint?: Endpoint;
   login?: Login;
   hostChanged: boolean;
@@ -32,6 +39,7 @@ export function useRouterDraft(saved: SavedRouter | undefined): RouterDraft {
     form,
     approval,
     approve,
+    fields,
     endpoint: draftEndpoint(fields, approval),
     login: password === null ? undefined : { username: fields.username, password },
     hostChanged: source === 'must-retype',

@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { useState, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Certificate } from '@/routeros/tls/certificate';
 import { saveRouter } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
@@ -9,62 +8,46 @@ import { useStorage } from '@/ui/hooks/stored';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import type { Tester } from '../connection-test/connection-test';
 import { certificateToApprove } from './certificate-to-approve';
-import { draftEndpoint, draftRecord, needsApproval, passwordSource, type Approval } from './router-draft';
+import { draftEndpoint, draftRecord, needsApproval, passwordSource } from './router-draft';
 import type { Fields } from './router-fields';
 import type { RouterDraft } from './use-router-draft';
+import type { ServiceSettler } from './use-settle-service';
 
-interface Review {
-  certificate: Certificate;
-  host: string;
-  onTrust: (pinnedKey: string) => void;
-  onClose: () => void;
-}
-
-/** Save, by way of a certificate to approve where the router will need one. */
+/** Save, by way of finding the service, and of a certificate to approve where the router will need one. */
 export function useSaveRouter(
-  { form, approval, approve }: RouterDraft,
+  { form, approval }: RouterDraft,
   saved: SavedRouter | undefined,
+  settler: ServiceSettler,
   tester: RefObject<Tester | null>,
-): ActionState<[]> & { review: Review | undefined } {
+): ActionState<[]> {
   const { t } = useTranslation('routers');
   const storage = useStorage();
   const navigation = useNavigation();
   const leave = useLeaveGuard(form.formState.isDirty || approval?.pinnedKey !== saved?.pinnedKey);
-  const [review, setReview] = useState<Review>();
 
-  function ask(certificate: Certificate, host: string): Promise<string | undefined> {
-    return new Promise<string | undefined>((resolve) =>
-      setReview({ certificate, host, onTrust: resolve, onClose: () => resolve(undefined) }),
-    ).finally(() => setReview(undefined));
-  }
-
-  async function approvalFor(fields: Fields): Promise<Approval | undefined | 'declined'> {
-    const endpoint = draftEndpoint(fields, approval);
+  async function recordFor(typed: Fields): Promise<ReturnType<typeof draftRecord> | undefined> {
+    const settled = await settler.find(typed);
+    if (!settled) return undefined;
+    const { fields } = settled;
+    const endpoint = draftEndpoint(fields, settled.approval);
     const certificate = needsApproval(fields, endpoint) && (await certificateToApprove(endpoint));
-    if (!certificate) return approval;
-    const pinnedKey = await ask(certificate, endpoint.host);
-    if (!pinnedKey) return 'declined';
-    approve({ ...endpoint, pinnedKey });
-    return { ...endpoint, pinnedKey };
+    if (!certificate) return draftRecord(fields, settled.approval, saved);
+    const approved = await settler.askToTrust(certificate, endpoint);
+    return approved && draftRecord(fields, approved, saved);
   }
 
-  const save = useAction<[]>(
+  return useAction<[]>(
     form.handleSubmit(async (fields) => {
       const source = passwordSource(fields, saved);
       if (source === 'must-retype') {
         return form.setError('password', { message: t('form.hostChanged') }, { shouldFocus: true });
       }
-      const approved = await approvalFor(fields);
+      const record = await recordFor(fields);
       // The operator may have discarded the form while the router was being asked.
-      if (approved === 'declined' || !navigation.isFocused()) return;
+      if (!record || !navigation.isFocused()) return;
       const seen = tester.current?.passed && { lastStatus: 'online' as const, lastSeenAt: Date.now() };
-      await saveRouter(
-        storage,
-        { ...draftRecord(fields, approved, saved), ...seen },
-        source === 'typed' ? fields.password : undefined,
-      );
+      await saveRouter(storage, { ...record, ...seen }, source === 'typed' ? fields.password : undefined);
       leave();
     }),
   );
-  return { ...save, review };
 }

@@ -15,6 +15,15 @@ export async function greet(endpoint: Endpoint, options: ConnectOptions): Promis
   await (endpoint.protocol === 'api' ? greetApi : greetRest)({ ...endpoint, pinnedKey }, options);
 }
 
+/** Whether this device trusts the HTTPS certificate by itself, as it does one from a public authority. */
+export function isTrustedBySystem(endpoint: Endpoint, options: ConnectOptions): Promise<boolean> {
+  if (endpoint.protocol === 'api') return Promise.resolve(false);
+  return greetRest(endpoint, options).then(
+    () => true,
+    () => false,
+  );
+}
+
 async function greetApi(endpoint: Endpoint, options: ConnectOptions): Promise<void> {
   const socket = await openTrustedSocket(endpoint, options);
   const answer = await converse(socket, QUIT, options.timeoutMs, (read) => read());

@@ -8,7 +8,7 @@ import { greet } from './greet';
 export type Service = Pick<Endpoint, 'protocol' | 'tls'>;
 
 /** Encrypted ones first. */
-const SERVICES: Service[] = [
+export const SERVICES: Service[] = [
   { protocol: 'rest', tls: true },
   { protocol: 'api', tls: true },
   { protocol: 'api', tls: false },

@@ -1,12 +1,21 @@
 import type { ConnectOptions } from '@/platform/socket/types';
 import type { Endpoint } from '../endpoint';
 import { hungUp, RouterError } from '../failure';
+import { atEitherAddress } from '../wire/either-address';
 import { openSocket, type RouterSocket } from '../wire/socket';
 import { hashPeerKey } from './certificate';
 import { readCertificate } from './read-certificate';
 
 /** Opens the link that a login may travel on. With TLS, it is handed out only once the key has passed. */
-export async function openTrustedSocket(endpoint: Endpoint, options: ConnectOptions): Promise<RouterSocket> {
+export function openTrustedSocket(endpoint: Endpoint, options: ConnectOptions): Promise<RouterSocket> {
+  return atEitherAddress(
+    endpoint,
+    (address) => openChecked(address, options),
+    (socket) => socket.close(),
+  );
+}
+
+async function openChecked(endpoint: Endpoint, options: ConnectOptions): Promise<RouterSocket> {
   const socket = await openSocket(endpoint, options).catch(async (error: unknown) => {
     // A failed handshake gives no usable reason; asking for the certificate does.
     if (hungUp(error)) await readCertificate(endpoint, options);

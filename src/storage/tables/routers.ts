@@ -3,16 +3,20 @@ import ipaddr from 'ipaddr.js';
 import { randomId } from '@/platform/random';
 import { defineTable } from '../table';
 
+const port = '1 <= number.integer <= 65535';
+
 const router = type({
   id: 'string',
   name: '1 <= string <= 40',
   host: 'string',
-  port: '1 <= number.integer <= 65535',
+  port,
   protocol: "'rest' | 'api'",
   useHttps: 'boolean',
   allowSelfSigned: 'boolean',
   /** SHA-256 of the public key that the operator approved for this router. */
   'pinnedKey?': 'string',
+  /** A second way to the same service, which counts only with `pinnedKey`. */
+  'away?': { host: 'string', port },
   username: 'string',
   /** A key into the secure store. */
   passwordRef: 'string',
@@ -28,8 +32,11 @@ const isPlainHost = (host: string): boolean => /^[a-z\d.-]+$/.test(host) || ipad
 /** Each is kept under its own id as `routerId`. */
 export const routers = defineTable<SavedRouter>('routers', router, {
   forBackup: (saved) => ({ ...saved, passwordRef: '' }),
-  isSound: ({ id, host }, place) =>
-    isPlainHost(host) && /^[\w-]+$/.test(id) && id === place.routerId && place.id === '',
+  isSound: ({ id, host, away }, place) =>
+    [host, away?.host ?? host].every(isPlainHost) &&
+    /^[\w-]+$/.test(id) &&
+    id === place.routerId &&
+    place.id === '',
   // A new reference, so that no file can point a saved password at another host.
   merge: (here, backedUp) =>
     here ?? { ...backedUp, passwordRef: `password.${randomId()}`, lastStatus: 'unknown' },
