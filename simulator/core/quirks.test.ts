@@ -2,7 +2,18 @@ import { createRouter, QUIRKS, Trap } from '.';
 import { http } from '@test/support/plain-clients';
 import { simulate } from '@test/support/simulators';
 import { addPppoe } from '../sites/pppoe';
-import { ACTIVE, COOKIES, LOG, PROFILES, SCHEDULER, SCRIPTS, SECRETS, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import {
+  ACTIVE,
+  COOKIES,
+  LOG,
+  PROFILES,
+  SCHEDULER,
+  SCRIPTS,
+  SECRETS,
+  SERVER_PROFILES,
+  SERVERS,
+  USERS,
+} from './paths';
 
 const ONLINE = 'B482913';
 const NO_POLICY_RIGHT = ['read', 'write', 'api', 'rest-api'];
@@ -263,6 +274,7 @@ const PROBES = {
     (router) =>
       outcome(router, SERVER_PROFILES, 'set', { '.id': 'hsprof1', 'dns-name': 'a.example' }) &&
       router.rows(ACTIVE).length,
+  ],
   linkOfDisabledSecret: [
     ['Home', undefined],
     (router) => {
