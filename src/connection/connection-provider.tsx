@@ -3,17 +3,17 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { noteRouterStatus } from '@/storage/saved-routers';
 import type { SavedRouter } from '@/storage/tables/routers';
 import { useStorage } from '@/ui/hooks/stored';
-import { ConnectionContext, DEMO_ROUTER_ID } from './connection';
+import { ConnectionContext, DEMO_ROUTER_ID, type Connection } from './connection';
 import type { RouterHandle } from './handles/router-handle';
 
-interface Props {
+interface Props extends Pick<Connection, 'askForPassword'> {
   router: SavedRouter;
   /** Held until the provider goes. */
   handle: RouterHandle;
   children: ReactNode;
 }
 
-export function ConnectionProvider({ router, handle, children }: Props): ReactNode {
+export function ConnectionProvider({ router, handle, askForPassword, children }: Props): ReactNode {
   const storage = useStorage();
   useEffect(() => handle.hold(), [handle]);
 
@@ -38,8 +38,9 @@ export function ConnectionProvider({ router, handle, children }: Props): ReactNo
       health: handle.health,
       userTable: handle.userTable,
       reconnect: handle.reconnect,
+      askForPassword,
     }),
-    [router, handle],
+    [router, handle, askForPassword],
   );
   return (
     <QueryClientProvider client={handle.queries}>

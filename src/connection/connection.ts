@@ -19,6 +19,8 @@ export interface Connection {
   userTable: UserTable;
   /** Drops the socket and reads everything in view again. */
   reconnect: () => Promise<void>;
+  /** Closes the router until its password has been typed again. */
+  askForPassword?: () => void;
 }
 
 export const ConnectionContext = createContext<Connection | undefined>(undefined);

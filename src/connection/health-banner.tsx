@@ -7,12 +7,14 @@ import { Notice } from '@/ui/feedback/notice';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction } from '@/ui/hooks/use-action';
 import { useConnection, useHealth } from './connection';
+import { useCounterMode } from './counter-mode';
 import { needsOperator } from './health';
 
 export function HealthBanner(): ReactNode {
   const { t } = useTranslation('connection');
   const format = useFormat();
-  const { router, reconnect } = useConnection();
+  const { router, reconnect, askForPassword } = useConnection();
+  const atCounter = useCounterMode() !== undefined;
   const state = useHealth((whole) => whole);
   const retry = useAction(reconnect);
   if (!state.failure) return null;
@@ -23,7 +25,10 @@ export function HealthBanner(): ReactNode {
   if (stopped || state.phase !== 'connected') {
     actions.push({ label: t('reconnect'), onPress: retry.start, disabled: retry.busy });
   }
-  if (stopped || state.phase === 'failed') {
+  if (atCounter && askForPassword && state.failure.kind === 'unauthorized') {
+    actions.push({ label: t('password.again'), onPress: askForPassword });
+  }
+  if (!atCounter && (stopped || state.phase === 'failed')) {
     actions.push({ label: t('editRouter'), onPress: () => navigation.push(`/routers/${router.id}`) });
   }
   const age =

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readPassword } from '@/storage/passwords';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
@@ -44,7 +44,11 @@ function WithPassword({ router, children }: { router: SavedRouter; children: Rea
   const storage = useStorage();
   const [handle, setHandle] = useState(() => handleOpenedAhead(router));
   const [missing, setMissing] = useState<{ error?: unknown }>();
-  const connect = (password: string): void => setHandle(savedHandle(router, password, lock, storage));
+  const askForPassword = useCallback(() => setMissing({}), []);
+  function connect(password: string): void {
+    setHandle(savedHandle(router, password, lock, storage));
+    setMissing(undefined);
+  }
   const onRead = useEffectEvent((password: string | null) =>
     password === null ? setMissing({}) : connect(password),
   );
@@ -56,10 +60,10 @@ function WithPassword({ router, children }: { router: SavedRouter; children: Rea
     );
   }, [handle, router.passwordRef]);
 
-  if (!handle)
-    return missing && <PasswordScreen router={router} readError={missing.error} onKept={connect} />;
+  if (missing) return <PasswordScreen router={router} readError={missing.error} onKept={connect} />;
+  if (!handle) return null;
   return (
-    <ConnectionProvider router={router} handle={handle}>
+    <ConnectionProvider router={router} handle={handle} askForPassword={askForPassword}>
       {children}
     </ConnectionProvider>
   );

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCounterMode } from '@/connection/counter-mode';
 import { QueryView } from '@/connection/query-view';
 import { PROFILES_KEY, useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
@@ -22,7 +23,9 @@ const LONG_PAUSE_MS = 1200;
 
 export function CheckScreen(): ReactNode {
   const { t } = useTranslation(['check', 'common']);
-  const { userId, fix } = useLocalSearchParams<{ userId?: string; fix?: string }>();
+  const { fix, ...params } = useLocalSearchParams<{ userId?: string; fix?: string }>();
+  // Ids run in order, so by them a cashier could page through unsold codes.
+  const userId = useCounterMode() ? undefined : params.userId;
   const queries = useQueryClient();
   const allProfiles = useProfiles();
   const [text, setText] = useState('');

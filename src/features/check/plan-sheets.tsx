@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCounterMode } from '@/connection/counter-mode';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { TenderChips } from '@/connection/tender-chips';
@@ -60,7 +61,7 @@ function ReadingCards({ limits }: { limits: PlanLimits }): ReactNode {
 
 export function RenewSheet(props: FixSheetProps): ReactNode {
   const { shown, status, fix, onClose } = props;
-  const { t } = useTranslation('check');
+  const { t } = useTranslation(['check', 'connection']);
   const format = useFormat();
   const money = useMoney();
   const target = useRouterTarget();
@@ -70,6 +71,7 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
   const planLimits = useSoldLimits(plan ? [plan] : []);
   const sold = planLimits.of(plan, { user: shown, batch: card?.batch });
   const form = useLimitsForm(sold);
+  const atCounter = useCounterMode() !== undefined;
   const action = useAction(() =>
     form.submit(async (limits) => {
       const profile = chosen();
@@ -83,8 +85,10 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
 
   const terms = termsOf(plan);
   const waiting = plan !== undefined && !sold;
+  // A cashier sells a plan as it is, and never a profile without a price.
+  const forOwner = atCounter && (sold?.ask === true || cardPrice(terms) === 0);
   return (
-    <FixSheet {...props} name="renew" action={action} waiting={waiting}>
+    <FixSheet {...props} name="renew" action={action} waiting={waiting || forOwner}>
       {field}
       <Facts
         facts={[
@@ -93,7 +97,8 @@ export function RenewSheet(props: FixSheetProps): ReactNode {
         ]}
       />
       {cardPrice(terms) > 0 && <TenderChips value={tender} onChange={setTender} />}
-      {waiting ? <ReadingCards limits={planLimits} /> : form.fields}
+      {waiting ? <ReadingCards limits={planLimits} /> : !atCounter && form.fields}
+      {forOwner && <Notice title={t('connection:ownerOnly')} />}
       <Text color="muted">{t('renew.sale')}</Text>
       {status.stage !== 'finished' && (
         <Notice tone="warning" {...t('renew.stillRunning', { returnObjects: true })} />

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
+import { useCounterMode } from '@/connection/counter-mode';
 import { QueryView } from '@/connection/query-view';
 import { useNewSales } from '@/connection/use-evidence';
 import { useUsers } from '@/connection/use-users';
@@ -32,9 +33,14 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
   const { t } = useTranslation('check');
   const { readings, device } = lookup.data ?? {};
   const newSales = useNewSales(readings?.length === 0 && finished);
+  // A guess would show a cashier codes that nobody has paid for.
+  const mayGuess = useCounterMode() === undefined;
   const index = useUserIndex();
   const { past, behind } = usePast();
-  const guess = useMemo(() => index && past && guessCode(typed.code, index, past), [typed, index, past]);
+  const guess = useMemo(
+    () => (mayGuess && index && past ? guessCode(typed.code, index, past) : undefined),
+    [mayGuess, typed, index, past],
+  );
   const list = (users: Choice[], title = t('matches.title')): ReactNode => (
     <MatchList title={title} choices={users} onChoose={onChoose} />
   );
@@ -76,6 +82,8 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
         </>
       );
     }
+    if (!device && !mayGuess)
+      return finished ? <GoneCode name={typed.code} /> : <Loading label={t('searching')} />;
     if (!device) return finished ? <WithAllUsers>{guesses()}</WithAllUsers> : guesses();
     if (!past || behind) return <Loading />;
     const name = device.codes[0] ?? (device.macAddress && past.lastCodeByDevice.get(device.macAddress));

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
+import { useCounterMode } from '@/connection/counter-mode';
 import { useAccess } from '@/connection/use-access';
 import {
   allowOnEveryServer,
@@ -44,6 +45,9 @@ const ICONS: Record<FixName, IconName> = {
   disconnect: 'wifi-off',
 };
 
+/** Those that give nothing away without an entry in the books. */
+const AT_COUNTER: readonly FixName[] = ['renew', 'free', 'disconnect'];
+
 interface Fixes {
   /** Those that make sense for this voucher. */
   offered: (Action & { name: FixName })[];
@@ -66,6 +70,7 @@ export function useFixes({ reading: { user, sessions }, status, plan, device, fi
   const { t } = useTranslation('check');
   const { router } = useConnection();
   const { canWrite } = useAccess();
+  const atCounter = useCounterMode() !== undefined;
   const confirm = useConfirm();
   const focused = useIsFocused();
 
@@ -88,14 +93,17 @@ export function useFixes({ reading: { user, sessions }, status, plan, device, fi
     addTime: canAddTime(user),
     addData: canAddData(user),
     renew: status.stage === 'finished' || (status.stage === 'in-use' && status.loggedIn),
-    free: user.macAddress !== '',
+    // Without a device to tie it to, its sheet changes the plan.
+    free: user.macAddress !== '' && (!atCounter || isAtOnce('free')),
     anyServer: user.server !== '',
     changePlan: true,
     disconnect: sessions.length > 0,
     enable: user.disabled,
     disable: !user.disabled,
   };
-  const names = (Object.keys(applies) as FixName[]).filter((name) => applies[name]);
+  const names = (Object.keys(applies) as FixName[]).filter(
+    (name) => applies[name] && (!atCounter || AT_COUNTER.includes(name)),
+  );
   // A sheet keeps the user as it was when it opened, by which a second try knows that the first arrived.
   const [open, setOpen] = useState(() => {
     const name = names.find((each) => each === asked && !isAtOnce(each) && canWrite);

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCounterMode } from '@/connection/counter-mode';
 import { useAccess } from '@/connection/use-access';
 import { withLimits, type Offer } from '@/hotspot/counter/offers';
 import type { Limits } from '@/hotspot/voucher/limits';
@@ -22,6 +23,7 @@ export interface PlanTilesProps {
 export function PlanTiles({ offers, remember, troubles, selling }: PlanTilesProps): ReactNode {
   const { t } = useTranslation(['sell', 'common']);
   const { canWrite } = useAccess();
+  const atCounter = useCounterMode() !== undefined;
   const maySell = useMaySell();
   const [asking, setAsking] = useState<{ toSell?: Offer }>();
   const changeable = offers.filter(({ sold }) => sold);
@@ -41,12 +43,12 @@ export function PlanTiles({ offers, remember, troubles, selling }: PlanTilesProp
             plan={plan}
             mayNotExpire={troubles.data?.has(plan.id) ?? false}
             busy={selling.busyWith === plan.key}
-            disabled={!canWrite || selling.busyWith !== undefined}
+            disabled={!canWrite || (atCounter && Boolean(plan.sold?.ask)) || selling.busyWith !== undefined}
             onSell={() => void maySell().then((agreed) => agreed && sell(plan))}
           />
         ))}
       </Grid>
-      {canWrite && changeable.length > 0 && (
+      {canWrite && !atCounter && changeable.length > 0 && (
         <Button kind="quiet" icon="tune-variant" label={t('limits.open')} onPress={() => setAsking({})} />
       )}
       {asking && (

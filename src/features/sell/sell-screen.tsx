@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
+import { useCounterMode } from '@/connection/counter-mode';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
@@ -22,7 +23,7 @@ import { StoppageNotice } from '../setup/use-stoppage';
 import { PlanTiles, type PlanTilesProps } from './plan-tiles';
 import { CutOffSale, RecentSales } from './sale-lists';
 import { useOffers } from './use-offers';
-import { usePlanTroubles } from './use-plan-troubles';
+import { usePlanTroubles, type TroublesQuery } from './use-plan-troubles';
 import { useSelling } from './use-selling';
 
 export function SellScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function SellScreen(): ReactNode {
   const offers = useOffers(query.data);
   const troubles = usePlanTroubles(plans);
   const selling = useSelling(troubles);
+  const atCounter = useCounterMode() !== undefined;
   const all = useRouterBatches();
   const [cutOff, finished] = useMemo(() => [cutOffCounterSales(all), finishedCounterSales(all)], [all]);
   // A sale that is under way is saved as unfinished too.
@@ -66,7 +68,7 @@ export function SellScreen(): ReactNode {
           </QueryView>
         )}
       </QueryView>
-      <StoppageNotice />
+      {!atCounter && <StoppageNotice />}
       <UnsentNotice />
       <RecentSales sales={finished} />
     </RouterScreen>
@@ -89,15 +91,25 @@ function NoPlans(): ReactNode {
 /** Notices arrive later than the tiles, so they go below: a tile must never move under a finger. */
 function Plans({ plans, ...tiles }: PlanTilesProps & { plans: readonly Plan[] }): ReactNode {
   const { troubles, selling } = tiles;
+  const { t } = useTranslation('sell');
+  const atCounter = useCounterMode() !== undefined;
+  return (
+    <>
+      <Text color="muted">{t('hint')}</Text>
+      <TenderChips value={selling.tender} onChange={selling.setTender} />
+      <PlanTiles {...tiles} />
+      {!atCounter && <OwnerNotices plans={plans} troubles={troubles} />}
+    </>
+  );
+}
+
+function OwnerNotices({ plans, troubles }: { plans: readonly Plan[]; troubles: TroublesQuery }): ReactNode {
   const { t } = useTranslation(['sell', 'expiry']);
   const go = useGo();
   const lowStock = useLowStock(plans, troubles.isFetched);
   const [trouble] = troubles.data?.values() ?? [];
   return (
     <>
-      <Text color="muted">{t('hint')}</Text>
-      <TenderChips value={selling.tender} onChange={selling.setTender} />
-      <PlanTiles {...tiles} />
       {trouble && (
         <Notice
           tone="warning"

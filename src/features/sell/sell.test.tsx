@@ -141,7 +141,7 @@ test("Mikhmon's Quick Print package is a tile, and its voucher gets the package'
   expect(router.rows(USERS, { profile: 'Day' })).toMatchObject([{ 'limit-uptime': '3h' }]);
 });
 
-const soldOn = (router) => router.rows(USERS).filter(({ comment }) => comment?.startsWith('vc:sold-'));
+const soldOn = (router) => router.rows(USERS).filter(({ comment }) => comment?.startsWith('vc:paid_'));
 
 test("a Mikhmon plan's tile and voucher have the limits of its cards", async () => {
   const card = { 'limit-uptime': '3h', 'limit-bytes-total': '1073741824' };

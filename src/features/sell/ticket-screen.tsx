@@ -2,6 +2,7 @@ import { router as navigation, useLocalSearchParams } from 'expo-router';
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useGo } from '@/connection/connection';
+import { useCounterMode } from '@/connection/counter-mode';
 import { RouterScreen } from '@/connection/router-screen';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { useRouterTarget } from '@/connection/use-router-target';
@@ -93,6 +94,7 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
 function DeadVoucher({ name, why, userId }: TicketState & { kind: 'dead'; name: string }): ReactNode {
   const { t } = useTranslation(['sell', 'check', 'vouchers']);
   const go = useGo();
+  const atCounter = useCounterMode() !== undefined;
   return (
     <>
       <VerdictSign
@@ -101,7 +103,9 @@ function DeadVoucher({ name, why, userId }: TicketState & { kind: 'dead'; name: 
         title={t(`check:verdict.${why}.title`)}
         text={t('ticket.dead')}
       />
-      {userId && <Button label={t('vouchers:usage.check')} onPress={() => go.push('check', { userId })} />}
+      {userId && !atCounter && (
+        <Button label={t('vouchers:usage.check')} onPress={() => go.push('check', { userId })} />
+      )}
     </>
   );
 }

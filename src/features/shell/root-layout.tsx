@@ -12,6 +12,7 @@ import { ClearOfSides } from '@/ui/layout/side-inset';
 import { ConfirmProvider } from '@/ui/overlays/confirm';
 import { ThemeProvider } from '@/ui/theme/theme-provider';
 import { LanguageProvider } from '@/ui/translations/language-provider';
+import { guardApp } from '../counter-mode/guards';
 import { AppLock } from '../lock/app-lock';
 import { StorageGate } from './storage-gate';
 
@@ -45,7 +46,7 @@ function App(): ReactNode {
           <ClearOfSides>
             <AppLock>
               <ConfirmProvider>
-                <Stack screenOptions={{ headerShown: false }} />
+                <Stack screenLayout={guardApp} screenOptions={{ headerShown: false }} />
               </ConfirmProvider>
             </AppLock>
           </ClearOfSides>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DEMO_ROUTER_ID } from '@/connection/connection';
 import { SavedConnection } from '@/connection/saved-connection';
 import { SendEntries } from '@/connection/unsent-entries';
+import { guardRouter } from '../counter-mode/guards';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
 import { SettleRenewals } from './settle-renewals';
@@ -14,7 +15,7 @@ export function RouterLayout(): ReactNode {
   const screens = (
     <>
       <WithSideRail>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenLayout={guardRouter} screenOptions={{ headerShown: false }} />
       </WithSideRail>
       <TidyUp />
       <LogWatch />

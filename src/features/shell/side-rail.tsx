@@ -2,14 +2,16 @@ import { router as navigation, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useConnection, useGo } from '@/connection/connection';
+import { useCounterMode } from '@/connection/counter-mode';
 import { useWideWindow } from '@/ui/layout';
 import { TabBar } from './tab-bar';
 
 /** In a wide window the tabs stay beside every screen of the router. */
 export function WithSideRail({ children }: { children: ReactNode }): ReactNode {
+  const atCounter = useCounterMode() !== undefined;
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
-      {useWideWindow() && <SideRail />}
+      {useWideWindow() && !atCounter && <SideRail />}
       <View style={{ flex: 1 }}>{children}</View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Books } from '../books/books';
 import { cashIn, closingId, type Till } from '../books/drafts';
 import type { Entry } from '../books/entry';
-import { deskChange, deskOf, entryChanges, type BooksPlace } from '../books/outbox';
+import { deskChange, deskOf, entryChanges, signed, type BooksPlace } from '../books/outbox';
 import type { Money } from '../money';
 
 /** What passed through one device between two closings. Printed cards never do. */
@@ -37,15 +37,17 @@ export function tillState(books: Books, till: Till): TillState {
 }
 
 /** Records the count and opens this device's next till, in one save. Pass the books as they are when it is called. */
-export function closeTill(
+export async function closeTill(
   place: BooksPlace,
   books: Books,
   cash: Pick<Entry<'till'>, 'counted' | 'float'>,
-): Promise<void> {
-  return place.storage.save(() => {
+): Promise<Entry<'till'>> {
+  let closing: Entry | undefined;
+  await place.storage.save(() => {
     const desk = deskOf(place);
     const { expected } = tillState(books, desk);
-    const changes = entryChanges(place, [{ kind: 'till', id: closingId(desk), expected, ...cash }], desk);
-    return [...changes, deskChange(place, { ...desk, shift: desk.shift + 1 })];
+    closing = signed(place, { kind: 'till', id: closingId(desk), expected, ...cash }, desk);
+    return [...entryChanges(place, [closing], desk), deskChange(place, { ...desk, shift: desk.shift + 1 })];
   });
+  return closing as Entry<'till'>;
 }

@@ -1,0 +1,1 @@
+export { TillScreen as default } from '@/features/till/till-screen';
