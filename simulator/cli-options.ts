@@ -28,6 +28,7 @@ Router
   --device-mode M     advanced, home or basic
   --flagged           it has found signs of a break-in
   --no-hotspot-package
+  --radio PACKAGE     of the factory site: wifi, wireless or none
   --bare              a minimal server: plain REST on the basic menus
   --quirk NAME=VALUE  an unconfirmed behaviour; may be repeated
   --other-quirks      every unconfirmed behaviour the other way
@@ -69,7 +70,7 @@ const SWITCH = { type: 'boolean' } as const;
 const FLAGS = {
   ...{ port: TEXT, 'https-port': TEXT, 'api-port': TEXT, 'api-tls-port': TEXT, 'hotspot-port': TEXT },
   ...{ version: TEXT, username: TEXT, password: TEXT, policies: TEXT, 'device-mode': TEXT, bare: SWITCH },
-  ...{ flagged: SWITCH, 'no-hotspot-package': SWITCH },
+  ...{ flagged: SWITCH, 'no-hotspot-package': SWITCH, radio: TEXT },
   ...{ quirk: REPEATED, 'other-quirks': SWITCH, 'list-quirks': SWITCH },
   ...{ site: TEXT, users: TEXT, sessions: TEXT, records: TEXT, seed: TEXT, now: TEXT, still: SWITCH },
   ...{ certificate: TEXT, front: TEXT, link: TEXT, cost: TEXT, help: { ...SWITCH, short: 'h' } },
@@ -114,6 +115,7 @@ export function parseCommandLine(args: string[]): SimulatorOptions | string {
     deviceMode: choice('device-mode', values['device-mode'], ['advanced', 'home', 'basic'] as const),
     flagged: values.flagged,
     hotspotPackage: !values['no-hotspot-package'],
+    radio: choice('radio', values.radio, ['wifi', 'wireless', 'none'] as const),
     bare: values.bare,
     quirks: {
       ...(values['other-quirks'] && OTHER_QUIRKS),

@@ -37,6 +37,12 @@ export function resetToFactory(machine: Machine): void {
   for (const [name, type] of Object.entries(interfaces))
     add('/interface', { name, type, 'mac-address': machine.random.mac() });
   add('/ip/address', { address: '10.5.50.1/16', network: '10.5.0.0', interface: 'bridge' });
+  add('/interface/bridge', { name: 'bridge' });
+  add('/interface/bridge/port', { bridge: 'bridge', interface: 'ether2' });
+  const lease = { interface: 'ether1', address: '192.168.1.20/24' };
+  add('/ip/dhcp-client', { ...lease, status: 'bound', gateway: '192.168.1.1' });
+  add('/ip/address', { ...lease, network: '192.168.1.0', dynamic: 'true' });
+  add('/ip/route', { 'dst-address': '0.0.0.0/0', gateway: '192.168.1.1', dynamic: 'true' });
   add('/ip/pool', { name: 'hs-pool', ranges: '10.5.50.2-10.5.255.254' });
   for (const topics of ['info', 'error', 'warning', 'critical'])
     add('/system/logging', { topics, default: 'true' });

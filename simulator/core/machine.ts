@@ -3,6 +3,7 @@ import type { Home } from './dial-in';
 import { Journal, type Via } from './journal';
 import type { Menu } from './menu';
 import { CURRENT_VERSION, type MachineOptions } from './options';
+import { Phone } from './phone';
 import { DEFAULT_QUIRKS, type Quirks } from './quirks';
 import { Random } from './random';
 import { Table, type StoredRow } from './table';
@@ -40,6 +41,9 @@ export class Machine {
   readonly cookieExpiry = new Map<StoredRow, number>();
   readonly restLogins = new Map<string, { caller: Caller; account: string; until: number }>();
   readonly modeChoices: ModeChoices = { chosen: {} };
+  readonly phone = new Phone(this);
+  /** When each scheduler entry that will run early was added. */
+  readonly earlyTimers = new WeakMap<object, number>();
   readonly rebootWatchers = new Set<() => void>();
   gmtOffset: number;
 

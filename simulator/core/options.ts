@@ -32,6 +32,8 @@ export interface MachineOptions {
   flash?: boolean;
   /** False for a RouterOS 6 board whose `ppp` package is switched off. */
   pppPackage?: boolean;
+  /** The package that drives the radios of the `factory` site: `wifi` from 7.13, `wireless` before. */
+  radio?: 'wifi' | 'wireless' | 'none';
   quirks?: Partial<Quirks>;
   seed?: number;
   /** The router's wall time at the start, such as `2027-01-07 14:05:09`. The computer's when left out. */

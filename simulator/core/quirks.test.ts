@@ -1,6 +1,10 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createRouter, QUIRKS, Trap } from '.';
 import { http } from '@test/support/plain-clients';
-import { simulate } from '@test/support/simulators';
+import { connect as connectClient, simulate } from '@test/support/simulators';
+import { until } from '@test/support/until';
 import { addPppoe } from '../sites/pppoe';
 import {
   ACTIVE,
@@ -324,6 +328,54 @@ const PROBES = {
         router,
         ':put [:typeof [/ip hotspot user get [/ip hotspot user find where name="staff"] email]]',
       ),
+  ],
+  cutOffConnection: [
+    ['reset', 'silent', 'answered'],
+    async (router) => {
+      const { faults, host, ports } = await simulate({ router });
+      const run = () => router.add(SERVERS, { name: 'here', interface: 'bridge' });
+      faults.add({ kind: 'meanwhile', run, match: { verb: 'login' } });
+      const socket = connect(ports.api, host);
+      socket.write('\x06/login\x00');
+      const reply = once(socket, 'data').then(
+        () => 'answered',
+        () => 'reset',
+      );
+      await until(() => router.rows(SERVERS).length > 0);
+      return Promise.race([reply, sleep(300, 'silent')]).finally(() => socket.destroy());
+    },
+    { site: 'factory', deviceMode: 'advanced' },
+  ],
+  abandonedModeUpdate: [
+    ['true', 'false'],
+    async (router) => {
+      const { simulator, run } = await connectClient('api', { router });
+      const update = run({ menu: '/system/device-mode', verb: 'update', args: { hotspot: 'yes' } });
+      await until(() => router.machine.modeChoices.pending);
+      simulator.faults.dropConnections();
+      await Promise.all([update.catch(() => undefined), sleep(200)]);
+      router.powerCut();
+      return router.rows('/system/device-mode')[0].hotspot;
+    },
+    { deviceMode: 'home' },
+  ],
+  secondWifiSecurity: [
+    [undefined, 'sample-Wifi-4417'],
+    (router) => {
+      const args = { name: 'second', 'master-interface': 'wifi1', 'configuration.ssid': 'B', disabled: 'no' };
+      router.execute({ menu: '/interface/wifi', verb: 'add', args });
+      return router.wifiNetworks().at(-1).key;
+    },
+    { site: 'factory' },
+  ],
+  oldTimer: [
+    ['0', '1'],
+    (router) => {
+      router.execute({ menu: SCHEDULER, verb: 'add', args: { name: 'timer', interval: '5m' } });
+      router.clock.advance('1m');
+      return router.find(SCHEDULER, 'timer')['run-count'];
+    },
+    { version: '6.49' },
   ],
   lenientGet: [
     ['error', ONLINE],

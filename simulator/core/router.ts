@@ -11,8 +11,11 @@ import { writeLog } from './log';
 import { Machine, type Caller } from './machine';
 import { menusOf } from './menus';
 import type { AccountOptions, MachineOptions } from './options';
+import { trace, type Fate, type Packet } from './packets';
+import type { Phone } from './phone';
 import { restart, type BootOptions } from './power';
 import type { Quirks } from './quirks';
+import { wifiNetworks, type WifiNetwork } from './radios';
 import { checkSave, menuAt, readRecord, rowAt, viewer } from './rows';
 import { runAs } from './scripts';
 import type { Changes, Row, StoredRow } from './table';
@@ -26,6 +29,7 @@ export class Router {
   readonly customers: Customers;
   readonly homes: Homes;
   readonly journal: Journal;
+  readonly phone: Phone;
   /** May be changed while running, except those that decide which menus exist. */
   readonly quirks: Quirks;
   /** Called with the seconds that passed, on a router that runs in real time. */
@@ -40,6 +44,7 @@ export class Router {
     this.customers = new Customers(machine, this.clock);
     this.homes = new Homes(machine);
     this.journal = machine.journal;
+    this.phone = machine.phone;
     this.quirks = machine.quirks;
   }
 
@@ -83,6 +88,14 @@ export class Router {
     const changes = { ...menuAt(this.machine, menu).defaults, ...this.seeded(menu, values) };
     checkSave(this.machine, menu, changes, undefined, CONSOLE);
     return this.machine.table(menu).add(changes)['.id'];
+  }
+
+  trace(packet: Packet): Fate {
+    return trace(this.machine, packet);
+  }
+
+  wifiNetworks(): WifiNetwork[] {
+    return wifiNetworks(this.machine);
   }
 
   /** Changes a row as `add` seeds one. A menu that is one record takes any id. */

@@ -4,7 +4,7 @@ import type { Menu } from './menu';
 import type { Changes, Row, StoredRow } from './table';
 import { noSuchItem, Trap } from './trap';
 
-const SECRETS = ['password', 'otp-secret'];
+const SECRETS = ['password', 'otp-secret', 'wpa2-pre-shared-key', 'security.passphrase'];
 
 export function menuAt(machine: Machine, path: string): Menu {
   const menu = machine.menus.get(path);

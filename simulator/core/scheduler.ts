@@ -10,6 +10,8 @@ const STARTUP_DELAY = 3;
 /** The `elapsed` second of an entry's first run later than `after`. */
 export function nextRun(machine: Machine, entry: Row, after: number): number {
   if (entry.disabled === 'true') return Infinity;
+  const addedAt = machine.earlyTimers.get(entry);
+  if (addedAt !== undefined && after <= addedAt) return addedAt + 1;
   const interval = parseDuration(entry.interval) ?? 0;
   const atStartup = entry['start-time'] === 'startup';
   const first = atStartup

@@ -19,6 +19,9 @@ const HOST = '127.0.0.1';
 /** `https` and `apiTls` are 0 unless `tls` was asked for. `hotspot` serves the customers' login page. */
 export type Ports = Record<'http' | 'https' | 'api' | 'apiTls' | 'hotspot', number>;
 
+/** The ports that a real router has them on, which its firewall goes by. */
+const REAL_PORTS = { http: 80, https: 443, api: 8728, apiTls: 8729 };
+
 export const usesTls = (port: keyof Ports): boolean => port === 'https' || port === 'apiTls';
 
 export interface Speed {
@@ -71,11 +74,16 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       if (network.down === 'reset' || (name.startsWith('api') && service.front.startsWith('login-')))
         return wire.reset();
       if (service.front === 'address-refused') return void wire.end();
+      const { phone } = router;
+      const { drops } = phone;
+      const reaches = (state: 'new' | 'established'): boolean =>
+        name === 'hotspot' || (drops === phone.drops && phone.reaches(REAL_PORTS[name], state));
+      if (!reaches('new')) return service.cutOff(wire);
       const stream = secure ? new TLSSocket(wire, { isServer: true, secureContext }) : wire;
       stream.on('error', () => wire.end());
       if (router.machine.recording)
         stream.on('data', (chunk: Buffer) => network.traffic.received.push(chunk));
-      serve({ stream, wire, secure }, `${HOST}:${socket.localPort}`);
+      serve({ stream, wire, secure, reachable: () => reaches('established') }, `${HOST}:${socket.localPort}`);
     });
     servers.push(server.listen(options.ports?.[name] ?? 0, HOST));
     await once(server, 'listening');

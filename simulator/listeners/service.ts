@@ -25,6 +25,8 @@ export interface Connection {
   stream: Duplex;
   wire: Wire;
   secure: boolean;
+  /** False once a change to the router has cut this client off. */
+  reachable(): boolean;
 }
 
 /** How one protocol words the answers that a fault can call for. */
@@ -37,6 +39,8 @@ export interface Exchange {
   /** What goes before and after so many bytes of filler. */
   oversized(bytes: number): [Uint8Array, Uint8Array];
 }
+
+const MODE_POLL_MS = 50;
 
 const FILLER = Buffer.alloc(65_536, 'x');
 
@@ -78,6 +82,7 @@ export class Service {
 
   async answer(connection: Connection, exchange: Exchange): Promise<void> {
     const { stream, wire } = connection;
+    if (!connection.reachable()) return this.cutOff(wire);
     const fault = this.faults.take(exchange.request);
     const { boots } = this.router.machine;
     if (fault?.kind === 'meanwhile') fault.run(exchange.request);
@@ -86,16 +91,41 @@ export class Service {
     if (fault?.kind === 'oversized')
       return this.flood(stream, fault.bytes, ...exchange.oversized(fault.bytes));
 
-    const reply = await this.replyTo(exchange, fault);
+    const { modeChoices } = this.router.machine;
+    const earlier = modeChoices.pending;
+    let reply = await this.replyTo(exchange, fault);
+    if (exchange.request.verb === 'update' && modeChoices.pending && modeChoices.pending !== earlier) {
+      await this.awaitButton(wire);
+      if (boots === this.router.machine.boots) reply = exchange.perform('update canceled');
+    }
     if (fault?.kind === 'late-reply') await (fault.until ?? this.wait(fault.ms ?? 0));
     const lostPower = boots !== this.router.machine.boots && exchange.request.verb !== 'reboot';
     if (lostPower) wire.reset();
+    else if (!connection.reachable()) this.cutOff(wire);
     else if (!stream.writable) return;
     else if (fault?.kind === 'cut-reply')
       stream.end(reply.subarray(0, Math.min(fault.atByte, reply.length - 1)));
     else if (fault?.kind !== 'lost-reply') stream.write(reply);
     else if (fault.silently) wire.goSilent();
     else stream.end();
+  }
+
+  cutOff(wire: Wire): void {
+    if (this.router.quirks.cutOffConnection === 'silent') wire.goSilent();
+    else wire.reset();
+  }
+
+  /** An update of the device mode is not answered until it lapses. Its confirmation restarts the router. */
+  private async awaitButton(wire: Wire): Promise<void> {
+    const { machine } = this.router;
+    const { pending } = machine.modeChoices;
+    const waits = (): boolean => machine.modeChoices.pending === pending && pending?.boots === machine.boots;
+    while (pending && waits() && machine.elapsed <= pending.until) {
+      if (wire.destroyed && machine.quirks.abandonedModeUpdate === 'cancelled')
+        machine.modeChoices.pending = undefined;
+      else await this.wait(MODE_POLL_MS);
+      this.router.catchUp();
+    }
   }
 
   private async replyTo(exchange: Exchange, fault: Fault | undefined): Promise<Uint8Array> {

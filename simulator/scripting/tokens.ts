@@ -22,7 +22,7 @@ export const tokens = {
   elseBlock: token('elseBlock', /else=(?=\{)/),
   errorBlock: token('errorBlock', /on-error=(?=\{)/),
   in: token('in', /in=(?! )/),
-  named: token('named', /[a-z][a-z0-9-]*[=~](?! )/),
+  named: token('named', /[a-z][a-z0-9-]*(?:\.[a-z][a-z0-9-]*)?[=~](?! )/),
   operator: token('operator', /->|,|(?:&&|\|\||[<>!]=|[-+*/%.~=<>])(?= )/),
   not: token('not', '!'),
   bare: token('bare', /[A-Za-z0-9*][A-Za-z0-9_.:,/-]*/),

@@ -1,5 +1,6 @@
 import type { Router } from '../core/router';
 import { seedDemoSite } from './demo';
+import { seedFactorySite } from './factory';
 import { seedMikhmonSite, type MikhmonSize } from './mikhmon';
 import { seedSmallSite } from './small';
 
@@ -7,6 +8,7 @@ export const SITES = {
   small: seedSmallSite,
   demo: seedDemoSite,
   mikhmon: seedMikhmonSite,
+  factory: seedFactorySite,
   empty: (): void => undefined,
 } satisfies Record<string, (router: Router, size?: Partial<MikhmonSize>) => unknown>;
 

@@ -38,11 +38,12 @@ function has({ menus, commands }: CommandList, name: string): boolean {
   return argument ? (commands[path]?.includes(argument) ?? false) : menus.has(path) || path in commands;
 }
 
-function excuses({ names, from }: Exception, name: string, version: string): boolean {
+function excuses({ names, from, splitOff }: Exception, name: string, version: string): boolean {
   const covered = names.some(
     (own) => name === own || name.startsWith(`${own}/`) || name.startsWith(`${own} `),
   );
-  return covered && (from === undefined || version.localeCompare(from, 'en', { numeric: true }) < 0);
+  const isBefore = (other: string): boolean => version.localeCompare(other, 'en', { numeric: true }) < 0;
+  return covered && (!from || isBefore(from)) && (!splitOff || !isBefore(splitOff));
 }
 
 /** Holds every command of the project in `root` against each list. */

@@ -3,6 +3,8 @@ export interface Exception {
   names: string[];
   /** The app sends it only from this version on, so later lists must have it. Otherwise no list needs to. */
   from?: string;
+  /** From this version on it is in a package that the lists lack. */
+  splitOff?: string;
   source: string;
 }
 
@@ -17,6 +19,20 @@ export const EXCEPTIONS: Exception[] = [
       (name) => `/system/ntp/client/set ${name}`,
     ),
     source: 'Sent only to RouterOS 6: help.mikrotik.com/docs/pages/viewpage.action?pageId=40992869',
+  },
+  {
+    names: ['/interface/wifi'],
+    from: '7.13',
+    source: 'manual.mikrotik.com, WiFi. Used only where the router lists radios there',
+  },
+  {
+    names: ['/interface/wifiwave2'],
+    source: 'The name of /interface/wifi before 7.13, in a package of its own: manual.mikrotik.com, WiFi',
+  },
+  {
+    names: ['/interface/wireless'],
+    splitOff: '7.13',
+    source: 'manual.mikrotik.com, Wireless. Used only where the router lists radios there',
   },
   {
     names: ['/system/package/apply-changes'],

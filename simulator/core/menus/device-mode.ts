@@ -3,21 +3,23 @@ import * as field from '../fields';
 import type { Machine } from '../machine';
 import type { Command, Menu } from '../menu';
 import type { Row } from '../table';
+import { DAY, parseDuration } from '../time';
 
 const SWITCHES = ['flagged', 'scheduler', 'fetch', 'hotspot'];
-const ACTIVATION_SECONDS = 300;
 
 const update: Command = {
   policy: 'policy',
-  parameters: SWITCHES,
-  run(machine, { args }) {
+  parameters: [...SWITCHES, 'activation-timeout'],
+  run(machine, { args: { 'activation-timeout': timeout = '5m', ...args } }) {
+    const seconds = parseDuration(timeout) ?? 0;
+    if (seconds < 10 || seconds > DAY) throw field.invalid('activation-timeout');
     const { modeChoices, elapsed, boots } = machine;
     const values = Object.fromEntries(
       Object.entries(args).map(([name, value]) => [name, field.flag(value, name, machine) ?? '']),
     );
     // Two updates at once cancel each other.
     const waiting = modeChoices.pending?.boots === boots && elapsed <= modeChoices.pending.until;
-    modeChoices.pending = waiting ? undefined : { values, until: elapsed + ACTIVATION_SECONDS, boots };
+    modeChoices.pending = waiting ? undefined : { values, until: elapsed + seconds, boots };
     return undefined;
   },
 };

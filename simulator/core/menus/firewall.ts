@@ -4,12 +4,15 @@ import type { Menu } from '../menu';
 
 const onInterface = field.reference('/interface');
 
-const filter = (...moreActions: string[]): Menu => ({
-  noun: 'filter rule',
+const FILTERING = ['drop', 'reject'];
+
+const rules = (noun: string, actions: string[], more: Menu['fields'] = {}): Menu => ({
+  noun,
   ordered: true,
   fields: {
     chain: field.requiredText,
-    action: field.oneOf('accept', 'drop', 'reject', 'jump', 'passthrough', ...moreActions),
+    action: field.oneOf('accept', 'jump', 'passthrough', ...actions),
+    ...more,
     'in-interface': onInterface,
     'out-interface': onInterface,
     ...field.texts(
@@ -35,7 +38,7 @@ const ipv6Menus = (machine: Machine): Record<string, Menu> => ({
     readOnly: ['dynamic', 'invalid'],
     defaults: { advertise: 'true', dynamic: 'false', invalid: 'false', disabled: 'false' },
   },
-  '/ipv6/firewall/filter': filter(),
+  '/ipv6/firewall/filter': rules('filter rule', FILTERING),
   '/ipv6/settings': {
     noun: 'ipv6 settings',
     fields: { forward: field.flag, ...(machine.atLeast(7, 0) && { 'disable-ipv6': field.flag }) },
@@ -44,8 +47,15 @@ const ipv6Menus = (machine: Machine): Record<string, Menu> => ({
   },
 });
 
-/** Rules are kept in order, and no packet is ever run through them. */
 export function firewallMenus(machine: Machine): Record<string, Menu> {
   const hasIpv6 = machine.atLeast(7, 0) || machine.quirks.oldIpv6 === 'present';
-  return { '/ip/firewall/filter': filter('fasttrack-connection'), ...(hasIpv6 && ipv6Menus(machine)) };
+  return {
+    '/ip/firewall/filter': rules('filter rule', [...FILTERING, 'fasttrack-connection']),
+    '/ip/firewall/nat': rules('nat rule', ['masquerade']),
+    '/ip/firewall/mangle': rules('mangle rule', ['change-ttl'], {
+      'new-ttl': field.matching(/^(set|increment|decrement):\d+$/),
+      passthrough: field.flag,
+    }),
+    ...(hasIpv6 && ipv6Menus(machine)),
+  };
 }

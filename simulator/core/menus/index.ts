@@ -1,8 +1,10 @@
 import type { Machine } from '../machine';
 import type { Menu } from '../menu';
 import { accountMenus } from './accounts';
+import { bridgeMenus } from './bridges';
 import { clockMenus } from './clock';
 import { deviceModeMenus } from './device-mode';
+import { dhcpMenus } from './dhcp';
 import { fileMenus } from './files';
 import { firewallMenus } from './firewall';
 import { hotspotDeviceMenus } from './hotspot-devices';
@@ -11,6 +13,7 @@ import { hotspotUserMenus } from './hotspot-users';
 import { networkMenus } from './network';
 import { packageMenus } from './packages';
 import { pppMenus } from './ppp';
+import { radioMenus } from './radios';
 import { scriptMenus } from './scripts';
 import { systemMenus } from './system';
 import { walledGardenMenus } from './walled-garden';
@@ -23,6 +26,9 @@ export function menusOf(machine: Machine): Record<string, Menu> {
     ...hotspotServerMenus,
     ...walledGardenMenus,
     ...networkMenus,
+    ...bridgeMenus,
+    ...dhcpMenus,
+    ...radioMenus(machine),
     ...pppMenus(machine),
     ...firewallMenus(machine),
     ...accountMenus,

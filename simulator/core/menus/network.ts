@@ -1,7 +1,8 @@
 import * as field from '../fields';
 import type { Machine } from '../machine';
 import type { Menu } from '../menu';
-import { LEASES } from '../paths';
+import { exitOf } from '../packets';
+import { LEASES, ROUTES } from '../paths';
 import type { Row } from '../table';
 
 function traffic(machine: Machine, name: string): Row {
@@ -52,6 +53,13 @@ export const networkMenus: Record<string, Menu> = {
       ...field.common,
     },
     defaults: { dynamic: 'false', invalid: 'false', disabled: 'false' },
+  },
+  [ROUTES]: {
+    noun: 'route',
+    fields: { 'dst-address': field.text, gateway: field.text, ...field.common },
+    readOnly: ['active', 'dynamic'],
+    defaults: { dynamic: 'false', disabled: 'false' },
+    view: (machine, row) => ({ ...row, active: String(row.disabled !== 'true' && !!exitOf(machine, row)) }),
   },
   '/ip/pool': {
     noun: 'pool',

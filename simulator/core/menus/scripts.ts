@@ -113,6 +113,10 @@ const scheduler: Menu = {
     changes['start-date'] ??= machine.date();
     changes['start-time'] ??= timeOfDay(machine.wall);
   },
+  afterSave(machine, row, before) {
+    const early = !machine.atLeast(7, 0) && machine.quirks.oldTimer === 'at-once';
+    if (early && !before && row.interval !== '0s') machine.earlyTimers.set(row, machine.elapsed);
+  },
 };
 
 export function scriptMenus(machine: Machine): Record<string, Menu> {
