@@ -30,6 +30,7 @@ const WAYS = {
   site: ['More', 'Shop details'],
   devices: ['More', 'Devices'],
   expiry: ['More', 'Is expiry working?'],
+  'login-page': ['More', 'Login page'],
   setup: ['More', 'Router set-up'],
   test: ['More', 'Test this router'],
   import: ['More', 'Import users'],

@@ -13,6 +13,7 @@ const SELLING = {
   batches: 'ticket-outline',
   profiles: 'tag-multiple-outline',
   site: 'storefront-outline',
+  'login-page': 'cellphone-wireless',
 } satisfies Record<string, IconName>;
 
 const UPKEEP = {

@@ -43,6 +43,8 @@ export function CardView({ shapes, scale, logoUrl }: Props): ReactNode {
         const frame = { borderWidth: FRAME.line * scale, borderRadius: FRAME.radius * scale };
         return <View key={index} style={[place, frame, { borderColor: PRINT_COLORS.ink }]} />;
       }
+      case 'band':
+        return <View key={index} style={[place, { backgroundColor: shape.colour }]} />;
       case 'logo':
         if (!logoUrl) return <View key={index} style={[place, { backgroundColor: PRINT_COLORS.cutLine }]} />;
         return <Image key={index} source={{ uri: logoUrl }} resizeMode="contain" style={place} />;

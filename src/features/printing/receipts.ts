@@ -14,7 +14,7 @@ export function fitsReceipt({ code, password }: ReadableCard): boolean {
 }
 
 function voucherLines(voucher: ReadableCard, wording: Wording): ReceiptLine[] {
-  const { title, login, plan, terms, price, link, where } = voucherWords(voucher, wording);
+  const { title, login, plan, terms, price, link, where, network, ownLine } = voucherWords(voucher, wording);
   // A currency sign that the font lacks gives way to the currency's code.
   const amount = printsExactly(visibleText(price))
     ? price
@@ -31,7 +31,9 @@ function voucherLines(voucher: ReadableCard, wording: Wording): ReceiptLine[] {
     ...terms.map((text): ReceiptLine => ({ kind: 'text', text })),
     { kind: 'title', text: amount },
     ...(link ? [{ kind: 'qr', text: link } as const] : []),
+    { kind: 'text', text: network, bold: true },
     { kind: 'text', text: where },
+    { kind: 'text', text: ownLine },
   ];
 }
 

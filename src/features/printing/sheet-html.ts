@@ -38,6 +38,9 @@ function shapeHtml(shape: Shape, classes: Classes): string {
     const look = `${placed(shape)};font-size:${mm(size)};line-height:${mm(height)};text-align:${align}`;
     return `<p class="${face} ${classes.of(look)}" dir="auto">${asText(face === 'code' ? text : inReadingOrder(text))}</p>`;
   }
+  // A border, since print dialogs leave backgrounds out by default.
+  if (shape.kind === 'band')
+    return `<div class="${classes.of(`${placed(shape)};border-top:${mm(shape.height)} solid ${shape.colour}`)}"></div>`;
   const place = classes.of(placed(shape));
   if (shape.kind !== 'qr') return `<div class="${shape.kind} ${place}"></div>`;
   const { size, path } = drawQr(shape.text);

@@ -8,14 +8,11 @@ import { voucherMessage, type Wording } from './wording';
 
 export function useWording(): Wording {
   const { t } = useTranslation('printing');
-  const { hotspotName, currency } = useSite();
+  const site = useSite();
   const format = useFormat();
   const { address, problem } = useLogin();
   const linkFails = problem === 'no-pap' || problem === 'no-https';
-  return useMemo(
-    () => ({ t, format, hotspotName, currency, address, linkFails }),
-    [t, format, hotspotName, currency, address, linkFails],
-  );
+  return useMemo(() => ({ ...site, t, format, address, linkFails }), [t, format, site, address, linkFails]);
 }
 
 /** Writes a voucher as a message to its customer. */

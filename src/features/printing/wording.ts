@@ -2,15 +2,18 @@ import type { TFunction } from 'i18next';
 import type { ReadableCard } from '@/hotspot/printing/card';
 import { loginLink } from '@/hotspot/printing/login-link';
 import type { Labelled, VoucherWords } from '@/hotspot/printing/voucher-words';
+import { planColour } from '@/hotspot/profiles/plan-colour';
 import { limitsOf, type Limits } from '@/hotspot/voucher/limits';
+import type { Site } from '@/storage/tables/sites';
 import type { Format } from '@/ui/format/format';
 import { aroundExact, inReadingOrder } from '@/ui/translations/reading-order';
 
-export interface Wording {
+export interface Wording extends Pick<
+  Site,
+  'hotspotName' | 'currency' | 'wifiName' | 'ownLine' | 'planColours'
+> {
   t: TFunction<'printing'>;
   format: Format;
-  hotspotName: string;
-  currency: string;
   address: string | undefined;
   /** The hotspot refuses a login by link, so none is offered. */
   linkFails: boolean;
@@ -33,23 +36,32 @@ export function limitWords(limits: Partial<Limits>, t: Wording['t'], format: For
   ].filter((words) => words !== false);
 }
 
+export function termWords(
+  terms: Partial<Limits> & { validity: number },
+  t: Wording['t'],
+  format: Format,
+): string[] {
+  const validity =
+    terms.validity > 0 ? [t('card.validity', { time: format.duration(terms.validity, ALL_PARTS) })] : [];
+  return [...validity, ...limitWords(terms, t, format)];
+}
+
 export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
-  const { t, format, hotspotName, currency, address, linkFails } = wording;
-  const { code, password, plan, validity, price } = voucher;
+  const { t, format, hotspotName, currency, address, linkFails, wifiName, ownLine = '' } = wording;
+  const { code, password, plan, price } = voucher;
   const codeAlone = password === code || password === '';
   const login: Labelled[] = [{ label: t(codeAlone ? 'card.code' : 'card.username'), value: code }];
   if (!codeAlone) login.push({ label: t('card.password'), value: password });
-  const terms = [
-    validity > 0 && t('card.validity', { time: format.duration(validity, ALL_PARTS) }),
-    ...limitWords(voucher, t, format),
-  ];
   const link = address && !linkFails && loginLink(address, voucher);
   return {
     title: hotspotName || t('card.untitled'),
     login,
     plan: plan === 'default' ? '' : plan,
-    terms: terms.filter((term) => term !== false),
+    colour: planColour(wording, plan),
+    terms: termWords(voucher, t, format),
     price: price > 0 ? format.money(price, currency) : '',
+    network: wifiName ? t('card.network', { name: wifiName }) : '',
+    ownLine,
     where: address ? t('card.where', { address: typedAddress(address) }) : '',
     link: link && link.length <= LONGEST_LINK ? link : undefined,
   };
@@ -57,16 +69,18 @@ export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWo
 
 export function voucherMessage(voucher: ReadableCard, wording: Wording, linkWorks: boolean): string {
   const { t, address } = wording;
-  const { title, login, plan, terms, price, link } = voucherWords(voucher, wording);
+  const { title, login, plan, terms, price, link, network, ownLine } = voucherWords(voucher, wording);
   const lines = [
     inReadingOrder(title),
     ...login.map(({ label, value }) =>
       aroundExact((exact) => t('card.labelled', { label, value: exact }), value),
     ),
     inReadingOrder([plan, ...terms, price].filter(Boolean).join(' · ')),
+    inReadingOrder(network),
     link && linkWorks
       ? aroundExact((exact) => t('card.link', { link: exact }), link)
       : address && aroundExact((exact) => t('card.where', { address: exact }), typedAddress(address)),
+    inReadingOrder(ownLine),
   ];
   return lines.filter(Boolean).join('\n');
 }

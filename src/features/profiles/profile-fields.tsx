@@ -3,6 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RouterChoiceField } from '@/connection/router-choice-field';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { ColourField } from '@/ui/forms/colour-field';
 import { DurationField } from '@/ui/forms/duration-field';
 import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
 import type { InputProps } from '@/ui/forms/input';
@@ -100,6 +101,7 @@ export function PlanFields({ offersRecording, stockChoice, children, ...form }: 
         label={t('fields.lockToDevice')}
         hint={t('hints.lockToDevice')}
       />
+      <ColourField control={control} name="colour" shade="bright" hint={t('hints.colour')} />
     </Tile>
   );
 }

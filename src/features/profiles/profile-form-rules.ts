@@ -31,7 +31,7 @@ function typedMoney(amount: Money): string {
   return amount === 0 ? '' : writeMoney(amount).replace(/\.\d{3}$/, '$&0');
 }
 
-export type ProfileValues = Record<TextName | 'addressPool' | 'parentQueue', string> &
+export type ProfileValues = Record<TextName | 'addressPool' | 'parentQueue' | 'colour', string> &
   Record<'keepBurst' | 'lockToDevice' | 'recordsSales', boolean> & { onExpiry: 'remove' | 'keep' };
 
 export type TextName =
@@ -46,13 +46,14 @@ export type TextName =
   | 'timeLimit'
   | 'dataLimit';
 
-export function profileValues(profile: Profile | undefined): ProfileValues {
+export function profileValues(profile: Profile | undefined, colour = ''): ProfileValues {
   const speed = readRateLimit(profile?.rateLimit ?? '');
   const terms = termsOf(profile);
   return {
     name: profile?.name ?? '',
     download: typedSpeed(speed?.download ?? 0),
     upload: typedSpeed(speed?.upload ?? 0),
+    colour,
     keepBurst: true,
     sharedUsers:
       profile?.sharedUsers === 'unlimited' ? t('profiles:unlimited') : String(profile?.sharedUsers ?? 1),
@@ -79,6 +80,7 @@ export function profileRules(
     name: requiredText(LONGEST_NAME),
     download: speedText,
     upload: speedText,
+    colour: 'string',
     keepBurst: 'boolean',
     sharedUsers: sharedUsersText,
     sessionTimeout: durationText,
@@ -93,7 +95,7 @@ export function profileRules(
     timeLimit: durationText,
     dataLimit: sizeText,
   }).pipe(({ download, upload, keepBurst, ...values }, context) => {
-    const { name, sharedUsers, sessionTimeout, addressPool, parentQueue, ...terms } = values;
+    const { name, sharedUsers, sessionTimeout, addressPool, parentQueue, colour, ...terms } = values;
     const speed = { download, upload, extras: keepBurst ? (before?.extras ?? '') : '' };
     for (const way of ['download', 'upload'] as const) {
       const burst = speed[way] !== before?.[way] && burstExceeded(speed, way);
@@ -104,6 +106,15 @@ export function profileRules(
     // A selling price alone would count every sale as nothing. One that was already so is not touched.
     const newSellingPrice = terms.sellingPrice === termsOf(profile).sellingPrice ? 0 : terms.sellingPrice;
     const price = terms.price || newSellingPrice;
-    return { name, speed, sharedUsers, sessionTimeout, addressPool, parentQueue, terms: { ...terms, price } };
+    return {
+      name,
+      speed,
+      sharedUsers,
+      sessionTimeout,
+      addressPool,
+      parentQueue,
+      colour,
+      terms: { ...terms, price },
+    };
   });
 }

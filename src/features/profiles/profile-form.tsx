@@ -7,6 +7,7 @@ import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { useSite } from '@/connection/use-site';
 import { readPlanHeader } from '@/hotspot/plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
+import { planColour } from '@/hotspot/profiles/plan-colour';
 import { readRateLimit } from '@/hotspot/profiles/speed';
 import { scriptOwner } from '@/hotspot/scripts/script-owner';
 import type { Profile } from '@/routeros/menus/profiles';
@@ -25,12 +26,13 @@ import { useSaveProfile } from './use-save-profile';
 export function ProfileForm({ profile }: { profile: Profile | undefined }): ReactNode {
   const { t } = useTranslation(['profiles', 'common', 'expiry']);
   const { canWrite } = useAccess();
-  const { currency } = useSite();
+  const site = useSite();
+  const { currency } = site;
   const resolver = useMemo(
     () => arktypeResolver(profileRules(profile, currencyDecimals(currency))),
     [profile, currency],
   );
-  const defaultValues = profileValues(profile);
+  const defaultValues = profileValues(profile, profile && planColour(site, profile.name));
   const { control, handleSubmit, formState, setValue } = useForm<ProfileValues, unknown, ProfileDraft>({
     resolver,
     defaultValues,

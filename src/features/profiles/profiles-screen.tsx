@@ -13,6 +13,7 @@ import { EmptyState } from '@/ui/feedback/states';
 import { usePullToRefresh } from '@/ui/hooks/use-pull-to-refresh';
 import { LongList } from '@/ui/lists/long-list';
 import { UpdateNotice } from '../expiry/update-notice';
+import { OldPricesNotice } from '../login-page/old-prices-notice';
 import { FailingPlanAlert, PlanBadge } from './plan-states';
 import { ProfileRow } from './profile-row';
 import { useDeleteProfile } from './use-delete-profile';
@@ -33,6 +34,7 @@ export function ProfilesScreen(): ReactNode {
       banner={remove.error ? <ErrorNotice error={remove.error} /> : !canWrite && <ReadOnlyNotice />}
       footer={<AddButton onPress={() => go.push('profile/new')} />}
     >
+      {query.data && <OldPricesNotice profiles={query.data} />}
       <QueryView query={query}>
         {(profiles) => (
           <LongList

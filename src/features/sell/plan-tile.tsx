@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COLOURS } from '@/hotspot/colours';
 import type { Offer } from '@/hotspot/counter/offers';
 import { userCard } from '@/hotspot/printing/card';
 import { Badge } from '@/ui/controls/badge';
@@ -22,7 +23,7 @@ interface Props {
 export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props): ReactNode {
   const { t } = useTranslation('sell');
   const voucher = userCard({ ...plan.terms, name: '', profile: plan.name }, plan.terms);
-  const { price, terms: known } = voucherWords({ ...voucher, password: '' }, useWording());
+  const { price, colour, terms: known } = voucherWords({ ...voucher, password: '' }, useWording());
   const terms = plan.sold?.ask ? [...known, t('limits.toChoose')] : known;
   const warning = mayNotExpire ? t('mayNotExpire') : undefined;
   return (
@@ -30,7 +31,7 @@ export function PlanTile({ plan, mayNotExpire, busy, disabled, onSell }: Props):
       mango
       aria-label={[t('sellPlan', { plan: plan.label }), price, ...terms, warning].filter(Boolean).join(', ')}
       disabled={disabled}
-      style={{ minHeight: 132 }}
+      style={[{ minHeight: 132 }, colour && { backgroundColor: COLOURS[colour].bright }]}
       onPress={onSell}
     >
       <Row>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { COLOURS } from '@/hotspot/colours';
 import type { VoucherWords } from '@/hotspot/printing/voucher-words';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -22,11 +23,11 @@ export function Ticket({ words, logo }: Props): ReactNode {
   const { t } = useTranslation('sell');
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const { title, login, plan, terms, price, where, link } = words;
+  const { title, login, plan, terms, price, where, link, colour, network, ownLine } = words;
   const qrSize = Math.round(Math.max(160, Math.min(280, width - 120, height - 530)));
   return (
     <View style={styles.ticket}>
-      <Column gap="xs" style={styles.stub}>
+      <Column gap="xs" style={[styles.stub, colour && { backgroundColor: COLOURS[colour].bright }]}>
         <Row>
           {logo && <Image aria-hidden source={{ uri: logo }} resizeMode="contain" style={styles.logo} />}
           <Text kind="label" color="onMango" style={styles.shrinks}>
@@ -69,11 +70,11 @@ export function Ticket({ words, logo }: Props): ReactNode {
             <Text kind="label" centered>
               {t(link ? 'ticket.scan' : 'ticket.type')}
             </Text>
-            {where !== '' && (
-              <Text kind="small" color="muted" centered>
-                {where}
+            {[network, where, ownLine].filter(Boolean).map((note) => (
+              <Text key={note} kind="small" color={note === network ? 'ink' : 'muted'} centered>
+                {note}
               </Text>
-            )}
+            ))}
           </View>
         </Column>
       </View>

@@ -13,26 +13,43 @@ import type { Site } from '@/storage/tables/sites';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
-import { TextField, ToggleField } from '@/ui/forms/fields';
+import { ColourField } from '@/ui/forms/colour-field';
+import { SelectField, TextField, ToggleField } from '@/ui/forms/fields';
 import { Invalid, textRule } from '@/ui/forms/rules';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
+import { Tile } from '@/ui/layout/tile';
+import { LANGUAGE_NAMES } from '@/ui/translations/languages';
 import { useLoginPages } from '../printing/use-login';
 import { CurrencyField } from './currency-field';
 import { LogoField } from './logo-field';
 
-const LONGEST_NAME = 40;
+const upTo = (longest: number): ReturnType<typeof textRule<string>> =>
+  textRule((typed) =>
+    typed.trim().length > longest ? new Invalid(i18next.t('invalid.tooLong', { longest })) : typed.trim(),
+  );
+
+const UNSET = {
+  logo: '',
+  noPassword: false,
+  wifiName: '',
+  ownLine: '',
+  whereToBuy: '',
+  language: '',
+  colour: '',
+};
 
 const rules = type({
   currency: 'string',
   logo: 'string',
   noPassword: 'boolean',
-  hotspotName: textRule((typed) =>
-    typed.trim().length > LONGEST_NAME
-      ? new Invalid(i18next.t('invalid.tooLong', { longest: LONGEST_NAME }))
-      : typed.trim(),
-  ),
+  hotspotName: upTo(40),
+  wifiName: upTo(32),
+  ownLine: upTo(60),
+  whereToBuy: upTo(120),
+  language: 'string',
+  colour: 'string',
   loginAddress: textRule((typed) =>
     typed.trim() === ''
       ? ''
@@ -41,14 +58,14 @@ const rules = type({
 });
 
 export function SiteScreen(): ReactNode {
-  const { t } = useTranslation(['site', 'sell', 'common']);
+  const { t } = useTranslation(['site', 'sell', 'common', 'more']);
   const storage = useStorage();
   const routerId = useConnection().router.id;
   const site = useSite();
   const { address } = chooseLogin('', useLoginPages() ?? []);
-  const { control, handleSubmit, formState } = useForm<Required<Omit<Site, 'entryAt'>>>({
+  const { control, handleSubmit, formState } = useForm<Required<Omit<Site, 'entryAt' | 'planColours'>>>({
     resolver: arktypeResolver(rules),
-    defaultValues: { logo: '', noPassword: false, ...site },
+    defaultValues: { ...UNSET, ...site },
   });
   const leave = useLeaveGuard(formState.isDirty);
   const save = useAction(async ({ logo, noPassword, ...rest }: Site) => {
@@ -77,6 +94,21 @@ export function SiteScreen(): ReactNode {
         autoCapitalize="words"
         onSubmitEditing={submit}
       />
+      <TextField
+        control={control}
+        name="wifiName"
+        label={t('wifiName')}
+        hint={t('wifiNameHint')}
+        onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="ownLine"
+        label={t('ownLine')}
+        hint={t('ownLineHint')}
+        autoCapitalize="sentences"
+        onSubmitEditing={submit}
+      />
       <Controller
         control={control}
         name="currency"
@@ -101,6 +133,26 @@ export function SiteScreen(): ReactNode {
         name="logo"
         render={({ field }) => <LogoField value={field.value} onChange={field.onChange} />}
       />
+      <Tile title={t('more:login-page.title')} style={{ flexGrow: 0 }}>
+        <ColourField control={control} name="colour" shade="deep" hint={t('colourHint')} />
+        <TextField
+          control={control}
+          name="whereToBuy"
+          label={t('whereToBuy')}
+          hint={t('whereToBuyHint')}
+          autoCapitalize="sentences"
+          onSubmitEditing={submit}
+        />
+        <SelectField
+          control={control}
+          name="language"
+          label={t('language')}
+          options={Object.entries({ '': t('appLanguage'), ...LANGUAGE_NAMES }).map(([value, label]) => ({
+            value,
+            label,
+          }))}
+        />
+      </Tile>
     </RouterScreen>
   );
 }

@@ -25,6 +25,11 @@ test('shop details are saved as they are typed and chosen, and can be cleared ag
     hotspotName: 'Harbour Cafe',
     currency: 'IDR',
     loginAddress: 'http://cafe.example',
+    wifiName: '',
+    ownLine: '',
+    whereToBuy: '',
+    language: '',
+    colour: '',
     entryAt: expect.any(Number),
   };
   await waitFor(async () =>

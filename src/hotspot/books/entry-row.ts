@@ -1,3 +1,4 @@
+import { unicodeEscaped } from '@/lib/unicode-escaped';
 import type { EntryRow } from '@/storage/tables/books';
 import { checksum } from './checksum';
 import { checkEntry, type Entry, type Unreadable } from './entry';
@@ -8,13 +9,11 @@ const HEAD = /^# books v(\d{1,6}) (\w{7}) /;
 
 export const rowName = (id: string): string => NAME_PREFIX + id;
 
-const escaped = (letter: string): string => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
-
 /** The source is one comment line in plain ASCII: running it does nothing, and no code page can change it. */
 export function writeEntry({ id, ...facts }: Entry): EntryRow {
   if (typeof checkEntry({ id, ...facts }) === 'string') throw new RangeError(`Not a ${facts.kind} entry`);
   const name = rowName(id);
-  const json = JSON.stringify(facts).replace(/[^ -~]/g, escaped);
+  const json = unicodeEscaped(JSON.stringify(facts), /[^ -~]/g);
   return { name, source: `# books v${VERSION} ${checksum(name + json)} ${json}` };
 }
 

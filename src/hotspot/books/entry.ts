@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { tender } from '@/storage/tables/counter';
+import { shopLook } from '@/storage/tables/sites';
 
 // The format is described in docs/books-format.md. Amounts are `Money`, times `WallTime`, and lengths seconds.
 
@@ -52,7 +53,7 @@ const KINDS = {
   merge: type({ seller: 'string', into: 'string' }),
   /** Closes its author's shift. `float` stays in the drawer for the next. */
   till: type({ expected: 'number.integer', counted: amount, float: amount }),
-  shop: type({ currency: /^([A-Za-z]{3})?$/, hotspotName: 'string', loginAddress: 'string' }),
+  shop: shopLook.merge({ currency: /^([A-Za-z]{3})?$/, hotspotName: 'string', loginAddress: 'string' }),
   /** Reverses the entry `of`. `refund` is cash paid back after that entry's till was closed. */
   undo: type({ of: 'string', 'refund?': amount }),
   /** Takes a sale whose record left the router out of the figures. */

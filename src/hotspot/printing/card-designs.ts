@@ -1,4 +1,5 @@
 import type { Design } from '@/storage/tables/print-choices';
+import { COLOURS } from '../colours';
 import type { Logo } from './logo';
 import { fitText, mirrored, textWidth, type Box, type Shape } from './shapes';
 import type { Labelled, VoucherWords } from './voucher-words';
@@ -35,6 +36,8 @@ export const CARDS = {
 } satisfies Record<Design, unknown>;
 
 const GAP = 1.2;
+/** The least height of a line that can still be read. */
+const NOTE_HEIGHT = 2.3;
 
 function head(title: string, logo: Logo | undefined, box: Box): Shape[] {
   const logoWidth = logo ? Math.min(box.height * logo.aspect, box.width * 0.4) : 0;
@@ -50,7 +53,7 @@ function head(title: string, logo: Logo | undefined, box: Box): Shape[] {
 
 function loginFrames(login: Labelled[], box: Box): Shape[] {
   const width = (box.width - GAP * (login.length - 1)) / login.length;
-  const labelHeight = box.height * 0.24;
+  const labelHeight = Math.max(box.height * 0.24, 1.9);
   return login.flatMap(({ label, value }, column): Shape[] => {
     const frame = { ...box, x: box.x + column * (width + GAP), width };
     const labelBox = { x: frame.x + 0.8, y: box.y + 0.6, width: width - 1.6, height: labelHeight };
@@ -96,21 +99,57 @@ export function layOutCard(
   serial: number,
   { design, logo, rightToLeft }: CardStyle,
 ): Shape[] {
-  const { width, margin, qr, rows } = CARDS[design];
+  const { width, margin, qr, rows: own } = CARDS[design];
   const link = qr > 0 ? words.link : undefined;
   const full = width - 2 * margin;
   const besideQr = link ? width - margin - qr - 0.6 : full;
+  const notes = [words.network, words.ownLine].filter(Boolean);
+  // The notes get lines of their own, for which all the others give up a little.
+  const total = Object.values(own).reduce((sum, height) => sum + height);
+  const share = 1 - (notes.length * NOTE_HEIGHT) / total;
+  const rows = {
+    head: own.head * share,
+    login: own.login * share,
+    plan: own.plan * share,
+    terms: own.terms * share,
+    foot: own.foot * share,
+  };
   let y = margin;
   const next = (height: number, rowWidth: number, after = 0): Box => {
     const box = { x: margin, y, width: rowWidth, height };
     y += height + after;
     return box;
   };
+  const belowQr = (): number => (y < qr ? besideQr : full);
+  const band: Shape[] = words.colour
+    ? [
+        {
+          kind: 'band',
+          colour: COLOURS[words.colour].bright,
+          x: 0,
+          y: 0,
+          width: link ? margin + besideQr : width,
+          height: margin + rows.head,
+        },
+      ]
+    : [];
   const shapes = [
+    ...band,
     ...head(words.title, logo, next(rows.head, besideQr, 0.7)),
     ...loginFrames(words.login, next(rows.login, besideQr, 0.5)),
     ...pair(words.plan, words.price, next(rows.plan, besideQr), 'bold', [rows.plan * 0.62, rows.plan * 0.8]),
-    ...fitText(words.terms.join(' · '), next(rows.terms, full), { size: 2.6, face: 'plain', align: 'left' }),
+    ...fitText(words.terms.join(' · '), next(rows.terms, belowQr()), {
+      size: 2.6,
+      face: 'plain',
+      align: 'left',
+    }),
+    ...notes.flatMap((note) =>
+      fitText(note, next(NOTE_HEIGHT, belowQr()), {
+        size: 2.3,
+        face: note === words.network ? 'bold' : 'plain',
+        align: 'left',
+      }),
+    ),
   ];
   if (rows.foot > 0)
     shapes.push(...pair(words.where, `#${serial}`, next(rows.foot, full), 'faint', [2.3, 1.9]));

@@ -17,7 +17,12 @@ export interface TextLook {
 export type TextShape = Box & TextLook & { kind: 'text'; text: string };
 
 /** The printed page and the preview both draw a card from these. */
-export type Shape = TextShape | (Box & ({ kind: 'frame' } | { kind: 'logo' } | { kind: 'qr'; text: string }));
+export type Shape =
+  | TextShape
+  | (Box &
+      (
+        { kind: 'frame' } | { kind: 'band'; colour: string } | { kind: 'logo' } | { kind: 'qr'; text: string }
+      ));
 
 export const FRAME = { line: 0.3, radius: 1.4 };
 const LINE_HEIGHT = 1.2;

@@ -1,3 +1,5 @@
+import type { Colour } from '../colours';
+
 export interface Labelled {
   label: string;
   value: string;
@@ -9,8 +11,13 @@ export interface VoucherWords {
   /** The code, or a name and a password. */
   login: Labelled[];
   plan: string;
+  colour: Colour | undefined;
   terms: string[];
   price: string;
+  /** The Wi-Fi network to join. */
+  network: string;
+  /** The operator's own words. */
+  ownLine: string;
   /** The login page, for typing. */
   where: string;
   /** What the QR code holds. */

@@ -13,6 +13,8 @@ export interface ProfileDraft
   terms: Omit<PlanTerms, 'otherFields' | 'kept'>;
   /** See `PlanDraft`. */
   reachesStock?: boolean;
+  /** See `paintPlan`. */
+  colour?: string;
 }
 
 const NO_SPEED: Speed = { download: 0, upload: 0, extras: '' };

@@ -3,11 +3,23 @@ import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { savePlan, type ConsentRequest, type SaveOutcome } from '../expiry/save-plan';
 import type { RouterTarget } from '../router-target';
 import { editedProfile, newProfile, type ProfileDraft } from './changes';
+import { paintPlan } from './plan-colour';
 
 const NO_RATE_LIMIT = '0/0';
 
 /** Creates a profile, or changes the one that the form `opened`. To give consent, pass the request back. */
 export async function saveProfile(
+  target: RouterTarget,
+  opened: Profile | undefined,
+  { colour, ...draft }: ProfileDraft,
+  consent?: ConsentRequest,
+): Promise<SaveOutcome> {
+  const outcome = await saveOnRouter(target, opened, draft, consent);
+  if (outcome.kind === 'saved') await paintPlan(target, opened?.name ?? draft.name, draft.name, colour);
+  return outcome;
+}
+
+async function saveOnRouter(
   target: RouterTarget,
   opened: Profile | undefined,
   draft: ProfileDraft,

@@ -5,7 +5,7 @@ const values = type({ '[string]': 'string' });
 
 const step = type({
   /** Names the sentence that tells the operator what it does, and `subject` fills that in. */
-  purpose: "'enable-server' | 'enable-ntp' | 'disable-fasttrack' | 'reject-ipv6'",
+  purpose: "'enable-server' | 'enable-ntp' | 'disable-fasttrack' | 'reject-ipv6' | 'serve-pages'",
   subject: 'string',
   menu: 'string',
   key: values,

@@ -1,7 +1,21 @@
 import { type } from 'arktype';
 import { defineTable } from '../table';
 
-const site = type({
+/** What customers see on cards and on the login page. Empty is the same as absent. */
+export const shopLook = type({
+  /** The network that customers join. */
+  'wifiName?': 'string',
+  /** The operator's own words on each voucher. */
+  'ownLine?': 'string',
+  'whereToBuy?': 'string',
+  /** Of the login page. Without one it follows the app. */
+  'language?': 'string',
+  'colour?': 'string',
+  /** Each is a plan's name and its colour. */
+  'planColours?': type(['string', 'string']).array(),
+});
+
+const site = shopLook.merge({
   /** An ISO 4217 code; empty shows bare amounts. */
   currency: 'string',
   hotspotName: 'string',

@@ -47,7 +47,7 @@ export function Chip({ label, selected, icon, onPress, 'aria-label': name = labe
 }
 
 /** Phones announce a toggled button as selected; browsers as pressed. */
-function pressedState(selected: boolean | undefined): object {
+export function pressedState(selected: boolean | undefined): object {
   return { accessibilityState: { selected }, 'aria-pressed': selected };
 }
 

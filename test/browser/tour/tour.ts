@@ -3,6 +3,7 @@ import { addAndOpenRouter } from '@test/support/journeys';
 import { dailyWork, lists, vouchers } from './daily-work';
 import { questions } from './questions';
 import { firstMinute } from './first-minute';
+import { loginPage } from './login-page';
 import { routerSetup } from './router-setup';
 import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, upkeep } from './upkeep';
@@ -17,6 +18,7 @@ export const CHAPTERS = {
   'plans-and-takings': plansAndTakings,
   upkeep,
   'router-setup': routerSetup,
+  'login-page': loginPage,
   backup,
   'empty-site': emptySite,
   'read-only': readOnly,

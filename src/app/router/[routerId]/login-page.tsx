@@ -1,0 +1,1 @@
+export { LateLoginPageScreen as default } from '@/features/login-page/late-login-page-screen';
