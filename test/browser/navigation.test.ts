@@ -25,6 +25,8 @@ const WAYS = {
   profiles: ['Users', 'Profiles'],
   'profile/new': ['Users', 'Profiles', 'Add'],
   'profile/[profileId]': ['Users', 'Profiles', /^1-Day/],
+  till: ['More', 'Till'],
+  counter: ['More', 'Counter mode'],
   batches: ['More', 'Batches'],
   'batch/[batchId]': ['More', 'Batches', /vouchers/],
   site: ['More', 'Shop details'],

@@ -15,7 +15,12 @@ test('a plan is created, and its first login is counted and exported', async () 
   await openTab(page, 'More');
   await press(page, 'Profiles');
   await press(page, 'Add');
-  await fill(page, { Name: 'Day', Download: '2M', Price: '5,000', Validity: '1d' });
+  await fill(page, {
+    Name: 'Day',
+    Download: '2M',
+    'Selling price: what the customer pays': '5,000',
+    Validity: '1d',
+  });
   await press(page, 'Save');
   await button(page, /^Day.*5,000.*Valid for 1d/).waitFor();
 

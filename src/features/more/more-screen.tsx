@@ -10,6 +10,8 @@ import { ListRow } from '@/ui/lists/list-row';
 
 const SELLING = {
   sales: 'cash-multiple',
+  till: 'cash-register',
+  counter: 'account-lock-outline',
   batches: 'ticket-outline',
   profiles: 'tag-multiple-outline',
   site: 'storefront-outline',

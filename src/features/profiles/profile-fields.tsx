@@ -10,6 +10,7 @@ import type { InputProps } from '@/ui/forms/input';
 import { Grid } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
+import { PriceFields } from './price-fields';
 import type { ProfileValues, TextName } from './profile-form-rules';
 
 interface Props {
@@ -74,10 +75,7 @@ export function PlanFields({ offersRecording, stockChoice, children, ...form }: 
         {t('plan.text')}
       </Text>
       {children}
-      <Grid cellWidth={120}>
-        <ProfileText {...form} name="price" inputMode="decimal" hint={t('hints.price')} />
-        <ProfileText {...form} name="sellingPrice" inputMode="decimal" hint={t('hints.sellingPrice')} />
-      </Grid>
+      <PriceFields {...form} />
       <ProfileText {...form} name="validity" placeholder={noLimit} hint={t('hints.validity')} />
       {stockChoice}
       {expires && (

@@ -4,11 +4,19 @@ import { typedDuration } from '@/hotspot/input/typed-duration';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { plainText, readTypedInteger } from '@/hotspot/input/typed-text';
 import { writeMoney, type Money } from '@/hotspot/money';
-import { termsOf } from '@/hotspot/plan';
+import { cardPrice, termsOf, type PlanTerms } from '@/hotspot/plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
 import { burstExceeded, readRateLimit, readTypedSpeed, typedSpeed } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
-import { durationText, Invalid, moneyText, requiredText, sizeText, textRule } from '@/ui/forms/rules';
+import {
+  durationText,
+  Invalid,
+  moneyText,
+  optionalText,
+  requiredText,
+  sizeText,
+  textRule,
+} from '@/ui/forms/rules';
 
 const LONGEST_NAME = 128;
 const MOST_SHARED_USERS = 100_000;
@@ -29,6 +37,20 @@ const speedText = textRule((text) => {
 /** A fourth decimal keeps `1.250` from being read back as a thousand and more. */
 function typedMoney(amount: Money): string {
   return amount === 0 ? '' : writeMoney(amount).replace(/\.\d{3}$/, '$&0');
+}
+
+type Prices = Pick<PlanTerms, 'price' | 'sellingPrice'>;
+
+/** A seller's price shows only where it differs. Otherwise it would stay behind when the customer's is changed. */
+function typedPrices(terms: Prices): Record<keyof Prices, string> {
+  const price = terms.price === cardPrice(terms) ? '' : typedMoney(terms.price) || '0';
+  return { sellingPrice: typedMoney(cardPrice(terms)), price };
+}
+
+/** A header can say one price in two ways. It keeps its own, so that an edit of something else leaves the script alone. */
+function pricesOf(customer: Money, seller: Money | undefined, before: Prices): Prices {
+  const price = seller ?? customer;
+  return { price, sellingPrice: price === customer && before.sellingPrice !== customer ? 0 : customer };
 }
 
 export type ProfileValues = Record<TextName | 'addressPool' | 'parentQueue' | 'colour', string> &
@@ -60,8 +82,7 @@ export function profileValues(profile: Profile | undefined, colour = ''): Profil
     sessionTimeout: typedDuration(profile?.sessionTimeout ?? 0),
     addressPool: profile?.addressPool ?? '',
     parentQueue: profile?.parentQueue ?? '',
-    price: typedMoney(terms.price),
-    sellingPrice: typedMoney(terms.sellingPrice),
+    ...typedPrices(terms),
     validity: typedDuration(terms.validity),
     onExpiry: terms.onExpiry,
     recordsSales: terms.recordsSales,
@@ -86,7 +107,7 @@ export function profileRules(
     sessionTimeout: durationText,
     addressPool: 'string',
     parentQueue: 'string',
-    price: moneyText(currencyDecimals),
+    price: optionalText(moneyText(currencyDecimals)),
     sellingPrice: moneyText(currencyDecimals),
     validity: durationText,
     onExpiry: "'remove' | 'keep'",
@@ -103,9 +124,7 @@ export function profileRules(
       const message = t('profiles:invalid.overBurst', { burst: typedSpeed(burst) });
       return context.error({ message, relativePath: [way] });
     }
-    // A selling price alone would count every sale as nothing. One that was already so is not touched.
-    const newSellingPrice = terms.sellingPrice === termsOf(profile).sellingPrice ? 0 : terms.sellingPrice;
-    const price = terms.price || newSellingPrice;
+    const prices = pricesOf(terms.sellingPrice, terms.price, termsOf(profile));
     return {
       name,
       speed,
@@ -114,7 +133,7 @@ export function profileRules(
       addressPool,
       parentQueue,
       colour,
-      terms: { ...terms, price },
+      terms: { ...terms, ...prices },
     };
   });
 }

@@ -50,7 +50,7 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
     if (gainsValidity) setValue('recordsSales', true);
   }, [gainsValidity, setValue]);
   const leave = useLeaveGuard(formState.isDirty);
-  const timeOffer = useTimeOffer(`${validity}${price}`.trim() !== '', leave);
+  const timeOffer = useTimeOffer(`${validity}${price}${sellingPrice}`.trim() !== '', leave);
   const save = useSaveProfile(profile, timeOffer.afterSave);
   const remove = useDeleteProfile(leave);
   const form = {

@@ -11,6 +11,11 @@ import {
   toggle,
   waitFor,
 } from '@test/support/app';
+import { readPlanHeader } from '@/hotspot/plan';
+import { onLoginScript } from '@/hotspot/scripts/on-login';
+
+const CUSTOMER = 'Selling price: what the customer pays';
+const SELLER = 'Price: what a seller pays you';
 
 const openProfiles = (rows = [], { prepare, ...options } = {}) =>
   openRouter('profiles', {
@@ -92,10 +97,10 @@ test('a plan that the router rejects shows its message, keeps the form and leave
   const match = ({ menu, verb, args }) => menu === PROFILES && verb === 'add' && args.name === 'Day';
   simulator.faults.add({ kind: 'refused', message: 'failure: not on this board', match });
   await press('Add');
-  await fill({ Name: 'Day', Price: '5,000', Validity: '1d' });
+  await fill({ Name: 'Day', [CUSTOMER]: '5,000', Validity: '1d' });
   await press('Save');
   await see('failure: not on this board');
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('5,000');
+  expect(screen.getByLabelText(CUSTOMER)).toHaveDisplayValue('5,000');
   expect(router.rows(PROFILES)).toHaveLength(1);
   expect(router.rows('/system/scheduler')).toEqual([]);
 });
@@ -103,7 +108,7 @@ test('a plan that the router rejects shows its message, keeps the form and leave
 async function createPlan(options) {
   const opened = await openProfiles([], options);
   await press('Add');
-  await fill({ Name: 'Day', Price: '4000', 'Selling price': '5.000', Validity: '1d', 'Time limit': '3h' });
+  await fill({ Name: 'Day', [SELLER]: '4000', [CUSTOMER]: '5.000', Validity: '1d', 'Time limit': '3h' });
   await press('Keep it as expired');
   await toggle('Lock to the first device');
   await press('Save');
@@ -125,13 +130,30 @@ test('a new plan is listed with its price, and counts as confirmed only after a 
   await see('Confirmed');
 });
 
-test('a plan that is given only a selling price counts its sales at that price', async () => {
+test.each([',remc,100,1d,100,,Disable,', ',remc,100,1d,0,,Disable,'])(
+  'one price stays one when it is changed (%s)',
+  async (header) => {
+    const { router } = await openProfiles([
+      { name: 'Day', 'on-login': onLoginScript(readPlanHeader(`:put ("${header}")`)) },
+    ]);
+    await press(/^Day/);
+    await fill({ [CUSTOMER]: '150' });
+    expect(screen.getByLabelText(SELLER)).toHaveDisplayValue('');
+    await press('Save');
+    await waitFor(() => expect(router.find(PROFILES, 'Day')['on-login']).toMatch(/^:put \(",remc,150,1d,0,/));
+  },
+);
+
+test('a first price asks for the currency, and alone it is what a seller pays too', async () => {
   const { router } = await openProfiles();
   await press('Add');
-  await fill({ Name: 'Day', 'Selling price': '5000', Validity: '1d' });
+  await fill({ Name: 'Day', [CUSTOMER]: '5000', Validity: '1d' });
+  await press('Currency');
+  await press(/IDR/);
   await press('Save');
   await see('Valid for 1d');
-  expect(router.find(PROFILES, 'Day')['on-login']).toMatch(/^:put \(",remc,5000,1d,5000,/);
+  await see(/^(IDR|Rp).*5,000$/);
+  expect(router.find(PROFILES, 'Day')['on-login']).toMatch(/^:put \(",remc,5000,1d,0,/);
 });
 
 test('a speed edit leaves the script of a Mikhmon plan that has only a selling price', async () => {

@@ -90,6 +90,15 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect([stored(shop), shop.router.journal.writes]).toEqual([[], []]);
   });
 
+  test('the two reads before a sale share one round trip', async () => {
+    const shop = await openShop();
+    let bothAsked;
+    const until = new Promise((resolve) => (bothAsked = resolve));
+    shop.faults.add({ kind: 'late-reply', match: { menu: PROFILES }, until });
+    shop.faults.add({ kind: 'meanwhile', match: { menu: '/system/resource' }, run: bothAsked });
+    expect(await sellVoucher(shop, shop.plan)).toMatchObject({ kind: 'sold' });
+  });
+
   test('a lost reply is confirmed by looking', async () => {
     const shop = await openShop();
     shop.faults.add({ kind: 'lost-reply', match: ADD });

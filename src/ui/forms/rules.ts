@@ -28,6 +28,14 @@ export function requiredText(longest: number): TextRule<string> {
   });
 }
 
+/** Tells an empty field from one that says 0. */
+export function optionalText(rule: TextRule<number>): TextRule<number | undefined> {
+  return textRule((text) => {
+    const value = text.trim() === '' ? undefined : rule(text);
+    return value instanceof type.errors ? new Invalid(value.summary) : value;
+  });
+}
+
 export function wholeNumber(least: number, most: number): TextRule<number> {
   return textRule((text) => {
     const value = readTypedInteger(text) ?? NaN;

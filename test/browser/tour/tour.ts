@@ -1,5 +1,6 @@
 import { startSimulator } from '@simulator/listeners';
 import { addAndOpenRouter } from '@test/support/journeys';
+import { counter } from './counter';
 import { dailyWork, lists, vouchers } from './daily-work';
 import { questions } from './questions';
 import { firstMinute } from './first-minute';
@@ -13,6 +14,7 @@ export const CHAPTERS = {
   'first-minute': firstMinute,
   'daily-work': dailyWork,
   questions,
+  counter,
   lists,
   vouchers,
   'plans-and-takings': plansAndTakings,
