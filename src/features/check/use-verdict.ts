@@ -3,7 +3,7 @@ import { statusOf, type Reading } from '@/hotspot/check/lookup';
 import { verdictOf, type Clues, type Verdict } from '@/hotspot/check/verdict';
 import type { Evidence } from '@/hotspot/voucher/evidence';
 import { DATA_LIMITS } from '@/hotspot/voucher/limits';
-import { dataAgainst } from '@/hotspot/voucher/usage';
+import { dataAgainst, dataLeftOf, SPENT_DATA } from '@/hotspot/voucher/usage';
 import { useFormat } from '@/ui/format/use-format';
 
 export interface WordedVerdict {
@@ -24,7 +24,7 @@ export function useVerdict(
     const { user, sessions } = reading;
     const verdict = verdictOf(reading, evidence, clues);
     const used = dataAgainst(statusOf(reading, evidence));
-    const spent = DATA_LIMITS.find((limit) => user[limit] > 0 && used[limit] >= user[limit]) ?? 'dataLimit';
+    const spent = DATA_LIMITS.find((limit) => dataLeftOf(user[limit], used[limit]) === 0) ?? 'dataLimit';
     const words = t(`verdict.${verdict}`, {
       returnObjects: true,
       device: (verdict === 'tied' ? [user] : sessions).map(({ macAddress }) => named(macAddress)).join(', '),
@@ -35,6 +35,7 @@ export function useVerdict(
       typed: clues.failure?.code,
       reason: clues.failure?.reason,
     });
-    return { verdict, ...words };
+    const spentElsewhere = verdict === 'out-of-data' && user[spent] === SPENT_DATA;
+    return { verdict, ...words, ...(spentElsewhere && { text: t('spentElsewhere') }) };
   };
 }

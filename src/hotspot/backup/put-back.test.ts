@@ -179,7 +179,11 @@ test('no spent voucher comes back usable, and a member comes back ready for rene
       .sort(),
   );
   for (const name of names()) {
-    expect(router.find(USERS, name)).toMatchObject({ disabled: 'true', 'limit-uptime': '1s' });
+    const mark = {
+      'member-data': { 'limit-bytes-total': '1' },
+      'member-download': { 'limit-bytes-out': '1' },
+    }[name] ?? { 'limit-uptime': '1s' };
+    expect(router.find(USERS, name)).toMatchObject({ disabled: 'true', ...mark });
   }
 });
 

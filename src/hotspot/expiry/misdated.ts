@@ -2,7 +2,7 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { DAY, MINUTE, readDuration } from '@/routeros/values/duration';
 import { TOLERANCE, type ClockReading } from '../clock/reading';
 import { readStamp, writeStamp, type Stamp } from '../comment/stamp';
-import { isEnded, reopeningFields } from '../voucher/ending';
+import { arrivedEnded, isEnded, reopeningFields } from '../voucher/ending';
 import type { Evidence } from '../voucher/evidence';
 import { confirmedCode } from '../voucher/issued';
 import type { VoucherStatus } from '../voucher/status';
@@ -44,8 +44,7 @@ export function misdatedOf(
   const stamp = readStamp(user.comment);
   if (typeof stamp !== 'object' || status.expiresAt === undefined) return undefined;
   const validity = miscountedValidity(user, stamp, status, evidence, clock);
-  // An import also marks a used-up voucher whose stamp is still to come, but leaves its counters at zero.
-  const byTheClock = stamp.ending ? stamp.ending.inDoubtUntil !== undefined : status.timeUsed > 0;
+  const byTheClock = stamp.ending ? stamp.ending.inDoubtUntil !== undefined : !arrivedEnded(user);
   const endedEarly = isEnded(user) && byTheClock && stamp.expiresAt > clock.now + TOLERANCE;
   if (validity === undefined && !endedEarly) return undefined;
 

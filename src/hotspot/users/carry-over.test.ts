@@ -1,8 +1,10 @@
 import { USERS } from '@simulator/core/paths';
 import { phoneFollows, siteToBackUp } from '@test/support/backup-sites';
-import { addVoucher, commentOf, salesOf } from '@test/support/plans';
-import { users } from '@/routeros/menus/users';
+import { addVoucher, commentOf, phoneTimeOf, salesOf } from '@test/support/plans';
+import { userDetails, users } from '@/routeros/menus/users';
 import { putBack } from '../backup/put-back';
+import { addData } from '../check/top-up';
+import { checkExpiry } from '../expiry/check';
 import { previewImport } from '../import/preview';
 import { readUserFile } from '../import/read-user-file';
 import { sendImport } from '../import/send';
@@ -91,6 +93,29 @@ describe.each(
       uploadLimit: 400,
       downloadLimit: 1,
     });
+  });
+
+  test('one that ran out of data arrives out of data, and more data gives it the time that it had left', async () => {
+    const [from, to] = await sites();
+    const used = { comment: `${STAMP} vc:b1`, uptime: '1h', 'bytes-out': '5000' };
+    addVoucher(from.router, 'drained', { ...used, 'limit-uptime': '3h', 'limit-bytes-total': '5000' });
+    await move(from, to);
+    expect(await storyOf(to, 'drained')).toMatchObject({ finishedBy: 'data', dataLeft: 0 });
+
+    const [shown] = await userDetails.list(to.target.run, { name: 'drained' });
+    await addData(to.target.run, shown, MiB);
+    expect(await storyOf(to, 'drained')).toMatchObject({ stage: 'in-use', timeLeft: 7200 });
+  });
+
+  test('one that ran out of time is not taken for the victim of a clock once its customer has tried it', async () => {
+    const [from, to] = await sites();
+    addVoucher(from.router, 'spent', { comment: `${STAMP} vc:b1`, 'limit-uptime': '3h', uptime: '3h' });
+    await move(from, to);
+    to.router.set(USERS, 'spent', { disabled: 'false' });
+    to.router.customers.login('spent');
+    to.router.clock.advance('1m');
+    expect(await storyOf(to, 'spent')).toMatchObject({ stage: 'finished', timeUsed: 1 });
+    expect((await checkExpiry(to.target, phoneTimeOf(to.router))).misdated).toEqual([]);
   });
 
   test('a voucher whose use a power cut erased stays used, ends on time, and is not sold again', async () => {

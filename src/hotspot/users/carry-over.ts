@@ -10,8 +10,8 @@ import {
   ownTimeLimit,
   reopeningFields,
 } from '../voucher/ending';
-import { limitsOf, type Limits } from '../voucher/limits';
-import { amountLeft } from '../voucher/usage';
+import { DATA_LIMITS, limitsOf, type Limits } from '../voucher/limits';
+import { amountLeft, dataLeftOf, SPENT_DATA } from '../voucher/usage';
 import type { NewUser } from './new-user';
 import type { PortableUser } from './portable-user';
 
@@ -21,19 +21,21 @@ function leftOf(user: PortableUser): Partial<Limits> {
   const { timeLimit, dataLimit, uploadLimit, downloadLimit } = limitsOf(user);
   return {
     timeLimit: amountLeft(ownTimeLimit({ comment, timeLimit }) ?? 0, timeUsed),
-    dataLimit: amountLeft(dataLimit, Math.max(dataUsed, uploaded + downloaded)),
-    uploadLimit: amountLeft(uploadLimit, uploaded),
-    downloadLimit: amountLeft(downloadLimit, downloaded),
+    dataLimit: dataLeftOf(dataLimit, Math.max(dataUsed, uploaded + downloaded)),
+    uploadLimit: dataLeftOf(uploadLimit, uploaded),
+    downloadLimit: dataLeftOf(downloadLimit, downloaded),
   };
 }
 
-const isUsedUp = (left: Partial<Limits>): boolean => Object.values(left).includes(0);
-
-/** Finished beyond doubt. One that was ended before its stamp may be the victim of a wrong clock. */
-export function isOver(user: PortableUser, sureTime: WallTime | undefined): boolean {
+/** One that was ended before its stamp may be the victim of a wrong clock. */
+function hasLapsed(user: PortableUser, sureTime: WallTime | undefined): boolean {
   const expiresAt = expiryOf(user);
-  if (isUsedUp(leftOf(user))) return true;
   return expiresAt === undefined ? isEnded(limitsOf(user)) : expiresAt <= (sureTime ?? -Infinity);
+}
+
+/** Finished beyond doubt. */
+export function isOver(user: PortableUser, sureTime: WallTime | undefined): boolean {
+  return Object.values(leftOf(user)).includes(0) || hasLapsed(user, sureTime);
 }
 
 type Move = 'imported' | 'restored';
@@ -63,17 +65,16 @@ export function carryOver(
 ): NewUser {
   const { timeUsed, dataUsed, uploaded, downloaded, wasUsed, ...fields } = user;
   const left = leftOf(user);
-  // A limit of 0 would be none at all.
-  const limits = limitsOf(
-    Object.fromEntries(Object.entries(left).map(([limit, amount]) => [limit, amount === 0 ? 1 : amount])),
-  );
+  const limits = limitsOf(left);
+  for (const limit of DATA_LIMITS) if (left[limit] === 0) limits[limit] = SPENT_DATA;
   const { comment } = reopeningFields({ comment: user.comment, timeLimit: 0 }, 0);
   const ended = isEnded(limitsOf(user));
   const stamp = readStamp(user.comment);
   const ending = typeof stamp === 'object' ? stamp.ending : undefined;
   const carried = { ...fields, ...limits, comment };
 
-  if (isUsedUp(left) || (ended && !ending)) return { ...carried, timeLimit: EXPIRED_MARK };
-  if (ended || isOver(user, sureTime)) return { ...carried, ...endingFields(carried, ending?.inDoubtUntil) };
+  if (left.timeLimit === 0 || (ended && !ending)) return { ...carried, timeLimit: EXPIRED_MARK };
+  if (ended || hasLapsed(user, sureTime))
+    return { ...carried, ...endingFields(carried, ending?.inDoubtUntil) };
   return { ...carried, comment: commentOf({ ...user, comment }, how, terms) };
 }

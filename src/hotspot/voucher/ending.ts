@@ -19,6 +19,14 @@ export function ownTimeLimit(user: Endable): number | undefined {
   return typeof stamp === 'object' ? stamp.ending?.timeLimit : undefined;
 }
 
+/** A customer who tries a marked voucher is let in for a moment. */
+const A_TRY = 5;
+
+/** It came from another router with no time left, so the mark stands for no limit that it had here. */
+export function arrivedEnded(user: Endable & Pick<HotspotUser, 'uptime'>): boolean {
+  return ownTimeLimit(user) === undefined && user.uptime <= A_TRY;
+}
+
 /** Ends it as the monitor does. Its limit is kept after the stamp, so one without a stamp loses it. */
 export function endingFields(user: Endable, inDoubtUntil?: number): Endable {
   const stamp = readStamp(user.comment);

@@ -21,6 +21,13 @@ export function amountLeft(limit: number, used: number): number | undefined {
   return limit > 0 ? Math.max(0, limit - used) : undefined;
 }
 
+/** No router lets counters be set, and a limit of 0 is none. So a spent data limit comes to another router as one byte. */
+export const SPENT_DATA = 1;
+
+export function dataLeftOf(limit: number, used: number): number | undefined {
+  return limit === SPENT_DATA ? 0 : amountLeft(limit, used);
+}
+
 /** What counts against each data limit. */
 export function dataAgainst({
   uploaded,
@@ -59,9 +66,9 @@ export function usageOf(user: HotspotUser, sessions: readonly Session[]): Usage 
     downloaded,
     dataUsed,
     timeLeft: isEnded(user) ? 0 : amountLeft(user.timeLimit, timeUsed),
-    dataLeft: amountLeft(user.dataLimit, dataUsed),
-    uploadLeft: amountLeft(user.uploadLimit, uploaded),
-    downloadLeft: amountLeft(user.downloadLimit, downloaded),
+    dataLeft: dataLeftOf(user.dataLimit, dataUsed),
+    uploadLeft: dataLeftOf(user.uploadLimit, uploaded),
+    downloadLeft: dataLeftOf(user.downloadLimit, downloaded),
   };
 }
 
