@@ -127,7 +127,8 @@ export function parseCommandLine(args: string[]): SimulatorOptions | string {
     now: values.now,
     realTime: !values.still,
     journal: false,
-    tls: choice('certificate', values.certificate, CERTIFICATE_KINDS) ?? true,
+    tls:
+      choice('certificate', values.certificate, CERTIFICATE_KINDS) ?? (site === 'factory' ? 'factory' : true),
     front: choice('front', values.front, FRONTS),
     link: choice('link', values.link, ['field'] as const),
     cost: choice('cost', values.cost, keysOf(COSTS)),

@@ -4,11 +4,15 @@ import { parseCommandLine } from './cli-options';
 import { startSimulator, type Simulator } from './listeners';
 import { enliven } from './sites/life';
 
-function welcome({ router: { machine }, host, ports, login }: Simulator): string {
+function welcome({ router, host, ports, login }: Simulator): string {
+  const { machine } = router;
+  const hasCertificate = router.rows('/certificate').length > 0;
   const ways = [
     machine.atLeast(7, 9) && `${ports.http} with HTTPS off`,
-    machine.atLeast(7, 1) && `${ports.https} with HTTPS on, and "Accept self-signed certificate"`,
-    `${ports.api} with Binary API, or ${ports.apiTls} with Binary API over TLS`,
+    hasCertificate &&
+      machine.atLeast(7, 1) &&
+      `${ports.https} with HTTPS on, and "Accept self-signed certificate"`,
+    `${ports.api} with Binary API${hasCertificate ? `, or ${ports.apiTls} with Binary API over TLS` : ''}`,
   ];
   return `RouterOS ${machine.version} simulator is ready. In the app, add a router with:
 

@@ -3,14 +3,29 @@ import type { Machine } from './machine';
 import { staysDisabled } from './menus/hotspot-servers';
 import { UNUSED } from './menus/hotspot-users';
 import { listHotspotPackage } from './menus/packages';
+import { addServices } from './menus/services';
 import { SAMPLE_LOGIN } from './options';
-import { FILES, LOG, PACKAGES, PPP_PROFILES, PROFILES, SERVER_PROFILES, SERVERS, USERS } from './paths';
+import {
+  CERTIFICATES,
+  FILES,
+  LOG,
+  PACKAGES,
+  PPP_PROFILES,
+  PROFILES,
+  SERVERS,
+  SERVER_PROFILES,
+  SERVICES,
+  USERS,
+} from './paths';
 import { writeStockPages } from './stock-pages';
 import type { Changes } from './table';
 
 /** Empties every menu, then sets up what a router has after the hotspot wizard: no plans and no users. */
 export function resetToFactory(machine: Machine): void {
-  for (const table of machine.tables.values()) {
+  // A replacement router answers as the old one did.
+  if (machine.table(SERVICES).size === 0) addServices(machine);
+  for (const [menu, table] of machine.tables) {
+    if (menu === SERVICES || menu === CERTIFICATES) continue;
     table.clear();
     table.nextId = 1;
   }

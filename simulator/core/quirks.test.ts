@@ -37,6 +37,12 @@ function printed(router, source, variables) {
   return error ? 'error' : output.join();
 }
 
+function signed(router) {
+  const number = router.add('/certificate', { name: 'own' });
+  router.execute({ menu: '/certificate', verb: 'sign', args: { number } });
+  return router.find('/certificate', number);
+}
+
 const disconnect = (router) =>
   router.execute({ menu: ACTIVE, verb: 'remove', args: { '.id': router.rows(ACTIVE)[0]['.id'] } });
 const over = async (router, line, options = {}) => http(await simulate({ router, ...options }), line);
@@ -312,6 +318,16 @@ const PROBES = {
       router.clock.advance('3m');
       return router.find(SCHEDULER, 'a')['run-count'];
     },
+  ],
+  signReply: [[true, false], (router) => 'fingerprint' in signed(router)],
+  freshCertificate: [
+    ['done', 'input does not match any value of certificate'],
+    (router) => outcome(router, '/ip/service', 'set', { '.id': 'api-ssl', certificate: signed(router).name }),
+  ],
+  restPolicyOnOld: [
+    ['input does not match any value of policy', 'done'],
+    (router) => outcome(router, '/user/group', 'add', { name: 'app', policy: 'read,rest-api' }),
+    { version: '6.49' },
   ],
   outputEndsWithLineBreak: [
     ['1', '1\r\n'],

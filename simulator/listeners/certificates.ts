@@ -1,5 +1,4 @@
 import { createHash, createPublicKey, X509Certificate } from 'node:crypto';
-import { createSecureContext, type SecureContext } from 'node:tls';
 
 export const CERTIFICATE_KINDS = [
   'self-signed',
@@ -9,8 +8,9 @@ export const CERTIFICATE_KINDS = [
   'changed-key',
   'ec',
   'none',
+  'factory',
 ] as const;
-/** `expired`, `wrong-name` and `renewed` have the key of `self-signed`. */
+/** `expired`, `wrong-name` and `renewed` have the key of `self-signed`. `factory` is `none`, with `www-ssl` off. */
 export type CertificateKind = (typeof CERTIFICATE_KINDS)[number];
 
 export interface Certificate {
@@ -25,7 +25,7 @@ const YEAR_MS = 365 * 86_400_000;
 const made = new Map<CertificateKind, Promise<Certificate>>();
 const sha256 = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
 
-async function make(kind: Exclude<CertificateKind, 'none'>): Promise<Certificate> {
+async function make(kind: Exclude<CertificateKind, 'none' | 'factory'>): Promise<Certificate> {
   // Loaded on demand: it takes longer to load than a plain simulator takes to start.
   const { generate } = await import('selfsigned');
   const sharesKey = kind === 'expired' || kind === 'wrong-name' || kind === 'renewed';
@@ -60,14 +60,8 @@ async function make(kind: Exclude<CertificateKind, 'none'>): Promise<Certificate
 }
 
 /** Made on first use and kept for the life of the process. */
-export function certificate(kind: Exclude<CertificateKind, 'none'>): Promise<Certificate> {
+export function certificate(kind: Exclude<CertificateKind, 'none' | 'factory'>): Promise<Certificate> {
   const pending = made.get(kind) ?? make(kind);
   made.set(kind, pending);
   return pending;
-}
-
-/** RouterOS speaks TLS up to 1.2. With no certificate, the handshake fails for want of a shared cipher. */
-export async function secureContextFor(kind: CertificateKind): Promise<SecureContext> {
-  const own = kind === 'none' ? undefined : await certificate(kind);
-  return createSecureContext({ maxVersion: 'TLSv1.2', cert: own?.pem, key: own?.keyPair.privateKey });
 }

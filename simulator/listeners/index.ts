@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
-import { TLSSocket, type SecureContext } from 'node:tls';
+import { TLSSocket } from 'node:tls';
 import { createRouter, SAMPLE_LOGIN, type Router, type RouterOptions } from '../core';
 import { ApiSession } from './api';
-import { secureContextFor, type CertificateKind } from './certificates';
+import type { CertificateKind } from './certificates';
 import { Faults } from './faults';
 import { HotspotServlet } from './hotspot';
+import { IpServices } from './ip-services';
 import { COSTS, FIELD_LINK, type Link } from './link';
 import { Network, type Traffic } from './network';
 import { RestServer } from './rest';
@@ -22,7 +23,8 @@ export type Ports = Record<'http' | 'https' | 'api' | 'apiTls' | 'hotspot', numb
 /** The ports that a real router has them on, which its firewall goes by. */
 const REAL_PORTS = { http: 80, https: 443, api: 8728, apiTls: 8729 };
 
-export const usesTls = (port: keyof Ports): boolean => port === 'https' || port === 'apiTls';
+export const usesTls = (port: keyof Ports): port is 'https' | 'apiTls' =>
+  port === 'https' || port === 'apiTls';
 
 export interface Speed {
   link?: 'field' | Link;
@@ -61,7 +63,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
   const rest = new RestServer(service);
   const servlet = new HotspotServlet(router);
   const servers: Server[] = [];
-  let secureContext: SecureContext | undefined;
+  const ipServices = new IpServices(router.machine);
 
   async function listen(
     name: keyof Ports,
@@ -79,7 +81,9 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       const reaches = (state: 'new' | 'established'): boolean =>
         name === 'hotspot' || (drops === phone.drops && phone.reaches(REAL_PORTS[name], state));
       if (!reaches('new')) return service.cutOff(wire);
-      const stream = secure ? new TLSSocket(wire, { isServer: true, secureContext }) : wire;
+      const stream = secure
+        ? new TLSSocket(wire, { isServer: true, secureContext: ipServices.context(name) })
+        : wire;
       stream.on('error', () => wire.end());
       if (router.machine.recording)
         stream.on('data', (chunk: Buffer) => network.traffic.received.push(chunk));
@@ -87,7 +91,9 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     });
     servers.push(server.listen(options.ports?.[name] ?? 0, HOST));
     await once(server, 'listening');
-    return (server.address() as AddressInfo).port;
+    const { port } = server.address() as AddressInfo;
+    if (name !== 'hotspot') ipServices.govern(name, server);
+    return port;
   }
 
   // The reply to a reboot command goes out before the connections drop.
@@ -99,6 +105,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
   async function close(): Promise<void> {
     router.machine.rebootWatchers.delete(onReboot);
     service.stop();
+    ipServices.stop();
     faults.dropConnections();
     await Promise.all(servers.map((server) => new Promise((resolve) => server.close(resolve))));
   }
@@ -111,7 +118,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
   setSpeed(options);
   service.front = options.front ?? 'router';
   router.machine.rebootWatchers.add(onReboot);
-  if (options.tls) secureContext = await secureContextFor(options.tls === true ? 'self-signed' : options.tls);
+  if (options.tls) await ipServices.install(options.tls === true ? 'self-signed' : options.tls);
   const serveApi = (connection: Connection): void => new ApiSession(service, connection).serve();
   const account = router.machine.options.accounts?.[0];
   try {
@@ -129,7 +136,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
       faults,
       traffic: network.traffic,
       async setCertificate(kind) {
-        secureContext = await secureContextFor(kind);
+        await ipServices.install(kind);
         faults.dropConnections();
       },
       setFront(front) {

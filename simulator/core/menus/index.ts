@@ -15,6 +15,7 @@ import { packageMenus } from './packages';
 import { pppMenus } from './ppp';
 import { radioMenus } from './radios';
 import { scriptMenus } from './scripts';
+import { serviceMenus } from './services';
 import { systemMenus } from './system';
 import { walledGardenMenus } from './walled-garden';
 
@@ -32,6 +33,7 @@ export function menusOf(machine: Machine): Record<string, Menu> {
     ...pppMenus(machine),
     ...firewallMenus(machine),
     ...accountMenus,
+    ...serviceMenus,
     ...deviceModeMenus(machine),
     ...packageMenus(machine),
     ...fileMenus(machine),
