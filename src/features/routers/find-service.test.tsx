@@ -6,6 +6,7 @@ import {
   saveRouterFor,
   screen,
   see,
+  seeNo,
   simulate,
   storedData,
   toggle,
@@ -151,4 +152,17 @@ test('an address for when away is tested, saved, and used once the usual one is 
   await press('Save');
   await see('1 user');
   expect(await storedRouters()).toMatchObject([{ away: { host: 'vpn.test', port: 8729 } }]);
+});
+
+test('a password mended from the Dashboard leads back to the Dashboard', async () => {
+  const simulator = await simulate();
+  await saveRouterFor(simulator, { password: 'wrong' });
+  await launchApp();
+  await press(/^Cafe/);
+  await press('Edit router');
+  await fill({ Password: simulator.login.password });
+  await press('Save');
+  await seeNo('Edit router');
+  await see(/^RouterOS/);
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
 });

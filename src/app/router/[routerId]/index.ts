@@ -1,0 +1,1 @@
+export { RouterStart as default } from '@/features/shell/router-start';
