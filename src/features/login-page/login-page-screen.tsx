@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAdministrator } from '@/connection/administrator/use-administrator';
 import { useGo } from '@/connection/connection';
 import { QueryView } from '@/connection/query-view';
 import { useProfiles } from '@/connection/router-data';
@@ -12,6 +13,7 @@ import { useSite } from '@/connection/use-site';
 import { editionOf } from '@/hotspot/login-page/edition';
 import type { PageContent } from '@/hotspot/login-page/page/content';
 import { restoreOldPage, type PageOutcome } from '@/hotspot/login-page/publish';
+import type { Run } from '@/routeros/command';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { Progress } from '@/ui/feedback/progress';
@@ -23,6 +25,8 @@ import { PageState } from './page-state';
 import { publishShopPage } from './publish-shop-page';
 import { PAGES_KEY, useHotspots } from './use-hotspots';
 
+type Job = 'published' | 'restored';
+
 export function LoginPageScreen(): ReactNode {
   const { t } = useTranslation(['loginPage', 'more', 'site']);
   const target = useRouterTarget();
@@ -30,6 +34,7 @@ export function LoginPageScreen(): ReactNode {
   const go = useGo();
   const site = useSite();
   const { canWrite } = useAccess();
+  const administrator = useAdministrator();
   const refresh = useRefreshAll();
   const profiles = useProfiles();
   const hotspots = useHotspots();
@@ -47,15 +52,21 @@ export function LoginPageScreen(): ReactNode {
     return () => void (current = false);
   }, [site, profiles.data]);
 
-  const work = useAction(async (job: 'published' | 'restored') => {
-    setRefusal(undefined);
+  function change(job: Job, run: Run): Promise<PageOutcome> {
     setProgress({ done: 0, total: 0 });
-    const change =
+    const outcome =
       job === 'published'
-        ? publishShopPage(target, (done, total) => setProgress({ done, total }))
-        : restoreOldPage(target.run);
+        ? publishShopPage({ ...target, run }, (done, total) => setProgress({ done, total }))
+        : restoreOldPage(run);
     // A change whose reply was lost may still have been made.
-    const { kind } = await change.finally(() => void queries.invalidateQueries({ queryKey: PAGES_KEY }));
+    return outcome.finally(() => void queries.invalidateQueries({ queryKey: PAGES_KEY }));
+  }
+
+  const work = useAction(async (job: Job) => {
+    setRefusal(undefined);
+    const first = await change(job, target.run);
+    const asAdministrator = first.kind === 'lacks-right' && (await administrator.ask(['ftp']));
+    const { kind } = asAdministrator ? await change(job, asAdministrator) : first;
     if (kind === 'done') showToast(t(job));
     else setRefusal(kind);
   });
@@ -110,6 +121,7 @@ export function LoginPageScreen(): ReactNode {
           </>
         )}
       </QueryView>
+      {administrator.sheet}
     </RouterScreen>
   );
 }
