@@ -1,10 +1,12 @@
 import { useCallback, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isDeviceAccount } from '@/hotspot/securing/own-account';
 import { readPassword } from '@/storage/passwords';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { EmptyState } from '@/ui/feedback/states';
 import { useRecord, useStorage } from '@/ui/hooks/stored';
 import { goBack, Screen } from '@/ui/screen';
+import { NewPasswordScreen } from './administrator/new-password-screen';
 import { ConnectionProvider } from './connection-provider';
 import { connectionKey } from './handles/connection-key';
 import { handleOpenedAhead, releaseOpenedAhead } from './handles/opened-ahead';
@@ -60,6 +62,7 @@ function WithPassword({ router, children }: { router: SavedRouter; children: Rea
     );
   }, [handle, router.passwordRef]);
 
+  if (missing && isDeviceAccount(router.username)) return <NewPasswordScreen router={router} />;
   if (missing) return <PasswordScreen router={router} readError={missing.error} onKept={connect} />;
   if (!handle) return null;
   return (

@@ -9,12 +9,13 @@ export const FACTORY_LOGIN: Login = { username: 'admin', password: '' };
 
 interface Props {
   login: Login;
+  /** It becomes the saved login. Otherwise it serves one job. */
+  isKept?: boolean;
   onChange: (login: Login) => void;
   onSubmit: () => void;
 }
 
-/** A login that is used for one job, and never stored. */
-export function AdministratorFields({ login, onChange, onSubmit }: Props): ReactNode {
+export function AdministratorFields({ login, isKept, onChange, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('securing');
   useNoScreenshots();
   return (
@@ -28,7 +29,7 @@ export function AdministratorFields({ login, onChange, onSubmit }: Props): React
       </FieldFrame>
       <PasswordField
         label={t('administrator.password')}
-        hint={t('administrator.notKept')}
+        hint={isKept ? undefined : t('administrator.notKept')}
         value={login.password}
         onChange={(password) => onChange({ ...login, password })}
         onSubmit={onSubmit}

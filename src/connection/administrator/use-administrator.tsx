@@ -1,18 +1,16 @@
-import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { grantRights, isAdministrator } from '@/hotspot/securing/rights';
 import type { RouterClient } from '@/routeros/client';
 import type { Run } from '@/routeros/command';
 import { ExplainedError } from '@/ui/feedback/error-text';
 import { Notice } from '@/ui/feedback/notice';
-import { useStorage } from '@/ui/hooks/stored';
 import { useAction } from '@/ui/hooks/use-action';
 import { WorkSheet } from '@/ui/overlays/work-sheet';
 import { Text } from '@/ui/text';
 import { useConnection } from '../connection';
-import { visitRouter } from '../handles/saved-handle';
-import { LockContext } from '../lock/lock-context';
 import { AdministratorFields, FACTORY_LOGIN } from './administrator-fields';
+import { useDevice } from './use-device';
 
 interface Question {
   rights: readonly string[];
@@ -47,13 +45,12 @@ export function useAdministrator(): Administrator {
 function AdministratorSheet({ rights, answer }: Question): ReactNode {
   const { t } = useTranslation(['securing', 'routers']);
   const { router, reconnect } = useConnection();
-  const lock = useContext(LockContext);
-  const storage = useStorage();
+  const device = useDevice(router.id);
   const [login, setLogin] = useState(FACTORY_LOGIN);
 
   const work = useAction(async () => {
     const { username, password } = login;
-    const client = visitRouter({ ...router, username }, password, lock, storage);
+    const client = device.open({ ...router, username }, password);
     try {
       if (!(await isAdministrator(client.run, username)))
         throw new ExplainedError(t('administrator.notOne', { username }));

@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
+import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, space, TONES, useColors } from '@/ui/theme';
+import { SecureSheet } from '../securing/secure-sheet';
 
 /** Always in view, so it takes one strip and no more: this is the demo, or the link is not encrypted. */
 export function LinkNote(): ReactNode {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'securing']);
+  const [securing, setSecuring] = useState(false);
   const colors = useColors();
   const { router, isDemo } = useConnection();
   if (!isDemo && router.useHttps) return null;
@@ -20,11 +23,17 @@ export function LinkNote(): ReactNode {
     paddingVertical: space.sm,
   };
   return (
-    <Row style={strip}>
-      <Icon name={isDemo ? 'flask-outline' : 'lock-open-alert-outline'} color={text} size={20} />
-      <Text kind="small" color={text} style={{ flex: 1 }}>
-        {isDemo ? t('demo') : t(`clearText.${router.protocol}`)}
-      </Text>
-    </Row>
+    <Column gap="sm" style={strip}>
+      <Row>
+        <Icon name={isDemo ? 'flask-outline' : 'lock-open-alert-outline'} color={text} size={20} />
+        <Text kind="small" color={text} style={{ flex: 1 }}>
+          {isDemo ? t('demo') : t(`clearText.${router.protocol}`)}
+        </Text>
+      </Row>
+      {!isDemo && (
+        <Button icon="lock-outline" label={t('securing:title')} onPress={() => setSecuring(true)} />
+      )}
+      {securing && <SecureSheet onClose={() => setSecuring(false)} />}
+    </Column>
   );
 }

@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { Endpoint, Login } from '@/routeros/endpoint';
 import { readPassword } from '@/storage/passwords';
 import type { SavedRouter } from '@/storage/tables/routers';
-import { draftEndpoint, passwordSource, type Approval } from './router-draft';
+import { draftEndpoint, passwordSource, startingApproval, type Approval } from './router-draft';
 import {
   connectionFields,
   routerFields,
@@ -28,12 +28,12 @@ export interface RouterDraft {
 /** The form, and the connection that it describes at this moment. */
 export function useRouterDraft(saved: SavedRouter | undefined): RouterDraft {
   const form = useForm({ resolver: arktypeResolver(routerFields), defaultValues: startingFields(saved) });
-  const [approval, approve] = useState<Approval | undefined>(saved);
+  const [approval, approve] = useState(startingApproval(saved));
   const savedPassword = useSavedPassword(saved?.passwordRef);
   const fields = connectionFields(useWatch({ control: form.control }));
   if (fields instanceof type.errors) return { form, approval, approve, hostChanged: false };
 
-  const source = passwordSource(fields, saved);
+  const source = passwordSource(fields, approval, saved);
   const password = { typed: fields.password, saved: savedPassword, 'must-retype': null }[source];
   return {
     form,

@@ -38,7 +38,7 @@ export function useSaveRouter(
 
   return useAction<[]>(
     form.handleSubmit(async (fields) => {
-      const source = passwordSource(fields, saved);
+      const source = passwordSource(fields, approval, saved);
       if (source === 'must-retype') {
         return form.setError('password', { message: t('form.hostChanged') }, { shouldFocus: true });
       }

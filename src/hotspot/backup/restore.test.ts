@@ -121,6 +121,17 @@ test('a sale at the counter during the restore is not overwritten', async () => 
   expect(phone.list(batches)).toEqual([batchOf([{ name: 'aaa', handedOverAt: 9 }, 'bbb'])]);
 });
 
+test('the address for when away comes back, and no backup names an account for this device to replace', async () => {
+  const away = { host: 'vpn.test', port: 8729 };
+  const securing = { account: 'admin' };
+  const backup = await backupOf(await phoneWith([putRouter(savedRouter({ away, securing }))]));
+  expect(JSON.stringify(backup.records)).not.toContain('securing');
+  for (const { value } of backup.records) value.securing = securing;
+  const phone = await phoneWith();
+  await restoreBackup(phone, backup);
+  expect([phone.get(routers, R).away, phone.get(routers, R).securing]).toEqual([away, undefined]);
+});
+
 test('no backup points a saved password at another host', async () => {
   const phone = await phoneWith();
   await saveRouter(phone, savedRouter({ host: '127.0.0.2' }), 'secret');
