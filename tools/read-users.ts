@@ -2,7 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createInstance } from 'i18next';
-import { MOST_FILE_BYTES, MOST_ROWS, readUserFile } from '@/hotspot/import/read-user-file';
+import { MOST_FILE_BYTES, MOST_ROWS } from '@/hotspot/import/read-table';
+import { readUserFile } from '@/hotspot/import/read-user-file';
 import transfer from '@/ui/translations/en/transfer.json';
 
 const USAGE = `Usage: npm run --silent read-users -- [--uptime limit|used] FILE

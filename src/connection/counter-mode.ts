@@ -6,7 +6,7 @@ import { useRecord, useRecords } from '@/ui/hooks/stored';
  * All that opens in counter mode, named as in `app/router/[routerId]/`. Any other screen is never drawn, however
  * it was reached. One that is listed must itself hide what is the owner's: see `useCounterMode`.
  */
-const COUNTER_ROUTES = ['counter', 'sell', 'ticket/[saleId]', 'check', 'print', 'till'];
+const COUNTER_ROUTES = ['counter', 'sell', 'ticket/[saleId]', 'check', 'print', 'till', 'members', 'member'];
 
 const PATTERNS = COUNTER_ROUTES.map((route) => new RegExp(`^${route.replace(/\[\w+\]/g, '[^/]+')}$`));
 

@@ -29,6 +29,11 @@ export function monthOf(at: WallTime, monthsLater = 0): WallTime {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthsLater) / 1000;
 }
 
+/** That day of the month that starts at `first`, or its last if it is shorter. */
+export function dayOfMonth(first: WallTime, day: number): WallTime {
+  return Math.min(first + (day - 1) * DAY, monthOf(first, 1) - DAY);
+}
+
 export function namedRange(name: NamedRange, now: WallTime): DayRange {
   const day = (first: WallTime): DayRange => ({ first, last: first });
   const month = (later: number): DayRange => ({

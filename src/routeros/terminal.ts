@@ -1,4 +1,4 @@
-import { quoted } from './values/script-text';
+import { quoted, scriptMenu } from './values/script-text';
 
 export type Values = Readonly<Record<string, string>>;
 
@@ -27,7 +27,7 @@ const argumentsOf = (values: Values): string =>
 
 /** The change as one line for the router's terminal or scheduler, on RouterOS 6 and 7. It can be run twice. */
 export function terminalLine({ menu, key, before, after, above }: RowChange): string {
-  const path = `/${menu.slice(1).replaceAll('/', ' ')}`;
+  const path = scriptMenu(menu);
   const conditions = Object.entries(key).map(([name, value]) => `${name}=${text(value)}`);
   const find = `find where ${conditions.join(' and ')}`;
   const row = key['.id'] ?? `[${find}]`;

@@ -14,6 +14,7 @@ import { clockOffsets, salesMarks, salesPages } from './tables/sales';
 import { settings } from './tables/settings';
 import { sightings } from './tables/sightings';
 import { sites } from './tables/sites';
+import { unfinishedPayments } from './tables/unfinished-payments';
 import { changePages, latestChanges } from './tables/user-changes';
 import { watches } from './tables/watches';
 
@@ -39,6 +40,7 @@ export const tables: readonly Table<unknown>[] = [
   latestChanges,
   changePages,
   planLimits,
+  unfinishedPayments,
   outbox,
   desks,
   openRenewals,

@@ -29,6 +29,12 @@ const WAYS = {
   counter: ['More', 'Counter mode'],
   batches: ['More', 'Batches'],
   'batch/[batchId]': ['More', 'Batches', /vouchers/],
+  members: ['More', 'Members'],
+  member: ['More', 'Members', /^Blue house/],
+  'member-form': ['More', 'Members', 'Add'],
+  'adopt-members': ['Members', 'More actions', 'Add existing logins'],
+  'import-members': ['Members', 'More actions', 'Import members'],
+  'speed-plans': ['Members', 'More actions', 'PPPoE plans'],
   site: ['More', 'Shop details'],
   devices: ['More', 'Devices'],
   expiry: ['More', 'Is expiry working?'],
@@ -56,7 +62,7 @@ test("each of a router's screens is at most three taps from the Dashboard", asyn
     expect(taps.length).toBeLessThanOrEqual(3);
     for (const name of taps) await tap(page, name);
     await page.waitForURL(new RegExp(`/demo/${screen.replace(/\[.*\]/, '(?!new).+')}($|\\?)`));
-    for (const name of taps) if (!TABS.includes(name)) await press(page, 'Back');
+    for (const name of taps) if (![...TABS, 'More actions'].includes(name)) await press(page, 'Back');
     await openTab(page, 'Dashboard');
   }
   expect(errors).toEqual([]);

@@ -1,6 +1,7 @@
 // Feeds one reader more than its limit, and prints how it refused: tsx past-limits.ts <case>
 import { MAX_BACKUP_BYTES, readHeader } from '@/hotspot/backup/header';
-import { MOST_FILE_BYTES, readUserFile } from '@/hotspot/import/read-user-file';
+import { MOST_FILE_BYTES } from '@/hotspot/import/read-table';
+import { readUserFile } from '@/hotspot/import/read-user-file';
 import { MAX_LOGO_BYTES, readLogo } from '@/hotspot/printing/logo';
 import { createSession } from '@/routeros/api/session';
 import { encodeLength, encodeSentence } from '@/routeros/api/words';

@@ -33,6 +33,7 @@ import { DEFAULT_PRINT_CHOICES, printChoices } from '@/storage/tables/print-choi
 import { routerChanges } from '@/storage/tables/router-changes';
 import { routerTests } from '@/storage/tables/router-tests';
 import { sites } from '@/storage/tables/sites';
+import { unfinishedPayments } from '@/storage/tables/unfinished-payments';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
 import { addMikhmonPlan, connectedSite, DAY_PLAN, phoneTimeOf } from './plans';
@@ -59,6 +60,11 @@ async function setUpPhone(storage) {
       logo,
     }),
     put(printChoices, place, { ...DEFAULT_PRINT_CHOICES, mediumForOne: 'roll58', printer }),
+    put(
+      unfinishedPayments,
+      { routerId, id: 'room4' },
+      { kind: 'hotspot', login: { id: '*99', name: 'room4' }, wasMoved: false },
+    ),
     put(charts, place, { interfaceName: 'ether2' }),
     put(
       planLimits,

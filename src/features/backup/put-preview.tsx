@@ -46,6 +46,10 @@ export function PutPreview({ survey, hasWork, name, age, currency }: Props): Rea
               [t('age'), age],
               [t('plans'), number(plans.length)],
               [t('users'), number(users.length)],
+              [
+                t('pppoeMembers'),
+                survey.pppoe.secrets.length > 0 ? number(survey.pppoe.secrets.length) : undefined,
+              ],
               [t('stock'), totalText(stock)],
             ]}
           />

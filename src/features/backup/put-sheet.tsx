@@ -57,7 +57,8 @@ export function PutSheet({ job: { now, work, look, put, close }, summary, age }:
   // A run that was cut off has its total to give and its batches to file, even with every user there.
   const hasWork =
     step.kind === 'preview' &&
-    (step.survey.users.length + step.survey.plans.length > 0 || job.earlier !== undefined);
+    (step.survey.users.length + step.survey.plans.length + step.survey.pppoe.secrets.length > 0 ||
+      job.earlier !== undefined);
   const footer = hasWork && (
     <CancelOr label={t('put.confirm')} disabled={readOnly} onPress={start} onCancel={close} />
   );

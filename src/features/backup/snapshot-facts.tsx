@@ -22,6 +22,10 @@ export function SnapshotFacts({ snapshot, more = [] }: { snapshot: Snapshot; mor
         facts={[
           [t('plans'), number(snapshot.plans.length)],
           [t('users'), number(snapshot.users.length)],
+          [
+            t('pppoeMembers'),
+            snapshot.members?.secrets.length ? number(snapshot.members.secrets.length) : undefined,
+          ],
           ...more,
         ]}
       />

@@ -12,6 +12,7 @@ import type { Lookup } from '@/hotspot/check/lookup';
 import type { TypedCode } from '@/hotspot/check/typed-code';
 import { Notice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
+import { FoundMembers, useFoundMembers } from '../members/member-links';
 import { GoneCode, UnknownCode } from './gone-code';
 import { MatchList, type Choice } from './match-list';
 import { PickedUser } from './picked-user';
@@ -33,6 +34,7 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
   const { t } = useTranslation('check');
   const { readings, device } = lookup.data ?? {};
   const newSales = useNewSales(readings?.length === 0 && finished);
+  const found = useFoundMembers(typed.code, readings?.length === 0 && !device && finished);
   // A guess would show a cashier codes that nobody has paid for.
   const mayGuess = useCounterMode() === undefined;
   const index = useUserIndex();
@@ -51,7 +53,12 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
     const only: Choice | undefined = guessed[0];
     if (guessed.length > 1) return list(guessed);
     // A sale that is still to be read may show that this very code existed.
-    if (!guess || !finished || newSales.isLoading || (!only && (behind || newSales.isFetching)))
+    if (
+      !guess ||
+      !finished ||
+      newSales.isLoading ||
+      (!only && (behind || newSales.isFetching || found.isLoading))
+    )
       return only ? list(guessed) : <Loading label={t('searching')} />;
     if (!only) {
       return (
@@ -69,10 +76,10 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
     );
   }
 
-  function answer(found: Lookup): ReactNode {
-    const [only, ...others] = found.readings;
+  function answer({ readings: named }: Lookup): ReactNode {
+    const [only, ...others] = named;
     if (others.length > 0) {
-      return list(found.readings.map(({ user }) => ({ ...user, device: device?.macAddress })));
+      return list(named.map(({ user }) => ({ ...user, device: device?.macAddress })));
     }
     if (only) {
       return (
@@ -82,8 +89,15 @@ export function Search({ typed, lookup, finished, onChoose, onCode }: Props): Re
         </>
       );
     }
+    // Part of a code can be part of a phone number too.
+    if (!device && found.members.length > 0 && (found.exact || guessed.length === 0))
+      return <FoundMembers members={found.members} />;
     if (!device && !mayGuess)
-      return finished ? <GoneCode name={typed.code} /> : <Loading label={t('searching')} />;
+      return finished && !found.isLoading ? (
+        <GoneCode name={typed.code} />
+      ) : (
+        <Loading label={t('searching')} />
+      );
     if (!device) return finished ? <WithAllUsers>{guesses()}</WithAllUsers> : guesses();
     if (!past || behind) return <Loading />;
     const name = device.codes[0] ?? (device.macAddress && past.lastCodeByDevice.get(device.macAddress));

@@ -4,6 +4,7 @@ import { ReadOnlyNotice } from '@/connection/use-access';
 import { useEvidence } from '@/connection/use-evidence';
 import { statusOf, type Reading } from '@/hotspot/check/lookup';
 import { LOGGED_CAUSES, type Verdict } from '@/hotspot/check/verdict';
+import { memberOf } from '@/hotspot/members/member';
 import type { Evidence } from '@/hotspot/voucher/evidence';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice } from '@/ui/feedback/notice';
@@ -11,6 +12,7 @@ import { Loading } from '@/ui/feedback/states';
 import { Column, Grid, Row } from '@/ui/layout';
 import { ClockNotice } from '../expiry/clock-notice';
 import { useDeviceNames } from '../devices/device-data';
+import { FoundMembers } from '../members/member-links';
 import { Allowance } from './allowance';
 import { useClues } from './use-clues';
 import { useFix, type FixName } from './use-fix';
@@ -47,6 +49,8 @@ interface Props {
 
 export function VoucherView(props: Props): ReactNode {
   const evidence = useEvidence();
+  const member = memberOf('hotspot', props.reading.user);
+  if (member) return <FoundMembers members={[member]} />;
   return evidence ? <JudgedVoucher {...props} evidence={evidence} /> : <Loading />;
 }
 

@@ -17,6 +17,7 @@ import { StartScreen } from './start-screen';
 /** Each must be among the routes that open in counter mode. */
 const JOBS = {
   check: 'text-search',
+  members: 'home-account',
   till: 'cash-register',
 } satisfies Record<string, IconName>;
 

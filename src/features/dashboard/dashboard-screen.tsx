@@ -10,6 +10,7 @@ import type { Resource } from '@/routeros/menus/resource';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { useSettings } from '@/ui/hooks/stored';
 import { Column, Grid } from '@/ui/layout';
+import { MembersTile } from '../members/members-tile';
 import { TakingsTile } from '../sales/takings-tile';
 import { WorstFinding } from '../setup/worst-finding';
 import { BoardTile } from './board-tile';
@@ -52,6 +53,7 @@ export function DashboardScreen(): ReactNode {
             <Grid cellWidth={320}>
               <Column style={{ flexGrow: 1 }}>
                 <TakingsTile />
+                <MembersTile />
                 <BoardTile resource={values} />
               </Column>
               <TrafficTile />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useResource } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
-import { MOST_FILE_BYTES, MOST_ROWS } from '@/hotspot/import/read-user-file';
+import { MOST_FILE_BYTES, MOST_ROWS } from '@/hotspot/import/read-table';
 import { isSettled } from '@/hotspot/import/send';
 import { Button } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';

@@ -2,13 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { previewImport, type Preview, type ProfileChoices } from '@/hotspot/import/preview';
-import {
-  MOST_FILE_BYTES,
-  readUserFile,
-  type ReadOptions,
-  type Refusal,
-  type UserFile,
-} from '@/hotspot/import/read-user-file';
+import { MOST_FILE_BYTES } from '@/hotspot/import/read-table';
+import { readUserFile, type ReadOptions, type Refusal, type UserFile } from '@/hotspot/import/read-user-file';
 import { isSettled, sendImport } from '@/hotspot/import/send';
 import { surveyRouter, type ImportSurvey } from '@/hotspot/import/survey';
 import type { AddOutcome } from '@/hotspot/users/add-users';

@@ -7,9 +7,11 @@ import type { IconName } from '@/ui/controls/icon';
 import { Grid } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
+import { useReadMembersAhead } from '../members/use-members';
 
 const SELLING = {
   sales: 'cash-multiple',
+  members: 'home-account',
   till: 'cash-register',
   counter: 'account-lock-outline',
   batches: 'ticket-outline',
@@ -33,6 +35,11 @@ export function MoreScreen(): ReactNode {
   const { t } = useTranslation(['more', 'connection']);
   const { router, isDemo } = useConnection();
   const go = useGo();
+  const readMembers = useReadMembersAhead();
+  function open(page: string): void {
+    if (page === 'members') readMembers();
+    go.push(page);
+  }
   const row = (
     name: Page | 'edit' | 'backup' | 'settings',
     icon: IconName,
@@ -48,7 +55,7 @@ export function MoreScreen(): ReactNode {
     />
   );
   const pages = (icons: Partial<Record<Page, IconName>>): ReactNode =>
-    Object.entries(icons).map(([page, icon]) => row(page as Page, icon, () => go.push(page)));
+    Object.entries(icons).map(([page, icon]) => row(page as Page, icon, () => open(page)));
   return (
     <RouterScreen inTabs wide neverStale title={t('connection:tabs.more')}>
       <Grid cellWidth={300}>

@@ -1,12 +1,13 @@
 import { type, type Type, type Out } from 'arktype';
 import { t } from 'i18next';
 import { typedDuration } from '@/hotspot/input/typed-duration';
+import { typedMoney } from '@/hotspot/input/typed-money';
 import { typedSize } from '@/hotspot/input/typed-size';
 import { plainText, readTypedInteger } from '@/hotspot/input/typed-text';
-import { writeMoney, type Money } from '@/hotspot/money';
+import type { Money } from '@/hotspot/money';
 import { cardPrice, termsOf, type PlanTerms } from '@/hotspot/plan';
 import type { ProfileDraft } from '@/hotspot/profiles/changes';
-import { burstExceeded, readRateLimit, readTypedSpeed, typedSpeed } from '@/hotspot/profiles/speed';
+import { burstExceeded, readRateLimit, typedSpeed } from '@/hotspot/profiles/speed';
 import type { Profile } from '@/routeros/menus/profiles';
 import {
   durationText,
@@ -15,6 +16,7 @@ import {
   optionalText,
   requiredText,
   sizeText,
+  speedText,
   textRule,
 } from '@/ui/forms/rules';
 
@@ -26,18 +28,6 @@ const sharedUsersText = textRule<Profile['sharedUsers']>((text) => {
   const count = readTypedInteger(text) ?? 0;
   return count >= 1 && count <= MOST_SHARED_USERS ? count : new Invalid(t('profiles:invalid.sharedUsers'));
 });
-
-const speedText = textRule((text) => {
-  const bits = readTypedSpeed(text);
-  return typeof bits === 'number'
-    ? bits
-    : new Invalid(`${t(`invalid.${bits}`)} ${t('profiles:invalid.speed')}`);
-});
-
-/** A fourth decimal keeps `1.250` from being read back as a thousand and more. */
-function typedMoney(amount: Money): string {
-  return amount === 0 ? '' : writeMoney(amount).replace(/\.\d{3}$/, '$&0');
-}
 
 type Prices = Pick<PlanTerms, 'price' | 'sellingPrice'>;
 

@@ -6,6 +6,7 @@ import { SendEntries } from '@/connection/unsent-entries';
 import { guardRouter } from '../counter-mode/guards';
 import { DemoConnection } from '../demo/demo-connection';
 import { LogWatch } from '../logs/log-watch';
+import { FinishPayments } from '../members/finish-payments';
 import { SettleRenewals } from './settle-renewals';
 import { WithSideRail } from './side-rail';
 import { TidyUp } from './tidy-up';
@@ -20,6 +21,7 @@ export function RouterLayout(): ReactNode {
       <TidyUp />
       <LogWatch />
       <SendEntries />
+      <FinishPayments />
       <SettleRenewals />
     </>
   );

@@ -7,6 +7,7 @@ import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
+import { isMember } from '@/hotspot/comment/member';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
 import { RouterError } from '@/routeros/failure';
@@ -16,6 +17,7 @@ import { IconButton } from '@/ui/controls/button';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useAction } from '@/ui/hooks/use-action';
 import { Grid } from '@/ui/layout';
+import { ToMember } from '../members/member-links';
 import { BulkSheets } from '../users/bulk-sheets';
 import { useBulkActions } from '../users/use-bulk-actions';
 import { useConfirmDelete } from '../users/use-confirm-delete';
@@ -39,6 +41,7 @@ export function EditUserScreen(): ReactNode {
     },
   });
   const profiles = useProfiles();
+  if (query.data && isMember(query.data)) return <ToMember id={userId} />;
   if (query.data && profiles.data) return <EditUserForm user={query.data} allProfiles={profiles.data} />;
   return (
     <RouterScreen wide title={t('form.editTitle')}>

@@ -6,6 +6,7 @@ import type { Tone } from '@/ui/theme';
 
 const TONES = {
   unused: 'info',
+  member: 'info',
   'in-use': 'good',
   online: 'good',
   finished: 'neutral',
@@ -21,9 +22,11 @@ type State = keyof typeof TONES;
 interface Props {
   status: VoucherStatus;
   disabled: boolean;
+  member?: boolean;
 }
 
-function stateOf({ status, disabled }: Props): State {
+function stateOf({ status, disabled, member }: Props): State {
+  if (member && !disabled) return 'member';
   if (status.problem === 'overdue' || status.problem === 'unreadable') return status.problem;
   // Disabling a user may leave its session running.
   if (disabled && !status.online) return 'disabled';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readMemberComment } from '@/hotspot/comment/member';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { isDeletedProfile, type ListedUser } from '@/hotspot/users/user-list';
 import { ownTimeLimit } from '@/hotspot/voucher/ending';
@@ -29,7 +30,12 @@ export function useRowWords(): (entry: ListedUser) => RowWords {
       },
     );
     return ({ user, status }) => {
-      const until = status?.expiresAt && t('until', { time: format.wallTime(status.expiresAt) });
+      const member = readMemberComment(user.comment);
+      const time = member
+        ? format.wallTime(member.period.due, 'date')
+        : status?.expiresAt && format.wallTime(status.expiresAt);
+      const until = time && t('until', { time });
+      const note = until && (member?.name ?? splitComment(user.comment).note);
       return {
         ...usageWords([
           status?.timeUsed ?? user.uptime,
@@ -39,7 +45,7 @@ export function useRowWords(): (entry: ListedUser) => RowWords {
           user.uploadLimit,
         ]),
         profile: isDeletedProfile(user.profile) ? t('deletedProfile') : user.profile,
-        comment: until ? [until, splitComment(user.comment).note].filter(Boolean).join(' · ') : user.comment,
+        comment: until ? [until, note].filter(Boolean).join(' · ') : user.comment,
         binLabel: t('deleteOne', { name: user.name }),
       };
     };

@@ -1,6 +1,7 @@
 import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isMember } from '@/hotspot/comment/member';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import { Cells, ColumnTitles } from '@/ui/layout/columns';
 import { Text } from '@/ui/text';
@@ -29,7 +30,7 @@ function Name(): ReactNode {
 
 function Status(): ReactNode {
   const { user, status } = useShownUser();
-  return status && <StatusBadge status={status} disabled={user.disabled} />;
+  return status && <StatusBadge status={status} disabled={user.disabled} member={isMember(user)} />;
 }
 
 function Details(): ReactNode {

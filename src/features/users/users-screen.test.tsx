@@ -158,7 +158,7 @@ test('a finished voucher that is renewed after the preview stays', async () => {
   await see('Out of time: 1');
   router.set(USERS, 'B771204', { 'limit-uptime': '2h' });
   await press('Remove 2 vouchers');
-  await see('1 kept: changed or online');
+  await see('1 kept: changed, online or a member');
   expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B000001' }]);
 });
 

@@ -7,12 +7,14 @@ import { useAccess } from '@/connection/use-access';
 import { useListing } from '@/connection/use-listed-users';
 import { useRefreshAll } from '@/connection/use-router-query';
 import { useUsers } from '@/connection/use-users';
+import { isMember } from '@/hotspot/comment/member';
 import { filterUsers, NO_FILTER } from '@/hotspot/users/user-list';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { useCurrent } from '@/ui/hooks/use-current';
 import { ActionMenu } from '@/ui/overlays/action-menu';
+import { useOpenMember } from '../members/use-members';
 import { BulkSheets } from './bulk-sheets';
 import { FinishedSheet } from './finished-sheet';
 import { SelectionBar } from './selection-bar';
@@ -37,11 +39,15 @@ export function UsersScreen(): ReactNode {
   const error = bulk.error ?? exporting.error;
   const [cleaning, setCleaning] = useState(false);
 
+  const openMember = useOpenMember();
   const actions = useRowActions(canWrite, {
-    open: ({ id }) => go.push(`user/${id}`),
+    open: (user) => (isMember(user) ? openMember('hotspot', user.id) : go.push(`user/${user.id}`)),
     toggle: selection.toggle,
+    // A member is deleted on its own page.
     remove: (user) =>
-      void confirmDelete([user]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [user])),
+      isMember(user)
+        ? openMember('hotspot', user.id)
+        : void confirmDelete([user]).then((agreed) => agreed && bulk.start({ kind: 'delete' }, [user])),
   });
   const [filter, setFilter] = useState(NO_FILTER);
   // A ticked user that the filter hides is not acted on.

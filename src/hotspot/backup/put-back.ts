@@ -4,6 +4,7 @@ import { addUsers } from '../users/add-users';
 import type { BulkOptions } from '../users/outcome';
 import { adopt } from './adopt';
 import { carryBooks } from './carry-books';
+import { putMembers } from './members';
 import { putPlans, type PlansPut } from './put-plans';
 import type { Source } from './source';
 import { survey } from './survey';
@@ -36,12 +37,12 @@ export async function putBack(
   source: Source,
   { earlier, ...options }: PutBackOptions = {},
 ): Promise<PutBackResult> {
-  const { plans, users, latest, existing } = await survey(target, source);
+  const { plans, users, latest, existing, pppoe } = await survey(target, source);
   const { failedPlans, refusedSettings } = await putPlans(target, plans, options.signal);
   const due = users.filter(({ profile = '' }) => !failedPlans.has(profile));
   const { outcomes, stoppedBy } = await addUsers(target.run, due, options);
 
-  const sent = earlier?.sent.filter((name) => existing.has(name)) ?? [];
+  const sent = earlier?.sent.filter((name) => existing.has(name) || pppoe.present.has(name)) ?? [];
   let [unconfirmed, missing, error] = [0, users.length - due.length, stoppedBy];
   for (const [index, { name }] of due.entries()) {
     const outcome = outcomes[index];
@@ -55,6 +56,9 @@ export async function putBack(
     const carry = (): Promise<void> => carryBooks(target, source, latest.batches);
     await adopt(target, source, latest, existing)
       .then(carry)
+      .then(() =>
+        putMembers(target, source.snapshot.members, pppoe, (name) => sent.push(name), options.signal),
+      )
       .catch((failure: unknown) => {
         if (!(failure instanceof RouterError)) throw failure;
         error = failure;

@@ -6,7 +6,7 @@ import { routers } from '@/storage/tables/routers';
 import type { Backup } from './backup';
 import { BackupError, orDamaged } from './backup-error';
 import { unseal, type OnProgress } from './envelope';
-import { savedPlan, savedUser } from './snapshot';
+import { savedMembers, savedPlan, savedUser } from './snapshot';
 
 /** What a `Date` can hold. */
 const phoneTime = type('0 <= number <= 8640000000000000');
@@ -18,6 +18,7 @@ const plansPart = type({
   loggedAt: 'number',
   'routerTime?': 'number',
   plans: savedPlan.array(),
+  'members?': savedMembers,
 });
 const snapshotLine = type({ routerId: 'string' });
 
@@ -48,9 +49,9 @@ function addSnapshotPart({ backup, owners }: Reading, { routerId, value }: Loose
     check(snapshot !== undefined);
     for (const user of value.users) snapshot.users.push(user);
   } else {
-    const { takenAt, loggedAt, routerTime, plans } = plansPart.assert(value);
+    const { takenAt, loggedAt, routerTime, plans, members } = plansPart.assert(value);
     check(owners.has(routerId));
-    backup.snapshots.set(routerId, { takenAt, loggedAt, routerTime, plans, users: [] });
+    backup.snapshots.set(routerId, { takenAt, loggedAt, routerTime, plans, members, users: [] });
   }
 }
 

@@ -49,6 +49,17 @@ export const savedUser = type({
   'rawBytes?': 'string',
 });
 
+const settings = type('Record<string, string>');
+
+/** What members need beside their hotspot users. VPN accounts are no part of it. */
+export const savedMembers = type({
+  rules: { suspends: 'boolean', graceDays: 'number.integer >= 0', latePlan: 'string' },
+  /** PPP profiles and secrets, as the arguments that make them. */
+  speedPlans: settings.array(),
+  secrets: settings.array(),
+});
+
+export type SavedMembers = typeof savedMembers.infer;
 export type SavedPlan = typeof savedPlan.infer;
 export type SavedUser = typeof savedUser.infer;
 
@@ -62,8 +73,10 @@ export interface Snapshot {
   routerTime?: number;
   plans: SavedPlan[];
   users: SavedUser[];
+  /** Absent for a router that has none. */
+  members?: SavedMembers;
 }
 
-export function countMasked({ users }: Snapshot): number {
-  return users.filter(({ password }) => password === undefined).length;
+export function countMasked({ users, members }: Snapshot): number {
+  return [...users, ...(members?.secrets ?? [])].filter(({ password }) => password === undefined).length;
 }

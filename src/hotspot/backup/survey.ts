@@ -15,6 +15,7 @@ import { lostBytes } from '../users/foreign-bytes';
 import type { NewUser } from '../users/new-user';
 import { withExactNames, withRawBytes } from '../users/raw-bytes';
 import { latestState, type LatestState } from './latest-state';
+import { missingPppoe, type MissingPppoe } from './members';
 import { readPlans } from './read-plans';
 import { restoredUser } from './restored-user';
 import type { SavedUser, Snapshot } from './snapshot';
@@ -24,7 +25,7 @@ import { stockOf } from './summary';
 
 /** `no-plan` also covers a plan of that name which would let its vouchers run for ever. */
 export type LeftOut =
-  'there' | 'spent' | 'finished' | 'no-password' | 'no-plan' | 'plan-broken' | 'unreadable';
+  'there' | 'spent' | 'finished' | 'no-password' | 'no-plan' | 'plan-broken' | 'unreadable' | 'no-pppoe';
 
 /** What putting a snapshot on this router would do now. */
 export interface Survey {
@@ -32,6 +33,8 @@ export interface Survey {
   /** Plans to be made whose own script is not ours to copy. */
   foreignScripts: string[];
   users: NewUser[];
+  /** Of members. */
+  pppoe: MissingPppoe;
   stock: Total;
   leftOut: Map<LeftOut, number>;
   /** Codes that stay out because they were first used after the backup, and may have time left. */
@@ -103,12 +106,15 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     due.push(user);
     users.push(restoredUser(user, sureTime, knownServers, terms.get(user.profile) ?? NO_TERMS));
   });
+  const pppoe = await missingPppoe(run, snapshot.members);
+  for (const reason of pppoe.leftOut) leftOut.set(reason, (leftOut.get(reason) ?? 0) + 1);
   return {
     plans,
     foreignScripts: plans
       .filter(({ plan }) => scriptOwner(plan) === 'foreign')
       .map(({ plan }) => asRead(plan.name)),
     users,
+    pppoe,
     stock: await stockOf(due, finalPlans),
     leftOut,
     partUsed,

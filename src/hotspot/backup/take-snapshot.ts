@@ -7,6 +7,7 @@ import { portableUser } from '../users/portable-user';
 import { readRawBytes } from '../users/raw-bytes';
 import { readEvidence } from '../voucher/evidence';
 import { logSnapshot } from './change-log';
+import { saveMembers } from './members';
 import { readPlans } from './read-plans';
 import type { SavedUser, Snapshot } from './snapshot';
 
@@ -55,5 +56,12 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
       rawBytes,
     }),
   );
-  return { takenAt, loggedAt, routerTime: evidence.now, plans, users };
+  return {
+    takenAt,
+    loggedAt,
+    routerTime: evidence.now,
+    plans,
+    users,
+    members: await saveMembers(run, users),
+  };
 }

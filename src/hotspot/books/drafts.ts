@@ -13,19 +13,10 @@ export function cashIn(entry: Entry | undefined): number {
   return entry && 'tender' in entry && entry.tender === 'cash' ? entry.amount : 0;
 }
 
-/** A till that was closed stays as it was counted, so cash taken in it is paid back from the present one. */
-export function undoDraft(books: Books, entry: Entry): Draft<'undo'> {
-  const refund = books.get(closingId(entry)) ? cashIn(entry) : 0;
-  return { kind: 'undo', id: fixedId('undo', entry.id), of: entry.id, ...(refund > 0 && { refund }) };
-}
+export const undoId = ({ id }: Entry): string => fixedId('undo', id);
 
-/**
- * Named after the period, which starts at the due date that the payment moves on, so that the router refuses a
- * second payment for it. A period whose payment was undone can be paid again.
- */
-export function memberPaymentId(books: Books, login: string, dueDate: number): string {
-  for (let attempt = 0; ; attempt++) {
-    const id = fixedId('member', login, dueDate, attempt);
-    if (!books.isUndone(id)) return id;
-  }
+/** A till that was closed stays as it was counted, so cash taken in it is paid back from the present one. */
+export function undoDraft(books: Books, entry: Entry): Draft<'undo'> & { id: string } {
+  const refund = books.get(closingId(entry)) ? cashIn(entry) : 0;
+  return { kind: 'undo', id: undoId(entry), of: entry.id, ...(refund > 0 && { refund }) };
 }

@@ -1,5 +1,5 @@
-import { unicodeEscaped } from '@/lib/unicode-escaped';
 import type { EntryRow } from '@/storage/tables/books';
+import { asciiJson } from '../documents/ascii-json';
 import { checksum } from './checksum';
 import { checkEntry, type Entry, type Unreadable } from './entry';
 
@@ -13,7 +13,7 @@ export const rowName = (id: string): string => NAME_PREFIX + id;
 export function writeEntry({ id, ...facts }: Entry): EntryRow {
   if (typeof checkEntry({ id, ...facts }) === 'string') throw new RangeError(`Not a ${facts.kind} entry`);
   const name = rowName(id);
-  const json = unicodeEscaped(JSON.stringify(facts), /[^ -~]/g);
+  const json = asciiJson(facts);
   return { name, source: `# books v${VERSION} ${checksum(name + json)} ${json}` };
 }
 

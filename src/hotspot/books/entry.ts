@@ -4,6 +4,7 @@ import { shopLook } from '@/storage/tables/sites';
 
 // The format is described in docs/books-format.md. Amounts are `Money`, times `WallTime`, and lengths seconds.
 
+const dayOfMonth = type('1 <= number.integer <= 31');
 const count = type('0 <= number.integer <= 1000000000');
 const amount = type('0 <= number.integer <= 100000000000000');
 const time = type('0 <= number.integer <= 253402300799');
@@ -41,8 +42,19 @@ const KINDS = {
   void: type({ batch: 'string', marks: 'string[]', why: "'voided' | 'returned'" }),
   /** Its id is the one in the code's comment: see `prepaidId`. */
   counter: type({ plan: 'string', amount, tender, 'renewal?': 'true' }),
-  /** `from` and `until` are the due dates before and after. See `memberPaymentId`. */
-  member: type({ member: 'string', plan: 'string', amount, tender, from: time, until: time }),
+  /** `from` and `until` are the due dates before and after. The rest links a member's payments: see `members/period.ts`. */
+  member: type({
+    member: 'string',
+    plan: 'string',
+    amount,
+    tender,
+    from: time,
+    until: time,
+    'login?': 'string',
+    'after?': 'string',
+    'fromDay?': dayOfMonth,
+    'day?': dayOfMonth,
+  }),
   /** What a seller owed, or was owed, apart from the cards in the books. */
   opening: type({ seller: 'string', amount: '-100000000000000 <= number.integer <= 100000000000000' }),
   /** A seller's payment. */

@@ -17,7 +17,7 @@ export const TOLERANCE = 10 * MINUTE;
 const FAR_AHEAD = 180 * DAY;
 
 /** A router with no saved time starts in 1970. */
-const clockWasSet = (now: WallTime): boolean => now >= YEAR_2000;
+export const clockWasSet = (now: WallTime): boolean => now >= YEAR_2000;
 
 /**
  * Why no date may be judged by a router's clock: it was never set, the phone disagrees and nothing speaks for the

@@ -1,3 +1,5 @@
+import { failedWith } from '@/routeros/failure';
+
 export interface CannotEnforce {
   kind: 'cannot-enforce';
   reason:
@@ -11,3 +13,10 @@ export const cannotEnforce = (reason: CannotEnforce['reason'], detail = ''): Can
   reason,
   detail,
 });
+
+/** For a failure to write a scheduler entry. Throws any that is no refusal of that. */
+export function whyNotScheduled(error: unknown): CannotEnforce {
+  if (failedWith(error, 'forbidden')) return cannotEnforce('needs-rights');
+  if (!failedWith(error, 'refused') || !error.message.includes('device-mode')) throw error;
+  return cannotEnforce(error.message.includes('flagged') ? 'flagged' : 'scheduler-blocked');
+}

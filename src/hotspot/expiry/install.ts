@@ -15,7 +15,7 @@ import { scriptCopies, watchedPlans } from '@/storage/tables/expiry';
 import type { RouterTarget } from '../router-target';
 import { usesOurMonitor } from '../scripts/script-owner';
 import { expiryOf } from '../voucher/ending';
-import { cannotEnforce, type CannotEnforce } from './cannot-enforce';
+import { cannotEnforce, whyNotScheduled, type CannotEnforce } from './cannot-enforce';
 import {
   hasNewerScripts,
   installMonitor,
@@ -62,9 +62,7 @@ export async function startEnforcing(
     return undefined;
   } catch (error) {
     if (failedWith(error, 'forbidden', 'refused')) await removeIdleMonitor(run).catch(() => undefined);
-    if (failedWith(error, 'forbidden')) return cannotEnforce('needs-rights');
-    if (!failedWith(error, 'refused') || !error.message.includes('device-mode')) throw error;
-    return cannotEnforce(error.message.includes('flagged') ? 'flagged' : 'scheduler-blocked');
+    return whyNotScheduled(error);
   }
 }
 

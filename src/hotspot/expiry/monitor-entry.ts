@@ -1,23 +1,21 @@
 import type { Run } from '@/routeros/command';
-import { failedWith } from '@/routeros/failure';
 import type { DeviceMode } from '@/routeros/menus/device-mode';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles, type Profile } from '@/routeros/menus/profiles';
 import { scheduler, type ScheduledScript } from '@/routeros/menus/scheduler';
-import { MINUTE, readDuration, writeDuration } from '@/routeros/values/duration';
+import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { users } from '@/routeros/menus/users';
 import { CLOCK_NOTE, firstNote, readClockNote, removeClockNote, writeClockNote } from '../clock/note';
 import { examineClock } from '../clock/reading';
 import { endsOnAnyProfile } from '../comment/stamp';
-import { storedScripts } from '@/routeros/menus/stored-scripts';
-import { isEnded } from '../voucher/ending';
 import { monitorScript } from '../scripts/monitor';
 import { usesOurMonitor, validityOf } from '../scripts/script-owner';
 import { isNewer, isSealed } from '../scripts/seal';
+import { isEnded } from '../voucher/ending';
+import { runsEachMinute, scheduleEachMinute } from './each-minute';
 
 // Mikhmon names its entries after profiles, whose names it keeps free of spaces.
 const NAME = 'Hotspot Monitor expiry';
-const INTERVAL = MINUTE;
 
 export type Schedule = readonly ScheduledScript[];
 /** `older` works, and is from an earlier version. `outdated` was edited. */
@@ -39,8 +37,7 @@ export function monitorState(schedule: Schedule): MonitorState {
   const entry = ourEntry(schedule);
   if (!entry) return 'missing';
   if (entry.disabled) return 'disabled';
-  const onTime = entry.startTime === 'startup' && readDuration(entry.interval) === INTERVAL;
-  if (!onTime || !isSealed(entry.script)) return 'outdated';
+  if (!runsEachMinute(entry) || !isSealed(entry.script)) return 'outdated';
   return entry.script === monitorScript() ? 'running' : 'older';
 }
 
@@ -71,26 +68,12 @@ export async function installMonitor(run: Run, schedule: Schedule): Promise<void
   if (state === 'running') return;
   const keptItsNote = state === 'older' && ourEntry(schedule)?.script.includes(CLOCK_NOTE);
   if (!keptItsNote) await startClockNote(run);
-  const settings = {
+  await scheduleEachMinute(run, ourEntry(schedule), {
+    name: NAME,
     comment: 'Ends vouchers whose validity is over. Kept up by the Hotspot Monitor app.',
-    'on-event': monitorScript(),
-    // A start date would leave it idle while a stale clock is behind that date.
-    'start-time': 'startup',
-    interval: writeDuration(INTERVAL),
-    policy: 'read,write',
-    disabled: 'no',
-  };
-  const entry = ourEntry(schedule);
-  if (entry) {
-    try {
-      return await scheduler.set(run, entry.id, settings);
-    } catch (error) {
-      // Editing an entry needs every policy that it has, and replacing it does not.
-      if (!failedWith(error, 'refused') || !error.message.includes('policy')) throw error;
-      await scheduler.remove(run, entry.id);
-    }
-  }
-  await scheduler.add(run, { name: NAME, ...settings });
+    script: monitorScript(),
+    disabled: false,
+  });
 }
 
 /** A running voucher keeps the monitor on the router after its plan has gone, unless another tool's plan ends it. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { usersCsv } from '../users/users-csv';
 import { readHeader } from './columns';
-import { MOST_FILE_BYTES, MOST_ROWS, readUserFile } from './read-user-file';
+import { MOST_FILE_BYTES, MOST_ROWS } from './read-table';
+import { readUserFile } from './read-user-file';
 
 const read = (content) => readUserFile(Buffer.from(content));
 const usersIn = async (content) => (await read(content)).rows.map(({ user }) => user);

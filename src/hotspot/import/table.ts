@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { readHeader, type Header } from './columns';
+import type { Header as UsersHeader, Headings } from './columns';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Titles and a `sep=` line may stand above the header. */
@@ -16,7 +16,9 @@ interface Line {
   next: number;
 }
 
-export interface Layout {
+export type AnyHeader = Headings<string> & { isMikhmon?: boolean };
+
+export interface Layout<Header = UsersHeader> {
   header: Header;
   headings: string[];
   separator: string;
@@ -48,15 +50,18 @@ function split(text: string, delimiter: string): { cells: string[]; quotes: 'fin
 }
 
 /** The first line that names two columns, or else the first that names one. */
-export function findLayout(file: string): Layout | undefined {
-  let single: Layout | undefined;
+export function findLayout<Header extends AnyHeader>(
+  file: string,
+  readHeader: (cells: readonly string[]) => Header | undefined,
+): Layout<Header> | undefined {
+  let single: Layout<Header> | undefined;
   for (
     let line = lineAfter(file);
     line && line.number <= MOST_LINES_TO_HEADER;
     line = lineAfter(file, line)
   ) {
     if (line.text.length > LONGEST_ROW) continue;
-    let best: Layout | undefined;
+    let best: Layout<Header> | undefined;
     for (const separator of SEPARATORS) {
       const headings = split(line.text, separator).cells;
       const header = readHeader(headings);
@@ -71,7 +76,7 @@ export function findLayout(file: string): Layout | undefined {
 }
 
 /** Rows are split one at a time, so that a stray quote spoils its own row and swallows no others. */
-export function* rowsBelow(file: string, layout: Layout): Generator<TableRow> {
+export function* rowsBelow(file: string, layout: Layout<AnyHeader>): Generator<TableRow> {
   const { header, separator } = layout;
   for (let line = lineAfter(file, layout.line); line; line = lineAfter(file, line)) {
     if (line.text.length > LONGEST_ROW) {

@@ -15,13 +15,16 @@ function monthNumber(word: string, localNames: readonly string[]): string {
   return '';
 }
 
+export type DateOrder = 'day-first' | 'month-first';
+
 /**
  * Midnight of `2026-03-14`, `14/3/26`, `3.14.2026`, `14 March 2026` or `mar/14/2026`. `03/04/2026` is `ambiguous`.
- * Month names are English, or the twelve given.
+ * `order` settles that. Month names are English, or the twelve given.
  */
 export function readTypedDate(
   text: string,
   localMonthNames: readonly string[] = [],
+  order?: DateOrder,
 ): WallTime | 'ambiguous' | 'unreadable' {
   const plain = plainText(text)
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
@@ -37,6 +40,7 @@ export function readTypedDate(
   }
   if (first.length === 4) return dateOf(first, second, third) ?? 'unreadable';
   const [dayFirst, monthFirst] = [dateOf(third, second, first), dateOf(third, first, second)];
-  if (dayFirst !== undefined && monthFirst !== undefined && dayFirst !== monthFirst) return 'ambiguous';
+  if (dayFirst !== undefined && monthFirst !== undefined && dayFirst !== monthFirst)
+    return order ? { 'day-first': dayFirst, 'month-first': monthFirst }[order] : 'ambiguous';
   return dayFirst ?? monthFirst ?? 'unreadable';
 }

@@ -3,6 +3,7 @@ import { chunksOf } from '@/lib/chunks';
 import type { Command, Run } from '@/routeros/command';
 import { failedWith, outcomeUnknown, type RouterError } from '@/routeros/failure';
 import { userChanges, users, type HotspotUser } from '@/routeros/menus/users';
+import { isMember } from '../comment/member';
 import { waitingSaleRecorder } from '../scripts/waiting-logins';
 import { findUsers, MOST_PER_QUERY } from './find-users';
 import { shutsOut, logOut } from './log-out';
@@ -25,7 +26,7 @@ export interface ChangeOptions extends BulkOptions {
 
 export type BulkFields = Partial<Pick<HotspotUser, 'profile' | 'disabled' | 'timeLimit'>>;
 
-/** Here and in `setUsers`, users that can no longer log in are logged out too. */
+/** Here and in `setUsers`, users that can no longer log in are logged out too. A member can only be disabled or enabled. */
 export function removeUsers(
   run: Run,
   targets: readonly UserRef[],
@@ -163,7 +164,7 @@ class Changer {
         outcomes[job.index] = { state: this.mayHaveRemoved(job) ? 'done' : 'gone' };
       } else if (fields && isEmpty(changedFields(user, fields))) {
         outcomes[job.index] = { state: 'done', user };
-      } else if (qualifies && !qualifies(user)) {
+      } else if ((qualifies && !qualifies(user)) || (isMember(user) && fields?.disabled === undefined)) {
         outcomes[job.index] = { state: 'skipped', user };
       } else {
         outcomes[job.index] = { state: 'pending' };

@@ -1,8 +1,9 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, malformedReply, RouterError } from '@/routeros/failure';
+import type { Menu } from '@/routeros/menus/menu';
 import { awaitScriptEffect, storedScripts } from '@/routeros/menus/stored-scripts';
 import { userChanges, users, type HotspotUser, type UserFields } from '@/routeros/menus/users';
-import { quoted } from '@/routeros/values/script-text';
+import { quoted, scriptMenu } from '@/routeros/values/script-text';
 
 // A router stores bytes. Those typed in an old code page reach us as U+FFFD or, over REST, perhaps as Latin-1.
 const MAY_BE_MISREAD = /[\u0080-\u00ff\ufffd]/;
@@ -23,15 +24,23 @@ function split(text: string): [ascii: string, rest: string] {
   return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at)];
 }
 
-function editScript({ id, comment: old }: HotspotUser, { comment = '', ...others }: UserFields): string {
+type Commented = Pick<HotspotUser, 'id' | 'comment'>;
+type Args = Record<string, string>;
+
+function editScript(
+  path: string,
+  { id, comment: old }: Commented,
+  { comment = '', ...others }: Args,
+): string {
+  const menu = scriptMenu(path);
   const [[oldStart], [newStart]] = [split(old), split(comment)];
-  const args = Object.entries(userChanges(others)).map(([name, value]) => ` ${name}=(${quoted(value)})`);
+  const args = Object.entries(others).map(([name, value]) => ` ${name}=(${quoted(value)})`);
   if (!/^\*[0-9A-F]+$/.test(id)) throw malformedReply();
   const rest = `[:pick $Note ${oldStart.length} [:len $Note]]`;
-  const set = `/ip hotspot user set $User comment=(${quoted(newStart)} . ${rest})${args.join('')}`;
+  const set = `${menu} set $User comment=(${quoted(newStart)} . ${rest})${args.join('')}`;
   return [
     `:local User ${id}`,
-    `:local Note [:tostr [/ip hotspot user get $User comment]]`,
+    `:local Note [:tostr [${menu} get $User comment]]`,
     // A login may have stamped it since it was read.
     `:if ([:pick ("." . $Note) 0 ${oldStart.length + 1}] = (${quoted(`.${oldStart}`)})) do={${set}}`,
   ].join(';');
@@ -55,22 +64,31 @@ export async function runOnce(run: Run, source: string, hasShown: () => Promise<
   }
 }
 
-async function editOnRouter(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
-  const changed = async (): Promise<boolean> => (await users.get(run, user.id))?.comment !== user.comment;
-  if (!(await runOnce(run, editScript(user, fields), changed))) throw new RouterError({ kind: 'timeout' });
-}
-
 /**
- * Changes a user in one write. Where the new comment carries over text that may not have reached us intact,
+ * Changes a row in one write. Where the new comment carries over text that may not have reached us intact,
  * the router copies that text itself, so that its bytes stay as they were.
  */
-export async function setKeepingNote(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
-  const [[, before], [, after]] = [split(user.comment), split(fields.comment ?? '')];
-  const plainly = (): Promise<void> => users.set(run, user.id, userChanges(fields));
+export async function setKeepingComment(
+  run: Run,
+  menu: Menu<Commented>,
+  row: Commented,
+  args: Args,
+): Promise<void> {
+  const { comment, ...others } = args;
+  const [[, before], [, after]] = [split(row.comment), split(comment ?? '')];
+  const plainly = (): Promise<void> => menu.set(run, row.id, args);
   if (!MAY_BE_MISREAD.test(before) || before.trimEnd() !== after.trimEnd()) return plainly();
-  if (fields.comment === user.comment) return setKeepingNote(run, user, { ...fields, comment: undefined });
-  await editOnRouter(run, user, fields).catch((error: unknown) => {
+  if (comment === row.comment) return menu.set(run, row.id, others);
+  const changed = async (): Promise<boolean> => (await menu.get(run, row.id))?.comment !== row.comment;
+  try {
+    if (!(await runOnce(run, editScript(menu.path, row, args), changed)))
+      throw new RouterError({ kind: 'timeout' });
+  } catch (error) {
     if (!failedWith(error, 'unsupported') || lostBytes(before)) throw error;
-    return plainly();
-  });
+    await plainly();
+  }
+}
+
+export function setKeepingNote(run: Run, user: HotspotUser, fields: UserFields): Promise<void> {
+  return setKeepingComment(run, users, user, userChanges(fields));
 }

@@ -1,5 +1,6 @@
 import { mapInSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
+import { isMember } from '../comment/member';
 import { plainText, searchForm } from '../input/typed-text';
 import type { DeviceRecords, Evidence } from '../voucher/evidence';
 import { batchKeyOf, isVoucher } from '../voucher/membership';
@@ -60,7 +61,7 @@ export function createLister(): Lister {
 const KINDS: Record<UserFilter['kind'], (entry: ListedUser) => boolean> = {
   all: () => true,
   vouchers: ({ voucher }) => voucher,
-  unused: ({ status }) => status?.stage === 'unused',
+  unused: ({ user, status }) => status?.stage === 'unused' && !isMember(user),
   expired: ({ status }) => status?.stage === 'finished',
 };
 

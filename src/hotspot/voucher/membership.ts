@@ -1,4 +1,5 @@
 import type { HotspotUser } from '@/routeros/menus/users';
+import { isMember } from '../comment/member';
 import { hasVoucherComment, batchOrigin, batchComment, beforeRenewals } from '../comment/origin';
 import type { DeviceRecords } from './evidence';
 import { confirmedCode } from './issued';
@@ -7,6 +8,7 @@ type Named = Pick<HotspotUser, 'name' | 'comment'>;
 type Records = Pick<DeviceRecords, 'issued' | 'sales'>;
 
 export function isVoucher({ name, comment }: Named, { issued }: Records): boolean {
+  if (isMember({ comment })) return false;
   if (confirmedCode(name, issued) || batchOrigin(comment)) return true;
   // Outside its batches, Mikhmon puts `up-` in front of the note of a user with a name and a password.
   return hasVoucherComment(comment) && !/^([XN] )?up-/.test(beforeRenewals(comment));

@@ -19,6 +19,8 @@ export interface Menu<Item> {
   /** For a menu without rows, such as the clock. */
   only(run: Run): Promise<Item>;
   parse(row: Row): Item;
+  /** False for a row that `list` leaves out. */
+  isListed(item: Item): boolean;
   /** Resolves with the new row's id. */
   add(run: Run, args: Record<string, string>): Promise<string>;
   set(run: Run, id: string, args: Record<string, string>): Promise<void>;
@@ -53,6 +55,7 @@ export function defineMenu<Raw, Item>(
     path,
     fields,
     parse,
+    isListed,
     async list(run, where, options) {
       const rows = await print(run, where, options);
       const items = await mapInSlices<Row, Item>(fields.includes('.id') ? identified(rows) : rows, parse);

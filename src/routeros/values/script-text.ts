@@ -10,3 +10,6 @@ const escapeBytes = (text: string): string =>
 export function quoted(text: string): string {
   return `"${text.replace(/[^A-Za-z0-9 .:_-]+/g, escapeBytes)}"`;
 }
+
+/** A menu's path as a script names it, with spaces. */
+export const scriptMenu = (path: string): string => `/${path.slice(1).replaceAll('/', ' ')}`;

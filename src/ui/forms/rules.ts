@@ -1,9 +1,10 @@
 import { type, type Out, type Type } from 'arktype';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import { isMonthOrMinute, readTypedDuration } from '@/hotspot/input/typed-duration';
 import { readTypedMoney } from '@/hotspot/input/typed-money';
 import { readTypedSize } from '@/hotspot/input/typed-size';
 import { readTypedInteger, type InputProblem } from '@/hotspot/input/typed-text';
+import { readTypedSpeed } from '@/hotspot/profiles/speed';
 
 /** An arktype step from typed text to a value. */
 export type TextRule<Value> = Type<(text: string) => Out<Value>>;
@@ -65,4 +66,17 @@ export const sizeText = amountRule('size', readTypedSize);
 
 export function moneyText(currencyDecimals: number): TextRule<number> {
   return amountRule('money', (text) => readTypedMoney(text, currencyDecimals));
+}
+
+export const speedText = textRule((text) => {
+  const bits = readTypedSpeed(text);
+  return typeof bits === 'number'
+    ? bits
+    : new Invalid(`${t(`invalid.${bits}`)} ${t('profiles:invalid.speed')}`);
+});
+
+/** In the app's language, for reading a typed date. */
+export function monthNames(): string[] {
+  const names = new Intl.DateTimeFormat(i18next.language, { month: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, month) => names.format(Date.UTC(2000, month)));
 }

@@ -17,6 +17,8 @@ interface Props extends Pick<PressableProps, 'onPress' | 'onLongPress' | 'disabl
   /** A control of its own beside the row, such as a menu. */
   control?: ReactNode;
   selected?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   /** One of several side by side, which a line keeps apart. */
   inColumns?: boolean;
   /** Further lines under the subtitle. */
@@ -34,6 +36,7 @@ export function ListRow({
   trailing,
   control,
   selected,
+  checked,
   inColumns,
   children,
   ...press
@@ -73,7 +76,12 @@ export function ListRow({
   return (
     <View style={[styles.row, selected && styles.washed, inColumns && styles.cell]}>
       {press.onPress ? (
-        <Pressable role="button" {...press} style={(state) => [styles.grow, style(state)]}>
+        <Pressable
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
+          {...press}
+          style={(state) => [styles.grow, style(state)]}
+        >
           {content}
         </Pressable>
       ) : (

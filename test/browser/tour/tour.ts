@@ -5,6 +5,7 @@ import { dailyWork, lists, vouchers } from './daily-work';
 import { questions } from './questions';
 import { firstMinute } from './first-minute';
 import { loginPage } from './login-page';
+import { members } from './members';
 import { routerSetup } from './router-setup';
 import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, upkeep } from './upkeep';
@@ -18,6 +19,7 @@ export const CHAPTERS = {
   lists,
   vouchers,
   'plans-and-takings': plansAndTakings,
+  members,
   upkeep,
   'router-setup': routerSetup,
   'login-page': loginPage,

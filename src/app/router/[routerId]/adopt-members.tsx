@@ -1,0 +1,1 @@
+export { AdoptScreen as default } from '@/features/members/joining/adopt-screen';

@@ -1,0 +1,1 @@
+export { LateImportMembersScreen as default } from '@/features/members/joining/late-import-screen';

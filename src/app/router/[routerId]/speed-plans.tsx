@@ -1,0 +1,1 @@
+export { SpeedPlansScreen as default } from '@/features/members/plans/speed-plans-screen';
