@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
-import { PROFILES_KEY } from '@/connection/router-data';
+import { PROFILES_KEY, useResource } from '@/connection/router-data';
 import { useRouterTarget } from '@/connection/use-router-target';
 import type { Tender } from '@/hotspot/books/entry';
 import type { Offer } from '@/hotspot/counter/offers';
@@ -19,6 +19,9 @@ import { useAction } from '@/ui/hooks/use-action';
 import { useConfirm } from '@/ui/overlays/confirm';
 import { useNoPassword } from '../voucher-terms/use-no-password';
 import type { TroublesQuery } from './use-plan-troubles';
+
+const BOARD_SECONDS = 60;
+const BOARD_KEEPS_MS = 90_000;
 
 export interface Selling {
   /** Of the next sale. It is cash again after each. */
@@ -40,6 +43,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
   const confirm = useConfirm();
   const go = useGo();
   const noPassword = useNoPassword();
+  const board = useResource(BOARD_SECONDS);
   const [subject, setSubject] = useState<string>();
   const [tender, setTender] = useState<Tender>('cash');
   // The tiles can still be tapped while the ticket slides in.
@@ -76,6 +80,12 @@ export function useSelling(troubles: TroublesQuery): Selling {
     atCounter.current = false;
   }
 
+  async function sell(offer: Offer): Promise<void> {
+    if (!(await mayIssue(offer))) return;
+    const recentBoard = Math.abs(Date.now() - board.dataUpdatedAt) < BOARD_KEEPS_MS ? board.data : undefined;
+    await show(await sellVoucher(target, offer, { tender, recentBoard }));
+  }
+
   const { start, busy, error } = useAction(async (id: string, work: () => Promise<unknown>) => {
     if (!atCounter.current) return;
     setSubject(id);
@@ -84,8 +94,7 @@ export function useSelling(troubles: TroublesQuery): Selling {
   return {
     tender,
     setTender,
-    sell: (offer) =>
-      start(offer.key, async () => (await mayIssue(offer)) && show(await sellVoucher(target, offer, tender))),
+    sell: (offer) => start(offer.key, () => sell(offer)),
     finish: (saleId) => start(saleId, async () => show(await finishCounterSale(target, saleId))),
     cancel: (saleId) => start(saleId, () => cancelCounterSale(target, saleId)),
     busyWith: busy ? subject : undefined,

@@ -43,7 +43,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
       till: async () => tillState((await heldBy(own)).books, deskOf(own)),
       shown: async (name) => (await userDetails.list(run, { name }))[0],
       async sell(tender) {
-        const { saleId } = await sellVoucher(own, plan, tender);
+        const { saleId } = await sellVoucher(own, plan, { tender });
         return { id: saleId, code: codeOf(saleId) };
       },
       /** The write may arrive, and the link dies before the device can look. */
@@ -98,7 +98,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     async (kind) => {
       const shop = await openShop();
       shop.cutAt('add', kind);
-      await sellVoucher(shop.own, shop.plan, 'transfer');
+      await sellVoucher(shop.own, shop.plan, { tender: 'transfer' });
       shop.faults.clear();
       await shop.restart();
       expect((await shop.figures()).total).toEqual(NOTHING);

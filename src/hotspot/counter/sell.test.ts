@@ -5,6 +5,7 @@ import { openSite } from '@test/support/sales';
 import { addDayPlan, codesOn, SHOP_PLAN, vouchersOn } from '@test/support/selling';
 import { TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
+import { resource } from '@/routeros/menus/resource';
 import { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
@@ -90,13 +91,15 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect([stored(shop), shop.router.journal.writes]).toEqual([[], []]);
   });
 
-  test('the two reads before a sale share one round trip', async () => {
+  test.each([
+    [2, {}],
+    [3, { freeDisk: 0 }],
+  ])('after a recent look at the disk it takes %i requests (%j)', async (requests, seen) => {
     const shop = await openShop();
-    let bothAsked;
-    const until = new Promise((resolve) => (bothAsked = resolve));
-    shop.faults.add({ kind: 'late-reply', match: { menu: PROFILES }, until });
-    shop.faults.add({ kind: 'meanwhile', match: { menu: '/system/resource' }, run: bothAsked });
-    expect(await sellVoucher(shop, shop.plan)).toMatchObject({ kind: 'sold' });
+    const recentBoard = { ...(await resource.only(shop.run)), ...seen };
+    shop.router.journal.clear();
+    expect(await sellVoucher(shop, shop.plan, { recentBoard })).toMatchObject({ kind: 'sold' });
+    expect(shop.router.journal.requests).toHaveLength(requests);
   });
 
   test('a lost reply is confirmed by looking', async () => {

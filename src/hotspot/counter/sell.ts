@@ -1,6 +1,6 @@
 import { RouterError } from '@/routeros/failure';
 import { profiles } from '@/routeros/menus/profiles';
-import { resource } from '@/routeros/menus/resource';
+import { hasDiskRoom, resource, type Resource } from '@/routeros/menus/resource';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import type { StorageError } from '@/storage/storage-error';
 import { put } from '@/storage/table';
@@ -35,6 +35,15 @@ export type CounterSaleResult =
   /** It is saved, and among the `cutOffSales` until it is finished or cancelled. */
   | { kind: 'cut-off'; problem?: BatchRun['problem']; stoppedBy?: RouterError | StorageError };
 
+interface SaleOptions {
+  tender?: Tender;
+  /** Read within the last minute or so. Without it, REST needs a third round trip to ask about the disk. */
+  recentBoard?: Resource;
+}
+
+/** A reading that shows less room than this may not be true any more. */
+const AMPLE_BYTES = 100_000;
+
 /**
  * Makes one voucher in two round trips. The save that hands it over also books it, and the entry is sent later.
  * Rejects when it fails before anything is saved or made.
@@ -42,10 +51,10 @@ export type CounterSaleResult =
 export async function sellVoucher(
   target: RouterTarget,
   plan: Plan & Pick<Offer, 'server'>,
-  tender: Tender = 'cash',
+  { tender = 'cash', recentBoard }: SaleOptions = {},
 ): Promise<CounterSaleResult> {
   const { run, storage, routerId } = target;
-  const [current, board] = await Promise.all([profiles.get(run, plan.id), resource.only(run)]);
+  const [current, board] = await Promise.all([profiles.get(run, plan.id), recentBoard && hasDiskRoom(recentBoard, AMPLE_BYTES) ? recentBoard : resource.only(run)]);
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
   const { price, sellingPrice, validity } = plan.terms;
