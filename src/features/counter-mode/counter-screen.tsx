@@ -4,6 +4,7 @@ import { useGo } from '@/connection/connection';
 import { useCounterMode } from '@/connection/counter-mode';
 import { RouterScreen } from '@/connection/router-screen';
 import { UnsentNotice } from '@/connection/unsent-entries';
+import { useSalesSync } from '@/connection/use-sales';
 import { Button } from '@/ui/controls/button';
 import { Icon, type IconName } from '@/ui/controls/icon';
 import { Row } from '@/ui/layout';
@@ -29,6 +30,8 @@ export function CounterScreen(): ReactNode {
 function CounterHome({ person }: { person: string }): ReactNode {
   const { t } = useTranslation(['counter', 'sell']);
   const go = useGo();
+  // In the Dashboard's place, it keeps the router's clock and the shop's details current. No long read holds up a sale.
+  useSalesSync('tile', { wholeReadLimit: 0 });
   const [sheet, setSheet] = useState<'duty' | 'leave'>();
   const close = (): void => setSheet(undefined);
   return (

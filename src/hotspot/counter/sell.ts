@@ -54,7 +54,10 @@ export async function sellVoucher(
   { tender = 'cash', recentBoard }: SaleOptions = {},
 ): Promise<CounterSaleResult> {
   const { run, storage, routerId } = target;
-  const [current, board] = await Promise.all([profiles.get(run, plan.id), recentBoard && hasDiskRoom(recentBoard, AMPLE_BYTES) ? recentBoard : resource.only(run)]);
+  const [current, board] = await Promise.all([
+    profiles.get(run, plan.id),
+    recentBoard && hasDiskRoom(recentBoard, AMPLE_BYTES) ? recentBoard : resource.only(run),
+  ]);
   if (current?.name !== plan.name || current.onLogin !== plan.onLogin) return { kind: 'plan-changed' };
 
   const { price, sellingPrice, validity } = plan.terms;
