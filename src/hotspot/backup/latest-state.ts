@@ -17,7 +17,7 @@ import { valuesIn } from './backup';
 import { loggedChanges } from './change-log';
 import { matchRouters } from './match-routers';
 import { replayChanges } from './replay-changes';
-import type { SavedUser } from './snapshot';
+import type { SavedUser, Snapshot } from './snapshot';
 import type { Source } from './source';
 
 /** A snapshot, corrected by all that the backup's records and this phone know. */
@@ -29,6 +29,8 @@ export interface LatestState {
   /** Names whose first login came since, with its sale if it has one. How much they have used is not known. */
   used: Map<string, Sale | undefined>;
   batches: Batch[];
+  /** Those made after the backup, each under the name that its plan had in it. */
+  laterBatches: Batch[];
 }
 
 /** A batch may be kept under several routers by now, and a code voided under any of them. */
@@ -55,6 +57,13 @@ function laterBatchTest(
   const madeHere = storage.get(latestChanges, { routerId: idHere })?.snapshots.includes(snapshot.loggedAt);
   const backedUp = new Set(valuesIn(backup, batches, routerId).map(({ id }) => id));
   return ({ id, createdAt }) => createdAt > snapshot.takenAt || (madeHere === true && !backedUp.has(id));
+}
+
+function asOfBackup(batch: Batch, { plans }: Snapshot): Batch {
+  const plan =
+    plans.find(({ name }) => name === batch.profile) ??
+    plans.find(({ idThen }) => idThen !== undefined && idThen === batch.profileId);
+  return plan ? { ...batch, profile: plan.name } : batch;
 }
 
 function unusedVoucher(batch: Batch, name: string, password: string): SavedUser {
@@ -104,7 +113,8 @@ export async function latestState(target: RouterTarget, source: Source): Promise
   const idHere = matchRouters(storage, backup).get(routerId)?.id;
   const site = [...new Set([idHere ?? target.routerId, target.routerId])];
   const all = await latestBatches(target, source, idHere);
-  const isLater = laterBatchTest(target, source, idHere);
+  const laterOnes = all.filter(laterBatchTest(target, source, idHere));
+  const laterById = new Map(laterOnes.map((batch) => [batch.id, asOfBackup(batch, snapshot)]));
 
   const byName = new Map<string, SavedUser>();
   await inSlices(snapshot.users, (user) => {
@@ -114,11 +124,12 @@ export async function latestState(target: RouterTarget, source: Source): Promise
   });
   const removed = new Set<string>();
   await inSlices(all, (batch) => {
+    const madeSince = laterById.get(batch.id);
     for (const { name, password = name, state, voidedAt, deletedAt } of batch.codes) {
       const user = byName.get(name);
       if ((voidedAt ?? deletedAt) !== undefined) removed.add(name);
       if (state !== 'confirmed') continue;
-      if (!user && isLater(batch)) byName.set(name, unusedVoucher(batch, name, password));
+      if (!user && madeSince) byName.set(name, unusedVoucher(madeSince, name, password));
       else if (user && user.password === undefined) byName.set(name, { ...user, password });
     }
   });
@@ -131,5 +142,11 @@ export async function latestState(target: RouterTarget, source: Source): Promise
 
   const users = [...byName.values()];
   const { used, voided } = await newsSince(target, source, site, users);
-  return { users, removed: new Set([...removed, ...voided]), used, batches: all };
+  return {
+    users,
+    removed: new Set([...removed, ...voided]),
+    used,
+    batches: all,
+    laterBatches: [...laterById.values()],
+  };
 }

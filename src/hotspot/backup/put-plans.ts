@@ -5,14 +5,14 @@ import { quoted } from '@/routeros/values/script-text';
 import { drop, put } from '@/storage/table';
 import { scriptCopies, selfTests } from '@/storage/tables/expiry';
 import type { CannotEnforce } from '../expiry/cannot-enforce';
-import { restoreKeptTerms } from '../expiry/kept-terms';
 import { savePlan, type SaveOutcome } from '../expiry/save-plan';
-import { readPlanHeader } from '../plan';
+import type { PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { scriptOwner } from '../scripts/script-owner';
 import { runOnce } from '../users/foreign-bytes';
 import { isRefusal } from '../users/outcome';
 import { ownSettings } from './read-plans';
+import { restoreKeptTerms, termsToRestore } from './saved-terms';
 import type { DuePlan } from './sort-plans';
 
 /** `would-cut-off`: starting the monitor would end users that the router already has. */
@@ -28,21 +28,21 @@ export interface PlansPut {
 /** In one write, so that a plan is never left half made. A setting that the router refuses gives way. */
 async function saveWithSettings(
   target: RouterTarget,
-  { plan, id }: DuePlan,
+  { plan, id, terms }: DuePlan & { terms: PlanTerms | undefined },
   settings: Record<string, string>,
 ): Promise<{ outcome: SaveOutcome; taken: Record<string, string> }> {
-  const { name, rateLimit, sharedUsers, sessionTimeout, onLogin } = plan;
+  const { name, rateLimit, sharedUsers, sessionTimeout } = plan;
   const fields = { name, sharedUsers, sessionTimeout, rateLimit: rateLimit || undefined, others: settings };
   try {
     return {
-      outcome: await savePlan(target, { id, fields, terms: readPlanHeader(onLogin) }),
+      outcome: await savePlan(target, { id, fields, terms }),
       taken: settings,
     };
   } catch (error) {
     const all = Object.entries(settings);
     const rest = all.filter(([setting]) => !(isRefusal(error) && error.message.includes(setting)));
     if (rest.length === all.length) throw error;
-    return saveWithSettings(target, { plan, id }, Object.fromEntries(rest));
+    return saveWithSettings(target, { plan, id, terms }, Object.fromEntries(rest));
   }
 }
 
@@ -66,9 +66,14 @@ async function putPlan(
   const plan = needsScript ? { ...due.plan, name: standInFor(name) } : due.plan;
   // An earlier run may have been cut off before the renaming.
   const [leftBehind] = needsScript ? await profiles.list(target.run, { name: plan.name }) : [];
-  if (plan.keptTerms) await restoreKeptTerms(target.run, plan.keptTerms);
+  const { terms, rows } = termsToRestore(due.plan, due.later ?? []);
+  await restoreKeptTerms(target.run, rows);
   const settings = ownSettings(plan.settings);
-  const { outcome, taken } = await saveWithSettings(target, { plan, id: leftBehind?.id ?? due.id }, settings);
+  const { outcome, taken } = await saveWithSettings(
+    target,
+    { plan, id: leftBehind?.id ?? due.id, terms },
+    settings,
+  );
   if (outcome.kind === 'needs-consent') return 'would-cut-off';
   if (outcome.kind === 'cannot-enforce') return outcome.reason;
   if (needsScript) await giveExactName(target, name);

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 
 export const savedPlan = type({
+  /** Its id on that router, by which a later batch finds it after a renaming. */
+  'idThen?': 'string',
   name: 'string',
   rateLimit: 'string',
   sharedUsers: "number.integer >= 0 | 'unlimited'",

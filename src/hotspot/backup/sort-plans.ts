@@ -1,4 +1,5 @@
 import type { Profile } from '@/routeros/menus/profiles';
+import type { Batch } from '@/storage/tables/batches';
 import { readPlanTroubles } from '../expiry/plan-trouble';
 import type { RouterTarget } from '../router-target';
 import { validityOf } from '../scripts/script-owner';
@@ -8,6 +9,8 @@ export interface DuePlan {
   plan: SavedPlan;
   /** That of the factory's blank profile, which is filled in. */
   id?: string;
+  /** The batches that were made after the backup. */
+  later?: readonly Batch[];
 }
 
 export interface SortedPlans {

@@ -5,6 +5,7 @@ import { HOUR } from '@/routeros/values/duration';
 import { asRead } from '@/routeros/values/raw-text';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { readRouterTime, sureTimeOf } from '../clock/reading';
+import { readStamp, writeStamp } from '../comment/stamp';
 import { NO_TERMS, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
 import type { Total } from '../sales/sales-index';
@@ -41,16 +42,25 @@ export interface Survey {
   partUsed: string[];
   /** Hotspot servers that users were tied to, and that this router lacks. Those users work on any. */
   missingServers: string[];
-  /** Stamps are in the old router's time, so another time zone would move every expiry. */
+  /** Stamps are in the old router's time, so a clock that is behind it, or in doubt, moves every expiry. */
   clockDiffers: boolean;
   latest: LatestState;
   /** Ids of the users that the router has, by name. */
   existing: Map<string, string>;
 }
 
-function differs(clock: WallTime | undefined, { routerTime, takenAt }: Snapshot): boolean {
-  if (clock === undefined || routerTime === undefined) return false;
-  return Math.abs(clock - routerTime - (Date.now() - takenAt) / 1000) > HOUR / 3;
+/** How far this router's clock is ahead of the old one's, in seconds. 0 where they agree, or either is in doubt. */
+function clockLead(clock: WallTime | undefined, { routerTime, takenAt }: Snapshot): number {
+  if (clock === undefined || routerTime === undefined) return 0;
+  const lead = Math.round(clock - routerTime - Math.max(0, Date.now() - takenAt) / 1000);
+  return Math.abs(lead) > HOUR / 3 ? lead : 0;
+}
+
+/** Only ever later: this device's clock measures the lead, and must not be able to take anyone's time. */
+function withStampMoved(user: SavedUser, lead: number): SavedUser {
+  const stamp = lead > 0 ? readStamp(user.comment) : undefined;
+  if (typeof stamp !== 'object') return user;
+  return { ...user, comment: writeStamp({ ...stamp, expiresAt: stamp.expiresAt + lead }, stamp.ending) };
 }
 
 const exact = <Saved extends { name: string; rawBytes?: string }>(saved: Saved): Saved =>
@@ -76,6 +86,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   const finalPlans = [...present, ...plans.map(({ plan }) => plan)];
   const terms = new Map(finalPlans.map((plan) => [plan.name, termsOf(plan)]));
   const sureTime = sureTimeOf(clock);
+  const lead = clockLead(clock.now, snapshot);
 
   function whyNot(user: SavedUser): LeftOut | undefined {
     if (existing.has(user.name)) return 'there';
@@ -99,7 +110,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   const partUsed: string[] = [];
   const leftOut = new Map<LeftOut, number>();
   await inSlices(latest.users, (saved) => {
-    const user = exact(saved);
+    const user = exact(withStampMoved(saved, lead));
     const reason = whyNot(user);
     if (reason === 'spent' && mayHaveTimeLeft(saved)) partUsed.push(saved.name);
     if (reason) return void leftOut.set(reason, (leftOut.get(reason) ?? 0) + 1);
@@ -109,7 +120,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
   const pppoe = await missingPppoe(run, snapshot.members);
   for (const reason of pppoe.leftOut) leftOut.set(reason, (leftOut.get(reason) ?? 0) + 1);
   return {
-    plans,
+    plans: plans.map((plan) => ({ ...plan, later: latest.laterBatches })),
     foreignScripts: plans
       .filter(({ plan }) => scriptOwner(plan) === 'foreign')
       .map(({ plan }) => asRead(plan.name)),
@@ -121,7 +132,7 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     missingServers: [...new Set(due.flatMap(({ server }) => server || []))].filter(
       (name) => !knownServers.has(name),
     ),
-    clockDiffers: clock.clockDoubt !== undefined || differs(clock.now, snapshot),
+    clockDiffers: clock.clockDoubt !== undefined || lead !== 0,
     latest,
     existing,
   };

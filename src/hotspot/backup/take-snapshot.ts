@@ -1,7 +1,6 @@
 import { mapInSlices } from '@/lib/in-slices';
 import { identified } from '@/routeros/menus/menu';
 import { isCustomer, userDetails } from '@/routeros/menus/users';
-import { keptTermsOf } from '../expiry/kept-terms';
 import type { RouterTarget } from '../router-target';
 import { portableUser } from '../users/portable-user';
 import { readRawBytes } from '../users/raw-bytes';
@@ -9,6 +8,7 @@ import { readEvidence } from '../voucher/evidence';
 import { logSnapshot } from './change-log';
 import { saveMembers } from './members';
 import { readPlans } from './read-plans';
+import { keptTermsOf } from './saved-terms';
 import type { SavedUser, Snapshot } from './snapshot';
 
 /** Most fields of most users are empty, and a site may have 50,000. */
@@ -45,7 +45,8 @@ export async function takeSnapshot(target: RouterTarget): Promise<Snapshot> {
     }),
   );
   const plans = (await readPlans(run)).map(
-    ({ name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }) => ({
+    ({ id, name, rateLimit, sharedUsers, sessionTimeout, onLogin, settings, rawBytes }) => ({
+      idThen: id,
       name,
       rateLimit,
       sharedUsers,

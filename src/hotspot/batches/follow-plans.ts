@@ -29,8 +29,10 @@ async function presentPlan(
   const named = allProfiles.find(({ name }) => name === (most?.[0] ?? newest?.profile));
   if (most ?? named) return named;
   return allProfiles.find((plan) => {
-    const { price, validity } = termsOf(plan);
-    return plan.id === newest?.profileId && price === newest.price && validity === newest.validity;
+    const { price, validity, kept } = termsOf(plan);
+    // One that keeps earlier terms was edited, and is no stranger for having others.
+    const fits = kept !== undefined || (price === newest?.price && validity === newest.validity);
+    return plan.id === newest?.profileId && fits;
   });
 }
 

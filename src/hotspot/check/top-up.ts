@@ -1,5 +1,6 @@
 import type { Run } from '@/routeros/command';
 import type { UserDetail } from '@/routeros/menus/users';
+import { readRouterTime } from '../clock/reading';
 import { readStamp, writeStamp } from '../comment/stamp';
 import { expiryOf, ownTimeLimit } from '../voucher/ending';
 import { DATA_LIMITS } from '../voucher/limits';
@@ -21,8 +22,8 @@ function gainedTime(before: UserDetail, after: UserDetail): boolean {
 export function addTime(run: Run, shown: UserDetail, seconds: number, soldLimit: number): Promise<FixResult> {
   return applyFixAlone(run, shown, {
     alreadyApplied: (user) => gainedTime(shown, user),
-    prepare(fresh) {
-      const { user, now } = fresh;
+    async prepare(fresh) {
+      const { user } = fresh;
       if (user.unreadable) return 'unreadable';
       if (!canAddTime(user)) return 'nothing-to-extend';
       const limit = ownTimeLimit(user) ?? soldLimit;
@@ -30,6 +31,8 @@ export function addTime(run: Run, shown: UserDetail, seconds: number, soldLimit:
       const stamp = readStamp(user.comment);
       // With no expiry to end it, clearing the mark would make the voucher endless.
       if (typeof stamp !== 'object') return { timeLimit: raised };
+      // Not the reading's own time, which misses a change of zone that the monitor has yet to follow.
+      const { now } = await readRouterTime(run);
       if (now === undefined) return 'no-clock';
       const expiresAt = Math.max(stamp.expiresAt, now) + seconds;
       return { comment: writeStamp({ ...stamp, expiresAt }), timeLimit: limit > 0 ? raised : 0 };

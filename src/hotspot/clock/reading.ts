@@ -63,9 +63,12 @@ function doubtOf(clock: Omit<ClockReading, 'doubt'>): ClockDoubt | undefined {
   const expected = timeByUptime(note, clock.uptime);
   const unfollowed = expected !== undefined && Math.abs(now - expected) >= SMALLEST_JUMP;
   const hasJumped = unfollowed || Math.abs((note?.Drift ?? ZERO) - ZERO) > TOLERANCE;
-  const speaksForItself = clock.confirmed && !hasJumped && now < clock.phoneNow + FAR_AHEAD;
+  const unseenSinceBoot = note !== undefined && expected === undefined;
+  const speaksForItself =
+    clock.confirmed && !hasJumped && !unseenSinceBoot && now < clock.phoneNow + FAR_AHEAD;
   if (!clock.agrees && !speaksForItself) return 'disputed';
-  return clock.trusted && (unfollowed || note?.Moving === 1) ? 'jumped' : undefined;
+  const inNewZone = unseenSinceBoot && note.Zone !== (clock.zoneOffset ?? 0) + DAY;
+  return clock.trusted && (unfollowed || inNewZone || note?.Moving === 1) ? 'jumped' : undefined;
 }
 
 /** Undefined where the router will not tell its time. `phoneTime` is in milliseconds. */

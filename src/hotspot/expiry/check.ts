@@ -8,6 +8,7 @@ import { recentJump, type Jump } from '../clock/note';
 import { examineClock, timeOf, type ClockReading } from '../clock/reading';
 import { endsVouchers, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { isRehearsalPlan } from '../scripts/edition';
 import { scriptOwner, validityOf } from '../scripts/script-owner';
 import { readEvidence, type Evidence } from '../voucher/evidence';
 import { confirmedCode } from '../voucher/issued';
@@ -100,9 +101,11 @@ export async function checkExpiry(target: RouterTarget, phoneTime = Date.now()):
     readSchedule(run),
     readDeviceMode(run),
   ]);
-  const allUsers = await users.list(run, undefined, { long: true });
-  const evidence = { ...asRead, ...timeOf(clock) };
-  const { allProfiles } = evidence;
+  const leftBehind = asRead.allProfiles.find(isRehearsalPlan);
+  const allProfiles = asRead.allProfiles.filter((plan) => plan !== leftBehind);
+  const listed = await users.list(run, undefined, { long: true });
+  const allUsers = listed.filter(({ profile }) => profile !== leftBehind?.name);
+  const evidence = { ...asRead, ...timeOf(clock), allProfiles };
 
   const confirmations = await confirmPlans(target, allUsers, evidence);
   const waiting = allProfiles.filter(({ id }) => !clock?.trusted && confirmations.has(id));

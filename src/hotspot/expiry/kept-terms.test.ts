@@ -17,7 +17,9 @@ import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { putPlans } from '../backup/put-plans';
 import { takeSnapshot } from '../backup/take-snapshot';
+import { finishCounterSale, sellVoucher } from '../counter/sell';
 import { readChosenCards } from '../printing/chosen-cards';
+import { plansOnSale } from '../profiles/plans-on-sale';
 import { readSale } from '../sales/sale';
 import { scriptOwner } from '../scripts/script-owner';
 import { countLosingExpiry } from '../users/expiry-risks';
@@ -96,6 +98,44 @@ describe.each(TRANSPORTS)('over %s', (transport) => {
       expect([scriptOwner(await plan()), scriptErrors(router)]).toEqual(['ours', []]);
     },
   );
+
+  test('cards that the router has lost keep their terms for when they are put back', async () => {
+    const { router, edit } = await site();
+    for (const name of ['handed', 'stock']) router.remove(USERS, name);
+    await edit(DEARER);
+    addVoucher(router, 'stock');
+    expect(firstLogin(router, 'stock')).toEqual(OLD);
+  });
+
+  test('a counter sale that is finished after the edit gives what its ticket says', async () => {
+    const { router, run, target, edit } = await site();
+    router.fillDisk('refuses');
+    const [plan] = plansOnSale(await profiles.list(run));
+    expect((await sellVoucher(target, plan)).kind).toBe('cut-off');
+    router.freeDisk();
+    await edit(DEARER);
+    const { id, codes } = target.storage.list(batches, 'r').find(({ counterSale }) => counterSale);
+    await finishCounterSale(target, id);
+    expect(firstLogin(router, codes[0].name)).toEqual(OLD);
+  });
+
+  test('a full disk, which would forget the earlier terms, refuses the edit', async () => {
+    const { router, edit } = await site();
+    router.fillDisk();
+    await expect(edit(DEARER)).rejects.toMatchObject({ failure: { kind: 'disk-full' } });
+    router.powerCut();
+    router.freeDisk();
+    expect(firstLogin(router, 'stock')).toEqual(OLD);
+  });
+
+  test('a backup makes up a lost stamp from the validity that the voucher kept', async () => {
+    const { router, target, edit } = await site();
+    await edit(DEARER);
+    router.customers.login('stock');
+    router.set(USERS, 'stock', { comment: 'vc:b1' });
+    const { comment } = (await takeSnapshot(target)).users.find(({ name }) => name === 'stock');
+    expect(comment).toBe(`${OLD[1]} vc:b1`);
+  });
 
   test('terms outlast a second edit and a rename, and go with the plan', async () => {
     const { router, target, edit, plan } = await site();

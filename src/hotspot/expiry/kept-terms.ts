@@ -1,16 +1,19 @@
 import { groupBy } from '@/lib/group-by';
 import type { Run } from '@/routeros/command';
+import { RouterError } from '@/routeros/failure';
 import type { Profile } from '@/routeros/menus/profiles';
+import { hasDiskRoom, resource } from '@/routeros/menus/resource';
 import { storedScripts } from '@/routeros/menus/stored-scripts';
-import { users } from '@/routeros/menus/users';
-import { batchOrigin, isCounterSale } from '../comment/origin';
+import { users, type HotspotUser } from '@/routeros/menus/users';
+import { batchComment, batchOrigin, isCounterSale } from '../comment/origin';
 import { startsValidity } from '../comment/stamp';
 import { KEPT_KEY_LENGTH, readPlanHeader, termsOf, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { KEPT_TERMS } from '../scripts/first-login';
 import { digest } from '../scripts/seal';
+import { issuedCodeWasUsed } from '../voucher/departed';
 import { expiryOf, isEnded } from '../voucher/ending';
-import { readEvidence } from '../voucher/evidence';
+import { readEvidence, type Evidence } from '../voucher/evidence';
 import {
   keptRow,
   keptRowName,
@@ -32,10 +35,24 @@ export interface TermsChange {
   wanted: ReadonlyMap<string, OwnTerms>;
 }
 
+type Named = Pick<HotspotUser, 'name' | 'profile' | 'comment'>;
 type Rows = Pick<TermsChange, 'present' | 'wanted'>;
 
-const rowsOf = (key: string, all: KeptTerms): KeptTerms =>
+export const rowsOf = (key: string, all: KeptTerms): KeptTerms =>
   new Map([...all].filter(([name]) => name.startsWith(KEPT_TERMS + key)));
+
+export const keyFor = (seed: string): string => digest(seed).slice(0, KEPT_KEY_LENGTH);
+
+/** This device's unused cards of the plan. One that the router lacks may yet be put back, or its sale be finished. */
+function cardsMadeFor({ id, name: profile }: Profile, evidence: Evidence): Named[] {
+  return [...evidence.issued].flatMap(([name, { batch, code }]) => {
+    const isLive = (code.voidedAt ?? code.deletedAt) === undefined;
+    const isDue = isLive && (batch.profile === profile || batch.profileId === id);
+    return isDue && !issuedCodeWasUsed(name, evidence)
+      ? { name, profile, comment: batchComment(batch.id) }
+      : [];
+  });
+}
 
 /** Undefined when the edit leaves price and validity alone, or the profile had no terms that a voucher could keep. */
 export async function planTermsChange(
@@ -48,7 +65,7 @@ export async function planTermsChange(
   if (!before || sameTerms(before, terms)) return undefined;
   const evidence = await readEvidence(target);
   const members = await users.list(target.run, { profile: profile.name }, { long: true });
-  const key = before.kept?.key ?? digest(profile.id + profile.name).slice(0, KEPT_KEY_LENGTH);
+  const key = before.kept?.key ?? keyFor(profile.id + profile.name);
   // A first try that was cut off may have left rows, which the plan does not name yet.
   const present = rowsOf(key, before.kept ? evidence.kept : await readKeptTerms(target.run));
 
@@ -68,7 +85,12 @@ export async function planTermsChange(
       if (!sameTerms(own, terms)) wanted.set(keptRowName(key, comment, isOneBatch ? '' : name), own);
     }
   }
-  // A batch with no card on the router may yet be resumed or put back.
+  for (const card of cardsMadeFor(profile, evidence)) {
+    if (byComment.has(card.comment) || (reachesStock && !isCounterSale(card.comment))) continue;
+    const own = ownTermsOf(card, evidence);
+    if (!sameTerms(own, terms)) wanted.set(keptRowName(key, card.comment), own);
+  }
+  // Any other batch with no card on the router may yet be resumed or put back.
   for (const [name, own] of before.kept && !reachesStock ? present : []) {
     const comment = name.slice(keptRowName(key, '').length);
     if (name === keptRowName(key, comment) && !byComment.has(comment) && !isCounterSale(comment))
@@ -84,6 +106,9 @@ export async function planTermsChange(
 
 /** Comes before the plan's new script, under which a voucher without its row would get the new terms. */
 export async function addKeptTerms(run: Run, { present, wanted }: Rows): Promise<void> {
+  // A full disk would keep the new script and forget the rows.
+  if (wanted.size > 0 && !hasDiskRoom(await resource.only(run), 0))
+    throw new RouterError({ kind: 'disk-full' });
   for (const [name, terms] of wanted) {
     const row = present.get(name);
     if (!row) await storedScripts.add(run, keptRow(name, terms));
@@ -99,22 +124,4 @@ export async function forgetKeptTerms(run: Run, profile: Profile): Promise<void>
   const key = termsOf(profile).kept?.key;
   if (key)
     await dropUnwantedTerms(run, { present: rowsOf(key, await readKeptTerms(run)), wanted: new Map() });
-}
-
-type NamedTerms = OwnTerms & { name: string };
-
-/** For a backup. */
-export function keptTermsOf(plan: Pick<Profile, 'onLogin'>, all: KeptTerms): NamedTerms[] | undefined {
-  const key = termsOf(plan).kept?.key;
-  return key === undefined
-    ? undefined
-    : [...rowsOf(key, all)].map(([name, { id, ...terms }]) => ({ name, ...terms }));
-}
-
-/** Comes before the plan is made, so that a restore that is cut off leaves no plan without them. */
-export async function restoreKeptTerms(run: Run, saved: readonly NamedTerms[]): Promise<void> {
-  const wanted = new Map(
-    saved.flatMap((terms) => (terms.name.startsWith(KEPT_TERMS) ? [[terms.name, terms] as const] : [])),
-  );
-  await addKeptTerms(run, { present: await readKeptTerms(run), wanted });
 }

@@ -22,6 +22,7 @@ import { onLoginScript } from '../scripts/on-login';
 import { removeFinishedVouchers } from '../users/finished-vouchers';
 import { checkExpiry } from './check';
 import { planTroubles } from './plan-trouble';
+import { rehearse } from './rehearsal';
 import { repairExpiry } from './repair';
 import { planRepair } from './repair-plan';
 import { savePlan } from './save-plan';
@@ -61,6 +62,43 @@ describe.each(TRANSPORTS)('over %s', (transport) => {
     const removeExpired = async () => removeFinishedVouchers(target, await users.list(run));
     return { router, run, target, phone, sell, check, repair, removeExpired };
   }
+
+  test('a router that starts hours ahead and says it is synchronised gets no voucher removed', async () => {
+    const { router, sell, removeExpired } = await site();
+    sell('paid');
+    router.clock.advance('6h');
+    router.powerCut();
+    router.clock.jump(20 * HOUR);
+    await removeExpired();
+    router.clock.advance('2m');
+    await removeExpired();
+    router.clock.sync();
+    router.clock.advance('2m');
+    expect(router.customers.login('paid').ok).toBe(true);
+  });
+
+  test.each([false, true])(
+    'time is added only once a new zone is followed (restart: %s)',
+    async (restarts) => {
+      const { router, run, sell } = await site();
+      router.clock.advance('2m');
+      router.clock.shiftZone(-5 * HOUR);
+      if (restarts) router.reboot();
+      sell('new');
+      const addHour = async () => (await addTime(run, (await userDetails.list(run))[0], HOUR, 0)).outcome;
+      expect(await addHour()).toBe('no-clock');
+      router.clock.advance('1m');
+      expect(await addHour()).toBe('done');
+      expect(commentOf(router, 'new')).toBe('jan/08/2027 10:07:09 vc:b1');
+    },
+  );
+
+  test('the plan and users that a cut-off self-test left are nothing to repair', async () => {
+    const { run, check } = await site();
+    await rehearse(run, await examineClock(run));
+    const found = await check();
+    expect([found.plans.map(({ profile }) => profile.name), planRepair(found)]).toEqual([['Day'], undefined]);
+  });
 
   test('a clock a year ahead for two minutes costs nobody anything, and the check tells of it', async () => {
     const { router, sell, check, removeExpired } = await site();

@@ -40,3 +40,6 @@ export const REHEARSAL: Edition = {
   clockWait: 0,
   firstRunBy: 0,
 };
+
+/** A self-test that was cut off leaves its plan behind, until the next one deletes it. */
+export const isRehearsalPlan = ({ onLogin }: { onLogin: string }): boolean => onLogin.includes(REHEARSAL.tag);

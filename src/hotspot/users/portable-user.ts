@@ -1,6 +1,6 @@
 import type { UserDetail, UserFields } from '@/routeros/menus/users';
 import { COUNTED_MARK, startsValidity, writeStamp } from '../comment/stamp';
-import { countsWithoutValidity, NO_TERMS } from '../plan';
+import { countsWithoutValidity } from '../plan';
 import type { Evidence } from '../voucher/evidence';
 import { voucherStatus, type VoucherStatus } from '../voucher/status';
 import type { Usage } from '../voucher/usage';
@@ -16,22 +16,17 @@ export interface PortableUser
 }
 
 /** The sale stays behind, so a stamp or mark that a power cut erased is written again from it. */
-function commentWithUse(
-  { comment, profile }: UserDetail,
-  { sale }: VoucherStatus,
-  { terms }: Evidence,
-): string {
+function commentWithUse({ comment }: UserDetail, { sale, terms }: VoucherStatus): string {
   if (!sale || !startsValidity(comment)) return comment;
-  const plan = terms.get(profile) ?? NO_TERMS;
-  if (plan.validity > 0)
-    return writeStamp({ expiresAt: sale.at + plan.validity, style: 'named', note: comment });
-  return countsWithoutValidity(plan) ? `${COUNTED_MARK} ${comment}`.trimEnd() : comment;
+  if (terms.validity > 0)
+    return writeStamp({ expiresAt: sale.at + terms.validity, style: 'named', note: comment });
+  return countsWithoutValidity(terms) ? `${COUNTED_MARK} ${comment}`.trimEnd() : comment;
 }
 
 export function portableUser(user: UserDetail, evidence: Evidence): PortableUser {
   const { id, uptime, unreadable, ...fields } = user;
   const status = voucherStatus(user, evidence);
   const { timeUsed, dataUsed, uploaded, downloaded } = status;
-  const comment = commentWithUse(user, status, evidence);
+  const comment = commentWithUse(user, status);
   return { ...fields, comment, timeUsed, dataUsed, uploaded, downloaded, wasUsed: status.stage !== 'unused' };
 }

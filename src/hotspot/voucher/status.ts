@@ -1,8 +1,9 @@
 import type { Session } from '@/routeros/menus/sessions';
 import type { HotspotUser } from '@/routeros/menus/users';
 import type { WallTime } from '@/routeros/values/wall-time';
+import { sureTimeOf } from '../clock/reading';
 import { renewalTag } from '../comment/origin';
-import { startsValidity, hasCountedMark } from '../comment/stamp';
+import { startsValidity, hasCountedMark, type Stamp } from '../comment/stamp';
 import type { PlanTerms } from '../plan';
 import type { Sale } from '../sales/sale';
 import { waitingTag } from '../scripts/waiting-logins';
@@ -33,6 +34,12 @@ export interface VoucherStatus extends Usage {
 }
 
 const OFFLINE: readonly Session[] = [];
+
+/** An ending that only the router's clock vouches for needs this device's clock as well. */
+function mayBeAhead({ expiresAt, ending }: Stamp, evidence: Evidence): boolean {
+  const now = ending?.inDoubtUntil === undefined ? evidence.now : sureTimeOf(evidence);
+  return now === undefined ? evidence.clockDoubt !== undefined : expiresAt > now;
+}
 
 /** Where a voucher stands. Every list, verdict, ticket, print, export, backup and repair asks this. */
 export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherStatus {
@@ -68,8 +75,7 @@ export function voucherStatus(user: HotspotUser, evidence: Evidence): VoucherSta
   // A renewed voucher has clean counters, but it is somebody's and never stock again.
   const started = loggedIn || user.unreadable || renewalTag(comment) !== undefined;
   const stage = finishedBy ? 'finished' : started ? 'in-use' : 'unused';
-  const stampMayBeAhead = evidence.now === undefined ? evidence.clockDoubt !== undefined : !pastStamp;
-  const mayReopen = isEnded(user) && expiresAt !== undefined && stampMayBeAhead;
+  const mayReopen = isEnded(user) && typeof stamp === 'object' && mayBeAhead(stamp, evidence);
   return Object.assign(usage, {
     stage,
     finishedBy,
