@@ -3,6 +3,123 @@
 
 const inHotspot = (name, file, from, to) => ({ name, file: `src/hotspot/${file}.ts`, from, to });
 const inRouterOs = (name, file, from, to) => ({ name, file: `src/routeros/${file}.ts`, from, to });
+const inConnection = (name, file, from, to) => ({ name, file: `src/connection/${file}.ts`, from, to });
+
+const OF_THE_VOUCHER_MODEL = [
+  inHotspot(
+    'overlook a time limit',
+    'voucher/status',
+    'usage.timeLeft === 0) finishedBy',
+    'false) finishedBy',
+  ),
+  inHotspot('overlook a limit on all data', 'voucher/usage', 'left.dataLeft === 0 ||', ''),
+  inHotspot('overlook a limit on uploads', 'voucher/usage', 'left.uploadLeft === 0 ||', ''),
+  inHotspot('overlook a limit on downloads', 'voucher/usage', '|| left.downloadLeft === 0', ''),
+  inHotspot('count a renewed voucher as stock', 'voucher/status', '|| renewalTag(comment) !== undefined', ''),
+  inHotspot('print by the counters alone', 'printing/chosen-cards', "stage !== 'unused'", 'user.uptime > 0'),
+  inHotspot(
+    'export by the counters alone',
+    'users/portable-user',
+    "status.stage !== 'unused'",
+    'timeUsed > 0',
+  ),
+  inHotspot(
+    'show a finished ticket as valid',
+    'counter/ticket',
+    "stage !== 'finished' && !user.disabled) return { kind: stage,",
+    "true) return { kind: stage === 'unused' ? stage : 'in-use',",
+  ),
+  inHotspot('call a finished code fine', 'check/verdict', 'if (finishedBy) return', 'if (false) return'),
+  inConnection(
+    'list a user as it was before a write',
+    'user-table/index',
+    'if (news) await changes.take(news);',
+    '',
+  ),
+  inConnection(
+    'not read a user again after a lost reply',
+    'user-table/changes',
+    'return this.doubt(news.about);',
+    'return;',
+  ),
+];
+
+const OF_THE_TERMS = [
+  inHotspot(
+    'edit a plan without keeping its terms',
+    'expiry/save-plan',
+    'await addKeptTerms(run, change);',
+    ';',
+  ),
+  inHotspot(
+    "print the plan's terms, not the voucher's",
+    'voucher/own-terms',
+    'if (!plan.kept) return',
+    'return',
+  ),
+  inHotspot('keep no terms for lost cards', 'expiry/kept-terms', 'cardsMadeFor(profile, evidence))', '[])'),
+  inHotspot(
+    'keep terms on a full disk',
+    'expiry/kept-terms',
+    '!hasDiskRoom(await resource.only(run), 0)',
+    'false',
+  ),
+  inHotspot('leave kept terms out of a backup', 'backup/saved-terms', 'key === undefined ?', 'true ?'),
+  inHotspot('restore a later batch on earlier terms', 'backup/saved-terms', 'others.length === 0', 'true'),
+  inHotspot('lose a renamed plan in a restore', 'backup/latest-state', 'idThen === batch.profileId', 'false'),
+  inHotspot('lose a plan that was edited and renamed', 'batches/follow-plans', 'kept !== undefined ||', ''),
+  inHotspot('lose a renamed plan in Batches', 'batches/follow-plans', 'if (!plan) continue;', 'continue;'),
+  inHotspot(
+    'repair the plan of a cut-off self-test',
+    'expiry/check',
+    '.find(isRehearsalPlan)',
+    '.find(() => false)',
+  ),
+];
+
+const OF_THE_CLOCK = [
+  inHotspot(
+    'leave stamps behind when the clock jumps',
+    'scripts/monitor/move-stamps',
+    "${eachRunning(moveOne(edition), has('InDoubt', 'User'))}",
+    ':set Latest $Latest',
+  ),
+  inHotspot(
+    'move a stamp that came after the jump',
+    'scripts/monitor/move-stamps',
+    '${skipIfStampedSince}',
+    '',
+  ),
+  inHotspot(
+    'leave older stamps in the old zone',
+    'scripts/monitor/clock-watch',
+    ':local Turn ((${ZERO} + $Offset) - $Zone)',
+    ':local Turn ${ZERO}',
+  ),
+  inHotspot(
+    "delete on the clock's word",
+    'scripts/monitor/endings',
+    '$Measured && ${planRemoves}',
+    '${planRemoves}',
+  ),
+  inHotspot('end no voucher at its stamp', 'scripts/monitor/index', '${endOverdue(edition)}', ''),
+  inHotspot(
+    'judge by a clock that the phone disputes',
+    'clock/reading',
+    'clock?.doubt ? undefined : clock?.now',
+    'clock?.now',
+  ),
+  inHotspot('believe a clock that no monitor has seen', 'clock/reading', '&& !unseenSinceBoot', ''),
+  inHotspot('remove what a wrong clock may have ended', 'users/finished-vouchers', '&& !mayReopen', ''),
+  inHotspot(
+    "remove an ending in doubt by the router's clock alone",
+    'voucher/status',
+    'sureTimeOf(evidence)',
+    'evidence.now',
+  ),
+  inHotspot('add time before a new zone is followed', 'check/top-up', 'await readRouterTime(run)', 'fresh'),
+  inHotspot('restore stamps in the old zone', 'backup/survey', 'withStampMoved(saved, lead)', 'saved'),
+];
 
 export const BREAKS = [
   inHotspot('show unconfirmed codes', 'batches/batch', "state === 'confirmed' &&", ''),
@@ -120,7 +237,7 @@ export const BREAKS = [
   inHotspot(
     'sell the plan of a cut-off self-test',
     'profiles/plans-on-sale',
-    '&& !profile.onLogin.includes(REHEARSAL.tag)',
+    '&& !isRehearsalPlan(profile)',
     '',
   ),
   inRouterOs(
@@ -129,7 +246,6 @@ export const BREAKS = [
     "throw new RouterError({ kind: 'not-router', cause: 'login-page' });",
     'return { rows, empty: false };',
   ),
-  inRouterOs('fail on a record with no wanted field', 'menus/menu', '[0] ?? {}', '[0]'),
   inRouterOs(
     'write to the router that was opened first',
     'client/index',
@@ -144,4 +260,7 @@ export const BREAKS = [
     from: 'this.database.write([FORMAT_RECORD, ...due])',
     to: 'this.database.write([FORMAT_RECORD, ...due]).catch(() => undefined)',
   },
+  ...OF_THE_VOUCHER_MODEL,
+  ...OF_THE_TERMS,
+  ...OF_THE_CLOCK,
 ];

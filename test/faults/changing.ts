@@ -1,15 +1,17 @@
 import { deleteOnPurpose } from '@/hotspot/batches/deletions';
 import { readUser } from '@/hotspot/check/lookup';
 import { keepOutOfStock, renew } from '@/hotspot/check/renew';
-import { addTime } from '@/hotspot/check/top-up';
+import { addData, addTime } from '@/hotspot/check/top-up';
 import { unusedOf, voidUnused } from '@/hotspot/stock/unused';
 import { removeUsers } from '@/hotspot/users/change-users';
 import { isSpent, removeFinishedVouchers } from '@/hotspot/users/finished-vouchers';
 import { issuedCodes } from '@/hotspot/voucher/issued';
-import { pick } from './events';
-import { demand, isRehearsal, isStamped, purchase, USERS } from './model';
+import { isRehearsal, purchase } from './model';
+import { pick } from './pick';
 import { judgeUsers, listStock, listUsers, names, ourBatches } from './screens';
-import { TIME_LIMIT } from './site';
+import { DATA_LIMIT, LIMITS, TIME_LIMIT } from './site';
+import { demand } from './violation';
+import { isStamped, USERS } from './vouchers';
 
 /** `qualifies` is the operator's condition, judged by the router's own row at the moment of the tap. */
 async function deleteChosen(scene, targets, remove, qualifies = () => true) {
@@ -49,13 +51,15 @@ export async function bulkDelete(scene, choice) {
 }
 
 export async function deleteFinished(scene) {
-  const targets = (await judgeUsers(scene)).flatMap(({ user, status }) => (isSpent(status) ? [user] : []));
+  const targets = (await judgeUsers(scene)).entries.flatMap(({ user, status }) =>
+    isSpent(status) ? [user] : [],
+  );
   const remove = () => removeFinishedVouchers(scene.app, targets);
   await deleteChosen(
     scene,
     targets,
     onPurpose(scene, targets, remove),
-    (row) => isStamped(row) || row.uptime !== '0s' || row['limit-uptime'] === '1s',
+    (row) => !scene.model.vouchers.isOwed(row),
   );
 }
 
@@ -84,9 +88,20 @@ async function fixOne(scene, choice, fix) {
 
 export const renewOne = (scene, choice) =>
   fixOne(scene, choice, async (shown) => {
+    scene.model.vouchers.all.get(shown.name).setAside = true;
     await keepOutOfStock(scene.app.storage, issuedCodes(ourBatches(scene)).get(shown.name));
-    return renew(scene.app, shown, { profile: shown.profile, timeLimit: TIME_LIMIT, dataLimit: 0 });
+    return renew(scene.app, shown, { profile: shown.profile, ...pick(LIMITS, choice >> 2) });
   });
 
 export const addHour = (scene, choice) =>
-  fixOne(scene, choice, (shown) => addTime(scene.app.run, shown, 3600, TIME_LIMIT));
+  fixOne(scene, choice, async (shown) => {
+    const voucher = scene.model.vouchers.all.get(shown.name);
+    // Time is added from now to one that has run out.
+    voucher.mayRunOn = true;
+    const result = await addTime(scene.app.run, shown, 3600, TIME_LIMIT);
+    if (result.outcome === 'done' && isStamped(shown)) voucher.added += 3600;
+    return result;
+  });
+
+export const addSomeData = (scene, choice) =>
+  fixOne(scene, choice, (shown) => addData(scene.app.run, shown, DATA_LIMIT));

@@ -14,29 +14,36 @@ export const TIMING = { replyMs: PATIENCE_MS, longStartMs: PATIENCE_MS, longGapM
  * same way on a busy machine. A request times out when `expireTimeouts` says so, and at no other time.
  */
 export function takeControl(trueTime) {
-  const real = { setTimeout, clearTimeout, now: Date.now };
+  const real = { setTimeout, clearTimeout, now: Date.now, zone: Date.prototype.getTimezoneOffset };
   const timeouts = new Map();
   const random = new Random(1);
   let [ticks, ids] = [0, 0];
   let expiring;
+  let phone = { clockError: 0, zone: 0 };
 
   globalThis.setTimeout = (run, ms = 0, ...args) => {
-    const timer = real.setTimeout(run, ms < SHORT_PAUSE_MS ? 0 : NEVER_MS, ...args);
+    if (ms < SHORT_PAUSE_MS) return { pause: setImmediate(run, ...args) };
+    const timer = real.setTimeout(run, NEVER_MS, ...args);
     if (ms === PATIENCE_MS) timeouts.set(timer, run);
     return timer;
   };
   globalThis.clearTimeout = (timer) => {
     timeouts.delete(timer);
-    real.clearTimeout(timer);
+    if (timer?.pause) clearImmediate(timer.pause);
+    else real.clearTimeout(timer);
   };
-  Date.now = () => trueTime() + ticks;
+  Date.now = () => trueTime() + ticks + phone.clockError * 1000;
+  Date.prototype.getTimezoneOffset = () => -phone.zone / 60;
   performance.now = () => ticks;
   webcrypto.getRandomValues = (bytes) => bytes.map(() => random.between(0, 255));
   webcrypto.randomUUID = () => `id-${++ids}`;
 
   return {
-    /** Keeps the operator's actions in order, although the routers' time stands still. */
-    tick: () => (ticks += 100),
+    /** The clock is this phone's from now on. A tick keeps actions in order while the routers' time stands still. */
+    pickUp(next) {
+      phone = next;
+      ticks += 100;
+    },
     expireTimeouts() {
       clearImmediate(expiring);
       expiring = setImmediate(() => {
@@ -51,6 +58,7 @@ export function takeControl(trueTime) {
     release() {
       Object.assign(globalThis, { setTimeout: real.setTimeout, clearTimeout: real.clearTimeout });
       Date.now = real.now;
+      Date.prototype.getTimezoneOffset = real.zone;
       delete performance.now;
       delete webcrypto.getRandomValues;
       delete webcrypto.randomUUID;

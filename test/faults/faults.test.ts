@@ -3,12 +3,21 @@ import { NEVER_MS } from './determinism';
 import { EVENTS } from './events';
 import { FAULTS } from './faults';
 import { OPERATIONS } from './operations';
-import { playMany } from './play';
+import { play, playMany } from './play';
+import { SAVED_SCHEDULES } from './saved-schedules.mjs';
 import { SETUPS } from './schedule';
 
 const SEEDS = [1, 2, 3];
 const PER_SEED = 100;
-const WITHOUT_REQUESTS = ['customers log in', 'time passes', 'power cut, then room is made'];
+const NEVER_STRUCK = [
+  'customers log in',
+  'customers use data',
+  'a clock changes',
+  'time passes',
+  'wait and see',
+  'power cut, then room is made',
+  'read every screen',
+];
 
 const named = (kind, names) => names.map((name) => `${kind}: ${name}`);
 
@@ -31,14 +40,29 @@ test(
       ...named('finished', operations),
       ...named(
         'struck',
-        operations.filter((name) => !WITHOUT_REQUESTS.includes(name)),
+        operations.filter((name) => !NEVER_STRUCK.includes(name)),
       ),
       ...named('fault', Object.keys(FAULTS)),
       ...named('between screen and tap', Object.keys(EVENTS)),
-      ...named('effect', ['a script was cut off', 'a name was taken', 'lost codes were put back']),
+      ...named('effect', [
+        'a script was cut off',
+        'a name was taken',
+        'lost codes were put back',
+        'a list followed by itself',
+        'a repair of the clock',
+      ]),
+      ...named('read', ['Users', 'Batches', 'Check a code', 'Print', 'ticket', 'CSV export', 'backup']),
+      ...named('stage', ['unused', 'in-use', 'finished']),
+      ...named('finished by', ['validity', 'time', 'data']),
     ];
     expect(expected.filter((key) => !tally.has(key))).toEqual([]);
   },
   // A schedule that hangs fails by itself: see `stuck.ts`.
+  NEVER_MS,
+);
+
+test.each(Object.entries(SAVED_SCHEDULES))(
+  'the schedule that shows the break "%s" passes without it',
+  (_, schedule) => expect(play(schedule)).resolves.toBeUndefined(),
   NEVER_MS,
 );

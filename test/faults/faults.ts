@@ -1,5 +1,6 @@
-import { cutPowerWithin, EVENTS, pick } from './events';
-import { USERS } from './model';
+import { cutPowerWithin, EVENTS } from './events';
+import { pick } from './pick';
+import { PROFILES, USERS } from './vouchers';
 
 /** Says for each step whether the fault is due. */
 function counter({ onWrite, at, times }) {
@@ -28,10 +29,10 @@ const justBefore = (happen) =>
 const onPhone = (applies, strike) => (scene, fault) => {
   const due = counter(fault);
   const state = { struck: 0 };
-  scene.world.phone.watchers.push((step) => {
+  scene.phone.watchers.push((step) => {
     if (!applies(step, fault.choice) || !due(step.writes)) return;
     state.struck++;
-    strike(scene.world.phone);
+    strike(scene.phone);
   });
   return state;
 };
@@ -43,7 +44,8 @@ function failStore() {
 function takeName({ site: { router, model }, operation, world }, _, { args = {} }) {
   const name = args.name ?? / name="?(\w+)/.exec(args.script ?? '')?.[1];
   if (!name || !['batch', 'counter sale'].includes(operation) || router.find(USERS, name)) return;
-  if (model.shown.has(name) || !router.find('/ip/hotspot/user/profile', 'Kept')) return;
+  if (model.shown.has(name) || !router.find(PROFILES, 'Kept')) return;
+  model.outsideChanges++;
   router.add(USERS, { name, password: 'theirs', profile: 'Kept', comment: 'vc-theirs' });
   world.count('effect: a name was taken');
 }

@@ -3,32 +3,32 @@ import { cutOffCounterSales } from '@/hotspot/batches/counter-sales';
 import { createBatches } from '@/hotspot/batches/create-batches';
 import { closeBatches, resumeBatches } from '@/hotspot/batches/resume-batches';
 import { cancelCounterSale, finishCounterSale, sellVoucher } from '@/hotspot/counter/sell';
-import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { putBackVanished, writeOffVanished } from '@/hotspot/stock/settle-vanished';
 import { readUnusedCards } from '@/hotspot/stock/unused';
-import { profiles } from '@/routeros/menus/profiles';
-import { pick } from './events';
+import { pick } from './pick';
+import { pickPlan } from './plans';
 import { listStock, names, ourBatches, showBatches, showTicket } from './screens';
-import { PLANS, TIME_LIMIT } from './site';
+import { LIMITS } from './site';
 
 export async function makeBatch(scene, choice) {
+  const plan = await pickPlan(scene, choice);
+  if (!plan) return;
   await scene.confirm();
   const { batchIds } = await createBatches(scene.app, {
-    profile: pick(PLANS, choice),
+    profile: plan.name,
     // From four codes on, a recent router gets a script.
     count: pick([3, 1, 4, 6, 2], choice),
     batchCount: pick([1, 1, 2], choice),
     password: pick(['code', 'random'], choice >> 1),
     shape: { prefix: 'v', length: 6, characters: 'mixed' },
-    timeLimit: TIME_LIMIT,
-    dataLimit: 0,
+    ...pick(LIMITS, choice >> 2),
     seller: '',
   });
   showBatches(scene, batchIds);
 }
 
 export async function sell(scene, choice) {
-  const plan = pick(plansOnSale(await profiles.list(scene.app.run)), choice);
+  const plan = await pickPlan(scene, choice);
   if (!plan) return;
   await scene.confirm();
   showTicket(scene, await sellVoucher(scene.app, plan));
@@ -38,8 +38,8 @@ export async function reprint(scene, choice) {
   const batch = pick((await listStock(scene)).batches, choice);
   if (!batch) return;
   await scene.confirm([], names(batch.vouchers));
-  for (const { code, password } of await readUnusedCards(scene.app, batch)) {
-    scene.show({ name: code, password, profile: scene.router.find('/ip/hotspot/user', code)?.profile });
+  for (const { code, password, plan } of await readUnusedCards(scene.app, batch)) {
+    scene.show({ name: code, password, profile: plan });
   }
 }
 
@@ -60,11 +60,13 @@ export const unfinishedBatches = (scene) =>
 
 /** Answers the notices about cut-off batches and sales: mostly by finishing them, at times by giving up. */
 export async function finishIssuing(scene, choice) {
+  scene.model.vouchers.isResumed = true;
   const giveUp = choice % 4 === 3;
   const ids = unfinishedBatches(scene).map(({ id }) => id);
   if (ids.length > 0) {
     await scene.confirm();
-    await (giveUp ? closeBatches : resumeBatches)(scene.app, ids);
+    const problem = giveUp ? undefined : (await resumeBatches(scene.app, ids)).problem;
+    if (giveUp || problem === 'profile-missing') await closeBatches(scene.app, ids);
     showBatches(scene, ids);
   }
   for (const { id, codes } of cutOffCounterSales(ourBatches(scene))) {

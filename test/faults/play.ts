@@ -14,11 +14,13 @@ import { unlessStuck } from './stuck';
 const OPENING = { operation: 'batch', site: 0, choice: 0 };
 
 async function playSteps(world, steps) {
-  const { phone, sites } = world;
-  await phone.launch();
-  await phone.storage.save(sites.map((site) => put(routers, { routerId: site.id }, savedRouterOf(site))));
+  const { phones, sites } = world;
+  for (const phone of phones) {
+    await phone.launch();
+    await phone.storage.save(sites.map((site) => put(routers, { routerId: site.id }, savedRouterOf(site))));
+  }
   for (const step of [OPENING, ...steps]) {
-    if (!phone.alive) await phone.launch();
+    for (const phone of phones) if (!phone.alive) await phone.launch();
     await new Scene(world, sites[step.site], step).play(OPERATIONS[step.operation].play);
   }
   await recoverAndCheck(world);
@@ -26,18 +28,18 @@ async function playSteps(world, steps) {
 
 /** Rejects with a `Violation` when a promise is broken. `tally` counts what really happened. */
 export async function play({ sites: setups, steps }, tally = new Map()) {
-  const phone = new Phone();
-  const sites = await Promise.all(setups.map((setup, index) => openSite(setup, index, phone)));
+  const phones = [new Phone()];
+  const sites = await Promise.all(setups.map((setup, index) => openSite(setup, index, phones)));
   const control = takeControl(() => Date.parse(`${START}Z`) + sites[0].router.machine.elapsed * 1000);
   const count = (...keys) => keys.forEach((key) => tally.set(key, (tally.get(key) ?? 0) + 1));
-  const world = { phone, sites, control, count, serial: 0 };
+  const world = { phones, sites, control, count, serial: 0 };
   try {
     const [{ router, endpoint }] = sites;
     count(`setup: ${endpoint.protocol} ${router.machine.version}`);
     count(...Object.entries(router.quirks).map(([name, value]) => `quirk: ${name} ${value}`));
-    await unlessStuck(playSteps(world, steps), () => phone.steps);
+    await unlessStuck(playSteps(world, steps), () => phones.reduce((sum, phone) => sum + phone.steps, 0));
   } finally {
-    phone.kill();
+    for (const phone of phones) phone.kill();
     control.release();
     await Promise.all(sites.map(({ simulator }) => simulator.close()));
   }

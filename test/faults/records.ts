@@ -11,17 +11,16 @@ import { openSalesCopy } from '@/hotspot/sales/copy';
 import { addUsers } from '@/hotspot/users/add-users';
 import { memoryDatabase } from '@/platform/database/memory';
 import { readClock } from '@/routeros/menus/clock';
-import { pick } from './events';
-import { isStamped } from './model';
+import { pick } from './pick';
 import { names, wholeList } from './screens';
-import { PLANS } from './site';
+import { isStamped, PROFILES, USERS } from './vouchers';
 
 const PASSPHRASE = 'mango roof ladder 7';
 
 /** Work that the app keeps no note of: its screen says to run it again, until it reports the end. */
 async function untilFinished(scene, job) {
   const attempt = async (current) => {
-    if ((await job(current)) && current.world.phone.alive) scene.site.unfinished.delete(attempt);
+    if ((await job(current)) && current.phone.alive) scene.site.unfinished.delete(attempt);
   };
   scene.site.unfinished.add(attempt);
   await attempt(scene);
@@ -30,14 +29,17 @@ async function untilFinished(scene, job) {
 export function importFile(first, choice) {
   const serial = ++first.world.serial;
   const codes = Array.from({ length: pick([2, 5], choice) }, (_, index) => `file${serial}n${index}`);
-  const lines = [...codes, 'old0'].map((name) => `${name},pw,${pick(PLANS, choice)},vc-200-01.02.27-`);
+  const rowNames = [...codes, 'old0'];
   // The last row clashes with a user that the router has, unless that has gone.
-  if (first.model.mayBeGone.has('old0') || !first.router.find('/ip/hotspot/user', 'old0')) lines.pop();
-  const bytes = Buffer.from(['Username,Password,Profile,Comment', ...lines].join('\n'));
+  if (first.model.mayBeGone.has('old0') || !first.router.find(USERS, 'old0')) rowNames.pop();
 
   return untilFinished(first, async (scene) => {
     const { run } = scene.app;
-    const file = await readUserFile(bytes);
+    const plans = scene.router.rows(PROFILES).filter(({ name }) => /^(Removed|Kept)/.test(name));
+    if (plans.length === 0) return false;
+    const plan = plans.find(({ name }) => name.startsWith(pick(['Removed', 'Kept'], choice))) ?? plans[0];
+    const lines = rowNames.map((name) => `${name},pw,${plan.name},vc-${200 + serial}-01.02.27-`);
+    const file = await readUserFile(Buffer.from(['Username,Password,Profile,Comment', ...lines].join('\n')));
     const survey = await surveyRouter(scene.app, file);
     const { ready, missingProfiles } = await previewImport(file, survey, new Map());
     const wanted = ready
@@ -66,14 +68,16 @@ export async function clearSales(scene, choice) {
 }
 
 export async function backUp(scene) {
-  const { app, model, site, world } = scene;
+  const { app, model, site, phone } = scene;
+  const isDated = model.clocksAreRight(phone);
   const snapshot = await wholeList(
     () => names(model.users()),
     () => takeSnapshot(app),
     ({ users }) => names(users),
   );
   const file = await writeBackup(app.storage, new Map([[site.id, snapshot]]), PASSPHRASE, { cost: 1 });
-  if (world.phone.alive) site.backupFile = file;
+  if (phone.alive)
+    Object.assign(site, { backupFile: file, backupIsDated: isDated && model.clocksAreRight(phone) });
 }
 
 export async function restoreOldBackup(scene) {
@@ -82,7 +86,7 @@ export async function restoreOldBackup(scene) {
 }
 
 export async function moveToNewPhone(scene) {
-  const { phone } = scene.world;
+  const { phone } = scene;
   const file = await writeBackup(scene.app.storage, new Map(), PASSPHRASE, { cost: 1 });
   const restore = async () => {
     await phone.launch();
@@ -104,18 +108,22 @@ export async function replaceRouter(first) {
   first.writes();
   model.recordsLost(model.records());
   model.waitingLoginsLost();
+  const { backupIsDated } = site;
   const saved = new Map(snapshot.users.map((user) => [user.name, user]));
   for (const name of model.shown.keys()) {
     // The backup cannot hold an import or a first login that came after it.
-    const usedSince = model.firstLogins.has(name) && !isStamped(saved.get(name) ?? {});
+    const usedSince = model.used.has(name) && !isStamped(saved.get(name) ?? {});
     const importedSince = name.startsWith('file') && !saved.has(name);
     if (usedSince || importedSince) model.mayBeGone.add(name);
     if (isStamped(saved.get(name) ?? {})) model.mayExpire.add(name);
   }
   router.wipe();
+  model.outsideChanges++;
 
   await untilFinished(first, async (scene) => {
-    const result = await putBack(scene.app, { backup, routerId: site.id, snapshot });
+    const allowForLosses = () => model.vouchers.restored(backupIsDated && model.clocksAreRight(scene.phone));
+    allowForLosses();
+    const result = await putBack(scene.app, { backup, routerId: site.id, snapshot }).finally(allowForLosses);
     return result.missing === 0 && result.failedPlans.size === 0 && !result.error && !model.diskIsFull;
   });
 }

@@ -1,9 +1,13 @@
 import { cutOffCounterSales } from '@/hotspot/batches/counter-sales';
 import { passTime } from './events';
 import { finishIssuing, settleVanished, unfinishedBatches } from './issuing';
-import { demand, isStamped, purchase, purchaseIn } from './model';
+import { purchase, purchaseIn } from './model';
+import { repair } from './plans';
+import { readEveryScreen } from './readers';
 import { Scene } from './scene';
 import { listSales, ourBatches, salesIn, showBatches } from './screens';
+import { demand } from './violation';
+import { isStamped, planOf } from './vouchers';
 
 /** Takes up all that the app offers after a launch, with no fault in the way. */
 async function takeUpOffers(scene) {
@@ -20,11 +24,11 @@ async function takeUpOffers(scene) {
 function checkCodes(scene) {
   const { model } = scene;
   const users = model.users();
-  for (const [name, { password, profile }] of model.shown) {
+  for (const [name, { password, plan }] of model.shown) {
     const rows = users.filter((user) => user.name === name);
     if (rows.length === 0 && model.isExcused(name)) continue;
     demand('shown-exists', rows.length === 1, `${name} exists ${rows.length} times`);
-    const works = rows[0].password === password && (!profile || rows[0].profile === profile);
+    const works = rows[0].password === password && planOf(rows[0].profile) === plan;
     demand('shown-exists', works, `${name} is not the voucher that was shown`);
   }
 
@@ -34,7 +38,7 @@ function checkCodes(scene) {
     const code = known.get(name);
     const live = code?.state === 'confirmed' && code.voidedAt === undefined;
     // A sale that was cancelled stays on the router when somebody has used it.
-    const spared = code !== undefined && (comment.includes('renewed') || model.firstLogins.has(name));
+    const spared = code !== undefined && (comment.includes('renewed') || model.used.has(name));
     demand('phone-knows', !comment.includes('vc:') || live || spared, `${name} is ${JSON.stringify(code)}`);
     demand('stays-gone', !model.mustBeGone.has(name), `${name} was deleted`);
     const sold = model.sales.get(purchase(name, comment));
@@ -58,17 +62,24 @@ export async function recoverAndCheck(world) {
     router.freeDisk();
     router.clock.sync();
   }
-  await world.phone.launch();
+  for (const phone of world.phones) {
+    phone.clockError = 0;
+    await phone.launch();
+  }
   for (const site of world.sites) {
     const failure = await new Scene(world, site, { operation: 'recovery' }).play(async (scene) => {
       await takeUpOffers(scene);
       passTime(world, 60);
+      if (site.model.vouchers.clockWasWrong) await repair(scene);
       scene.writes();
       const printable = ourBatches(scene).map(({ id }) => id);
       showBatches(scene, printable);
       checkCodes(scene);
+      for (const user of scene.model.users()) scene.model.vouchers.checkTime(user);
       checkSales(scene, salesIn(await listSales(scene)));
+      // Most steps are on the first router, and this reading is the dearest part of a schedule.
+      if (site === world.sites[0]) await readEveryScreen(scene);
     });
-    demand('recovers', !failure, failure?.message);
+    demand('recovers', !failure, failure?.stack);
   }
 }

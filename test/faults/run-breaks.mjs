@@ -1,21 +1,20 @@
+import { parseArgs } from 'node:util';
 import { BREAKS } from './breaks.mjs';
 import { SAVED_SCHEDULES } from './saved-schedules.mjs';
-import { runJobs } from './workers.mjs';
+import { runJobs, seededJobs } from './workers.mjs';
 
-const [SEEDS, PER_SEED] = [100, 100];
-const jobs = Array.from({ length: SEEDS }, (_, index) => ({
-  seed: index + 1,
-  count: PER_SEED,
-  shrink: false,
-}));
-
-const wanted = process.argv.slice(2);
+const { values, positionals: wanted } = parseArgs({
+  options: { schedules: { type: 'string', default: '2000' } },
+  allowPositionals: true,
+});
+const random = seededJobs(Number(values.schedules), 1, false);
 const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
-let missed = 0;
+
+const catches = [];
 for (const broken of chosen) {
   let [played, failure] = [0, undefined];
   const schedule = SAVED_SCHEDULES[broken.name];
-  await runJobs(schedule ? [{ schedule }, ...jobs] : jobs, {
+  await runJobs(schedule ? [{ schedule }, ...random] : random, {
     processes: 1,
     broken,
     onResult(result) {
@@ -24,14 +23,19 @@ for (const broken of chosen) {
       return failure !== undefined;
     },
   });
-  // The same schedule must pass with the safeguard in place, or it shows nothing about the break.
-  let caughtBy;
-  await runJobs(failure ? [{ schedule: failure.schedule }] : [], {
-    processes: 1,
-    onResult: (result) => void (caughtBy = result.failure ? undefined : failure.promise),
-  });
-  if (!caughtBy) missed++;
-  console.log(`${broken.name}: ${caughtBy ? `caught by ${caughtBy}` : 'NOT CAUGHT'} after ${played}`);
+  if (failure) catches.push({ name: broken.name, schedule: failure.schedule });
+  console.log(`${broken.name}: ${failure ? `caught by ${failure.promise}` : 'NOT CAUGHT'} after ${played}`);
 }
-console.log(`${chosen.length - missed} of ${chosen.length} breaks caught`);
-process.exitCode = missed === 0 && chosen.length > 0 ? 0 : 1;
+
+// The same schedule must pass with the safeguard in place, or it shows nothing about the break.
+let [caught, next] = [0, 0];
+await runJobs(catches, {
+  processes: 1,
+  onResult({ failure }) {
+    const { name } = catches[next++];
+    if (failure) console.log(`${name}: NOT CAUGHT, since its schedule fails without it: ${failure.message}`);
+    else caught++;
+  },
+});
+console.log(`${caught} of ${chosen.length} breaks caught`);
+process.exitCode = caught === chosen.length && caught > 0 ? 0 : 1;

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { runJobs } from './workers.mjs';
-
-const PER_SEED = 100;
+import { runJobs, seededJobs } from './workers.mjs';
 
 const { values } = parseArgs({
   options: {
@@ -21,11 +19,7 @@ if (![total, firstSeed, processes].every((number) => Number.isInteger(number) &&
 
 const jobs = values.replay
   ? [{ schedule: JSON.parse(readFileSync(values.replay, 'utf8')) }]
-  : Array.from({ length: Math.ceil(total / PER_SEED) }, (_, index) => ({
-      seed: firstSeed + index,
-      count: Math.min(PER_SEED, total - index * PER_SEED),
-      shrink: !values['no-shrink'],
-    }));
+  : seededJobs(total, firstSeed, !values['no-shrink']);
 
 const tally = new Map();
 let [played, failed] = [0, 0];

@@ -2,13 +2,14 @@ import { RouterError } from '@/routeros/failure';
 import { StorageError } from '@/storage/storage-error';
 import { EVENTS } from './events';
 import { FAULTS } from './faults';
-import { demand, USERS, Violation } from './model';
 import { Killed } from './phone';
+import { demand, Violation } from './violation';
+import { USERS } from './vouchers';
 
 /** The failures that a screen explains. Any other is a crash. */
 const isExplained = (error) => error instanceof RouterError || error instanceof StorageError;
 
-/** One action of the operator's on one router, with the faults that lie in wait for it. */
+/** One action on one phone and one router, with the faults that lie in wait for it. */
 export class Scene {
   #aimedAt = [];
   #writes = [];
@@ -16,8 +17,9 @@ export class Scene {
 
   constructor(world, site, step) {
     const { model, router } = site;
-    Object.assign(this, { world, site, model, router, operation: step.operation });
-    this.app = world.phone.open(site);
+    const phone = world.phones[step.phone ?? 0];
+    Object.assign(this, { world, site, model, router, phone, operation: step.operation });
+    this.app = phone.open(site);
     this.#step = { faults: [], choice: 0, ...step };
   }
 
@@ -37,7 +39,7 @@ export class Scene {
   }
 
   show(voucher) {
-    if (this.world.phone.alive) this.model.show(voucher);
+    if (this.phone.alive) this.model.show(voucher);
   }
 
   /** The app's changes to users so far. */
@@ -47,7 +49,7 @@ export class Scene {
   }
 
   calm() {
-    this.world.phone.watchers = [];
+    this.phone.watchers = [];
     this.world.control.spareTimeouts();
     this.site.simulator.faults.clear();
     this.router.beforeStatement(undefined);
@@ -63,7 +65,7 @@ export class Scene {
     const { world } = this;
     const { operation, faults, choice } = this.#step;
     const { fullDisk } = this.router.machine;
-    world.control.tick();
+    world.control.pickUp(this.phone);
     const armed = faults.map((fault) => FAULTS[fault.kind](this, fault));
     let failure;
     try {
@@ -74,6 +76,7 @@ export class Scene {
       if (!isExplained(error) && !(error instanceof Killed)) throw new Violation('recovers', error.stack);
       failure = error;
     } finally {
+      await this.phone.atRest();
       this.calm();
     }
     faults.forEach(({ kind }, index) => {
@@ -96,6 +99,7 @@ export class Scene {
       model.mayBeGone.add(name);
       if (model.ours.has(name)) model.mustBeGone.add(name);
     }
+    model.vouchers.isResumed = false;
     model.chosen.clear();
     model.waitingAtTap.clear();
   }

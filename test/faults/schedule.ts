@@ -84,6 +84,18 @@ const episode = fc.oneof(
     step(),
     onFirstSite(oneOf('void', 'renewal', 'added time', 'delete finished', 'reprint')),
   ),
+  fc.tuple(
+    onFirstSite(oneOf('customers log in')),
+    onFirstSite(oneOf('a clock changes')),
+    onFirstSite(oneOf('time passes', 'customers log in', 'a clock changes')),
+    onFirstSite(oneOf('time passes', 'delete finished', 'added time', 'expiry repair', 'replace the router')),
+  ),
+  fc.tuple(
+    onFirstSite(oneOf('edit a plan')),
+    step(),
+    onFirstSite(oneOf('customers log in', 'customers use data')),
+    onFirstSite(oneOf('read every screen')),
+  ),
 );
 
 const site = fc.record({ setup: oneOf(...SETUPS), quirks: fc.subarray(OTHER_SIDES) });

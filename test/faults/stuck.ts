@@ -1,4 +1,4 @@
-import { Violation } from './model';
+import { Violation } from './violation';
 
 const LOOK_EVERY_MS = 100;
 /** Each look is a turn of the event loop, and a healthy step needs only a few turns, however slow they are. */

@@ -23,6 +23,15 @@ const plugin = (broken) => ({
   },
 });
 
+const PER_SEED = 100;
+
+export const seededJobs = (total, firstSeed, shrink) =>
+  Array.from({ length: Math.ceil(total / PER_SEED) }, (_, index) => ({
+    seed: firstSeed + index,
+    count: Math.min(PER_SEED, total - index * PER_SEED),
+    shrink,
+  }));
+
 /** Hands the jobs to so many processes. `onResult` returns true to stop early. */
 export async function runJobs(jobs, { processes, broken, onResult }) {
   const folder = mkdtempSync(join(tmpdir(), 'fault-runs-'));

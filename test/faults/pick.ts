@@ -1,0 +1,1 @@
+export const pick = (items, choice) => items[choice % items.length];
