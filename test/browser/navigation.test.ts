@@ -55,7 +55,8 @@ test("each of a router's screens is at most three taps from the Dashboard", asyn
   const screens = readdirSync('src/app/router/[routerId]', { recursive: true })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
     .map((file) => file.replaceAll('\\', '/').replace(/^\(tabs\)\/|\.tsx$/g, ''));
-  expect(Object.keys(WAYS).sort()).toEqual(screens.sort());
+  // Only a router with no hotspot leads there, as its own test shows.
+  expect([...Object.keys(WAYS), 'new-hotspot'].sort()).toEqual(screens.sort());
 
   const { page, errors } = await app.open({ path: '/router/demo/dashboard' });
   for (const [screen, taps] of Object.entries(WAYS)) {

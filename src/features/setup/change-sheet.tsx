@@ -5,18 +5,17 @@ import { useConnection } from '@/connection/connection';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { applyChange, scriptOf, type Change } from '@/hotspot/setup/change';
-import { Button } from '@/ui/controls/button';
+import { applyGuarded, mayLockOut } from '@/hotspot/setup/guarded-change';
 import { CancelOr } from '@/ui/controls/cancel-or';
-import { CopyButton } from '@/ui/controls/copy-button';
-import { Icon } from '@/ui/controls/icon';
+import { ExplainedError } from '@/ui/feedback/error-text';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { showToast } from '@/ui/feedback/toast';
 import { useAction } from '@/ui/hooks/use-action';
-import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Text } from '@/ui/text';
-import { CodeBlock } from '@/ui/text/code-block';
+import { Commands, StepList } from './step-list';
 import { SETUP_KEY } from './use-findings';
+import { useLink } from './use-link';
 
 interface Props {
   change: Change;
@@ -28,19 +27,19 @@ interface Props {
 
 /** Every change to a router's set-up is shown here, row by row, before it is made or undone. */
 export function ChangeSheet({ change: planned, title, text, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['setup', 'connectionTest']);
+  const { t } = useTranslation('setup');
   const target = useRouterTarget();
   const queries = useQueryClient();
   const { router } = useConnection();
   const { canWrite } = useAccess();
+  const { link, notice } = useLink();
   const [replanned, setReplanned] = useState<Change>();
-  const [showsScript, setShowsScript] = useState(false);
   const change = replanned ?? planned;
   const { job, steps, undoes } = change;
-  const script = scriptOf(change);
 
   const work = useAction(async () => {
-    const outcome = await applyChange(target, change);
+    const outcome = await (mayLockOut(change) ? applyGuarded(target, change, link) : applyChange(target, change));
+    if (outcome.kind === 'timed-out') throw new ExplainedError(t('timedOut'));
     if (outcome.kind === 'changed') return setReplanned(outcome.change);
     void queries.invalidateQueries({ queryKey: SETUP_KEY });
     showToast(t(undoes ? 'sheet.undone' : 'sheet.done'));
@@ -62,45 +61,20 @@ export function ChangeSheet({ change: planned, title, text, onClose }: Props): R
       }
     >
       <ErrorNotice error={work.error} />
+      {work.busy && notice}
       <ReadOnlyNotice />
       {replanned && <Notice tone="warning" title={t('sheet.changed')} />}
       {text && <Text>{text}</Text>}
       <Text kind="strong">
         {t(steps.length > 0 ? 'sheet.steps' : 'sheet.nothing', { router: router.name })}
       </Text>
-      {steps.map(({ purpose, subject }, index) => (
-        <Row key={index} style={{ alignItems: 'flex-start' }}>
-          <Icon name={undoes ? 'undo' : 'wrench-outline'} color="accent" size={22} />
-          <Column gap="xs" style={{ flex: 1 }}>
-            <Text>{t(`steps.${purpose}.${undoes ? 'undo' : 'do'}`)}</Text>
-            {subject !== '' && (
-              <Text kind="small" color="muted">
-                {subject}
-              </Text>
-            )}
-          </Column>
-        </Row>
-      ))}
+      <StepList change={change} />
       {!undoes && (
         <Text kind="small" color="muted">
           {t('sheet.undoable')}
         </Text>
       )}
-      {showsScript ? (
-        <>
-          <CodeBlock lines={script} />
-          <CopyButton lines={script} />
-        </>
-      ) : (
-        steps.length > 0 && (
-          <Button
-            kind="quiet"
-            icon="console-line"
-            label={t('connectionTest:commands.show')}
-            onPress={() => setShowsScript(true)}
-          />
-        )
-      )}
+      <Commands lines={scriptOf(change)} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnection } from '@/connection/connection';
+import { useConnection, useGo } from '@/connection/connection';
 import { planRest, planUndo, type Change } from '@/hotspot/setup/change';
 import { routerChanges, type KeptChange } from '@/storage/tables/router-changes';
 import { Badge } from '@/ui/controls/badge';
@@ -19,12 +19,15 @@ export function KeptChanges(): ReactNode {
   const { t } = useTranslation('setup');
   const format = useFormat();
   const { run, router } = useConnection();
+  const go = useGo();
   const kept = [...useRecords(routerChanges, router.id)].sort((one, other) => other.at - one.at);
   const [change, setChange] = useState<Change>();
-  const open = useAction(async (plan: typeof planUndo, record: KeptChange) =>
-    setChange(await plan(run, record)),
-  );
-  const button = (label: string, plan: typeof planUndo, record: KeptChange): ReactNode => (
+  const open = useAction(async (plan: typeof planRest, record: KeptChange) => {
+    // It also needs a password and the login page, which no list of rows holds.
+    if (plan === planRest && record.job === 'hotspot' && record.state === 'applying') go.push('new-hotspot');
+    else setChange(await plan(run, record));
+  });
+  const button = (label: string, plan: typeof planRest, record: KeptChange): ReactNode => (
     <Button label={label} disabled={open.busy} onPress={() => open.start(plan, record)} />
   );
   return (

@@ -49,7 +49,7 @@ test('the Dashboard leads to each fix, and a fix can be undone after a restart',
 
   await screen.unmount();
   await launchApp(`/router/${routerId}/setup`);
-  await see('No problem found');
+  await see('Speed limits apply');
   await press('Undo');
   await see(/^Switch off your hotspot server/);
   await press('Undo');

@@ -2,12 +2,13 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useRouterQuery } from '@/connection/use-router-query';
 import { checkHotspot } from '@/hotspot/setup/check-hotspot';
 import { checkLimits } from '@/hotspot/setup/check-limits';
+import { checkNetwork } from '@/hotspot/setup/check-network';
 import { checkTime } from '@/hotspot/setup/check-time';
 import type { Finding } from '@/hotspot/setup/finding';
 
 export const SETUP_KEY = ['setup'];
 
-const CHECKS = { hotspot: checkHotspot, limits: checkLimits, time: checkTime };
+const CHECKS = { hotspot: checkHotspot, limits: checkLimits, network: checkNetwork, time: checkTime };
 /** A router's set-up seldom changes, so it is never polled. */
 const FRESH_SECONDS = 600;
 

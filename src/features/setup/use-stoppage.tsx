@@ -8,7 +8,7 @@ import { useFindings } from './use-findings';
 /** For screens that issue vouchers. Shows nothing while a hotspot runs. */
 export function StoppageNotice(): ReactNode {
   const stoppage = useFindings('hotspot').data?.find(stopsHotspot);
-  return stoppage && <FindingNotice finding={stoppage} />;
+  return stoppage && <FindingNotice key={stoppage.trouble} finding={stoppage} />;
 }
 
 /** Asks before a voucher is sold that could not log in. It sends nothing while the hotspot is known to run. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
+import { needsSetUp } from '@/hotspot/setup/finding';
 import { FindingNotice } from './finding-notice';
 import { useFindings } from './use-findings';
 
@@ -10,5 +11,5 @@ export function WorstFinding(): ReactNode {
   const go = useGo();
   const [worst, ...others] = [...(useFindings('hotspot').data ?? []), ...(useFindings('limits').data ?? [])];
   const seeAll = { label: t('seeAll'), onPress: () => go.push('setup') };
-  return worst && <FindingNotice finding={worst} actions={others.length > 0 ? [seeAll] : []} />;
+  return worst && <FindingNotice key={worst.trouble} finding={worst} actions={others.length > 0 && !needsSetUp(worst) ? [seeAll] : []} />;
 }

@@ -1,15 +1,10 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MONEY_UNIT } from '@/hotspot/money';
 import { useFormat } from '@/ui/format/use-format';
-import { SearchField } from '@/ui/forms/search-field';
+import { SearchSheet } from '@/ui/forms/search-sheet';
 import { PickerField } from '@/ui/forms/select';
-import { ListRow } from '@/ui/lists/list-row';
-import { Sheet } from '@/ui/overlays/sheet';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
-import { currencyName, findCurrencies, listCurrencies } from './currencies';
+import { currencyName, findCurrencies, listCurrencies, type Currency } from './currencies';
 
 const SAMPLE = 5000 * MONEY_UNIT;
 
@@ -18,33 +13,14 @@ interface Props {
   onChange: (code: string) => void;
 }
 
-function CurrencySheet({ value, onChange, onClose }: Props & { onClose: () => void }): ReactNode {
-  const { t, i18n } = useTranslation(['site', 'common']);
-  const [typed, setTyped] = useState('');
+function CurrencySheet(props: Props & { onClose: () => void }): ReactNode {
+  const { t, i18n } = useTranslation('site');
   const all = useMemo(() => listCurrencies(i18n.language), [i18n.language]);
-  const found = findCurrencies(all, typed);
-  const row = (code: string, title: string): ReactNode => (
-    <ListRow
-      key={code}
-      title={title}
-      selected={code === value}
-      trailing={<Text color="muted">{code}</Text>}
-      onPress={() => {
-        onChange(code);
-        onClose();
-      }}
-    />
-  );
-  return (
-    <Sheet flush title={t('currency')} onClose={onClose}>
-      <View style={{ padding: space.lg, paddingTop: space.xs, gap: space.md }}>
-        <SearchField value={typed} onChange={setTyped} placeholder={t('currencySearch')} />
-        {found.length === 0 && <Text color="muted">{t('common:nothingMatches')}</Text>}
-      </View>
-      {typed === '' && row('', t('noCurrency'))}
-      {found.map(({ code, name }) => row(code, name))}
-    </Sheet>
-  );
+  const find = (typed: string): Currency[] => [
+    ...(typed === '' ? [{ code: '', name: t('noCurrency') }] : []),
+    ...findCurrencies(all, typed),
+  ];
+  return <SearchSheet {...props} title={t('currency')} placeholder={t('currencySearch')} find={find} />;
 }
 
 export function CurrencyField({ value, onChange }: Props): ReactNode {

@@ -1,15 +1,14 @@
-import ipaddr from 'ipaddr.js';
 import type { Run } from '@/routeros/command';
-import { addresses, loginAddresses } from '@/routeros/menus/addresses';
 import { readDeviceMode } from '@/routeros/menus/device-mode';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { packages } from '@/routeros/menus/packages';
 import { serverStates, type ServerState } from '@/routeros/menus/server-states';
 import { versionAtLeast } from '@/routeros/values/scalars';
+import { mayCutOff } from './cut-off';
 import { FLAGGED, HOTSPOT_BLOCKED, SCHEDULER_BLOCKED } from './device-mode';
 import { unlessHolds, type Finding } from './finding';
-
-const { IPv4 } = ipaddr;
+import { NAME_MARK } from './step';
+import { listTimers } from './undo-timer';
 
 function noPackage(version: string): Finding {
   const enable = '/system package enable hotspot';
@@ -19,21 +18,7 @@ function noPackage(version: string): Finding {
   return { trouble: 'no-package', commands };
 }
 
-/** A hotspot that starts cuts off everyone on its interface. True also where the router will not tell. */
-async function mayCutOff(run: Run, starting: readonly ServerState[]): Promise<boolean> {
-  const [logins, own] = await Promise.all([
-    ifAvailable(loginAddresses.list(run)),
-    ifAvailable(addresses.list(run, { interface: starting.map(({ interfaceName }) => interfaceName) })),
-  ]);
-  if (!logins?.length || !own) return true;
-  const networks = own.filter(({ network }) => IPv4.isValidCIDR(network));
-  return logins.some(
-    (login) =>
-      !IPv4.isValid(login) ||
-      networks.some(({ network }) => IPv4.parse(login).match(IPv4.parseCIDR(network))),
-  );
-}
-
+/** A hotspot that starts cuts off everyone on its interface. */
 async function serversOff(run: Run, disabled: readonly ServerState[]): Promise<Finding | undefined> {
   const [finding] = await unlessHolds(
     run,
@@ -47,7 +32,7 @@ async function serversOff(run: Run, disabled: readonly ServerState[]): Promise<F
       after: { disabled: 'no' },
     })),
   );
-  return finding && (await mayCutOff(run, disabled))
+  return finding && (await mayCutOff(run, disabled.map(({ interfaceName }) => interfaceName)))
     ? { trouble: 'server-off-here', commands: finding.commands }
     : finding;
 }
@@ -57,7 +42,9 @@ async function whyStopped(
   servers: readonly ServerState[] | undefined,
   allowed: boolean,
 ): Promise<Finding | undefined> {
-  if (servers && !allowed) return HOTSPOT_BLOCKED;
+  if (servers?.length && !allowed) return HOTSPOT_BLOCKED;
+  const isOurs = servers?.some(({ name }) => name.startsWith(NAME_MARK));
+  if (isOurs && (await ifAvailable(listTimers(run)))?.length) return { trouble: 'half-made', commands: [] };
   if (servers?.some(({ state }) => state === 'running')) return undefined;
   const disabled = servers?.filter(({ state }) => state === 'disabled') ?? [];
   if (disabled.length > 0) return serversOff(run, disabled);
@@ -66,7 +53,7 @@ async function whyStopped(
   // A minimal server has no hotspot servers to list either. Only a real router has packages.
   const installed = (await ifAvailable(packages.list(run)))?.filter(({ enabled }) => enabled);
   if (!installed?.[0]) return undefined;
-  if (servers) return { trouble: 'no-server', commands: ['/ip hotspot setup'] };
+  if (servers) return { trouble: 'no-server', commands: [] };
   return installed.some(({ name }) => name === 'hotspot') ? undefined : noPackage(installed[0].version);
 }
 
@@ -74,10 +61,7 @@ async function whyStopped(
 export async function checkHotspot(run: Run): Promise<Finding[]> {
   const [servers, mode] = await Promise.all([ifAvailable(serverStates.list(run)), readDeviceMode(run)]);
   const stopped = await whyStopped(run, servers, mode.hotspot);
-  return [
-    stopped,
-    mode.flagged ? FLAGGED : undefined,
-    // One command allows both.
-    mode.scheduler || stopped === HOTSPOT_BLOCKED ? undefined : SCHEDULER_BLOCKED,
-  ].filter((finding) => finding !== undefined);
+  // One command allows both.
+  const blocked = mode.hotspot ? !mode.scheduler && SCHEDULER_BLOCKED : HOTSPOT_BLOCKED;
+  return [...new Set([stopped, mode.flagged && FLAGGED, blocked])].filter((finding) => !!finding);
 }

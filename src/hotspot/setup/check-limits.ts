@@ -3,11 +3,12 @@ import { ipv6Prefixes, routesIpv6 } from '@/routeros/menus/addresses';
 import { FILTER, IPV6_FILTER, readRules, type Rule } from '@/routeros/menus/firewall';
 import { ifAvailable } from '@/routeros/menus/menu';
 import { profiles } from '@/routeros/menus/profiles';
-import { serverStates } from '@/routeros/menus/server-states';
+import { runningInterfaces } from '@/routeros/menus/server-states';
 import type { Values } from '@/routeros/terminal';
 import { checkTime } from './check-time';
 import { unlessHolds, type Finding } from './finding';
-import { marked } from './step';
+import { rejectIpv6 } from './guest-rules';
+import type { Wish } from './step';
 
 /** An owner who ties fasttrack to addresses, marks or one interface has chosen whom it serves. */
 const CHOOSES_CLIENTS = /address|mark|^hotspot$|^in-interface$/;
@@ -19,27 +20,26 @@ function keyOf({ id, chain, action, comment }: Rule, rules: readonly Rule[]): Va
 }
 
 /** Fasttracked traffic passes the queues that hold customers to their plan's speed. */
-async function checkFasttrack(run: Run): Promise<Finding[]> {
+export async function disableFasttrack(run: Run): Promise<Wish[]> {
   const rules = await readRules(run, FILTER, { action: 'fasttrack-connection' });
   const open = rules.filter(
     ({ active, dynamic, tests }) =>
       active && !dynamic && !Object.keys(tests).some((name) => CHOOSES_CLIENTS.test(name)),
   );
-  if (open.length === 0) return [];
+  return open.map((rule) => ({
+    purpose: 'disable-fasttrack',
+    subject: rule.comment || rule.id,
+    menu: FILTER,
+    key: keyOf(rule, rules),
+    after: { disabled: 'yes' },
+  }));
+}
+
+async function checkFasttrack(run: Run): Promise<Finding[]> {
+  const wishes = await disableFasttrack(run);
+  if (wishes.length === 0) return [];
   const speeds = await ifAvailable(run({ menu: profiles.path, verb: 'print', fields: ['rate-limit'] }));
-  if (!speeds?.some((row) => row['rate-limit'])) return [];
-  return unlessHolds(
-    run,
-    'fasttrack',
-    'fasttrack',
-    open.map((rule) => ({
-      purpose: 'disable-fasttrack',
-      subject: rule.comment || rule.id,
-      menu: FILTER,
-      key: keyOf(rule, rules),
-      after: { disabled: 'yes' },
-    })),
-  );
+  return speeds?.some((row) => row['rate-limit']) ? unlessHolds(run, 'fasttrack', 'fasttrack', wishes) : [];
 }
 
 const shutsOut = ({ active, action, tests }: Rule, interfaceName: string): boolean =>
@@ -60,32 +60,18 @@ const mayLetOut = ({ active, action, tests }: Rule, interfaceName: string): bool
 async function checkIpv6(run: Run): Promise<Finding[]> {
   const prefixes = await ifAvailable(ipv6Prefixes.list(run));
   if (!prefixes?.length) return [];
-  const [routed, servers = [], rules] = await Promise.all([
+  const [routed, names, rules] = await Promise.all([
     ifAvailable(routesIpv6.only(run)),
-    ifAvailable(serverStates.list(run)),
+    runningInterfaces(run),
     readRules(run, IPV6_FILTER, { chain: 'forward' }),
   ]);
   const isShut = (name: string): boolean => {
     const deciding = rules.find((rule) => shutsOut(rule, name) || mayLetOut(rule, name));
     return deciding !== undefined && shutsOut(deciding, name);
   };
-  const open = servers
-    .filter(({ state }) => state === 'running' && routed !== false)
-    .map(({ interfaceName }) => interfaceName)
+  const open = (routed === false ? [] : names)
     .filter((name) => prefixes.some(({ interfaceName }) => interfaceName === name) && !isShut(name));
-  return unlessHolds(
-    run,
-    'ipv6-open',
-    'ipv6',
-    open.map((name) => ({
-      purpose: 'reject-ipv6',
-      subject: name,
-      menu: IPV6_FILTER,
-      key: { comment: marked('no IPv6 past the login'), 'in-interface': name },
-      after: { chain: 'forward', action: 'reject', disabled: 'no' },
-      first: true,
-    })),
-  );
+  return unlessHolds(run, 'ipv6-open', 'ipv6', open.map(rejectIpv6));
 }
 
 /** Whether customers are held to what they paid for: a code, a time and a speed. Worst first. */

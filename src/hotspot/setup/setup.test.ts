@@ -13,6 +13,9 @@ import { writeBackup } from '../backup/write-backup';
 import { applyChange, planChange, planRest, planUndo, scriptOf } from './change';
 import { checkHotspot } from './check-hotspot';
 import { checkLimits } from './check-limits';
+import { checkNetwork } from './check-network';
+import { applyGuarded } from './guarded-change';
+import { readSharing } from './sharing';
 
 const WAYS = [
   ['rest', '7.24', {}],
@@ -255,4 +258,62 @@ test('a new phone can undo a change from a backup', async () => {
   await restoreBackup(storage, await readBackup(file, 'mango roof ladder'));
   await applyChange({ ...target, storage }, await planUndo(run, storage.list(routerChanges, 'cafe')[0]));
   expect(state()).toEqual(before);
+});
+
+describe.each(TRANSPORTS)('on a router in use, over %s', (protocol) => {
+  const FROM_GUESTS = { from: 'bridge', authorized: true, port: 8291 };
+  const linkTo = ({ router, run, faults }) => ({
+    pause: async (seconds) => router.clock.advance(seconds),
+    logInAfresh: () => (faults.dropConnections(), run({ menu: '/system/identity', verb: 'print' })),
+  });
+
+  test("customers are kept off the router and the modem, below the hotspot's marker, and nothing else changes", async () => {
+    const place = await site(protocol);
+    const { router, run, target } = place;
+    router.add(FILTER, { chain: 'unused-hs-chain', action: 'passthrough', disabled: 'yes' });
+    router.add(FILTER, { chain: 'input', action: 'accept' });
+    const fates = () => ['10.5.50.1', '192.168.1.1'].map((to) => router.trace({ ...FROM_GUESTS, to }));
+    expect(fates()).toEqual(['delivered', 'delivered']);
+    const findings = await checkNetwork(run);
+    expect(findings.map(({ trouble }) => trouble)).toEqual(['router-open', 'network-open']);
+    await applyGuarded(target, findings[0].change, linkTo(place));
+    await applyChange(target, findings[1].change);
+    expect([fates(), await checkNetwork(run)]).toEqual([['dropped', 'dropped'], []]);
+    expect(router.rows(FILTER)[0].chain).toBe('unused-hs-chain');
+    const written = new Set(router.journal.writes.map(({ menu }) => menu));
+    expect([...written]).toEqual(['/system/scheduler', FILTER, IPV6_FILTER]);
+  });
+
+  test('a rule that only refuses new logins is undone, although the open connection lives on', async () => {
+    const place = await site(protocol, { quirks: { cutOffConnection: 'survives' } });
+    const { router, run, target, state } = place;
+    const before = state();
+    router.add('/ip/address', { address: '192.168.88.1/24', interface: 'bridge' });
+    router.add('/ip/hotspot/ip-binding', { 'mac-address': router.phone.mac, type: 'bypassed' });
+    router.phone.on = 'ether2';
+    const [{ change }] = await checkNetwork(run);
+    expect(await applyGuarded(target, change, linkTo(place))).toEqual({ kind: 'timed-out' });
+    expect(state()).toEqual(before);
+  });
+
+  test("no such rule is offered on the phone's own network, and the owner's rules count", async () => {
+    const { router, run } = await site(protocol);
+    const found = async () => (await checkNetwork(run)).map(({ trouble }) => trouble);
+    router.add('/ip/address', { address: '127.0.0.254/8', interface: 'bridge' });
+    expect(await found()).toEqual(['router-open-here', 'network-open']);
+    router.add(FILTER, { chain: 'input', action: 'drop', 'in-interface-list': '!LAN' });
+    router.add(FILTER, { chain: 'forward', action: 'drop', 'src-address': '10.5.0.0/16', 'dst-address': '192.168.0.0/16' });
+    router.set('/interface', 'ether1', { running: 'false' });
+    expect(await found()).toEqual(['no-internet']);
+  });
+
+  test('sharing is blocked and allowed again', async () => {
+    const { router, run, target, kept } = await site(protocol);
+    const flip = async () => {
+      await applyChange(target, (await readSharing(run)).flip);
+      return [(await readSharing(run)).isBlocked, router.rows('/ip/firewall/mangle').length, kept()?.job];
+    };
+    expect(await flip()).toEqual([true, 1, 'sharing']);
+    expect(await flip()).toEqual([false, 0, undefined]);
+  });
 });

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import ipaddr from 'ipaddr.js';
 import { readFlag } from '../values/scalars';
 import { defineMenu } from './menu';
 
@@ -7,6 +8,20 @@ export const addresses = defineMenu(
   type({ 'address?': 'string', 'interface?': 'string' }),
   (row) => ({ network: row.address ?? '', interfaceName: row.interface ?? '' }),
 );
+
+export const routes = defineMenu('/ip/route', type({ 'dst-address?': 'string', 'active?': 'string' }), (row) => ({
+  to: row['dst-address'] ?? '',
+  active: readFlag(row.active),
+}));
+
+/** Whether two IPv4 networks, or addresses, have any address in common. */
+export function overlap(...pair: [string, string]): boolean {
+  const { IPv4 } = ipaddr;
+  const [one, other] = pair
+    .map((text) => (text.includes('/') ? text : `${text}/32`))
+    .flatMap((text) => (IPv4.isValidCIDR(text) ? [IPv4.parseCIDR(text)] : []));
+  return !!one && !!other && one[0].match(other[0], Math.min(one[1], other[1]));
+}
 
 /** Lists only the prefixes that are handed out to the devices on an interface. */
 export const ipv6Prefixes = defineMenu(

@@ -4,6 +4,7 @@ import { identified, ifAvailable } from './menu';
 
 export const FILTER = '/ip/firewall/filter';
 export const IPV6_FILTER = '/ipv6/firewall/filter';
+export const MANGLE = '/ip/firewall/mangle';
 
 export interface Rule {
   id: string;
@@ -35,4 +36,9 @@ export async function readRules(run: Run, menu: string, where: Record<string, st
       tests: Object.fromEntries(Object.entries(rest).filter(([name, value]) => value && !NO_TEST.test(name))),
     };
   });
+}
+
+/** On RouterOS 6 it is a package, which comes switched off. */
+export async function hasIpv6(run: Run): Promise<boolean> {
+  return (await ifAvailable(run({ menu: IPV6_FILTER, verb: 'print', fields: ['.id'] }))) !== undefined;
 }

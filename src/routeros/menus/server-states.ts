@@ -1,6 +1,7 @@
 import { type } from 'arktype';
+import type { Run } from '../command';
 import { readFlag } from '../values/scalars';
-import { defineMenu } from './menu';
+import { defineMenu, ifAvailable } from './menu';
 import { servers } from './servers';
 
 export interface ServerState {
@@ -19,3 +20,9 @@ export const serverStates = defineMenu(
     state: readFlag(row.disabled) ? 'disabled' : readFlag(row.invalid) ? 'invalid' : 'running',
   }),
 );
+
+/** The interfaces that customers are on. */
+export async function runningInterfaces(run: Run): Promise<string[]> {
+  const all = (await ifAvailable(serverStates.list(run))) ?? [];
+  return all.filter(({ state }) => state === 'running').map(({ interfaceName }) => interfaceName);
+}

@@ -3,9 +3,15 @@ import { defineTable } from '../table';
 
 const values = type({ '[string]': 'string' });
 
+const purpose = type.enumerated(
+  ...(['enable-server', 'enable-ntp', 'time-zone', 'disable-fasttrack', 'reject-ipv6', 'serve-pages'] as const),
+  ...(['guest-network', 'guard-router', 'guard-network', 'block-sharing', 'add-server'] as const),
+  ...(['guest-port', 'wifi-country', 'guest-wifi', 'lock-wifi'] as const),
+);
+
 const step = type({
   /** Names the sentence that tells the operator what it does, and `subject` fills that in. */
-  purpose: "'enable-server' | 'enable-ntp' | 'disable-fasttrack' | 'reject-ipv6' | 'serve-pages'",
+  purpose,
   subject: 'string',
   menu: 'string',
   key: values,
@@ -13,10 +19,16 @@ const step = type({
   'after?': values,
   /** A new row goes above all others. */
   'first?': 'boolean',
+  /** The change goes on if the router refuses it. */
+  'optional?': 'boolean',
+  /** The field that takes a password, which is itself never stored. */
+  'secret?': 'string',
+  /** What a field means while the router prints none. */
+  'unset?': values,
 });
 
 const keptChange = type({
-  job: "'server' | 'time' | 'fasttrack' | 'ipv6'",
+  job: "'server' | 'time' | 'fasttrack' | 'ipv6' | 'hotspot' | 'guard-router' | 'guard-network' | 'sharing'",
   /** Any other than `applied` was cut off, or is under way. */
   state: "'applying' | 'applied' | 'undoing'",
   /** By the phone's clock. */

@@ -6,13 +6,14 @@ import { questions } from './questions';
 import { firstMinute } from './first-minute';
 import { loginPage } from './login-page';
 import { members } from './members';
-import { routerSetup } from './router-setup';
+import { newHotspot, routerSetup } from './router-setup';
 import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, upkeep } from './upkeep';
 
 /** Between them they show every screen, sheet and state once. Each starts from a fresh install. */
 export const CHAPTERS = {
   'first-minute': firstMinute,
+  'new-hotspot': newHotspot,
   'daily-work': dailyWork,
   questions,
   counter,

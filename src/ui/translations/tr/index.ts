@@ -16,6 +16,7 @@ export { default as loginPage } from './login-page.json';
 export { default as logs } from './logs.json';
 export { default as members } from './members.json';
 export { default as more } from './more.json';
+export { default as newHotspot } from './new-hotspot.json';
 export { default as printing } from './printing.json';
 export { default as profiles } from './profiles.json';
 export { default as routerTest } from './router-test.json';

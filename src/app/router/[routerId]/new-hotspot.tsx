@@ -1,0 +1,1 @@
+export { LateNewHotspotScreen as default } from '@/features/new-hotspot/late-new-hotspot-screen';
