@@ -49,6 +49,22 @@ const COUNTRIES: Country[] = LIST.split(/,\s*/).map((entry) => ({
 export const countryOf = (wanted: string | undefined): Country | undefined =>
   COUNTRIES.find(({ code }) => code === wanted);
 
+/** Phones all over the world are set to these countries' languages, so their zone must agree. */
+const ZONES: Partial<Record<string, RegExp>> = {
+  US: /^America\/(New_York|Chicago|Denver|Phoenix|Los_Angeles)$/,
+  GB: /London$/,
+  FR: /Paris$/,
+  ES: /Madrid$/,
+  PT: /Lisbon$/,
+  SA: /Riyadh$/,
+  EG: /Cairo$/,
+};
+
+export function likelyCountry(languageTag: string, timeZone: string): Country | undefined {
+  const region = /-([A-Z]{2})\b/.exec(languageTag)?.[1] ?? '';
+  return ZONES[region]?.test(timeZone) === false ? undefined : countryOf(region);
+}
+
 const searchable = (text: string): string => plainText(text).normalize('NFD').replace(/[^a-z]/g, '');
 
 export const findCountries = (typed: string): Country[] =>

@@ -23,7 +23,7 @@ import { SETUP_KEY } from '../setup/use-findings';
 import { useRights } from '../setup/use-rights';
 import { NetworkFields, PriceFields, ShopFields } from './answer-fields';
 import { answerRules, type Filled, type FormValues } from './answers';
-import { countryOf } from './countries';
+import { likelyCountry } from './countries';
 import { SetUpSheet, type Preview } from './set-up-sheet';
 
 const RIGHTS = ['write', 'sensitive', 'ftp'];
@@ -58,7 +58,7 @@ interface Props {
 
 function useDefaults({ survey }: Readiness): FormValues {
   const { hotspotName, wifiName = '', currency } = useSite();
-  const country = countryOf(/-([A-Z]{2})\b/.exec(useLocales()[0]?.languageTag ?? '')?.[1]);
+  const country = likelyCountry(useLocales()[0]?.languageTag ?? '', new Intl.DateTimeFormat().resolvedOptions().timeZone);
   return {
     ...{ shopName: hotspotName, wifiName, country: country?.code ?? '' },
     ...{ currency: currency || (country?.currency ?? ''), hours: '', day: '', week: '', month: '', megabits: '5' },
