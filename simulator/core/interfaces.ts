@@ -5,7 +5,7 @@ import type { Row } from './table';
 
 const REFERENCES = ['interface', 'in-interface', 'out-interface', 'bridge', 'master-interface'];
 
-export const isOn = (row: Row | undefined): row is Row => row !== undefined && row.disabled !== 'true';
+const isOn = (row: Row | undefined): row is Row => row !== undefined && row.disabled !== 'true';
 
 export const rowsOn = (machine: Machine, menu: string): Row[] =>
   machine.tables.get(menu)?.all().filter(isOn) ?? [];

@@ -62,7 +62,7 @@ export async function ownerOf(router, run, hangUp = () => undefined) {
 }
 
 /** A factory router in this process, for tests that need thousands of runs. `cut` may lose a request or its reply. */
-export async function factoryRouter(options, cut = (_command) => undefined) {
+export async function factoryRouter(options, cut) {
   const router = createRouter({ site: 'factory', deviceMode: 'advanced', journal: false, ...options });
   const client = demoClient(router);
   const run = async (command, runOptions) => {

@@ -5,6 +5,7 @@ import type { Menu } from '../menu';
 const onInterface = field.reference('/interface');
 
 const FILTERING = ['drop', 'reject'];
+const STATE = field.texts('connection-state');
 
 const rules = (noun: string, actions: string[], more: Menu['fields'] = {}): Menu => ({
   noun,
@@ -16,7 +17,7 @@ const rules = (noun: string, actions: string[], more: Menu['fields'] = {}): Menu
     'in-interface': onInterface,
     'out-interface': onInterface,
     ...field.texts(
-      'connection-state connection-mark protocol dst-port src-address dst-address src-address-list dst-address-list in-interface-list out-interface-list',
+      'connection-mark protocol dst-port src-address dst-address src-address-list dst-address-list in-interface-list out-interface-list',
     ),
     ...field.common,
   },
@@ -38,7 +39,7 @@ const ipv6Menus = (machine: Machine): Record<string, Menu> => ({
     readOnly: ['dynamic', 'invalid'],
     defaults: { advertise: 'true', dynamic: 'false', invalid: 'false', disabled: 'false' },
   },
-  '/ipv6/firewall/filter': rules('filter rule', FILTERING),
+  '/ipv6/firewall/filter': rules('filter rule', FILTERING, STATE),
   '/ipv6/settings': {
     noun: 'ipv6 settings',
     fields: { forward: field.flag, ...(machine.atLeast(7, 0) && { 'disable-ipv6': field.flag }) },
@@ -50,7 +51,7 @@ const ipv6Menus = (machine: Machine): Record<string, Menu> => ({
 export function firewallMenus(machine: Machine): Record<string, Menu> {
   const hasIpv6 = machine.atLeast(7, 0) || machine.quirks.oldIpv6 === 'present';
   return {
-    '/ip/firewall/filter': rules('filter rule', [...FILTERING, 'fasttrack-connection']),
+    '/ip/firewall/filter': rules('filter rule', [...FILTERING, 'fasttrack-connection'], STATE),
     '/ip/firewall/nat': rules('nat rule', ['masquerade']),
     '/ip/firewall/mangle': rules('mangle rule', ['change-ttl'], {
       'new-ttl': field.matching(/^(set|increment|decrement):\d+$/),

@@ -26,7 +26,7 @@ test.each([
   ['wifiName', { shopName: 'مقهى الميناء الكبير' }],
   ['port', {}, { ...READY, survey: { radios: [] } }],
 ].map(([name, typed, readiness = READY]) => [name, typed, readiness]))('%s is refused in %j', (name, typed, readiness) => {
-  expect(Object.keys(read(typed, readiness).byPath)).toEqual([name]);
+  expect(read(typed, readiness).issues.map(({ path }) => path[0])).toEqual([name]);
 });
 
 test('a country is guessed only where the phone gives good reason, and each has a known currency', () => {

@@ -116,8 +116,8 @@ export async function setUpHotspot(target: RouterTarget, plan: SetUpPlan, work: 
 
   work.onStage?.('plans');
   const speed = { download: plan.download, upload: plan.download / 2, extras: '' };
-  for (const { name, ...terms } of plan.plans) {
-    const draft = { name, speed, sharedUsers: 1, sessionTimeout: 0, terms: { ...NO_TERMS, ...terms } };
+  for (const { name, validity, price } of plan.plans) {
+    const draft = { name, speed, sharedUsers: 1, sessionTimeout: 0, terms: { ...NO_TERMS, validity, price, sellingPrice: price } };
     const saved = await saveProfile(target, undefined, draft);
     if (saved.kind !== 'saved') return saved;
   }
