@@ -31,7 +31,10 @@ export function networkOf(router) {
       .join(' ');
   const menus = [...router.machine.menus.keys()].filter((menu) => NETWORK_MENUS.test(menu));
   const timers = router.rows('/system/scheduler').filter(({ name }) => name.includes('-undo-'));
-  return [...menus.flatMap((menu) => router.rows(menu).map((row) => `${menu} ${shown(row)}`)).sort(), ...timers];
+  return [
+    ...menus.flatMap((menu) => router.rows(menu).map((row) => `${menu} ${shown(row)}`)).sort(),
+    ...timers,
+  ];
 }
 
 /** A phone and its owner, who types the new password into the phone as soon as the Wi-Fi asks for it. */
@@ -55,7 +58,11 @@ export async function ownerOf(router, run, hangUp = () => undefined) {
     async setUp(answers = {}) {
       const port = router.wifiNetworks().length > 0 ? '' : 'ether5';
       const plan = await planSetUp(run, { ...ANSWERS, port, ...answers });
-      return setUpHotspot(owner.target, plan, { ...owner.link, password: OWN_PASSWORD, publish: publishShopPage });
+      return setUpHotspot(owner.target, plan, {
+        ...owner.link,
+        password: OWN_PASSWORD,
+        publish: publishShopPage,
+      });
     },
   };
   return owner;

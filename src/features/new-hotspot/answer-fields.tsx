@@ -31,12 +31,22 @@ export function ShopFields({ form: { control, setValue }, onSubmit }: Props): Re
   return (
     <Tile title={t('shop.title')} style={OWN_HEIGHT}>
       <TextField {...typed} name="shopName" label={t('shop.name')} autoCapitalize="words" />
-      <TextField {...typed} name="wifiName" label={t('shop.wifiName')} hint={t('shop.wifiNameHint')} placeholder={shopName} />
+      <TextField
+        {...typed}
+        name="wifiName"
+        label={t('shop.wifiName')}
+        hint={t('shop.wifiNameHint')}
+        placeholder={shopName}
+      />
       <Controller
         control={control}
         name="country"
         render={({ field, fieldState }) => (
-          <PickerField label={t('shop.country')} chosen={countryOf(field.value)?.name} error={fieldState.error?.message}>
+          <PickerField
+            label={t('shop.country')}
+            chosen={countryOf(field.value)?.name}
+            error={fieldState.error?.message}
+          >
             {(close) => (
               <SearchSheet
                 title={t('shop.country')}
@@ -73,7 +83,13 @@ export function PriceFields({ form: { control }, readiness, onSubmit }: Props): 
       <Row wrap style={{ alignItems: 'flex-start' }}>
         {starters.map((name) => (
           <View key={name} style={{ flexGrow: 1, flexBasis: '40%' }}>
-            <TextField control={control} name={name} label={t(`plans.${name}`)} inputMode="decimal" onSubmitEditing={onSubmit} />
+            <TextField
+              control={control}
+              name={name}
+              label={t(`plans.${name}`)}
+              inputMode="decimal"
+              onSubmitEditing={onSubmit}
+            />
           </View>
         ))}
       </Row>

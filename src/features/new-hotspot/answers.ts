@@ -32,7 +32,10 @@ export const startersFor = ({ validities }: Readiness): Starter[] =>
 
 export const hasOpenWifi = ({ survey }: Readiness): boolean => survey.radios.some(({ isOpen }) => isOpen);
 
-export function answerRules(readiness: Readiness, currency: string): Type<(values: FormValues) => Out<Filled>> {
+export function answerRules(
+  readiness: Readiness,
+  currency: string,
+): Type<(values: FormValues) => Out<Filled>> {
   const price = moneyText(currencyDecimals(currency));
   const { radios } = readiness.survey;
   const required = (): Invalid => new Invalid(t('invalid.required'));
@@ -44,7 +47,9 @@ export function answerRules(readiness: Readiness, currency: string): Type<(value
     megabits: 'string',
     port: textRule((name) => (name || radios.length > 0 ? name : new Invalid(t('newHotspot:invalid.port')))),
     password: textRule((typed) =>
-      !hasOpenWifi(readiness) || /^[ -~]{8,63}$/.test(typed) ? typed : new Invalid(t('newHotspot:invalid.password')),
+      !hasOpenWifi(readiness) || /^[ -~]{8,63}$/.test(typed)
+        ? typed
+        : new Invalid(t('newHotspot:invalid.password')),
     ),
     blocksSharing: 'boolean',
     hours: price,
@@ -55,13 +60,20 @@ export function answerRules(readiness: Readiness, currency: string): Type<(value
     const refuse = (field: string, message: string): ReturnType<typeof context.error> =>
       context.error({ message, relativePath: [field] });
     const wifiName = values.wifiName.trim() || values.shopName;
-    if (bytesOf(wifiName).length > WIFI_NAME_BYTES) return refuse('wifiName', t('newHotspot:invalid.wifiName'));
+    if (bytesOf(wifiName).length > WIFI_NAME_BYTES)
+      return refuse('wifiName', t('newHotspot:invalid.wifiName'));
     // A phone would take the two networks for one.
-    if (radios.some(({ ssid }) => ssid === wifiName)) return refuse('wifiName', t('newHotspot:invalid.sameName'));
+    if (radios.some(({ ssid }) => ssid === wifiName))
+      return refuse('wifiName', t('newHotspot:invalid.sameName'));
     const plans = startersFor(readiness)
       .filter((starter) => values[starter] > 0)
-      .map((starter) => ({ name: t(`newHotspot:plans.${starter}`), validity: VALIDITIES[starter], price: values[starter] }));
-    if (plans.length + readiness.validities.length === 0) return refuse('hours', t('newHotspot:invalid.prices'));
+      .map((starter) => ({
+        name: t(`newHotspot:plans.${starter}`),
+        validity: VALIDITIES[starter],
+        price: values[starter],
+      }));
+    if (plans.length + readiness.validities.length === 0)
+      return refuse('hours', t('newHotspot:invalid.prices'));
     return { ...values, wifiName, plans, download: Number(values.megabits) * 1e6 };
   });
 }

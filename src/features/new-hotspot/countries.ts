@@ -65,7 +65,12 @@ export function likelyCountry(languageTag: string, timeZone: string): Country | 
   return ZONES[region]?.test(timeZone) === false ? undefined : countryOf(region);
 }
 
-const searchable = (text: string): string => plainText(text).normalize('NFD').replace(/[^a-z]/g, '');
+const searchable = (text: string): string =>
+  plainText(text)
+    .normalize('NFD')
+    .replace(/[^a-z]/g, '');
 
 export const findCountries = (typed: string): Country[] =>
-  COUNTRIES.filter(({ code, name }) => [code, name].some((text) => searchable(text).includes(searchable(typed))));
+  COUNTRIES.filter(({ code, name }) =>
+    [code, name].some((text) => searchable(text).includes(searchable(typed))),
+  );

@@ -38,12 +38,21 @@ export function NewHotspotScreen(): ReactNode {
     read: (run) => readReadiness({ ...target, run }),
     enabled: !preview,
   });
-  if (query.data) return <Questions readiness={query.data} preview={preview} onPreview={setPreview} onRefresh={query.refetch} />;
-  const toChecks = { kind: 'primary', label: t('more:setup.title'), onPress: () => go.replace('setup') } as const;
+  if (query.data)
+    return (
+      <Questions readiness={query.data} preview={preview} onPreview={setPreview} onRefresh={query.refetch} />
+    );
+  const toChecks = {
+    kind: 'primary',
+    label: t('more:setup.title'),
+    onPress: () => go.replace('setup'),
+  } as const;
   return (
     <RouterScreen title={t('setup:jobs.hotspot')}>
       <QueryView query={query}>
-        {() => <EmptyState icon="wifi-check" {...t('hasOne', { returnObjects: true })} actions={[toChecks]} />}
+        {() => (
+          <EmptyState icon="wifi-check" {...t('hasOne', { returnObjects: true })} actions={[toChecks]} />
+        )}
       </QueryView>
     </RouterScreen>
   );
@@ -58,10 +67,20 @@ interface Props {
 
 function useDefaults({ survey }: Readiness): FormValues {
   const { hotspotName, wifiName = '', currency } = useSite();
-  const country = likelyCountry(useLocales()[0]?.languageTag ?? '', new Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const country = likelyCountry(
+    useLocales()[0]?.languageTag ?? '',
+    new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
   return {
     ...{ shopName: hotspotName, wifiName, country: country?.code ?? '' },
-    ...{ currency: currency || (country?.currency ?? ''), hours: '', day: '', week: '', month: '', megabits: '5' },
+    ...{
+      currency: currency || (country?.currency ?? ''),
+      hours: '',
+      day: '',
+      week: '',
+      month: '',
+      megabits: '5',
+    },
     ...{ port: likelyPort(survey), password: '', blocksSharing: false },
   };
 }
@@ -81,7 +100,8 @@ function Questions({ readiness, preview, onPreview, onRefresh }: Props): ReactNo
     const run = await runWith(RIGHTS);
     if (run) onPreview({ run, answers, plan: await planSetUp(run, answers) });
   });
-  const submit = (): void => void (blockers.length === 0 && form.handleSubmit((answers) => review.start(answers))());
+  const submit = (): void =>
+    void (blockers.length === 0 && form.handleSubmit((answers) => review.start(answers))());
   const fields = { form, readiness, onSubmit: submit };
   const shown = [...blockers, ...findings.filter(({ trouble }) => trouble === 'no-internet')];
 
@@ -92,7 +112,14 @@ function Questions({ readiness, preview, onPreview, onRefresh }: Props): ReactNo
       onRefresh={onRefresh}
       banner={review.error ? <ErrorNotice error={review.error} /> : undefined}
       footer={
-        <Button grow kind="primary" label={t('continue')} disabled={blockers.length > 0} busy={review.busy} onPress={submit} />
+        <Button
+          grow
+          kind="primary"
+          label={t('continue')}
+          disabled={blockers.length > 0}
+          busy={review.busy}
+          onPress={submit}
+        />
       }
     >
       {shown.map((finding) => (
@@ -108,7 +135,11 @@ function Questions({ readiness, preview, onPreview, onRefresh }: Props): ReactNo
       <PassedChecks findings={findings} />
       {sheet}
       {preview && (
-        <SetUpSheet preview={preview} onClose={() => onPreview(undefined)} onDone={() => leave(() => go.replace('sell'))} />
+        <SetUpSheet
+          preview={preview}
+          onClose={() => onPreview(undefined)}
+          onDone={() => leave(() => go.replace('sell'))}
+        />
       )}
     </RouterScreen>
   );

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { fill, openRouter, press, screen, see } from '@test/support/app';
 
 const FACTORY = { site: 'factory', deviceMode: 'advanced', via: 'api' };
@@ -32,7 +33,7 @@ test("an account that lacks a right asks for an administrator's login before the
   await press(/^Kenya/);
   await press('Continue');
   await see(/^The account/);
-  await press('Continue');
+  await fireEvent.press(screen.getByRole('button', { name: 'Continue', disabled: false }));
   await see(/^What changes on/);
   expect(router.journal.logins.map(({ user }) => user)).toContain('admin');
   expect(router.journal.writes).toEqual([]);

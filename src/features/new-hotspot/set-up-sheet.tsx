@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/connection/connection';
 import { useRouterTarget } from '@/connection/use-router-target';
 import { saveShop } from '@/hotspot/books/shop';
-import { planSetUp, setUpHotspot, STAGES, type SetUpOutcome, type SetUpPlan, type Stage } from '@/hotspot/new-hotspot/set-up';
+import {
+  planSetUp,
+  setUpHotspot,
+  STAGES,
+  type SetUpOutcome,
+  type SetUpPlan,
+  type Stage,
+} from '@/hotspot/new-hotspot/set-up';
 import { scriptOf } from '@/hotspot/setup/change';
 import { TIMER_MINUTES } from '@/hotspot/setup/undo-timer';
 import type { Run } from '@/routeros/command';
@@ -61,7 +68,8 @@ function Failure({ outcome }: { outcome: Exclude<SetUpOutcome, { kind: 'done' }>
   const { t } = useTranslation(['newHotspot', 'setup', 'expiry']);
   if (outcome.kind === 'changed') return <Notice tone="warning" title={t('setup:sheet.changed')} />;
   if (outcome.kind === 'timed-out') return <Notice tone="danger" title={t('setup:timedOut')} />;
-  const text = outcome.kind === 'cannot-enforce' ? t(`expiry:cannotEnforce.${outcome.reason}`) : t('needsConsent');
+  const text =
+    outcome.kind === 'cannot-enforce' ? t(`expiry:cannotEnforce.${outcome.reason}`) : t('needsConsent');
   return <Notice tone="danger" title={t('noPlans')} text={text} />;
 }
 
@@ -99,7 +107,12 @@ export function SetUpSheet({ preview: { run, answers, plan: first }, onClose, on
       <Sheet title={t('done', { wifiName: answers.wifiName })} onClose={onDone} footer={toSell}>
         {!outcome.published && <Notice tone="warning" title={t('notPublished')} />}
         {outcome.refused.map(({ purpose, subject }) => (
-          <Notice key={purpose} tone="warning" title={t('refused', { value: subject })} text={t(`setup:steps.${purpose}.do`)} />
+          <Notice
+            key={purpose}
+            tone="warning"
+            title={t('refused', { value: subject })}
+            text={t(`setup:steps.${purpose}.do`)}
+          />
         ))}
       </Sheet>
     );

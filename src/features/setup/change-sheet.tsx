@@ -38,7 +38,9 @@ export function ChangeSheet({ change: planned, title, text, onClose }: Props): R
   const { job, steps, undoes } = change;
 
   const work = useAction(async () => {
-    const outcome = await (mayLockOut(change) ? applyGuarded(target, change, link) : applyChange(target, change));
+    const outcome = await (mayLockOut(change)
+      ? applyGuarded(target, change, link)
+      : applyChange(target, change));
     if (outcome.kind === 'timed-out') throw new ExplainedError(t('timedOut'));
     if (outcome.kind === 'changed') return setReplanned(outcome.change);
     void queries.invalidateQueries({ queryKey: SETUP_KEY });

@@ -47,7 +47,10 @@ export function FindingNotice({ finding, actions = [], inSetUp }: Props): ReactN
     const onPress = (): void => navigation.push(`/router/${routerId}/new-hotspot`);
     offers.push({ kind: 'primary', label: t('jobs.hotspot'), onPress });
   } else if (commands.length > 0) {
-    offers.push({ label: t(change || Fix === UnblockSheet ? 'fix' : 'howToFix'), onPress: () => setFixing(finding) });
+    offers.push({
+      label: t(change || Fix === UnblockSheet ? 'fix' : 'howToFix'),
+      onPress: () => setFixing(finding),
+    });
   }
   return (
     <>

@@ -16,13 +16,17 @@ export function SetupScreen(): ReactNode {
   const hotspot = useFindings('hotspot', { freshSeconds: 0 });
   const limits = useFindings('limits', { freshSeconds: 0 });
   const network = useFindings('network', { freshSeconds: 0 });
-  const data = hotspot.data && limits.data && network.data && [...hotspot.data, ...limits.data, ...network.data];
+  const data = hotspot.data &&
+    limits.data &&
+    network.data && [...hotspot.data, ...limits.data, ...network.data];
   return (
     <RouterScreen title={t('more:setup.title')} onRefresh={refresh}>
       <QueryView query={{ data, error: hotspot.error ?? limits.error ?? network.error, refetch: refresh }}>
         {(findings) => (
           <>
-            {findings.length === 0 && <Notice tone="good" title={t('allWell.title')} text={t('allWell.text')} />}
+            {findings.length === 0 && (
+              <Notice tone="good" title={t('allWell.title')} text={t('allWell.text')} />
+            )}
             {findings.map((finding) => (
               <FindingNotice key={finding.trouble} finding={finding} />
             ))}

@@ -14,8 +14,12 @@ export function SharingSwitch(): ReactNode {
   const { label, hint } = t('sharing', { returnObjects: true });
   return (
     <>
-      {data && <Toggle label={label} hint={hint} value={data.isBlocked} onChange={() => setChange(data.flip)} />}
-      {change && <ChangeSheet change={change} title={label} text={hint} onClose={() => setChange(undefined)} />}
+      {data && (
+        <Toggle label={label} hint={hint} value={data.isBlocked} onChange={() => setChange(data.flip)} />
+      )}
+      {change && (
+        <ChangeSheet change={change} title={label} text={hint} onClose={() => setChange(undefined)} />
+      )}
     </>
   );
 }

@@ -51,7 +51,9 @@ export function Commands({ lines }: { lines: string[] }): ReactNode {
   const [shown, setShown] = useState(false);
   if (lines.length === 0) return null;
   if (!shown)
-    return <Button kind="quiet" icon="console-line" label={t('commands.show')} onPress={() => setShown(true)} />;
+    return (
+      <Button kind="quiet" icon="console-line" label={t('commands.show')} onPress={() => setShown(true)} />
+    );
   return (
     <>
       <CodeBlock lines={lines} />

@@ -31,7 +31,8 @@ export function UnblockSheet({ finding, onClose }: { finding: Finding; onClose: 
   const queries = useQueryClient();
   useEffect(() => {
     if (state !== 'restarting') return undefined;
-    const look = (): void => void queries.invalidateQueries({ queryKey: SETUP_KEY }, { cancelRefetch: false });
+    const look = (): void =>
+      void queries.invalidateQueries({ queryKey: SETUP_KEY }, { cancelRefetch: false });
     const timer = setInterval(look, RESTART_POLL_MS);
     return () => clearInterval(timer);
   }, [state, queries]);
@@ -51,11 +52,9 @@ export function UnblockSheet({ finding, onClose }: { finding: Finding; onClose: 
       button={{ kind: 'primary', label: t(`unblock.${way}.start`) }}
       onClose={onClose}
     >
-      {state === 'sent' ? (
-        work.busy && <Notice tone="warning" title={t(`unblock.${way}.now`)} />
-      ) : (
-        state && <Notice tone={state === 'restarting' ? 'info' : 'danger'} title={t(`unblock.${state}`)} />
-      )}
+      {state === 'sent'
+        ? work.busy && <Notice tone="warning" title={t(`unblock.${way}.now`)} />
+        : state && <Notice tone={state === 'restarting' ? 'info' : 'danger'} title={t(`unblock.${state}`)} />}
       <Text>{t(`unblock.${way}.why`)}</Text>
       {way === 'mode' &&
         ([1, 2, 3] as const).map((number) => (

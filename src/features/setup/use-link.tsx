@@ -18,7 +18,12 @@ export function useLink(): { link: Link; notice: ReactNode } {
     onLost,
   };
   const notice = isLost && (
-    <Notice tone="warning" icon="wifi-off" title={t('lost.title')} text={t('lost.text', { minutes: TIMER_MINUTES })} />
+    <Notice
+      tone="warning"
+      icon="wifi-off"
+      title={t('lost.title')}
+      text={t('lost.text', { minutes: TIMER_MINUTES })}
+    />
   );
   return { link, notice };
 }

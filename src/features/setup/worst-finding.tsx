@@ -11,5 +11,13 @@ export function WorstFinding(): ReactNode {
   const go = useGo();
   const [worst, ...others] = [...(useFindings('hotspot').data ?? []), ...(useFindings('limits').data ?? [])];
   const seeAll = { label: t('seeAll'), onPress: () => go.push('setup') };
-  return worst && <FindingNotice key={worst.trouble} finding={worst} actions={others.length > 0 && !needsSetUp(worst) ? [seeAll] : []} />;
+  return (
+    worst && (
+      <FindingNotice
+        key={worst.trouble}
+        finding={worst}
+        actions={others.length > 0 && !needsSetUp(worst) ? [seeAll] : []}
+      />
+    )
+  );
 }

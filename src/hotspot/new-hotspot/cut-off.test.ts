@@ -5,7 +5,10 @@ import { scriptErrors } from '@test/support/plans';
 import { checkHotspot } from '../setup/check-hotspot';
 
 // There is no screen to keep smooth, and each turn of the event loop would be paid thousands of times.
-jest.mock('@/lib/in-slices', () => ({ ...jest.requireActual('@/lib/in-slices'), yieldToScreen: async () => undefined }));
+jest.mock('@/lib/in-slices', () => ({
+  ...jest.requireActual('@/lib/in-slices'),
+  yieldToScreen: async () => undefined,
+}));
 jest.setTimeout(300_000);
 
 const DONE = { kind: 'done', published: true, refused: [] };
@@ -16,7 +19,8 @@ async function rehearse(options, answers) {
   let nth = 0;
   const { router, owner } = await factoryRouter(options, ({ menu, verb }) => {
     nth++;
-    for (const loss of verb === 'print' ? ['request'] : ['request', 'reply']) cuts.push({ nth, loss, menu, verb });
+    for (const loss of verb === 'print' ? ['request'] : ['request', 'reply'])
+      cuts.push({ nth, loss, menu, verb });
   });
   const before = networkOf(router);
   expect(await owner.setUp(answers)).toEqual(DONE);
@@ -42,19 +46,32 @@ async function resume(options, cut, answers) {
   return { router, outcome };
 }
 
-const restart = async (owner) => void (owner.target = { ...owner.target, storage: await Storage.open(owner.database) });
+const restart = async (owner) =>
+  void (owner.target = { ...owner.target, storage: await Storage.open(owner.database) });
 
-test.each(['6.49', '7.24'])('on %s, a cut at any request of making the plans leaves each made once', async (version) => {
-  const options = { version, radio: 'none' };
-  const { cuts, whole } = await rehearse(options);
-  const made = cuts.findLastIndex(({ menu, verb }) => menu === '/ip/hotspot/user/profile' && verb === 'add');
-  expect(made).toBeGreaterThan(50);
-  for (const cut of cuts.slice(0, made + 1)) {
-    const { router, outcome } = await resume(options, cut);
-    const names = ['/ip/hotspot/user/profile', '/ip/hotspot/user'].flatMap((menu) => router.rows(menu).map(({ name }) => name));
-    expect([cut, outcome, networkOf(router), names]).toEqual([cut, DONE, whole, ['default', '1 day', 'default-trial']]);
-  }
-});
+test.each(['6.49', '7.24'])(
+  'on %s, a cut at any request of making the plans leaves each made once',
+  async (version) => {
+    const options = { version, radio: 'none' };
+    const { cuts, whole } = await rehearse(options);
+    const made = cuts.findLastIndex(
+      ({ menu, verb }) => menu === '/ip/hotspot/user/profile' && verb === 'add',
+    );
+    expect(made).toBeGreaterThan(50);
+    for (const cut of cuts.slice(0, made + 1)) {
+      const { router, outcome } = await resume(options, cut);
+      const names = ['/ip/hotspot/user/profile', '/ip/hotspot/user'].flatMap((menu) =>
+        router.rows(menu).map(({ name }) => name),
+      );
+      expect([cut, outcome, networkOf(router), names]).toEqual([
+        cut,
+        DONE,
+        whole,
+        ['default', '1 day', 'default-trial'],
+      ]);
+    }
+  },
+);
 
 describe.each([
   ['6.49', 'wireless', OTHER_QUIRKS],
@@ -97,19 +114,22 @@ describe.each([
     }
   });
 
-  test.each([false, true])('an app that restarts goes on; if it dies again (%s), both tries are undone', async (diesAgain) => {
-    let addsLeft = 8;
-    const { router, owner } = await factoryRouter(options, ({ verb }) =>
-      (verb === 'add' ? --addsLeft : addsLeft) < 0 ? 'request' : undefined,
-    );
-    const { pause } = owner.link;
-    owner.link.pause = (seconds) => (addsLeft < 0 ? Promise.reject(new Error('dead')) : pause(seconds));
-    await expect(owner.setUp(answers)).rejects.toThrow('dead');
-    expect(networkOf(router)).not.toEqual(before);
-    addsLeft = diesAgain ? 3 : Infinity;
-    await restart(owner);
-    await owner.setUp(answers).catch(() => undefined);
-    router.clock.advance('12m');
-    expect(networkOf(router)).toEqual(diesAgain ? before : whole);
-  });
+  test.each([false, true])(
+    'an app that restarts goes on; if it dies again (%s), both tries are undone',
+    async (diesAgain) => {
+      let addsLeft = 8;
+      const { router, owner } = await factoryRouter(options, ({ verb }) =>
+        (verb === 'add' ? --addsLeft : addsLeft) < 0 ? 'request' : undefined,
+      );
+      const { pause } = owner.link;
+      owner.link.pause = (seconds) => (addsLeft < 0 ? Promise.reject(new Error('dead')) : pause(seconds));
+      await expect(owner.setUp(answers)).rejects.toThrow('dead');
+      expect(networkOf(router)).not.toEqual(before);
+      addsLeft = diesAgain ? 3 : Infinity;
+      await restart(owner);
+      await owner.setUp(answers).catch(() => undefined);
+      router.clock.advance('12m');
+      expect(networkOf(router)).toEqual(diesAgain ? before : whole);
+    },
+  );
 });

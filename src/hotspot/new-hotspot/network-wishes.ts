@@ -28,14 +28,24 @@ function guestNetwork({ network, gateway, pool }: Subnet): Wish[] {
     { ...about, menu: '/interface/bridge', key: NAMED, after: { disabled: 'no' } },
     { ...about, menu: addresses.path, key, after: { address, interface: GUESTS } },
     { ...about, menu: '/ip/pool', key: NAMED, after: { ranges: pool } },
-    { ...about, menu: '/ip/dhcp-server/network', key, after: { address: network, gateway, 'dns-server': gateway } },
+    {
+      ...about,
+      menu: '/ip/dhcp-server/network',
+      key,
+      after: { address: network, gateway, 'dns-server': gateway },
+    },
     {
       ...about,
       menu: '/ip/dhcp-server',
       key: NAMED,
       after: { interface: GUESTS, 'address-pool': GUESTS, 'lease-time': '1h', disabled: 'no' },
     },
-    { ...about, menu: '/ip/firewall/nat', key, after: { chain: 'srcnat', action: 'masquerade', 'src-address': network } },
+    {
+      ...about,
+      menu: '/ip/firewall/nat',
+      key,
+      after: { chain: 'srcnat', action: 'masquerade', 'src-address': network },
+    },
   ];
 }
 
@@ -51,7 +61,13 @@ function hotspot({ gateway }: Subnet): Wish[] {
 
 const guestPort = ({ name, isBridged }: Port): Wish =>
   isBridged
-    ? { purpose: 'guest-port', subject: name, menu: bridgePorts.path, key: { interface: name }, after: { bridge: GUESTS } }
+    ? {
+        purpose: 'guest-port',
+        subject: name,
+        menu: bridgePorts.path,
+        key: { interface: name },
+        after: { bridge: GUESTS },
+      }
     : joinGuests('guest-port', name, name);
 
 /**

@@ -45,17 +45,24 @@ describe.each([
   test('customers get a login page and the internet, and nothing else; then all is undone', async () => {
     const { router, run, simulator, owner, kept, before } = await factory(protocol, options);
     expect(await owner.setUp()).toEqual(DONE);
-    expect([await troubles(run), await readReadiness(owner.target), kept().state]).toEqual([[], null, 'applied']);
+    expect([await troubles(run), await readReadiness(owner.target), kept().state]).toEqual([
+      [],
+      null,
+      'applied',
+    ]);
     expect(await http(simulator, 'GET /login', { port: simulator.ports.hotspot })).toMatchObject({
       text: expect.stringContaining('name="connect"'),
     });
 
     const open = router.wifiNetworks().filter(({ key }) => key === undefined);
-    expect(open.map(({ ssid }) => ssid)).toEqual(radio === 'none' ? [] : [ANSWERS.wifiName, ANSWERS.wifiName]);
+    expect(open.map(({ ssid }) => ssid)).toEqual(
+      radio === 'none' ? [] : [ANSWERS.wifiName, ANSWERS.wifiName],
+    );
     // Even where the factory's own rules are gone, ours hold.
     const setFactoryDrops = (action) => {
       for (const menu of [FILTER, IPV6_FILTER].filter((each) => router.machine.menus.has(each)))
-        for (const rule of router.rows(menu, { 'in-interface-list': '!LAN' })) router.set(menu, rule['.id'], { action });
+        for (const rule of router.rows(menu, { 'in-interface-list': '!LAN' }))
+          router.set(menu, rule['.id'], { action });
     };
     setFactoryDrops('accept');
     const from = open[0]?.name ?? 'ether5';
@@ -69,13 +76,17 @@ describe.each([
     setFactoryDrops('drop');
 
     expect(router.find('/ip/hotspot/user/profile', '1 day')['rate-limit']).toBe('2500k/5M');
-    expect(router.rows('/ip/firewall/mangle')).toMatchObject([{ 'new-ttl': 'set:1', 'out-interface': GUESTS }]);
+    expect(router.rows('/ip/firewall/mangle')).toMatchObject([
+      { 'new-ttl': 'set:1', 'out-interface': GUESTS },
+    ]);
     expect(JSON.stringify([kept(), router.rows('/log')])).not.toContain('mango');
 
     const made = networkOf(router);
     router.clock.advance('1h');
     expect([networkOf(router), scriptErrors(router)]).toEqual([made, []]);
-    expect(await applyGuarded(owner.target, await planUndo(run, kept()), owner.link)).toEqual({ kind: 'done' });
+    expect(await applyGuarded(owner.target, await planUndo(run, kept()), owner.link)).toEqual({
+      kind: 'done',
+    });
     expect([networkOf(router), kept()]).toEqual([before, undefined]);
   });
 
@@ -85,7 +96,8 @@ describe.each([
     const { network } = await planSetUp(byHand.run, { ...ANSWERS, port: 'ether4' });
     const lines = scriptOf(network).map((line) => line.replace('CHANGE', 'another-one'));
     paste(byHand.router, [...lines, ...lines]);
-    const rows = ({ router }) => networkOf(router).map((row) => row.replace(/(html-directory|shared-key)=.*/, ''));
+    const rows = ({ router }) =>
+      networkOf(router).map((row) => row.replace(/(html-directory|shared-key)=.*/, ''));
     expect(rows(byHand)).toEqual(rows(byApp));
   });
 });
@@ -103,22 +115,37 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
 
   test('a refusal halfway is undone at once', async () => {
     const { router, simulator, owner, kept, before } = await factory(protocol);
-    simulator.faults.add({ kind: 'refused', message: 'failure: no', match: { menu: '/ip/hotspot', verb: 'add' } });
+    simulator.faults.add({
+      kind: 'refused',
+      message: 'failure: no',
+      match: { menu: '/ip/hotspot', verb: 'add' },
+    });
     await expect(owner.setUp()).rejects.toThrow('failure: no');
     expect([networkOf(router), kept()]).toEqual([before, undefined]);
   });
 
   test('a country that the router does not list is reported, and stops nothing', async () => {
     const { owner } = await factory(protocol);
-    expect(await owner.setUp({ country: 'Tuvalu' })).toMatchObject({ ...DONE, refused: [{ subject: 'Tuvalu' }] });
+    expect(await owner.setUp({ country: 'Tuvalu' })).toMatchObject({
+      ...DONE,
+      refused: [{ subject: 'Tuvalu' }],
+    });
   });
 
   test("an open radio of the wifi package gets the owner's password too", async () => {
     const { router, owner } = await factory(protocol);
     for (const name of ['wifi1', 'wifi2'])
-      router.set('/interface/wifi', name, { 'security.authentication-types': undefined, 'security.passphrase': undefined });
+      router.set('/interface/wifi', name, {
+        'security.authentication-types': undefined,
+        'security.passphrase': undefined,
+      });
     expect(await owner.setUp()).toEqual(DONE);
-    expect(router.wifiNetworks().map(({ key }) => key)).toEqual([OWN_PASSWORD, OWN_PASSWORD, undefined, undefined]);
+    expect(router.wifiNetworks().map(({ key }) => key)).toEqual([
+      OWN_PASSWORD,
+      OWN_PASSWORD,
+      undefined,
+      undefined,
+    ]);
   });
 
   test("with no internet and no clock it still sets up, away from the modem's addresses", async () => {
@@ -127,7 +154,10 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     router.set('/interface', 'ether1', { running: 'false' });
     router.powerCut({ clock: '1970' });
     const { findings, blockers } = await readReadiness(owner.target);
-    expect([findings.map(({ trouble }) => trouble), blockers]).toEqual([['no-server', 'no-internet', 'no-time'], []]);
+    expect([findings.map(({ trouble }) => trouble), blockers]).toEqual([
+      ['no-server', 'no-internet', 'no-time'],
+      [],
+    ]);
     expect(await owner.setUp()).toEqual(DONE);
     expect(router.rows('/ip/address', { interface: GUESTS })).toMatchObject([{ address: '172.21.50.1/23' }]);
     expect(router.machine.gmtOffset + 60 * new Date().getTimezoneOffset()).toBe(0);
@@ -142,7 +172,11 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
   });
 
   test.each([{}, OTHER])('the button and the package clear the way, with quirks %#', async (quirks) => {
-    const { router, run, owner } = await factory(protocol, { deviceMode: 'home', hotspotPackage: false, quirks });
+    const { router, run, owner } = await factory(protocol, {
+      deviceMode: 'home',
+      hotspotPackage: false,
+      quirks,
+    });
     const blockers = async () => (await readReadiness(owner.target)).blockers.map(({ trouble }) => trouble);
     expect(await blockers()).toEqual(['no-package', 'hotspot-blocked']);
     const ask = async (then) => {
@@ -155,7 +189,12 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     expect(await ask(() => router.clock.advance('1m'))).toBe('not-confirmed');
     expect(await ask(() => router.powerCut())).toBe('restarting');
     expect(await installHotspot(run)).toBe('restarting');
-    await until(() => blockers().then(({ length }) => length === 0, () => false));
+    await until(() =>
+      blockers().then(
+        ({ length }) => length === 0,
+        () => false,
+      ),
+    );
     expect(await owner.setUp()).toEqual(DONE);
   });
 });

@@ -60,9 +60,12 @@ export type SetUpOutcome =
 
 function zoneWishes(zoneOffset: number | undefined): Wish[] {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  if (!timeZone || zoneOffset === undefined || zoneOffset + 60 * new Date().getTimezoneOffset() === 0) return [];
+  if (!timeZone || zoneOffset === undefined || zoneOffset + 60 * new Date().getTimezoneOffset() === 0)
+    return [];
   const after = { 'time-zone-autodetect': 'no', 'time-zone-name': timeZone };
-  return [{ purpose: 'time-zone', subject: timeZone, menu: clockSettings.path, key: {}, after, optional: true }];
+  return [
+    { purpose: 'time-zone', subject: timeZone, menu: clockSettings.path, key: {}, after, optional: true },
+  ];
 }
 
 /** Leaves out whatever an earlier try has done. */
@@ -105,7 +108,11 @@ async function tryPublishing(target: RouterTarget, publish: SetUpWork['publish']
 }
 
 /** The clock and the plans come first and stay, since they affect nobody. The rest is made whole or not at all. */
-export async function setUpHotspot(target: RouterTarget, plan: SetUpPlan, work: SetUpWork): Promise<SetUpOutcome> {
+export async function setUpHotspot(
+  target: RouterTarget,
+  plan: SetUpPlan,
+  work: SetUpWork,
+): Promise<SetUpOutcome> {
   if (!work.password && plan.network.steps.some(({ secret }) => secret)) return { kind: 'changed' };
   const refused = new Map<string, Step>();
   const onRefused = (step: Step): void => void refused.set(step.purpose, step);
@@ -117,7 +124,13 @@ export async function setUpHotspot(target: RouterTarget, plan: SetUpPlan, work: 
   work.onStage?.('plans');
   const speed = { download: plan.download, upload: plan.download / 2, extras: '' };
   for (const { name, validity, price } of plan.plans) {
-    const draft = { name, speed, sharedUsers: 1, sessionTimeout: 0, terms: { ...NO_TERMS, validity, price, sellingPrice: price } };
+    const draft = {
+      name,
+      speed,
+      sharedUsers: 1,
+      sessionTimeout: 0,
+      terms: { ...NO_TERMS, validity, price, sellingPrice: price },
+    };
     const saved = await saveProfile(target, undefined, draft);
     if (saved.kind !== 'saved') return saved;
   }
@@ -127,7 +140,9 @@ export async function setUpHotspot(target: RouterTarget, plan: SetUpPlan, work: 
   const { kind } = await applyGuarded(target, plan.network, work, {
     password: work.password,
     onRefused,
-    leftovers: [pageServers, pageFolders].map(({ path }) => terminalLine({ menu: path, key: { name: SCRATCH } })),
+    leftovers: [pageServers, pageFolders].map(({ path }) =>
+      terminalLine({ menu: path, key: { name: SCRATCH } }),
+    ),
     async afterSteps() {
       work.onStage?.('page');
       published ||= await tryPublishing(target, work.publish);

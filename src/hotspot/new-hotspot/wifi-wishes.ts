@@ -17,11 +17,22 @@ export const joinGuests = (purpose: Wish['purpose'], subject: string, name: stri
 /** A second, open network on each radio. The owner's own stays as it is. */
 export function guestWifi(radios: readonly Radio[], ssid: string): Wish[] {
   const about = { purpose: 'guest-wifi', subject: ssid } as const;
-  const openProfile = { ...about, menu: securityProfiles.path, key: { name: GUESTS }, after: { mode: 'none' } };
+  const openProfile = {
+    ...about,
+    menu: securityProfiles.path,
+    key: { name: GUESTS },
+    after: { mode: 'none' },
+  };
   const networks = radios.flatMap((radio): Wish[] => {
     const name = `${NAME_MARK}-${radio.name}`;
     const settings: Wish['after'] = isOld(radio)
-      ? { mode: 'ap-bridge', ssid, 'security-profile': GUESTS, 'default-forwarding': 'no', 'wps-mode': 'disabled' }
+      ? {
+          mode: 'ap-bridge',
+          ssid,
+          'security-profile': GUESTS,
+          'default-forwarding': 'no',
+          'wps-mode': 'disabled',
+        }
       : {
           'configuration.mode': 'ap',
           'configuration.ssid': ssid,
@@ -38,10 +49,24 @@ export function guestWifi(radios: readonly Radio[], ssid: string): Wish[] {
 /** A router's list lacks some countries, and a radio may be locked to one. */
 export const wifiCountry = (radios: readonly Radio[], country: string): Wish[] =>
   radios.map((radio): Wish => {
-    const about = { purpose: 'wifi-country', subject: country, key: { name: radio.name }, optional: true } as const;
+    const about = {
+      purpose: 'wifi-country',
+      subject: country,
+      key: { name: radio.name },
+      optional: true,
+    } as const;
     return isOld(radio)
-      ? { ...about, menu: radio.menu, after: { country: country.toLowerCase(), 'frequency-mode': 'regulatory-domain' } }
-      : { ...about, menu: radio.menu, after: { 'configuration.country': country }, unset: { 'configuration.country': 'Latvia' } };
+      ? {
+          ...about,
+          menu: radio.menu,
+          after: { country: country.toLowerCase(), 'frequency-mode': 'regulatory-domain' },
+        }
+      : {
+          ...about,
+          menu: radio.menu,
+          after: { 'configuration.country': country },
+          unset: { 'configuration.country': 'Latvia' },
+        };
   });
 
 /** While the owner's network is open, customers need no code: they join that one. */

@@ -5,7 +5,16 @@ import { terminalLine } from '@/routeros/terminal';
 import { drop, put } from '@/storage/table';
 import { routerChanges, type KeptChange } from '@/storage/tables/router-changes';
 import type { RouterTarget } from '../router-target';
-import { dueStep, sameRow, sameValues, takeStep, withSecret, type DueStep, type Step, type Wish } from './step';
+import {
+  dueStep,
+  sameRow,
+  sameValues,
+  takeStep,
+  withSecret,
+  type DueStep,
+  type Step,
+  type Wish,
+} from './step';
 
 /** A list of rows that is at once the preview, the work, the undo and a script for the terminal. */
 export interface Change {
@@ -30,7 +39,10 @@ export const undoOf = (taken: readonly Step[]): Step[] =>
   taken.map((step) => ({ ...step, before: step.after ?? {}, after: step.before })).reverse();
 
 /** Our rows go. Another's row is put back only while it holds what we wrote: a later edit is its owner's. */
-export async function planUndo(run: Run, { job, steps: taken }: Pick<KeptChange, 'job' | 'steps'>): Promise<Change> {
+export async function planUndo(
+  run: Run,
+  { job, steps: taken }: Pick<KeptChange, 'job' | 'steps'>,
+): Promise<Change> {
   const { steps } = await planChange(run, job, undoOf(taken));
   const untouched = (step: Step): boolean =>
     !step.after || taken.some((old) => sameRow(old, step) && sameValues(old.after, step.before));
@@ -88,7 +100,8 @@ async function apply(target: RouterTarget, change: Change, course: Course): Prom
   const { job, undoes } = change;
   const due = await dueSteps(run, change.steps);
   const steps = due.map(({ step }) => step);
-  if (!steps.every((step) => isAsShown(change, step))) return { kind: 'changed', change: { ...change, steps } };
+  if (!steps.every((step) => isAsShown(change, step)))
+    return { kind: 'changed', change: { ...change, steps } };
 
   const keep = (kept: KeptChange | undefined): Promise<void> => keepChange(target, job, kept);
   const earlier = storage.get(routerChanges, { routerId, id: job });
@@ -112,6 +125,10 @@ async function apply(target: RouterTarget, change: Change, course: Course): Prom
 const inTurn = oneAtATime();
 
 /** Takes the steps that are still due. After a failure, the same change can be applied again. */
-export function applyChange(target: RouterTarget, change: Change, course: Course = {}): Promise<ChangeOutcome> {
+export function applyChange(
+  target: RouterTarget,
+  change: Change,
+  course: Course = {},
+): Promise<ChangeOutcome> {
   return inTurn(() => apply(target, change, course));
 }

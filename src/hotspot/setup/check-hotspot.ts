@@ -32,7 +32,11 @@ async function serversOff(run: Run, disabled: readonly ServerState[]): Promise<F
       after: { disabled: 'no' },
     })),
   );
-  return finding && (await mayCutOff(run, disabled.map(({ interfaceName }) => interfaceName)))
+  return finding &&
+    (await mayCutOff(
+      run,
+      disabled.map(({ interfaceName }) => interfaceName),
+    ))
     ? { trouble: 'server-off-here', commands: finding.commands }
     : finding;
 }

@@ -69,8 +69,9 @@ async function checkIpv6(run: Run): Promise<Finding[]> {
     const deciding = rules.find((rule) => shutsOut(rule, name) || mayLetOut(rule, name));
     return deciding !== undefined && shutsOut(deciding, name);
   };
-  const open = (routed === false ? [] : names)
-    .filter((name) => prefixes.some(({ interfaceName }) => interfaceName === name) && !isShut(name));
+  const open = (routed === false ? [] : names).filter(
+    (name) => prefixes.some(({ interfaceName }) => interfaceName === name) && !isShut(name),
+  );
   return unlessHolds(run, 'ipv6-open', 'ipv6', open.map(rejectIpv6));
 }
 

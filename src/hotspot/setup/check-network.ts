@@ -30,7 +30,8 @@ function holds({ name, lists, networks }: Guests, test: string, written: string)
 }
 
 const applies = (guests: Guests, { active, tests }: Rule, ignored?: RegExp): boolean =>
-  active && Object.entries(tests).every(([test, value = '']) => ignored?.test(test) || holds(guests, test, value));
+  active &&
+  Object.entries(tests).every(([test, value = '']) => ignored?.test(test) || holds(guests, test, value));
 
 const refuses = ({ action }: Rule): boolean => action === 'drop' || action === 'reject';
 
@@ -63,7 +64,12 @@ async function checkGuests(run: Run): Promise<Finding[]> {
     all.filter((guests) => reach(guests, rules)).map(({ name }) => name);
   const atRouter = those(reachRouter);
   const [router, network] = await Promise.all([
-    unlessHolds(run, 'router-open', 'guard-router', atRouter.flatMap((name) => guardRouter(name, withIpv6))),
+    unlessHolds(
+      run,
+      'router-open',
+      'guard-router',
+      atRouter.flatMap((name) => guardRouter(name, withIpv6)),
+    ),
     unlessHolds(run, 'network-open', 'guard-network', those(reachNetwork).flatMap(guardNetwork)),
   ]);
   const isHere = router.length > 0 && (await mayCutOff(run, atRouter));

@@ -14,7 +14,16 @@ const STOPPAGES = [
 ] as const;
 
 export type Trouble =
-  (typeof STOPPAGES)[number] | 'flagged' | 'scheduler-blocked' | 'ipv6-open' | 'no-time' | 'fasttrack' | 'no-internet' | 'router-open' | 'router-open-here' | 'network-open';
+  | (typeof STOPPAGES)[number]
+  | 'flagged'
+  | 'scheduler-blocked'
+  | 'ipv6-open'
+  | 'no-time'
+  | 'fasttrack'
+  | 'no-internet'
+  | 'router-open'
+  | 'router-open-here'
+  | 'network-open';
 
 export interface Finding {
   trouble: Trouble;

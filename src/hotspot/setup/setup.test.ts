@@ -302,7 +302,12 @@ describe.each(TRANSPORTS)('on a router in use, over %s', (protocol) => {
     router.add('/ip/address', { address: '127.0.0.254/8', interface: 'bridge' });
     expect(await found()).toEqual(['router-open-here', 'network-open']);
     router.add(FILTER, { chain: 'input', action: 'drop', 'in-interface-list': '!LAN' });
-    router.add(FILTER, { chain: 'forward', action: 'drop', 'src-address': '10.5.0.0/16', 'dst-address': '192.168.0.0/16' });
+    router.add(FILTER, {
+      chain: 'forward',
+      action: 'drop',
+      'src-address': '10.5.0.0/16',
+      'dst-address': '192.168.0.0/16',
+    });
     router.set('/interface', 'ether1', { running: 'false' });
     expect(await found()).toEqual(['no-internet']);
   });

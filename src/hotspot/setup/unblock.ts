@@ -31,7 +31,12 @@ export async function allowHotspot(run: Run): Promise<Unblocking> {
 export async function installHotspot(run: Run): Promise<Unblocking> {
   const fetches = versionAtLeast((await resource.only(run)).version, 7, 18);
   if (fetches) await run({ menu: '/system/package/update', verb: 'check-for-updates' }, { long: true });
-  const [listed] = await run({ menu: packages.path, verb: 'print', where: { name: 'hotspot' }, fields: ['.id'] });
+  const [listed] = await run({
+    menu: packages.path,
+    verb: 'print',
+    where: { name: 'hotspot' },
+    fields: ['.id'],
+  });
   if (!listed?.['.id']) return 'no-download';
   await run({ menu: packages.path, verb: 'enable', ids: [listed['.id']] });
   return untilRestart(

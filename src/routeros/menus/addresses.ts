@@ -9,10 +9,14 @@ export const addresses = defineMenu(
   (row) => ({ network: row.address ?? '', interfaceName: row.interface ?? '' }),
 );
 
-export const routes = defineMenu('/ip/route', type({ 'dst-address?': 'string', 'active?': 'string' }), (row) => ({
-  to: row['dst-address'] ?? '',
-  active: readFlag(row.active),
-}));
+export const routes = defineMenu(
+  '/ip/route',
+  type({ 'dst-address?': 'string', 'active?': 'string' }),
+  (row) => ({
+    to: row['dst-address'] ?? '',
+    active: readFlag(row.active),
+  }),
+);
 
 /** Whether two IPv4 networks, or addresses, have any address in common. */
 export function overlap(...pair: [string, string]): boolean {

@@ -5,7 +5,13 @@ import { defineMenu } from './menu';
 
 export const ethernetPorts = defineMenu(
   interfaces.path,
-  type({ 'name?': 'string', 'default-name?': 'string', 'type?': 'string', 'running?': 'string', 'disabled?': 'string' }),
+  type({
+    'name?': 'string',
+    'default-name?': 'string',
+    'type?': 'string',
+    'running?': 'string',
+    'disabled?': 'string',
+  }),
   (row) => ({
     name: row.name ?? '',
     /** What is printed on the case. */

@@ -4,7 +4,14 @@ import { defineTable } from '../table';
 const values = type({ '[string]': 'string' });
 
 const purpose = type.enumerated(
-  ...(['enable-server', 'enable-ntp', 'time-zone', 'disable-fasttrack', 'reject-ipv6', 'serve-pages'] as const),
+  ...([
+    'enable-server',
+    'enable-ntp',
+    'time-zone',
+    'disable-fasttrack',
+    'reject-ipv6',
+    'serve-pages',
+  ] as const),
   ...(['guest-network', 'guard-router', 'guard-network', 'block-sharing', 'add-server'] as const),
   ...(['guest-port', 'wifi-country', 'guest-wifi', 'lock-wifi'] as const),
 );

@@ -7,7 +7,8 @@ export async function routerSetup({ page, openSite, stop }) {
   const { router } = await openSite({ site: 'small', now: undefined });
   await openFromMore(page, 'Router set-up');
   await stop('setup-guests', 'Customers can reach your own devices');
-  for (const chain of ['input', 'forward']) router.add(FILTER, { chain, action: 'drop', 'in-interface': 'bridge' });
+  for (const chain of ['input', 'forward'])
+    router.add(FILTER, { chain, action: 'drop', 'in-interface': 'bridge' });
   await press(page, 'Refresh');
   await stop('setup-well', 'No problem found');
   for (const spoil of Object.values(SPOIL)) spoil(router);
