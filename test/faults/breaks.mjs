@@ -118,6 +118,7 @@ const OF_THE_CLOCK = [
     'evidence.now',
   ),
   inHotspot('add time before a new zone is followed', 'check/top-up', 'await readRouterTime(run)', 'fresh'),
+  inHotspot('add time before a restart is followed', 'clock/reading', '|| moveIsDue', ''),
   inHotspot('restore stamps in the old zone', 'backup/survey', 'withStampMoved(saved, lead)', 'saved'),
 ];
 

@@ -158,6 +158,13 @@ export const SAVED_SCHEDULES = {
     logIn(3),
     step('added time', { choice: 3 }),
   ),
+  'add time before a restart is followed': oldRouter(
+    jumpAhead,
+    hours,
+    restart,
+    logIn(3),
+    step('added time', { choice: 3 }),
+  ),
   'restore stamps in the old zone': oldRouter(logIn(3), minute, step('backup'), zoneAhead, minute, replace),
   'not know our own code once it is renewed': on('api 6.49', [
     step('batch', { faults: [fault('store write fails', { at: 3 })] }),

@@ -67,8 +67,9 @@ function doubtOf(clock: Omit<ClockReading, 'doubt'>): ClockDoubt | undefined {
   const speaksForItself =
     clock.confirmed && !hasJumped && !unseenSinceBoot && now < clock.phoneNow + FAR_AHEAD;
   if (!clock.agrees && !speaksForItself) return 'disputed';
-  const inNewZone = unseenSinceBoot && note.Zone !== (clock.zoneOffset ?? 0) + DAY;
-  return clock.trusted && (unfollowed || inNewZone || note?.Moving === 1) ? 'jumped' : undefined;
+  // A restart undoes the last boot's jumps, and the monitor's first run then moves the stamps back.
+  const moveIsDue = unseenSinceBoot && (hasJumped || note.Zone !== (clock.zoneOffset ?? 0) + DAY);
+  return clock.trusted && (unfollowed || moveIsDue || note?.Moving === 1) ? 'jumped' : undefined;
 }
 
 /** Undefined where the router will not tell its time. `phoneTime` is in milliseconds. */
