@@ -8,6 +8,7 @@ import { Grid } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
 import { useReadMembersAhead } from '../members/use-members';
+import { SecureRow } from '../securing/secure-row';
 
 const SELLING = {
   sales: 'cash-multiple',
@@ -67,6 +68,7 @@ export function MoreScreen(): ReactNode {
         </Tile>
         <Tile flush title={t('groups.app')}>
           {!isDemo && row('edit', 'router-wireless-settings', () => navigation.push(`/routers/${router.id}`))}
+          {!isDemo && <SecureRow />}
           {row('backup', 'shield-lock-outline', () => navigation.push('/backup'))}
           {row('settings', 'cog-outline', () => navigation.push('/settings'))}
         </Tile>

@@ -4,6 +4,7 @@ import {
   launchApp,
   navigate,
   openRouter,
+  openTab,
   press,
   saveRouterFor,
   screen,
@@ -11,6 +12,7 @@ import {
   seeNo,
   simulate,
   storedData,
+  waitFor,
 } from '@test/support/app';
 import { phoneNetwork } from '@test/support/phone-network';
 import { routers } from '@/storage/tables/routers';
@@ -33,7 +35,7 @@ async function secure() {
   await see(/^RouterOS/);
 }
 
-test('a new router is secured in two taps', async () => {
+test('a new router is secured in two taps, and that can be undone', async () => {
   const factory = { tls: 'factory', via: 'api', accounts: [{ name: 'admin', password: '' }] };
   const { router } = await openRouter('dashboard', factory);
   await press(TITLE);
@@ -41,6 +43,15 @@ test('a new router is secured in two taps', async () => {
   expect(router.journal.writes).toEqual([]);
   await secure();
   expect(await saved()).toMatchObject({ useHttps: true, username: router.rows('/user')[1].name });
+
+  await openTab('More');
+  await press(new RegExp(`^${TITLE}`));
+  await see(/this device has an account of its own/);
+  await press('Undo');
+  await press('Undo');
+  await see(CLEAR_WARNING);
+  await waitFor(async () => expect((await saved()).securing).toBeUndefined());
+  expect([router.rows('/user').length, router.rows('/certificate')]).toEqual([1, []]);
 });
 
 test("a lesser account is asked for an administrator's login, which is stored nowhere", async () => {
