@@ -18,6 +18,7 @@ const WAYS = {
   sell: ['Sell'],
   check: ['Check a code'],
   sales: [/^Takings/],
+  'single-sales': [/^Takings/, /^[\d,]+ sales$/],
   'ticket/[saleId]': ['Sell', /^Sell 1-Day/],
   print: ['Sell', /^Sell 1-Day/, 'Print'],
   'user/new': ['Users', 'Add'],

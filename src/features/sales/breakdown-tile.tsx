@@ -1,10 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/connection/use-site';
+import type { DayRange } from '@/hotspot/days';
 import { Button } from '@/ui/controls/button';
+import { Icon } from '@/ui/controls/icon';
+import { Row } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
+import { useOpenSales } from './selection-link';
 import type { Breakdown } from './use-breakdowns';
 
 const FIRST_LINES = 5;
@@ -21,21 +25,26 @@ export function useShowMore(size: number): [shown: number, button: ReactNode] {
   ];
 }
 
-export function BreakdownTile({ title, size, lines }: Breakdown): ReactNode {
+export function BreakdownTile({ by, title, size, lines, range }: Breakdown & { range: DayRange }): ReactNode {
   const { t } = useTranslation('sales');
   const money = useMoney();
+  const open = useOpenSales();
   const [shown, more] = useShowMore(size);
   return (
     <Tile flush title={title}>
-      {lines(shown).map(({ name, detail, count, amount }, index) => (
+      {lines(shown).map(({ key, name, detail, count, amount }) => (
         <ListRow
-          key={index}
+          key={key}
+          onPress={() => open({ ...range, line: { by, key } })}
           title={name}
           subtitle={[t('count', { count }), detail].filter(Boolean).join(' · ')}
           trailing={
-            <Text kind="strong" style={{ flexShrink: 1 }}>
-              {money(amount)}
-            </Text>
+            <Row gap="xs" style={{ flexShrink: 1 }}>
+              <Text kind="strong" style={{ flexShrink: 1 }}>
+                {money(amount)}
+              </Text>
+              <Icon name="chevron-right" color="muted" />
+            </Row>
           }
         />
       ))}

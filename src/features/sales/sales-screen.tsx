@@ -4,7 +4,8 @@ import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
 import { UnsentNotice } from '@/connection/unsent-entries';
 import { useRouterNow, useSalesCopy, useSalesSync, useTakings } from '@/connection/use-sales';
-import { NAMED_RANGES, namedRange, type DayRange, type NamedRange } from '@/hotspot/days';
+import type { DayRange } from '@/hotspot/days';
+import { periodRange, PERIODS, type Period } from '@/hotspot/figures/periods';
 import { syncSales } from '@/hotspot/sales/sync';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
@@ -12,6 +13,7 @@ import { ErrorNotice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
 import { useAction } from '@/ui/hooks/use-action';
 import { ActionMenu } from '@/ui/overlays/action-menu';
+import { useWeekStart } from '@/ui/translations/use-week-start';
 import { ClockNotice } from '../expiry/clock-notice';
 import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
@@ -30,13 +32,14 @@ export function SalesScreen(): ReactNode {
   const sync = useSalesSync('report', { onProgress: noteRead });
   const { data: salesCopy, error: bookError } = useSalesCopy();
   const now = useRouterNow();
-  const [choice, setChoice] = useState<NamedRange | DayRange>('thisMonth');
-  const [typing, setTyping] = useState(false);
-  const range = typeof choice === 'string' ? namedRange(choice, now) : choice;
+  const [choice, setChoice] = useState<Period | DayRange>('thisMonth');
+  const [picking, setPicking] = useState(false);
+  const weekStart = useWeekStart();
+  const range = typeof choice === 'string' ? periodRange(choice, now, weekStart) : choice;
   const takings = useTakings();
   // Until the router's list has been read once, "no sales" could be wrong.
   const known = takings && (!takings.isEmpty || salesCopy?.seen !== undefined || sync.data === null);
-  const report = useReport(known ? takings : undefined, range);
+  const report = useReport(known ? takings : undefined, range, now);
 
   const share = useShareSales();
   const exportCsv = useAction(async () => takings && share(takings, range));
@@ -83,14 +86,14 @@ export function SalesScreen(): ReactNode {
         </>
       }
     >
-      <Chips<NamedRange | 'other'>
+      <Chips<Period | 'other'>
         label={t('period')}
-        options={[...NAMED_RANGES, 'other' as const].map((value) => ({
+        options={[...PERIODS, 'other' as const].map((value) => ({
           value,
           label: t(`ranges.${value}`),
         }))}
         selected={[typeof choice === 'string' ? choice : 'other']}
-        onPress={(value) => (value === 'other' ? setTyping(true) : setChoice(value))}
+        onPress={(value) => (value === 'other' ? setPicking(true) : setChoice(value))}
       />
       <SyncState sync={sync} read={read} hasReport={known === true} />
       <ClockNotice />
@@ -98,7 +101,9 @@ export function SalesScreen(): ReactNode {
       {salesCopy && <UnsharedNotice salesCopy={salesCopy} />}
       {report ? <ReportView report={report} /> : known && <Loading />}
       {takings && <OddRecords takings={takings} now={now} />}
-      {typing && <RangeSheet range={range} onChoose={setChoice} onClose={() => setTyping(false)} />}
+      {picking && (
+        <RangeSheet range={range} now={now} onChoose={setChoice} onClose={() => setPicking(false)} />
+      )}
     </RouterScreen>
   );
 }

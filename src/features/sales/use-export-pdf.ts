@@ -4,7 +4,7 @@ import { useMoney, useSite } from '@/connection/use-site';
 import { useFormat } from '@/ui/format/use-format';
 import { useAction, type ActionState } from '@/ui/hooks/use-action';
 import { inReadingOrder } from '@/ui/translations/reading-order';
-import { useBreakdowns, useRangeText, type Breakdown } from './use-breakdowns';
+import { useBreakdowns, useRangeText, type Breakdown, type NamedTotal } from './use-breakdowns';
 import type { ShownReport } from './use-report';
 import { salesFileName } from './use-share-sales';
 
@@ -21,7 +21,7 @@ export function useExportPdf(unreadable: number): ActionState<[ShownReport]> {
   const name = useSite().hotspotName || router.name;
 
   function table({ title, size, lines }: Breakdown, { total }: ShownReport): string[][] {
-    const shown = lines(MOST_LINES);
+    const shown: NamedTotal[] = lines(MOST_LINES);
     if (size > MOST_LINES) {
       const rest = (key: 'count' | 'amount'): number =>
         shown.reduce((left, line) => left - line[key], total[key]);

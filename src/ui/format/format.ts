@@ -25,6 +25,8 @@ const TIME_STYLES = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   day: { month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
+  weekday: { weekday: 'narrow' },
+  minute: { hour: 'numeric', minute: '2-digit' },
   time: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -22,6 +22,9 @@ export async function plansAndTakings({ page, openSite, stop }) {
 
   await press(page, 'Sales');
   await stop('sales', 'By seller');
+  await pressFirst(page, /^1-Day/);
+  await stop('sales-single', /^[\d,]+ sales · /);
+  await press(page, 'Back');
   await press(page, 'Other dates');
   await stop('sales-dates', 'Choose the dates');
   await press(page, 'Close');

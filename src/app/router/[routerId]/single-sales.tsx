@@ -1,0 +1,1 @@
+export { SingleSalesScreen as default } from '@/features/sales/single-sales-screen';
