@@ -8,6 +8,7 @@ import { termsOf } from '../plan';
 import { Takings } from '../figures/takings';
 import { RecordLedger, recordsOn } from '../sales/ledger';
 import type { Total } from '../sales/sales-index';
+import { ownTermsOf } from '../voucher/own-terms';
 import { valuesIn, type Backup } from './backup';
 import type { SavedPlan, SavedUser, Snapshot } from './snapshot';
 
@@ -23,12 +24,13 @@ export interface RouterSummary {
 
 /** The unused vouchers among the users, at the price that the takings will count, as in Batches. */
 export async function stockOf(users: readonly SavedUser[], plans: readonly SavedPlan[]): Promise<Total> {
-  const prices = new Map(plans.map((plan) => [plan.name, termsOf(plan).price]));
+  const terms = new Map(plans.map((plan) => [plan.name, termsOf(plan)]));
+  const kept = new Map(plans.flatMap(({ keptTerms = [] }) => keptTerms.map((row) => [row.name, row])));
   const stock = { count: 0, amount: 0 };
-  await inSlices(users, ({ wasUsed, disabled, comment, profile }) => {
-    if (wasUsed || disabled || !hasVoucherComment(comment)) return;
+  await inSlices(users, (user) => {
+    if (user.wasUsed || user.disabled || !hasVoucherComment(user.comment)) return;
     stock.count += 1;
-    stock.amount += prices.get(profile) ?? 0;
+    stock.amount += ownTermsOf(user, { terms, kept }).price;
   });
   return stock;
 }

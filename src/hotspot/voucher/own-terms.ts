@@ -55,7 +55,7 @@ export async function readKeptTerms(run: Run): Promise<KeptTerms> {
 /** The terms on which the router sells and ends this voucher: its plan's, but for the price and validity that it kept. */
 export function ownTermsOf(
   { name, profile, comment }: Pick<HotspotUser, 'name' | 'profile' | 'comment'>,
-  { terms, kept }: { terms: ReadonlyMap<string, PlanTerms>; kept: KeptTerms },
+  { terms, kept }: { terms: ReadonlyMap<string, PlanTerms>; kept: ReadonlyMap<string, OwnTerms> },
 ): PlanTerms {
   const plan = terms.get(profile) ?? NO_TERMS;
   if (!plan.kept) return plan;
