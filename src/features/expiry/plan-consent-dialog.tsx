@@ -9,13 +9,21 @@ import { CutOffNotice } from './cut-off-notice';
 
 interface Props {
   request: ConsentRequest;
+  /** Where it is not the open router. */
+  routerName?: string;
   onConfirm: () => void;
   onDismiss: () => void;
 }
 
-export function PlanConsentDialog({ request: { replaces, cutOff }, onConfirm, onDismiss }: Props): ReactNode {
+export function PlanConsentDialog({
+  request: { replaces, cutOff },
+  routerName,
+  onConfirm,
+  onDismiss,
+}: Props): ReactNode {
   const { t } = useTranslation('expiry');
-  const router = useConnection().router.name;
+  const open = useConnection().router;
+  const router = routerName ?? open.name;
   return (
     <Sheet
       title={t(replaces ? 'consent.replaceTitle' : 'consent.startTitle')}

@@ -74,3 +74,6 @@ export function typedSpeed(bits: number): string {
   if (bits === 0) return '';
   return bits % 1000 === 0 ? writeRate(bits) : `${bits} bps`;
 }
+
+/** For routers that take no empty rate limit. */
+export const NO_RATE_LIMIT = '0/0';
