@@ -3,6 +3,7 @@ import { batches } from './tables/batches';
 import { desks, outbox } from './tables/books';
 import { charts } from './tables/charts';
 import { counters, openRenewals } from './tables/counter';
+import { dayNotes } from './tables/day-notes';
 import { deleteChecks } from './tables/delete-checks';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { planLimits } from './tables/plan-limits';
@@ -32,6 +33,7 @@ export const tables: readonly Table<unknown>[] = [
   salesMarks,
   salesPages,
   clockOffsets,
+  dayNotes,
   watchedPlans,
   selfTests,
   scriptCopies,

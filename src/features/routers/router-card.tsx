@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { endpointOf } from '@/connection/handles/endpoint-of';
+import type { RouterDay } from '@/hotspot/figures/fleet-takings';
 import { writeHost } from '@/hotspot/input/typed-host';
 import { defaultPort } from '@/routeros/endpoint';
 import type { SavedRouter } from '@/storage/tables/routers';
@@ -14,6 +15,7 @@ import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
 import { space, TARGET, themedStyles, type Tone } from '@/ui/theme';
 import { needsAttention, troubleOf, type Reading } from './reading';
+import { RouterTakings } from './router-takings';
 
 const STATUS: Record<SavedRouter['lastStatus'], { tone: Tone; icon: IconName }> = {
   online: { tone: 'good', icon: 'check-circle' },
@@ -24,11 +26,18 @@ const STATUS: Record<SavedRouter['lastStatus'], { tone: Tone; icon: IconName }> 
 interface Props {
   router: SavedRouter;
   reading: Reading | undefined;
+  day: RouterDay | undefined;
   onOpen: (router: SavedRouter) => void;
   onMenu: (router: SavedRouter) => void;
 }
 
-export const RouterCard = memo(function RouterCard({ router, reading, onOpen, onMenu }: Props): ReactNode {
+export const RouterCard = memo(function RouterCard({
+  router,
+  reading,
+  day,
+  onOpen,
+  onMenu,
+}: Props): ReactNode {
   const { t } = useTranslation('routers');
   const format = useFormat();
   const styles = useStyles();
@@ -64,6 +73,7 @@ export const RouterCard = memo(function RouterCard({ router, reading, onOpen, on
             </Text>
           )}
         </Row>
+        {day && <RouterTakings {...day} />}
       </Tile>
       <View style={styles.menu}>
         <IconButton icon="dots-vertical" label={t('menu', { name })} onPress={() => onMenu(router)} />

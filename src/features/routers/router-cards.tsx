@@ -12,6 +12,8 @@ import { space } from '@/ui/theme';
 import type { FleetWatch } from './fleet-watch';
 import { needsAttention } from './reading';
 import { RouterCard } from './router-card';
+import { FleetTakings } from './router-takings';
+import { useRouterDays } from './use-router-days';
 
 /** Up to this many fit on a screen, and need no search. */
 const FEW = 5;
@@ -29,13 +31,14 @@ interface Props {
 export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props): ReactNode {
   const { t } = useTranslation('routers');
   const readings = useSyncExternalStore(watch.subscribe, watch.current);
+  const days = useRouterDays(watch.takings);
   const refreshControl = usePullToRefresh(onRefresh);
   const columns = useWideWindow() ? 3 : 1;
   const [search, setSearch] = useState('');
   const [troubledOnly, setTroubledOnly] = useState(false);
 
   const all = saved
-    .map((router) => ({ router, reading: readings.get(connectionKey(router)) }))
+    .map((router) => ({ router, reading: readings.get(connectionKey(router)), day: days.get(router.id) }))
     .sort((a, b) => byName(a.router.name, b.router.name) || a.router.createdAt - b.router.createdAt);
   const troubled = all.filter(({ router, reading }) => needsAttention(router, reading));
   const many = saved.length > FEW;
@@ -72,6 +75,11 @@ export function RouterCards({ saved, watch, onOpen, onMenu, onRefresh }: Props):
         contentContainerStyle={{ padding: space.md / 2 }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        ListHeaderComponent={
+          saved.length > 1 && days.size > 0 ? (
+            <FleetTakings days={all.flatMap(({ day }) => day ?? [])} saved={saved.length} />
+          ) : null
+        }
         ListEmptyComponent={<NothingMatches onClear={clearFilter} />}
       />
     </>

@@ -16,6 +16,8 @@ import type { Reading, Trouble } from './reading';
 export interface ProbeResult {
   status: 'online' | 'offline';
   reading?: Reading;
+  /** The login that the probe holds, for readings that may take longer. */
+  run?: Run;
 }
 
 /** Half of the usual wait, since other routers are waiting their turn. */
@@ -57,7 +59,7 @@ export function createProbe(
   return async (router, mayLogIn) => {
     const kept = clients.get(router.id);
     const fresh = kept && (await read(router, kept));
-    if (fresh) return { status: 'online', reading: fresh };
+    if (fresh) return { status: 'online', reading: fresh, run: clients.get(router.id)?.run };
 
     const knock = (): Promise<boolean> => probeReachable(endpointOf(router), signal);
     // One lost packet must not turn a working router red.
@@ -65,7 +67,8 @@ export function createProbe(
     if (!answers) return { status: 'offline' };
     // On a strange network someone else may hold the address, so a clear-text login waits for a tap.
     const client = router.useHttps && mayLogIn && !kept ? await logIn(router) : undefined;
-    return { status: 'online', reading: client && (await read(router, client)) };
+    const reading = client && (await read(router, client));
+    return { status: 'online', reading, run: clients.get(router.id)?.run };
   };
 }
 

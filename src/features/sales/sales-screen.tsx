@@ -21,6 +21,7 @@ import { ReportView } from './report-view';
 import { SyncState, useReadCount } from './sync-state';
 import { UnsharedNotice } from './unshared-notice';
 import { useExportPdf } from './use-export-pdf';
+import { useNoteDay } from './use-note-day';
 import { useReport } from './use-report';
 import { useShareSales } from './use-share-sales';
 
@@ -37,6 +38,7 @@ export function SalesScreen(): ReactNode {
   const weekStart = useWeekStart();
   const range = typeof choice === 'string' ? periodRange(choice, now, weekStart) : choice;
   const takings = useTakings();
+  useNoteDay(sync.dataUpdatedAt);
   // Until the router's list has been read once, "no sales" could be wrong.
   const known = takings && (!takings.isEmpty || salesCopy?.seen !== undefined || sync.data === null);
   const report = useReport(known ? takings : undefined, range, now);

@@ -12,6 +12,7 @@ import { Figure } from '@/ui/layout/facts';
 import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
 import { DiskNotice } from './disk-notice';
+import { useNoteDay } from './use-note-day';
 
 /** About half a second on a slow link, which is as long as the Dashboard's polls should wait. */
 const WHOLE_READ_LIMIT = 2000;
@@ -26,6 +27,7 @@ export const TakingsTile = memo(function TakingsTile(): ReactNode {
   });
   const now = useRouterNow();
   const takings = useTakings();
+  useNoteDay(sync.dataUpdatedAt);
 
   const hasSales = takings?.isEmpty === false;
   // The Dashboard's banner explains a failure of the link.

@@ -26,6 +26,8 @@ type ListState = Pick<SalesMark, 'phoneOnly' | 'seen'>;
 export class SalesCopy {
   /** Reading from the router, sending to it and clearing it must not overlap. */
   readonly inTurn = oneAtATime();
+  /** When it was last brought up to date since the app started, by the phone's clock. */
+  readAt: number | undefined;
   private held = new RecordLedger();
   private own = new OwnEntries(this, this.held.books);
   private shown: Ledger | undefined;

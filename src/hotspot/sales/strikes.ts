@@ -3,9 +3,11 @@ import { fixedId } from '../books/checksum';
 import type { Draft } from '../books/entry';
 import { readsAlike, type Sale } from './sale';
 
+export const strikeId = ({ at, user, price }: Sale): string => fixedId('strike', at, user, price);
+
 /** Its card stays used: only the money goes. */
-export function strikeDraft({ at, user, price }: Sale): Draft<'strike'> {
-  return { kind: 'strike', id: fixedId('strike', at, user, price), soldAt: at, user, amount: price };
+export function strikeDraft(sale: Sale): Draft<'strike'> {
+  return { kind: 'strike', id: strikeId(sale), soldAt: sale.at, user: sale.user, amount: sale.price };
 }
 
 const strikesByTime = grouped('strike', ({ soldAt }) => String(soldAt));

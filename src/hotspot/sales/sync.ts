@@ -26,7 +26,7 @@ export interface SyncOptions {
 
 export type SyncOutcome = { kind: 'current' } | { kind: 'put-off'; onRouter: number };
 
-async function listWith(records: readonly SalesRecord[], before: RouterList): Promise<RouterList> {
+export async function listWith(records: readonly SalesRecord[], before: RouterList): Promise<RouterList> {
   let [first, last] = [before.anchors[0], before.anchors.at(-1)];
   await inSlices(records, (record) => {
     if (!first || idNumber(record.id) < idNumber(first.id)) first = record;
@@ -36,6 +36,13 @@ async function listWith(records: readonly SalesRecord[], before: RouterList): Pr
   return { count: before.count + records.length, anchors, wholeAt: before.wholeAt };
 }
 
+/** `total` is the router's count of them, where that is known. */
+export async function readAllRows(run: Run, total?: number, options?: RunOptions): Promise<SalesRecord[]> {
+  const sales = await listSalesRecords(run, options);
+  // After the sales, so that any which another device clears meanwhile are found in its summary.
+  return sales.length === total ? sales : sales.concat(await listEntryRows(run, {}, options));
+}
+
 /** Copies the router's whole list to the phone, and returns it. Call it in the copy's turn. */
 export async function readWholeList(
   run: Run,
@@ -43,10 +50,7 @@ export async function readWholeList(
   { total, onProgress }: Pick<SyncOptions, 'onProgress'> & { total?: number } = {},
 ): Promise<{ rows: SalesRecord[]; phoneOnly: PhoneOnly }> {
   let read = 0;
-  const options: RunOptions = { onRows: (some) => onProgress?.((read += some.length)) };
-  const sales = await listSalesRecords(run, options);
-  // After the sales, so that any which another device clears meanwhile are found in its summary.
-  const rows = sales.length === total ? sales : sales.concat(await listEntryRows(run, {}, options));
+  const rows = await readAllRows(run, total, { onRows: (some) => onProgress?.((read += some.length)) });
   const records = await mapInSlices(rows, recordOf);
   await salesCopy.keep(records, { seen: undefined });
   const phoneOnly = await findPhoneOnly(salesCopy, records);
@@ -116,5 +120,7 @@ export async function copySales(
   options?: SyncOptions,
 ): Promise<{ salesCopy: SalesCopy; outcome: SyncOutcome | undefined }> {
   const salesCopy = await openSalesCopy(storage, routerId);
-  return { salesCopy, outcome: await ifAvailable(syncSales(run, salesCopy, options)) };
+  const outcome = await ifAvailable(syncSales(run, salesCopy, options));
+  if (outcome?.kind !== 'put-off') salesCopy.readAt = Date.now();
+  return { salesCopy, outcome };
 }

@@ -51,6 +51,16 @@ export const salesPages = defineTable<SalesPage>('salesPages', page, { onDemand:
 
 const anchor = type({ id: 'string', name: 'string' });
 
+export const routerList = type({
+  count: 'number',
+  /** Its first and its last record. */
+  anchors: anchor.array(),
+  /** When it was last read whole, by the phone's clock. */
+  wholeAt: 'number',
+  /** The name of an entry that this device has added since, which the next reading must find. */
+  'sent?': 'string',
+});
+
 const mark = type({
   /** Changes with every write to the pages. */
   revision: 'string',
@@ -59,15 +69,7 @@ const mark = type({
   /** How many sales and entries the router no longer has, not even in a summary. */
   phoneOnly: 'number',
   /** The router's list when it was last read. Absent when it has to be read whole again. */
-  'seen?': {
-    count: 'number',
-    /** Its first and its last record. */
-    anchors: anchor.array(),
-    /** When it was last read whole, by the phone's clock. */
-    wholeAt: 'number',
-    /** The name of an entry that this device has added since, which the next reading must find. */
-    'sent?': 'string',
-  },
+  'seen?': routerList,
 });
 
 export type SalesMark = typeof mark.infer;
