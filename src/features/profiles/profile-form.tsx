@@ -18,6 +18,7 @@ import { Toggle } from '@/ui/forms/toggle';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Grid } from '@/ui/layout';
 import { useTimeOffer } from '../setup/use-time-offer';
+import { CopyPlan } from './copy-plan-sheet';
 import { BasicFields, PlanFields } from './profile-fields';
 import { profileRules, profileValues, type ProfileValues } from './profile-form-rules';
 import { useDeleteProfile } from './use-delete-profile';
@@ -73,13 +74,16 @@ export function ProfileForm({ profile }: { profile: Profile | undefined }): Reac
       }
       actions={
         profile && (
-          <IconButton
-            onSign
-            icon="trash-can-outline"
-            label={t('common:delete')}
-            disabled={!canWrite || save.busy || remove.busy}
-            onPress={() => remove.start(profile)}
-          />
+          <>
+            <CopyPlan profile={profile} disabled={formState.isDirty || save.busy || remove.busy} />
+            <IconButton
+              onSign
+              icon="trash-can-outline"
+              label={t('common:delete')}
+              disabled={!canWrite || save.busy || remove.busy}
+              onPress={() => remove.start(profile)}
+            />
+          </>
         )
       }
       footer={

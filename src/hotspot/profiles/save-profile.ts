@@ -4,8 +4,7 @@ import { savePlan, type ConsentRequest, type SaveOutcome } from '../expiry/save-
 import type { RouterTarget } from '../router-target';
 import { editedProfile, newProfile, type ProfileDraft } from './changes';
 import { paintPlan } from './plan-colour';
-
-const NO_RATE_LIMIT = '0/0';
+import { NO_RATE_LIMIT } from './speed';
 
 /** Creates a profile, or changes the one that the form `opened`. To give consent, pass the request back. */
 export async function saveProfile(

@@ -8,7 +8,7 @@ import { loginPage } from './login-page';
 import { members } from './members';
 import { newHotspot, routerSetup } from './router-setup';
 import { demo, emptySite, readOnly, trouble } from './states';
-import { backup, plansAndTakings, upkeep } from './upkeep';
+import { backup, plansAndTakings, severalRouters, upkeep } from './upkeep';
 
 /** Between them they show every screen, sheet and state once. Each starts from a fresh install. */
 export const CHAPTERS = {
@@ -21,6 +21,7 @@ export const CHAPTERS = {
   vouchers,
   'plans-and-takings': plansAndTakings,
   members,
+  'several-routers': severalRouters,
   upkeep,
   'router-setup': routerSetup,
   'login-page': loginPage,

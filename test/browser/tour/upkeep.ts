@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, choose, fill, openTab, press } from '@test/support/journeys';
+import { addRouter, button, choose, fill, openTab, press, routerCard } from '@test/support/journeys';
 import { BUSY_SITE, chooseCurrency, chooseFile, openFromMore, pressFirst } from './steps';
 
 export async function plansAndTakings({ page, openSite, stop }) {
@@ -48,6 +48,25 @@ export async function plansAndTakings({ page, openSite, stop }) {
   await openTab(page, 'Dashboard');
   await button(page, 'Clear old months').scrollIntoViewIfNeeded();
   await stop('dashboard-disk-full', /has not reached the router/);
+}
+
+export async function severalRouters({ page, simulate, openSite, stop }) {
+  const unplugged = await simulate({});
+  unplugged.faults.linkDown();
+  await addRouter(page, unplugged, { name: 'Night market' });
+  await addRouter(page, await simulate(BUSY_SITE), { name: 'Roof', via: 'https' });
+  await addRouter(page, await simulate({ site: 'empty' }), { name: 'Station' });
+  await openSite(BUSY_SITE);
+  await chooseCurrency(page);
+  await openFromMore(page, 'Profiles');
+  await pressFirst(page, /^1-Day/);
+  await press(page, 'Copy to other routers');
+  for (const name of ['Night market', 'Roof', 'Station'])
+    await page.getByRole('group', { name }).getByRole('button', { name: 'Copy' }).click();
+  await stop('profile-copy', 'Copied');
+  for (const name of ['Close', 'Back', 'Back', 'Routers']) await press(page, name);
+  await routerCard(page, 'Roof').waitFor();
+  await stop('routers-takings', '2 of 4 read today');
 }
 
 export async function upkeep({ page, openSite, stop }) {
