@@ -7,7 +7,6 @@ import type { Profile } from '@/routeros/menus/profiles';
 import { routers, type SavedRouter } from '@/storage/tables/routers';
 import { Badge } from '@/ui/controls/badge';
 import { Button, IconButton, type Action } from '@/ui/controls/button';
-import { Spinner } from '@/ui/controls/spinner';
 import { ErrorNotice, Notice } from '@/ui/feedback/notice';
 import { useRecords } from '@/ui/hooks/stored';
 import { Column, Row } from '@/ui/layout';
@@ -71,8 +70,14 @@ function RouterRow(props: RowProps): ReactNode {
         <Text kind="strong" style={{ flexShrink: 1 }}>
           {router.name}
         </Text>
-        {!state && <Button label={t('copy.action')} disabled={disabled} onPress={() => onCopy({})} />}
-        {state?.kind === 'working' && <Spinner />}
+        {(!state || state.kind === 'working') && (
+          <Button
+            label={t('copy.action')}
+            busy={state !== undefined}
+            disabled={disabled}
+            onPress={() => onCopy({})}
+          />
+        )}
         {(state?.kind === 'saved' || state?.kind === 'already-there') && (
           <Badge tone="good" icon="check-circle" label={t(`copy.${state.kind}`)} />
         )}

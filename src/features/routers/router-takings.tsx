@@ -48,19 +48,18 @@ export function FleetTakings({ days, saved }: { days: readonly RouterDay[]; save
   const format = useFormat();
   const ageText = useAgeText();
   const { sums = [], routers = 0, readAt = Date.now() } = fleetToday(days) ?? {};
+  const amounts = sums
+    .filter(({ amount }, index) => amount > 0 || index === 0)
+    .map(({ amount, currency }) => format.money(amount, currency));
   const part = t('takings.read', { read: format.number(routers), saved: format.number(saved) });
   return (
     <Column style={{ gap: 0, padding: space.md / 2, paddingHorizontal: space.md }}>
       <Text kind="label" color="muted">
         {t('takings.all')}
       </Text>
-      <Row wrap gap="lg" style={{ rowGap: 0 }}>
-        {(sums.length > 0 ? sums : [undefined]).map((sum) => (
-          <Text key={sum?.currency ?? ''} kind="figure" maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
-            {sum ? format.money(sum.amount, sum.currency) : '–'}
-          </Text>
-        ))}
-      </Row>
+      <Text kind="figure" maxFontSizeMultiplier={MOST_FRAME_ZOOM}>
+        {amounts.join(' · ') || '–'}
+      </Text>
       <Text kind="small" color="muted">
         {[part, ageText(readAt)].filter(Boolean).join(' · ')}
       </Text>

@@ -36,7 +36,7 @@ test('a total opens to its single sales, which can be searched', async () => {
     [/^No seller/, '2 sales · 5,000'],
     [/^Transfer/, '1 sale · 3,000'],
     [/^2:00\sPM/, '2 sales · 3,000'],
-    [/^Up 50% from 4,000/, '1 sale · 4,000'],
+    [/Up 50% from 4,000/, '1 sale · 4,000'],
   ]) {
     await press('Back');
     await press(line);

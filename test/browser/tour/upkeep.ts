@@ -54,7 +54,10 @@ export async function severalRouters({ page, simulate, openSite, stop }) {
   const unplugged = await simulate({});
   unplugged.faults.linkDown();
   await addRouter(page, unplugged, { name: 'Night market' });
-  await addRouter(page, await simulate(BUSY_SITE), { name: 'Roof', via: 'https' });
+  await addRouter(page, await simulate({ ...BUSY_SITE, now: '2027-01-20 12:00:00' }), {
+    name: 'Roof',
+    via: 'https',
+  });
   await addRouter(page, await simulate({ site: 'empty' }), { name: 'Station' });
   await openSite(BUSY_SITE);
   await chooseCurrency(page);
@@ -63,7 +66,7 @@ export async function severalRouters({ page, simulate, openSite, stop }) {
   await press(page, 'Copy to other routers');
   for (const name of ['Night market', 'Roof', 'Station'])
     await page.getByRole('group', { name }).getByRole('button', { name: 'Copy' }).click();
-  await stop('profile-copy', 'Copied');
+  await stop('profile-copy', /^Copied$/);
   for (const name of ['Close', 'Back', 'Back', 'Routers']) await press(page, name);
   await routerCard(page, 'Roof').waitFor();
   await stop('routers-takings', '2 of 4 read today');
