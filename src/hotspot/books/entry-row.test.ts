@@ -6,6 +6,7 @@ import { entryRecord, entryRowOf, readEntry, writeEntry } from './entry-row';
 
 const EVERY_KIND = [
   entry('batch'),
+  entry('reprice', { batch: 'vc:b1', price: 1, sellingPrice: 2 }),
   entry('void', { batch: 'vc:b1', marks: ['0000001'], why: 'returned' }),
   entry('counter', { renewal: true }),
   entry('member'),

@@ -38,6 +38,8 @@ const KINDS = {
     /** A counter sale that was not prepaid, and counts at its first login. */
     'single?': 'true',
   }),
+  /** A batch's unsold cards got new prices. See `cardPrices`. */
+  reprice: type({ batch: 'string', price: amount, sellingPrice: amount }),
   /** Cards that have left the router unused. See `voidDrafts`. */
   void: type({ batch: 'string', marks: 'string[]', why: "'voided' | 'returned'" }),
   /** Its id is the one in the code's comment: see `prepaidId`. */

@@ -5,6 +5,9 @@ import type { Profile } from '@/routeros/menus/profiles';
 import { hasDiskRoom, resource } from '@/routeros/menus/resource';
 import { storedScripts } from '@/routeros/menus/stored-scripts';
 import { users, type HotspotUser } from '@/routeros/menus/users';
+import type { Draft } from '../books/entry';
+import { booksNow } from '../books/outbox';
+import { repriceDrafts } from '../books/repricing';
 import { batchComment, batchOrigin, isCounterSale } from '../comment/origin';
 import { startsValidity } from '../comment/stamp';
 import { KEPT_KEY_LENGTH, readPlanHeader, termsOf, type PlanTerms } from '../plan';
@@ -33,6 +36,8 @@ export interface TermsChange {
   /** By name: the rows that the plan has, and those that it should have. */
   present: KeptTerms;
   wanted: ReadonlyMap<string, OwnTerms>;
+  /** Tell the books of the batches whose unsold cards follow the plan. */
+  entries: Draft[];
 }
 
 type Named = Pick<HotspotUser, 'name' | 'profile' | 'comment'>;
@@ -70,12 +75,14 @@ export async function planTermsChange(
   const present = rowsOf(key, before.kept ? evidence.kept : await readKeptTerms(target.run));
 
   const wanted = new Map<string, OwnTerms>();
+  const repriced = new Set<string>();
   const unstamped = members.filter(({ comment }) => startsValidity(comment));
   const byComment = groupBy(unstamped, ({ comment }) => comment);
   for (const [comment, group] of byComment) {
     const owed = group.map((user) => {
       const own = ownTermsOf(user, evidence);
       const isStock = standingOf(user, voucherStatus(user, evidence), evidence) === 'unused';
+      if (isStock && reachesStock) repriced.add(batchOrigin(comment)?.key ?? comment);
       return { name: user.name, own: isStock && reachesStock ? terms : own };
     });
     // Any other comment may be given to a later voucher too.
@@ -101,7 +108,8 @@ export async function planTermsChange(
   const running = anyRunning ? Math.max(before.validity, before.kept?.longest ?? 0) : 0;
   const longest = [...wanted.values()].reduce((most, { validity }) => Math.max(most, validity), running);
   const kept = wanted.size > 0 || longest > terms.validity ? { key, longest } : undefined;
-  return { kept, present, wanted };
+  const entries = repriceDrafts(evidence.books, [...repriced], terms, booksNow(target));
+  return { kept, present, wanted, entries };
 }
 
 /** Comes before the plan's new script, under which a voucher without its row would get the new terms. */

@@ -6,6 +6,7 @@ import { scheduler } from '@/routeros/menus/scheduler';
 import { users, type HotspotUser } from '@/routeros/menus/users';
 import { drop } from '@/storage/table';
 import { watchedPlans } from '@/storage/tables/expiry';
+import { recordEntries } from '../books/outbox';
 import { countsWithoutValidity, termsOf, writePlanHeader, type PlanTerms } from '../plan';
 import type { RouterTarget } from '../router-target';
 import { onLoginScript } from '../scripts/on-login';
@@ -119,7 +120,11 @@ export async function savePlan(
   if (enforced) failure = await startEnforcing(target, schedule);
   else if (countsWithoutValidity(termsOf({ onLogin }))) failure = await proveScripts(target);
   if (failure) return failure;
-  if (change) await addKeptTerms(run, change);
+  if (change) {
+    await addKeptTerms(run, change);
+    // First, since the script's reply may be lost. Should it not arrive, the records still carry the old price.
+    await recordEntries(target, change.entries);
+  }
   const id = await installScript(target, schedule, current, { ...draft.fields, onLogin }, members);
   if (change) await dropUnwantedTerms(run, change);
   return { kind: 'saved', id };

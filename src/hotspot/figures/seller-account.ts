@@ -2,6 +2,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import { grouped } from '../books/books';
 import { batchesIn, countVoids, type BatchTerms } from '../books/cards';
 import type { Entry } from '../books/entry';
+import { cardPrices } from '../books/repricing';
 import { accountOpenings, sellerOf, spellingKey, type Seller } from '../books/sellers';
 import { batchOrigin } from '../comment/origin';
 import type { Money } from '../money';
@@ -73,8 +74,14 @@ function batchAccount({ sales, books }: Ledger, key: string, opensAt: WallTime):
     const charged = owed.reduce((sum, { price }) => sum + price, unused * (latestFirst[0]?.price ?? 0));
     return { ...counts, charged, commission: 0 };
   }
-  const cards = owed.length + unused;
-  const money = { charged: cards * terms.price, commission: cards * (cardPrice(terms) - terms.price) };
+  const oldestFirst = firstLogins.sort((a, b) => a.at - b.at);
+  const pricesOf = cardPrices(books, terms);
+  const money = { charged: 0, commission: 0 };
+  for (let place = used - owed.length; place < used + unused; place++) {
+    const prices = pricesOf(place, oldestFirst[place]);
+    money.charged += prices.price;
+    money.commission += cardPrice(prices) - prices.price;
+  }
   return { ...counts, ...money, terms, given: terms.count, left: Math.max(0, kept - sold) };
 }
 
