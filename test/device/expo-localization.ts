@@ -5,6 +5,6 @@ afterEach(() => void (tags = ['en-US']));
 /** Best first. Call it before the app starts. */
 export const setDeviceLanguages = (...chosen) => void (tags = chosen);
 
-export const useCalendars = () => [{ firstWeekday: null }];
+export const getCalendars = () => [{ firstWeekday: tags[0] === 'en-US' ? 1 : 2 }];
 
 export const useLocales = () => tags.map((languageTag) => ({ languageTag }));

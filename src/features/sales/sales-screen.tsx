@@ -7,13 +7,13 @@ import { useRouterNow, useSalesCopy, useSalesSync, useTakings } from '@/connecti
 import type { DayRange } from '@/hotspot/days';
 import { periodRange, PERIODS, type Period } from '@/hotspot/figures/periods';
 import { syncSales } from '@/hotspot/sales/sync';
+import { weekStart } from '@/platform/week-start';
 import { Button } from '@/ui/controls/button';
 import { Chips } from '@/ui/controls/chips';
 import { ErrorNotice } from '@/ui/feedback/notice';
 import { Loading } from '@/ui/feedback/states';
 import { useAction } from '@/ui/hooks/use-action';
 import { ActionMenu } from '@/ui/overlays/action-menu';
-import { useWeekStart } from '@/ui/translations/use-week-start';
 import { ClockNotice } from '../expiry/clock-notice';
 import { OddRecords } from './odd-records';
 import { RangeSheet } from './range-sheet';
@@ -35,8 +35,7 @@ export function SalesScreen(): ReactNode {
   const now = useRouterNow();
   const [choice, setChoice] = useState<Period | DayRange>('thisMonth');
   const [picking, setPicking] = useState(false);
-  const weekStart = useWeekStart();
-  const range = typeof choice === 'string' ? periodRange(choice, now, weekStart) : choice;
+  const range = typeof choice === 'string' ? periodRange(choice, now, weekStart()) : choice;
   const takings = useTakings();
   useNoteDay(sync.dataUpdatedAt);
   // Until the router's list has been read once, "no sales" could be wrong.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { monthOf, type DayRange } from '@/hotspot/days';
 import { weekOf } from '@/hotspot/figures/periods';
+import { weekStart } from '@/platform/week-start';
 import { DAY, WEEK } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { IconButton } from '../controls/button';
@@ -11,7 +12,6 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { MOST_FRAME_ZOOM, OUTLINE, RADIUS, space, TARGET, themedStyles } from '../theme';
 import { useDirection } from '../theme/direction';
-import { useWeekStart } from '../translations/use-week-start';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 /** As many as any month needs, so that the buttons stay under the finger from one month to the next. */
@@ -37,7 +37,7 @@ export function Calendar({ opensAt, today, marked, onPick }: Props): ReactNode {
     if (cursor.byKey) cursorCell.current?.focus();
   }, [cursor]);
   const month = monthOf(cursor.day);
-  const start = weekOf(month, useWeekStart());
+  const start = weekOf(month, weekStart());
 
   const steps: Partial<Record<string, number>> = {
     ArrowRight: forward,
