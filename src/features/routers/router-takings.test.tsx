@@ -1,4 +1,5 @@
 import { put } from '@/storage/table';
+import { counters } from '@/storage/tables/counter';
 import { dayNotes } from '@/storage/tables/day-notes';
 import { clockOffsets } from '@/storage/tables/sales';
 import { launchApp, press, saveRouterFor, screen, see, seeNo, simulate, storedData } from '@test/support/app';
@@ -46,4 +47,14 @@ test("yesterday's figure goes under its date with its age", async () => {
   await see('0 of 2 read today');
   expect(screen.getAllByText('999')).toHaveLength(1);
   await seeNo('Today');
+});
+
+test('counter mode shows no takings, and asks for none', async () => {
+  const { router, routerId } = await shop('Harbour', 'https', 'USD', '5');
+  const counter = { routerId, on: true, pin: { salt: '', hash: '' }, wrongPins: 0 };
+  await (await storedData()).save([put(counters, { routerId }, counter)]);
+  await launchApp();
+  await see('Counter mode');
+  expect(screen.queryByText(/\$10|Harbour/)).toBeNull();
+  expect(router.journal.requests).toEqual([]);
 });

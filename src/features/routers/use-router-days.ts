@@ -1,5 +1,4 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { useCounterMode } from '@/connection/counter-mode';
 import { routerDay } from '@/hotspot/figures/day-note';
 import type { RouterDay } from '@/hotspot/figures/fleet-takings';
 import { routers } from '@/storage/tables/routers';
@@ -7,18 +6,17 @@ import { sites } from '@/storage/tables/sites';
 import { useStorage } from '@/ui/hooks/stored';
 import type { TakingsWatch } from './takings-watch';
 
-/** The saved routers that have a figure, by id. None has in counter mode, since takings are the owner's business. */
+/** The saved routers that have a figure, by id. */
 export function useRouterDays(watch: TakingsWatch): ReadonlyMap<string, RouterDay> {
   const storage = useStorage();
   const notes = useSyncExternalStore(watch.subscribe, watch.current);
-  const atCounter = useCounterMode() !== undefined;
   return useMemo(() => {
     const days = new Map<string, RouterDay>();
-    for (const { id: routerId } of atCounter ? [] : storage.list(routers)) {
+    for (const { id: routerId } of storage.list(routers)) {
       const note = notes.get(routerId);
       const currency = storage.get(sites, { routerId })?.currency ?? '';
       if (note) days.set(routerId, { note, currency, today: routerDay({ storage, routerId }) });
     }
     return days;
-  }, [storage, notes, atCounter]);
+  }, [storage, notes]);
 }
