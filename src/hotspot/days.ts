@@ -7,9 +7,7 @@ export interface DayRange {
   last: WallTime;
 }
 
-export const NAMED_RANGES = ['today', 'yesterday', 'thisMonth', 'lastMonth'] as const;
-
-export type NamedRange = (typeof NAMED_RANGES)[number];
+type NamedRange = 'today' | 'yesterday' | 'thisMonth' | 'lastMonth';
 
 /** No router that keeps such records is this old: its clock had been reset. */
 export const EARLIEST_REAL_TIME: WallTime = Date.UTC(2010, 0) / 1000;

@@ -9,12 +9,14 @@ import { createBatches } from '@/hotspot/batches/create-batches';
 import { sellVoucher } from '@/hotspot/counter/sell';
 import { checkExpiry } from '@/hotspot/expiry/check';
 import { savePlan } from '@/hotspot/expiry/save-plan';
+import { noteDay } from '@/hotspot/figures/day-note';
 import { setWatch } from '@/hotspot/logs/watch-state';
 import { Watcher } from '@/hotspot/logs/watcher';
 import { readLogo } from '@/hotspot/printing/logo';
 import { refusesDeleteInUse } from '@/hotspot/profiles/delete-check';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { noteRouterClock } from '@/hotspot/router-now';
+import { copySales } from '@/hotspot/sales/sync';
 import { limitsOf } from '@/hotspot/voucher/limits';
 import { noteOnline } from '@/hotspot/voucher/sightings';
 import { openDatabase } from '@/platform/database';
@@ -113,6 +115,7 @@ async function trade(router, target) {
   await noteOnline(storage, routerId, await sessions.list(run));
   await checkExpiry(target, phoneTimeOf(router));
   await noteRouterClock(run, storage, routerId);
+  await noteDay((await copySales(target)).salesCopy);
   await setWatch(storage, routerId, true);
   await new Watcher(storage, { id: routerId, username: 'admin' }, () => {}).poll(run, ['error']);
 

@@ -67,6 +67,7 @@ export function SingleSalesScreen(): ReactNode {
       {matches ? (
         <LongList
           ref={list}
+          tabIndex={0}
           data={matches.found}
           renderItem={({ item }) => <SaleRow one={item} />}
           keyboardShouldPersistTaps="handled"

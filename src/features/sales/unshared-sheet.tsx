@@ -95,8 +95,8 @@ function Contents({ unshared, salesCopy, busy }: ContentsProps): ReactNode {
         </Text>
       )}
       {vanished.slice(0, shown).map((one) => (
-        <Row key={one.draft.id}>
-          <Column style={{ flex: 1, gap: 0 }}>
+        <Row key={one.draft.id} wrap>
+          <Column style={{ flexGrow: 1, flexShrink: 1, gap: 0 }}>
             <Text kind="strong">{describe(one)}</Text>
             <Text kind="small" color="muted">
               {format.wallTime(one.at)}
