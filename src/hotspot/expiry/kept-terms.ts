@@ -93,9 +93,10 @@ export async function planTermsChange(
     }
   }
   for (const card of cardsMadeFor(profile, evidence)) {
-    if (byComment.has(card.comment) || (reachesStock && !isCounterSale(card.comment))) continue;
+    if (byComment.has(card.comment)) continue;
     const own = ownTermsOf(card, evidence);
-    if (!sameTerms(own, terms)) wanted.set(keptRowName(key, card.comment), own);
+    if (reachesStock && !isCounterSale(card.comment)) repriced.add(card.comment);
+    else if (!sameTerms(own, terms)) wanted.set(keptRowName(key, card.comment), own);
   }
   // Any other batch with no card on the router may yet be resumed or put back.
   for (const [name, own] of before.kept && !reachesStock ? present : []) {
