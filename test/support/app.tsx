@@ -43,6 +43,9 @@ export async function openRouter(page, { via = 'http', prepare, ...options } = {
   return { simulator, router: simulator.router, routerId };
 }
 
+/** For `via`: REST and the binary API. */
+export const VIAS = ['http', 'api'];
+
 export const navigate = (path) => act(() => router.push(path));
 
 /** Waits until the control is there and enabled. Of several, it takes the last: the one in an open sheet. */

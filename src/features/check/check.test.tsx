@@ -13,6 +13,7 @@ import {
   seeNo,
   simulate,
   storedData,
+  VIAS,
   waitFor,
 } from '@test/support/app';
 import { kioskBatch, CODE, NEW_PHONE, OLD_PHONE } from '@test/support/complaints';
@@ -113,8 +114,8 @@ test("the new phone's MAC address leads to the tied code, and one tap frees it",
   expect([login(router, NEW_PHONE), commentOf(router, CODE)]).toEqual([true, stamped]);
 });
 
-test('the message after a fix follows the new verdict', async () => {
-  const { router } = await open(expire, { terms: { lockToDevice: true } });
+test.each(VIAS)('the message after a fix follows the new verdict, over %s', async (via) => {
+  const { router } = await open(expire, { via, terms: { lockToDevice: true } });
   await check(CODE, 'This code has expired.');
   await press('Free from device');
   await waitFor(() => expect(shownToasts).toEqual(['Freed. This code has expired.']));

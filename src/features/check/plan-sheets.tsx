@@ -20,6 +20,7 @@ import { Select } from '@/ui/forms/select';
 import { useAction } from '@/ui/hooks/use-action';
 import { Facts } from '@/ui/layout/facts';
 import { Text } from '@/ui/text';
+import { LeftToRepairNotice } from '../expiry/left-to-repair-notice';
 import { PlanTroubleNotice } from '../expiry/plan-trouble-notice';
 import { useLimitsForm } from '../voucher-terms/use-limits-form';
 import { useSoldLimits, type PlanLimits } from '../voucher-terms/use-sold-limits';
@@ -136,6 +137,7 @@ export function ChangePlanSheet(props: FixSheetProps): ReactNode {
       {plan && countLosingExpiry([shown], plan, allProfiles) > 0 && (
         <Notice tone="warning" title={t('plan.stopsExpiry')} />
       )}
+      {plan && <LeftToRepairNotice user={shown} target={plan} allProfiles={allProfiles} />}
     </FixSheet>
   );
 }

@@ -7,6 +7,7 @@ import { IconButton } from '@/ui/controls/button';
 import { Notice } from '@/ui/feedback/notice';
 import { TextField } from '@/ui/forms/fields';
 import { Grid } from '@/ui/layout';
+import { LeftToRepairNotice } from '../expiry/left-to-repair-notice';
 import { FieldGroup } from './field-group';
 import { PlanFields, useChosenProfile, type FieldsProps } from './plan-fields';
 
@@ -46,6 +47,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
         {opened && profile && countLosingExpiry([opened], profile, allProfiles) > 0 && (
           <Notice tone="warning" title={t('form.neverExpires')} text={t('form.profileStopsExpiry')} />
         )}
+        {opened && profile && <LeftToRepairNotice user={opened} target={profile} allProfiles={allProfiles} />}
         <TextField control={control} name="note" label={t('form.comment')} onSubmitEditing={onSubmit} />
         {profile && !stamped && commentStopsExpiry(note, profile) && (
           <Notice

@@ -10,6 +10,7 @@ import {
   see,
   seeNo,
   toggle,
+  VIAS,
   waitFor,
 } from '@test/support/app';
 import { addMikhmonPlan } from '@test/support/plans';
@@ -234,8 +235,9 @@ test('a masked password is never written back, and the form can delete its user'
   expect(router.find(USERS, 'clerk')).toBeUndefined();
 });
 
-async function editUser(row, prepare) {
+async function editUser(row, prepare, via) {
   const site = await openRouter('users', {
+    via,
     site: 'empty',
     prepare(simulator) {
       prepare?.(simulator);
@@ -247,8 +249,9 @@ async function editUser(row, prepare) {
   return site;
 }
 
-test('an emptied password becomes the name, and a limit for one direction can be seen and changed', async () => {
-  const { router } = await editUser({ name: 'amina', password: 'secret', 'limit-bytes-out': '1048576' });
+test.each(VIAS)('an emptied password becomes the name, and a download limit can be changed, over %s', async (via) => {
+  const amina = { name: 'amina', password: 'secret', 'limit-bytes-out': '1048576' };
+  const { router } = await editUser(amina, undefined, via);
   expect(screen.getByLabelText('Download limit').props.value).toBe('1 MB');
   expect(screen.queryByLabelText('Upload limit')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Server' })).toBeNull();
@@ -269,9 +272,17 @@ test('an ended voucher shows no mark as its limit, and leads to Renew', async ()
   await screen.findByRole('button', { name: 'Close' });
 });
 
-test('a batch takes the chosen server, and a password without the space after it', async () => {
+test("a running voucher that would leave Mikhmon's plan is not said never to expire", async () => {
+  const running = { name: 'k7m3p2', profile: 'Day', comment: '2037-01-01 10:00:00' };
+  await editUser(running, ({ router }) => addMikhmonPlan(router));
+  await choose('Profile', 'default');
+  await see('The router would not end it');
+  expect(screen.queryByText('This user would never expire')).toBeNull();
+});
+
+test.each(VIAS)('a batch takes the chosen server, and a trimmed password, over %s', async (via) => {
   const prepare = ({ router }) => router.add('/ip/hotspot', { name: 'hotspot2', interface: 'ether1' });
-  const { router } = await openRouter('user/new', { prepare });
+  const { router } = await openRouter('user/new', { via, prepare });
   await press('Batch');
   await choose('Server', 'hotspot2');
   await toggle('Separate password');

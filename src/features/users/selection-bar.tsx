@@ -4,7 +4,7 @@ import { useConnection } from '@/connection/connection';
 import { useProfiles } from '@/connection/router-data';
 import { useAccess } from '@/connection/use-access';
 import type { BulkFields } from '@/hotspot/users/change-users';
-import { countLosingExpiry } from '@/hotspot/users/expiry-risks';
+import { countLeftToRepair, countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import type { Profile } from '@/routeros/menus/profiles';
 import type { HotspotUser } from '@/routeros/menus/users';
 import { Button, type Action } from '@/ui/controls/button';
@@ -27,7 +27,7 @@ export function SelectionBar({
   chosen: readonly HotspotUser[];
   bulk: BulkActions;
 }): ReactNode {
-  const { t } = useTranslation(['users', 'common', 'printing']);
+  const { t } = useTranslation(['users', 'common', 'printing', 'expiry']);
   const { router } = useConnection();
   const { canWrite } = useAccess();
   const allProfiles = useProfiles().data ?? [];
@@ -59,8 +59,11 @@ export function SelectionBar({
 
   function move(profile: Profile): void {
     const losing = countLosingExpiry(chosen, profile, allProfiles);
-    const warning = losing > 0 ? t('change.move.stopsExpiry', { count: losing }) : undefined;
-    void change({ profile: profile.name }, 'move', warning);
+    const warnings = [
+      losing > 0 && t('change.move.stopsExpiry', { count: losing }),
+      countLeftToRepair(chosen, profile, allProfiles) > 0 && t('expiry:leftToRepair'),
+    ];
+    void change({ profile: profile.name }, 'move', warnings.filter(Boolean).join(' ') || undefined);
   }
 
   const writes: Action[] = [

@@ -16,6 +16,8 @@ import { planRepair } from './repair-plan';
 import { savePlan } from './save-plan';
 
 const MONITOR = 'Hotspot Monitor expiry';
+/** Over the binary API, and over REST. */
+const VERSIONS = ['6.49', '7.24'];
 const namesOf = (users) => users.map(({ name }) => name).sort();
 
 async function site(options) {
@@ -141,7 +143,7 @@ test.each([
   expect(router.rows(SCHEDULER)).toMatchObject([{ name: MONITOR, disabled: 'false', interval: '1m' }]);
 });
 
-test.each(['6.49', '7.24'])(
+test.each(VERSIONS)(
   'a wrong clock is set, and what it stamped keeps its time left (%s)',
   async (version) => {
     const { router, target, check } = await siteWithPlan({ version });
@@ -217,8 +219,8 @@ test('on a site that Mikhmon ran through the change of date format, every fault 
   expect(await check()).toMatchObject({ overdue: [], unstamped: [] });
 });
 
-test('a used voucher whose sale was cleared from the router is ended from that sale, and not sold again', async () => {
-  const { router, check, repair } = await siteWithPlan();
+test.each(VERSIONS)('a voucher whose sale was cleared is ended from it, and not sold again (%s)', async (version) => {
+  const { router, check, repair } = await siteWithPlan({ version });
   addVoucher(router, 'k7m3p2');
   router.customers.login('k7m3p2');
   router.customers.logout('k7m3p2');
@@ -230,16 +232,16 @@ test('a used voucher whose sale was cleared from the router is ended from that s
   expect([router.customers.login('k7m3p2').ok, salesOf(router)]).toEqual([false, []]);
 });
 
-test("somebody's note that starts with a date is no stamp", async () => {
-  const { router, check } = await siteWithPlan();
+test.each(VERSIONS)("somebody's note that starts with a date is no stamp (%s)", async (version) => {
+  const { router, check } = await siteWithPlan({ version });
   addVoucher(router, 'owner', { profile: 'default', comment: '2026-11-02 09:00:00 account created' });
   addVoucher(router, 'guard', { profile: 'default', comment: '2026-11-02 started work' });
   const found = await check();
   expect([found.overdue, found.damaged, planRepair(found)]).toEqual([[], [], undefined]);
 });
 
-test('a name that is left out of a repair is not changed, nor cut off by the monitor that it starts', async () => {
-  const { router, target, check } = await site();
+test.each(VERSIONS)('a name that is left out of a repair is neither changed nor cut off (%s)', async (version) => {
+  const { router, target, check } = await site({ version });
   addMikhmonPlan(router);
   for (const name of ['late', 'friend']) addVoucher(router, name, { comment: '2027-01-01 09:00:00' });
   const unstamped = addVoucher(router, 'used', { uptime: '1h' });
@@ -253,7 +255,7 @@ test('a name that is left out of a repair is not changed, nor cut off by the mon
   ]);
 });
 
-test.each(['6.49', '7.24'])(
+test.each(VERSIONS)(
   'sales recorded in one second for Arabic names are all counted (%s)',
   async (version) => {
     const { router, check, repair } = await siteWithPlan({ version });
@@ -263,8 +265,8 @@ test.each(['6.49', '7.24'])(
   },
 );
 
-test('damaged stamps are all written afresh in one repair, from their sales, with no second sale', async () => {
-  const { router, check, repair } = await siteWithPlan();
+test.each(VERSIONS)('one repair rewrites all damaged stamps, with no second sale (%s)', async (version) => {
+  const { router, check, repair } = await siteWithPlan({ version });
   for (let index = 0; index < 48; index++)
     addVoucher(router, `w${index}`, { comment: 'jan/02/mar/  14:05:0' });
   router.add(SCRIPTS, {

@@ -9,18 +9,24 @@ export function commentStopsExpiry(comment: string, profile: Profile): boolean {
   return validityOf(profile) > 0 && readStamp(comment) === undefined && !startsValidity(comment);
 }
 
-/** How many of the users have an end date, now or from their first login, that nothing would enforce on `target`. */
-export function countLosingExpiry(
-  moved: readonly Pick<HotspotUser, 'profile' | 'comment'>[],
-  target: Profile,
-  allProfiles: readonly Profile[],
-): number {
-  if (validityOf(target) > 0) return 0;
+type Moved = readonly Pick<HotspotUser, 'profile' | 'comment'>[];
+
+/** Those who would go from a profile with a validity to one without. */
+function leavingValidity(moved: Moved, target: Profile, allProfiles: readonly Profile[]): Moved {
+  if (validityOf(target) > 0) return [];
   const expiring = new Set(allProfiles.filter(validityOf).map(({ name }) => name));
+  return moved.filter(({ profile }) => expiring.has(profile));
+}
+
+/** How many of the users are still to get an end date, and would get none on `target`. */
+export function countLosingExpiry(moved: Moved, target: Profile, allProfiles: readonly Profile[]): number {
+  return leavingValidity(moved, target, allProfiles).filter(({ comment }) => startsValidity(comment)).length;
+}
+
+/** How many keep an end date that no monitor would act on there, though a repair does. */
+export function countLeftToRepair(moved: Moved, target: Profile, allProfiles: readonly Profile[]): number {
   const stillEnds = monitorEnds(allProfiles.filter(usesOurMonitor), allProfiles);
-  const losesItsStamp = (comment: string): boolean =>
-    readStamp(comment) !== undefined && !stillEnds({ profile: target.name, comment });
-  return moved.filter(
-    ({ profile, comment }) => expiring.has(profile) && (startsValidity(comment) || losesItsStamp(comment)),
+  return leavingValidity(moved, target, allProfiles).filter(
+    ({ comment }) => readStamp(comment) !== undefined && !stillEnds({ profile: target.name, comment }),
   ).length;
 }
