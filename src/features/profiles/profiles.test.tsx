@@ -9,6 +9,7 @@ import {
   see,
   seeNo,
   toggle,
+  VIAS,
   waitFor,
 } from '@test/support/app';
 import { readPlanHeader } from '@/hotspot/plan';
@@ -251,8 +252,9 @@ test('a time is spelled out as it is typed, and a bare M is not saved', async ()
   expect(router.journal.writes).toEqual([]);
 });
 
-test('an address pool and a parent queue are chosen from those that the router has, and can be cleared', async () => {
+test.each(VIAS)("the router's pools and queues can be chosen and cleared, over %s", async (via) => {
   const { router } = await openProfiles([], {
+    via,
     prepare(site) {
       site.add('/ip/pool', { name: 'vip-pool', ranges: '10.6.0.2-10.6.0.254' });
       site.add('/queue/simple', { name: 'all-guests' });

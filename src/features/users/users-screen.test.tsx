@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { PROFILES, USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
-import { choose, fill, openRouter, openTab, press, screen, see, seeNo, waitFor } from '@test/support/app';
+import { choose, fill, openRouter, openTab, press, screen, see, seeNo, VIAS, waitFor } from '@test/support/app';
 import { addVoucher, DAY_PLAN } from '@test/support/plans';
 import { swipe } from '@test/support/swipe';
 import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';
@@ -181,8 +181,8 @@ test('an account that may not write is offered no Add and no Delete', async () =
   expect(screen.queryByRole('button', { name: 'Delete staff' })).toBeNull();
 });
 
-test('ticked users that the search then hides are not deleted', async () => {
-  const { router } = await openUsers();
+test.each(VIAS)('ticked users that the search then hides are not deleted, over %s', async (via) => {
+  const { router } = await openUsers({ via });
   await fill({ Search: 'B77' });
   await listed(['B771204']);
   await press('Select');

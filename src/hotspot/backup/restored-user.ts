@@ -16,7 +16,7 @@ export function restoredUser(
   return {
     ...carried,
     server: servers.has(user.server ?? '') ? user.server : '',
-    disabled: user.disabled || isOver(user, sureTime),
+    disabled: user.disabled || isOver(user, sureTime, terms),
     comment: readableText(carried.comment ?? ''),
   };
 }

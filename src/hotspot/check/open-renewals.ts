@@ -3,11 +3,12 @@ import { drop, put } from '@/storage/table';
 import { openRenewals, type OpenRenewal } from '@/storage/tables/counter';
 import { booksNow, entryChanges, type BooksPlace } from '../books/outbox';
 import { newPrepaidId } from '../batches/counter-sales';
-import { renewalTag } from '../comment/origin';
+import { renewalComment, renewalTag } from '../comment/origin';
 import { splitComment } from '../comment/stamp';
 import type { RouterTarget } from '../router-target';
 import { reopeningFields } from '../voucher/ending';
 import { readEvidence } from '../voucher/evidence';
+import { saleOf } from '../voucher/sale-of';
 
 // A renewal is a write to the router and an entry in the books. It is noted on the device before the first, so
 // that whatever is cut off, the second follows if and only if the first arrived.
@@ -54,11 +55,11 @@ export const bookRenewal = (place: BooksPlace, id: string): Promise<void> => clo
 
 async function hasArrived(target: RouterTarget, open: OpenRenewal): Promise<boolean> {
   const named = await users.list(target.run, { name: open.user });
-  const isTagged = ({ comment }: { comment: string }): boolean => renewalTag(comment) === open.id;
-  if (named.some(isTagged)) return true;
+  if (named.some(({ comment }) => renewalTag(comment) === open.id)) return true;
   // It may have been stamped by Mikhmon, used up or renewed again since. Then its login's record has the tag.
   const { sales, terms } = await readEvidence(target);
-  if (terms.get(open.plan)?.recordsSales !== false) return sales.salesOf(open.user).some(isTagged);
+  const renewed = { name: open.user, comment: renewalComment(open.id, '') };
+  if (terms.get(open.plan)?.recordsSales !== false) return saleOf(renewed, sales) !== undefined;
   return named.some(({ comment, profile }) => profile === open.plan && showsRenewal(comment, open));
 }
 

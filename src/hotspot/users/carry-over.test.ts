@@ -118,6 +118,17 @@ describe.each(
     expect((await checkExpiry(to.target, phoneTimeOf(to.router))).misdated).toEqual([]);
   });
 
+  test("somebody's note that starts with a past date ends nobody", async () => {
+    const [from, to] = await sites();
+    const noted = { profile: 'default', comment: '2026-11-02 09:00:00 account created', disabled: 'false' };
+    for (const name of ['owner', 'x']) addVoucher(from.router, name, noted);
+    await move(from, to);
+    for (const name of ['owner', 'x']) {
+      expect(to.router.find(USERS, name)).toMatchObject(noted);
+      expect(await storyOf(to, name)).toMatchObject({ stage: 'unused', timeLimit: 0 });
+    }
+  });
+
   test('a voucher whose use a power cut erased stays used, ends on time, and is not sold again', async () => {
     const [from, to] = await sites();
     addVoucher(from.router, 'erased');

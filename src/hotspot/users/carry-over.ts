@@ -1,7 +1,7 @@
 import type { WallTime } from '@/routeros/values/wall-time';
 import { hasVoucherComment, renewalComment, renewalTag } from '../comment/origin';
 import { COUNTED_MARK, readStamp, startsValidity } from '../comment/stamp';
-import { countsWithoutValidity, type PlanTerms } from '../plan';
+import { countsWithoutValidity, NO_TERMS, type PlanTerms } from '../plan';
 import {
   endingFields,
   EXPIRED_MARK,
@@ -11,6 +11,7 @@ import {
   reopeningFields,
 } from '../voucher/ending';
 import { DATA_LIMITS, limitsOf, type Limits } from '../voucher/limits';
+import { looksLikeDatedNote } from '../voucher/own-stamp';
 import { amountLeft, dataLeftOf, SPENT_DATA } from '../voucher/usage';
 import type { NewUser } from './new-user';
 import type { PortableUser } from './portable-user';
@@ -28,14 +29,15 @@ function leftOf(user: PortableUser): Partial<Limits> {
 }
 
 /** One that was ended before its stamp may be the victim of a wrong clock. */
-function hasLapsed(user: PortableUser, sureTime: WallTime | undefined): boolean {
+function hasLapsed(user: PortableUser, sureTime: WallTime | undefined, terms: PlanTerms): boolean {
+  if (looksLikeDatedNote({ ...limitsOf(user), comment: user.comment }, terms)) return false;
   const expiresAt = expiryOf(user);
   return expiresAt === undefined ? isEnded(limitsOf(user)) : expiresAt <= (sureTime ?? -Infinity);
 }
 
 /** Finished beyond doubt. */
-export function isOver(user: PortableUser, sureTime: WallTime | undefined): boolean {
-  return Object.values(leftOf(user)).includes(0) || hasLapsed(user, sureTime);
+export function isOver(user: PortableUser, sureTime: WallTime | undefined, terms = NO_TERMS): boolean {
+  return Object.values(leftOf(user)).includes(0) || hasLapsed(user, sureTime, terms);
 }
 
 type Move = 'imported' | 'restored';
@@ -74,7 +76,7 @@ export function carryOver(
   const carried = { ...fields, ...limits, comment };
 
   if (left.timeLimit === 0 || (ended && !ending)) return { ...carried, timeLimit: EXPIRED_MARK };
-  if (ended || hasLapsed(user, sureTime))
+  if (ended || hasLapsed(user, sureTime, terms))
     return { ...carried, ...endingFields(carried, ending?.inDoubtUntil) };
   return { ...carried, comment: commentOf({ ...user, comment }, how, terms) };
 }
