@@ -10,7 +10,7 @@ function withPlan(router, onLogin = onLoginScript(DAY_PLAN)) {
   addVoucher(router, 'k7m3p2');
 }
 
-test.each(['sales', 'check'])('a clock of 1970 is named in %s', async (route) => {
+test.each(['sales', 'check', 'sell'])('a clock of 1970 is named in %s', async (route) => {
   const prepare = ({ router }) => {
     withPlan(router);
     router.reboot({ clock: '1970' });

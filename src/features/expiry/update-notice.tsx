@@ -5,9 +5,11 @@ import { useProfiles } from '@/connection/router-data';
 import { useAccess } from '@/connection/use-access';
 import { scriptOwner, usesOurMonitor } from '@/hotspot/scripts/script-owner';
 import { Notice } from '@/ui/feedback/notice';
+import { Column } from '@/ui/layout';
+import { space } from '@/ui/theme';
 
-/** Leads to the update of a router whose plans still have an earlier version's scripts. */
-export function UpdateNotice(): ReactNode {
+/** Leads to the update of a router whose plans still have an earlier version's scripts. A list has no margin of its own. */
+export function UpdateNotice({ inList = false }): ReactNode {
   const { t } = useTranslation('expiry');
   const go = useGo();
   const { canWrite } = useAccess();
@@ -15,10 +17,12 @@ export function UpdateNotice(): ReactNode {
   if (!canWrite || !plans.some((plan) => usesOurMonitor(plan) && scriptOwner(plan) === 'outdated'))
     return null;
   return (
-    <Notice
-      icon="update"
-      title={t('verdict.update.title')}
-      actions={[{ label: t('open'), onPress: () => go.push('expiry') }]}
-    />
+    <Column style={inList && { padding: space.md }}>
+      <Notice
+        icon="update"
+        title={t('verdict.update.title')}
+        actions={[{ label: t('open'), onPress: () => go.push('expiry') }]}
+      />
+    </Column>
   );
 }

@@ -43,7 +43,7 @@ export function ProfilesScreen(): ReactNode {
             refreshControl={refreshControl}
             ListHeaderComponent={
               <>
-                <UpdateNotice />
+                <UpdateNotice inList />
                 {profiles.filter(usesOurMonitor).map((plan) => (
                   <FailingPlanAlert key={plan.id} profile={plan} />
                 ))}

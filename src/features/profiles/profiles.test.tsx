@@ -12,6 +12,7 @@ import {
   VIAS,
   waitFor,
 } from '@test/support/app';
+import { termsOf } from '@/hotspot/plan';
 import { readPlanHeader } from '@/hotspot/plan';
 import { onLoginScript } from '@/hotspot/scripts/on-login';
 
@@ -239,8 +240,8 @@ test('such a profile counts sales when it is given a validity', async () => {
   await seeNo('Count its sales in the takings');
 });
 
-test('a time is spelled out as it is typed, and a bare M is not saved', async () => {
-  const { router } = await openProfiles();
+test.each(VIAS)('a time is spelled out as it is typed, and a bare M is not saved, over %s', async (via) => {
+  const { router } = await openProfiles([], { via });
   await press('Add');
   await fill({ Name: 'Month', Validity: '1 month', 'Session timeout': '90m' });
   await see(/^= 30 days/);
@@ -250,6 +251,10 @@ test('a time is spelled out as it is typed, and a bare M is not saved', async ()
   await press('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent(/^Months or minutes/);
   expect(router.journal.writes).toEqual([]);
+  await fill({ Validity: '1 month' });
+  await press('Save');
+  await see('Not confirmed yet');
+  expect(termsOf({ onLogin: router.find(PROFILES, 'Month')['on-login'] }).validity).toBe(30 * 86_400);
 });
 
 test.each(VIAS)("the router's pools and queues can be chosen and cleared, over %s", async (via) => {

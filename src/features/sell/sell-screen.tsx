@@ -17,6 +17,7 @@ import { EmptyState } from '@/ui/feedback/states';
 import { Text } from '@/ui/text';
 import { LowStockNotice } from '../batches/plan-stock';
 import { useLowStock } from '../batches/use-low-stock';
+import { ClockNotice } from '../expiry/clock-notice';
 import { UpdateNotice } from '../expiry/update-notice';
 import { LoginNotice } from '../printing/use-login';
 import { StoppageNotice } from '../setup/use-stoppage';
@@ -119,6 +120,7 @@ function OwnerNotices({ plans, troubles }: { plans: readonly Plan[]; troubles: T
         />
       )}
       <LoginNotice />
+      <ClockNotice />
       <UpdateNotice />
       {lowStock.map((stock) => (
         <LowStockNotice key={stock.plan.id} {...stock} />

@@ -249,17 +249,20 @@ async function editUser(row, prepare, via) {
   return site;
 }
 
-test.each(VIAS)('an emptied password becomes the name, and a download limit can be changed, over %s', async (via) => {
-  const amina = { name: 'amina', password: 'secret', 'limit-bytes-out': '1048576' };
-  const { router } = await editUser(amina, undefined, via);
-  expect(screen.getByLabelText('Download limit').props.value).toBe('1 MB');
-  expect(screen.queryByLabelText('Upload limit')).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Server' })).toBeNull();
-  await fill({ Password: '', 'Download limit': '2 MB' });
-  await press('Save');
-  await see('0s used of 2.0 MiB down');
-  expect(router.find(USERS, 'amina')).toMatchObject({ password: 'amina', 'limit-bytes-out': '2097152' });
-});
+test.each(VIAS)(
+  'an emptied password becomes the name, and a download limit can be changed, over %s',
+  async (via) => {
+    const amina = { name: 'amina', password: 'secret', 'limit-bytes-out': '1048576' };
+    const { router } = await editUser(amina, undefined, via);
+    expect(screen.getByLabelText('Download limit').props.value).toBe('1 MB');
+    expect(screen.queryByLabelText('Upload limit')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Server' })).toBeNull();
+    await fill({ Password: '', 'Download limit': '2 MB' });
+    await press('Save');
+    await see('0s used of 2.0 MiB down');
+    expect(router.find(USERS, 'amina')).toMatchObject({ password: 'amina', 'limit-bytes-out': '2097152' });
+  },
+);
 
 test('an ended voucher shows no mark as its limit, and leads to Renew', async () => {
   const comment = '2020-01-01 10:00:00 ended:10800s; vc:b1';

@@ -1,7 +1,18 @@
 import { fireEvent } from '@testing-library/react-native';
 import { PROFILES, USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
-import { choose, fill, openRouter, openTab, press, screen, see, seeNo, VIAS, waitFor } from '@test/support/app';
+import {
+  choose,
+  fill,
+  openRouter,
+  openTab,
+  press,
+  screen,
+  see,
+  seeNo,
+  VIAS,
+  waitFor,
+} from '@test/support/app';
 import { addVoucher, DAY_PLAN } from '@test/support/plans';
 import { swipe } from '@test/support/swipe';
 import { NO_TERMS, writePlanHeader } from '@/hotspot/plan';

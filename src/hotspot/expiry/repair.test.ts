@@ -143,28 +143,25 @@ test.each([
   expect(router.rows(SCHEDULER)).toMatchObject([{ name: MONITOR, disabled: 'false', interval: '1m' }]);
 });
 
-test.each(VERSIONS)(
-  'a wrong clock is set, and what it stamped keeps its time left (%s)',
-  async (version) => {
-    const { router, target, check } = await siteWithPlan({ version });
-    const rightTime = phoneTimeOf(router) + 7 * 3_600_000 + 300_000;
-    addVoucher(router, 'old', { comment: 'jan/07/2027 15:00:00' });
-    router.powerCut({ clock: { behind: '3d' } });
-    router.clock.advance('7h');
-    addVoucher(router, 'fresh');
-    router.customers.login('fresh');
-    router.clock.advance('5m');
-    expect((await check(rightTime)).clock.doubt).toBe('disputed');
+test.each(VERSIONS)('a wrong clock is set, and what it stamped keeps its time left (%s)', async (version) => {
+  const { router, target, check } = await siteWithPlan({ version });
+  const rightTime = phoneTimeOf(router) + 7 * 3_600_000 + 300_000;
+  addVoucher(router, 'old', { comment: 'jan/07/2027 15:00:00' });
+  router.powerCut({ clock: { behind: '3d' } });
+  router.clock.advance('7h');
+  addVoucher(router, 'fresh');
+  router.customers.login('fresh');
+  router.clock.advance('5m');
+  expect((await check(rightTime)).clock.doubt).toBe('disputed');
 
-    const preview = planRepair(await check(rightTime), { phoneIsRight: true });
-    expect(namesOf(preview.cutOff)).toEqual(['old']);
-    await repairExpiry(target, preview, rightTime);
-    expect(router.clock.now()).toMatch(/^2027-01-07 21:10:/);
-    router.clock.advance('2m');
-    expect(commentOf(router, 'fresh')).toBe('jan/08/2027 21:05:09 vc:b1');
-    expect(router.rows(USERS, { 'limit-uptime': '1s' })).toMatchObject([{ name: 'old' }]);
-  },
-);
+  const preview = planRepair(await check(rightTime), { phoneIsRight: true });
+  expect(namesOf(preview.cutOff)).toEqual(['old']);
+  await repairExpiry(target, preview, rightTime);
+  expect(router.clock.now()).toMatch(/^2027-01-07 21:10:/);
+  router.clock.advance('2m');
+  expect(commentOf(router, 'fresh')).toBe('jan/08/2027 21:05:09 vc:b1');
+  expect(router.rows(USERS, { 'limit-uptime': '1s' })).toMatchObject([{ name: 'old' }]);
+});
 
 test('a synchronised clock is believed, and not set from the phone unasked', async () => {
   const { router, check } = await siteWithPlan();
@@ -219,18 +216,21 @@ test('on a site that Mikhmon ran through the change of date format, every fault 
   expect(await check()).toMatchObject({ overdue: [], unstamped: [] });
 });
 
-test.each(VERSIONS)('a voucher whose sale was cleared is ended from it, and not sold again (%s)', async (version) => {
-  const { router, check, repair } = await siteWithPlan({ version });
-  addVoucher(router, 'k7m3p2');
-  router.customers.login('k7m3p2');
-  router.customers.logout('k7m3p2');
-  router.set(USERS, 'k7m3p2', { comment: 'vc:b1', uptime: '1h' });
-  router.clock.advance('40d');
-  await check();
-  router.remove(SCRIPTS, salesOf(router)[0]);
-  expect(namesOf((await repair()).cutOff)).toEqual(['k7m3p2']);
-  expect([router.customers.login('k7m3p2').ok, salesOf(router)]).toEqual([false, []]);
-});
+test.each(VERSIONS)(
+  'a voucher whose sale was cleared is ended from it, and not sold again (%s)',
+  async (version) => {
+    const { router, check, repair } = await siteWithPlan({ version });
+    addVoucher(router, 'k7m3p2');
+    router.customers.login('k7m3p2');
+    router.customers.logout('k7m3p2');
+    router.set(USERS, 'k7m3p2', { comment: 'vc:b1', uptime: '1h' });
+    router.clock.advance('40d');
+    await check();
+    router.remove(SCRIPTS, salesOf(router)[0]);
+    expect(namesOf((await repair()).cutOff)).toEqual(['k7m3p2']);
+    expect([router.customers.login('k7m3p2').ok, salesOf(router)]).toEqual([false, []]);
+  },
+);
 
 test.each(VERSIONS)("somebody's note that starts with a date is no stamp (%s)", async (version) => {
   const { router, check } = await siteWithPlan({ version });
@@ -240,30 +240,30 @@ test.each(VERSIONS)("somebody's note that starts with a date is no stamp (%s)", 
   expect([found.overdue, found.damaged, planRepair(found)]).toEqual([[], [], undefined]);
 });
 
-test.each(VERSIONS)('a name that is left out of a repair is neither changed nor cut off (%s)', async (version) => {
-  const { router, target, check } = await site({ version });
-  addMikhmonPlan(router);
-  for (const name of ['late', 'friend']) addVoucher(router, name, { comment: '2027-01-01 09:00:00' });
-  const unstamped = addVoucher(router, 'used', { uptime: '1h' });
-  const leftOut = new Set([router.find(USERS, 'friend')['.id'], unstamped]);
-  await repairExpiry(target, planRepair(await check(), { leftOut }), phoneTimeOf(router));
-  router.clock.advance('1h');
-  expect(namesOf(router.rows(USERS, { 'limit-uptime': '1s' }))).toEqual(['late']);
-  expect([commentOf(router, 'friend'), commentOf(router, 'used')]).toEqual([
-    'no expiry: 2027-01-01 09:00:00',
-    'vc:b1',
-  ]);
-});
-
 test.each(VERSIONS)(
-  'sales recorded in one second for Arabic names are all counted (%s)',
+  'a name that is left out of a repair is neither changed nor cut off (%s)',
   async (version) => {
-    const { router, check, repair } = await siteWithPlan({ version });
-    for (const name of ['أحمد', 'سالم', 'ليلى']) addVoucher(router, name, { uptime: '1h' });
-    await repair();
-    expect([...(await check()).evidence.sales.sales()]).toHaveLength(3);
+    const { router, target, check } = await site({ version });
+    addMikhmonPlan(router);
+    for (const name of ['late', 'friend']) addVoucher(router, name, { comment: '2027-01-01 09:00:00' });
+    const unstamped = addVoucher(router, 'used', { uptime: '1h' });
+    const leftOut = new Set([router.find(USERS, 'friend')['.id'], unstamped]);
+    await repairExpiry(target, planRepair(await check(), { leftOut }), phoneTimeOf(router));
+    router.clock.advance('1h');
+    expect(namesOf(router.rows(USERS, { 'limit-uptime': '1s' }))).toEqual(['late']);
+    expect([commentOf(router, 'friend'), commentOf(router, 'used')]).toEqual([
+      'no expiry: 2027-01-01 09:00:00',
+      'vc:b1',
+    ]);
   },
 );
+
+test.each(VERSIONS)('sales recorded in one second for Arabic names are all counted (%s)', async (version) => {
+  const { router, check, repair } = await siteWithPlan({ version });
+  for (const name of ['أحمد', 'سالم', 'ليلى']) addVoucher(router, name, { uptime: '1h' });
+  await repair();
+  expect([...(await check()).evidence.sales.sales()]).toHaveLength(3);
+});
 
 test.each(VERSIONS)('one repair rewrites all damaged stamps, with no second sale (%s)', async (version) => {
   const { router, check, repair } = await siteWithPlan({ version });

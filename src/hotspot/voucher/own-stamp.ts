@@ -9,7 +9,10 @@ const AFTER_A_STAMP = new RegExp(`^($|[XN]( |$)|${VOUCHER_NOTE})`);
 const WORDS = /\s[^\s\d:/-]{2}/;
 
 /** As far as the row and its plan tell: whether a comment such as `2026-11-02 09:00:00 account created` is only a note. */
-export function looksLikeDatedNote(user: Pick<HotspotUser, 'comment' | 'timeLimit'>, plan: PlanTerms): boolean {
+export function looksLikeDatedNote(
+  user: Pick<HotspotUser, 'comment' | 'timeLimit'>,
+  plan: PlanTerms,
+): boolean {
   const stamp = readStamp(user.comment);
   if (stamp === undefined || endsVouchers(plan) || isEnded(user)) return false;
   return stamp === 'damaged' ? WORDS.test(user.comment) : !AFTER_A_STAMP.test(stamp.note);
