@@ -4,8 +4,7 @@ import type { WallTime } from '@/routeros/values/wall-time';
 import type { Storage } from '@/storage/storage';
 import { put } from '@/storage/table';
 import { clockOffsets } from '@/storage/tables/sales';
-import { clockWasSet } from './clock/reading';
-import { dayOf } from './days';
+import { dayOf, EARLIEST_REAL_TIME } from './days';
 
 const DRIFT_SECONDS = 30;
 
@@ -19,7 +18,7 @@ export function routerNow(offset: { seconds: number } | undefined): WallTime {
 export async function noteRouterClock(run: Run, storage: Storage, routerId: string): Promise<void> {
   const now = await readClock(run);
   // Money that is taken while it shows 1970 keeps its true date.
-  if (now === undefined || !clockWasSet(now)) return;
+  if (now === undefined || now < EARLIEST_REAL_TIME) return;
   const offset = storage.get(clockOffsets, { routerId });
   const expected = routerNow(offset);
   if (offset && Math.abs(now - expected) <= DRIFT_SECONDS && dayOf(now) === dayOf(expected)) return;

@@ -9,7 +9,7 @@ import { Column } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
 /** Leads to the update of a router whose plans still have an earlier version's scripts. A list has no margin of its own. */
-export function UpdateNotice({ inList = false }): ReactNode {
+export function UpdateNotice({ inList }: { inList?: boolean }): ReactNode {
   const { t } = useTranslation('expiry');
   const go = useGo();
   const { canWrite } = useAccess();

@@ -16,19 +16,29 @@ import type { Selling } from './use-selling';
 const MOST_RECENT = 20;
 
 /** Shows no code: the router has not confirmed it. */
-export function CutOffSale({ sale, selling }: { sale: Batch; selling: Selling }): ReactNode {
+export function CutOffSale({ counterSale, selling }: { counterSale: Batch; selling: Selling }): ReactNode {
   const { t } = useTranslation('sell');
   const format = useFormat();
   const disabled = !useAccess().canWrite || selling.busyWith !== undefined;
   return (
     <Notice
       tone="warning"
-      title={t('cutOff.title', { plan: sale.profile })}
-      text={t('cutOff.text', { time: format.phoneTime(sale.createdAt) })}
+      title={t('cutOff.title', { plan: counterSale.profile })}
+      text={t('cutOff.text', { time: format.phoneTime(counterSale.createdAt) })}
     >
       <Row wrap>
-        <Button grow label={t('cutOff.cancel')} disabled={disabled} onPress={() => selling.cancel(sale.id)} />
-        <Button grow label={t('cutOff.finish')} disabled={disabled} onPress={() => selling.finish(sale.id)} />
+        <Button
+          grow
+          label={t('cutOff.cancel')}
+          disabled={disabled}
+          onPress={() => selling.cancel(counterSale.id)}
+        />
+        <Button
+          grow
+          label={t('cutOff.finish')}
+          disabled={disabled}
+          onPress={() => selling.finish(counterSale.id)}
+        />
       </Row>
     </Notice>
   );
@@ -43,16 +53,22 @@ export function RecentSales({ sales }: { sales: readonly Batch[] }): ReactNode {
   if (sales.length === 0) return null;
   return (
     <Tile flush title={t('recent')} style={{ flexGrow: 0 }}>
-      {sales.slice(0, MOST_RECENT).map((sale) => (
+      {sales.slice(0, MOST_RECENT).map((counterSale) => (
         <ListRow
-          key={sale.id}
+          key={counterSale.id}
           icon="ticket-confirmation-outline"
-          title={cardPrice(sale) > 0 ? `${sale.profile} · ${money(cardPrice(sale))}` : sale.profile}
+          title={
+            cardPrice(counterSale) > 0
+              ? `${counterSale.profile} · ${money(cardPrice(counterSale))}`
+              : counterSale.profile
+          }
           subtitle={[
-            format.phoneTime(sale.codes[0]?.handedOverAt ?? sale.createdAt),
-            ...(sale.tender && sale.tender !== 'cash' ? [t(`sales:tender.${sale.tender}`)] : []),
+            format.phoneTime(counterSale.codes[0]?.handedOverAt ?? counterSale.createdAt),
+            ...(counterSale.tender && counterSale.tender !== 'cash'
+              ? [t(`sales:tender.${counterSale.tender}`)]
+              : []),
           ].join(' · ')}
-          onPress={() => go.push(`ticket/${sale.id}`)}
+          onPress={() => go.push(`ticket/${counterSale.id}`)}
         />
       ))}
     </Tile>

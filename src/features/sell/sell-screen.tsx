@@ -48,7 +48,10 @@ export function SellScreen(): ReactNode {
     >
       <ReadOnlyNotice />
       {cutOff.map(
-        (sale) => sale.profile !== sellingPlan && <CutOffSale key={sale.id} sale={sale} selling={selling} />,
+        (counterSale) =>
+          counterSale.profile !== sellingPlan && (
+            <CutOffSale key={counterSale.id} counterSale={counterSale} selling={selling} />
+          ),
       )}
       <QueryView query={query}>
         {() => (

@@ -33,8 +33,8 @@ export function TicketScreen(): ReactNode {
   const { t } = useTranslation('sell');
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
   const routerId = useConnection().router.id;
-  const sale = useRecord(batches, { routerId, id: saleId });
-  const code = sale?.codes[0];
+  const counterSale = useRecord(batches, { routerId, id: saleId });
+  const code = counterSale?.codes[0];
   const sellAnother = (): void => navigation.dismissTo(`/router/${routerId}/sell`);
   return (
     <RouterScreen
@@ -42,8 +42,8 @@ export function TicketScreen(): ReactNode {
       title={t('ticket.title')}
       footer={<Button grow kind="primary" icon="plus" label={t('ticket.another')} onPress={sellAnother} />}
     >
-      {sale && code?.handedOverAt !== undefined ? (
-        <SoldVoucher sale={sale} code={code} soldAt={code.handedOverAt} />
+      {counterSale && code?.handedOverAt !== undefined ? (
+        <SoldVoucher counterSale={counterSale} code={code} soldAt={code.handedOverAt} />
       ) : (
         <EmptyState icon="ticket-outline" title={t('ticket.missing')} />
       )}
@@ -54,24 +54,32 @@ export function TicketScreen(): ReactNode {
 /** For so long a new voucher is taken as unused, so that no read keeps the next customer waiting. */
 const JUST_SOLD_MS = 30_000;
 
-function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; soldAt: number }): ReactNode {
+function SoldVoucher({
+  counterSale,
+  code,
+  soldAt,
+}: {
+  counterSale: Batch;
+  code: BatchCode;
+  soldAt: number;
+}): ReactNode {
   const { t } = useTranslation(['sell', 'sales']);
   const format = useFormat();
   const target = useRouterTarget();
   const { justSold } = useLocalSearchParams<{ justSold?: string }>();
   const fresh = justSold !== undefined && Math.abs(Date.now() - soldAt) < JUST_SOLD_MS;
-  const aged = useSettled(sale.id, JUST_SOLD_MS);
+  const aged = useSettled(counterSale.id, JUST_SOLD_MS);
   const query = useRouterQuery({
     key: ['ticket', useId()],
-    read: (run) => readTicketState({ ...target, run }, sale, code),
+    read: (run) => readTicketState({ ...target, run }, counterSale, code),
     pollSeconds: 60,
     enabled: !fresh || aged,
   });
   const gone = (code.voidedAt ?? code.deletedAt) !== undefined;
   const state: TicketState | undefined = query.data ?? (gone ? { kind: 'dead', why: 'removed' } : undefined);
   const books = useSalesCopy().data?.ledger.books;
-  const entry = books?.get(sale.id);
-  if (books?.isUndone(sale.id)) return <EmptyState icon="undo" title={t('undo.done')} />;
+  const entry = books?.get(counterSale.id);
+  if (books?.isUndone(counterSale.id)) return <EmptyState icon="undo" title={t('undo.done')} />;
   if (!state && !query.error && justSold === undefined) return <Loading />;
   return (
     <>
@@ -80,11 +88,11 @@ function SoldVoucher({ sale, code, soldAt }: { sale: Batch; code: BatchCode; sol
       {state?.kind === 'dead' ? (
         <DeadVoucher name={code.name} {...state} />
       ) : (
-        <LiveVoucher voucher={state?.card ?? batchCard(sale, code)} />
+        <LiveVoucher voucher={state?.card ?? batchCard(counterSale, code)} />
       )}
       <Text kind="small" color="muted" centered>
         {t('ticket.soldAt', { time: format.phoneTime(soldAt) })}
-        {sale.tender && ` · ${t(`sales:tender.${sale.tender}`)}`}
+        {counterSale.tender && ` · ${t(`sales:tender.${counterSale.tender}`)}`}
       </Text>
       {entry?.kind === 'counter' && <UndoSale entry={entry} />}
     </>

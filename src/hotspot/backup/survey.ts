@@ -92,8 +92,9 @@ export async function survey(target: RouterTarget, source: Source): Promise<Surv
     if (existing.has(user.name)) return 'there';
     if (latest.removed.has(asRead(user.name)) || latest.used.has(asRead(user.name))) return 'spent';
     if (user.unreadable || lostBytes(user.name + (user.password ?? ''))) return 'unreadable';
-    // Someone with a password of their own may come back to renew. A used-up card is litter.
-    if (isOver(user, sureTime) && (user.password || user.name) === user.name) return 'finished';
+    // A finished card stays out, but someone with a password of their own may come back to renew.
+    const isCard = (user.password || user.name) === user.name;
+    if (isCard && isOver(user, sureTime, terms.get(user.profile) ?? NO_TERMS)) return 'finished';
     if (user.password === undefined) return 'no-password';
     if (broken.has(user.profile)) return 'plan-broken';
     return usable.has(user.profile) ? undefined : 'no-plan';

@@ -2,7 +2,7 @@ import type { Run } from '@/routeros/command';
 import type { UserDetail } from '@/routeros/menus/users';
 import { readRouterTime } from '../clock/reading';
 import { readStamp, writeStamp } from '../comment/stamp';
-import { expiryOf, ownTimeLimit } from '../voucher/ending';
+import { arrivedEnded, EXPIRED_MARK, expiryOf, ownTimeLimit } from '../voucher/ending';
 import { DATA_LIMITS } from '../voucher/limits';
 import { dataAgainst, usageOf } from '../voucher/usage';
 import { applyFixAlone, type FixResult } from './apply-fix';
@@ -26,7 +26,7 @@ export function addTime(run: Run, shown: UserDetail, seconds: number, soldLimit:
       const { user } = fresh;
       if (user.unreadable) return 'unreadable';
       if (!canAddTime(user)) return 'nothing-to-extend';
-      const limit = ownTimeLimit(user) ?? soldLimit;
+      const limit = ownTimeLimit(user) ?? (arrivedEnded(user) ? EXPIRED_MARK : soldLimit);
       const raised = Math.max(limit, usageOf(user, fresh.sessions).timeUsed) + seconds;
       const stamp = readStamp(user.comment);
       // With no expiry to end it, clearing the mark would make the voucher endless.

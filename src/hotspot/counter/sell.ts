@@ -64,16 +64,16 @@ export async function sellVoucher(
   const terms = { profile: plan.name, server: plan.server, price, sellingPrice, validity };
   // Tapping the plan again is the natural retry.
   const begun = cutOffCounterSales(storage.list(batches, routerId)).find(
-    (sale) =>
-      sameLimits(sale, plan.terms) &&
-      Object.entries(terms).every(([field, value]) => sale[field as keyof typeof terms] === value),
+    (counterSale) =>
+      sameLimits(counterSale, plan.terms) &&
+      Object.entries(terms).every(([field, value]) => counterSale[field as keyof typeof terms] === value),
   );
   if (begun) {
-    await updateBatch(storage, begun, (sale) => ({ ...sale, tender }));
+    await updateBatch(storage, begun, (counterSale) => ({ ...counterSale, tender }));
     return finishCounterSale(target, begun.id);
   }
 
-  const sale: Batch = {
+  const counterSale: Batch = {
     ...terms,
     ...limitsOf(plan.terms),
     profileId: plan.id,
@@ -94,16 +94,16 @@ export async function sellVoucher(
     ],
     retired: [],
   };
-  await storage.save([put(batches, sale, sale)]);
-  return handOver(target, sale.id, await sendBatches(target, [sale.id], { board }));
+  await storage.save([put(batches, counterSale, counterSale)]);
+  return handOver(target, counterSale.id, await sendBatches(target, [counterSale.id], { board }));
 }
 
 /** Looks on the router first, and sends the voucher again only when it is missing. */
 export async function finishCounterSale(target: RouterTarget, saleId: string): Promise<CounterSaleResult> {
   // A young sale is sent again as it is: under a new name, a first request that arrived late would make a
   // second voucher. An old one that is missing may have been given out from the Users tab, and used up.
-  const sale = target.storage.get(batches, { routerId: target.routerId, id: saleId });
-  const state = Date.now() - (sale?.createdAt ?? 0) < YOUNG_MS ? 'pending' : 'unknown';
+  const counterSale = target.storage.get(batches, { routerId: target.routerId, id: saleId });
+  const state = Date.now() - (counterSale?.createdAt ?? 0) < YOUNG_MS ? 'pending' : 'unknown';
   await changeCode(target, saleId, (code) =>
     code.handedOverAt === undefined && !code.taken && code.state !== 'pending' ? { ...code, state } : code,
   );
@@ -121,12 +121,12 @@ export function wasUsed(name: string, found: readonly HotspotUser[], evidence: E
 /** Gives up a sale that was cut off, and takes its voucher off the router. */
 export async function cancelCounterSale(target: RouterTarget, saleId: string): Promise<void> {
   const { run, storage, routerId } = target;
-  const sale = cutOffCounterSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
-  const code = sale?.codes[0];
-  if (!sale || !code) return;
+  const counterSale = cutOffCounterSales(storage.list(batches, routerId)).find(({ id }) => id === saleId);
+  const code = counterSale?.codes[0];
+  if (!counterSale || !code) return;
 
   const found = await findUsers(run, users, 'name', [code.name]);
-  const own = found.filter((user) => isOwnUser(newUserOf(sale, code), user));
+  const own = found.filter((user) => isOwnUser(newUserOf(counterSale, code), user));
   // The Users tab lists it, so someone may have given it out from there. Then it is a sale after all.
   if (!code.taken && wasUsed(code.name, own, await readEvidence(target))) {
     await changeCode(target, saleId, (latest) => ({
@@ -160,5 +160,8 @@ function changeCode(
   id: string,
   change: (code: BatchCode) => BatchCode,
 ): Promise<void> {
-  return updateBatch(storage, { routerId, id }, (sale) => ({ ...sale, codes: sale.codes.map(change) }));
+  return updateBatch(storage, { routerId, id }, (counterSale) => ({
+    ...counterSale,
+    codes: counterSale.codes.map(change),
+  }));
 }

@@ -17,16 +17,18 @@ export type TicketState =
 /** Where the voucher of a counter sale stands now. */
 export async function readTicketState(
   target: RouterTarget,
-  sale: Batch,
+  counterSale: Batch,
   code: BatchCode,
 ): Promise<TicketState> {
   const named = await userDetails.list(target.run, { name: code.name });
   const evidence = await readListEvidence(target);
   // Mikhmon's stamp, another plan or an edit can leave a lone user of this name with no other sign of being ours.
-  const user = named.length > 1 ? named.find((each) => isOwnUser(newUserOf(sale, code), each)) : named[0];
+  const user =
+    named.length > 1 ? named.find((each) => isOwnUser(newUserOf(counterSale, code), each)) : named[0];
   if (!user) return { kind: 'dead', why: departureOf(code.name, evidence, evidence.now ?? 0) };
   const { stage } = voucherStatus(user, evidence);
-  if (stage !== 'finished' && !user.disabled) return { kind: stage, card: batchCard(sale, code, user) };
+  if (stage !== 'finished' && !user.disabled)
+    return { kind: stage, card: batchCard(counterSale, code, user) };
   const sessions = [...(evidence.sessionsByUser.get(user.name) ?? [])];
   return { kind: 'dead', why: verdictOf({ user, sessions, now: evidence.now }, evidence), userId: user.id };
 }

@@ -39,10 +39,12 @@ export async function undoCounterSale(
   for (const outcome of outcomes) if (outcome.state === 'failed') throw outcome.error;
 
   await storage.save(() => {
-    const sale = storage.get(batches, place);
-    const codes = sale?.codes.map((code) => ({ voidedAt: Date.now(), ...code })) ?? [];
+    const counterSale = storage.get(batches, place);
+    const codes = counterSale?.codes.map((code) => ({ voidedAt: Date.now(), ...code })) ?? [];
     return [
-      ...(sale && stopped.length === found.length ? [put(batches, place, { ...sale, codes })] : []),
+      ...(counterSale && stopped.length === found.length
+        ? [put(batches, place, { ...counterSale, codes })]
+        : []),
       ...entryChanges(target, [undoDraft(evidence.books, entry)]),
     ];
   });

@@ -11,12 +11,13 @@ import {
 } from '@test/support/plans';
 import { connect, TRANSPORTS } from '@test/support/simulators';
 import { profiles } from '@/routeros/menus/profiles';
-import { users } from '@/routeros/menus/users';
+import { userDetails, users } from '@/routeros/menus/users';
 import { DAY, HOUR } from '@/routeros/values/duration';
 import { put } from '@/storage/table';
 import { batches } from '@/storage/tables/batches';
 import { putPlans } from '../backup/put-plans';
 import { takeSnapshot } from '../backup/take-snapshot';
+import { renew } from '../check/renew';
 import { finishCounterSale, sellVoucher } from '../counter/sell';
 import { readChosenCards } from '../printing/chosen-cards';
 import { plansOnSale } from '../profiles/plans-on-sale';
@@ -98,6 +99,16 @@ describe.each(TRANSPORTS)('over %s', (transport) => {
       expect([scriptOwner(await plan()), scriptErrors(router)]).toEqual(['ours', []]);
     },
   );
+
+  test('what one device sold or renewed keeps its terms when another reprices the stock', async () => {
+    const { router, run, target, plan } = await site();
+    const { saleId } = await sellVoucher(target, plansOnSale(await profiles.list(run))[0]);
+    const [{ name: sold }] = target.storage.get(batches, { routerId: 'r', id: saleId }).codes;
+    await renew(target, (await userDetails.list(run, { name: 'handed' }))[0], { profile: 'Day' });
+    const draft = { id: (await plan()).id, fields: {}, terms: { ...FIRST, ...DEARER }, reachesStock: true };
+    await savePlan(await targetOn(run), draft);
+    expect([sold, 'handed', 'stock'].map((name) => firstLogin(router, name))).toEqual([OLD, OLD, NEW]);
+  });
 
   test('cards that the router has lost keep their terms for when they are put back', async () => {
     const { router, edit } = await site();

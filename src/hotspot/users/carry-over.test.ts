@@ -3,7 +3,7 @@ import { phoneFollows, siteToBackUp } from '@test/support/backup-sites';
 import { addVoucher, commentOf, phoneTimeOf, salesOf } from '@test/support/plans';
 import { userDetails, users } from '@/routeros/menus/users';
 import { putBack } from '../backup/put-back';
-import { addData } from '../check/top-up';
+import { addData, addTime } from '../check/top-up';
 import { checkExpiry } from '../expiry/check';
 import { previewImport } from '../import/preview';
 import { readUserFile } from '../import/read-user-file';
@@ -107,7 +107,7 @@ describe.each(
     expect(await storyOf(to, 'drained')).toMatchObject({ stage: 'in-use', timeLeft: 7200 });
   });
 
-  test('one that ran out of time is not taken for the victim of a clock once its customer has tried it', async () => {
+  test('one that ran out of time is not taken for the victim of a clock, and gets only the time that is added', async () => {
     const [from, to] = await sites();
     addVoucher(from.router, 'spent', { comment: `${STAMP} vc:b1`, 'limit-uptime': '3h', uptime: '3h' });
     await move(from, to);
@@ -116,6 +116,11 @@ describe.each(
     to.router.clock.advance('1m');
     expect(await storyOf(to, 'spent')).toMatchObject({ stage: 'finished', timeUsed: 1 });
     expect((await checkExpiry(to.target, phoneTimeOf(to.router))).misdated).toEqual([]);
+
+    phoneFollows(to.router);
+    const [shown] = await userDetails.list(to.target.run, { name: 'spent' });
+    await addTime(to.target.run, shown, 3600, 10_800);
+    expect(await storyOf(to, 'spent')).toMatchObject({ stage: 'in-use', timeLeft: 3600 });
   });
 
   test("somebody's note that starts with a past date ends nobody", async () => {

@@ -1,7 +1,7 @@
 import type { WallTime } from '@/routeros/values/wall-time';
 import { hasVoucherComment, renewalComment, renewalTag } from '../comment/origin';
 import { COUNTED_MARK, readStamp, startsValidity } from '../comment/stamp';
-import { countsWithoutValidity, NO_TERMS, type PlanTerms } from '../plan';
+import { countsWithoutValidity, type PlanTerms } from '../plan';
 import {
   endingFields,
   EXPIRED_MARK,
@@ -36,7 +36,7 @@ function hasLapsed(user: PortableUser, sureTime: WallTime | undefined, terms: Pl
 }
 
 /** Finished beyond doubt. */
-export function isOver(user: PortableUser, sureTime: WallTime | undefined, terms = NO_TERMS): boolean {
+export function isOver(user: PortableUser, sureTime: WallTime | undefined, terms: PlanTerms): boolean {
   return Object.values(leftOf(user)).includes(0) || hasLapsed(user, sureTime, terms);
 }
 
