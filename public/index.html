@@ -32,7 +32,7 @@
         }
       }
       /* Mango and ink together show on every ground. Inside the box, where a list cannot clip it. */
-      :focus-visible:not(input, [tabindex='-1']) {
+      :focus-visible:not(input, textarea, [tabindex='-1']) {
         outline: 3px solid #ffb81f;
         outline-offset: -3px;
         box-shadow: inset 0 0 0 5px #1b1035;

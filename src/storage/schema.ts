@@ -5,6 +5,7 @@ import { charts } from './tables/charts';
 import { counters, openRenewals } from './tables/counter';
 import { dayNotes } from './tables/day-notes';
 import { deleteChecks } from './tables/delete-checks';
+import { deletions } from './tables/deletions';
 import { scriptCopies, selfTests, watchedPlans } from './tables/expiry';
 import { planLimits } from './tables/plan-limits';
 import { printChoices } from './tables/print-choices';
@@ -45,6 +46,7 @@ export const tables: readonly Table<unknown>[] = [
   unfinishedPayments,
   outbox,
   desks,
+  deletions,
   openRenewals,
   counters,
 ];

@@ -36,6 +36,8 @@ const WAYS = {
   'adopt-members': ['Members', 'More actions', 'Add existing logins'],
   'import-members': ['Members', 'More actions', 'Import members'],
   'speed-plans': ['Members', 'More actions', 'PPPoE plans'],
+  sellers: ['More', 'Sellers'],
+  'seller/[sellerId]': ['More', 'Sellers', /^kiosk/],
   site: ['More', 'Shop details'],
   devices: ['More', 'Devices'],
   expiry: ['More', 'Is expiry working?'],

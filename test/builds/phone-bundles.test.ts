@@ -6,7 +6,7 @@ import { scratchFolder } from '@test/support/scratch-folder';
 import { addCards, addDayPlan, codesOn, MIKHMON_BATCH } from '@test/support/selling';
 import { simulate } from '@test/support/simulators';
 import { until } from '@test/support/until';
-import { batchIdOf } from '@/features/batches/batch-id';
+import { idOfKey } from '@/features/batches/key-id';
 import { batches } from '@/storage/tables/batches';
 import common from '@/ui/translations/en/common.json';
 import lacks from '../../tools/hermes-lacks.json';
@@ -106,7 +106,7 @@ describe.each(platforms)('the %s bundle', (platform) => {
       saleId: (await storedData()).list(batches, routerId)[0].id,
       userId: router.rows(USERS, { profile: 'Day' })[0]['.id'],
       profileId: router.rows(PROFILES, { name: 'Day' })[0]['.id'],
-      batchId: batchIdOf(MIKHMON_BATCH),
+      batchId: idOfKey(MIKHMON_BATCH),
     };
     expect(ROUTES).toContain('/router/[routerId]/dashboard');
     // A route with a parameter of another name draws what it shows for a record that is gone.

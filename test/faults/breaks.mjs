@@ -16,7 +16,12 @@ const OF_THE_VOUCHER_MODEL = [
   inHotspot('overlook a limit on uploads', 'voucher/usage', 'left.uploadLeft === 0 ||', ''),
   inHotspot('overlook a limit on downloads', 'voucher/usage', '|| left.downloadLeft === 0', ''),
   inHotspot('count a renewed voucher as stock', 'voucher/status', '|| renewalTag(comment) !== undefined', ''),
-  inHotspot('print by the counters alone', 'printing/chosen-cards', "stage !== 'unused'", 'user.uptime > 0'),
+  inHotspot(
+    'print by the counters alone',
+    'printing/chosen-cards',
+    "status.stage !== 'unused'",
+    'user.uptime > 0',
+  ),
   inHotspot(
     'export by the counters alone',
     'users/portable-user',
@@ -165,8 +170,8 @@ export const BREAKS = [
   inHotspot(
     'delete before noting it on the phone',
     'batches/deletions',
-    'await markDeleted(target, names);',
-    '',
+    'await begin(target, targets, why)',
+    "{ id: '', announced: false }",
   ),
   inHotspot(
     'delete by id alone',

@@ -6,6 +6,7 @@ import { logChange, NAMES_PER_PAGE } from '@/hotspot/backup/change-log';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { writeBackup } from '@/hotspot/backup/write-backup';
 import { createBatches } from '@/hotspot/batches/create-batches';
+import { deleteOnPurpose } from '@/hotspot/batches/deletions';
 import { sellVoucher } from '@/hotspot/counter/sell';
 import { checkExpiry } from '@/hotspot/expiry/check';
 import { savePlan } from '@/hotspot/expiry/save-plan';
@@ -22,6 +23,7 @@ import { noteOnline } from '@/hotspot/voucher/sightings';
 import { openDatabase } from '@/platform/database';
 import { profiles } from '@/routeros/menus/profiles';
 import { sessions } from '@/routeros/menus/sessions';
+import { users } from '@/routeros/menus/users';
 import { changeSettings } from '@/storage/change-settings';
 import { FORMAT_VERSION } from '@/storage/format';
 import { saveRouter } from '@/storage/saved-routers';
@@ -136,6 +138,8 @@ test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
   const names = Array.from({ length: NAMES_PER_PAGE }, (_, index) => `old${index}`);
   await logChange(storage, routerId, { verb: 'remove', names, values: {} });
   const snapshot = await takeSnapshot(target);
+  const unused = (await users.list(target.run, { profile: 'Day', uptime: '0s' })).slice(2, 3);
+  await expect(deleteOnPurpose(target, unused, () => Promise.reject(new Error('killed')))).rejects.toThrow();
   // A profile delete that the link cut off leaves its reminder.
   simulator.faults.linkDown();
   await expect(refusesDeleteInUse(target)).rejects.toThrow();

@@ -12,7 +12,7 @@ import { useAction } from '@/ui/hooks/use-action';
 import { useTrackedWork, type Work } from '@/ui/overlays/progress-sheet';
 
 export interface BatchRunner {
-  create: (order: BatchOrder) => void;
+  create: (orders: readonly BatchOrder[]) => void;
   resume: (batchIds: string[]) => void;
   /** Gives up the codes that the router does not have. */
   close: (batchIds: string[]) => void;
@@ -40,10 +40,10 @@ export function useBatchRun(): BatchRunner {
     },
   );
   return {
-    create: (order) =>
-      start(t('batch.working'), order.count * order.batchCount, (options) =>
-        createBatches(target, order, options),
-      ),
+    create(orders) {
+      const total = orders.reduce((sum, { count, batchCount }) => sum + count * batchCount, 0);
+      start(t('batch.working'), total, (options) => createBatches(target, orders, options));
+    },
     resume: (ids) => start(t('batch.working'), 0, (options) => resumeBatches(target, ids, options)),
     close: (ids) => start(t('unfinished.checking'), 0, () => closeBatches(target, ids)),
     work,

@@ -1,39 +1,36 @@
-import { useConnection } from '@/connection/connection';
-import { batchOrigin } from '@/hotspot/comment/origin';
-import { batches } from '@/storage/tables/batches';
+import { useTranslation } from 'react-i18next';
+import { useDeviceRecords } from '@/connection/use-evidence';
+import { aboutBatch } from '@/hotspot/books/about-batch';
+import type { Numbered } from '@/hotspot/books/numbers';
 import { useFormat } from '@/ui/format/use-format';
-import { useStorage } from '@/ui/hooks/stored';
 
-/** Each takes the comment that a batch's users were made with. */
+/** `key` is the comment that a batch's users were made with. */
 export interface BatchWords {
-  /** Milliseconds, good for sorting; 0 when it is not known. */
+  /** Good for sorting; 0 when it is not known. */
   madeAt(key: string): number;
+  made(key: string): string | undefined;
+  seller(key: string): string;
   /** When it was made and for which seller, as far as that is known. */
   facts(key: string): string[];
+  /** Its running numbers, if it has any. */
+  numbers(batch: Numbered | undefined): string | undefined;
 }
 
 export function useBatchWords(): BatchWords {
-  const storage = useStorage();
+  const { t } = useTranslation('batches');
   const format = useFormat();
-  const routerId = useConnection().router.id;
-  function about(key: string): { at: number; day?: () => string; seller?: string } {
-    const origin = batchOrigin(key);
-    if (origin?.maker === 'mikhmon') {
-      const { madeOn, seller } = origin;
-      return madeOn
-        ? { at: madeOn * 1000, day: () => format.wallTime(madeOn, 'date'), seller }
-        : { at: 0, seller };
-    }
-    const batch = origin && storage.get(batches, { routerId, id: origin.batchId });
-    return batch
-      ? { at: batch.createdAt, day: () => format.phoneTime(batch.createdAt), seller: batch.seller }
-      : { at: 0 };
+  const { books } = useDeviceRecords();
+  const seller = (key: string): string => aboutBatch(books, key).seller.name;
+  function made(key: string): string | undefined {
+    const { madeAt } = aboutBatch(books, key);
+    return madeAt ? format.wallTime(madeAt, key.startsWith('vc:') ? 'full' : 'date') : undefined;
   }
   return {
-    madeAt: (key) => about(key).at,
-    facts(key) {
-      const { day, seller } = about(key);
-      return [day?.(), seller].flatMap((fact) => fact || []);
-    },
+    made,
+    seller,
+    madeAt: (key) => aboutBatch(books, key).madeAt ?? 0,
+    facts: (key) => [made(key), seller(key)].flatMap((fact) => fact || []),
+    numbers: ({ firstNumber: first, lastNumber: last } = {}) =>
+      first === undefined ? undefined : t('numbers', { first, last }),
   };
 }

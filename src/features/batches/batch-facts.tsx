@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '@/connection/use-site';
+import { cardPrice } from '@/hotspot/plan';
 import { batchOdds } from '@/hotspot/stock/guessable';
 import type { BatchStock } from '@/hotspot/stock/stock';
 import { groupBy } from '@/lib/group-by';
@@ -20,6 +21,7 @@ export function BatchFacts({ batch, children }: { batch: BatchStock; children: R
   const format = useFormat();
   const money = useMoney();
   const origin = useBatchOrigin();
+  const { terms, counts } = batch;
   const odds = batchOdds(batch);
   return (
     <Grid cellWidth={440}>
@@ -39,18 +41,21 @@ export function BatchFacts({ batch, children }: { batch: BatchStock; children: R
         </Grid>
         <Facts
           facts={[
+            [t('facts.sellerPays'), terms && money(terms.price)],
+            [t('facts.customerPays'), terms && money(cardPrice(terms))],
+            [t('facts.validity'), terms?.validity ? format.duration(terms.validity) : undefined],
             [t('facts.unusedValue'), money(batch.unusedValue)],
             [t('facts.takings'), money(batch.takings)],
             [t('facts.comment'), batch.key],
           ]}
         />
-        {batch.counts.held > 0 && (
+        {counts.held > 0 && (
           <Text kind="small" color="muted">
             {t('heldText')}
           </Text>
         )}
       </Tile>
-      {batch.counts.unused > 0 && (
+      {counts.unused + counts.counted > 0 && (
         <Column>
           {odds !== undefined && (
             <Notice
@@ -59,7 +64,10 @@ export function BatchFacts({ batch, children }: { batch: BatchStock; children: R
               text={t('guessableText')}
             />
           )}
-          <Notice title={t('mayBeSold.title')} text={t('mayBeSold.text')} />
+          <Notice
+            title={t('mayBeSold.title')}
+            text={counts.counted > 0 ? t('mayBeSold.counted', { amount: batch.left }) : t('mayBeSold.text')}
+          />
           {children}
         </Column>
       )}

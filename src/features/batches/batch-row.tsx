@@ -8,7 +8,7 @@ import { Badge } from '@/ui/controls/badge';
 import { Row, useWideWindow } from '@/ui/layout';
 import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
-import { batchIdOf } from './batch-id';
+import { idOfKey } from './key-id';
 import { StandingsBar, standingsOf } from './standings';
 import { useBatchOrigin } from './use-batch-origin';
 
@@ -23,7 +23,7 @@ export function BatchRow({ batch }: { batch: BatchStock }): ReactNode {
       inColumns={useWideWindow()}
       title={t('row.title', { plan: plan || t('unknownPlan'), count: vouchers.length })}
       subtitle={origin(batch)}
-      onPress={() => go.push(`batch/${batchIdOf(key)}`)}
+      onPress={() => go.push(`batch/${idOfKey(key)}`)}
     >
       <StandingsBar batch={batch} />
       <Text kind="label">
@@ -33,7 +33,7 @@ export function BatchRow({ batch }: { batch: BatchStock }): ReactNode {
       </Text>
       {unusedValue + takings > 0 && (
         <Text kind="small" color="muted">
-          {t(counts.unused > 0 ? 'row.value' : 'row.takings', {
+          {t(batch.left > 0 ? 'row.value' : 'row.takings', {
             unused: money(unusedValue),
             takings: money(takings),
           })}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/connection/connection';
 import { ReadOnlyNotice, useAccess } from '@/connection/use-access';
@@ -13,11 +13,12 @@ import { LongList } from '@/ui/lists/long-list';
 import { ProgressSheet } from '@/ui/overlays/progress-sheet';
 import { space } from '@/ui/theme';
 import { BatchFacts, VoidResult } from './batch-facts';
-import { batchIdOf } from './batch-id';
+import { idOfKey } from './key-id';
 import { StandingBadge } from './standings';
 import { SalesPending, StockScreen } from './stock-screen';
 import { useBatchActions, type BatchActions } from './use-batch-actions';
 import { useStock } from './use-stock';
+import { VoidCardsSheet } from './void-cards-sheet';
 
 export function BatchScreen(): ReactNode {
   const { t } = useTranslation('batches');
@@ -27,11 +28,13 @@ export function BatchScreen(): ReactNode {
   const { canWrite } = useAccess();
   const columns = useWideWindow() ? 3 : 1;
   const all = query.data?.batches;
-  const batch = useMemo(() => all?.find(({ key }) => batchIdOf(key) === batchId), [all, batchId]);
+  const batch = useMemo(() => all?.find(({ key }) => idOfKey(key) === batchId), [all, batchId]);
   const job = (name: Parameters<BatchActions['start']>[0]): { busy: boolean; onPress: () => void } => ({
     busy: actions.busyWith === name,
     onPress: () => batch && actions.start(name, batch),
   });
+  const [picking, setPicking] = useState(false);
+  const batches = useMemo(() => (batch ? [batch] : []), [batch]);
   const unused = batch?.counts.unused ?? 0;
   return (
     <StockScreen
@@ -52,6 +55,14 @@ export function BatchScreen(): ReactNode {
       {() => (
         <>
           {actions.work && <ProgressSheet {...actions.work} />}
+          {picking && (
+            <VoidCardsSheet
+              why="voided"
+              title={t('pick.title')}
+              batches={batches}
+              onClose={() => setPicking(false)}
+            />
+          )}
           {(actions.result || actions.error !== undefined) && (
             <Column style={{ padding: space.md }}>
               {actions.result && <VoidResult {...actions.result} />}
@@ -72,13 +83,17 @@ export function BatchScreen(): ReactNode {
                     <Row wrap>
                       <Button
                         grow
-                        kind="danger"
-                        label={t('void.start')}
-                        disabled={!canWrite}
-                        {...job('void')}
+                        label={t('pick.title')}
+                        disabled={!canWrite || batch.left === 0}
+                        onPress={() => setPicking(true)}
                       />
-                      <Button grow icon="share-variant" label={t('shareUnused')} {...job('share')} />
+                      {unused > 0 && (
+                        <Button grow icon="share-variant" label={t('shareUnused')} {...job('share')} />
+                      )}
                     </Row>
+                    {unused > 0 && (
+                      <Button kind="quiet" label={t('void.start')} disabled={!canWrite} {...job('void')} />
+                    )}
                   </BatchFacts>
                 ) : (
                   <EmptyState icon="ticket-outline" title={t('gone')} />
@@ -93,12 +108,14 @@ export function BatchScreen(): ReactNode {
   );
 }
 
-function VoucherRow({ name, standing, user }: StockVoucher): ReactNode {
+function VoucherRow({ name, number, standing, user }: StockVoucher): ReactNode {
+  const { t } = useTranslation('printing');
   const go = useGo();
   return (
     <ListRow
       inColumns={useWideWindow()}
       title={name}
+      subtitle={number === undefined ? undefined : t('card.number', { number })}
       trailing={<StandingBadge standing={standing} />}
       onPress={user && (() => go.push('check', { userId: user.id }))}
     />

@@ -8,16 +8,19 @@ import { useColors, type Colors, type Tone } from '@/ui/theme';
 
 const LOOKS: Record<Standing, { tone: Tone; bar: keyof Colors }> = {
   unused: { tone: 'info', bar: 'accent' },
+  counted: { tone: 'info', bar: 'accent' },
   held: { tone: 'warning', bar: 'series' },
   'in-use': { tone: 'good', bar: 'good' },
   finished: { tone: 'neutral', bar: 'rule' },
   removed: { tone: 'neutral', bar: 'rule' },
 };
 
-/** The rarer two are named only where they occur. */
+const ALWAYS_NAMED: Standing[] = ['unused', 'in-use', 'finished'];
+
+/** The rarer ones are named only where they occur. */
 export function standingsOf({ counts }: BatchStock): Standing[] {
   return (Object.keys(LOOKS) as Standing[]).filter(
-    (standing) => counts[standing] > 0 || (standing !== 'held' && standing !== 'removed'),
+    (standing) => counts[standing] > 0 || ALWAYS_NAMED.includes(standing),
   );
 }
 

@@ -59,7 +59,7 @@ export function useBatchActions(): BatchActions {
     const targets = unusedOf(batch);
     const agreed = await confirm({
       title: t('void.title', { count: targets.length }),
-      text: t('void.text', { plan: batch.plan, router: router.name }),
+      text: `${t('void.text', { plan: batch.plan, router: router.name })}\n\n${t('void.instead')}`,
       confirm: t('void.confirm'),
       danger: true,
     });

@@ -6,8 +6,8 @@ import { useBatchWords } from '../batch-runs/use-batch-words';
 export function useBatchOrigin(): (batch: BatchStock) => string {
   const { t } = useTranslation('batches');
   const words = useBatchWords();
-  return ({ key, ours }) => {
+  return ({ key, ours, terms }) => {
     const maker = ours ? [] : [t(key.startsWith('vc:') ? 'maker.elsewhere' : 'maker.mikhmon')];
-    return [...words.facts(key), ...maker].join(' · ');
+    return [words.numbers(terms), ...words.facts(key), ...maker].filter(Boolean).join(' · ');
   };
 }

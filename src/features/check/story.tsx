@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logLinesOf } from '@/hotspot/check/log-lines';
 import { originOf } from '@/hotspot/check/story';
-import { renewalTag } from '@/hotspot/comment/origin';
+import { batchComment, renewalTag } from '@/hotspot/comment/origin';
 import type { Sale } from '@/hotspot/sales/sale';
 import type { IssuedCode } from '@/hotspot/voucher/issued';
 import type { WallTime } from '@/routeros/values/wall-time';
@@ -11,6 +11,7 @@ import { Column } from '@/ui/layout';
 import { Facts, type Fact } from '@/ui/layout/facts';
 import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
+import { useBatchWords } from '../batch-runs/use-batch-words';
 import { useLogEntries } from './use-records';
 
 const MOST_LOG_LINES = 12;
@@ -28,17 +29,15 @@ export function History({ comment, card, sales, firstLogin, present }: Props): R
   const { t } = useTranslation('check');
   const format = useFormat();
   const origin = originOf(comment, sales);
-  const theirs = origin?.maker === 'mikhmon' ? origin : undefined;
+  const batchWords = useBatchWords();
+  const key = card ? batchComment(card.batch.id) : (origin?.key ?? '');
   const phoneTime = (at: number | undefined): string | undefined => (at ? format.phoneTime(at) : undefined);
   const loggedIn = firstLogin && format.wallTime(firstLogin.at);
   const facts: Fact[] = [
     ...(present ?? [[t('story.plan'), sales.at(-1)?.profile ?? card?.batch.profile]]),
     [t('story.batch'), card?.batch.id ?? (origin?.maker === 'app' ? origin.batchId : origin?.key)],
-    [t('story.seller'), card?.batch.seller ?? theirs?.seller],
-    [
-      t('story.made'),
-      theirs?.madeOn ? format.wallTime(theirs.madeOn, 'date') : phoneTime(card?.batch.createdAt),
-    ],
+    [t('story.seller'), batchWords.seller(key)],
+    [t('story.made'), batchWords.made(key) ?? phoneTime(card?.batch.createdAt)],
     [t('story.voided'), phoneTime(card?.code.voidedAt)],
     [t('story.renewed'), renewalTag(comment) && t(firstLogin ? 'story.yes' : 'story.awaitsLogin')],
     [t('story.firstLogin'), firstLogin?.estimated ? t('story.about', { time: loggedIn }) : loggedIn],

@@ -11,6 +11,7 @@ import { Row } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { ListRow } from '@/ui/lists/list-row';
 import { Text } from '@/ui/text';
+import { PaymentSheet } from '../sellers/payment-sheet';
 import { DutySheet } from './duty-sheet';
 import { LeaveSheet } from './leave-sheet';
 import { StartScreen } from './start-screen';
@@ -28,11 +29,11 @@ export function CounterScreen(): ReactNode {
 }
 
 function CounterHome({ person }: { person: string }): ReactNode {
-  const { t } = useTranslation(['counter', 'sell']);
+  const { t } = useTranslation(['counter', 'sellers', 'sell']);
   const go = useGo();
   // In the Dashboard's place, it keeps the router's clock and the shop's details current. No long read holds up a sale.
   useSalesSync('tile', { wholeReadLimit: 0 });
-  const [sheet, setSheet] = useState<'duty' | 'leave'>();
+  const [sheet, setSheet] = useState<'payment' | 'duty' | 'leave'>();
   const close = (): void => setSheet(undefined);
   return (
     <RouterScreen neverStale leading={null} title={t('title')}>
@@ -54,6 +55,11 @@ function CounterHome({ person }: { person: string }): ReactNode {
           <ListRow key={job} icon={JOBS[job]} title={t(`jobs.${job}`)} onPress={() => go.push(job)} />
         ))}
         <ListRow
+          icon="account-cash-outline"
+          title={t('sellers:payment.fromSeller')}
+          onPress={() => setSheet('payment')}
+        />
+        <ListRow
           icon="account-outline"
           title={t('duty.label')}
           subtitle={person}
@@ -62,6 +68,7 @@ function CounterHome({ person }: { person: string }): ReactNode {
       </Tile>
       <UnsentNotice />
       <Button kind="quiet" icon="lock-outline" label={t('leave.title')} onPress={() => setSheet('leave')} />
+      {sheet === 'payment' && <PaymentSheet onClose={close} />}
       {sheet === 'duty' && <DutySheet person={person} onClose={close} />}
       {sheet === 'leave' && <LeaveSheet onClose={close} />}
     </RouterScreen>

@@ -16,6 +16,7 @@ const SELLING = {
   till: 'cash-register',
   counter: 'account-lock-outline',
   batches: 'ticket-outline',
+  sellers: 'account-cash-outline',
   profiles: 'tag-multiple-outline',
   site: 'storefront-outline',
   'login-page': 'cellphone-wireless',

@@ -14,7 +14,10 @@ export function fitsReceipt({ code, password }: ReadableCard): boolean {
 }
 
 function voucherLines(voucher: ReadableCard, wording: Wording): ReceiptLine[] {
-  const { title, login, plan, terms, price, link, where, network, ownLine } = voucherWords(voucher, wording);
+  const { title, login, plan, terms, price, number, link, where, network, ownLine } = voucherWords(
+    voucher,
+    wording,
+  );
   // A currency sign that the font lacks gives way to the currency's code.
   const amount = printsExactly(visibleText(price))
     ? price
@@ -28,6 +31,7 @@ function voucherLines(voucher: ReadableCard, wording: Wording): ReceiptLine[] {
     ]),
     { kind: 'rule' },
     { kind: 'text', text: plan, bold: true },
+    { kind: 'text', text: number },
     ...terms.map((text): ReceiptLine => ({ kind: 'text', text })),
     { kind: 'title', text: amount },
     ...(link ? [{ kind: 'qr', text: link } as const] : []),

@@ -48,7 +48,7 @@ export function termWords(
 
 export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWords {
   const { t, format, hotspotName, currency, address, linkFails, wifiName, ownLine = '' } = wording;
-  const { code, password, plan, price } = voucher;
+  const { code, password, plan, price, number } = voucher;
   const codeAlone = password === code || password === '';
   const login: Labelled[] = [{ label: t(codeAlone ? 'card.code' : 'card.username'), value: code }];
   if (!codeAlone) login.push({ label: t('card.password'), value: password });
@@ -60,6 +60,7 @@ export function voucherWords(voucher: ReadableCard, wording: Wording): VoucherWo
     colour: planColour(wording, plan),
     terms: termWords(voucher, t, format),
     price: price > 0 ? format.money(price, currency) : '',
+    number: number === undefined ? '' : t('card.number', { number }),
     network: wifiName ? t('card.network', { name: wifiName }) : '',
     ownLine,
     where: address ? t('card.where', { address: typedAddress(address) }) : '',

@@ -8,6 +8,7 @@ import { ChipsField, TextField, ToggleField } from '@/ui/forms/fields';
 import { Grid } from '@/ui/layout';
 import { FieldGroup } from './field-group';
 import { PlanFields, type FieldsProps } from './plan-fields';
+import { SellerField } from './seller-field';
 import { CODE_LENGTH, type UserForm } from './user-form';
 
 const CHARACTER_SETS = ['digits', 'letters', 'mixed'] as const;
@@ -53,7 +54,7 @@ export function BatchFields({ form, allProfiles }: FieldsProps): ReactNode {
             hint={t('sell:noPassword.hint')}
           />
         )}
-        <TextField control={control} name="seller" label={t('batch.seller')} hint={t('batch.sellerHint')} />
+        <SellerField form={form} />
       </FieldGroup>
     </Grid>
   );

@@ -54,7 +54,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
     if (values.mode === 'batch') {
       const chosen = values.separatePassword || values.noPassword || !passwords.mayAsk;
       const noPassword = chosen ? values.noPassword : await passwords.settle();
-      return noPassword !== undefined && runner.create(orderOf({ ...values, noPassword }));
+      return noPassword !== undefined && runner.create([orderOf({ ...values, noPassword })]);
     }
     const { name, password, profile, server, note } = values;
     const user = { name, password: password || name, profile, ...limitsOf(values), server, comment: note };

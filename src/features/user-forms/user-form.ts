@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { MOST_BATCHES, MOST_CODES, type BatchOrder } from '@/hotspot/batches/create-batches';
+import { LONGEST_SELLER_NAME } from '@/hotspot/sellers/account-drafts';
 import { limitsOf } from '@/hotspot/voucher/limits';
 import { Invalid, requiredText, textRule, wholeNumber, type TextRule } from '@/ui/forms/rules';
 import { limitRules } from '../voucher-terms/limits-text';
@@ -42,7 +43,7 @@ const batch = shared.merge({
   characters: "'digits' | 'letters' | 'mixed'",
   separatePassword: 'boolean',
   noPassword: 'boolean',
-  seller: optionalText(40),
+  seller: optionalText(LONGEST_SELLER_NAME),
 });
 
 export type SingleValues = typeof single.infer;

@@ -1,6 +1,8 @@
-import { inSlices } from '@/lib/in-slices';
+import { groupBy } from '@/lib/group-by';
+import { pacer } from '@/lib/in-slices';
 import { randomBytes } from '@/platform/random';
 import type { Batch } from '@/storage/tables/batches';
+import { placeOf } from '../books/numbers';
 
 /** `length` does not count the prefix. */
 export type CodeShape = Batch['shape'];
@@ -34,6 +36,16 @@ function randomCode(alphabet: string, length: number): string {
   return code.startsWith('0') ? randomCode(alphabet, length) : code;
 }
 
+/** Where each code must fall among a batch's `span` running numbers. */
+export interface Places {
+  span: number;
+  placeAt: (index: number) => number;
+}
+
+const ANYWHERE: Places = { span: 1, placeAt: () => 0 };
+/** So many that a place stays empty only where no code of that shape falls on it. */
+const DRAWS_PER_PLACE = 30;
+
 /**
  * Codes that differ from each other, from `avoid`, and from the names that `findTaken` reports for each
  * round of candidates. Undefined when some code still clashes after its last try.
@@ -43,18 +55,31 @@ export async function drawCodes(
   count: number,
   avoid: ReadonlySet<string>,
   findTaken: (candidates: string[]) => Promise<string[]>,
+  { span, placeAt }: Places = ANYWHERE,
 ): Promise<string[] | undefined> {
-  const codes = new Set<string>();
-  for (let tries = 0; tries < TRIES_PER_CODE && codes.size < count; tries++) {
-    const candidates = new Set<string>();
-    await inSlices(Array.from({ length: count - codes.size }), () => {
+  const indexOf = new Map<string, number>();
+  const pause = pacer();
+  for (let tries = 0; tries < TRIES_PER_CODE && indexOf.size < count; tries++) {
+    const filled = new Set(indexOf.values());
+    const lacking = Array.from({ length: count }, (_, index) => index).filter((index) => !filled.has(index));
+    const open = groupBy(lacking, placeAt);
+    const candidates: string[] = [];
+    let draws = DRAWS_PER_PLACE * (span + lacking.length);
+    for (let left = lacking.length; left > 0 && draws > 0; draws--) {
+      if (draws % 64 === 0) await pause();
       const code = prefix + randomCode(ALPHABETS[characters], length);
-      if (!avoid.has(code) && !codes.has(code)) candidates.add(code);
-    });
-    for (const name of await findTaken([...candidates])) candidates.delete(name);
-    for (const code of candidates) codes.add(code);
+      const index = open.get(placeOf(code, span))?.shift();
+      if (index === undefined) continue;
+      left--;
+      if (avoid.has(code) || indexOf.has(code)) continue;
+      indexOf.set(code, index);
+      candidates.push(code);
+    }
+    for (const name of await findTaken(candidates)) indexOf.delete(name);
   }
-  return codes.size === count ? [...codes] : undefined;
+  return indexOf.size === count
+    ? [...indexOf].sort(([, a], [, b]) => a - b).map(([code]) => code)
+    : undefined;
 }
 
 /** At one guess a second, odds better than this find a code within three hours. */

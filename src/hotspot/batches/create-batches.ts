@@ -2,8 +2,10 @@ import { chunksOf } from '@/lib/chunks';
 import { profiles } from '@/routeros/menus/profiles';
 import { put } from '@/storage/table';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { nextNumber } from '../books/numbers';
 import { countsSales, termsOf } from '../plan';
 import type { RouterTarget } from '../router-target';
+import { openSalesCopy } from '../sales/copy';
 import type { BulkOptions } from '../users/outcome';
 import { limitsOf } from '../voucher/limits';
 import { ALPHABETS, randomText } from './codes';
@@ -32,44 +34,42 @@ const ID_LENGTH = 6;
  */
 export async function createBatches(
   target: RouterTarget,
-  order: BatchOrder,
+  orders: BatchOrder | readonly BatchOrder[],
   options: BulkOptions = {},
 ): Promise<BatchRun> {
   const { run, storage, routerId } = target;
-  const { profile, seller, shape, counterSale, count, batchCount } = order;
-  // A router would take a name that it lacks for the start of another profile's.
-  const allProfiles = await profiles.list(run);
-  const plan = allProfiles.find(({ name }) => name === profile);
-  if (!plan) return { batchIds: [], problem: 'profile-missing' };
-  const names = await freshCodes(target, allProfiles, shape, count * batchCount);
-  if (!names) return { batchIds: [], problem: 'too-few-codes' };
-  if (options.signal?.aborted) return { batchIds: [] };
-
-  const { price, sellingPrice, validity } = termsOf(plan);
-  const terms = {
-    routerId,
-    profile,
-    profileId: plan.id,
-    ...limitsOf(order),
-    price,
-    sellingPrice,
-    validity,
-    seller,
-    shape,
-  };
-  const usedIds = new Set(storage.list(batches, routerId).map(({ id }) => id));
+  const [allProfiles, { ledger }] = await Promise.all([profiles.list(run), openSalesCopy(storage, routerId)]);
+  const stored = storage.list(batches, routerId);
+  const usedIds = new Set(stored.map(({ id }) => id));
   const now = Date.now();
-  const made = [...chunksOf(names, count)].map((group, index): Batch => ({
-    ...terms,
-    countsSales: countsSales(termsOf(plan)),
-    counterSale,
-    ...(order.server && { server: order.server }),
-    id: unusedId(usedIds),
-    // Keeps the batches of one run in order.
-    createdAt: now + index,
-    codes: group.map((name) => newCode(name, order)),
-    retired: [],
-  }));
+  const made: Batch[] = [];
+  for (const order of [orders].flat()) {
+    const { profile, seller, shape, counterSale, count, batchCount } = order;
+    // A router would take a name that it lacks for the start of another profile's.
+    const plan = allProfiles.find(({ name }) => name === profile);
+    if (!plan) return { batchIds: [], problem: 'profile-missing' };
+    const places = { span: count, placeAt: (index: number) => index % count };
+    const drawn = made.flatMap(({ codes }) => codes.map(({ name }) => name));
+    const names = await freshCodes(target, allProfiles, shape, count * batchCount, places, drawn);
+    if (!names) return { batchIds: [], problem: 'too-few-codes' };
+    if (options.signal?.aborted) return { batchIds: [] };
+
+    const { price, sellingPrice, validity } = termsOf(plan);
+    for (const group of chunksOf(names, count)) {
+      const firstNumber = nextNumber([...ledger.books.all('batch'), ...stored, ...made]);
+      made.push({
+        ...{ routerId, profile, profileId: plan.id, ...limitsOf(order), price, sellingPrice, validity },
+        ...{ seller, shape, counterSale, firstNumber, lastNumber: firstNumber + count - 1 },
+        ...(order.server && { server: order.server }),
+        countsSales: countsSales(termsOf(plan)),
+        id: unusedId(usedIds),
+        // Keeps the batches of one run in order.
+        createdAt: now + made.length,
+        codes: group.map((name) => newCode(name, order)),
+        retired: [],
+      });
+    }
+  }
   await storage.save(made.map((batch) => put(batches, batch, batch)));
   return sendBatches(
     target,

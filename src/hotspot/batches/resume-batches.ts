@@ -2,6 +2,7 @@ import { groupBy } from '@/lib/group-by';
 import { profiles } from '@/routeros/menus/profiles';
 import { users } from '@/routeros/menus/users';
 import { batches, type Batch, type BatchCode } from '@/storage/tables/batches';
+import { placeOf, spanOf } from '../books/numbers';
 import type { RouterTarget } from '../router-target';
 import { findUsers } from '../users/find-users';
 import { isOwnUser } from '../users/new-user';
@@ -27,7 +28,11 @@ export async function resumeBatches(
     for (const batch of unfinished(target, batchIds)) {
       if (!allProfiles.some(({ name }) => name === batch.profile)) return 'profile-missing';
       const old = openCodes(batch).filter(({ name }) => unusable.has(name));
-      const fresh = old.length > 0 ? await freshCodes(target, allProfiles, batch.shape, old.length) : [];
+      // A new code takes over the running number of the one that it replaces.
+      const span = spanOf(batch);
+      const places = { span, placeAt: (index: number) => placeOf(old[index]?.name ?? '', span) };
+      const fresh =
+        old.length > 0 ? await freshCodes(target, allProfiles, batch.shape, old.length, places) : [];
       if (!fresh) return 'too-few-codes';
       const newNames = new Map(old.map(({ name }, index) => [name, fresh[index]]));
       await updateBatch(target.storage, batch, (latest) => reopened(latest, newNames));

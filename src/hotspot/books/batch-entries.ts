@@ -17,7 +17,7 @@ const voidedCodes = ({ codes }: Batch): string[] =>
     .map(({ name }) => name);
 
 function batchDraft(place: BooksPlace, made: Batch): Draft<'batch'> {
-  const { seller, price, sellingPrice, validity, timeLimit, dataLimit } = made;
+  const { seller, price, sellingPrice, validity, timeLimit, dataLimit, firstNumber, lastNumber } = made;
   const [batch, count] = [batchComment(made.id), cardsMade(made)];
   const age = Math.max(0, Math.round((Date.now() - made.createdAt) / 1000));
   return {
@@ -25,6 +25,7 @@ function batchDraft(place: BooksPlace, made: Batch): Draft<'batch'> {
     id: fixedId('batch', batch, count),
     at: Math.max(0, booksNow(place) - age),
     ...{ batch, seller, plan: made.profile, count, price, sellingPrice, validity, timeLimit, dataLimit },
+    ...(firstNumber !== undefined && { firstNumber, lastNumber }),
   };
 }
 
@@ -40,18 +41,11 @@ function counterDrafts(before: Batch, after: Batch): Draft<'counter'>[] {
   ];
 }
 
-/** The entries that tell other devices of a change to a batch: cards that were made or voided, or a counter sale. */
+/** The entries that tell other devices of a change to a batch: cards that were made, or a counter sale. */
 export function batchEntryChanges(storage: Storage, before: Batch, after: Batch): RecordChange[] {
   const place = { storage, routerId: after.routerId };
   if (after.counterSale) return entryChanges(place, counterDrafts(before, after));
-  const known = new Set(voidedCodes(before));
-  return entryChanges(place, [
-    ...(cardsMade(after) > cardsMade(before) ? [batchDraft(place, after)] : []),
-    ...voidDrafts(
-      batchComment(after.id),
-      voidedCodes(after).filter((code) => !known.has(code)),
-    ),
-  ]);
+  return entryChanges(place, cardsMade(after) > cardsMade(before) ? [batchDraft(place, after)] : []);
 }
 
 const NOBODY = { device: '', shift: 0, person: '' };

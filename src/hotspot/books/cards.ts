@@ -41,26 +41,48 @@ export function voidDrafts(
 
 const voidsByBatch = grouped('void', ({ batch }) => batch);
 
-const batchesByMark = derived('void', (entries) => {
-  const found = new Map<string, string[]>();
-  for (const { batch, marks } of entries) {
-    for (const mark of marks) found.set(mark, [...(found.get(mark) ?? []), batch]);
+const voidsByMark = derived('void', (entries) => {
+  const found = new Map<string, Entry<'void'>[]>();
+  for (const entry of entries) {
+    for (const mark of entry.marks) found.set(mark, [...(found.get(mark) ?? []), entry]);
   }
   return found;
 });
 
 /** Give the batch where it is known, since another tool's short codes come round again. */
-export function isVoided(books: Books, code: string, batch?: string): boolean {
-  const batches = batchesByMark(books).get(checksum(code));
-  return batches !== undefined && (batch === undefined || batches.includes(batch));
+export function voidOf(books: Books, code: string, batch?: string): Entry<'void'> | undefined {
+  return voidsByMark(books)
+    .get(checksum(code))
+    ?.find((entry) => batch === undefined || entry.batch === batch);
 }
 
-/** A card that two devices have named counts once. */
-export function countVoids(books: Books, batch: string): Record<Entry<'void'>['why'], number> {
+export function isVoided(books: Books, code: string, batch?: string): boolean {
+  return voidOf(books, code, batch) !== undefined;
+}
+
+/** A card that two devices have named counts once, and one that turns out to have been `used` not at all. */
+export function countVoids(
+  books: Books,
+  batch: string,
+  used: readonly string[] = [],
+): Record<'returned' | 'voided', number> {
   const reasons = new Map<string, Entry<'void'>['why']>();
   for (const { marks, why } of voidsByBatch(books).get(batch) ?? []) {
-    for (const mark of marks) reasons.set(mark, why);
+    for (const mark of marks) if (!reasons.has(mark)) reasons.set(mark, why);
   }
-  const returned = [...reasons.values()].filter((why) => why === 'returned').length;
-  return { returned, voided: reasons.size - returned };
+  if (reasons.size > 0) for (const code of used) reasons.delete(checksum(code));
+  const count = (wanted: string): number => [...reasons.values()].filter((why) => why === wanted).length;
+  return { returned: count('returned'), voided: count('voided') };
+}
+
+/** The batches that some device is deleting cards of, or was when it was cut off. */
+export const batchesBeingDeleted = derived(
+  'deleting',
+  (entries): ReadonlySet<string> => new Set(entries.flatMap(({ batches }) => batches)),
+);
+
+const countsByBatch = grouped('count', ({ batch }) => batch);
+
+export function lastCount(books: Books, batch: string): Entry<'count'> | undefined {
+  return countsByBatch(books).get(batch)?.at(-1);
 }

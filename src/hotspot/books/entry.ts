@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { tender } from '@/storage/tables/counter';
+import { voidReason } from '@/storage/tables/deletions';
 import { shopLook } from '@/storage/tables/sites';
 
 // The format is described in docs/books-format.md. Amounts are `Money`, times `WallTime`, and lengths seconds.
@@ -33,6 +34,9 @@ const KINDS = {
     validity: count,
     timeLimit: 'number >= 0',
     dataLimit: 'number >= 0',
+    /** See `numbers.ts`. */
+    'firstNumber?': count,
+    'lastNumber?': count,
     /** Made before the books were kept, so it starts no debt. */
     'carried?': 'true',
     /** A counter sale that was not prepaid, and counts at its first login. */
@@ -40,8 +44,10 @@ const KINDS = {
   }),
   /** A batch's unsold cards got new prices. See `cardPrices`. */
   reprice: type({ batch: 'string', price: amount, sellingPrice: amount }),
-  /** Cards that have left the router unused. See `voidDrafts`. */
-  void: type({ batch: 'string', marks: 'string[]', why: "'voided' | 'returned'" }),
+  /** Cards that were taken off the router with no sale. `spent` ones had been used. See `voidDrafts`. */
+  void: type({ batch: 'string', marks: 'string[]', why: voidReason }),
+  /** Cards of these batches are about to be deleted. It is undone once their voids are recorded. */
+  deleting: type({ batches: 'string[]' }),
   /** Its id is the one in the code's comment: see `prepaidId`. */
   counter: type({ plan: 'string', amount, tender, 'renewal?': 'true' }),
   /** `from` and `until` are the due dates before and after. The rest links a member's payments: see `members/period.ts`. */
@@ -61,8 +67,11 @@ const KINDS = {
   opening: type({ seller: 'string', amount: '-100000000000000 <= number.integer <= 100000000000000' }),
   /** A seller's payment. */
   settlement: type({ seller: 'string', amount, tender }),
-  /** How many of a batch's cards the seller no longer had, used or not, leaving out voided and returned ones. */
-  count: type({ batch: 'string', gone: count }),
+  /**
+   * How many of a batch's cards the seller no longer had, leaving out voided and returned ones.
+   * `unused` of those had not logged in.
+   */
+  count: type({ batch: 'string', gone: count, 'unused?': count }),
   /** Two spellings of one seller. */
   merge: type({ seller: 'string', into: 'string' }),
   /** Closes its author's shift. `float` stays in the drawer for the next. */

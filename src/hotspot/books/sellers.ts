@@ -10,18 +10,21 @@ export interface Seller {
 /** "Kiosk" and "kiosk " are one seller without being merged. */
 export const spellingKey = (name: string): string => name.trim().replace(/\s+/g, ' ').toLowerCase();
 
-function follow(merges: ReadonlyMap<string, string>, spelling: string): Seller {
+type Merges = ReadonlyMap<string, { into: string; at: WallTime }>;
+
+function follow(merges: Merges, spelling: string): Seller {
   const key = spellingKey(spelling);
-  const into = merges.get(key);
-  return into === undefined ? { key, name: spelling.trim() } : follow(merges, into);
+  const merge = merges.get(key);
+  return merge ? follow(merges, merge.into) : { key, name: spelling.trim() };
 }
 
 const mergesIn = derived('merge', (entries) => {
-  const merges = new Map<string, string>();
+  const merges = new Map<string, { into: string; at: WallTime }>();
   for (const entry of entries) {
     const [from, into] = [follow(merges, entry.seller), follow(merges, entry.into)];
     // Two devices may have merged the same pair in opposite directions.
-    if (from.key !== into.key && from.key && into.key) merges.set(from.key, into.name);
+    if (from.key !== into.key && from.key && into.key)
+      merges.set(from.key, { into: into.name, at: entry.at });
   }
   return { merges, known: new Map<string, Seller>() };
 });
@@ -34,8 +37,8 @@ export function sellerOf(books: Books, spelling: string): Seller {
 }
 
 /**
- * When each spelling's account was opened, by its `spellingKey`: at the first entry made for it. Cards that were
- * sold before then are no debt, and a seller with no account owes nothing.
+ * When each spelling's account was opened, by its `spellingKey`: at the first entry made for it, or when it was
+ * merged with one that has an account. Cards sold before then are no debt, and a seller with no account owes nothing.
  */
 export function accountOpenings(books: Books): Map<string, WallTime> {
   const bySpelling = new Map<string, WallTime>();
@@ -45,5 +48,19 @@ export function accountOpenings(books: Books): Map<string, WallTime> {
       if (at < (bySpelling.get(seller) ?? Infinity)) bySpelling.set(seller, at);
   }
   const earliestLast = [...bySpelling].sort(([, a], [, b]) => b - a);
-  return new Map(earliestLast.map(([spelling, at]) => [spellingKey(spelling), at]));
+  const opened = new Map(earliestLast.map(([spelling, at]) => [spellingKey(spelling), at]));
+  const links = [...mergesIn(books).merges].flatMap(([from, { into, at }]) => [
+    { from, to: spellingKey(into), at },
+    { from: spellingKey(into), to: from, at },
+  ]);
+  for (let spread = true; spread;) {
+    spread = false;
+    for (const { from, to, at } of links) {
+      const joined = Math.max(at, opened.get(from) ?? Infinity);
+      if (joined >= (opened.get(to) ?? Infinity)) continue;
+      opened.set(to, joined);
+      spread = true;
+    }
+  }
+  return opened;
 }

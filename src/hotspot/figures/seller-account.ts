@@ -1,6 +1,6 @@
+import { groupBy } from '@/lib/group-by';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { grouped } from '../books/books';
-import { batchesIn, countVoids, type BatchTerms } from '../books/cards';
+import { batchesIn, countVoids, lastCount, type BatchTerms } from '../books/cards';
 import type { Entry } from '../books/entry';
 import { cardPrices } from '../books/repricing';
 import { accountOpenings, sellerOf, spellingKey, type Seller } from '../books/sellers';
@@ -31,6 +31,8 @@ export interface BatchAccount {
 
 export interface SellerAccount {
   seller: Seller;
+  /** Until it is, no card is a debt. */
+  isOpen: boolean;
   batches: BatchAccount[];
   /** Oldest first. */
   settlements: Entry<'settlement'>[];
@@ -40,8 +42,6 @@ export interface SellerAccount {
   paid: Money;
   owes: Money;
 }
-
-const countsByBatch = grouped('count', ({ batch }) => batch);
 
 /** Each batch that has a seller, with the name as it was written there. */
 function* sellersBatches({ sales, books }: Ledger): Generator<[key: string, spelling: string]> {
@@ -53,7 +53,12 @@ function* sellersBatches({ sales, books }: Ledger): Generator<[key: string, spel
   }
 }
 
-function batchAccount({ sales, books }: Ledger, key: string, opensAt: WallTime): BatchAccount {
+/** Nothing is charged before `opensAt`. */
+export function batchAccount(
+  { sales, books }: Ledger,
+  key: string,
+  opensAt: WallTime = Infinity,
+): BatchAccount {
   const terms = batchesIn(books).get(key);
   const isStruck = strikeFinder(books);
   const latestFirst = (sales.batches.get(key) ?? [])
@@ -62,9 +67,13 @@ function batchAccount({ sales, books }: Ledger, key: string, opensAt: WallTime):
   // A card that another tool has reset can log in twice.
   const firstLogins = [...new Map(latestFirst.map((sale) => [sale.user, sale])).values()];
   const used = firstLogins.length;
-  const { returned, voided } = countVoids(books, key);
+  const { returned, voided } = countVoids(
+    books,
+    key,
+    firstLogins.map(({ user }) => user),
+  );
   const kept = terms ? terms.count - returned - voided : Infinity;
-  const sold = Math.max(used, Math.min(countsByBatch(books).get(key)?.at(-1)?.gone ?? 0, kept));
+  const sold = Math.max(used, Math.min(lastCount(books, key)?.gone ?? 0, kept));
 
   const owedFrom = terms && terms.at >= opensAt ? 0 : opensAt;
   const owed = firstLogins.filter(({ at }) => at >= owedFrom);
@@ -86,9 +95,10 @@ function batchAccount({ sales, books }: Ledger, key: string, opensAt: WallTime):
 }
 
 /** Everyone who has had a batch, an opening balance or a payment, by name. Merged spellings are one. */
-export function listSellers(ledger: Ledger): Seller[] {
+export function listSellers(ledger: Ledger, alsoNamed: readonly string[] = []): Seller[] {
   const { books } = ledger;
   const spellings = new Set([...sellersBatches(ledger)].map(([, spelling]) => spelling));
+  for (const spelling of alsoNamed) spellings.add(spelling);
   for (const { seller } of [...books.all('opening'), ...books.all('settlement')]) spellings.add(seller);
   // Sorted, so that every device shows the same one of "Kiosk" and "kiosk".
   const sellers = [...spellings].sort().map((spelling) => sellerOf(books, spelling));
@@ -96,25 +106,38 @@ export function listSellers(ledger: Ledger): Seller[] {
   return [...byKey.values()].filter(({ key }) => key !== '').sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
+const sum = <Item>(items: readonly Item[], of: (item: Item) => Money): Money =>
+  items.reduce((total, item) => total + of(item), 0);
+
+/** For several accounts of one ledger, which then share the sorting. */
+export function accountsIn(ledger: Ledger): (spelling: string) => SellerAccount {
+  const { books } = ledger;
+  const keyOf = ({ seller }: { seller: string }): string => sellerOf(books, seller).key;
+  const openedAt = accountOpenings(books);
+  const allBatches = groupBy([...sellersBatches(ledger)], ([, seller]) => keyOf({ seller }));
+  const allOpenings = groupBy(books.all('opening'), keyOf);
+  const allSettlements = groupBy(books.all('settlement'), keyOf);
+  return (spelling) => {
+    const seller = sellerOf(books, spelling);
+    const batches = (allBatches.get(seller.key) ?? [])
+      .map(([key, name]) => batchAccount(ledger, key, openedAt.get(spellingKey(name))))
+      .sort(
+        (a, b) =>
+          (a.terms?.at ?? 0) - (b.terms?.at ?? 0) ||
+          (a.terms?.firstNumber ?? 0) - (b.terms?.firstNumber ?? 0) ||
+          (a.key < b.key ? -1 : 1),
+      );
+    const settlements = allSettlements.get(seller.key) ?? [];
+    const opening = sum(allOpenings.get(seller.key) ?? [], ({ amount }) => amount);
+    const charged = sum(batches, (batch) => batch.charged);
+    const paid = sum(settlements, ({ amount }) => amount);
+    const commission = sum(batches, (batch) => batch.commission);
+    const money = { opening, charged, commission, paid, owes: opening + charged - paid };
+    return { seller, isOpen: openedAt.has(seller.key), batches, settlements, ...money };
+  };
+}
+
 /** A seller owes an opening balance, plus cards sold at their batch's price, less payments. Any spelling will do. */
 export function sellerAccount(ledger: Ledger, spelling: string): SellerAccount {
-  const { books } = ledger;
-  const seller = sellerOf(books, spelling);
-  const isTheirs = (entry: { seller: string }): boolean => sellerOf(books, entry.seller).key === seller.key;
-  const sum = <Item>(items: readonly Item[], of: (item: Item) => Money): Money =>
-    items.reduce((total, item) => total + of(item), 0);
-
-  const openings = accountOpenings(books);
-  const batches: BatchAccount[] = [];
-  for (const [key, name] of sellersBatches(ledger)) {
-    if (isTheirs({ seller: name }))
-      batches.push(batchAccount(ledger, key, openings.get(spellingKey(name)) ?? Infinity));
-  }
-  batches.sort((a, b) => (a.terms?.at ?? 0) - (b.terms?.at ?? 0) || (a.key < b.key ? -1 : 1));
-  const settlements = books.all('settlement').filter(isTheirs);
-  const opening = sum(books.all('opening').filter(isTheirs), ({ amount }) => amount);
-  const charged = sum(batches, (batch) => batch.charged);
-  const paid = sum(settlements, ({ amount }) => amount);
-  const commission = sum(batches, (batch) => batch.commission);
-  return { seller, batches, settlements, opening, charged, commission, paid, owes: opening + charged - paid };
+  return accountsIn(ledger)(spelling);
 }

@@ -1,6 +1,7 @@
+import { aboutBatch } from '../books/about-batch';
 import type { Books } from '../books/books';
-import { batchesIn, type BatchTerms } from '../books/cards';
-import { sellerOf, type Seller } from '../books/sellers';
+import type { BatchTerms } from '../books/cards';
+import type { Seller } from '../books/sellers';
 import { batchOrigin, isCounterSale, renewalTag } from '../comment/origin';
 
 /** Where money came from. Takings with the same `key` are totalled together. */
@@ -27,10 +28,9 @@ export function sourceOf(books: Books, comment: string): SaleSource {
   const origin = batchOrigin(comment);
   if (!origin) return NO_BATCH;
   const { key } = origin;
-  const terms = batchesIn(books).get(key);
-  if (terms)
-    return terms.single ? COUNTER : { kind: 'ours', key, seller: sellerOf(books, terms.seller), terms };
+  const { terms, seller } = aboutBatch(books, key);
+  if (terms) return terms.single ? COUNTER : { kind: 'ours', key, seller, terms };
   return origin.maker === 'mikhmon'
-    ? { kind: 'mikhmon', key, seller: sellerOf(books, origin.seller) }
+    ? { kind: 'mikhmon', key, seller }
     : { kind: 'elsewhere', key, seller: NO_SELLER, batchId: origin.batchId };
 }

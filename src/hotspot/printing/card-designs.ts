@@ -75,7 +75,7 @@ function pair(
   start: string,
   end: string,
   box: Box,
-  face: 'bold' | 'faint',
+  face: 'bold' | 'plain' | 'faint',
   sizes: [number, number],
 ): Shape[] {
   const width = Math.min(textWidth(end, face) * sizes[1] + 0.5, box.width * 0.6);
@@ -93,7 +93,7 @@ function pair(
   ];
 }
 
-/** `serial` is the card's place in this print run, for counting a stack. */
+/** `serial` is the card's place in this print run, for counting a stack of cards that have no running number. */
 export function layOutCard(
   words: VoucherWords,
   serial: number,
@@ -133,16 +133,15 @@ export function layOutCard(
         },
       ]
     : [];
+  const terms = words.terms.join(' · ');
   const shapes = [
     ...band,
     ...head(words.title, logo, next(rows.head, besideQr, 0.7)),
     ...loginFrames(words.login, next(rows.login, besideQr, 0.5)),
     ...pair(words.plan, words.price, next(rows.plan, besideQr), 'bold', [rows.plan * 0.62, rows.plan * 0.8]),
-    ...fitText(words.terms.join(' · '), next(rows.terms, belowQr()), {
-      size: 2.6,
-      face: 'plain',
-      align: 'left',
-    }),
+    ...(rows.foot === 0 && words.number
+      ? pair(terms, words.number, next(rows.terms, full), 'plain', [2.6, 2.2])
+      : fitText(terms, next(rows.terms, belowQr()), { size: 2.6, face: 'plain', align: 'left' })),
     ...notes.flatMap((note) =>
       fitText(note, next(NOTE_HEIGHT, belowQr()), {
         size: 2.3,
@@ -152,7 +151,9 @@ export function layOutCard(
     ),
   ];
   if (rows.foot > 0)
-    shapes.push(...pair(words.where, `#${serial}`, next(rows.foot, full), 'faint', [2.3, 1.9]));
+    shapes.push(
+      ...pair(words.where, words.number || `#${serial}`, next(rows.foot, full), 'faint', [2.3, 2.2]),
+    );
   if (link) shapes.push({ kind: 'qr', text: link, x: width - qr - 0.3, y: 0.3, width: qr, height: qr });
   return rightToLeft ? shapes.map((shape) => mirrored(shape, width)) : shapes;
 }

@@ -1,5 +1,6 @@
 import type { UserDetail, UserFields } from '@/routeros/menus/users';
 import type { Batch, BatchCode } from '@/storage/tables/batches';
+import { cardNumber } from '../books/numbers';
 import type { Money } from '../money';
 import { cardPrice } from '../plan';
 import { ownTimeLimit } from '../voucher/ending';
@@ -14,6 +15,8 @@ export interface Card extends Partial<Limits> {
   plan: string;
   validity: number;
   price: Money;
+  /** Its running number, the same on every print. */
+  number?: number;
 }
 
 /** Only these may be printed or sent: a card without its password lets nobody in. */
@@ -49,6 +52,7 @@ export function batchCard(
     plan: row?.profile ?? batch.profile,
     validity: terms.validity,
     ...limitsOf(row ?? batch),
+    number: cardNumber(name, batch),
     price: cardPrice(terms),
   };
 }

@@ -4,6 +4,8 @@ import type { RouterTarget } from '../router-target';
 import type { UserRef } from '../users/change-users';
 import { findUsers } from '../users/find-users';
 import { readEvidence } from '../voucher/evidence';
+import { numberOf } from '../voucher/membership';
+import { standingOf } from '../voucher/standing';
 import { voucherStatus } from '../voucher/status';
 import { userCard, type Card } from './card';
 
@@ -25,8 +27,9 @@ export async function readChosenCards(
   await inSlices(chosen, ({ id, name }) => {
     const user = userById.get(id);
     if (user?.name !== name) return;
-    const { stage, terms } = voucherStatus(user, evidence);
-    vouchers.push({ ...userCard(user, terms), used: stage !== 'unused' });
+    const status = voucherStatus(user, evidence);
+    const used = status.stage !== 'unused' || standingOf(user, status, evidence) === 'counted';
+    vouchers.push({ ...userCard(user, status.terms), number: numberOf(user, evidence), used });
   });
   return vouchers;
 }

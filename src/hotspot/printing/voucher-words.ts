@@ -14,6 +14,8 @@ export interface VoucherWords {
   colour: Colour | undefined;
   terms: string[];
   price: string;
+  /** Its running number. */
+  number: string;
   /** The Wi-Fi network to join. */
   network: string;
   /** The operator's own words. */

@@ -21,13 +21,14 @@ import { Storage } from '@/storage/storage';
 import { batches } from '@/storage/tables/batches';
 import { outbox } from '@/storage/tables/books';
 import { sites } from '@/storage/tables/sites';
-import { updateCodes } from '../batches/batch';
 import { createBatches } from '../batches/create-batches';
+import { deleteOnPurpose } from '../batches/deletions';
 import { recordEntries } from '../books/outbox';
 import { saveShop } from '../books/shop';
 import { plansOnSale } from '../profiles/plans-on-sale';
 import { readWaitingRows } from '../scripts/waiting-logins';
 import { voidUnused } from '../stock/unused';
+import { removeUsers } from '../users/change-users';
 import { findVanished } from '../stock/vanished';
 import { departureOf } from '../voucher/departed';
 import { readEvidence } from '../voucher/evidence';
@@ -159,7 +160,8 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     });
     expect(await readFigures(cashier)).toEqual(figures);
 
-    await updateCodes(owner.storage, made[0], [made[0].codes[1].name], (code) => ({ ...code, voidedAt: 1 }));
+    const deleted = await users.list(owner.run, { name: made[0].codes[1].name });
+    await deleteOnPurpose(owner, deleted, () => removeUsers(owner.run, deleted));
     await sendEntries(owner);
     expect(departureOf(made[0].codes[1].name, await readEvidence(cashier), 0)).toBe('voided');
     for (const { name } of made.flatMap(({ codes }) => codes))

@@ -8,7 +8,7 @@ function searchText(batch: BatchStock): string {
   let text = searchTexts.get(batch);
   if (text === undefined) {
     const codes = batch.vouchers.map(({ name }) => name).join('\n');
-    text = `${plainText(`${batch.plan} ${batch.seller} ${batch.key}`)}\n${codes.toLowerCase()}\n`;
+    text = `${plainText(`${batch.plan} ${batch.seller.name} ${batch.key}`)}\n${codes.toLowerCase()}\n`;
     searchTexts.set(batch, text);
   }
   return text;
@@ -19,7 +19,7 @@ export function findBatches(all: readonly BatchStock[], search: string, onlyInSt
   const wanted = plainText(search);
   const words = wanted.split(/\s+/);
   return all.filter((batch) => {
-    if (onlyInStock && batch.counts.unused === 0) return false;
+    if (onlyInStock && batch.left === 0) return false;
     if (wanted === '') return true;
     const text = searchText(batch);
     const about = text.slice(0, text.indexOf('\n'));

@@ -1,6 +1,7 @@
 import { userDetails, type UserDetail } from '@/routeros/menus/users';
 import type { Batch } from '@/storage/tables/batches';
 import { confirmedCodes } from '../batches/batch';
+import { lastCount } from '../books/cards';
 import { batchComment } from '../comment/origin';
 import { batchCard, type ReadableCard } from '../printing/card';
 import type { RouterTarget } from '../router-target';
@@ -33,7 +34,8 @@ export async function madeCardsOnDevice(
   made: readonly Batch[],
 ): Promise<ReadableCard[]> {
   const records = await openDeviceRecords(target);
-  return made.flatMap((batch) =>
+  const uncounted = made.filter(({ id }) => !lastCount(records.books, batchComment(id))?.unused);
+  return uncounted.flatMap((batch) =>
     confirmedCodes(batch)
       .filter(({ name, handedOverAt }) => handedOverAt === undefined && !issuedCodeWasUsed(name, records))
       .filter(({ name }) => !wasVoidedInBooks(name, records))

@@ -1,6 +1,6 @@
 import { userNames } from '@/routeros/menus/users';
 import { batches } from '@/storage/tables/batches';
-import { markDeleted, voidUnusedSales } from '../batches/deletions';
+import { writeOff } from '../batches/deletions';
 import { followPlans } from '../batches/follow-plans';
 import { plansOnSale } from '../profiles/plans-on-sale';
 import type { RouterTarget } from '../router-target';
@@ -37,7 +37,5 @@ export async function putBackVanished(
 
 /** For codes that somebody deleted on purpose, by other means than this phone. */
 export async function writeOffVanished(target: RouterTarget, names: readonly string[]): Promise<void> {
-  const gone = (await stillVanished(target, names)).map(({ name }) => name);
-  await markDeleted(target, gone);
-  await voidUnusedSales(target, gone);
+  await writeOff(target, await stillVanished(target, names));
 }

@@ -81,7 +81,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     router.set(USERS, names[5], { disabled: 'true' });
     expect((await stockOf(site)).batches).toMatchObject([
       {
-        seller: 'Kiosk',
+        seller: { name: 'Kiosk' },
         plan: 'Day',
         counts: { unused: 2, held: 1, 'in-use': 2, finished: 2, removed: 1 },
         unusedValue: 2 * SHOP_PLAN.price,
@@ -97,7 +97,9 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     for (const user of ['card01', 'gone']) addRecord(site.router, { user, comment: MIKHMON_BATCH });
     addRecord(site.router, { user: 'card02', comment: 'vc-100-01.02.25-' });
     const { batches: found } = await stockOf(site);
-    expect(found).toMatchObject([{ seller: 'kiosk 2/b%', counts: { unused: 2, 'in-use': 1, finished: 1 } }]);
+    expect(found).toMatchObject([
+      { seller: { name: 'kiosk 2/b%' }, counts: { unused: 2, 'in-use': 1, finished: 1 } },
+    ]);
     expect(
       ['KIOSK day', 'Gone', 'gon', 'market'].map((text) => findBatches(found, text, false).length),
     ).toEqual([1, 1, 0, 0]);
@@ -178,7 +180,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     await makeBatch(site, 20, { shape, seller: 'guarded', password: 'random' });
     await makeBatch(site, 20, { seller: 'long' });
     addCards(site.router, 20);
-    const odds = (await stockOf(site)).batches.map((batch) => [batch.seller, batchOdds(batch)]);
+    const odds = (await stockOf(site)).batches.map((batch) => [batch.seller.name, batchOdds(batch)]);
     expect(Object.fromEntries(odds)).toEqual({
       short: 450,
       guarded: undefined,

@@ -1,18 +1,27 @@
 import { inSlices } from '@/lib/in-slices';
 import type { HotspotUser } from '@/routeros/menus/users';
+import type { WallTime } from '@/routeros/values/wall-time';
 import type { Batch } from '@/storage/tables/batches';
+import { aboutBatch } from '../books/about-batch';
+import type { BatchTerms } from '../books/cards';
+import { cardNumber } from '../books/numbers';
+import type { Seller } from '../books/sellers';
 import { batchComment, batchOrigin, isCounterSale } from '../comment/origin';
+import { batchAccount } from '../figures/seller-account';
 import type { Money } from '../money';
 import type { Plan } from '../plan';
 import type { Sale } from '../sales/sale';
 import type { DeviceRecords } from '../voucher/evidence';
 import { batchKeyNamed, batchKeyOf } from '../voucher/membership';
+import type { OwnTerms } from '../voucher/own-terms';
 import { standingOf, type Standing } from '../voucher/standing';
 import type { VoucherStatus } from '../voucher/status';
 import { findVanished } from './vanished';
 
 export interface StockVoucher {
   name: string;
+  /** Its running number. */
+  number?: number;
   standing: Standing;
   /** Absent once it has left the router. */
   user?: HotspotUser;
@@ -22,13 +31,18 @@ export interface BatchStock {
   key: string;
   /** Present when it was made on this phone. */
   ours: Batch | undefined;
-  /** For sorting, in milliseconds; 0 when it is not known. */
-  madeAt: number;
-  seller: string;
+  /** 0 when it is not known. */
+  madeAt: WallTime;
+  seller: Seller;
+  terms: BatchTerms | undefined;
+  /** Those of a card that is still for sale. */
+  cardTerms?: OwnTerms;
   plan: string;
   vouchers: StockVoucher[];
   counts: Record<Standing, number>;
-  /** What the unused vouchers would add to the takings. */
+  /** Cards that are still for sale: the unused ones, or as many as the seller's last count left. */
+  left: number;
+  /** What those would add to the takings. */
   unusedValue: Money;
   takings: Money;
 }
@@ -56,24 +70,21 @@ export interface JudgedUser {
 
 const LOW_STOCK_BELOW = 10;
 
-function emptyBatch(key: string, ours: Batch | undefined): BatchStock {
-  const origin = batchOrigin(key);
-  const mikhmon = origin?.maker === 'mikhmon' ? origin : undefined;
+function emptyBatch(key: string, ours: Batch | undefined, { books }: DeviceRecords): BatchStock {
+  const { seller, madeAt = 0, terms } = aboutBatch(books, key);
   return {
-    key,
-    ours,
-    madeAt: ours?.createdAt ?? (mikhmon?.madeOn ?? 0) * 1000,
-    seller: ours?.seller ?? mikhmon?.seller.trim() ?? '',
+    ...{ key, ours, seller, madeAt, terms },
     plan: ours?.profile ?? '',
     vouchers: [],
-    counts: { unused: 0, held: 0, 'in-use': 0, finished: 0, removed: 0 },
+    counts: { unused: 0, counted: 0, held: 0, 'in-use': 0, finished: 0, removed: 0 },
+    left: 0,
     unusedValue: 0,
     takings: 0,
   };
 }
 
 function add(batch: BatchStock, voucher: StockVoucher): void {
-  batch.vouchers.push(voucher);
+  batch.vouchers.push({ ...voucher, number: cardNumber(voucher.name, batch.terms) });
   batch.counts[voucher.standing]++;
 }
 
@@ -92,8 +103,8 @@ function addDeparted(batch: BatchStock, sales: readonly Sale[] = []): void {
 }
 
 /** Mikhmon's quick print makes a batch for each customer. */
-function isSingleSale({ ours, vouchers, counts }: BatchStock): boolean {
-  return !ours && vouchers.length === 1 && counts.unused === 0;
+function isSingleSale({ ours, terms, vouchers, counts }: BatchStock): boolean {
+  return !ours && !terms && vouchers.length === 1 && counts.unused === 0;
 }
 
 /** Each batch's sales, oldest day first. */
@@ -120,7 +131,7 @@ export async function takeStock(
   const sales = await salesByBatch(records);
   const byKey = new Map<string, BatchStock>();
   function batchFor(key: string, ours?: Batch): BatchStock {
-    const batch = byKey.get(key) ?? emptyBatch(key, ours);
+    const batch = byKey.get(key) ?? emptyBatch(key, ours, records);
     byKey.set(key, batch);
     return batch;
   }
@@ -129,6 +140,12 @@ export async function takeStock(
 
   const unusedByPlan = new Map<string, { unused: number; unusedValue: Money }>();
   const onRouter = new Set<string>();
+  const counts = new Map<string, number>();
+  function leftByCount(key: string): number {
+    const left = counts.get(key) ?? batchAccount(records, key).left ?? 0;
+    counts.set(key, left);
+    return left;
+  }
   await inSlices(judged, ({ user, status }) => {
     onRouter.add(user.name);
     const key = batchKeyOf(user, records);
@@ -137,7 +154,10 @@ export async function takeStock(
     const standing = standingOf(user, status, records);
     batch.plan ||= user.profile;
     add(batch, { name: user.name, standing, user });
-    if (standing !== 'unused') return;
+    if (standing !== 'unused' && standing !== 'counted') return;
+    if (standing === 'counted' && batch.left >= leftByCount(key)) return;
+    batch.left++;
+    batch.cardTerms ??= status.terms;
     const { price } = status.terms;
     const { unused = 0, unusedValue = 0 } = unusedByPlan.get(user.profile) ?? {};
     batch.unusedValue += price;
@@ -147,13 +167,17 @@ export async function takeStock(
   const batches: BatchStock[] = [];
   await inSlices(byKey.values(), (batch) => {
     addDeparted(batch, sales.get(batch.key));
+    batch.vouchers.sort((a, b) => (a.number ?? 0) - (b.number ?? 0));
     if (batch.vouchers.length > 0 && !isSingleSale(batch)) batches.push(batch);
   });
   const printed = new Set(batches.map(({ plan }) => plan));
   return {
     vanished: (await findVanished(onRouter, plans, made, records)).map(({ name }) => name),
     batches: batches.sort(
-      (a, b) => Math.sign(b.counts.unused) - Math.sign(a.counts.unused) || b.madeAt - a.madeAt,
+      (a, b) =>
+        Math.sign(b.left) - Math.sign(a.left) ||
+        b.madeAt - a.madeAt ||
+        (b.terms?.firstNumber ?? 0) - (a.terms?.firstNumber ?? 0),
     ),
     plans: plans.map((plan) => {
       const { unused = 0, unusedValue = 0 } = unusedByPlan.get(plan.name) ?? {};

@@ -1,6 +1,8 @@
 import { inSlices } from '@/lib/in-slices';
 import type { Batch } from '@/storage/tables/batches';
 import { confirmedCodes, newUserOf } from '../batches/batch';
+import { batchesBeingDeleted } from '../books/cards';
+import { batchComment } from '../comment/origin';
 import type { Plan } from '../plan';
 import type { NewUser } from '../users/new-user';
 import { issuedCodeWasUsed, wasVoidedInBooks } from '../voucher/departed';
@@ -23,6 +25,7 @@ export async function findVanished(
   const vanished: NewUser[] = [];
   await inSlices(ours, (batch) => {
     if (!traceable.includes(batch.profile)) return;
+    if (batchesBeingDeleted(records.books).has(batchComment(batch.id))) return;
     for (const code of confirmedCodes(batch)) {
       const issued = !batch.counterSale || code.handedOverAt !== undefined;
       if (!issued || onRouter.has(code.name) || issuedCodeWasUsed(code.name, records)) continue;

@@ -1,6 +1,6 @@
 import { readDuration } from '@/routeros/values/duration';
 import type { WallTime } from '@/routeros/values/wall-time';
-import { isVoided } from '../books/cards';
+import { isVoided, voidOf } from '../books/cards';
 import { batchComment } from '../comment/origin';
 import type { DeviceRecords } from './evidence';
 
@@ -21,6 +21,7 @@ export function departureOf(name: string, records: DeviceRecords, now: WallTime)
   const { sales, issued } = records;
   const code = issued.get(name)?.code;
   const sale = sales.salesOf(name).at(-1);
+  if (!sale && voidOf(records.books, name)?.why === 'spent') return 'removed';
   if (code?.voidedAt !== undefined || (!sale && wasVoidedInBooks(name, records))) return 'voided';
   if (!sale) return code?.state === 'confirmed' ? 'removed' : 'never-existed';
   const validity = readDuration(sale.validity.trim().toLowerCase());

@@ -1,5 +1,7 @@
 import type { HotspotUser } from '@/routeros/menus/users';
 import { isMember } from '../comment/member';
+import { batchesIn } from '../books/cards';
+import { cardNumber } from '../books/numbers';
 import { hasVoucherComment, batchOrigin, batchComment, beforeRenewals } from '../comment/origin';
 import type { DeviceRecords } from './evidence';
 import { confirmedCode } from './issued';
@@ -28,4 +30,9 @@ export function batchKeyOf({ name, comment }: Named, records: Records): string |
   // Mikhmon's stamp replaces the comment, and then only the sales still name the batch.
   const sold = records.sales.salesOf(name).findLast((sale) => batchOrigin(sale.comment));
   return sold && batchOrigin(sold.comment)?.key;
+}
+
+/** The running number on the user's card. */
+export function numberOf(user: Named, records: DeviceRecords): number | undefined {
+  return cardNumber(user.name, batchesIn(records.books).get(batchKeyOf(user, records) ?? ''));
 }

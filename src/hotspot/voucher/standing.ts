@@ -1,4 +1,5 @@
 import type { HotspotUser } from '@/routeros/menus/users';
+import { lastCount } from '../books/cards';
 import { batchOrigin, isCounterSale } from '../comment/origin';
 import type { DeviceRecords } from './evidence';
 import { confirmedCode } from './issued';
@@ -7,11 +8,16 @@ import type { VoucherStatus } from './status';
 /**
  * Only `unused` is stock. `held` has not been used either, but belongs to someone or was set aside: it was
  * handed over, reset, given another comment or disabled. `removed` left the router with no sale recorded.
+ * `counted` is of a batch in which a seller's count found cards sold that had not logged in. Nothing tells which.
  */
-export type Standing = 'unused' | 'held' | 'in-use' | 'finished' | 'removed';
+export type Standing = 'unused' | 'counted' | 'held' | 'in-use' | 'finished' | 'removed';
 
 /** A user's place in its batch. */
-export function standingOf(user: HotspotUser, { stage }: VoucherStatus, { issued }: DeviceRecords): Standing {
+export function standingOf(
+  user: HotspotUser,
+  { stage }: VoucherStatus,
+  { issued, books }: DeviceRecords,
+): Standing {
   if (stage !== 'unused') return stage;
   const { name, comment, disabled } = user;
   const isStock =
@@ -19,5 +25,6 @@ export function standingOf(user: HotspotUser, { stage }: VoucherStatus, { issued
     !disabled &&
     !isCounterSale(comment) &&
     confirmedCode(name, issued)?.code.handedOverAt === undefined;
-  return isStock ? 'unused' : 'held';
+  if (!isStock) return 'held';
+  return lastCount(books, comment)?.unused ? 'counted' : 'unused';
 }

@@ -45,6 +45,9 @@ const batch = type({
   /** How that customer pays. */
   'tender?': tender,
   shape: { prefix: 'string', length: 'number', characters: "'digits' | 'letters' | 'mixed'" },
+  /** The running numbers of its cards. */
+  'firstNumber?': 'number.integer >= 1',
+  'lastNumber?': 'number.integer >= 1',
   codes: code.array(),
   /** Codes that were given up before anyone saw them. They are never sent again. */
   retired: 'string[]',

@@ -66,7 +66,7 @@ export function Input({ label, invalid, icon, accessory, onBlur, ...rest }: Inpu
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[sized, styles.text, !rest.value && empty]}
+        style={[sized, styles.text, !rest.value && empty, rest.multiline && styles.lines]}
       />
       {accessory}
     </View>
@@ -85,6 +85,7 @@ export const useInputStyles = themedStyles((colors) => ({
   },
   focused: { outlineColor: colors.mango, outlineWidth: 3, outlineStyle: 'solid' },
   invalid: { borderColor: colors.danger },
+  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
   text: {
     flex: 1,
     minWidth: 0,

@@ -7,6 +7,7 @@ import { firstMinute } from './first-minute';
 import { loginPage } from './login-page';
 import { members } from './members';
 import { newHotspot, routerSetup } from './router-setup';
+import { sellers } from './sellers';
 import { demo, emptySite, readOnly, trouble } from './states';
 import { backup, plansAndTakings, severalRouters, upkeep } from './upkeep';
 
@@ -19,6 +20,7 @@ export const CHAPTERS = {
   counter,
   lists,
   vouchers,
+  sellers,
   'plans-and-takings': plansAndTakings,
   members,
   'several-routers': severalRouters,

@@ -24,6 +24,7 @@ export { default as routers } from './routers.json';
 export { default as sales } from './sales.json';
 export { default as securing } from './securing.json';
 export { default as sell } from './sell.json';
+export { default as sellers } from './sellers.json';
 export { default as settings } from './settings.json';
 export { default as setup } from './setup.json';
 export { default as site } from './site.json';
