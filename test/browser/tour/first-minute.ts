@@ -1,4 +1,5 @@
 import { addRouter, fill, fillRouterForm, press, routerCard, setSwitch } from '@test/support/journeys';
+import { connecting } from './connecting';
 
 export async function firstMinute({ page, simulate, stop }) {
   const simulator = await simulate({ tls: true });
@@ -54,4 +55,7 @@ export async function firstMinute({ page, simulate, stop }) {
   await press(page, 'Go to routers');
   await routerCard(page).click();
   await stop('password', 'Password needed');
+  await press(page, 'Back');
+
+  await connecting({ page, simulate, stop });
 }
