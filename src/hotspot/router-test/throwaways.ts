@@ -7,6 +7,7 @@ import { users } from '@/routeros/menus/users';
 import { terminalLine } from '@/routeros/terminal';
 import { routerTests } from '@/storage/tables/router-tests';
 import { SELF_TEST_ROWS } from '../expiry/self-test';
+import { delayedEntry } from '../setup/undo-timer';
 import { throwawayRows } from '../throwaway-rows';
 
 /** Names are fixed, so that leftovers are found without their ids. */
@@ -14,6 +15,7 @@ export const NAME = 'hotspot-monitor-test';
 export const BATCH = Array.from({ length: 8 }, (_, index) => `${NAME}-${index + 1}`);
 export const FILE = `${NAME}.txt`;
 export const LATE_ENTRY = `${NAME}-late`;
+const SWEEP_MINUTES = 15;
 export const LOGGING = '/system/logging';
 export const FILES = '/file';
 
@@ -33,13 +35,11 @@ export const testRows = throwawayRows(routerTests, (run) => removeThrowaways(run
 /** Has the router itself remove the test's rows, and then this entry, if the phone never comes back. */
 export async function addSweeper(run: Run, mayUseFiles: boolean): Promise<void> {
   const lines = THROWAWAYS.flatMap(({ menu, field, values }) =>
-    values.map((value) => `:do {${terminalLine({ menu, key: { [field]: value } })}} on-error={}`),
+    values.map((value) => terminalLine({ menu, key: { [field]: value } })),
   );
   await scheduler.add(run, {
-    name: NAME,
+    ...delayedEntry(NAME, SWEEP_MINUTES, lines),
     comment: 'Tidies up after a test by the Hotspot Monitor app, and removes itself.',
-    interval: '15m',
     policy: mayUseFiles ? 'read,write,ftp' : 'read,write',
-    'on-event': lines.join(';'),
   });
 }

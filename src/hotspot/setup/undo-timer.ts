@@ -14,24 +14,21 @@ export async function listTimers(run: Run): Promise<string[]> {
 }
 
 /**
- * Has the router run these lines unless the timer is removed in time, and resolves with its id. It counts its
- * own runs, so that neither a first run that comes early nor a jump of the clock sets it off.
+ * A scheduler entry that tries each line once so many minutes have passed. It counts its own runs, so that
+ * neither a first run that comes early nor a jump of the clock sets it off.
  */
+export function delayedEntry(name: string, minutes: number, lines: readonly string[]): Record<string, string> {
+  const runs = `[/system scheduler get [/system scheduler find where name="${name}"] run-count]`;
+  const work = lines.map((line) => `:do {${line}} on-error={}`).join(';');
+  return { name, 'start-time': 'startup', interval: '1m', 'on-event': `:if (${runs} >= ${minutes}) do={${work}}` };
+}
+
+/** Has the router run these lines unless the timer is removed in time, and resolves with its id. */
 export async function startTimer(run: Run, lines: readonly string[]): Promise<string> {
   const older = await listTimers(run);
   const name = `${NAME_MARK}-undo-${randomId().slice(0, 6)}`;
-  const runs = `[/system scheduler get [/system scheduler find where name="${name}"] run-count]`;
-  const work = [...lines, terminalLine({ menu: scheduler.path, key: { comment } })]
-    .map((line) => `:do {${line}} on-error={}`)
-    .join(';');
-  const id = await scheduler.add(run, {
-    name,
-    comment,
-    'start-time': 'startup',
-    interval: '1m',
-    policy: 'read,write',
-    'on-event': `:if (${runs} >= ${TIMER_MINUTES}) do={${work}}`,
-  });
+  const work = [...lines, terminalLine({ menu: scheduler.path, key: { comment } })];
+  const id = await scheduler.add(run, { ...delayedEntry(name, TIMER_MINUTES, work), comment, policy: 'read,write' });
   // Only now, so that the router is never without one.
   for (const old of older) await scheduler.remove(run, old);
   return id;
