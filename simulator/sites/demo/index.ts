@@ -32,6 +32,7 @@ function addSurroundings(router: Router): void {
     type: 'blocked',
     comment: 'Kept guessing codes',
   });
+  router.add('/ip/firewall/filter', { chain: 'input', action: 'drop', 'in-interface': 'bridge' });
   router.add('/ip/hotspot/walled-garden', { 'dst-host': 'menu.example', comment: 'Our menu' });
   router.customers.connect({ mac: '02:00:5E:10:20:30', hostName: 'card-terminal' });
   for (let host = 0; host < 3; host++) router.customers.connect({ hostName: deviceName(random) });

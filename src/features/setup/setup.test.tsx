@@ -89,3 +89,9 @@ test('saving a plan on a router with no time service offers one, in one tap', as
   expect(router.rows(NTP)).toMatchObject([{ enabled: 'true', status: 'synchronized' }]);
   expect(router.find('/ip/hotspot/user/profile', 'Day')).toBeDefined();
 });
+
+test('a minimal server is not said to have passed checks that it cannot answer', async () => {
+  await openRouter('setup', { bare: true });
+  await see('No problem found');
+  expect(screen.queryByText('Speed limits apply')).toBeNull();
+});

@@ -17,10 +17,19 @@ export async function listTimers(run: Run): Promise<string[]> {
  * A scheduler entry that tries each line once so many minutes have passed. It counts its own runs, so that
  * neither a first run that comes early nor a jump of the clock sets it off.
  */
-export function delayedEntry(name: string, minutes: number, lines: readonly string[]): Record<string, string> {
+export function delayedEntry(
+  name: string,
+  minutes: number,
+  lines: readonly string[],
+): Record<string, string> {
   const runs = `[/system scheduler get [/system scheduler find where name="${name}"] run-count]`;
   const work = lines.map((line) => `:do {${line}} on-error={}`).join(';');
-  return { name, 'start-time': 'startup', interval: '1m', 'on-event': `:if (${runs} >= ${minutes}) do={${work}}` };
+  return {
+    name,
+    'start-time': 'startup',
+    interval: '1m',
+    'on-event': `:if (${runs} >= ${minutes}) do={${work}}`,
+  };
 }
 
 /** Has the router run these lines unless the timer is removed in time, and resolves with its id. */
@@ -28,7 +37,11 @@ export async function startTimer(run: Run, lines: readonly string[]): Promise<st
   const older = await listTimers(run);
   const name = `${NAME_MARK}-undo-${randomId().slice(0, 6)}`;
   const work = [...lines, terminalLine({ menu: scheduler.path, key: { comment } })];
-  const id = await scheduler.add(run, { ...delayedEntry(name, TIMER_MINUTES, work), comment, policy: 'read,write' });
+  const id = await scheduler.add(run, {
+    ...delayedEntry(name, TIMER_MINUTES, work),
+    comment,
+    policy: 'read,write',
+  });
   // Only now, so that the router is never without one.
   for (const old of older) await scheduler.remove(run, old);
   return id;
