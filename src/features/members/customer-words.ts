@@ -12,11 +12,14 @@ import { loadLanguage } from '@/ui/translations/load-language';
 
 // What a member reads is in the shop's language, whichever one the app is in.
 
-async function shopWords(site: Site): Promise<{ t: TFunction<['members', 'sales']>; format: Format }> {
+async function shopWords(
+  site: Site,
+): Promise<{ t: TFunction<['members', 'sales']>; format: Format; language: string }> {
   const { language, tag } = chooseLocale(site.language ?? '', [i18next.language]);
   await loadLanguage(language);
   return {
     t: i18next.getFixedT(language, ['members', 'sales']),
+    language,
     format: createFormat(tag, i18next.getFixedT(language)),
   };
 }
@@ -40,7 +43,7 @@ export async function reminderText(
 }
 
 export async function paymentSlip(site: Site, member: Member, payment: MemberPayment): Promise<Slip> {
-  const { t, format } = await shopWords(site);
+  const { t, format, language } = await shopWords(site);
   const rows = [
     [t('fields.name'), nameOf(member)],
     [t('fields.plan'), payment.plan],
@@ -50,6 +53,7 @@ export async function paymentSlip(site: Site, member: Member, payment: MemberPay
   ] as const;
   return {
     name: t('receipt.title'),
+    rightToLeft: i18next.dir(language) === 'rtl',
     lines: [
       { kind: 'text', text: t('receipt.title'), bold: true },
       { kind: 'rule' },

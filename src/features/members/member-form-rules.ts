@@ -12,7 +12,7 @@ const dueText = textRule((text) => {
   return typeof day === 'number' ? day : new Invalid(t(`sales:dates.${day}`));
 });
 
-const optionalText = (longest: number): TextRule<string> =>
+const shortText = (longest: number): TextRule<string> =>
   textRule((text) =>
     text.trim().length > longest ? new Invalid(t('invalid.tooLong', { longest })) : text.trim(),
   );
@@ -26,16 +26,16 @@ export function memberRules(
   isNew: boolean,
   currencyDecimals: number,
 ): Type<(values: MemberValues) => Out<ParsedMember>> {
-  const needed = isNew ? requiredText : optionalText;
+  const needed = isNew ? requiredText : shortText;
   return type({
     kind: "'hotspot' | 'pppoe'",
     name: needed(LONGEST.name),
-    phone: optionalText(LONGEST.phone),
+    phone: shortText(LONGEST.phone),
     login: isNew ? requiredText(LONGEST.login) : textRule((text) => text),
     password: needed(LONGEST.password),
     plan: textRule((plan) => plan || new Invalid(t('invalid.required'))),
     price: moneyText(currencyDecimals),
     due: dueText,
-    note: optionalText(LONGEST.note),
+    note: shortText(LONGEST.note),
   }).pipe((values) => values);
 }

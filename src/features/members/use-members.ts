@@ -1,5 +1,6 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
 import { useGo } from '@/connection/connection';
 import { useRouterClock } from '@/connection/router-data';
 import { useReadAhead, useRouterQuery } from '@/connection/use-router-query';
@@ -31,7 +32,10 @@ export interface Members {
 
 export function useMembers(enabled = true): Members {
   const query = useRouterQuery({ ...ROWS, enabled });
-  const ledger = useSalesCopy().data?.ledger;
+  const latest = useSalesCopy().data?.ledger;
+  // Behind a member's page, a long list must not be worked out again while a customer waits for a receipt.
+  const [ledger, setLedger] = useState(latest);
+  if (useIsFocused() && ledger !== latest) setLedger(latest);
   const { data } = query;
   const members = useMemo(
     () => (ledger ? data?.map((member) => settled(member, ledger.books)) : data),

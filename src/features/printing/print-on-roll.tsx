@@ -18,6 +18,8 @@ interface Props {
   receipts: Receipts;
   roll: Roll;
   choosing: Choosing;
+  /** By default, as the app's language. */
+  rightToLeft?: boolean;
   /** The receipts still lack something. */
   pending?: boolean;
   /** Above the printer, and below it. */
@@ -32,7 +34,7 @@ export function PrintOnRoll({ name, roll, choosing, children, below, ...props }:
   const [picking, setPicking] = useState(false);
   const { receipts, pending: logoPending } = useWithLogo(props.receipts);
   const { count } = receipts;
-  const rightToLeft = i18n.dir() === 'rtl';
+  const { rightToLeft = i18n.dir() === 'rtl' } = props;
   const style = useMemo(() => ({ roll, rightToLeft }), [roll, rightToLeft]);
   const strips = useMemo(() => printerStrips(receipts.linesOf(0), style), [receipts, style]);
   const run = useReceiptRun(receipts, name, style);

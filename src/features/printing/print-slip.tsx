@@ -15,7 +15,7 @@ import { useChoices } from './use-choices';
 
 const ROLL_NAMES = ['roll58', 'roll80'] as const;
 
-export function PrintSlip({ slip: { name, lines } }: { slip: Slip }): ReactNode {
+export function PrintSlip({ slip: { name, lines, rightToLeft } }: { slip: Slip }): ReactNode {
   const { t } = useTranslation('printing');
   const { hotspotName } = useSite();
   const choosing = useChoices();
@@ -28,7 +28,7 @@ export function PrintSlip({ slip: { name, lines } }: { slip: Slip }): ReactNode 
   const send = useAction(() => sharing.text(receiptText(receipts.linesOf()), `${name}.txt`));
   return (
     <PrintOnRoll
-      {...{ name, receipts, roll, choosing }}
+      {...{ name, receipts, roll, choosing, rightToLeft }}
       below={
         <>
           <Button icon="message-text-outline" label={t('asText')} busy={send.busy} onPress={send.start} />

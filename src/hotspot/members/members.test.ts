@@ -74,6 +74,7 @@ describe.each(MEMBER_ROUTERS)('on RouterOS $version', (options) => {
     );
     for (const comment of ['vc:b1', 'jan/08/2027 14:05:09 vc:b1', '2027-01-08 14:05:09'])
       router.add(USERS, { name: comment, comment });
+    router.add(SECRETS, { name: 'office', service: 'l2tp', comment: 'member:2027-01-31' });
     router.journal.rowsPrinted = 0;
     const [member] = await readMembers(run);
     expect(router.journal.rowsPrinted).toBe(1);

@@ -92,12 +92,15 @@ describe.each(MEMBER_ROUTERS)('on RouterOS $version', (options) => {
     }, 30_000);
   });
 
-  test('the receipt is there after three requests', async () => {
+  test('the receipt is there after two reads at once, and one write', async () => {
     const { target, run } = await memberSite(options, newcomer('pppoe'));
     const sent = [];
-    const counting = (command, how) => (sent.push(command.verb), run(command, how));
+    const counting = (command, how) => (
+      sent.push(command.verb),
+      run(command, how).finally(() => sent.push('reply'))
+    );
     await payNow(target, { run: counting, onBooked: () => sent.push('receipt') });
-    expect(sent).toEqual(['print', 'print', 'add', 'receipt', 'set']);
+    expect(sent).toEqual(['print', 'print', 'reply', 'reply', 'add', 'reply', 'receipt', 'set', 'reply']);
   });
 
   test.each(['at once', 'later'])(

@@ -76,7 +76,6 @@ function nextPeriod(member: MemberRef, period: Period, books: Books): Period | u
 
 /** The member with every payment and undo in the books. The same object when its comment has them all. */
 export function settled<Of extends Member>(member: Of, books: Books): Of {
-  if (!byLogin(books).has(loginKey(member)) && !books.get(member.period.after)) return member;
   let { period } = member;
   for (let step = 0, next; step < MOST_STEPS && (next = nextPeriod(member, period, books)); step++)
     period = next;

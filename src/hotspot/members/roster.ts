@@ -22,7 +22,12 @@ export async function readMembersOf<Row extends Login>(
   kind: KindName,
   menu: Menu<Row>,
 ): Promise<Member<Row>[]> {
-  const print = { menu: menu.path, verb: 'print', fields: menu.fields };
+  const print = {
+    menu: menu.path,
+    verb: 'print',
+    fields: menu.fields,
+    ...(menu === KINDS[kind].logins && KINDS[kind].listing),
+  };
   const rows = await run({ ...print, narrow: NEAR_THE_MARK }, { long: true })
     .catch((error: unknown) => {
       if (!failedWith(error, 'refused')) throw error;

@@ -29,6 +29,8 @@ export interface Slip {
   /** Names the screen and a shared file. */
   name: string;
   lines: readonly ReceiptLine[];
+  /** For one that may be in another language than the app. */
+  rightToLeft?: boolean;
 }
 
 export function withTexts(lines: readonly ReceiptLine[], change: (text: string) => string): ReceiptLine[] {

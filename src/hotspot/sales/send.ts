@@ -1,6 +1,6 @@
 import type { Run } from '@/routeros/command';
 import { failedWith, RouterError } from '@/routeros/failure';
-import { hasDiskRoom, resource } from '@/routeros/menus/resource';
+import { hasDiskRoom, resource, type Resource } from '@/routeros/menus/resource';
 import { entryRowArgs } from '@/routeros/menus/sales-records';
 import { readScriptSource, storedScripts } from '@/routeros/menus/stored-scripts';
 import { drop } from '@/storage/table';
@@ -35,11 +35,11 @@ export async function addOnce(run: Run, salesCopy: SalesCopy, row: EntryRow): Pr
   return row;
 }
 
-async function sendWaiting(run: Run, salesCopy: SalesCopy): Promise<SendOutcome> {
+async function sendWaiting(run: Run, salesCopy: SalesCopy, justRead?: Resource): Promise<SendOutcome> {
   const { storage, routerId } = salesCopy;
   for (let rows; (rows = storage.list(outbox, routerId)).length > 0;) {
     const bytes = rows.reduce((sum, { source }) => sum + source.length, 0);
-    if (!hasDiskRoom(await resource.only(run), bytes)) return 'disk-full';
+    if (!hasDiskRoom(justRead ?? (await resource.only(run)), bytes)) return 'disk-full';
     for (const row of rows) {
       const entry = readEntry(row);
       // It got there before, and may have been cleared since, which frees its name.
@@ -51,12 +51,15 @@ async function sendWaiting(run: Run, salesCopy: SalesCopy): Promise<SendOutcome>
   return 'sent';
 }
 
-/** Sends the outbox. Rejects when the link or the device fails, and is safe to repeat. */
-export async function sendEntries({ run, storage, routerId }: RouterTarget): Promise<SendOutcome> {
+/** Sends the outbox. Rejects when the link or the device fails, and is safe to repeat. `justRead` saves a round trip. */
+export async function sendEntries(
+  { run, storage, routerId }: RouterTarget,
+  justRead?: Resource,
+): Promise<SendOutcome> {
   if (storage.list(outbox, routerId).length === 0) return 'sent';
   const salesCopy = await openSalesCopy(storage, routerId);
   try {
-    return await salesCopy.inTurn(() => sendWaiting(run, salesCopy));
+    return await salesCopy.inTurn(() => sendWaiting(run, salesCopy, justRead));
   } catch (error) {
     if (failedWith(error, 'forbidden')) return 'read-only';
     if (failedWith(error, 'unsupported', 'not-found')) return 'no-books';
@@ -71,12 +74,13 @@ export async function sendEntries({ run, storage, routerId }: RouterTarget): Pro
 export async function recordIfFirst(
   target: RouterTarget,
   draft: Draft & { id: string },
+  justRead?: Resource,
 ): Promise<'recorded' | 'taken' | 'waiting'> {
   const salesCopy = await openSalesCopy(target.storage, target.routerId);
   if (salesCopy.ledger.books.get(draft.id)) return 'taken';
   await recordEntries(target, [draft]);
   const own = salesCopy.ledger.books.get(draft.id);
-  await sendEntries(target).catch((error: unknown) => {
+  await sendEntries(target, justRead).catch((error: unknown) => {
     if (!(error instanceof RouterError)) throw error;
   });
   const { books } = salesCopy.ledger;

@@ -1,4 +1,4 @@
-import type { Run } from '@/routeros/command';
+import type { Command, Run } from '@/routeros/command';
 import type { Menu } from '@/routeros/menus/menu';
 import type { WallTime } from '@/routeros/values/wall-time';
 import type { Money } from '../../money';
@@ -43,6 +43,8 @@ export interface MemberPlan {
 export interface LoginKind {
   logins: Menu<Login>;
   details: Menu<LoginDetail>;
+  /** Leaves the router to pick this kind's rows from a long list, so that each has a field less. */
+  listing?: Pick<Command, 'where' | 'fields' | 'routerFilters'>;
   /** Beside the name, password, profile and comment: for a new row, and for one that becomes a member. */
   newArgs: Record<string, string>;
   joiningArgs: Record<string, string>;

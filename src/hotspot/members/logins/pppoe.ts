@@ -7,6 +7,11 @@ const service = 'pppoe';
 export const pppoe: LoginKind = {
   logins: secrets,
   details: secretDetails,
+  listing: {
+    where: { service: ['any', service] },
+    fields: secrets.fields.filter((field) => field !== 'service'),
+    routerFilters: true,
+  },
   newArgs: { service },
   joiningArgs: {},
   redials: true,
