@@ -178,3 +178,17 @@ test('a router with no PPPoE server shows none of it', async () => {
   await see('Due date');
   expect(screen.queryByText(/PPPoE/)).toBeNull();
 });
+
+test('the disk is read while the operator counts the money, and not while the customer waits', async () => {
+  const { router } = await open('members');
+  const diskReads = () => router.journal.requests.filter(({ menu }) => menu === '/system/resource').length;
+  await press(/^Budi Santoso/);
+  await see('Not online');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Paid' })).toBeEnabled());
+  router.journal.clear();
+  await press('Paid');
+  await waitFor(() => expect(diskReads()).toBe(1));
+  await press('Take the payment');
+  await see('Receipt');
+  expect(diskReads()).toBe(1);
+});

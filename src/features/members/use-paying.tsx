@@ -5,6 +5,7 @@ import type { Member } from '@/hotspot/members/member';
 import { takePayment, type PaymentOrder } from '@/hotspot/members/payments';
 import type { MemberPayment } from '@/hotspot/members/period';
 import type { Money } from '@/hotspot/money';
+import { lookAtDisk } from '@/hotspot/sales/send';
 import { Notice } from '@/ui/feedback/notice';
 import { Sheet } from '@/ui/overlays/sheet';
 import { PaySheet } from './pay-sheet';
@@ -59,5 +60,10 @@ export function usePaying(member: Member | undefined, price: Money | undefined):
       )}
     </>
   );
-  return { start: () => setStep({ at: 'paying', shown: member }), show, sheet };
+  const start = (): void => {
+    // The payment looks again if this fails.
+    lookAtDisk(target).catch(() => undefined);
+    setStep({ at: 'paying', shown: member });
+  };
+  return { start, show, sheet };
 }

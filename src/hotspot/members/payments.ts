@@ -1,6 +1,5 @@
 import { oneAtATime, type InTurn } from '@/lib/one-at-a-time';
 import { failedWith, RouterError } from '@/routeros/failure';
-import { resource } from '@/routeros/menus/resource';
 import type { Storage } from '@/storage/storage';
 import { drop, put } from '@/storage/table';
 import { unfinishedPayments } from '@/storage/tables/unfinished-payments';
@@ -75,7 +74,7 @@ function nameForBooks(member: Member<LoginDetail>): string {
 
 /**
  * Books the money for the period that `shown` is in, then moves the date and restores service. `onBooked` comes after
- * two round trips, and from then on the payment holds whatever happens. A `RouterError` means that nothing was booked.
+ * three round trips (two after `lookAtDisk`), and from then on the payment holds whatever happens. A `RouterError` means that nothing was booked.
  */
 export function takePayment(
   target: RouterTarget,
@@ -84,11 +83,7 @@ export function takePayment(
   onBooked?: (booked: Booked) => void,
 ): Promise<PaymentOutcome> {
   return inTurn(target, async () => {
-    const [read, board, books] = await Promise.all([
-      readMember(target.run, shown),
-      resource.only(target.run),
-      booksOf(target),
-    ]);
+    const [read, books] = await Promise.all([readMember(target.run, shown), booksOf(target)]);
     const { period, plan } = settled(read, books);
     await begin(target, read);
     if (period.due !== shown.period.due) return { kind: 'changed', member: await finish(target, read) };
@@ -102,7 +97,7 @@ export function takePayment(
       until: until.due,
       day: until.day,
     };
-    const kind = await recordIfFirst(target, { kind: 'member', id, ...money, ...dates }, board);
+    const kind = await recordIfFirst(target, { kind: 'member', id, ...money, ...dates });
     const payment = (await booksOf(target)).get(id);
     if (kind === 'taken' || payment?.kind !== 'member')
       return { kind: 'changed', member: await finish(target, read) };

@@ -35,11 +35,26 @@ export async function addOnce(run: Run, salesCopy: SalesCopy, row: EntryRow): Pr
   return row;
 }
 
-async function sendWaiting(run: Run, salesCopy: SalesCopy, justRead?: Resource): Promise<SendOutcome> {
+const LOOK_LASTS_MS = 60_000;
+const looks = new WeakMap<SalesCopy, { board: Resource; at: number }>();
+
+/** For just before an entry that a customer will wait for: the next sending then has one request less. */
+export async function lookAtDisk({ run, storage, routerId }: RouterTarget): Promise<void> {
+  const [board, salesCopy] = await Promise.all([resource.only(run), openSalesCopy(storage, routerId)]);
+  looks.set(salesCopy, { board, at: Date.now() });
+}
+
+async function readDisk(run: Run, salesCopy: SalesCopy): Promise<Resource> {
+  const look = looks.get(salesCopy);
+  looks.delete(salesCopy);
+  return look && Math.abs(Date.now() - look.at) < LOOK_LASTS_MS ? look.board : resource.only(run);
+}
+
+async function sendWaiting(run: Run, salesCopy: SalesCopy): Promise<SendOutcome> {
   const { storage, routerId } = salesCopy;
   for (let rows; (rows = storage.list(outbox, routerId)).length > 0;) {
     const bytes = rows.reduce((sum, { source }) => sum + source.length, 0);
-    if (!hasDiskRoom(justRead ?? (await resource.only(run)), bytes)) return 'disk-full';
+    if (!hasDiskRoom(await readDisk(run, salesCopy), bytes)) return 'disk-full';
     for (const row of rows) {
       const entry = readEntry(row);
       // It got there before, and may have been cleared since, which frees its name.
@@ -51,15 +66,12 @@ async function sendWaiting(run: Run, salesCopy: SalesCopy, justRead?: Resource):
   return 'sent';
 }
 
-/** Sends the outbox. Rejects when the link or the device fails, and is safe to repeat. `justRead` saves a round trip. */
-export async function sendEntries(
-  { run, storage, routerId }: RouterTarget,
-  justRead?: Resource,
-): Promise<SendOutcome> {
+/** Sends the outbox. Rejects when the link or the device fails, and is safe to repeat. */
+export async function sendEntries({ run, storage, routerId }: RouterTarget): Promise<SendOutcome> {
   if (storage.list(outbox, routerId).length === 0) return 'sent';
   const salesCopy = await openSalesCopy(storage, routerId);
   try {
-    return await salesCopy.inTurn(() => sendWaiting(run, salesCopy, justRead));
+    return await salesCopy.inTurn(() => sendWaiting(run, salesCopy));
   } catch (error) {
     if (failedWith(error, 'forbidden')) return 'read-only';
     if (failedWith(error, 'unsupported', 'not-found')) return 'no-books';
@@ -74,13 +86,12 @@ export async function sendEntries(
 export async function recordIfFirst(
   target: RouterTarget,
   draft: Draft & { id: string },
-  justRead?: Resource,
 ): Promise<'recorded' | 'taken' | 'waiting'> {
   const salesCopy = await openSalesCopy(target.storage, target.routerId);
   if (salesCopy.ledger.books.get(draft.id)) return 'taken';
   await recordEntries(target, [draft]);
   const own = salesCopy.ledger.books.get(draft.id);
-  await sendEntries(target, justRead).catch((error: unknown) => {
+  await sendEntries(target).catch((error: unknown) => {
     if (!(error instanceof RouterError)) throw error;
   });
   const { books } = salesCopy.ledger;
