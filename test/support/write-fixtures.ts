@@ -1,12 +1,15 @@
 // Writes test/fixtures/format-<n>/, which every later version must open whole: npm run fixtures
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PROFILES, SCHEDULER, SCRIPTS, USERS } from '@simulator/core/paths';
+import { PROFILES, SCHEDULER, SCRIPTS, SECRETS, USERS } from '@simulator/core/paths';
 import { logChange, NAMES_PER_PAGE } from '@/hotspot/backup/change-log';
 import { takeSnapshot } from '@/hotspot/backup/take-snapshot';
 import { writeBackup } from '@/hotspot/backup/write-backup';
 import { createBatches } from '@/hotspot/batches/create-batches';
 import { deleteOnPurpose } from '@/hotspot/batches/deletions';
+import { recordEntries } from '@/hotspot/books/outbox';
+import { openRenewal } from '@/hotspot/check/open-renewals';
+import { startCounterMode, leaveWithPin } from '@/hotspot/counter/counter-mode';
 import { sellVoucher } from '@/hotspot/counter/sell';
 import { checkExpiry } from '@/hotspot/expiry/check';
 import { savePlan } from '@/hotspot/expiry/save-plan';
@@ -17,10 +20,13 @@ import { readLogo } from '@/hotspot/printing/logo';
 import { refusesDeleteInUse } from '@/hotspot/profiles/delete-check';
 import { plansOnSale } from '@/hotspot/profiles/plans-on-sale';
 import { noteRouterClock } from '@/hotspot/router-now';
+import { findOldMonths, clearOldMonths, exportOldMonths } from '@/hotspot/sales/clear';
+import { sendEntries } from '@/hotspot/sales/send';
 import { copySales } from '@/hotspot/sales/sync';
 import { limitsOf } from '@/hotspot/voucher/limits';
 import { noteOnline } from '@/hotspot/voucher/sightings';
 import { openDatabase } from '@/platform/database';
+import { readClock } from '@/routeros/menus/clock';
 import { profiles } from '@/routeros/menus/profiles';
 import { sessions } from '@/routeros/menus/sessions';
 import { users } from '@/routeros/menus/users';
@@ -40,7 +46,10 @@ import { sites } from '@/storage/tables/sites';
 import { unfinishedPayments } from '@/storage/tables/unfinished-payments';
 import { sqlite } from '../device/expo-sqlite';
 import { PASSPHRASE } from './backups';
+import { draft } from './books';
+import { newcomer, memberSite, pay, shownMember } from './members';
 import { addMikhmonPlan, connectedSite, DAY_PLAN, phoneTimeOf } from './plans';
+import { addRecord } from './sales';
 import { sampleRouter } from './sample-records';
 import { sampleLogo } from './sample-vouchers';
 
@@ -52,7 +61,12 @@ async function setUpPhone(storage) {
   const printer = { kind: 'network', host: 'printer.test', port: 9100 };
   await saveRouter(
     storage,
-    sampleRouter({ useHttps: true, port: 443, pinnedKey: 'ab'.repeat(32) }),
+    sampleRouter({
+      useHttps: true,
+      port: 443,
+      pinnedKey: 'ab'.repeat(32),
+      away: { host: 'cafe.test', port: 8443 },
+    }),
     'not-kept',
   );
   await changeSettings(storage, () => ({ theme: 'dark', activePollSec: 10, appLock: true }));
@@ -125,6 +139,33 @@ async function trade(router, target) {
   router.customers.login(waiting.name);
 }
 
+/** A router with a cleared month, a seller's account, a counter sale, and a member of each kind. */
+async function shopRouter() {
+  const home = newcomer('pppoe', '2027-01-20', { login: 'home1' });
+  const { router, target } = await memberSite({}, newcomer('hotspot'), home);
+  await pay(target, await shownMember(target));
+  const at = '2026-12-10 10:00:00';
+  await recordEntries(target, [
+    draft('batch', { at, price: 4_000_000, sellingPrice: 5_000_000 }),
+    draft('settlement', { at, amount: 3_000_000 }),
+    draft('counter', { at, amount: 5_000_000 }),
+    draft('counter', { amount: 2_000_000, tender: 'transfer' }),
+  ]);
+  await sendEntries(target);
+  for (const user of ['a1', 'a2'])
+    addRecord(router, { date: '2026-12-11', user, price: '4000', comment: 'vc:b1' });
+  const { salesCopy } = await copySales(target);
+  const months = await findOldMonths(target.run, salesCopy, await readClock(target.run));
+  await clearOldMonths(target.run, salesCopy, await exportOldMonths(months, async () => true));
+  router.clock.advance('5m');
+  return router;
+}
+
+function rowsOf(router, menus) {
+  const rows = menus.map((menu) => [menu, router.rows(menu).filter((row) => row.default !== 'true')]);
+  return `${JSON.stringify(Object.fromEntries(rows), null, 2)}\n`;
+}
+
 test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
   const folder = join(__dirname, `../fixtures/format-${FORMAT_VERSION}`);
   if (existsSync(folder))
@@ -140,6 +181,12 @@ test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
   const snapshot = await takeSnapshot(target);
   const unused = (await users.list(target.run, { profile: 'Day', uptime: '0s' })).slice(2, 3);
   await expect(deleteOnPurpose(target, unused, () => Promise.reject(new Error('killed')))).rejects.toThrow();
+  await startCounterMode(target, 'Cashier', '2580');
+  await leaveWithPin(target, '2580');
+  await openRenewal(target, { user: 'gone', before: '', plan: 'Day', amount: 250, tender: 'cash' });
+  await recordEntries(target, [
+    { kind: 'shop', currency: 'KES', hotspotName: 'Café قهوة', loginAddress: 'http://wifi.example' },
+  ]);
   // A profile delete that the link cut off leaves its reminder.
   simulator.faults.linkDown();
   await expect(refusesDeleteInUse(target)).rejects.toThrow();
@@ -149,12 +196,9 @@ test(`write the fixtures of format ${FORMAT_VERSION}`, async () => {
   expect(empty).toEqual([]);
 
   const backup = await writeBackup(storage, new Map([[routerId, snapshot]]), PASSPHRASE);
-  const menus = [PROFILES, USERS, SCRIPTS, SCHEDULER].map((menu) => [
-    menu,
-    router.rows(menu).filter((row) => row.default !== 'true'),
-  ]);
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'phone.sqlite'), sqlite.file.export());
   writeFileSync(join(folder, 'backup.hsbackup'), backup);
-  writeFileSync(join(folder, 'router.json'), `${JSON.stringify(Object.fromEntries(menus), null, 2)}\n`);
+  writeFileSync(join(folder, 'router.json'), rowsOf(router, [PROFILES, USERS, SCRIPTS, SCHEDULER]));
+  writeFileSync(join(folder, 'shop.json'), rowsOf(await shopRouter(), [USERS, SECRETS, SCRIPTS, SCHEDULER]));
 });
