@@ -24,20 +24,32 @@ export class Books {
   readonly unreadable: { name: string; problem: Unreadable }[] = [];
   private readonly byId = new Map<string, Entry>();
   private readonly notFromRouter = new Map<string, Origin>();
+  private readonly summarised = new Set<string>();
   private readonly undone = new Set<string>();
   private readonly byKind = new Map<Kind, Entry[]>();
   private readonly standing = new Map<Kind, readonly Entry[]>();
   private readonly byDay = new Map<WallTime, Payment[]>();
 
+  /**
+   * Clearing frees a row's name, so the router can come to hold two entries under one id. The one in a summary was
+   * there first. Failing that, every device must still choose the same.
+   */
+  private outranks(entry: Entry, held: Entry, inSummary: boolean): boolean {
+    if (this.originOf(held.id) !== 'router') return true;
+    if (inSummary !== this.summarised.has(held.id)) return inSummary;
+    return entry.at === held.at ? entry.device < held.device : entry.at < held.at;
+  }
+
   /** The router's entry takes the place of a device's own with that id. False when nothing changed. */
-  add(entry: Entry, origin: Origin = 'router'): boolean {
+  add(entry: Entry, origin: Origin = 'router', inSummary = false): boolean {
     const held = this.byId.get(entry.id);
     if (held) {
-      if (origin !== 'router' || (this.originOf(held.id) === 'router' && held.at <= entry.at)) return false;
+      if (origin !== 'router' || !this.outranks(entry, held, inSummary)) return false;
       this.standing.delete(held.kind);
       this.notFromRouter.delete(held.id);
     }
     this.byId.set(entry.id, entry);
+    if (inSummary) this.summarised.add(entry.id);
     if (origin !== 'router') this.notFromRouter.set(entry.id, origin);
     append(this.byKind, entry.kind, entry);
     this.standing.delete(entry.kind);

@@ -47,6 +47,11 @@ describe('takings', () => {
     ]);
   });
 
+  test("of two devices' payments under one id and in one second, the same counts whichever is read first", () => {
+    const both = [1, 2].map((amount) => entry('member', { id: 'march', device: `d${amount}`, amount }));
+    expect([amounts(...both), amounts(...both.reverse())]).toEqual([[1], [1]]);
+  });
+
   test('an undone payment leaves the takings, whichever entry is read first', () => {
     const sale = entry('counter');
     const undo = entry('undo', { of: sale.id });

@@ -236,6 +236,21 @@ test('an entry that is sent again after its month was cleared counts once', asyn
   expect((await readFigures(await newDevice(site))).total.count).toBe(1);
 });
 
+test.each(['2026-02-27', '2026-02-28'])(
+  'a payment of %s that takes the id of a cleared one gives way to it on every device',
+  async (at) => {
+    const site = await openSite();
+    const late = await newDevice(site);
+    await recordEntries(late, [draft('member', { id: 'february', at, amount: 1 })]);
+    addEntry(site.router, entry('member', { id: 'february', at: '2026-02-28', amount: 2 }));
+    await clearAll(site);
+    await sendEntries(late);
+    for (const device of [late, site, await newDevice(site)]) {
+      expect((await readFigures(device)).total).toEqual({ count: 1, amount: 2 });
+    }
+  },
+);
+
 test('a sale in an old code page counts once when a device on the other protocol has summarised it', async () => {
   const site = await openSite({ quirks: { invalidUtf8: 'escaped' } });
   addRecord(site.router, { date: '2026-02-05', user: '\udce4\udcee', comment: 'vc-417-02.01.26-\udce4' });

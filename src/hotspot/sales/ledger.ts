@@ -86,7 +86,7 @@ export class RecordLedger implements Ledger {
     for (const item of unpack(entries)) {
       const entry = checkEntry(item);
       if (typeof entry === 'string') this.books.unreadable.push({ name, problem: entry });
-      else this.books.add(entry);
+      else this.books.add(entry, 'router', true);
     }
   }
 }

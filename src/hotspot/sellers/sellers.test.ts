@@ -130,6 +130,17 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     }
   });
 
+  test('a count charges nothing for cards that another device took back and has not booked yet', async () => {
+    const { simulator, owner, other } = await openShop();
+    await restock(owner, 10);
+    const { cards } = (await look(other)).pick('9-10');
+    simulator.faults.add({ kind: 'lost-reply', match: { menu: USERS, verb: 'remove' } });
+    await voidCards(other, cards, 'returned');
+    await count(owner, 7);
+    await finishDeletions(other);
+    expect(await look(other)).toMatchObject({ cards: { returned: 2, left: 7 }, account: { owes: PRICE } });
+  });
+
   test('cards that a count found gone are charged once, and are no stock to reprint or void', async () => {
     const { router, owner, other } = await openShop();
     const { made, codes } = await restock(owner, 10);

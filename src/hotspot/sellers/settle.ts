@@ -1,6 +1,6 @@
 import type { WallTime } from '@/routeros/values/wall-time';
 import { Books } from '../books/books';
-import { lastCount } from '../books/cards';
+import { batchesBeingDeleted, lastCount } from '../books/cards';
 import { fixedId } from '../books/checksum';
 import type { Draft, Entry } from '../books/entry';
 import { sellerAccount, type SellerAccount } from '../figures/seller-account';
@@ -31,6 +31,14 @@ function adoptionDrafts({ key, plan, terms, stock, given }: Holding, seller: str
   ];
 }
 
+/** Those that the shop has not taken back. A deletion that was cut off has no void yet, so the router must tell. */
+function cardsKept({ key, stock, used, given, returned, voided }: Holding, books: Books): number {
+  const kept = given - returned - voided;
+  if (!batchesBeingDeleted(books).has(key)) return kept;
+  const waiting = stock?.vouchers.filter(({ standing }) => ['unused', 'counted', 'held'].includes(standing));
+  return Math.min(kept, used + (waiting?.length ?? 0));
+}
+
 /** Rejects a count of more cards than the seller could have. */
 export function countDrafts(
   { books }: Ledger,
@@ -40,12 +48,12 @@ export function countDrafts(
   now: WallTime,
 ): Draft[] {
   const counts = holdings.flatMap((holding): Draft[] => {
-    const { key, used, given, returned, voided } = holding;
+    const { key, used } = holding;
     const cards = inHand.get(key);
     if (cards === undefined) return [];
     if (cards > mostInHand(holding))
       throw new RangeError(`${key} has at most ${mostInHand(holding)} cards left`);
-    const gone = given - returned - voided - cards;
+    const gone = Math.max(0, cardsKept(holding, books) - cards);
     // Later than the one that it replaces, whatever the clock said then.
     const at = Math.max(now, (lastCount(books, key)?.at ?? 0) + 1);
     return [
