@@ -1,5 +1,6 @@
 // Each break takes one safeguard out of the app, by replacing a piece of its source text in memory.
 // When you change that piece, give the break the new text. `breaks.test.ts` fails until then.
+import { OF_THE_BOOKS } from './books/breaks.mjs';
 
 const inHotspot = (name, file, from, to) => ({ name, file: `src/hotspot/${file}.ts`, from, to });
 const inRouterOs = (name, file, from, to) => ({ name, file: `src/routeros/${file}.ts`, from, to });
@@ -269,4 +270,5 @@ export const BREAKS = [
   ...OF_THE_VOUCHER_MODEL,
   ...OF_THE_TERMS,
   ...OF_THE_CLOCK,
+  ...OF_THE_BOOKS,
 ];

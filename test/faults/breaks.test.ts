@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { parseSync } from '@swc/core';
+import { BOOKS_SCHEDULES } from './books/saved-schedules.mjs';
 import { BREAKS } from './breaks.mjs';
 import { brokenSource } from './broken-source.mjs';
 import { SAVED_SCHEDULES } from './saved-schedules.mjs';
@@ -20,5 +21,7 @@ test('a break that no longer fits says which it is, and where to mend it', () =>
 
 test('each saved schedule belongs to a break', () => {
   const names = BREAKS.map(({ name }) => name);
-  expect(Object.keys(SAVED_SCHEDULES).filter((name) => !names.includes(name))).toEqual([]);
+  expect(
+    Object.keys({ ...SAVED_SCHEDULES, ...BOOKS_SCHEDULES }).filter((name) => !names.includes(name)),
+  ).toEqual([]);
 });

@@ -34,7 +34,7 @@ export function cutPowerWithin({ site: { router, model }, world }, statements) {
 }
 
 /** The monitor runs at both ends of a long stretch. Its runs in between would find nothing new. */
-function advance(router, seconds) {
+export function advance(router, seconds) {
   const monitors = router.rows(SCHEDULER).map((entry) => entry['.id']);
   router.clock.advance(60);
   if (seconds <= 60) return;

@@ -19,7 +19,7 @@ const OTHER_TERMS = [
 /** Undefined on a replacement router that has no plan yet. */
 export const pickPlan = async ({ app }, choice) => pick(plansOnSale(await profiles.list(app.run)), choice);
 
-function save({ app }, opened, changes) {
+export function save({ app }, opened, changes) {
   const { name, sharedUsers, sessionTimeout, terms } = opened;
   const speed = { download: 0, upload: 0, extras: '' };
   return saveProfile(app, opened, { name, sharedUsers, sessionTimeout, speed, terms, ...changes });

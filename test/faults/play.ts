@@ -27,9 +27,7 @@ async function playSteps(world, steps) {
 }
 
 /** Rejects with a `Violation` when a promise is broken. `tally` counts what really happened. */
-export async function play({ sites: setups, steps }, tally = new Map()) {
-  const phones = [new Phone()];
-  const sites = await Promise.all(setups.map((setup, index) => openSite(setup, index, phones)));
+export async function inWorld(phones, sites, work, tally = new Map()) {
   const control = takeControl(() => Date.parse(`${START}Z`) + sites[0].router.machine.elapsed * 1000);
   const count = (...keys) => keys.forEach((key) => tally.set(key, (tally.get(key) ?? 0) + 1));
   const world = { phones, sites, control, count, serial: 0 };
@@ -37,7 +35,7 @@ export async function play({ sites: setups, steps }, tally = new Map()) {
     const [{ router, endpoint }] = sites;
     count(`setup: ${endpoint.protocol} ${router.machine.version}`);
     count(...Object.entries(router.quirks).map(([name, value]) => `quirk: ${name} ${value}`));
-    await unlessStuck(playSteps(world, steps), () => phones.reduce((sum, phone) => sum + phone.steps, 0));
+    await unlessStuck(work(world), () => phones.reduce((sum, phone) => sum + phone.steps, 0));
   } finally {
     for (const phone of phones) phone.kill();
     control.release();
@@ -45,9 +43,21 @@ export async function play({ sites: setups, steps }, tally = new Map()) {
   }
 }
 
+export async function play({ sites: setups, steps }, tally) {
+  const phones = [new Phone()];
+  const sites = await Promise.all(setups.map((setup, index) => openSite(setup, index, phones)));
+  await inWorld(phones, sites, (world) => playSteps(world, steps), tally);
+}
+
+export const VOUCHER_RUNS = { schedule, play };
+
 /** Plays so many schedules from a seed, and stops at the first that fails. */
-export async function playMany(seed, numRuns, { shrink = true, tally = new Map() } = {}) {
-  const property = fc.asyncProperty(schedule, (each) => play(each, tally));
+export async function playMany(
+  seed,
+  numRuns,
+  { shrink = true, tally = new Map(), runs = VOUCHER_RUNS } = {},
+) {
+  const property = fc.asyncProperty(runs.schedule, (each) => runs.play(each, tally));
   const details = await fc.check(property, { seed, numRuns, endOnFailure: !shrink });
   const { failed, errorInstance, counterexample } = details;
   const failure = failed

@@ -1,19 +1,22 @@
 import { parseArgs } from 'node:util';
+import { BOOKS_SCHEDULES } from './books/saved-schedules.mjs';
 import { BREAKS } from './breaks.mjs';
 import { SAVED_SCHEDULES } from './saved-schedules.mjs';
 import { runJobs, seededJobs } from './workers.mjs';
 
 const { values, positionals: wanted } = parseArgs({
-  options: { schedules: { type: 'string', default: '2000' } },
+  options: { schedules: { type: 'string', default: '2000' }, books: { type: 'boolean' } },
   allowPositionals: true,
 });
-const random = seededJobs(Number(values.schedules), 1, false);
-const chosen = BREAKS.filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
+const chosen = BREAKS.filter(({ books }) => books || !values.books).filter(
+  ({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)),
+);
 
 const catches = [];
 for (const broken of chosen) {
   let [played, failure] = [0, undefined];
-  const schedule = SAVED_SCHEDULES[broken.name];
+  const schedule = (broken.books ? BOOKS_SCHEDULES : SAVED_SCHEDULES)[broken.name];
+  const random = seededJobs(Number(values.schedules), 1, { shrink: false, books: broken.books });
   await runJobs(schedule ? [{ schedule }, ...random] : random, {
     processes: 1,
     broken,

@@ -7,6 +7,7 @@ const { values } = parseArgs({
     schedules: { type: 'string', default: '10000' },
     seed: { type: 'string', default: '1' },
     processes: { type: 'string', default: '2' },
+    books: { type: 'boolean', default: false },
     replay: { type: 'string' },
     'no-shrink': { type: 'boolean', default: false },
   },
@@ -19,7 +20,7 @@ if (![total, firstSeed, processes].every((number) => Number.isInteger(number) &&
 
 const jobs = values.replay
   ? [{ schedule: JSON.parse(readFileSync(values.replay, 'utf8')) }]
-  : seededJobs(total, firstSeed, !values['no-shrink']);
+  : seededJobs(total, firstSeed, { shrink: !values['no-shrink'], books: values.books });
 
 const tally = new Map();
 let [played, failed] = [0, 0];

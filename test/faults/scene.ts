@@ -14,6 +14,7 @@ export class Scene {
   #aimedAt = [];
   #writes = [];
   #step;
+  #armed = [];
 
   constructor(world, site, step) {
     const { model, router } = site;
@@ -48,6 +49,10 @@ export class Scene {
     return this.#writes;
   }
 
+  arm(faults) {
+    for (const fault of faults) this.#armed.push([fault.kind, FAULTS[fault.kind](this, fault)]);
+  }
+
   calm() {
     this.phone.watchers = [];
     this.world.control.spareTimeouts();
@@ -66,7 +71,7 @@ export class Scene {
     const { operation, faults, choice } = this.#step;
     const { fullDisk } = this.router.machine;
     world.control.pickUp(this.phone);
-    const armed = faults.map((fault) => FAULTS[fault.kind](this, fault));
+    this.arm(faults);
     let failure;
     try {
       await action(this, choice);
@@ -79,14 +84,14 @@ export class Scene {
       await this.phone.atRest();
       this.calm();
     }
-    faults.forEach(({ kind }, index) => {
-      if (armed[index].struck > 0) world.count(`fault: ${kind}`, `struck: ${operation}`);
-    });
-    this.#judge(fullDisk !== undefined && fullDisk === this.router.machine.fullDisk);
+    for (const [kind, { struck }] of this.#armed) {
+      if (struck > 0) world.count(`fault: ${kind}`, `struck: ${operation}`);
+    }
+    this.judge(fullDisk !== undefined && fullDisk === this.router.machine.fullDisk);
     return failure;
   }
 
-  #judge(diskStayedFull) {
+  judge(diskStayedFull) {
     const { world, site, model } = this;
     for (const other of world.sites.filter((each) => each !== site)) {
       const writes = other.router.journal.requests.filter(({ verb }) => verb !== 'print');

@@ -17,22 +17,23 @@ const OTHER_SIDES = Object.entries(QUIRKS).flatMap(([name, [, ...others]]) =>
   others.map((value) => [name, value]),
 );
 
-const weighted = (entries) =>
+export const weighted = (entries) =>
   fc.oneof(...entries.map(([value, weight]) => ({ arbitrary: fc.constant(value), weight })));
 
 /** Each operation, event and fault reads its details from one of these: which voucher, how many, which byte. */
-const choice = fc.noBias(fc.nat(9999));
+export const choice = fc.noBias(fc.nat(9999));
 
-const oneOf = (...values) => fc.noBias(fc.constantFrom(...values));
+export const oneOf = (...values) => fc.noBias(fc.constantFrom(...values));
 
-const fault = fc.record({
-  kind: oneOf(...Object.keys(FAULTS)),
-  // Most requests are reads, and most harm is done around the few writes.
-  onWrite: fc.boolean(),
-  at: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 4 }), fc.integer({ min: 1, max: 30 })),
-  times: fc.constantFrom(1, 2, 1000),
-  choice,
-});
+export const faultOf = (kinds) =>
+  fc.record({
+    kind: oneOf(...kinds),
+    // Most requests are reads, and most harm is done around the few writes.
+    onWrite: fc.boolean(),
+    at: fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 4 }), fc.integer({ min: 1, max: 30 })),
+    times: fc.constantFrom(1, 2, 1000),
+    choice,
+  });
 
 const step = (fields = {}) =>
   fc.record({
@@ -41,7 +42,7 @@ const step = (fields = {}) =>
     choice,
     /** What happens between the screen showing its list and the operator confirming. */
     meanwhile: fc.option(oneOf(...Object.keys(EVENTS)), { freq: 2 }),
-    faults: fc.array(fault, { maxLength: 3 }),
+    faults: fc.array(faultOf(Object.keys(FAULTS)), { maxLength: 3 }),
     ...fields,
   });
 
@@ -98,7 +99,7 @@ const episode = fc.oneof(
   ),
 );
 
-const site = fc.record({ setup: oneOf(...SETUPS), quirks: fc.subarray(OTHER_SIDES) });
+export const site = fc.record({ setup: oneOf(...SETUPS), quirks: fc.subarray(OTHER_SIDES) });
 
 export const schedule = fc.record({
   steps: fc

@@ -23,7 +23,7 @@ export const LIMITS = [
 
 const terms = { ...NO_TERMS, price: 5_000_000, validity: VALIDITY, timeLimit: TIME_LIMIT };
 const HOOKS = [onLoginScript(terms), onLoginScript({ ...terms, onExpiry: 'keep' })];
-const MONITOR = {
+export const MONITOR = {
   name: 'Hotspot Monitor expiry',
   'on-event': monitorScript(),
   'start-time': 'startup',

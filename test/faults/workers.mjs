@@ -25,11 +25,12 @@ const plugin = (broken) => ({
 
 const PER_SEED = 100;
 
-export const seededJobs = (total, firstSeed, shrink) =>
+export const seededJobs = (total, firstSeed, { shrink, books }) =>
   Array.from({ length: Math.ceil(total / PER_SEED) }, (_, index) => ({
     seed: firstSeed + index,
     count: Math.min(PER_SEED, total - index * PER_SEED),
     shrink,
+    books,
   }));
 
 /** Hands the jobs to so many processes. `onResult` returns true to stop early. */
