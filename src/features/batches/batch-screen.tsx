@@ -18,6 +18,7 @@ import { StandingBadge } from './standings';
 import { SalesPending, StockScreen } from './stock-screen';
 import { useBatchActions, type BatchActions } from './use-batch-actions';
 import { useStock } from './use-stock';
+import { useUnrecordedLogins } from './use-unrecorded-logins';
 import { VoidCardsSheet } from './void-cards-sheet';
 
 export function BatchScreen(): ReactNode {
@@ -29,6 +30,7 @@ export function BatchScreen(): ReactNode {
   const columns = useWideWindow() ? 3 : 1;
   const all = query.data?.batches;
   const batch = useMemo(() => all?.find(({ key }) => idOfKey(key) === batchId), [all, batchId]);
+  useUnrecordedLogins(batch);
   const job = (name: Parameters<BatchActions['start']>[0]): { busy: boolean; onPress: () => void } => ({
     busy: actions.busyWith === name,
     onPress: () => batch && actions.start(name, batch),

@@ -1,6 +1,6 @@
 import { USERS } from '@simulator/core/paths';
 import { shareSheet } from '@test/device/react-native-share';
-import { fill, openRouter, press, screen, see, seeNo, storedData, waitFor } from '@test/support/app';
+import { fill, openRouter, press, screen, see, seeNo, storedData, VIAS, waitFor } from '@test/support/app';
 import { kioskBatch } from '@test/support/complaints';
 import { addRecord } from '@test/support/sales';
 import { addCards, addDayPlan, codesOn } from '@test/support/selling';
@@ -9,9 +9,9 @@ import { batches } from '@/storage/tables/batches';
 
 const ROW = /^Day · 4 vouchers/;
 
-function openBatches(options = {}) {
+function openBatches({ terms, ...options } = {}) {
   const prepare = ({ router }) => {
-    addDayPlan(router);
+    addDayPlan(router, terms);
     router.customers.login(addCards(router, 4)[0]);
     for (const user of ['old1', 'old2']) addRecord(router, { user, comment: 'vc-100-01.02.25-market' });
   };
@@ -124,13 +124,21 @@ test('They were deleted stops the question and leaves the router alone', async (
   expect(codesOn(router)).toEqual([]);
 });
 
-test('a card that logged in and out since the list was read is in use when its batch opens', async () => {
-  const { router } = await openBatches();
-  await see('3 unused · 1 in use · 0 expired');
-  router.customers.login('card02');
-  router.customers.use('card02', { time: '5m' });
-  router.customers.logout('card02');
-  await press(ROW);
-  await see('Reprint 2 unused');
-  await seeNo('Set aside');
-});
+test.each(
+  VIAS.flatMap((via) => [
+    [via, true],
+    [via, false],
+  ]),
+)(
+  'a card that logged in and out is in use when its batch opens (%s, sale: %s)',
+  async (via, recordsSales) => {
+    const { router } = await openBatches({ via, terms: { recordsSales } });
+    await see('3 unused · 1 in use · 0 expired');
+    router.customers.login('card02');
+    router.customers.use('card02', { time: '5m' });
+    router.customers.logout('card02');
+    await press(ROW);
+    await see('Reprint 2 unused');
+    await seeNo('Set aside');
+  },
+);

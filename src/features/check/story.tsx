@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logLinesOf } from '@/hotspot/check/log-lines';
-import { originOf } from '@/hotspot/check/story';
 import { batchComment, renewalTag } from '@/hotspot/comment/origin';
 import type { Sale } from '@/hotspot/sales/sale';
 import type { IssuedCode } from '@/hotspot/voucher/issued';
+import { batchMadeIn } from '@/hotspot/voucher/membership';
 import type { WallTime } from '@/routeros/values/wall-time';
 import { useFormat } from '@/ui/format/use-format';
 import { Column } from '@/ui/layout';
@@ -28,7 +28,7 @@ interface Props {
 export function History({ comment, card, sales, firstLogin, present }: Props): ReactNode {
   const { t } = useTranslation('check');
   const format = useFormat();
-  const origin = originOf(comment, sales);
+  const origin = batchMadeIn(comment, sales);
   const batchWords = useBatchWords();
   const key = card ? batchComment(card.batch.id) : (origin?.key ?? '');
   const phoneTime = (at: number | undefined): string | undefined => (at ? format.phoneTime(at) : undefined);

@@ -7,6 +7,7 @@ import { useProfiles } from '@/connection/router-data';
 import { RouterScreen } from '@/connection/router-screen';
 import { useAccess } from '@/connection/use-access';
 import { useRouterQuery } from '@/connection/use-router-query';
+import { useSite } from '@/connection/use-site';
 import { isMember } from '@/hotspot/comment/member';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { editUser, type UserEdits } from '@/hotspot/users/save-user';
@@ -72,6 +73,7 @@ function EditUserForm({
   const { t } = useTranslation(['vouchers', 'common']);
   const { run } = useConnection();
   const { canWrite } = useAccess();
+  const { noPassword } = useSite();
   const [opened] = useState(user);
   const { stamp, note } = splitComment(opened.comment);
   const { name, profile, server, password = '' } = opened;
@@ -95,8 +97,8 @@ function EditUserForm({
       const edits: UserEdits = Object.fromEntries(
         EDITABLE.filter((field) => dirtyFields[field]).map((field) => [field, values[field]]),
       );
-      // As in New user. With no password at all, the name alone would log in.
-      if (edits.password === '') edits.password = values.name;
+      // As in New user. With no password the name alone logs in, which only some sites want.
+      if (edits.password === '' && !noPassword) edits.password = values.name;
       if (!isDirty || (await saveUser(stamp ? undefined : edits.note, () => editUser(run, opened, edits))))
         leave();
     }),

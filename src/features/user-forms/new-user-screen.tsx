@@ -44,7 +44,7 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
   const form = useUserForm(useStartingText(allProfiles));
   const mode = useWatch({ control: form.control, name: 'mode' });
   const fillLimits = usePlanLimits(form, useChosenProfile({ form, allProfiles }), allProfiles);
-  const passwords = useNoPassword(mode === 'batch');
+  const passwords = useNoPassword();
   const runner = useBatchRun();
   const saveUser = useSaveUser(form);
   const typed = Object.keys(form.formState.dirtyFields).some((field) => field !== 'mode');
@@ -57,7 +57,10 @@ function NewUserForm({ allProfiles }: { allProfiles: readonly Profile[] }): Reac
       return noPassword !== undefined && runner.create([orderOf({ ...values, noPassword })]);
     }
     const { name, password, profile, server, note } = values;
-    const user = { name, password: password || name, profile, ...limitsOf(values), server, comment: note };
+    const nameAlone = password === '' && (await passwords.settle());
+    if (nameAlone === undefined) return;
+    const login = { name, password: nameAlone ? '' : password || name };
+    const user = { ...login, profile, ...limitsOf(values), server, comment: note };
     if (await saveUser(note, () => createUser(run, user))) leave();
   });
   const create = useAction(() => fillLimits().then(() => send()));

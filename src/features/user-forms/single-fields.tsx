@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSite } from '@/connection/use-site';
 import { splitComment } from '@/hotspot/comment/stamp';
 import { commentStopsExpiry, countLosingExpiry } from '@/hotspot/users/expiry-risks';
 import { IconButton } from '@/ui/controls/button';
@@ -18,6 +19,7 @@ interface Props extends FieldsProps {
 export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('vouchers');
   const { control } = form;
+  const emptyHint = useSite().noPassword ? 'form.noPasswordHint' : 'form.passwordHint';
   const [revealed, setRevealed] = useState(false);
   const profile = useChosenProfile({ form, allProfiles });
   const note = useWatch({ control, name: 'note' }).trim();
@@ -30,7 +32,7 @@ export function SingleFields({ form, allProfiles, opened, onSubmit }: Props): Re
           control={control}
           name="password"
           label={t('form.password')}
-          hint={t(opened && !opened.password ? 'form.passwordHidden' : 'form.passwordHint')}
+          hint={t(opened && !opened.password ? 'form.passwordHidden' : emptyHint)}
           secureTextEntry={!revealed}
           onSubmitEditing={onSubmit}
           accessory={

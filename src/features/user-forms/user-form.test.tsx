@@ -206,6 +206,25 @@ test("a batch takes the limits of its plan's cards, and asks once whether it too
   ]);
 });
 
+test.each(VIAS)('where codes have no password, an empty Password means none, over %s', async (via) => {
+  const prepare = ({ router }) => {
+    addMikhmonPlan(router);
+    addCards(router, 1, { password: undefined });
+    router.add(USERS, { name: 'amina', password: 'secret' });
+  };
+  const { router } = await openRouter('users', { site: 'empty', via, prepare });
+  await press('Add');
+  await fill({ Name: 'guest' });
+  await press('Create');
+  await press('No password');
+  await press(/^amina/);
+  await see(/^Leave it empty for no password/);
+  await fill({ Password: '' });
+  await press('Save');
+  await seeNo('Edit user');
+  for (const name of ['guest', 'amina']) expect(router.customers.login({ name, password: '' }).ok).toBe(true);
+});
+
 test('a cancelled batch can be given up', async () => {
   const { router, routerId, release } = await stuckAtFourth();
   await press('Cancel');

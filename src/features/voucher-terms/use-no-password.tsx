@@ -16,12 +16,12 @@ interface NoPassword {
   sheet: ReactNode;
 }
 
-export function useNoPassword(wanted = true): NoPassword {
+export function useNoPassword(): NoPassword {
   const { t } = useTranslation('sell');
   const target = useRouterTarget();
   const { noPassword } = useSite();
   const { canWrite, canReadPasswords } = useAccess();
-  const enabled = wanted && noPassword === undefined && canWrite && canReadPasswords;
+  const enabled = noPassword === undefined && canWrite && canReadPasswords;
   const stock = useRouterQuery({
     key: ['stock-passwords'],
     read: stockLacksPasswords,

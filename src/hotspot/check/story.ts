@@ -1,16 +1,8 @@
 import type { WallTime } from '@/routeros/values/wall-time';
-import { batchOrigin, beforeRenewals, type BatchOrigin } from '../comment/origin';
-import type { Sale } from '../sales/sale';
 import type { Evidence } from '../voucher/evidence';
 import { wasSeenOnline } from '../voucher/sightings';
 import type { VoucherStatus } from '../voucher/status';
 import { statusOf, type Reading } from './lookup';
-
-/** Mikhmon's stamp replaces the comment, and then only the sales still name the batch. */
-export function originOf(comment: string, sales: readonly Sale[]): BatchOrigin | undefined {
-  const comments = [comment, ...sales.map((sale) => sale.comment).reverse()];
-  return comments.map((each) => batchOrigin(beforeRenewals(each))).find(Boolean);
-}
 
 export interface FirstLogin {
   at: WallTime;

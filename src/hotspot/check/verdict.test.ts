@@ -6,9 +6,10 @@ import { connect, TRANSPORTS } from '@test/support/simulators';
 import { readClock } from '@/routeros/menus/clock';
 import { readWallTime } from '@/routeros/values/wall-time';
 import { departureOf } from '../voucher/departed';
+import { batchMadeIn } from '../voucher/membership';
 import { allowOnEveryServer } from './fixes';
 import { lookUp, readUser, statusOf } from './lookup';
-import { cautionsOf, firstLoginOf, originOf } from './story';
+import { cautionsOf, firstLoginOf } from './story';
 import { readTypedCode } from './typed-code';
 import { verdictOf } from './verdict';
 
@@ -18,7 +19,7 @@ describe.each(TRANSPORTS)('over %s', (protocol) => {
     const evidence = await evidenceOn(run);
     return {
       status: statusOf(reading, evidence),
-      origin: originOf(reading.user.comment, evidence.sales.salesOf(CODE)),
+      origin: batchMadeIn(reading.user.comment, evidence.sales.salesOf(CODE)),
       firstLogin: firstLoginOf(reading, evidence),
       cautions: cautionsOf(reading, evidence, false),
     };

@@ -2,7 +2,14 @@ import type { HotspotUser } from '@/routeros/menus/users';
 import { isMember } from '../comment/member';
 import { batchesIn } from '../books/cards';
 import { cardNumber } from '../books/numbers';
-import { hasVoucherComment, batchOrigin, batchComment, beforeRenewals } from '../comment/origin';
+import {
+  hasVoucherComment,
+  batchOrigin,
+  batchComment,
+  beforeRenewals,
+  type BatchOrigin,
+} from '../comment/origin';
+import type { Sale } from '../sales/sale';
 import type { DeviceRecords } from './evidence';
 import { confirmedCode } from './issued';
 
@@ -23,13 +30,17 @@ export function batchKeyNamed(name: string, comment: string, { issued }: Records
   return ours ? batchComment(ours.batch.id) : named;
 }
 
+/** Mikhmon's stamp replaces the comment, and then only the sales still name the batch. */
+export function batchMadeIn(comment: string, sales: readonly Sale[]): BatchOrigin | undefined {
+  const comments = [comment, ...sales.map((sale) => sale.comment).reverse()];
+  return comments.map((each) => batchOrigin(beforeRenewals(each))).find(Boolean);
+}
+
 /** The comment that the user's batch was made with, whether by this app or by Mikhmon. */
 export function batchKeyOf({ name, comment }: Named, records: Records): string | undefined {
   const key = batchKeyNamed(name, comment, records);
   if (key !== undefined || !(comment === '' || hasVoucherComment(comment))) return key;
-  // Mikhmon's stamp replaces the comment, and then only the sales still name the batch.
-  const sold = records.sales.salesOf(name).findLast((sale) => batchOrigin(sale.comment));
-  return sold && batchOrigin(sold.comment)?.key;
+  return batchMadeIn('', records.sales.salesOf(name))?.key;
 }
 
 /** The running number on the user's card. */
