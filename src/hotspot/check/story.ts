@@ -25,13 +25,14 @@ export type Caution = Exclude<VoucherStatus['problem'], 'overdue' | undefined> |
 /** Reasons to doubt the figures. A cookie shows that a device has logged in, even when the counters do not. */
 export function cautionsOf(reading: Reading, evidence: Evidence, hasCookie: boolean): Caution[] {
   const { user, now } = reading;
-  const { problem, stage, timeUsed } = statusOf(reading, evidence);
+  const { problem, stage, timeUsed, online } = statusOf(reading, evidence);
   const firstLogin = firstLoginOf(reading, evidence);
   const routerUptime = (Date.now() - evidence.bootedAt) / 1000;
+  const blank = firstLogin ? timeUsed === 0 && !online : hasCookie && stage === 'unused';
   const restarted =
     firstLogin && now !== undefined
       ? now - firstLogin.at > routerUptime
-      : user.uptime > routerUptime || (hasCookie && stage === 'unused');
+      : user.uptime > routerUptime || blank;
   const seen = wasSeenOnline(user, evidence) ? evidence.sightings.get(user.name) : undefined;
   const forgotSession = seen && evidence.bootedAt >= seen.at && timeUsed < Math.max(1, seen.online);
 
