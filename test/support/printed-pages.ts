@@ -9,7 +9,7 @@ const DOTS_PER_INCH = 200;
 const poppler = (program, args, pdf) => execFileSync(program, args, { input: pdf, maxBuffer: 1 << 28 });
 
 /** Presses a button that opens the print dialog, and returns the HTML that the dialog was given. */
-async function printedHtml(page, buttonName = 'Print') {
+export async function printedHtml(page, buttonName = 'Print') {
   await page.evaluate(() => {
     window.printed = new Promise((resolve) => {
       document.addEventListener(
