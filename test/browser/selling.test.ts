@@ -24,7 +24,7 @@ async function openFromMore(page, title) {
 async function createPlan(page) {
   await openFromMore(page, 'Profiles');
   await press(page, 'Add');
-  await fill(page, { Name: 'Day', 'Selling price: what the customer pays': 5000, Validity: '1d' });
+  await fill(page, { Name: 'Day', 'Selling price': 5000, Validity: '1d' });
   await press(page, 'Keep it as expired');
   await press(page, 'Save');
   await see(page, 'Valid for 1d');

@@ -18,7 +18,7 @@ test('a plan is created, and its first login is counted and exported', async () 
   await fill(page, {
     Name: 'Day',
     Download: '2M',
-    'Selling price: what the customer pays': '5,000',
+    'Selling price': '5,000',
     Validity: '1d',
   });
   await press(page, 'Save');

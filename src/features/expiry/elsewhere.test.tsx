@@ -40,7 +40,7 @@ test.each([
     prepare: (site) => withPlan(site.router),
   });
   await press(/^Day/);
-  await fill({ 'Selling price: what the customer pays': '8000' });
+  await fill({ 'Selling price': '8000' });
   if (chosen) await toggle('Also change unsold cards');
   await press('Save');
   await waitFor(() => expect(router.find(PROFILES, 'Day')['on-login']).toContain(',8000,'));

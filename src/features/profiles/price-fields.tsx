@@ -29,6 +29,7 @@ export function PriceFields({ control, onSubmit }: Props): ReactNode {
       control={control}
       name={name}
       label={t(`fields.${name}`)}
+      caption={t(`captions.${name}`)}
       hint={t(`hints.${name}`)}
       placeholder={placeholder}
       inputMode="decimal"

@@ -16,8 +16,8 @@ import { termsOf } from '@/hotspot/plan';
 import { readPlanHeader } from '@/hotspot/plan';
 import { onLoginScript } from '@/hotspot/scripts/on-login';
 
-const CUSTOMER = 'Selling price: what the customer pays';
-const SELLER = 'Price: what a seller pays you';
+const CUSTOMER = 'Selling price';
+const SELLER = 'Price';
 
 const openProfiles = (rows = [], { prepare, ...options } = {}) =>
   openRouter('profiles', {

@@ -81,7 +81,7 @@ test('a sound router is checked once, after the first values, and a sale does no
 test('saving a plan on a router with no time service offers one, in one tap', async () => {
   const { router, routerId } = await openRouter('profiles', spoilt('no-time'));
   await navigate(`/router/${routerId}/profile/new`);
-  await fill({ Name: 'Day', Validity: '1d', 'Selling price: what the customer pays': '5000' });
+  await fill({ Name: 'Day', Validity: '1d', 'Selling price': '5000' });
   await press('Save');
   await see("Nothing sets the router's clock");
   await press('Turn time on');

@@ -13,15 +13,21 @@ interface Binding<Values extends FieldValues, Parsed> {
   hint?: string;
 }
 
+interface Captioned {
+  /** Shown in place of the label, with which it starts. The label stays the field's accessible name. */
+  caption?: string;
+}
+
 export function TextField<Values extends FieldValues, Parsed>({
   control,
   name,
   hint,
+  caption,
   ...input
-}: Binding<Values, Parsed> & InputProps): ReactNode {
+}: Binding<Values, Parsed> & InputProps & Captioned): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame label={input.label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={caption ?? input.label} hint={hint} error={fieldState.error?.message}>
       <Input
         {...input}
         ref={field.ref}

@@ -6,10 +6,10 @@ export async function counter({ page, openSite, stop }) {
   await openSite(BUSY_SITE);
   await openFromMore(page, 'Profiles');
   await press(page, 'Add');
-  await fill(page, { 'Selling price: what the customer pays': '5000' });
+  await fill(page, { 'Selling price': '5000' });
   await page.getByRole('button', { name: 'Currency' }).scrollIntoViewIfNeeded();
   await stop('first-price', /^Prices look like/);
-  await fill(page, { 'Selling price: what the customer pays': '' });
+  await fill(page, { 'Selling price': '' });
   await press(page, 'Back');
   await page.getByRole('heading', { name: 'Profiles' }).waitFor();
   await press(page, 'Back');
