@@ -52,6 +52,13 @@ describe('takings', () => {
     expect([amounts(...both), amounts(...both.reverse())]).toEqual([[1], [1]]);
   });
 
+  test('equal lines of a report are in one order, whichever payment is read first', async () => {
+    const both = ['Day', 'Week'].map((plan) => entry('counter', { plan }));
+    for (const items of [both, [...both].reverse()]) {
+      expect(Object.keys((await figuresOf(ledgerOf(...items))).plans)).toEqual(['Day', 'Week']);
+    }
+  });
+
   test('an undone payment leaves the takings, whichever entry is read first', () => {
     const sale = entry('counter');
     const undo = entry('undo', { of: sale.id });

@@ -12,6 +12,7 @@ import {
   PRICE,
   shownMember,
 } from '@test/support/members';
+import { RouterError } from '@/routeros/failure';
 import { readDate } from '@/routeros/values/wall-time';
 import { Storage } from '@/storage/storage';
 import { unfinishedPayments } from '@/storage/tables/unfinished-payments';
@@ -113,6 +114,23 @@ describe.each(MEMBER_ROUTERS)('on RouterOS $version', (options) => {
       expect([dueOnRouter(site.router, 'pppoe'), (await takings(site)).count]).toEqual(['2027-02-28', 1]);
     },
   );
+
+  test("undoing a payment that never arrived leaves another device's for the same month", async () => {
+    const site = await memberSite(options, newcomer('pppoe'));
+    const shown = await shownMember(site.target);
+    const run = (command, how) =>
+      command.verb === 'print'
+        ? site.run(command, how)
+        : Promise.reject(new RouterError({ kind: 'timeout' }));
+    const { kind, payment } = await pay(site.target, shown, { run, amount: 1 });
+    expect(kind).toBe('waiting');
+    await pay(await newDevice(site), shown);
+    await undoPayment(site.target, shown, payment);
+    expect([dueOnRouter(site.router, 'pppoe'), await takings(site)]).toEqual([
+      '2027-02-28',
+      { count: 1, amount: PRICE },
+    ]);
+  });
 
   test('another device finishes the payment of a phone that never came back', async () => {
     const site = await memberSite(options, newcomer('pppoe'));

@@ -7,7 +7,7 @@ import { undoDraft } from '../books/drafts';
 import type { Tender } from '../books/entry';
 import type { Money } from '../money';
 import type { RouterTarget } from '../router-target';
-import { recordIfFirst } from '../sales/send';
+import { recordIfFirst, sendEntries } from '../sales/send';
 import { booksOf, catchUp } from './change-member';
 import { KINDS } from './logins';
 import type { LoginDetail } from './logins/login-kind';
@@ -114,8 +114,12 @@ export function undoPayment(
 ): Promise<Member | undefined> {
   return inTurn(target, async () => {
     const read = await readMember(target.run, ref);
+    // One that was waiting may give way, and its id is then that of another device's payment.
+    if ((await booksOf(target)).originOf(payment.id) === 'outbox') await sendEntries(target);
+    const books = await booksOf(target);
     await begin(target, read);
-    await recordIfFirst(target, undoDraft(await booksOf(target), payment));
+    if (books.get(payment.id)?.device === payment.device)
+      await recordIfFirst(target, undoDraft(books, payment));
     return finish(target, read);
   });
 }
