@@ -48,6 +48,12 @@ export const OF_THE_BOOKS = [
     'return true ? member :',
   ),
   inBooks(
+    "undo another device's payment for the same month",
+    'members/payments',
+    'books.get(payment.id)?.device === payment.device',
+    'true',
+  ),
+  inBooks(
     'let a late entry replace one that was cleared',
     'books/books',
     'if (inSummary !== this.summarised.has(held.id)) return inSummary;',

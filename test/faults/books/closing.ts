@@ -65,7 +65,7 @@ export function judgeBooks({ model, router }, [first, ...others]) {
     demand('paid-once', !works, `${tag} was undone, and its code still works`);
   }
   // One that gave way may have been in a till that was closed meanwhile.
-  const gaveWay = [...model.payments.values()].some(({ isWaiting, stands }) => isWaiting && !stands);
+  const gaveWay = [...model.payments.values()].some((payment) => model.gaveWay(payment));
   if (!model.tillsAreOwn || gaveWay) return;
   const cash = first.counted.reduce((sum, { amount, tender }) => sum + (tender === 'cash' ? amount : 0), 0);
   const inTills = first.tills.reduce((sum, each) => sum + each, 0);

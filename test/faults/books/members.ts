@@ -49,7 +49,8 @@ async function openPayment(scene, choice) {
     const payment = { ...scene.newPayment(choice), member: shown.kind, period, until: isoDay(until.due) };
     // Until the app says otherwise, it may be on this device alone.
     model.payments.set(payment.amount, Object.assign(payment, { times: [0, 1], isWaiting: true }));
-    const { kind } = await takePayment(app, shown, { ...payment, until });
+    const { kind, payment: entry } = await takePayment(app, shown, { ...payment, until });
+    if (entry) scene.phone.receipt = { shown, entry };
     Object.assign(payment, { times: [kind === 'changed' ? 0 : 1], isWaiting: kind === 'waiting' });
     world.count(`member on ${shown.kind}: ${kind}`);
   };
@@ -70,10 +71,15 @@ export async function bothTakeOnePayment(scene, choice) {
   for (const { reason } of results) if (reason) throw reason;
 }
 
-export async function undoMemberPayment(scene, choice) {
-  const { app, model, who } = scene;
+async function latestPayment(scene, choice) {
   const shown = await memberFor(scene, choice);
-  const entry = paymentBehind(shown, shown.period, await booksOf(app));
+  return { shown, entry: paymentBehind(shown, shown.period, await booksOf(scene.app)) };
+}
+
+/** From the member's page, or from the receipt, which has not heard what happened since. */
+export async function undoMemberPayment(scene, choice) {
+  const { app, model, phone, who } = scene;
+  const { shown, entry } = (choice % 3 === 0 && phone.receipt) || (await latestPayment(scene, choice));
   if (!entry) return;
   await scene.confirm();
   const payment = model.payments.get(entry.amount);

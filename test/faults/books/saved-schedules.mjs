@@ -33,6 +33,7 @@ export const BOOKS_SCHEDULES = {
   "leave a member's date behind the books": shop(
     owner('a member pays', 1, fault('killed at a request', { choice: 1 })),
   ),
+  "undo another device's payment for the same month": shop(...paidTwice, owner("undo a member's payment")),
   'let a late entry replace one that was cleared': shop(...paidTwice, nextMonth, cashier('clear old months')),
   'clear rows with no summary': shop(owner('counter sale'), nextMonth, cashier('clear old months')),
   'trust an entry that a power cut took': shop(owner('settle', 0, fault('full disk'))),

@@ -17,7 +17,7 @@ import { pickPlan } from '../plans';
 import { names, ourBatches, stockOf } from '../screens';
 import { PLAN, SELLERS } from './shop';
 
-export async function sellerPage(scene, seller) {
+async function sellerPage(scene, seller) {
   const all = await readAllUsers(scene.app.run);
   const evidence = await readEvidence(scene.app);
   const { batches } = await stockOf(scene, {
