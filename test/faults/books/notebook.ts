@@ -57,7 +57,8 @@ export class Notebook {
 
   loggedIn(code) {
     const restock = this.restockOf(code);
-    if (restock && !this.logins.has(code)) this.logins.set(code, restock.price);
+    this.logins.set(code, restock.price);
+    restock.events.push({ price: restock.price });
   }
 
   /** `counted` is what a device has in its books: `{ key, amount, tender }` for each payment and card's login. */
@@ -85,7 +86,7 @@ export class Notebook {
     const theirs = this.handedOver().filter((restock) => restock.seller === seller);
     const paid = [...this.payments.values()].filter((payment) => payment.seller === seller && payment.stands);
     const owes =
-      sum(theirs, (restock) => restock.price * this.#sold(restock)) - sum(paid, ({ amount }) => amount);
+      sum(theirs, (restock) => this.#charged(restock)) - sum(paid, ({ amount }) => amount);
     demand('seller-owes', shown === owes, `${seller} is shown owing ${shown}, and owes ${owes}`);
   }
 
@@ -98,9 +99,15 @@ export class Notebook {
     return [...this.payments].filter(([, other]) => other.period === period && other.phone !== phone);
   }
 
-  #sold({ bought, counts }) {
-    const count = counts.findLast(({ payment }) => payment.stands || payment.wasSeen);
-    return Math.max(count?.gone ?? 0, bought.filter((code) => this.logins.has(code)).length);
+  /** A card is charged at the price of the moment when a login or a count first showed it gone. */
+  #charged({ events }) {
+    const prices = [];
+    let logins = 0;
+    for (const { price, gone = ++logins, payment } of events) {
+      if (payment && !payment.stands && !payment.wasSeen) continue;
+      while (prices.length < gone) prices.push(price);
+    }
+    return sum(prices, (price) => price);
   }
 
   #timesDue(key, payment, timesOf) {

@@ -16,14 +16,11 @@ const NEWCOMER = 2;
 
 async function playStep(world, step) {
   const [{ router }] = world.sites;
-  const { play, offPhone } = SHOP_OPERATIONS[step.operation];
+  const { play, offPhone, spared } = SHOP_OPERATIONS[step.operation];
   for (const phone of world.phones) if (!phone.alive) await phone.launch();
   // Two counts of one batch in one second have no order.
   router.clock.advance(5);
-  // The earlier terms that a full disk may forget are a stated limit.
-  const faults = step.faults.filter(
-    ({ kind }) => kind !== 'full disk' || step.operation !== 'change a price',
-  );
+  const faults = step.faults.filter(({ kind }) => !spared?.test(kind));
   const meanwhile = step.meanwhile && (() => playStep(world, { ...step.meanwhile, phone: 1 - step.phone }));
   await new ShopScene(world, { ...step, faults }, meanwhile).play(async (scene, choice) => {
     await play(scene, choice);

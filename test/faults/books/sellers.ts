@@ -45,7 +45,7 @@ export async function restock(scene, choice) {
   const offer = await pickPlan(scene, 0);
   await scene.confirm();
   const [seller, count, prefix] = [pick(SELLERS, choice), pick([3, 5, 4], choice), `k${++world.serial}x`];
-  model.restocks.set(prefix, { seller, count, price: model.pricesOf(PLAN).price, counts: [] });
+  model.restocks.set(prefix, { seller, count, price: model.pricesOf(PLAN).price, events: [] });
   const [order] = restockOrders(seller, [{ offer, count }], { made: [], noPassword: false });
   await createBatches(app, [{ ...order, shape: { ...order.shape, prefix } }]);
   handOver(scene);
@@ -95,16 +95,17 @@ export async function settle(scene, choice) {
   if (!seller) return;
   const { ledger, account, holdings } = await sellerPage(scene, seller);
   const payment = { ...scene.newPayment(choice), seller };
-  const inHand = new Map();
+  const [inHand, counted] = [new Map(), []];
   for (const { key, given } of holdings.filter(countable)) {
     const batch = scene.model.handedOver().find((each) => each.key === key);
     if (batch?.given !== given || batch.isUnsure) continue;
     inHand.set(key, batch.inHand.length);
-    batch.counts.push({ gone: batch.bought.length, payment });
-    scene.world.count('effect: a batch was counted');
+    counted.push([batch, batch.bought.length, batch.price]);
   }
   const counts = countDrafts(ledger, account, holdings, inHand, booksNow(scene.app));
   await scene.confirm();
+  for (const [{ events }, gone, price] of counted) events.push({ price, gone, payment });
+  if (counted.length > 0) scene.world.count('effect: a batch was counted');
   await pay(scene, payment, counts);
 }
 
