@@ -98,9 +98,9 @@ export class Books {
     return this.byDay.keys();
   }
 
-  /** Those that have not been undone. */
+  /** Those that have not been undone, oldest first. */
   paymentsOn(day: WallTime): Payment[] {
-    return this.byDay.get(day)?.filter(this.stands) ?? [];
+    return this.byDay.get(day)?.filter(this.stands).sort(oldestFirst) ?? [];
   }
 }
 

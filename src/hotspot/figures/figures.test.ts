@@ -53,7 +53,7 @@ describe('takings', () => {
   });
 
   test('equal lines of a report are in one order, whichever payment is read first', async () => {
-    const both = ['Day', 'Week'].map((plan) => entry('counter', { plan }));
+    const both = ['Day', 'Week'].map((plan) => entry('counter', { id: `paid_${plan}`, plan }));
     for (const items of [both, [...both].reverse()]) {
       expect(Object.keys((await figuresOf(ledgerOf(...items))).plans)).toEqual(['Day', 'Week']);
     }

@@ -44,11 +44,8 @@ class Tally<Subject> {
     return [...this.lines.values()];
   }
 
-  /** Equal lines are in the same order on every device. */
   largestFirst(): Line<Subject>[] {
-    return this.inOrder().sort(
-      (a, b) => b.amount - a.amount || b.count - a.count || (a.key < b.key ? -1 : 1),
-    );
+    return this.inOrder().sort((a, b) => b.amount - a.amount || b.count - a.count);
   }
 }
 

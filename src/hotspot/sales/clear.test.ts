@@ -251,6 +251,19 @@ test.each(['2026-02-27', '2026-02-28'])(
   },
 );
 
+test('an entry that a power cut took is missed at the next update, though a later one arrived', async () => {
+  const site = await openSite();
+  const cashier = await newDevice(site);
+  await copySales(cashier);
+  for (const id of ['lost', 'kept']) {
+    await recordEntries(cashier, [draft('counter', { id })]);
+    await sendEntries(cashier);
+    if (id === 'lost') site.router.remove(SCRIPTS, 'books-lost');
+  }
+  await copySales(cashier);
+  expect(countPhoneOnlySales(cashier.storage, cashier.routerId)).toBe(1);
+});
+
 test('a sale in an old code page counts once when a device on the other protocol has summarised it', async () => {
   const site = await openSite({ quirks: { invalidUtf8: 'escaped' } });
   addRecord(site.router, { date: '2026-02-05', user: '\udce4\udcee', comment: 'vc-417-02.01.26-\udce4' });

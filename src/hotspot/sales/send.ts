@@ -14,6 +14,9 @@ import { openSalesCopy, type SalesCopy } from './copy';
 /** Anything but `sent` leaves the entries waiting. `no-books` is a server that has no place for them. */
 export type SendOutcome = 'sent' | 'disk-full' | 'read-only' | 'no-books';
 
+/** The loss of any earlier one shows at the next whole reading. */
+const MOST_WATCHED = 200;
+
 /**
  * The router keeps names unique, so a row is there once however often it is sent. The copy takes the router's
  * version, which is another device's if that was first. Resolves with it.
@@ -31,7 +34,8 @@ export async function addOnce(run: Run, salesCopy: SalesCopy, row: EntryRow): Pr
     return theirs;
   }
   const { seen } = salesCopy;
-  await salesCopy.keep([entryRecord(row)], { seen: seen && { ...seen, sent: row.name } });
+  const sent = [...(seen?.sent?.split(' ') ?? []), row.name].slice(-MOST_WATCHED).join(' ');
+  await salesCopy.keep([entryRecord(row)], { seen: seen && { ...seen, sent } });
   return row;
 }
 

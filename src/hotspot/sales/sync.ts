@@ -99,7 +99,7 @@ export function syncSales(run: Run, salesCopy: SalesCopy, options: SyncOptions =
     const mayPutOff = wholeReadLimit < Infinity;
     const { total, records } = seen || mayPutOff ? await readNewRecords(run, seen) : {};
     // A power cut can take a row that the router had confirmed.
-    const lost = seen?.sent !== undefined && !records?.some(({ name }) => name === seen.sent);
+    const lost = seen?.sent?.split(' ').some((sent) => !records?.some(({ name }) => name === sent));
     if (seen && records && !lost) {
       if (records.length > 0) await keepNew(salesCopy, records, seen);
       const age = Math.abs(Date.now() - (salesCopy.seen?.wholeAt ?? 0));

@@ -57,7 +57,7 @@ export const routerList = type({
   anchors: anchor.array(),
   /** When it was last read whole, by the phone's clock. */
   wholeAt: 'number',
-  /** The name of an entry that this device has added since, which the next reading must find. */
+  /** The names of the entries that this device has added since, between spaces. The next reading must find them. */
   'sent?': 'string',
 });
 
