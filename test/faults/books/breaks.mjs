@@ -79,5 +79,17 @@ export const OF_THE_BOOKS = [
     '!batchesBeingDeleted(books).has(key)',
     'true',
   ),
+  inBooks(
+    'look only for the last entry that was sent',
+    'sales/send',
+    'MOST_WATCHED = 200',
+    'MOST_WATCHED = 1',
+  ),
+  inBooks(
+    'charge the old price for a repriced card',
+    'books/repricing',
+    'if (!later) return',
+    'if (true) return',
+  ),
   inBooks('pay nothing back from the next till', 'books/drafts', 'books.get(closingId(entry)) ?', 'false ?'),
 ];

@@ -85,8 +85,7 @@ export class Notebook {
   checkOwes(seller, shown) {
     const theirs = this.handedOver().filter((restock) => restock.seller === seller);
     const paid = [...this.payments.values()].filter((payment) => payment.seller === seller && payment.stands);
-    const owes =
-      sum(theirs, (restock) => this.#charged(restock)) - sum(paid, ({ amount }) => amount);
+    const owes = sum(theirs, (restock) => this.#charged(restock)) - sum(paid, ({ amount }) => amount);
     demand('seller-owes', shown === owes, `${seller} is shown owing ${shown}, and owes ${owes}`);
   }
 

@@ -37,6 +37,12 @@ export const BOOKS_SCHEDULES = {
   'let a late entry replace one that was cleared': shop(...paidTwice, nextMonth, cashier('clear old months')),
   'clear rows with no summary': shop(owner('counter sale'), nextMonth, cashier('clear old months')),
   'trust an entry that a power cut took': shop(owner('settle', 0, fault('full disk'))),
+  'look only for the last entry that was sent': shop(
+    owner('settle', 0, fault('full disk')),
+    owner('power cut, then room is made'),
+    owner('a seller pays'),
+  ),
+  'charge the old price for a repriced card': shop(cashier('reprice unsold cards'), owner('customers come')),
   'charge a counted card again at its login': shop(
     twoCardsBought,
     cashier('settle'),

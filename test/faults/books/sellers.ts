@@ -60,7 +60,7 @@ export async function finishRestocks(scene) {
 /** Some who buy a card keep it for later. A login on a full disk is a stated limit. */
 export function cardsAreBought({ model, router }, choice) {
   const batch = pick(model.handedOver(), choice);
-  if (!batch) return;
+  if (!batch || batch.isAtCounter) return;
   batch.bought.push(...batch.inHand.splice(0, pick([2, 1, 0], choice)));
   const code = batch.bought.find((each) => !model.logins.has(each));
   if (code && choice % 5 < 3 && !model.diskIsFull && router.customers.login(code).ok) model.loggedIn(code);
@@ -71,7 +71,9 @@ export async function takeCardsBack(scene, choice) {
   if (!batch) return;
   const { batches } = await sellerPage(scene, batch.seller);
   const { cards } = cardPicker(batches)(batch.inHand.slice(-pick([1, 2, 1], choice)).join(','));
-  await scene.confirm();
+  // Nobody buys a card that the operator is holding.
+  batch.isAtCounter = true;
+  await scene.confirm().finally(() => (batch.isAtCounter = false));
   const { outcomes } = await voidCards(scene.app, cards, pick(['returned', 'voided'], choice >> 1));
   if (outcomes.some(({ state }) => state === 'done')) scene.world.count('effect: cards were taken back');
 }
@@ -100,6 +102,7 @@ export async function settle(scene, choice) {
     const batch = scene.model.handedOver().find((each) => each.key === key);
     if (batch?.given !== given || batch.isUnsure) continue;
     inHand.set(key, batch.inHand.length);
+    batch.isHeldBack ||= batch.bought.some((code) => !scene.model.logins.has(code));
     counted.push([batch, batch.bought.length, batch.price]);
   }
   const counts = countDrafts(ledger, account, holdings, inHand, booksNow(scene.app));
