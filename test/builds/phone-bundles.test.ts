@@ -109,12 +109,12 @@ describe.each(platforms)('the %s bundle', (platform) => {
       batchId: idOfKey(MIKHMON_BATCH),
     };
     const memberId = router.add(USERS, { name: 'room4', comment: 'member:2027-02-28 {"name":"Room 4"}' });
-expect(ROUTES).toContain('/router/[routerId]/dashboard');
+    expect(ROUTES).toContain('/router/[routerId]/dashboard');
     // A route with a parameter of another name draws what it shows for a record that is gone.
     for (const route of ROUTES) {
-const path = route.replace(/\[(\w+)\]/g, (_, name) => parameters[name] ?? 'gone');
-await open(path.endsWith('/member') ? `${path}?kind=hotspot&id=${memberId}` : path);
-}
+      const path = route.replace(/\[(\w+)\]/g, (_, name) => parameters[name] ?? 'gone');
+      await open(path.endsWith('/member') ? `${path}?kind=hotspot&id=${memberId}` : path);
+    }
     await open('/router/demo/users');
   }, 300_000);
 });
