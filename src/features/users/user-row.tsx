@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ListedUser } from '@/hotspot/users/user-list';
 import type { HotspotUser } from '@/routeros/menus/users';
@@ -26,22 +26,34 @@ interface Props {
   words: (entry: ListedUser) => RowWords;
 }
 
+interface DeleteAsked {
+id: string;
+mounting: number;
+}
+
 export const UserRow = memo(function UserRow({ entry, words, ...frame }: Props): ReactNode {
   const { user, status } = entry;
+  const [asked, setAsked] = useState<DeleteAsked>();
+  // A closing sheet gives the focus back to this row. Reused for another user, the row would scroll the list to itself.
+  const mounting = asked ? asked.mounting + Number(asked.id !== user.id) : 0;
   return (
     <ShownUser value={{ user, status, ...words(entry) }}>
-      <Frame {...frame} user={useCurrent(user)} />
+      <Frame key={mounting} {...frame} user={useCurrent(user)} mounting={mounting} onAsk={setAsked} />
     </ShownUser>
   );
 });
 
-type FrameProps = Omit<Props, 'entry' | 'words'> & { user: () => HotspotUser };
+type FrameProps = Omit<Props, 'entry' | 'words'> & { user: () => HotspotUser; mounting: number; onAsk: (asked: DeleteAsked) => void };
 
-const Frame = memo(function Frame({ user, wide, selected, actions }: FrameProps): ReactNode {
+const Frame = memo(function Frame({ user, wide, selected, actions, mounting, onAsk }: FrameProps): ReactNode {
   const styles = useStyles();
   const selecting = selected !== undefined;
   const { remove } = actions;
-  const onDelete = remove && !selecting ? () => remove(user()) : undefined;
+  function ask(): void {
+onAsk({ id: user().id, mounting });
+remove?.(user());
+}
+const onDelete = remove && !selecting ? ask : undefined;
   return (
     <SwipeToDelete onDelete={onDelete} style={[styles.row, selected && styles.washed]}>
       <Pressable
