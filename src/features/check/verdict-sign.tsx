@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, type Action } from '@/ui/controls/button';
 import { Icon } from '@/ui/controls/icon';
 import { Column, Row } from '@/ui/layout';
 import { Tile } from '@/ui/layout/tile';
 import { Text } from '@/ui/text';
+import { FittedText } from '@/ui/text/fitted-text';
 import { TONES, useColors } from '@/ui/theme';
 
 const ICONS = { good: 'check-circle', warning: 'alert', danger: 'close-circle' } as const;
@@ -26,9 +28,9 @@ export function VerdictSign({ name, tone, title, text, actions = [] }: Props): R
       <Column gap="xs" aria-live="polite">
         <Row>
           <Icon name={ICONS[tone]} color={look.text} size={28} />
-          <Text kind={name ? 'figure' : 'title'} selectable style={{ flexShrink: 1 }}>
-            {name ?? title}
-          </Text>
+          <View style={{ flex: 1, minWidth: 0 }}>
+{name ? <FittedText kind="figure" selectable>{name}</FittedText> : <Text kind="title" selectable>{title}</Text>}
+</View>
         </Row>
         {name ? <Text kind="title">{title}</Text> : null}
         <Text>{text}</Text>
