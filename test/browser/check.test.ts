@@ -20,7 +20,7 @@ test('a misread code is found to have expired, is renewed, and works again', asy
   await page.getByText('This code has expired.').waitFor();
 
   await press(page, 'Renew');
-  await page.getByText(/counts one sale/).waitFor();
+  await page.getByText(/counts in the takings now/).waitFor();
   await press(page, 'Renew');
   await page.getByText('This code is fine.').waitFor();
   expect(router.customers.login('k7m3p2').ok).toBe(true);

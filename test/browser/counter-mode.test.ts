@@ -38,6 +38,8 @@ test('counter mode holds against Back and a reload, which a password manager can
   await press(page, 'Enter the password again');
   await password.fill(SAMPLE_LOGIN.password);
   await password.press('Enter');
+  await shown('Leave counter mode').waitFor();
+  await press(page, 'Sell');
   await page.getByRole('button', { name: /^Sell 1-Day/ }).waitFor();
   expect(errors).toEqual([]);
 });

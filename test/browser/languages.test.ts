@@ -29,6 +29,9 @@ test('an Arabic device gets a mirrored app that keeps dates in order, and can sw
   const { page, errors } = await app.open({ locale: 'ar-EG', path: '/router/demo/sales' });
   await page.getByText('تواريخ أخرى').click();
   expect(await documentLanguage(page)).toEqual(['ar-EG', 'rtl']);
+  const from = page.getByLabel('من', { exact: true });
+  await from.fill('?');
+  await from.press('Enter');
   expect(await drawn(page.getByText('2026-03-14'))).toContain('2026-03-14');
   expect(await leftOf(button(page, 'إغلاق'))).toBeLessThan(100);
 

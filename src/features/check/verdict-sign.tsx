@@ -29,8 +29,16 @@ export function VerdictSign({ name, tone, title, text, actions = [] }: Props): R
         <Row>
           <Icon name={ICONS[tone]} color={look.text} size={28} />
           <View style={{ flex: 1, minWidth: 0 }}>
-{name ? <FittedText kind="figure" selectable>{name}</FittedText> : <Text kind="title" selectable>{title}</Text>}
-</View>
+            {name ? (
+              <FittedText kind="figure" selectable>
+                {name}
+              </FittedText>
+            ) : (
+              <Text kind="title" selectable>
+                {title}
+              </Text>
+            )}
+          </View>
         </Row>
         {name ? <Text kind="title">{title}</Text> : null}
         <Text>{text}</Text>

@@ -27,8 +27,8 @@ interface Props {
 }
 
 interface DeleteAsked {
-id: string;
-mounting: number;
+  id: string;
+  mounting: number;
 }
 
 export const UserRow = memo(function UserRow({ entry, words, ...frame }: Props): ReactNode {
@@ -43,17 +43,21 @@ export const UserRow = memo(function UserRow({ entry, words, ...frame }: Props):
   );
 });
 
-type FrameProps = Omit<Props, 'entry' | 'words'> & { user: () => HotspotUser; mounting: number; onAsk: (asked: DeleteAsked) => void };
+type FrameProps = Omit<Props, 'entry' | 'words'> & {
+  user: () => HotspotUser;
+  mounting: number;
+  onAsk: (asked: DeleteAsked) => void;
+};
 
 const Frame = memo(function Frame({ user, wide, selected, actions, mounting, onAsk }: FrameProps): ReactNode {
   const styles = useStyles();
   const selecting = selected !== undefined;
   const { remove } = actions;
   function ask(): void {
-onAsk({ id: user().id, mounting });
-remove?.(user());
-}
-const onDelete = remove && !selecting ? ask : undefined;
+    onAsk({ id: user().id, mounting });
+    remove?.(user());
+  }
+  const onDelete = remove && !selecting ? ask : undefined;
   return (
     <SwipeToDelete onDelete={onDelete} style={[styles.row, selected && styles.washed]}>
       <Pressable

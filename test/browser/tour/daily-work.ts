@@ -37,7 +37,7 @@ export async function dailyWork({ page, openSite, stop }) {
   await fill(page, { Code: router.rows(USERS, { 'limit-uptime': '1s' })[0].name });
   await stop('check-expired', 'This code has expired.');
   await press(page, 'Renew');
-  await stop('check-renew', /counts one sale/);
+  await stop('check-renew', /counts in the takings now/);
   await press(page, 'Close');
   await fill(page, { Code: router.rows('/ip/hotspot/active')[0].user });
   await stop('check-online', /^Online for/);
