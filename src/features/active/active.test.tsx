@@ -22,10 +22,10 @@ const order = () =>
     .sort((one, other) => topOf(one) - topOf(other))
     .map((row) => within(row).getAllByText(/./)[0].children[0]);
 
-async function disconnect(action) {
+async function disconnect(action, question = /^Device 02:00:00:00:00:17 is logged out of Cafe/) {
   await press(/^B482913/);
   await press(action);
-  await see(/^Device 02:00:00:00:00:17 is logged out of Cafe/);
+  await see(question);
   await press(action);
 }
 
@@ -80,7 +80,7 @@ test.each([{ via: 'http' }, { via: 'api' }, { bare: true }])(
 
 test('Disable user also keeps the code from logging in again', async () => {
   const { router } = await openRouter('active');
-  await disconnect('Disable user');
+  await disconnect('Disable user', /^Every device that uses this code is logged out of Cafe/);
   await see('Nobody is online');
   expect(router.customers.login('B482913').ok).toBe(false);
 });

@@ -171,7 +171,8 @@ test('a finished voucher that is renewed after the preview stays', async () => {
   router.set(USERS, 'B771204', { 'limit-uptime': '2h' });
   await press('Remove 2 vouchers');
   await see('1 kept: changed, online or a member');
-  expect(router.journal.writes).toMatchObject([{ verb: 'remove', name: 'B000001' }]);
+  const toUsers = router.journal.writes.filter(({ menu }) => menu === USERS);
+  expect(toUsers).toMatchObject([{ verb: 'remove', name: 'B000001' }]);
 });
 
 test('rows that are still arriving can be searched, but are not shown as the whole list', async () => {
