@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConnection, useGo } from '@/connection/connection';
 import { RouterScreen } from '@/connection/router-screen';
 import { UnsentNotice } from '@/connection/unsent-entries';
+import { HoldReads } from '@/connection/use-router-query';
 import { useRouterNow, useSalesCopy, useSalesSync, useTakings } from '@/connection/use-sales';
 import type { DayRange } from '@/hotspot/days';
 import { periodRange, PERIODS, type Period } from '@/hotspot/figures/periods';
@@ -97,7 +98,10 @@ export function SalesScreen(): ReactNode {
         onPress={(value) => (value === 'other' ? setPicking(true) : setChoice(value))}
       />
       <SyncState sync={sync} read={read} hasReport={known === true} />
-      <ClockNotice />
+      {/* Over REST its read would go ahead of the sales. */}
+      <HoldReads value={!sync.isFetchedAfterMount}>
+        <ClockNotice />
+      </HoldReads>
       <UnsentNotice />
       {salesCopy && <UnsharedNotice salesCopy={salesCopy} />}
       {report ? <ReportView report={report} /> : known && <Loading />}
