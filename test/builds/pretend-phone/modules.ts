@@ -93,7 +93,10 @@ export function expoModules() {
   const fonts = [];
   return {
     ExponentConstants: { manifest: app.expo, executionEnvironment: 'bare' },
-    ExpoLocalization: { getLocales: () => [{ languageTag: 'en-NG', languageCode: 'en' }] },
+    ExpoLocalization: {
+      getLocales: () => [{ languageTag: 'en-NG', languageCode: 'en' }],
+      getCalendars: () => [{ firstWeekday: 2 }],
+    },
     ExpoCrypto: { getRandomValues: randomFillSync, randomUUID },
     ExpoSQLite: { defaultDatabaseDirectory: '/data', NativeDatabase, NativeStatement },
     ExpoSecureStore: {
